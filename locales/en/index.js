@@ -1,0 +1,33 @@
+import account from './account.js';
+import bookings from './bookings.js';
+import common from './common.js';
+import drivers from './drivers.js';
+import emergency from './emergency.js';
+import fields from './fields.js';
+import garages from './garages.js';
+import history from './history.js';
+import papers from './papers.js';
+import parking from './parking.js';
+import parts from './parts.js';
+import providers from './providers.js';
+import reminders from './reminders.js';
+import sync from './sync.js';
+import vehicles from './vehicles.js';
+
+export default [
+  account,
+  bookings,
+  common,
+  drivers,
+  emergency,
+  fields,
+  garages,
+  history,
+  papers,
+  parking,
+  parts,
+  providers,
+  reminders,
+  sync,
+  vehicles,
+];
