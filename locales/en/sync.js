@@ -1,1 +1,7 @@
-export default {};
+export default {
+  errors: {
+    signed_out: 'You are signed out. Sign in again to continue.',
+    server_unavailable: 'The server is not answering. Try again in a moment.',
+    storage_full: 'Not saved: this device has no space left. Free some space and try again.',
+  },
+};

@@ -1,1 +1,8 @@
-export default {};
+export default {
+  errors: {
+    signed_out: 'Umetoka kwenye akaunti. Ingia tena ili kuendelea.',
+    server_unavailable: 'Seva haijibu. Jaribu tena baada ya muda mfupi.',
+    storage_full:
+      'Haijahifadhiwa: kifaa hiki hakina nafasi. Futa baadhi ya vitu, kisha ujaribu tena.',
+  },
+};

@@ -1,0 +1,40 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { RESYNC, useRealtimeEvent } from '../hooks/useRealtimeEvent';
+import { useConnection, watchConnection } from '../store/connection';
+import { openSocket } from '../store/openSocket';
+import { queryClient, refreshLiveQueries } from '../store/queryClient';
+import { startRealtime } from '../store/realtime';
+import { sendRevocations } from '../store/revocations';
+import { refreshUser, useAccountId, watchSession } from '../store/session';
+
+/** Starts the session, the connection and the events. Tests pass a scripted `realtime` transport. */
+export function DataProvider({ realtime = openSocket, children }) {
+  const accountId = useAccountId();
+  const connected = useConnection(({ online, foreground }) => online && foreground);
+
+  useEffect(() => watchConnection(), []);
+  useEffect(() => watchSession(), []);
+
+  useEffect(() => {
+    if (!accountId) return undefined;
+    return () =>
+      queryClient.removeQueries({
+        predicate: ({ queryHash }) => queryHash.includes(accountId),
+      });
+  }, [accountId]);
+
+  useEffect(() => {
+    if (!connected) return undefined;
+    sendRevocations().catch(console.warn);
+    queryClient.invalidateQueries({}, { cancelRefetch: false });
+    if (!accountId) return undefined;
+    refreshUser();
+    return startRealtime(realtime);
+  }, [accountId, connected, realtime]);
+
+  useRealtimeEvent(RESYNC, refreshLiveQueries);
+  useRealtimeEvent([RESYNC, 'user.updated'], refreshUser);
+
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+}

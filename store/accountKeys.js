@@ -1,0 +1,5 @@
+/** Everything that the device stores for an account lies under one prefix. */
+export const accountPrefix = (userId) => `account/${userId}/`;
+
+/** Unsent edits: the only entries that outlive a sign-out. */
+export const queuePrefix = (userId) => `${accountPrefix(userId)}queue/`;

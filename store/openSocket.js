@@ -1,0 +1,51 @@
+import ReconnectingWebSocket from 'partysocket/ws';
+import { API_URL } from '../constants/config';
+import { credentials } from '../utils/api';
+
+const TOKEN_ENDED = 4401;
+
+// partysocket copies each message into a MessageEvent, which React Native does not make global.
+globalThis.MessageEvent ??= class extends Event {
+  constructor(type, { data }) {
+    super(type);
+    this.data = data;
+  }
+};
+
+/** The realtime transport over the server's WebSocket. It reconnects until it is closed. */
+export function openSocket({ onOpen, onClose, onEvent }) {
+  let token;
+  let tokenEnded = false;
+
+  async function address() {
+    if (tokenEnded) await credentials.renew(token);
+    tokenEnded = false;
+    token = credentials.get()?.accessToken;
+    return `${API_URL.replace(/^http/, 'ws')}/ws?token=${token}`;
+  }
+
+  const socket = new ReconnectingWebSocket(address, null, {
+    // Spread out, so that a restarted server is not met by every phone in the same instant.
+    minReconnectionDelay: 1_000 + Math.random() * 1_000,
+    maxReconnectionDelay: 30_000,
+    reconnectionDelayGrowFactor: 2,
+    connectionTimeout: 15_000,
+    // A position or an answer to an offer is wrong if it is delivered late.
+    maxEnqueuedMessages: 0,
+    shouldReconnectOnClose({ code }) {
+      tokenEnded ||= code === TOKEN_ENDED;
+      return true;
+    },
+  });
+  socket.onopen = onOpen;
+  socket.onclose = onClose;
+  socket.onmessage = ({ data }) => onEvent(JSON.parse(data));
+
+  return {
+    send: (event) => socket.send(JSON.stringify(event)),
+    close() {
+      socket.onopen = socket.onclose = socket.onmessage = null;
+      socket.close();
+    },
+  };
+}

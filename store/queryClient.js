@@ -1,0 +1,25 @@
+import { QueryClient } from '@tanstack/react-query';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // Offline, a request fails at once and says why; by default it would wait unseen.
+    queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+export async function refreshQueries(filters) {
+  // An answer already on its way may be older than the change that brought us here.
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
+
+/** Refetches what is on screen under these paths, and marks the rest as old. */
+export const refreshPaths = (prefixes) =>
+  refreshQueries({
+    predicate: ({ queryKey: [path] }) => prefixes.some((prefix) => path?.startsWith?.(prefix)),
+  });
+
+/** Refetches the queries that follow events, and those whose last fetch failed. */
+export const refreshLiveQueries = () =>
+  refreshQueries({ predicate: ({ meta, state }) => meta?.live || state.status === 'error' });

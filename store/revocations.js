@@ -1,0 +1,22 @@
+import { api } from '../utils/api';
+import { secrets } from '../utils/secrets';
+import { tabs } from '../utils/tabs';
+
+const KEY = 'revocations';
+
+const change = (update) =>
+  tabs.withLock(KEY, async () => secrets.set(KEY, update((await secrets.get(KEY)) ?? [])));
+
+/** Keeps a signed-out refresh token until the server has been told to revoke it. */
+export const queueRevocation = (refreshToken) => change((tokens) => [...tokens, refreshToken]);
+
+export async function sendRevocations() {
+  for (const refreshToken of (await secrets.get(KEY)) ?? []) {
+    try {
+      await api.post('/auth/sign-out', { refreshToken });
+    } catch (error) {
+      if (error.status !== 400 && error.status !== 401) return;
+    }
+    await change((tokens) => tokens.filter((token) => token !== refreshToken));
+  }
+}
