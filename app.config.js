@@ -1,0 +1,78 @@
+const ink = '#1C1C1E';
+const accent = '#FA6205';
+const appId = 'tz.garilangu.app';
+const mapsKey = process.env.ANDROID_MAPS_API_KEY;
+
+const permissionTexts = {
+  en: {
+    NSCameraUsageDescription: 'Take photos of your vehicle papers, receipts and licences.',
+    NSPhotoLibraryUsageDescription: 'Choose photos of your vehicle papers, receipts and licences.',
+    NSLocationWhenInUseUsageDescription:
+      'Find garages and parking near you, and show a responder where you are in an emergency.',
+  },
+  sw: {
+    NSCameraUsageDescription: 'Piga picha za nyaraka za gari lako, risiti na leseni.',
+    NSPhotoLibraryUsageDescription: 'Chagua picha za nyaraka za gari lako, risiti na leseni.',
+    NSLocationWhenInUseUsageDescription:
+      'Tafuta gereji na maegesho karibu nawe, na umwonyeshe mtoa msaada ulipo wakati wa dharura.',
+  },
+};
+
+export default {
+  name: 'Gari Langu',
+  slug: 'gari-langu',
+  scheme: 'garilangu',
+  version: '0.1.0',
+  platforms: ['android', 'ios', 'web'],
+  userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  updates: { enabled: false },
+  experiments: { baseUrl: '/app', reactCompiler: true },
+  extra: { hasMapsKey: Boolean(mapsKey) },
+  locales: { en: { ios: permissionTexts.en }, sw: { ios: permissionTexts.sw } },
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: appId,
+    // Papers on the phone stay out of the cloud backup; the server holds the copy.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: ink,
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { bundler: 'metro', output: 'single' },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: ink },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: permissionTexts.en.NSCameraUsageDescription,
+        photosPermission: permissionTexts.en.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: permissionTexts.en.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: accent }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: ['en', 'sw'] }],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
+  ],
+};

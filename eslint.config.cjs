@@ -1,0 +1,73 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+// Imports run one way: a folder may import from its own row and the rows below it.
+const appLayers = [
+  ['navigation'],
+  ['screens'],
+  ['components', 'hooks', 'context'],
+  ['store', 'utils', 'constants'],
+  ['domain', 'locales'],
+];
+const outsideTheApp = ['server', 'scripts', 'e2e', 'bench'];
+const appOnly = appLayers.slice(0, -1).flat();
+
+const message = 'Imports run one way: see docs/development.md.';
+const zones = (serverExceptions) => [
+  ...appLayers.slice(1).map((target, row) => ({
+    target,
+    from: appLayers.slice(0, row + 1).flat(),
+    message,
+  })),
+  ...outsideTheApp.map((from) => ({
+    target: [...appLayers.flat(), 'App.js', 'index.js'],
+    from,
+    except: from === 'server' ? serverExceptions : [],
+    message,
+  })),
+  { target: 'server', from: appOnly, message },
+  { target: 'screens', from: ['store', 'utils/api.js'], message: 'Reach data through a hook.' },
+];
+
+module.exports = defineConfig([
+  globalIgnores(['dist', 'data', '.cache', '.expo', 'android', 'ios', 'test-results', 'coverage']),
+  expo,
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    settings: { 'import/ignore': ['node_modules'] },
+    rules: {
+      'import/named': 'error',
+      'import/default': 'error',
+      'import/no-unresolved': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: zones([]) }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+    },
+  },
+  {
+    files: appLayers.flat().map((folder) => `${folder}/**`),
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Import by subpath, or the whole library is bundled.' },
+        { name: '@expo/vector-icons', message: 'Import @expo/vector-icons/Ionicons.' },
+      ],
+    },
+  },
+  {
+    files: [...outsideTheApp.map((folder) => `${folder}/**`), '**/*.test.js', '*.config.*'],
+    languageOptions: { globals: globals.node },
+    // Playwright's fixtures take a function named `use`, which is no React hook.
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
+  {
+    files: ['**/*.test.js', '**/testing/**'],
+    languageOptions: { globals: globals.node },
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: zones(['testing']) }],
+    },
+  },
+  { files: ['e2e/native/**'], languageOptions: { globals: globals.jest } },
+]);

@@ -1,0 +1,36 @@
+const { createHash } = require('node:crypto');
+const { readFileSync } = require('node:fs');
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const notAppSource = ['.cache', 'data', 'dist', 'test-results'].map(
+  (folder) => new RegExp(`^${path.join(__dirname, folder, '/').replace(/\W/g, '\\$&')}`),
+);
+
+// Babel inlines these into modules, but Metro leaves them out of its cache key.
+function hashOfInlinedSettings() {
+  const variables = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  return createHash('sha1')
+    .update(readFileSync(path.join(__dirname, 'app.config.js')))
+    .update(JSON.stringify(variables.sort()))
+    .digest('hex');
+}
+
+module.exports = async () => {
+  const { subsetFonts } = await import('./scripts/lib/subsetFonts.js');
+  const { findReplacement } = await import('./scripts/lib/replacements.js');
+  await subsetFonts();
+
+  const config = getDefaultConfig(__dirname);
+  config.cacheVersion = hashOfInlinedSettings();
+  config.resolver.assetExts.push('woff2');
+  config.resolver.blockList.push(...notAppSource);
+  config.resolver.resolveRequest = (context, name, platform) => {
+    const filePath = findReplacement({ name, platform, dev: context.dev });
+    return context.resolveRequest(context, filePath ?? name, platform);
+  };
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+  return config;
+};

@@ -1,0 +1,57 @@
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import subsetFont from 'subset-font';
+import { hashFiles, inRoot, listAppFiles, readIfThere } from './project.js';
+
+const iconPackage = 'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons';
+const montserratCuts = { 400: '400Regular', 600: '600SemiBold', 800: '800ExtraBold' };
+
+const charactersFrom = (first, last) =>
+  String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, step) => first + step));
+
+// Anything else that people type is drawn in the system's font.
+const latin = `${charactersFrom(0x20, 0x7e)}${charactersFrom(0xa0, 0xff)}ĨĩŨũ–—‘’“”•…€−→≈`;
+
+const output = (name) => inRoot('assets/fonts', name);
+
+/** Icons whose name, with or without `-outline`, is a string literal somewhere in the app. */
+function findUsedIcons() {
+  const plain = (name) => name.replace(/-outline$/, '');
+  const literals = new Set(
+    listAppFiles()
+      .flatMap((file) => readFileSync(file, 'utf8').match(/(?<=['"`])[a-z\d-]+(?=['"`])/g) ?? [])
+      .map(plain),
+  );
+  const icons = JSON.parse(readFileSync(inRoot(iconPackage, 'glyphmaps/Ionicons.json'), 'utf8'));
+  return Object.fromEntries(Object.entries(icons).filter(([name]) => literals.has(plain(name))));
+}
+
+async function writeSubset(name, source, characters) {
+  const recipe = hashFiles([source, fileURLToPath(import.meta.url)]) + characters;
+  const isWritten = existsSync(output(`${name}.ttf`)) && existsSync(output(`${name}.woff2`));
+  if (isWritten && readIfThere(output(`${name}.recipe`)) === recipe) return;
+
+  const font = readFileSync(source);
+  for (const [extension, targetFormat] of Object.entries({ ttf: 'truetype', woff2: 'woff2' })) {
+    const subset = await subsetFont(font, characters, { targetFormat, noLayoutClosure: true });
+    writeFileSync(output(`${name}.${extension}`), subset);
+  }
+  writeFileSync(output(`${name}.recipe`), recipe);
+}
+
+/** Cuts the fonts down to what the app draws, into the git-ignored assets/fonts. */
+export async function subsetFonts() {
+  mkdirSync(output(''), { recursive: true });
+  for (const [weight, cut] of Object.entries(montserratCuts)) {
+    const source = inRoot(
+      'node_modules/@expo-google-fonts/montserrat',
+      cut,
+      `Montserrat_${cut}.ttf`,
+    );
+    await writeSubset(`Montserrat${weight}`, source, latin);
+  }
+  const icons = findUsedIcons();
+  const glyphs = String.fromCodePoint(...Object.values(icons));
+  await writeSubset('Ionicons', inRoot(iconPackage, 'Fonts/Ionicons.ttf'), glyphs);
+  writeFileSync(output('Ionicons.json'), JSON.stringify(icons));
+}

@@ -1,0 +1,2 @@
+/** Phones install and update the app through their store; see the web twin. */
+export function installWebApp() {}
