@@ -29,7 +29,7 @@ export async function buildWeb({ quick = false } = {}) {
   console.log(`Building the web app${quick ? ' (quick)' : ''}…`);
   const startedAt = Date.now();
   mkdirSync(inRoot('dist'), { recursive: true });
-  expoExport({ platforms: ['web'], folder: draftFolder, shake: !quick });
+  expoExport({ platform: 'web', folder: draftFolder, shake: !quick });
   const { finishWebExport } = await import('./finishWebExport.js');
   await finishWebExport(draftFolder, { quick });
 

@@ -1,0 +1,43 @@
+import { act, renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { AppState, DeviceEventEmitter, Linking } from 'react-native';
+import App from '../../../App';
+import appConfig from '../../../app.config';
+import { signIn, useSession } from '../../../store/session';
+import { device, publish } from './device';
+import { server } from './server';
+
+export { device, server };
+
+const { line } = globalThis.outside;
+
+/** Starts the real app, signed in if there is an `account`, as if opened by a link to `path`. */
+export async function renderApp({ account, path, ...props } = {}) {
+  if (account) await signIn(account);
+  Linking.getInitialURL.mockResolvedValue(path ? `${appConfig.scheme}:/${path}` : null);
+  await renderAsync(<App {...props} />);
+  await waitFor(() => expect(useSession.getState().status).not.toBe('loading'));
+  return screen;
+}
+
+const happens = (event) => act(async () => void event());
+
+/** What a person, or the world, does to the phone. */
+export const phone = {
+  setOnline(online) {
+    device.online = online;
+    if (online) line.connect(server.url);
+    else line.cut();
+    return happens(() => publish('network'));
+  },
+  setAppState(state) {
+    AppState.currentState = state;
+    return happens(() => publish('app:change', state));
+  },
+  moveTo(position) {
+    device.position = position;
+    return happens(() => publish('position'));
+  },
+  tapNotification: (request) => happens(() => publish('notificationTap', request)),
+  /** Android's back button; iOS ignores it. */
+  pressBack: () => happens(() => DeviceEventEmitter.emit('hardwareBackPress')),
+};

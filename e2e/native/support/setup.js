@@ -1,0 +1,70 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanupAsync, configure } from '@testing-library/react-native';
+import { Paths } from 'expo-file-system';
+import { AppState } from 'react-native';
+import { readFile, resetDevice, subscribe } from './device';
+import { startServer, stopServer } from './server';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/datetimepicker', () => require('./modules/dateTimePicker'));
+jest.mock('@react-native-community/netinfo', () => require('./modules/netInfo'));
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: require('../../../app.config').default, executionEnvironment: 'bare' },
+}));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-document-picker', () => require('./modules/documentPicker'));
+jest.mock('expo-image-manipulator', () => require('./modules/imageManipulator'));
+jest.mock('expo-image-picker', () => require('./modules/imagePicker'));
+jest.mock('expo-location', () => require('./modules/location'));
+jest.mock('expo-notifications', () => require('./modules/notifications'));
+jest.mock('expo-secure-store', () => require('./modules/secureStore'));
+jest.mock('expo-sharing', () => require('./modules/sharing'));
+jest.mock('react-native-maps', () => require('./modules/maps'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+const { outside } = globalThis;
+
+globalThis.WebSocket = outside.WebSocket;
+
+// React Native's FormData takes a file as { uri, name, type } and reads it when it sends.
+globalThis.FormData = class extends outside.FormData {
+  append(field, part) {
+    if (!part?.uri) return super.append(field, part);
+    return super.append(field, new Blob([readFile(part.uri)], { type: part.type }), part.name);
+  }
+};
+
+
+AppState.addEventListener = (type, listener) => subscribe(`app:${type}`, listener);
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// A real server answers when it will, outside any act(); tests wait with findBy and waitFor.
+const logError = console.error;
+console.error = (message, ...details) => {
+  if (!String(message).includes('not wrapped in act')) logError(message, ...details);
+};
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+  return startServer();
+});
+
+afterEach(async () => {
+  await cleanupAsync();
+  const { signOut } = require('../../../store/session');
+  const { queryClient } = require('../../../store/queryClient');
+  await signOut({ discardUnsent: true });
+  queryClient.clear();
+  await stopServer();
+  await AsyncStorage.clear();
+  for (const entry of [...Paths.document.list(), ...Paths.cache.list()]) entry.delete();
+  resetDevice();
+});
