@@ -1,7 +1,14 @@
 const support = '<rootDir>/e2e/native/support';
 
 // Libraries that publish only ES modules or JSX, and so need Babel.
-const untranspiled = ['react-native', '@react-native', 'expo', '@expo', '@react-navigation', 'standard-navigation'];
+const untranspiled = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+];
 
 function project(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
@@ -18,7 +25,8 @@ function project(platform) {
       ...preset.moduleNameMapper,
       // The phone's build of axios needs XMLHttpRequest, which has no network here.
       '^axios$': require.resolve('axios'),
-      'assets/fonts/.*\\.ttf$': '@expo-google-fonts/montserrat/400Regular/Montserrat_400Regular.ttf',
+      'assets/fonts/.*\\.ttf$':
+        '@expo-google-fonts/montserrat/400Regular/Montserrat_400Regular.ttf',
     },
     transform: {
       ...preset.transform,

@@ -26,7 +26,8 @@ module.exports = async () => {
   config.resolver.assetExts.push('woff2');
   config.resolver.blockList.push(...notAppSource);
   config.resolver.resolveRequest = (context, name, platform) => {
-    const filePath = findReplacement({ name, platform, dev: context.dev });
+    const { originModulePath: importer, dev } = context;
+    const filePath = findReplacement({ name, importer, platform, dev });
     return context.resolveRequest(context, filePath ?? name, platform);
   };
   config.transformer.getTransformOptions = async () => ({

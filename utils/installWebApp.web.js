@@ -1,5 +1,3 @@
-import { deferSharedChunk } from './deferSharedChunk';
-
 const LOOK_FOR_VERSION_MS = 60 * 60 * 1000;
 const RETRY_MS = 2000;
 const QUIET_MS = 30 * 1000;
@@ -54,7 +52,6 @@ async function register() {
 
 /** Makes the web app start offline, and take new versions at a moment when nothing can be lost. */
 export function installWebApp() {
-  deferSharedChunk();
   // Browsers offer both only on HTTPS and localhost.
   if (__DEV__ || !navigator.serviceWorker || !navigator.locks) return;
 

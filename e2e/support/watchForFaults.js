@@ -1,5 +1,9 @@
-import { en } from '../../locales/en/index.js';
-import { rawTextPattern } from './rawTextPattern.js';
+import features from '../../locales/en/index.js';
+
+const sections = [...new Set(features.flatMap(Object.keys))].join('|');
+const fileEnding = '(?:csv|pdf|ics|zip|xlsx|json|png|jpg)\\b';
+// What a missing translation leaves on screen: a key such as `papers.title`, or `{{name}}`.
+const rawTextPattern = `(?<![\\w./@-])(?:${sections})\\.(?!${fileEnding})[a-z]|\\{\\{\\w`;
 
 // Runs in the page.
 function reportFromPage(pattern) {
@@ -41,5 +45,5 @@ export async function watchForFaults(context, serverUrl, faults) {
   context.on('page', (page) => page.on('websocket', (socket) => checkHost(socket.url())));
   context.on('weberror', (thrown) => faults.add(`Page error: ${thrown.error().stack}`));
   await context.exposeFunction('reportFault', (fault) => void faults.add(fault));
-  await context.addInitScript(reportFromPage, rawTextPattern(en).source);
+  await context.addInitScript(reportFromPage, rawTextPattern);
 }

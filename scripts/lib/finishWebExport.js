@@ -16,8 +16,11 @@ async function completePage(folder) {
     .map((url) => `<link rel="preload" href="${url}" as="font" type="font/woff2" crossorigin>`);
   const html = (await readFile(page, 'utf8'))
     .replace('</head>', `${preloads.join('')}</head>`)
-    // Only lazy screens need this chunk: utils/deferSharedChunk.js loads it with the first of them.
-    .replace(/<script src="([^"]*__common-[^"]*)" defer><\/script>/, '<meta name="shared-chunk" content="$1">')
+    // Only lazy screens need this chunk: utils/importLazily.cjs loads it with the first of them.
+    .replace(
+      /<script src="([^"]*__common-[^"]*)" defer><\/script>/,
+      '<meta name="shared-chunk" content="$1">',
+    )
     .replace('<!-- mark -->', await readFile(inRoot('assets/mark.svg'), 'utf8'));
   await writeFile(page, html);
 }

@@ -11,13 +11,17 @@ const inPhoneReleases = {
 const inWebReleases = {
   ...inPhoneReleases,
   [iconFont]: 'assets/fonts/Ionicons.woff2',
+  'expo/internal/async-require-module': 'utils/importLazily.cjs',
 };
 
 /**
- * The lighter file that a release bundle takes in place of an import, if there is one.
+ * The file that a release bundle takes in place of an import, if there is one.
  * Development keeps the originals, so that a newly used icon shows without a restart.
  */
-export function findReplacement({ name, platform, dev }) {
+export function findReplacement({ name, importer, platform, dev }) {
   const replacements = platform === 'web' ? inWebReleases : inPhoneReleases;
-  return !dev && Object.hasOwn(replacements, name) ? inRoot(replacements[name]) : undefined;
+  if (dev || !Object.hasOwn(replacements, name)) return undefined;
+  const file = inRoot(replacements[name]);
+  // A replacement may wrap the original.
+  return file === importer ? undefined : file;
 }

@@ -34,7 +34,12 @@ export function publish(topic, value) {
 
 export const askPermission = (name) => async () => {
   const granted = device.permissions[name];
-  return { granted, status: granted ? 'granted' : 'denied', canAskAgain: granted, expires: 'never' };
+  return {
+    granted,
+    status: granted ? 'granted' : 'denied',
+    canAskAgain: granted,
+    expires: 'never',
+  };
 };
 
 let cachedFiles = 0;

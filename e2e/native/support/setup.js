@@ -41,7 +41,6 @@ globalThis.FormData = class extends outside.FormData {
   }
 };
 
-
 AppState.addEventListener = (type, listener) => subscribe(`app:${type}`, listener);
 
 configure({ asyncUtilTimeout: 20_000 });
