@@ -45,11 +45,17 @@ AppState.addEventListener = (type, listener) => subscribe(`app:${type}`, listene
 
 configure({ asyncUtilTimeout: 20_000 });
 
+function mute(level, text) {
+  const log = console[level];
+  console[level] = (message, ...details) => {
+    if (!String(message).includes(text)) log(message, ...details);
+  };
+}
+
 // A real server answers when it will, outside any act(); tests wait with findBy and waitFor.
-const logError = console.error;
-console.error = (message, ...details) => {
-  if (!String(message).includes('not wrapped in act')) logError(message, ...details);
-};
+mute('error', 'not wrapped in act');
+// The stack navigator and react-native-modal still use it.
+mute('warn', 'InteractionManager has been deprecated');
 
 beforeEach(() => {
   AppState.currentState = 'active';

@@ -32,8 +32,10 @@ export const ImageManipulator = {
       return context;
     };
     const context = {
-      resize: ({ width, height }) =>
-        withSteps([...steps, (image) => image.resize(width, height, { fit: 'fill' })]),
+      resize({ width, height }) {
+        const fit = width && height ? 'fill' : 'inside';
+        return withSteps([...steps, (image) => image.resize(width, height, { fit })]);
+      },
       rotate: (degrees) => withSteps([...steps, (image) => image.rotate(degrees)]),
       reset: () => withSteps([]),
       renderAsync: () => render(source, steps),
