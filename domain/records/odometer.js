@@ -2,11 +2,11 @@ import { addDays, daysBetween } from '../dates.js';
 
 const compareText = (a, b) => (a < b ? -1 : Number(a > b));
 
-/** Oldest first; within one day, in the order they were entered. */
+/** Oldest first; within one day the odometer tells the order. */
 export const byDate = (a, b) =>
   compareText(a.date, b.date) ||
-  compareText(a.createdAt, b.createdAt) ||
   (a.odometerKm ?? 0) - (b.odometerKm ?? 0) ||
+  compareText(a.createdAt, b.createdAt) ||
   compareText(a.id, b.id);
 
 /** Every known reading of a VehicleRecord, from services and from the odometer alone, oldest first. */

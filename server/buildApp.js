@@ -1,0 +1,63 @@
+import { fileURLToPath } from 'node:url';
+import autoload from '@fastify/autoload';
+import compress from '@fastify/compress';
+import Fastify from 'fastify';
+import { openDatabase } from './database/open.js';
+import accountData from './plugins/accountData.js';
+import authentication from './plugins/authentication.js';
+import errors, { sendError } from './plugins/errors.js';
+import limits from './plugins/limits.js';
+import openapi from './plugins/openapi.js';
+import sockets from './plugins/sockets.js';
+import timedWork from './plugins/timedWork.js';
+import transactions from './plugins/transactions.js';
+import webApp from './plugins/webApp.js';
+import workers from './plugins/workers.js';
+
+const MAX_BODY_BYTES = 2 * 1024 * 1024;
+const SLOWEST_UPLOAD_MS = 10 * 60_000;
+
+// A query may hold a token or a position, and a database error's details may quote a document.
+const logSerializers = {
+  req: ({ method, url }) => ({ method, path: url.split('?')[0] }),
+  err: ({ name, code, message, stack }) => ({ type: name, code, message, stack }),
+};
+
+/** The whole server, ready to listen. `millis` is its clock; `onRoute` sees each route as it is added. */
+export async function buildApp(config, { millis = Date.now, logStream, onRoute } = {}) {
+  const db = await openDatabase(config);
+  const app = Fastify({
+    logger: { level: config.logLevel, serializers: logSerializers, stream: logStream },
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: SLOWEST_UPLOAD_MS,
+    trustProxy: config.trustedProxies ?? false,
+    frameworkErrors: sendError,
+  });
+  app.addHook('onClose', () => db.destroy());
+  if (onRoute) app.addHook('onRoute', onRoute);
+
+  const settings = await db.selectFrom('settings').selectAll().execute();
+  app.decorate('config', config);
+  app.decorate('db', db);
+  app.decorate('settings', Object.fromEntries(settings.map(({ id, value }) => [id, value])));
+  app.decorate('clock', { millis, now: () => new Date(millis()).toISOString() });
+
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+    done();
+  });
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  const shared = [errors, transactions, timedWork, workers, accountData, authentication, limits];
+  for (const plugin of [...shared, openapi, sockets, webApp]) await app.register(plugin);
+
+  const health = { config: { public: true }, schema: { summary: 'Whether the server is up' } };
+  app.get('/health', health, () => ({ status: 'ok', demo: config.demo }));
+
+  await app.register(autoload, {
+    dir: fileURLToPath(new URL('features', import.meta.url)),
+    matchFilter: /[\\/]plugin\.js$/,
+    dirNameRoutePrefix: false,
+    forceESM: true,
+  });
+  return app.ready();
+}

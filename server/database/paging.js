@@ -1,0 +1,49 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { text, wholeNumber } from '../../domain/fields.js';
+import { Refusal } from '../../domain/refusal.js';
+
+export const pageQuery = z.object({
+  limit: wholeNumber(1, 200).default(50),
+  cursor: text(400).optional(),
+});
+
+export const encodeCursor = (value) => Buffer.from(JSON.stringify(value)).toString('base64url');
+
+export function decodeCursor(cursor, schema) {
+  try {
+    return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url')));
+  } catch {
+    throw new Refusal(400, 'bad_cursor');
+  }
+}
+
+const position = z.tuple([text(200), text(64)]);
+const nameOf = (column) => column.split('.').at(-1);
+
+/** One page of `query` as `{ items, nextCursor }`, ordered by two selected text columns. */
+export async function readPage(query, { limit, cursor }, options = {}) {
+  const { by = 'createdAt', id = 'id', direction = 'desc' } = options;
+  let page = query.orderBy(by, direction).orderBy(id, direction);
+  if (cursor) {
+    const [value, lastId] = decodeCursor(cursor, position);
+    const beyond = sql.raw(direction === 'desc' ? '<' : '>');
+    page = page.where(sql`(${sql.ref(by)}, ${sql.ref(id)}) ${beyond} (${value}, ${lastId})`);
+  }
+  const rows = await page.limit(limit + 1).execute();
+  const last = rows.length > limit && rows[limit - 1];
+  return {
+    items: rows.slice(0, limit),
+    nextCursor: last ? encodeCursor([last[nameOf(by)], last[nameOf(id)]]) : null,
+  };
+}
+
+/** The same shape for a list that is worked out in memory. */
+export function slicePage(items, { limit, cursor }) {
+  const start = cursor ? decodeCursor(cursor, wholeNumber(0, 1e9)) : 0;
+  const end = start + limit;
+  return {
+    items: items.slice(start, end),
+    nextCursor: end < items.length ? encodeCursor(end) : null,
+  };
+}

@@ -1,0 +1,40 @@
+// What differs between SQLite and PostgreSQL, settled once. Columns hold only text and numbers:
+// booleans are 0 or 1, dates and instants are ISO text, lists are JSON text.
+import { sql } from 'kysely';
+
+export const isUniqueViolation = ({ code }) =>
+  ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'].includes(code);
+
+export const isForeignKeyViolation = ({ code }) =>
+  ['23503', 'SQLITE_CONSTRAINT_FOREIGNKEY'].includes(code);
+
+export const isDeadlock = ({ code }) => code === '40P01';
+
+export const isDiskFull = ({ code }) => ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'].includes(code);
+
+export const isUnavailable = ({ code, message }) =>
+  /^(?:ECONN|EPIPE|ETIMEDOUT|SQLITE_BUSY|SQLITE_IOERR|08|57P|53300)/.test(code) ||
+  /Connection terminated|timeout exceeded when trying to connect|not queryable/.test(message);
+
+/**
+ * The row, locked until the transaction ends. Open with this on the parent row before any
+ * check-then-write: without it, PostgreSQL lets two transactions pass the same check.
+ */
+export const lockRow = (tx, table, id) =>
+  tx
+    .updateTable(table)
+    .set({ id: sql.ref('id') })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+
+/** Matches in any letter case, with `%` and `_` in the user's text taken literally. */
+export function containsText(column, text) {
+  const pattern = `%${text.toLowerCase().replace(/[!%_]/g, '!$&')}%`;
+  return sql`lower(${sql.ref(column)}) like ${pattern} escape '!'`;
+}
+
+/** Slices that keep a statement under both databases' limits on parameters. */
+export function* inChunks(items, size = 500) {
+  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
+}

@@ -1,0 +1,63 @@
+import { open } from 'node:fs/promises';
+import multipart from '@fastify/multipart';
+import fp from 'fastify-plugin';
+import { z } from 'zod';
+import { id, wholeNumber } from '../../../domain/fields.js';
+import { MAX_FILE_BYTES } from '../../../domain/files.js';
+import { notFound } from '../../../domain/refusal.js';
+import { describeFile, saveUpload } from './files.js';
+import { filePath } from './fileStore.js';
+import { readUpload } from './readUpload.js';
+
+const encodeName = (name) =>
+  encodeURIComponent(name.toWellFormed()).replace(
+    /['()*]/g,
+    (mark) => `%${mark.charCodeAt(0).toString(16)}`,
+  );
+
+async function files(app) {
+  await app.register(multipart, { limits: { fileSize: MAX_FILE_BYTES, files: 1, parts: 10 } });
+
+  const holders = [];
+  app.decorate('files', {
+    holders,
+    /** Names a column that holds file ids. `mayRead(viewerId, fileId)` lets in others than the uploader. */
+    heldBy: (holder) => holders.push(holder),
+  });
+
+  async function findReadable(viewerId, fileId) {
+    const query = app.db.selectFrom('files').selectAll().where('id', '=', fileId);
+    const file = await query.executeTakeFirst();
+    if (file?.ownerId === viewerId) return file;
+    for (const { mayRead } of file ? holders : []) if (await mayRead(viewerId, fileId)) return file;
+    throw notFound();
+  }
+
+  async function sendFile({ userId, params: { id: fileId, page } }, reply) {
+    const file = await findReadable(userId, fileId);
+    if (page > file.previewCount) throw notFound();
+    const handle = await open(filePath(app.config.dataDir, fileId, page));
+    return reply
+      .type(page ? 'image/jpeg' : file.type)
+      .header('content-length', (await handle.stat()).size)
+      .header('content-disposition', `attachment; filename*=UTF-8''${encodeName(file.name)}`)
+      .header('content-security-policy', 'sandbox')
+      .send(handle.createReadStream());
+  }
+
+  const upload = { config: { upload: true }, schema: { summary: 'Store a JPEG, PNG or PDF' } };
+  app.post('/files', upload, async (request, reply) => {
+    const file = await saveUpload(app, request.userId, await readUpload(request));
+    return reply.code(201).send(describeFile(file));
+  });
+
+  const download = (summary, params) => ({
+    compress: false,
+    schema: { summary, params: z.object(params) },
+  });
+  app.get('/files/:id', download('A stored file', { id }), sendFile);
+  const page = wholeNumber(1, 1000);
+  app.get('/files/:id/pages/:page', download('A page of a PDF, as a JPEG', { id, page }), sendFile);
+}
+
+export default fp(files, { name: 'files' });

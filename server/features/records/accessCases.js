@@ -1,0 +1,90 @@
+import { RESOURCE_NAMES } from '../../../domain/records/resources.js';
+import { SECRET } from '../../testing/accessWorld.js';
+import { SAMPLE_VEHICLE, uploadPhoto } from '../../testing/samples.js';
+
+/** One record of each kind that drivers must not see, each with the fields that made it. */
+async function addPrivateRecords(owner, vehicleId) {
+  const records = [];
+  async function add(resource, fields) {
+    const body = { vehicleId, ...fields };
+    const record = await owner.create(`/${resource}`, body);
+    records.push({ resource, body, ...record });
+    return record.id;
+  }
+  const photo = async () => ({ fileUrl: await uploadPhoto(owner) });
+  const licence = { type: 'licence', title: SECRET, expiryDate: '2030-01-01', ...(await photo()) };
+  await add('document-pages', { documentId: await add('documents', licence), ...(await photo()) });
+  const serviceRecordId = await add('service-records', { date: '2026-12-01', description: SECRET });
+  await add('receipts', { serviceRecordId, ...(await photo()) });
+  await add('reminders', { title: SECRET, dueDate: '2027-05-01' });
+  return records;
+}
+
+function oneRecord(resource, id, { read = 404, write = 404 } = {}) {
+  const target = { url: `/${resource}/${id}`, stranger: 404 };
+  return [
+    { ...target, route: `GET /${resource}/:id`, driver: read },
+    { ...target, route: `PATCH /${resource}/:id`, body: {}, driver: write },
+    { ...target, route: `DELETE /${resource}/:id`, driver: write },
+  ];
+}
+
+export default async function accessCases({ owner, vehicle, document }) {
+  const vehicleId = vehicle.id;
+  const hidden = await addPrivateRecords(owner, vehicleId);
+  const [reading] = (await owner.must('GET', '/odometer-readings')).items;
+  const readOnly = { read: 200, write: 403 };
+  const targets = [
+    ...hidden,
+    { resource: 'vehicles', id: vehicleId },
+    { resource: 'documents', id: document.id },
+  ];
+  const edits = targets.flatMap(({ resource, id, body = SAMPLE_VEHICLE }) =>
+    ['create', 'update', 'delete', 'restore'].map((action) => ({
+      id: `${action}-${id}`,
+      resource,
+      action,
+      recordId: id,
+      fields: { ...body, title: 'changed', description: 'changed', make: 'changed' },
+    })),
+  );
+
+  return [
+    { route: 'POST /me/sync', body: { edits }, stranger: 200 },
+    {
+      route: 'POST /vehicles',
+      body: { ...SAMPLE_VEHICLE, id: vehicleId },
+      stranger: 409,
+      driver: 200,
+    },
+    {
+      route: 'POST /vehicles/:id/restore',
+      url: `/vehicles/${vehicleId}/restore`,
+      stranger: 404,
+      driver: 403,
+    },
+    {
+      route: 'POST /odometer-readings',
+      body: { ...reading, date: '2099-01-01', id: undefined },
+      stranger: 404,
+      driver: 400,
+    },
+    ...oneRecord('vehicles', vehicleId, readOnly),
+    ...oneRecord('documents', document.id, readOnly),
+    ...oneRecord('odometer-readings', reading.id, readOnly),
+    ...oneRecord('reminders', document.id, { read: 200 }),
+    ...oneRecord('reminders', hidden[0].id),
+    ...hidden.flatMap(({ resource, id, body, fileUrl }) => [
+      ...oneRecord(resource, id),
+      { route: `POST /${resource}`, body, stranger: 404, driver: 403 },
+      ...(fileUrl ? [{ route: 'GET /files/:id', url: fileUrl, stranger: 404 }] : []),
+    ]),
+    ...RESOURCE_NAMES.map((resource) => ({ route: `GET /${resource}`, stranger: 200 })),
+    ...RESOURCE_NAMES.filter((resource) => resource !== 'vehicles').map((resource) => ({
+      route: `GET /${resource}`,
+      url: `/${resource}?vehicleId=${vehicleId}`,
+      stranger: 404,
+      driver: 200,
+    })),
+  ];
+}

@@ -1,0 +1,39 @@
+import fp from 'fastify-plugin';
+import { RESOURCE_NAMES } from '../../../domain/records/resources.js';
+import { HOUR } from '../../../domain/time.js';
+import { mayReadAsDriver } from './access.js';
+import { livingRecords } from './queries.js';
+import restRoutes from './restRoutes.js';
+import syncRoute from './syncRoute.js';
+import { purgeDeletedVehicles } from './vehicleRows.js';
+
+async function collect(db, userId) {
+  const rows = livingRecords(db).select(['resource', 'body']).where('ownerId', '=', userId);
+  const records = Object.fromEntries(RESOURCE_NAMES.map((resource) => [resource, []]));
+  for (const { resource, body } of await rows.execute()) records[resource].push(JSON.parse(body));
+  return records;
+}
+
+async function erase(tx, userId) {
+  for (const table of ['records', 'vehicles']) {
+    await tx.deleteFrom(table).where('ownerId', '=', userId).execute();
+  }
+  for (const table of ['vehicleGrants', 'editResults']) {
+    await tx.deleteFrom(table).where('userId', '=', userId).execute();
+  }
+}
+
+async function records(app) {
+  for (const resource of RESOURCE_NAMES) await app.register(restRoutes, { resource });
+  await app.register(syncRoute);
+
+  app.files.heldBy({
+    table: 'records',
+    column: 'fileId',
+    mayRead: (userId, fileId) => mayReadAsDriver(app.db, { userId, now: app.clock.now() }, fileId),
+  });
+  app.accountData.register('records', { collect, erase });
+  app.timedWork.add('purging vehicles', (now) => purgeDeletedVehicles(app, now), { everyMs: HOUR });
+}
+
+export default fp(records, { name: 'records', dependencies: ['files'] });

@@ -1,0 +1,30 @@
+import { emptyVehicleRecord, RESOURCES } from '../../../domain/records/resources.js';
+import { visibleIn } from './access.js';
+
+export const livingRecords = (db) => db.selectFrom('records').where('body', 'is not', null);
+
+/** Rows under these ids, of any resource, deleted ones too. */
+export const findRows = (db, ids) =>
+  db.selectFrom('records').selectAll().where('id', 'in', ids).execute();
+
+/**
+ * A VehicleRecord for each of `vehicles` (rows from access.js), in order, holding what its viewer
+ * may see of `resources`.
+ */
+export async function loadVehicleRecords(db, vehicles, resources) {
+  const records = new Map(vehicles.map(({ id }) => [id, emptyVehicleRecord(null)]));
+  const rows = await livingRecords(db)
+    .select(['vehicleId', 'resource', 'body'])
+    .where(visibleIn(vehicles))
+    .where('resource', 'in', ['vehicles', ...resources])
+    .execute();
+  for (const { vehicleId, resource, body } of rows) {
+    const record = records.get(vehicleId);
+    if (resource === 'vehicles') record.vehicle = JSON.parse(body);
+    else record[RESOURCES[resource].list].push(JSON.parse(body));
+  }
+  return [...records.values()].filter(({ vehicle }) => vehicle);
+}
+
+export const ODOMETER_SOURCES = ['service-records', 'odometer-readings'];
+export const REMINDER_SOURCES = ['documents', 'reminders', ...ODOMETER_SOURCES];

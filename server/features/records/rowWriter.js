@@ -1,0 +1,101 @@
+import { sql } from 'kysely';
+import { vehicleIdOf } from '../../../domain/records/resources.js';
+import { Refusal } from '../../../domain/refusal.js';
+import { inChunks, lockRow } from '../../database/portable.js';
+import { fileIdOf } from '../files/files.js';
+import { AUDIENCE, audienceOf, currentGrants } from './access.js';
+
+const MAX_RECORDS_PER_ACCOUNT = 200_000;
+const REWRITTEN = ['sortKey', 'version', 'audience', 'fileId', 'body'];
+const fromNewRow = Object.fromEntries(REWRITTEN.map((name) => [name, sql.ref(`excluded.${name}`)]));
+
+export function rowFor(resource, record, { parentRow, previousRow } = {}) {
+  return {
+    vehicleId: vehicleIdOf(resource, record),
+    resource,
+    sortKey: record.date ?? record.createdAt ?? '',
+    id: record.id,
+    audience: audienceOf(resource, record, { parentRow, previousRow }),
+    fileId: fileIdOf(record.fileUrl),
+    body: JSON.stringify(record),
+  };
+}
+
+/** A deleted record keeps its row, so that other phones hear of it and no late edit revives it. */
+export const tombstoneFor = (row) => ({
+  ...row,
+  audience: audienceOf(row.resource, null, { previousRow: row }),
+  fileId: null,
+  body: null,
+});
+
+/**
+ * Runs `work(writer)` inside `tx`, and is the only way that rows reach `records`. Each row takes the
+ * next number of its owner's counter under a lock, so a cursor can never pass an uncommitted change.
+ */
+export async function withRowWriter(app, tx, work) {
+  const owners = new Map();
+  const changedVehicleIds = new Set();
+  const sharedVehicleIds = new Set();
+
+  /** Call before reading anything that the write depends on. */
+  async function lockOwner(ownerId) {
+    if (!owners.has(ownerId)) owners.set(ownerId, await lockRow(tx, 'users', ownerId));
+    return owners.get(ownerId);
+  }
+
+  /** `added` is by how many these rows change the owner's count of living records. */
+  async function write(ownerId, rows, added = 0) {
+    const owner = await lockOwner(ownerId);
+    if (owner.deletedAt) throw new Refusal(401, 'session_ended');
+    if (added > 0 && owner.recordCount + added > MAX_RECORDS_PER_ACCOUNT) {
+      throw new Refusal(413, 'too_many_records');
+    }
+    owner.recordCount += added;
+    owner.hasChanged = true;
+    for (const chunk of inChunks(rows)) {
+      await tx
+        .insertInto('records')
+        .values(chunk.map((row) => ({ ...row, ownerId, version: ++owner.recordVersion })))
+        .onConflict((conflict) =>
+          conflict
+            .columns(['id', 'resource'])
+            .doUpdateSet(fromNewRow)
+            .whereRef('records.ownerId', '=', 'excluded.ownerId'),
+        )
+        .execute();
+    }
+    for (const { vehicleId, audience } of rows) {
+      changedVehicleIds.add(vehicleId);
+      if (audience !== AUDIENCE.owner) sharedVehicleIds.add(vehicleId);
+    }
+  }
+
+  const result = await work({ tx, lockOwner, write });
+  if (changedVehicleIds.size === 0) return result;
+
+  const now = app.clock.now();
+  const changedOwners = [...owners.values()].filter(({ hasChanged }) => hasChanged);
+  for (const { id, recordVersion, recordCount } of changedOwners) {
+    await tx
+      .updateTable('users')
+      .set({ recordVersion, recordCount })
+      .where('id', '=', id)
+      .execute();
+  }
+  // The reminder task works out the vehicle's next notice again.
+  await tx
+    .updateTable('vehicles')
+    .set({ noticeAt: now })
+    .where('id', 'in', [...changedVehicleIds])
+    .execute();
+  const drivers = await driversOf(tx, [...sharedVehicleIds], now);
+  app.events.publish(tx, [...changedOwners.map(({ id }) => id), ...drivers], 'record.changed');
+  return result;
+}
+
+async function driversOf(tx, vehicleIds, now) {
+  if (vehicleIds.length === 0) return [];
+  const grants = currentGrants(tx, now).select('userId').where('vehicleId', 'in', vehicleIds);
+  return (await grants.execute()).map(({ userId }) => userId);
+}

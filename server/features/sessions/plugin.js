@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { text } from '../../../domain/fields.js';
+import { DAY, later } from '../../../domain/time.js';
+import { endSessions, refreshSession, SESSION_IDLE_LIFE, signOut } from './sessions.js';
+
+const withRefreshToken = (summary) => ({
+  config: { public: true },
+  schema: { summary, body: z.object({ refreshToken: text(200) }) },
+});
+
+export default async function sessions(app) {
+  app.post('/auth/refresh', withRefreshToken('Trade a refresh token for new tokens'), ({ body }) =>
+    refreshSession(app, body.refreshToken),
+  );
+
+  app.post('/auth/sign-out', withRefreshToken('End this sign-in'), async ({ body }, reply) => {
+    await signOut(app, body.refreshToken);
+    return reply.code(204).send();
+  });
+
+  const everywhere = { schema: { summary: 'End every sign-in of this account' } };
+  app.post('/auth/sign-out-everywhere', everywhere, async ({ userId }, reply) => {
+    await app.transaction((tx) => endSessions(app, tx, { userId }));
+    return reply.code(204).send();
+  });
+
+  const forgetIdle = (now) =>
+    app.db
+      .deleteFrom('sessions')
+      .where('refreshedAt', '<', later(now, -SESSION_IDLE_LIFE))
+      .execute();
+  app.timedWork.add('forgetting idle sessions', forgetIdle, { everyMs: DAY });
+}

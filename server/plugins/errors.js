@@ -1,0 +1,49 @@
+import fp from 'fastify-plugin';
+import { conflict, notFound, parseOrRefuse, Refusal } from '../../domain/refusal.js';
+import * as portable from '../database/portable.js';
+import { textsIn } from '../texts.js';
+
+const english = textsIn('en');
+const REASON_BY_STATUS = {
+  403: 'forbidden',
+  404: 'not_found',
+  413: 'body_too_large',
+  415: 'unsupported_type',
+  429: 'rate_limited',
+};
+
+function asRefusal(error) {
+  if (error instanceof Refusal) return error;
+  const { statusCode } = error;
+  if (statusCode >= 400 && statusCode < 500) {
+    return new Refusal(statusCode, REASON_BY_STATUS[statusCode] ?? 'bad_request');
+  }
+  if (portable.isUniqueViolation(error) || portable.isForeignKeyViolation(error)) {
+    return conflict('conflict');
+  }
+  if (portable.isDiskFull(error)) return new Refusal(507, 'server_storage_full');
+  if (portable.isUnavailable(error)) return new Refusal(503, 'unavailable');
+  return new Refusal(500, 'server_error');
+}
+
+export function sendError(error, request, reply) {
+  const { status, reason, fields, params } = asRefusal(error);
+  if (status >= 500) request.log.error({ err: error, req: request }, 'request failed');
+  const message = english(`errors.${reason}`, { replace: params });
+  return reply.code(status).type('application/json').send({ reason, message, fields, params });
+}
+
+/** Routes declare zod schemas; every failure leaves as `{ reason, message, fields? }`. */
+export default fp(async (app) => {
+  app.setValidatorCompiler(({ schema, httpPart }) => (value) => {
+    try {
+      return { value: parseOrRefuse(schema, value ?? {}) };
+    } catch (error) {
+      return { error: httpPart === 'params' ? notFound() : error };
+    }
+  });
+  // Response schemas are for the OpenAPI document alone.
+  app.setSerializerCompiler(() => (value) => JSON.stringify(value));
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
+});
