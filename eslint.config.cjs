@@ -1,3 +1,4 @@
+const js = require('@eslint/js');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
@@ -32,6 +33,7 @@ const zones = (serverExceptions) => [
 
 module.exports = defineConfig([
   globalIgnores(['dist', 'data', '.cache', '.expo', 'android', 'ios', 'test-results', 'coverage']),
+  js.configs.recommended,
   expo,
   {
     languageOptions: { ecmaVersion: 'latest' },
