@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+
+/** A control's label above it, and its error or hint below. */
+export function FieldFrame({ label, hint, error, grow, children }) {
+  return (
+    <View style={[styles.field, grow && styles.grow]}>
+      {label ? <Text variant="strong">{label}</Text> : null}
+      {children}
+      {error ? (
+        <Row gap="xs" align="flex-start" role="alert" aria-live="polite">
+          <Icon name="alert-circle" size={16} color="bad" />
+          <Text variant="caption" color="bad" style={styles.error}>
+            {error}
+          </Text>
+        </Row>
+      ) : null}
+      {hint && !error ? <Text variant="caption">{hint}</Text> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6, marginBottom: space.xs / 2 },
+  grow: { flex: 1, minWidth: 0, alignSelf: 'flex-start' },
+  error: { flex: 1 },
+});

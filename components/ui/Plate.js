@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, space } from '../../constants/theme';
+import { formatPlate } from '../../domain/plate.js';
+import { Text } from './Text';
+
+export function Plate({ plate, large, style }) {
+  return (
+    <View style={[styles.holder, style]}>
+      <View style={[styles.plate, large && styles.large]}>
+        <Text variant={large ? 'display' : 'strong'} align="center" maxFontSizeMultiplier={1.3}>
+          {formatPlate(plate)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  holder: { flexDirection: 'row' },
+  plate: {
+    flexShrink: 1,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderWidth: 2,
+    borderColor: colors.ink,
+    borderRadius: radii.small,
+    backgroundColor: colors.plate,
+  },
+  large: { paddingHorizontal: space.lg, paddingVertical: space.sm, borderRadius: 10 },
+});

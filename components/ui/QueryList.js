@@ -1,0 +1,68 @@
+import { isValidElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { space } from '../../constants/theme';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { useContentStyle } from './layout';
+import { QueryFallback, StaleNotice } from './QueryState';
+
+const itemsOf = (data) => data?.pages?.flatMap((page) => page.items) ?? data?.items ?? data;
+
+const byId = (item) => String(item.id);
+
+export function QueryList({ query, items, renderItem, keyOf = byId, empty, header, footer, ...rest }) {
+  const { t } = useTranslation();
+  const [refreshing, setRefreshing] = useState(false);
+  const data = query?.data;
+  const rows = useMemo(() => items ?? itemsOf(data) ?? [], [items, data]);
+  const waiting = Boolean(query) && data === undefined;
+  const stale = !waiting && Boolean(query?.error);
+  const more = Boolean(query?.hasNextPage);
+  const nothing = isValidElement(empty) ? empty : <EmptyState title={t('common.nothingYet')} {...empty} />;
+
+  async function refresh() {
+    setRefreshing(true);
+    await query.refetch();
+    setRefreshing(false);
+  }
+
+  function loadMore() {
+    if (more && !query.isFetching) query.fetchNextPage();
+  }
+
+  return (
+    <FlatList
+      data={rows}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useContentStyle()}
+      ListHeaderComponentStyle={styles.edge}
+      ListHeaderComponent={
+        header || stale ? (
+          <>
+            {header}
+            {stale && <StaleNotice query={query} />}
+          </>
+        ) : null
+      }
+      ListEmptyComponent={waiting ? <QueryFallback query={query} /> : nothing}
+      ListFooterComponentStyle={styles.edge}
+      ListFooterComponent={
+        <>
+          {more && (
+            <Button variant="quiet" label={t('common.loadMore')} busy={query.isFetchingNextPage} onPress={loadMore} />
+          )}
+          {footer}
+        </>
+      }
+      onEndReached={stale ? undefined : loadMore}
+      refreshing={refreshing}
+      onRefresh={query?.refetch ? refresh : undefined}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ edge: { gap: space.md } });

@@ -1,0 +1,16 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** The base of everything that is tapped: it has a role and shows that it is pressed. */
+export function Touchable({ role = 'button', label, disabled, style, ...rest }) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={Boolean(disabled)}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 }, disabled: { opacity: 0.5 } });

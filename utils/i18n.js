@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { setI18n } from 'react-i18next';
+import { createTranslator } from '../locales/createTranslator.js';
+import { bundledTexts, loadTexts } from './texts';
+
+const STORAGE_KEY = 'language';
+
+export const LANGUAGES = ['en', 'sw'];
+
+export const i18n = createTranslator(bundledTexts);
+setI18n(i18n);
+
+async function applyLanguage(language) {
+  if (!i18n.hasResourceBundle(language, 'translation')) {
+    for (const texts of await loadTexts(language)) {
+      i18n.addResourceBundle(language, 'translation', texts, true);
+    }
+  }
+  await i18n.changeLanguage(language);
+  globalThis.document?.documentElement.setAttribute('lang', language);
+}
+
+/** Starts in the stored language, else in the first of the phone's that the app speaks. */
+export async function restoreLanguage() {
+  const stored = await AsyncStorage.getItem(STORAGE_KEY).catch(() => null);
+  const wishes = [stored, ...getLocales().map((locale) => locale.languageCode)];
+  await applyLanguage(wishes.find((wish) => LANGUAGES.includes(wish)) ?? 'en');
+}
+
+export async function setLanguage(language) {
+  await applyLanguage(language);
+  await AsyncStorage.setItem(STORAGE_KEY, language);
+}
+
+/** The words for a thrown error, or for a stable code such as `plate_required`. */
+export function errorText(error, fallback = 'unknown') {
+  const { reason, params } = typeof error === 'string' ? { reason: error } : (error ?? {});
+  return i18n.t([`errors.${reason}`, `errors.${fallback}`], { ...params });
+}

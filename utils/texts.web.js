@@ -1,0 +1,9 @@
+// A browser fetches only the language in use, while it waits for the fonts anyway.
+const loaders = {
+  en: () => import('../locales/en/index.js'),
+  sw: () => import('../locales/sw/index.js'),
+};
+
+export const bundledTexts = {};
+
+export const loadTexts = async (language) => (await loaders[language]()).default;
