@@ -38,7 +38,15 @@ export const fonts = { regular: 'Montserrat400', medium: 'Montserrat600', heavy:
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 };
 
-export const radii = { small: 8, tile: 14, control: 16, card: 24, header: 30, sheet: 32, pill: 999 };
+export const radii = {
+  small: 8,
+  tile: 14,
+  control: 16,
+  card: 24,
+  header: 30,
+  sheet: 32,
+  pill: 999,
+};
 
 export const sizes = { touch: 48, column: 560, wideColumn: 1080 };
 

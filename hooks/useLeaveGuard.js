@@ -15,7 +15,10 @@ export function useLeaveGuard({ shouldAsk, ask }) {
     if (shouldAsk()) event.preventDefault();
   });
 
-  useEffect(() => navigation?.addListener('beforeRemove', (event) => onRemove(event)), [navigation]);
+  useEffect(
+    () => navigation?.addListener('beforeRemove', (event) => onRemove(event)),
+    [navigation],
+  );
 
   useEffect(() => {
     if (Platform.OS !== 'web') return undefined;

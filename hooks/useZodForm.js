@@ -55,7 +55,11 @@ export function useZodForm({ schema, defaults, onSubmit, guard = true }) {
     } catch (error) {
       if (!error?.reason) console.error(error);
       for (const [name, message] of Object.entries(error?.fields ?? {})) {
-        form.setError(name, { type: 'server', message, params: error.params }, { shouldFocus: true });
+        form.setError(
+          name,
+          { type: 'server', message, params: error.params },
+          { shouldFocus: true },
+        );
       }
       setFailure(error);
     }

@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { setI18n } from 'react-i18next';
 import { createTranslator } from '../locales/createTranslator.js';
+import { storage } from './storage';
 import { bundledTexts, loadTexts } from './texts';
 
 const STORAGE_KEY = 'language';
@@ -23,14 +23,14 @@ async function applyLanguage(language) {
 
 /** Starts in the stored language, else in the first of the phone's that the app speaks. */
 export async function restoreLanguage() {
-  const stored = await AsyncStorage.getItem(STORAGE_KEY).catch(() => null);
+  const stored = await storage.get(STORAGE_KEY).catch(() => null);
   const wishes = [stored, ...getLocales().map((locale) => locale.languageCode)];
   await applyLanguage(wishes.find((wish) => LANGUAGES.includes(wish)) ?? 'en');
 }
 
 export async function setLanguage(language) {
   await applyLanguage(language);
-  await AsyncStorage.setItem(STORAGE_KEY, language);
+  await storage.set(STORAGE_KEY, language);
 }
 
 /** The words for a thrown error, or for a stable code such as `plate_required`. */

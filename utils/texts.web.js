@@ -1,4 +1,4 @@
-// A browser fetches only the language in use, while it waits for the fonts anyway.
+// A browser fetches only the language in use.
 const loaders = {
   en: () => import('../locales/en/index.js'),
   sw: () => import('../locales/sw/index.js'),

@@ -1,5 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, space } from '../../constants/theme';
@@ -11,7 +17,16 @@ import { Text } from './Text';
 const SLIDE_MS = 200;
 
 /** The only user of react-native-modal, whose InteractionManager calls end with React Native 0.87. */
-export function BottomModal({ visible, title, subtitle, onClose, onHidden, footer, overlay, children }) {
+export function BottomModal({
+  visible,
+  title,
+  subtitle,
+  onClose,
+  onHidden,
+  footer,
+  overlay,
+  children,
+}) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
@@ -45,10 +60,20 @@ export function BottomModal({ visible, title, subtitle, onClose, onHidden, foote
                 {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
               </View>
               {onClose ? (
-                <IconButton icon="close" color="secondary" label={t('common.close')} onPress={onClose} style={styles.close} />
+                <IconButton
+                  icon="close"
+                  color="secondary"
+                  label={t('common.close')}
+                  onPress={onClose}
+                  style={styles.close}
+                />
               ) : null}
             </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" style={styles.body} contentContainerStyle={[styles.gutter, styles.content]}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.body}
+              contentContainerStyle={[styles.gutter, styles.content]}
+            >
               {children}
             </ScrollView>
             {footer ? <View style={[styles.gutter, styles.footer]}>{footer}</View> : null}

@@ -39,7 +39,17 @@ function useSinglePress(onPress) {
   return [press, waiting];
 }
 
-export function Button({ label, icon, variant = 'accent', busy, disabled, grow, onPress, style, ...rest }) {
+export function Button({
+  label,
+  icon,
+  variant = 'accent',
+  busy,
+  disabled,
+  grow,
+  onPress,
+  style,
+  ...rest
+}) {
   const [press, waiting] = useSinglePress(onPress);
   const { fill, text } = { ...VARIANTS[variant], ...VARIANTS[variant][useSurface()] };
   const working = Boolean(busy || waiting);

@@ -16,7 +16,10 @@ const withRules = (children) =>
 export function Card({ list, inset, style, children, ...rest }) {
   const Box = rest.onPress ? Touchable : View;
   return (
-    <Box style={[styles.box, inset ? styles.inset : styles.raised, list && styles.list, style]} {...rest}>
+    <Box
+      style={[styles.box, inset ? styles.inset : styles.raised, list && styles.list, style]}
+      {...rest}
+    >
       <Surface value="card">{list ? withRules(children) : children}</Surface>
     </Box>
   );

@@ -5,7 +5,12 @@ import { Row } from './Row';
 export function ChipRow({ scroll, ...rest }) {
   if (!scroll) return <Row wrap {...rest} />;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.line}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.line}
+    >
       <Row {...rest} />
     </ScrollView>
   );

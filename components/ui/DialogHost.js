@@ -29,8 +29,18 @@ function Dialog({ question }) {
       onHidden={() => reply.give()}
       footer={
         <Row>
-          <Button grow variant="quiet" label={cancelLabel ?? t('common.cancel')} onPress={dismiss} />
-          <Button grow variant={danger ? 'emergency' : 'accent'} label={confirmLabel ?? t('common.confirm')} onPress={agree} />
+          <Button
+            grow
+            variant="quiet"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={dismiss}
+          />
+          <Button
+            grow
+            variant={danger ? 'emergency' : 'accent'}
+            label={confirmLabel ?? t('common.confirm')}
+            onPress={agree}
+          />
         </Row>
       }
     >

@@ -11,7 +11,11 @@ export function EmptyState({ icon = 'file-tray-outline', tone, title, message, a
       <Text role="heading" aria-level={2} variant="heading" align="center">
         {title}
       </Text>
-      {message ? <Text color="secondary" align="center">{message}</Text> : null}
+      {message ? (
+        <Text color="secondary" align="center">
+          {message}
+        </Text>
+      ) : null}
       {action ? <Button {...action} /> : null}
       {children}
     </View>
@@ -19,5 +23,10 @@ export function EmptyState({ icon = 'file-tray-outline', tone, title, message, a
 }
 
 const styles = StyleSheet.create({
-  empty: { alignItems: 'center', gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xxl },
+  empty: {
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xxl,
+  },
 });

@@ -11,6 +11,10 @@ export class ErrorBoundary extends Component {
     return { failed: true };
   }
 
+  componentDidCatch() {
+    this.props.onError?.();
+  }
+
   render() {
     if (!this.state.failed) return this.props.children;
     return (
@@ -19,7 +23,10 @@ export class ErrorBoundary extends Component {
           icon="bandage-outline"
           title={i18n.t('common.crashTitle')}
           message={i18n.t('common.crashHelp')}
-          action={{ label: i18n.t('common.retry'), onPress: () => this.setState({ failed: false }) }}
+          action={{
+            label: i18n.t('common.retry'),
+            onPress: () => this.setState({ failed: false }),
+          }}
         />
       </Screen>
     );

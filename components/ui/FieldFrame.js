@@ -5,9 +5,9 @@ import { Row } from './Row';
 import { Text } from './Text';
 
 /** A control's label above it, and its error or hint below. */
-export function FieldFrame({ label, hint, error, grow, children }) {
+export function FieldFrame({ label, hint, error, grow, basis, children }) {
   return (
-    <View style={[styles.field, grow && styles.grow]}>
+    <View style={[styles.field, grow && styles.grow, basis && { flexGrow: 1, flexBasis: basis }]}>
       {label ? <Text variant="strong">{label}</Text> : null}
       {children}
       {error ? (

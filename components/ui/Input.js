@@ -27,6 +27,7 @@ export function Input({
   right,
   below,
   grow,
+  basis,
   onFocus,
   onBlur,
   style,
@@ -38,10 +39,20 @@ export function Input({
     listener?.(event);
   };
   return (
-    <FieldFrame label={hideLabel ? null : label} hint={hint} error={error} grow={grow}>
+    <FieldFrame
+      label={hideLabel ? null : label}
+      hint={hint}
+      error={error}
+      grow={grow}
+      basis={basis}
+    >
       <View style={[styles.box, focused && styles.focused, error && styles.invalid]}>
         {icon ? <Icon name={icon} color="secondary" style={styles.before} /> : null}
-        {prefix ? <Text color="secondary" style={styles.before}>{prefix}</Text> : null}
+        {prefix ? (
+          <Text color="secondary" style={styles.before}>
+            {prefix}
+          </Text>
+        ) : null}
         <Box
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -50,11 +61,21 @@ export function Input({
           maxFontSizeMultiplier={1.6}
           onFocus={noteFocus(true, onFocus)}
           onBlur={noteFocus(false, onBlur)}
-          style={[styles.input, (icon || prefix) && styles.afterPrefix, rest.multiline && styles.multiline, style]}
+          style={[
+            styles.input,
+            (icon || prefix) && styles.afterPrefix,
+            right && styles.beforeButton,
+            rest.multiline && styles.multiline,
+            style,
+          ]}
           {...KEYPADS[keypad]}
           {...rest}
         />
-        {suffix ? <Text color="secondary" style={styles.suffix}>{suffix}</Text> : null}
+        {suffix ? (
+          <Text color="secondary" style={styles.suffix}>
+            {suffix}
+          </Text>
+        ) : null}
         <Surface value="card">{right}</Surface>
       </View>
       {below}
@@ -87,6 +108,7 @@ const styles = StyleSheet.create({
   },
   before: { marginLeft: 14 },
   afterPrefix: { paddingLeft: space.sm },
+  beforeButton: { paddingRight: 0 },
   suffix: { marginRight: 14 },
   multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
 });

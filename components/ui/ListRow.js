@@ -7,7 +7,18 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** `right` is part of what is tapped; `action` is a control of its own beside it. */
-export function ListRow({ icon, tone, left, title, subtitle, right, action, label, onPress, children }) {
+export function ListRow({
+  icon,
+  tone,
+  left,
+  title,
+  subtitle,
+  right,
+  action,
+  label,
+  onPress,
+  children,
+}) {
   const Box = onPress ? Touchable : View;
   return (
     <Row>
@@ -23,7 +34,9 @@ export function ListRow({ icon, tone, left, title, subtitle, right, action, labe
             {typeof right === 'string' ? <Text variant="strong">{right}</Text> : right}
           </View>
         ) : null}
-        {onPress && !right && !action ? <Icon name="chevron-forward" size={18} color="secondary" /> : null}
+        {onPress && !right && !action ? (
+          <Icon name="chevron-forward" size={18} color="secondary" />
+        ) : null}
       </Box>
       {action}
     </Row>

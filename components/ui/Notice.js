@@ -16,11 +16,19 @@ export const TONE_ICONS = {
 export function Notice({ tone = 'accent', icon, title, message, action, children }) {
   const { text, tint } = tones[tone];
   return (
-    <View role={tone === 'bad' ? 'alert' : 'status'} aria-live="polite" style={[styles.notice, { backgroundColor: tint, borderColor: `${text}33` }]}>
+    <View
+      role={tone === 'bad' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: tint, borderColor: `${text}33` }]}
+    >
       <Row align="flex-start">
         <Icon name={icon ?? TONE_ICONS[tone]} color={text} />
         <View style={styles.texts}>
-          {title ? <Text variant="strong" color={text}>{title}</Text> : null}
+          {title ? (
+            <Text variant="strong" color={text}>
+              {title}
+            </Text>
+          ) : null}
           {message ? <Text color={text}>{message}</Text> : null}
         </View>
       </Row>

@@ -1,4 +1,4 @@
-import { isValidElement, useMemo, useState } from 'react';
+import { isValidElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
@@ -7,19 +7,30 @@ import { EmptyState } from './EmptyState';
 import { useContentStyle } from './layout';
 import { QueryFallback, StaleNotice } from './QueryState';
 
-const itemsOf = (data) => data?.pages?.flatMap((page) => page.items) ?? data?.items ?? data;
-
 const byId = (item) => String(item.id);
 
-export function QueryList({ query, items, renderItem, keyOf = byId, empty, header, footer, ...rest }) {
+export function QueryList({
+  query,
+  items,
+  renderItem,
+  keyOf = byId,
+  empty,
+  header,
+  footer,
+  ...rest
+}) {
   const { t } = useTranslation();
   const [refreshing, setRefreshing] = useState(false);
-  const data = query?.data;
-  const rows = useMemo(() => items ?? itemsOf(data) ?? [], [items, data]);
-  const waiting = Boolean(query) && data === undefined;
+
+  const rows = items ?? query.items ?? query.data?.items ?? [];
+  const waiting = Boolean(query) && query.data === undefined;
   const stale = !waiting && Boolean(query?.error);
   const more = Boolean(query?.hasNextPage);
-  const nothing = isValidElement(empty) ? empty : <EmptyState title={t('common.nothingYet')} {...empty} />;
+  const nothing = isValidElement(empty) ? (
+    empty
+  ) : (
+    <EmptyState title={t('common.nothingYet')} {...empty} />
+  );
 
   async function refresh() {
     setRefreshing(true);
@@ -52,12 +63,17 @@ export function QueryList({ query, items, renderItem, keyOf = byId, empty, heade
       ListFooterComponent={
         <>
           {more && (
-            <Button variant="quiet" label={t('common.loadMore')} busy={query.isFetchingNextPage} onPress={loadMore} />
+            <Button
+              variant="quiet"
+              label={t('common.loadMore')}
+              busy={query.isFetchingNextPage}
+              onPress={loadMore}
+            />
           )}
           {footer}
         </>
       }
-      onEndReached={stale ? undefined : loadMore}
+      onEndReached={stale || query?.isOffline ? undefined : loadMore}
       refreshing={refreshing}
       onRefresh={query?.refetch ? refresh : undefined}
       {...rest}

@@ -11,14 +11,25 @@ export function QueryFallback({ query }) {
   const online = useConnection((state) => state.online);
   const retry = { label: t('common.retry'), variant: 'dark', onPress: () => query.refetch() };
 
-  if (!online || query.fetchStatus === 'paused' || query.error?.reason === 'offline') {
+  if (!online || query.error?.reason === 'offline') {
     return (
-      <EmptyState icon="cloud-offline-outline" title={t('common.offlineTitle')} message={t('common.offlineHelp')} action={retry} />
+      <EmptyState
+        icon="cloud-offline-outline"
+        title={t('common.offlineTitle')}
+        message={t('common.offlineHelp')}
+        action={retry}
+      />
     );
   }
   if (!query.error) return <Loading />;
   return (
-    <EmptyState icon="alert-circle-outline" tone="bad" title={t('common.loadFailed')} message={errorText(query.error)} action={retry} />
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="bad"
+      title={t('common.loadFailed')}
+      message={errorText(query.error)}
+      action={retry}
+    />
   );
 }
 
@@ -30,7 +41,8 @@ export function StaleNotice({ query }) {
 }
 
 export function QueryState({ query, children }) {
-  if (query.data === undefined) return <QueryFallback query={query} />;
+  if (query.data === undefined || query.error?.status === 404)
+    return <QueryFallback query={query} />;
   return (
     <>
       <StaleNotice query={query} />

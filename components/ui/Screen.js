@@ -9,16 +9,34 @@ function Band({ style, children }) {
 }
 
 /** The app's frame keeps every screen clear of the status bar and the keyboard. */
-export function Screen({ scroll = true, wide, dark, header, headerExtra, top, footer, children, ...headerProps }) {
+export function Screen({
+  scroll = true,
+  wide,
+  dark,
+  header,
+  headerExtra,
+  top,
+  footer,
+  children,
+  ...headerProps
+}) {
   const clearance = useBottomClearance();
   return (
     <ColumnWidth value={wide ? sizes.wideColumn : sizes.column}>
       <Surface value={dark ? 'dark' : 'page'}>
         <View style={[styles.screen, dark && styles.dark]}>
-          {header === undefined ? <ScreenHeader {...headerProps}>{headerExtra}</ScreenHeader> : header}
+          {header === undefined ? (
+            <ScreenHeader {...headerProps}>{headerExtra}</ScreenHeader>
+          ) : (
+            header
+          )}
           {top ? <Band style={styles.top}>{top}</Band> : null}
           <BottomClearance value={footer ? 0 : clearance}>
-            {scroll ? <ScrollBody>{children}</ScrollBody> : <View style={styles.body}>{children}</View>}
+            {scroll ? (
+              <ScrollBody>{children}</ScrollBody>
+            ) : (
+              <View style={styles.body}>{children}</View>
+            )}
           </BottomClearance>
           {footer ? (
             <Band style={[styles.footer, { paddingBottom: space.md + clearance }]}>{footer}</Band>

@@ -17,7 +17,17 @@ function useGoBack() {
   return stacked ? () => navigation.goBack() : null;
 }
 
-export function ScreenHeader({ eyebrow, title, subtitle, back, backIcon, actions = [], left, right, children }) {
+export function ScreenHeader({
+  eyebrow,
+  title,
+  subtitle,
+  back,
+  backIcon,
+  actions = [],
+  left,
+  right,
+  children,
+}) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const onBack = typeof back === 'function' ? back : back !== false && goBack;
@@ -45,13 +55,21 @@ export function ScreenHeader({ eyebrow, title, subtitle, back, backIcon, actions
           <Row gap="md">
             {left}
             <View style={styles.titles}>
-              {eyebrow ? <Text variant="caption" color="onInkSecondary">{eyebrow}</Text> : null}
+              {eyebrow ? (
+                <Text variant="caption" color="onInkSecondary">
+                  {eyebrow}
+                </Text>
+              ) : null}
               {title ? (
                 <Text role="heading" aria-level={1} variant="title" color="onInk" numberOfLines={3}>
                   {title}
                 </Text>
               ) : null}
-              {subtitle ? <Text variant="caption" color="onInkSecondary">{subtitle}</Text> : null}
+              {subtitle ? (
+                <Text variant="caption" color="onInkSecondary">
+                  {subtitle}
+                </Text>
+              ) : null}
             </View>
             {right}
             {onBack ? null : buttons}

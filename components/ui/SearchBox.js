@@ -17,7 +17,16 @@ export function SearchBox({ label, value, onChange, onSubmit, ...rest }) {
       enterKeyHint="search"
       autoCorrect={false}
       maxLength={100}
-      right={value ? <IconButton icon="close-circle" color="secondary" label={t('common.clear')} onPress={() => onChange('')} /> : null}
+      right={
+        value ? (
+          <IconButton
+            icon="close-circle"
+            color="secondary"
+            label={t('common.clear')}
+            onPress={() => onChange('')}
+          />
+        ) : null
+      }
       {...rest}
     />
   );

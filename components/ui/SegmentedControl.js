@@ -8,7 +8,11 @@ import { Touchable } from './Touchable';
 export function SegmentedControl({ options, value, onChange, label }) {
   return (
     <View style={styles.track}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      >
         <View role="tablist" aria-label={label} style={styles.segments}>
           {options.map((option) => {
             const selected = option.value === value;
@@ -21,7 +25,11 @@ export function SegmentedControl({ options, value, onChange, label }) {
                 style={styles.target}
               >
                 <View style={[styles.segment, selected && styles.selected]}>
-                  <Text variant="caption" color={selected ? 'ink' : 'secondary'} style={styles.label}>
+                  <Text
+                    variant="caption"
+                    color={selected ? 'ink' : 'secondary'}
+                    style={styles.label}
+                  >
                     {option.label}
                   </Text>
                   {option.count > 0 && <CountBadge count={option.count} active={selected} />}

@@ -44,5 +44,10 @@ export function Stars({ value, onChange, label, size = 15 }) {
 
 const styles = StyleSheet.create({
   stars: { flexDirection: 'row', gap: 1 },
-  target: { width: sizes.touch, height: sizes.touch, alignItems: 'center', justifyContent: 'center' },
+  target: {
+    width: sizes.touch,
+    height: sizes.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -27,10 +27,18 @@ export function StepTracker({ steps, current }) {
             style={styles.step}
           >
             <Icon name={ICONS[state]} size={26} color={state === 'ahead' ? 'outline' : 'accent'} />
-            <Text variant={state === 'current' ? 'small' : 'caption'} color="ink" style={styles.words}>
+            <Text
+              variant={state === 'current' ? 'small' : 'caption'}
+              color="ink"
+              style={styles.words}
+            >
               {label}
             </Text>
-            {time ? <Text variant="caption" style={styles.words}>{time}</Text> : null}
+            {time ? (
+              <Text variant="caption" style={styles.words}>
+                {time}
+              </Text>
+            ) : null}
           </View>
         );
       })}

@@ -5,7 +5,16 @@ import { Row } from './Row';
 import { Text } from './Text';
 
 /** With `onLimit`, a press past `max` stays possible, so that the screen can say why it stops. */
-export function Stepper({ label, value, onChange, min = 0, max = Infinity, step = 1, format = String, onLimit }) {
+export function Stepper({
+  label,
+  value,
+  onChange,
+  min = 0,
+  max = Infinity,
+  step = 1,
+  format = String,
+  onLimit,
+}) {
   const { t } = useTranslation();
   return (
     <Row gap="xs">

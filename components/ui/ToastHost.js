@@ -15,7 +15,11 @@ function Message({ message, title, tone, icon, action, onPress, hide }) {
     return act();
   };
   return (
-    <View role={tone === 'bad' ? 'alert' : 'status'} pointerEvents={action || onPress ? 'auto' : 'none'} style={styles.toast}>
+    <View
+      role={tone === 'bad' ? 'alert' : 'status'}
+      pointerEvents={action || onPress ? 'auto' : 'none'}
+      style={styles.toast}
+    >
       <Box style={styles.content} {...(onPress && { onPress: hideThen(onPress) })}>
         <Icon name={icon ?? TONE_ICONS[tone]} size={22} color={tones[tone].text} />
         <View style={styles.texts}>
@@ -23,7 +27,9 @@ function Message({ message, title, tone, icon, action, onPress, hide }) {
           <Text>{message}</Text>
         </View>
       </Box>
-      {action ? <Button variant="link" label={action.label} onPress={hideThen(action.onPress)} /> : null}
+      {action ? (
+        <Button variant="link" label={action.label} onPress={hideThen(action.onPress)} />
+      ) : null}
     </View>
   );
 }

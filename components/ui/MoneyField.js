@@ -1,0 +1,5 @@
+import { NumberField } from './NumberField';
+
+export function MoneyField(props) {
+  return <NumberField prefix="TSh" {...props} />;
+}

@@ -1,0 +1,53 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Loading } from '../components/ui/Loading';
+import { Screen } from '../components/ui/Screen';
+import { useConnection } from '../store/connection';
+
+function Waiting({ failed, onRetry }) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={failed ? t('common.appName') : ' '}>
+      {failed ? (
+        <EmptyState
+          icon="cloud-offline-outline"
+          title={t('common.loadFailed')}
+          message={t('common.offlineHelp')}
+          action={{ label: t('common.retry'), onPress: onRetry }}
+        />
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
+}
+
+/** Unlike React.lazy, tries a failed download again: on request, and when the network is back. */
+export function lazyComponent(load, { silent } = {}) {
+  const cache = new Map();
+  const fetchModule = async () => cache.set('module', await load()).get('module');
+
+  return function Lazy(props) {
+    const [module, setModule] = useState(() => cache.get('module'));
+    const [failed, setFailed] = useState(false);
+    const [attempt, setAttempt] = useState(0);
+    const online = useConnection((state) => state.online);
+
+    useEffect(() => {
+      if (module) return;
+      fetchModule().then(setModule, (error) => {
+        console.warn(error);
+        setFailed(true);
+      });
+    }, [module, attempt, online]);
+
+    function retry() {
+      setFailed(false);
+      setAttempt(attempt + 1);
+    }
+
+    if (module) return <module.default {...props} />;
+    return silent ? null : <Waiting failed={failed} onRetry={retry} />;
+  };
+}

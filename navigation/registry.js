@@ -1,0 +1,65 @@
+import { accountRoutes } from './routes/account';
+import { bookingsRoutes } from './routes/bookings';
+import { driversRoutes } from './routes/drivers';
+import { emergencyRoutes } from './routes/emergency';
+import { garagesRoutes } from './routes/garages';
+import { historyRoutes } from './routes/history';
+import { papersRoutes } from './routes/papers';
+import { parkingRoutes } from './routes/parking';
+import { partsRoutes } from './routes/parts';
+import { providersRoutes } from './routes/providers';
+import { remindersRoutes } from './routes/reminders';
+import { shellRoutes } from './routes/shell';
+import { syncRoutes } from './routes/sync';
+import { vehiclesRoutes } from './routes/vehicles';
+
+export const ROLES = [
+  'owner',
+  'garage',
+  'mechanic',
+  'driver',
+  'yard',
+  'supplier',
+  'responder',
+  'admin',
+];
+
+const entries = [
+  ...accountRoutes,
+  ...vehiclesRoutes,
+  ...papersRoutes,
+  ...remindersRoutes,
+  ...historyRoutes,
+  ...garagesRoutes,
+  ...bookingsRoutes,
+  ...parkingRoutes,
+  ...partsRoutes,
+  ...driversRoutes,
+  ...emergencyRoutes,
+  ...providersRoutes,
+  ...syncRoutes,
+  ...shellRoutes,
+];
+
+export const screens = entries.filter((entry) => entry.name);
+export const overlays = entries.filter((entry) => entry.overlay);
+export const demoControls = entries.filter((entry) => entry.demoControl);
+
+export const screenNamed = (name) => screens.find((screen) => screen.name === name);
+
+const LAST = 1000;
+const orderOf = ({ tab }) => (tab.role === '*' ? LAST : tab.order);
+
+export const tabsOf = (role) =>
+  screens
+    .filter(({ tab }) => tab?.role === '*' || tab?.role === role)
+    .sort((a, b) => orderOf(a) - orderOf(b));
+
+/** The root stack's screen that holds a role's tabs. */
+export const tabsScreenOf = (role) => `${role}Tabs`;
+
+export const roleOfTabsScreen = (name) => ROLES.find((role) => tabsScreenOf(role) === name);
+
+/** What the screens offer to an owner's hub, `service` or `activity`. */
+export const hubLinks = (hub) =>
+  screens.filter((screen) => screen[hub]).map((screen) => ({ name: screen.name, ...screen[hub] }));
