@@ -7,6 +7,7 @@ import { queryClient, refreshLiveQueries } from '../store/queryClient';
 import { startRealtime } from '../store/realtime';
 import { sendRevocations } from '../store/revocations';
 import { refreshUser, useAccountId, watchSession } from '../store/session';
+import { watchRecords } from '../store/vehicleRecords';
 
 /** Starts the session, the connection and the events. Tests pass a scripted `realtime` transport. */
 export function DataProvider({ realtime = openSocket, children }) {
@@ -14,6 +15,7 @@ export function DataProvider({ realtime = openSocket, children }) {
   const connected = useConnection(({ online, foreground }) => online && foreground);
 
   useEffect(() => watchConnection(), []);
+  useEffect(() => watchRecords(), []);
   useEffect(() => watchSession(), []);
 
   useEffect(() => {

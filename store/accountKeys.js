@@ -3,3 +3,6 @@ export const accountPrefix = (userId) => `account/${userId}/`;
 
 /** Unsent edits: the only entries that outlive a sign-out. */
 export const queuePrefix = (userId) => `${accountPrefix(userId)}queue/`;
+
+/** Held, across tabs, by whoever changes the account's stored records. */
+export const accountLock = (userId) => `account/${userId}`;

@@ -1,0 +1,41 @@
+import { useShallow } from 'zustand/react/shallow';
+import { currentRecords, useRecordState } from '../store/vehicleRecords';
+
+const thenSync =
+  (action) =>
+  async (...details) => {
+    const { store, sync } = currentRecords();
+    const result = await store[action](...details);
+    sync();
+    return result;
+  };
+
+const actions = {
+  save: thenSync('save'),
+  retry: thenSync('retry'),
+  discard: thenSync('discard'),
+  moveToVehicle: thenSync('moveToVehicle'),
+};
+
+export const useRecordEdits = () => actions;
+
+/** Every edit that the server has not applied, oldest first, each with its `state`. */
+export const useUnsentEdits = () => useRecordState(({ edits }) => edits);
+
+const WORST_FIRST = ['refused', 'waiting', 'pending'];
+
+/** How a record, with its pages or receipts, stands: `synced`, `pending`, `waiting` or `refused`. */
+export function useSyncState(recordId) {
+  return useRecordState(
+    useShallow(({ edits }) => {
+      const own = edits.filter(({ recordId: id, fields }) =>
+        [id, fields.documentId, fields.serviceRecordId].includes(recordId ?? ''),
+      );
+      const worst = WORST_FIRST.map((state) => own.find((edit) => edit.state === state)).find(
+        Boolean,
+      );
+      const { reason, fields } = worst?.refusal ?? {};
+      return { state: worst?.state ?? 'synced', reason, fields };
+    }),
+  );
+}

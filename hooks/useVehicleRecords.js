@@ -1,0 +1,40 @@
+import { useShallow } from 'zustand/react/shallow';
+import { useConnection } from '../store/connection';
+import { currentRecords, useRecordState } from '../store/vehicleRecords';
+
+const isDeleted = ({ vehicle }) => Boolean(vehicle.deletedAt);
+const refetch = async () => currentRecords().sync();
+
+/** The VehicleRecord of each vehicle that is not deleted, own or shared, with unsent edits applied. */
+export const useVehicleRecords = () =>
+  useRecordState(useShallow(({ records }) => records.filter((one) => !isDeleted(one))));
+
+export const useDeletedVehicleRecords = () =>
+  useRecordState(useShallow(({ records }) => records.filter(isDeleted)));
+
+/** One VehicleRecord, also of a deleted vehicle; undefined when the device has none. */
+export const useVehicleRecord = (vehicleId) =>
+  useRecordState(({ records }) => records.find(({ vehicle }) => vehicle.id === vehicleId));
+
+/** `[{ vehicleId, until }]` for other people's vehicles. */
+export const useSharedVehicles = () => useRecordState(({ shared }) => shared);
+
+/** `isLoading` and `error` are set only while there is nothing to show. */
+export function useRecordsStatus() {
+  const online = useConnection((connection) => connection.online);
+  return useRecordState(
+    useShallow(({ records, hasPapers, hasHistory, caughtUp, syncing, problem, storageFull }) => {
+      const isUnknown = records.length === 0 && !caughtUp;
+      return {
+        isLoading: !hasPapers || (isUnknown && online && !problem),
+        error: isUnknown ? problem : null,
+        hasHistory,
+        caughtUp,
+        syncing,
+        problem,
+        storageFull,
+        refetch,
+      };
+    }),
+  );
+}

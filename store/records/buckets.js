@@ -1,0 +1,46 @@
+// How a VehicleRecord is cut into storage entries. Android allows 2 MB an entry and 6 MB in all, so
+// history is spread over several entries, and field names are written once for each of them.
+import { RESOURCES, RESOURCE_NAMES } from '../../domain/records/resources.js';
+
+export const PAPERS_BUCKET = 'papers';
+const HISTORY_RESOURCES = ['service-records', 'receipts', 'odometer-readings'];
+
+/** History goes by the last digit of its id, which gives sixteen entries of about one size. */
+export const bucketOf = (resource, id) =>
+  HISTORY_RESOURCES.includes(resource) ? `history-${id.at(-1)}` : PAPERS_BUCKET;
+
+export function recordsOf(vehicleRecord, resource) {
+  if (resource !== 'vehicles') return vehicleRecord[RESOURCES[resource].list];
+  return vehicleRecord.vehicle ? [vehicleRecord.vehicle] : [];
+}
+
+export function withRecords(vehicleRecord, resource, records) {
+  if (resource === 'vehicles') return { ...vehicleRecord, vehicle: records[0] ?? null };
+  return { ...vehicleRecord, [RESOURCES[resource].list]: records };
+}
+
+/** `[resource, columns, rows]` for each shape of record in the bucket. */
+export function packBucket(vehicleRecord, bucket) {
+  const tables = new Map();
+  for (const resource of RESOURCE_NAMES) {
+    for (const record of recordsOf(vehicleRecord, resource)) {
+      if (bucketOf(resource, record.id) !== bucket) continue;
+      const columns = Object.keys(record).filter((name) => name !== 'vehicleId');
+      const shape = `${resource} ${columns}`;
+      if (!tables.has(shape)) tables.set(shape, [resource, columns, []]);
+      tables.get(shape)[2].push(columns.map((name) => record[name]));
+    }
+  }
+  return [...tables.values()];
+}
+
+/** A bucket's records, in the form of the changes that a pull brings. */
+export function unpackBucket(vehicleId, tables) {
+  return tables.flatMap(([resource, columns, rows]) =>
+    rows.map((row) => {
+      const record = resource === 'vehicles' ? {} : { vehicleId };
+      columns.forEach((name, index) => (record[name] = row[index]));
+      return { resource, id: record.id, vehicleId, record };
+    }),
+  );
+}

@@ -1,0 +1,191 @@
+import { RESOURCES } from '../../domain/records/resources.js';
+import { millisOf } from '../../domain/time.js';
+import { accountPrefix } from '../accountKeys.js';
+import { PAPERS_BUCKET, bucketOf, packBucket, unpackBucket } from './buckets.js';
+import { createReplica, isSameValue } from './createReplica.js';
+import { readEntries } from './readEntries.js';
+
+/** Raise this when the cache's layout changes: it is then pulled again, and the queue is untouched. */
+const FORMAT = 1;
+const ENTRIES_PER_READ = 100;
+const NO_POSITION = { cursor: null, shared: [], endedShares: [], caughtUp: false };
+
+const isPapers = (name) => name.endsWith(PAPERS_BUCKET);
+const isHistory = (name) => !isPapers(name);
+const entryOf = ({ vehicleId, resource, id }) => `${vehicleId}/${bucketOf(resource, id)}`;
+const recordKey = ({ resource, id }) => `${resource}/${id}`;
+
+/** The device's copy of what the server holds, and how far the pull has come. */
+export function createCache({ accountId, storage, newId }) {
+  const anyFormatPrefix = `${accountPrefix(accountId)}cache/`;
+  const prefix = `${anyFormatPrefix}${FORMAT}/`;
+  const headKey = `${prefix}head`;
+  const keyOf = (name) => prefix + name;
+
+  const replica = createReplica();
+  const unwritten = new Set();
+  let stored = new Set();
+  let position = NO_POSITION;
+  let writtenPosition = position;
+  let revision = null;
+  // While pulling from the start over an old copy: the records that the server has not yet named.
+  let unconfirmed = null;
+
+  const readHead = () => storage.get(headKey).catch(() => null);
+  const change = (changes) => replica.apply(changes).forEach((one) => unwritten.add(entryOf(one)));
+
+  async function readBuckets(names) {
+    const changes = [];
+    for (let start = 0; start < names.length; start += ENTRIES_PER_READ) {
+      const some = names.slice(start, start + ENTRIES_PER_READ);
+      (await readEntries(storage, some.map(keyOf))).forEach((tables, index) => {
+        if (!tables) return stored.delete(some[index]);
+        stored.add(some[index]);
+        return changes.push(unpackBucket(some[index].split('/')[0], tables));
+      });
+    }
+    const found = changes.flat();
+    const wanted = new Set(names);
+    const present = new Set(found.map(recordKey));
+    const absent = (one) => wanted.has(entryOf(one)) && !present.has(recordKey(one));
+    replica.apply([...replica.removals().filter(absent), ...found]);
+  }
+
+  function adopt(head) {
+    const isWhole = head && stored.size >= head.entries;
+    position = { ...NO_POSITION, ...head?.position, ...(!isWhole && { cursor: null }) };
+    writtenPosition = position;
+    revision = head?.revision ?? null;
+    unconfirmed = null;
+  }
+
+  /** Papers are read first and reported through `onPapers`: they are what a checkpoint needs. */
+  async function load(onPapers = () => {}) {
+    const [head, keys] = await Promise.all([readHead(), storage.keys(anyFormatPrefix)]);
+    const found = keys
+      .filter((key) => key.startsWith(prefix) && key !== headKey)
+      .map((key) => key.slice(prefix.length));
+    const names = [...new Set([...found, ...stored, ...unwritten])];
+    stored = new Set();
+    unwritten.clear();
+    await readBuckets(names.filter(isPapers));
+    position = { ...NO_POSITION, ...head?.position };
+    onPapers();
+    await readBuckets(names.filter(isHistory));
+    adopt(head);
+    await storage.removeMany(keys.filter((key) => !key.startsWith(prefix)));
+  }
+
+  /** Takes in what another tab has written. Returns whether there was anything. */
+  async function refresh() {
+    const head = await readHead();
+    if ((head?.revision ?? null) === revision) return false;
+    if (head && head.previous === revision && unwritten.size === 0) {
+      await readBuckets(head.changed);
+      adopt(head);
+    } else {
+      await load();
+    }
+    return true;
+  }
+
+  async function writeBuckets(names) {
+    const packed = names.map((name) => {
+      const [vehicleId, bucket] = name.split('/');
+      const vehicleRecord = replica.byVehicle.get(vehicleId);
+      return [name, vehicleRecord ? packBucket(vehicleRecord, bucket) : []];
+    });
+    const emptied = packed.filter(([, tables]) => tables.length === 0).map(([name]) => name);
+    const filled = packed.filter(([, tables]) => tables.length > 0);
+    await storage.removeMany(emptied.map(keyOf));
+    emptied.forEach((name) => stored.delete(name));
+    await storage.setMany(filled.map(([name, tables]) => [keyOf(name), tables]));
+    filled.forEach(([name]) => stored.add(name));
+  }
+
+  /** The cursor is written last, so that a write cut short is only pulled again. False if no need. */
+  async function write() {
+    if (unwritten.size === 0 && isSameValue(position, writtenPosition)) return false;
+    const changed = [...unwritten];
+    await writeBuckets(changed.filter(isPapers));
+    await writeBuckets(changed.filter(isHistory));
+    const head = {
+      position: unconfirmed ? { ...position, cursor: null } : position,
+      entries: stored.size,
+      revision: newId(),
+      previous: revision,
+      changed,
+    };
+    await storage.set(headKey, head);
+    unwritten.clear();
+    revision = head.revision;
+    writtenPosition = position;
+    return true;
+  }
+
+  function takePage({ changes, cursor, more, shared }) {
+    if (!position.cursor) {
+      const old = replica.removals();
+      unconfirmed = old.length > 0 ? new Map(old.map((one) => [recordKey(one), one])) : null;
+    }
+    const known = changes.filter(({ resource }) => resource in RESOURCES);
+    known.forEach((one) => unconfirmed?.delete(recordKey(one)));
+    change(known);
+
+    const erased = known.filter(({ resource, record }) => resource === 'vehicles' && !record);
+    const unshared = [...replica.byVehicle]
+      .filter(([, { vehicle }]) => shared && vehicle && vehicle.ownerId !== accountId)
+      .filter(([id]) => !shared.some(({ vehicleId }) => vehicleId === id));
+    change(replica.removals([...erased.map(({ id }) => id), ...unshared.map(([id]) => id)]));
+    if (unconfirmed && !more) {
+      change([...unconfirmed.values()]);
+      unconfirmed = null;
+    }
+    position = {
+      ...position,
+      cursor,
+      shared: shared ?? position.shared,
+      caughtUp: position.caughtUp || !more,
+    };
+  }
+
+  const endedShares = (now) =>
+    position.shared
+      .filter(({ until }) => until && millisOf(until) <= now)
+      .map(({ vehicleId }) => vehicleId);
+
+  function dropEndedShares(now) {
+    const ended = endedShares(now);
+    change(replica.removals(ended));
+    // A share that this phone's clock ended may go on for the server, which then sends only news.
+    const resumed = position.shared.some(
+      ({ vehicleId }) => position.endedShares.includes(vehicleId) && !ended.includes(vehicleId),
+    );
+    position = { ...position, endedShares: ended, ...(resumed && { cursor: null }) };
+  }
+
+  /** Gives up stored history, which the server can send again, to make room for an edit. */
+  async function evictHistory() {
+    const names = [...stored].filter(isHistory);
+    await storage.removeMany(names.map(keyOf));
+    for (const name of names) {
+      stored.delete(name);
+      unwritten.add(name);
+    }
+  }
+
+  return {
+    byVehicle: replica.byVehicle,
+    position: () => position,
+    /** False until a pull has come to its end, so that some records may still be missing. */
+    isWhole: () => position.caughtUp && Boolean(position.cursor) && !unconfirmed,
+    restartPull: () => void (position = { ...position, cursor: null }),
+    load,
+    refresh,
+    write,
+    takePage,
+    endedShares,
+    dropEndedShares,
+    evictHistory,
+  };
+}

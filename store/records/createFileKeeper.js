@@ -1,0 +1,94 @@
+import { HOUR, dateInTanzania } from '../../domain/time.js';
+import { ApiError } from '../../utils/ApiError.js';
+import { fileNameOf, isQueuedFile, isQueuedUrl, queuedAt } from './fileNames.js';
+
+const urlsOf = ({ fileUrl, previews }) => [...(previews ?? []), ...(fileUrl ? [fileUrl] : [])];
+
+/** The pages of current papers first, then their PDF originals, then expired papers. */
+function paperUrls(vehicleRecords, today) {
+  const ranks = [[], [], []];
+  for (const { vehicle, documents, documentPages } of vehicleRecords) {
+    if (vehicle.deletedAt) continue;
+    const expired = new Set(
+      documents.filter(({ expiryDate }) => expiryDate && expiryDate < today).map(({ id }) => id),
+    );
+    for (const page of [...documents, ...documentPages]) {
+      for (const url of urlsOf(page)) {
+        const isOriginal = url === page.fileUrl && page.previews?.length > 0;
+        ranks[expired.has(page.documentId ?? page.id) ? 2 : Number(isOriginal)].push(url);
+      }
+    }
+  }
+  return ranks.flat().filter((url) => !isQueuedUrl(url));
+}
+
+function namesInUse(vehicleRecords, edits) {
+  const urls = [
+    ...vehicleRecords.flatMap(({ documents, documentPages, receipts }) =>
+      [...documents, ...documentPages, ...receipts].flatMap(urlsOf),
+    ),
+    ...edits.flatMap(({ fields, file }) => [
+      ...urlsOf(fields),
+      ...urlsOf({ fileUrl: file?.uploaded?.url, previews: file?.uploaded?.previews }),
+    ]),
+  ];
+  return new Set(urls.map(fileNameOf));
+}
+
+/** Keeps the device's files in step with its records: each is downloaded once, and goes with them. */
+export function createFileKeeper({ accountId, files, transport, withLock, now, isClosed }) {
+  // Files opened since the start that no record has named, such as the photo of a spare part.
+  const visitors = new Set();
+  const unavailable = new Set();
+  let inUse = new Set();
+  let lastDownloadPass = Promise.resolve();
+
+  /** Resolves to the name of the file at `url`, once it is on the device. */
+  async function ensure(url) {
+    const name = fileNameOf(url);
+    if (!inUse.has(name)) visitors.add(name);
+    if (await files.has(name)) return name;
+    if (isQueuedUrl(url)) throw new ApiError({ reason: 'file_lost' });
+    await withLock(`file-download/${accountId}/${name}`, async () => {
+      if (await files.has(name)) return;
+      const { bytes, type } = await transport.download(url);
+      if (isClosed()) throw new ApiError({ reason: 'signed_out' });
+      await files.write(name, bytes, type).catch(() => {
+        throw new ApiError({ reason: 'storage_full' });
+      });
+    });
+    return name;
+  }
+
+  async function downloadMissing(vehicleRecords) {
+    const present = new Set(await files.names());
+    for (const url of paperUrls(vehicleRecords, dateInTanzania(now()))) {
+      if (isClosed()) return;
+      if (present.has(fileNameOf(url)) || unavailable.has(url)) continue;
+      await ensure(url).catch((error) => {
+        if (error.status === 403 || error.status === 404) unavailable.add(url);
+        else if (error.status !== 500) throw error;
+      });
+    }
+  }
+
+  function downloadPapers(currentRecords) {
+    const pass = lastDownloadPass.then(() => downloadMissing(currentRecords()));
+    lastDownloadPass = pass.catch(() => {});
+    return pass;
+  }
+
+  async function clearUnused(vehicleRecords, edits, { queueIsWhole }) {
+    inUse = namesInUse(vehicleRecords, edits);
+    inUse.forEach((name) => visitors.delete(name));
+    for (const name of await files.names()) {
+      // A fresh file may belong to an edit that another tab is about to write.
+      const isSpared = isQueuedFile(name)
+        ? !queueIsWhole || now() - queuedAt(name) < HOUR
+        : visitors.has(name);
+      if (!inUse.has(name) && !isSpared) await files.remove(name);
+    }
+  }
+
+  return { ensure, downloadPapers, clearUnused };
+}

@@ -1,0 +1,25 @@
+import { TRANSFER_TIMEOUT_MS } from '../../utils/createApiClient.js';
+
+// A full page of changes over a 2G link takes longer than an ordinary request may.
+const SYNC_TIMEOUT_MS = 60_000;
+
+/** The record store's requests. With `accountId`, they are never sent as another account. */
+export function createTransport(api, accountId) {
+  const transfer = { accountId, timeout: TRANSFER_TIMEOUT_MS };
+  return {
+    async sync(body) {
+      return (await api.post('/me/sync', body, { accountId, timeout: SYNC_TIMEOUT_MS })).data;
+    },
+    async upload(formPart, { path = '/files', params } = {}) {
+      const form = new FormData();
+      form.append('file', formPart);
+      // Unless told, axios labels a form as url-encoded on phones. The platform adds the boundary.
+      const headers = { 'Content-Type': 'multipart/form-data' };
+      return (await api.post(path, form, { ...transfer, params, headers })).data;
+    },
+    async download(path, { params } = {}) {
+      const answer = await api.get(path, { ...transfer, params, responseType: 'arraybuffer' });
+      return { bytes: new Uint8Array(answer.data), type: answer.headers['content-type'] };
+    },
+  };
+}

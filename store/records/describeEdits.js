@@ -1,0 +1,26 @@
+import { plateHolder } from './draftEdits.js';
+import { findRecord } from './overlay.js';
+import { findBlockers } from './queueRules.js';
+
+/** The queue as screens see it: each edit is `pending`, `waiting` for a refused one, or `refused`. */
+export function describeEdits(edits, vehicleRecords) {
+  const blockers = findBlockers(edits);
+  const blockerKeys = [...blockers.values()].map(({ key }) => key);
+
+  function describeRefusal({ key, resource, action, recordId, vehicleId, refusal }) {
+    const shown = vehicleRecords.find(({ vehicle }) => vehicle.id === vehicleId);
+    const isTwin = shown && action === 'create' && refusal.reason === 'plate_taken';
+    const isShown = shown && !shown.vehicle.deletedAt && findRecord(shown, resource, recordId);
+    return {
+      state: 'refused',
+      waitingCount: blockerKeys.filter((blocker) => blocker === key).length,
+      correctable: Boolean(isShown) && (action === 'create' || action === 'update'),
+      existingVehicleId: isTwin ? plateHolder(vehicleRecords, shown.vehicle)?.id : undefined,
+    };
+  }
+
+  return edits.map((edit) => {
+    if (edit.refusal) return { ...edit, ...describeRefusal(edit) };
+    return { ...edit, state: blockers.has(edit.key) ? 'waiting' : 'pending' };
+  });
+}

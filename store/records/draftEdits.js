@@ -1,0 +1,84 @@
+// Turns what a form saves into queued edits, or throws the Refusal that the server would give.
+import { parseEditFields } from '../../domain/records/applyEdit.js';
+import { emptyVehicleRecord } from '../../domain/records/resources.js';
+import { conflict, invalid, notFound } from '../../domain/refusal.js';
+import { toInstant } from '../../domain/time.js';
+import { isSameValue } from './createReplica.js';
+import { isQueuedUrl, queuedFileName, queuedUrl } from './fileNames.js';
+import { findRecord, withEdit } from './overlay.js';
+
+/** The owner's other vehicle, not deleted, that has this one's plate. */
+export const plateHolder = (vehicleRecords, { id, ownerId, plate }) =>
+  vehicleRecords
+    .map(({ vehicle }) => vehicle)
+    .find(
+      (one) => one.id !== id && !one.deletedAt && one.ownerId === ownerId && one.plate === plate,
+    );
+
+function locate(vehicleRecords, { resource, action, recordId, fields }) {
+  if (action === 'create' && resource === 'vehicles') {
+    return (
+      vehicleRecords.find(({ vehicle }) => vehicle.id === recordId) ?? emptyVehicleRecord(null)
+    );
+  }
+  // A derived reminder is found through its source.
+  const places = resource === 'reminders' ? [resource, 'documents', 'vehicles'] : [resource];
+  const found = vehicleRecords.find((one) =>
+    action === 'create'
+      ? one.vehicle.id === fields.vehicleId
+      : places.some((place) => findRecord(one, place, recordId)),
+  );
+  if (!found) throw action === 'create' ? notFound() : conflict('deleted');
+  return found;
+}
+
+function ownFields({ action, before }, parsed, current, file) {
+  // A form may hand back the address of a queued file, which only this device knows.
+  const isBorrowed = ([name, value]) => name === 'fileUrl' && !file && isQueuedUrl(value);
+  const entries = Object.entries(parsed);
+  if (action === 'create') {
+    if (entries.some(isBorrowed)) throw invalid({ fileUrl: 'file_required' });
+    return parsed;
+  }
+  const shown = before ?? current ?? {};
+  return Object.fromEntries(
+    entries.filter((entry) => !isBorrowed(entry) && !isSameValue(entry[1], shown[entry[0]])),
+  );
+}
+
+/** Enough to name the edit in a list, even when its record is gone. */
+function summary({ vehicle }, { title, description, preset, type, date } = {}) {
+  const name = (title ?? description)?.slice(0, 80);
+  return { plate: vehicle.plate, name, preset, type, date };
+}
+
+/** For each request `{ edit, picked, record }`: what to queue, the file to keep, and the outcome. */
+export function draftEdits(vehicleRecords, requests, { userId, now, newId }) {
+  let shown = vehicleRecords;
+  return requests.map((request) => {
+    const { resource, action, recordId = newId(), file: picked } = request;
+    const file = picked ? { name: queuedFileName(now, newId()), type: picked.type } : undefined;
+    const given = { ...request.fields, ...(file && { fileUrl: queuedUrl(file.name) }) };
+    const parsed = parseEditFields({ resource, action, fields: given });
+    const before = locate(shown, { resource, action, recordId, fields: parsed });
+    const current = findRecord(before, resource, recordId);
+    const fields = ownFields(request, parsed, current, file);
+
+    const edit = { resource, action, recordId, fields, file, madeAt: toInstant(now) };
+    const after = withEdit(before, edit, userId);
+    const claimsPlate = resource === 'vehicles' && (action === 'restore' || 'plate' in fields);
+    if (claimsPlate && plateHolder(shown, after.vehicle)) {
+      throw conflict('plate_taken', { fields: { plate: 'plate_taken' } });
+    }
+    shown = [...shown.filter((one) => one !== before), after];
+
+    const record = findRecord(after, resource, recordId);
+    const key = newId();
+    const about = summary(after, record ?? current);
+    return {
+      edit: { key, id: key, ...edit, vehicleId: after.vehicle.id, about },
+      picked,
+      record: record ?? null,
+    };
+  });
+}

@@ -1,0 +1,102 @@
+// One run of the sync: upload, send and pull until nothing is left to do, or a request fails.
+import { MAX_EDITS_PER_SYNC } from '../../domain/records/applyEdit.js';
+import { isUnanswered } from '../../utils/ApiError.js';
+import { fileNameOf } from './fileNames.js';
+import { findBlockers, settle } from './queueRules.js';
+
+const needsUpload = ({ file }) => Boolean(file) && !file.uploaded;
+/** A verdict on what was sent, as opposed to trouble that passes. */
+const isVerdict = ({ status, reason }) =>
+  [400, 403, 409, 413, 415, 422].includes(status) && reason !== 'server_unavailable';
+
+function toWire({ id, resource, action, recordId, fields, file }) {
+  const sent = file ? { ...fields, fileUrl: file.uploaded.url } : fields;
+  return { id, resource, action, recordId, fields: sent };
+}
+
+export async function exchange(device) {
+  const { cache, queue, files, transport, applied, newId } = device;
+  const { locked, writeQueue, writeCache } = device;
+  const isApplied = ({ id }) => applied.has(id);
+  // Edits whose upload failed for a passing reason: the others go on without them.
+  const postponed = new Map();
+  const uploadedOnce = new Set();
+  let batchSize = MAX_EDITS_PER_SYNC;
+  let mustPull = true;
+
+  function plan() {
+    const isStopped = (edit) => edit.refusal || postponed.has(edit.key);
+    const blockers = findBlockers(queue.edits(), isStopped);
+    const ready = queue
+      .edits()
+      .filter((edit) => !isApplied(edit) && !isStopped(edit) && !blockers.has(edit.key));
+    return { ready, cursor: cache.position().cursor };
+  }
+
+  const refuse = ({ id }, { reason, fields, params }) =>
+    locked(() => {
+      const results = [{ id, status: 'refused', reason, fields, params }];
+      return writeQueue(settle(queue.edits(), results, { isApplied, newId }));
+    });
+
+  async function upload(edit) {
+    const { name, type } = edit.file;
+    if (uploadedOnce.has(edit.key + name)) return refuse(edit, { reason: 'file_missing' });
+    if (!(await files.has(name))) return refuse(edit, { reason: 'file_lost' });
+    let uploaded;
+    try {
+      uploaded = await transport.upload(await files.formPart(name, type));
+    } catch (error) {
+      if (isVerdict(error)) return refuse(edit, error);
+      if (error.status === 401) throw error;
+      // Without a network, the next request ends the run.
+      if (isUnanswered(error) && postponed.size > 0) throw error;
+      return postponed.set(edit.key, error);
+    }
+    uploadedOnce.add(edit.key + name);
+    return locked(async () => {
+      const withUrl = (one) =>
+        one.file?.name === name ? { ...one, file: { ...one.file, uploaded } } : one;
+      await writeQueue(queue.edits().map(withUrl));
+      // With no room for the copy, the file is simply downloaded like any other.
+      await files.copy(name, fileNameOf(uploaded.url)).catch(() => {});
+    });
+  }
+
+  async function takeAnswer(answer, cursor) {
+    answer.results.forEach(({ id, status }) => status === 'applied' && applied.add(id));
+    // Without Web Locks another tab may have pulled meanwhile, and this page would be a step back.
+    const isCurrent = cache.position().cursor === cursor;
+    if (isCurrent) {
+      cache.takePage(answer);
+      await writeCache();
+    }
+    mustPull = !isCurrent || Boolean(answer.more) || !cache.position().cursor;
+    const next = settle(queue.edits(), answer.results, { isApplied, newId });
+    await writeQueue(mustPull ? next : next.filter((edit) => !isApplied(edit)));
+    if (!mustPull) applied.clear();
+  }
+
+  async function send(batch, cursor) {
+    let answer;
+    try {
+      answer = await transport.sync({ ...(cursor && { cursor }), edits: batch.map(toWire) });
+    } catch (error) {
+      if (error.reason === 'bad_cursor' && cursor) return locked(cache.restartPull);
+      if (!isVerdict(error) || batch.length === 0) throw error;
+      // One edit that spoils the whole request must not hold up the rest for ever.
+      batchSize = Math.ceil(batch.length / 2);
+      return batch.length === 1 && refuse(batch[0], error);
+    }
+    return locked(() => takeAnswer(answer, cursor));
+  }
+
+  for (;;) {
+    const { ready, cursor } = await locked(plan);
+    if (ready.length === 0 && !mustPull) break;
+    const firstUpload = ready.findIndex(needsUpload);
+    const count = firstUpload < 0 ? batchSize : Math.min(firstUpload, batchSize);
+    await (count === 0 ? upload(ready[0]) : send(ready.slice(0, count), cursor));
+  }
+  if (postponed.size > 0) throw [...postponed.values()][0];
+}
