@@ -26,8 +26,7 @@ module.exports = async () => {
   config.resolver.assetExts.push('woff2');
   config.resolver.blockList.push(...notAppSource);
   config.resolver.resolveRequest = (context, name, platform) => {
-    const { originModulePath: importer, dev } = context;
-    const filePath = findReplacement({ name, importer, platform, dev });
+    const filePath = findReplacement({ name, platform, dev: context.dev });
     return context.resolveRequest(context, filePath ?? name, platform);
   };
   config.transformer.getTransformOptions = async () => ({

@@ -18,10 +18,7 @@ const inWebReleases = {
  * The file that a release bundle takes in place of an import, if there is one.
  * Development keeps the originals, so that a newly used icon shows without a restart.
  */
-export function findReplacement({ name, importer, platform, dev }) {
+export function findReplacement({ name, platform, dev }) {
   const replacements = platform === 'web' ? inWebReleases : inPhoneReleases;
-  if (dev || !Object.hasOwn(replacements, name)) return undefined;
-  const file = inRoot(replacements[name]);
-  // A replacement may wrap the original.
-  return file === importer ? undefined : file;
+  return !dev && Object.hasOwn(replacements, name) ? inRoot(replacements[name]) : undefined;
 }
