@@ -1,0 +1,32 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readConfig } from './config.js';
+
+test('the defaults are safe', () => {
+  const { host, databaseUrl, trustedProxies, smsCountries, demo } = readConfig({ HOST: '' });
+  assert.deepEqual(
+    [host, databaseUrl, trustedProxies, smsCountries, demo],
+    ['127.0.0.1', undefined, undefined, ['TZ'], false],
+  );
+});
+
+test('each bad setting is named, and its value is not repeated', () => {
+  const environment = { PORT: 'eighty', DATABASE_URL: 'mysql://u:hunter2@db', LOG_LEVEL: 'loud' };
+  assert.throws(
+    () => readConfig(environment),
+    ({ message }) =>
+      Object.keys(environment).every((name) => message.includes(name)) &&
+      !message.includes('hunter2'),
+  );
+  assert.throws(() => readConfig({ SMTP_URL: 'smtp://127.0.0.1' }), /MAIL_FROM/);
+});
+
+test('the demo opens no stored data and no real sender', () => {
+  const environment = {
+    DATABASE_URL: 'postgres://127.0.0.1/x',
+    KANNEL_URL: 'http://127.0.0.1',
+    SMTP_URL: 'smtp://127.0.0.1',
+  };
+  const { databaseUrl, kannelUrl, smtpUrl } = readConfig(environment, { demo: true });
+  assert.deepEqual([databaseUrl, kannelUrl, smtpUrl], [undefined, undefined, undefined]);
+});
