@@ -10,7 +10,10 @@ export function useLanguageReady() {
   useEffect(() => {
     restoreLanguage().then(
       () => setReady(true),
-      () => setTimeout(setAttempt, RETRY_MS, attempt + 1),
+      (error) => {
+        console.warn(error);
+        setTimeout(setAttempt, RETRY_MS, attempt + 1);
+      },
     );
   }, [attempt]);
   return ready;

@@ -1,29 +1,31 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
 /** Asks before the screen is left by any way back, or its browser tab is closed. */
-export function useLeaveGuard({ shouldAsk, ask }) {
+export function useLeaveGuard(guard) {
   const navigation = useContext(NavigationContext);
-
-  const onRemove = useEffectEvent(async (event) => {
-    if (!shouldAsk()) return;
-    event.preventDefault();
-    if (await ask()) navigation.dispatch(event.data.action);
-  });
-  const onUnload = useEffectEvent((event) => {
-    if (shouldAsk()) event.preventDefault();
+  const latest = useRef(guard);
+  useEffect(() => {
+    latest.current = guard;
   });
 
   useEffect(
-    () => navigation?.addListener('beforeRemove', (event) => onRemove(event)),
+    () =>
+      navigation?.addListener('beforeRemove', async (event) => {
+        if (!latest.current.shouldAsk()) return;
+        event.preventDefault();
+        if (await latest.current.ask()) navigation.dispatch(event.data.action);
+      }),
     [navigation],
   );
 
   useEffect(() => {
     if (Platform.OS !== 'web') return undefined;
-    const listener = (event) => onUnload(event);
-    window.addEventListener('beforeunload', listener);
-    return () => window.removeEventListener('beforeunload', listener);
+    const warn = (event) => {
+      if (latest.current.shouldAsk()) event.preventDefault();
+    };
+    window.addEventListener('beforeunload', warn);
+    return () => window.removeEventListener('beforeunload', warn);
   }, []);
 }

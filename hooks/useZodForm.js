@@ -21,6 +21,8 @@ function resolveWith(schema) {
 
 /** react-hook-form's methods, plus `submit`, `busy`, `error`, `confirmDiscard` and `allowLeave`. */
 export function useZodForm({ schema, defaults, onSubmit, guard = true }) {
+  // react-hook-form changes its errors in place, which the React Compiler would not notice.
+  'use no memo';
   const { t } = useTranslation();
   const form = useForm({ defaultValues: defaults, resolver: resolveWith(schema) });
   const { isDirty, errors } = useFormState({ control: form.control });

@@ -23,7 +23,7 @@ function Label({ selected, children }) {
       color={selected ? 'accentText' : 'secondary'}
       numberOfLines={1}
       maxFontSizeMultiplier={1.15}
-      style={!selected && styles.resting}
+      style={[styles.label, !selected && styles.resting]}
     >
       {children}
     </Text>
@@ -116,6 +116,7 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingBottom: space.md,
   },
+  label: { letterSpacing: -0.3 },
   resting: { fontFamily: fonts.medium },
   emergency: {
     minWidth: 68,

@@ -1,4 +1,5 @@
 import {
+  findFocusedRoute,
   getActionFromState,
   getPathFromState,
   getStateFromPath,
@@ -25,7 +26,10 @@ const config = {
 function readPath(path) {
   const ownPath = path.replace(/^\/?app(?=$|[/?])/, '');
   // The bare address leads to the first tab of whichever role is active.
-  return /^\/?$/.test(ownPath) ? undefined : getStateFromPath(ownPath, config);
+  const state = /^\/?$/.test(ownPath) ? undefined : getStateFromPath(ownPath, config);
+  // A remembered path would go back into the address bar without its base.
+  if (state) delete findFocusedRoute(state).path;
+  return state;
 }
 
 /** The role whose tabs show this tab, unless the user does not hold it. */

@@ -110,6 +110,6 @@ const styles = StyleSheet.create({
   titles: { flex: 1, gap: 2 },
   close: { marginRight: -space.md, alignSelf: 'flex-start' },
   body: { flexGrow: 0 },
-  content: { gap: space.md, paddingTop: space.sm, paddingBottom: space.xs },
+  content: { gap: space.md, paddingTop: space.md, paddingBottom: space.xs },
   footer: { gap: space.sm, paddingTop: space.md },
 });

@@ -63,6 +63,7 @@ export function Input({
           onBlur={noteFocus(false, onBlur)}
           style={[
             styles.input,
+            !rest.value && styles.empty,
             (icon || prefix) && styles.afterPrefix,
             right && styles.beforeButton,
             rest.multiline && styles.multiline,
@@ -106,6 +107,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  empty: { fontFamily: fonts.regular },
   before: { marginLeft: 14 },
   afterPrefix: { paddingLeft: space.sm },
   beforeButton: { paddingRight: 0 },
