@@ -1,0 +1,64 @@
+// Telling a person something, from inside the transaction that makes it true:
+//
+//   await app.notices.send(tx, [{
+//     userId,                                  // a missing or deleted user is skipped
+//     key: `booking:${id}:accepted`,           // one notice for each (userId, key), however often sent
+//     type: 'bookingAccepted',                 // the text `notices.bookingAccepted` in the locales
+//     params: { garage, plate, slotStart },
+//     link: `bookings/${id}`,                  // the app path that a tap opens
+//     switch: 'updates',                       // or 'requests', 'reminders'; without it, in the app only
+//     expiresAt,                               // when an unsent SMS stops being useful; a day by default
+//   }]);
+//
+// Give params raw; their names choose the wording (domain/noticeText.js): `…Date` a calendar date,
+// `…At`, `…Start`, `…End` an instant, `…Tzs`, `…Km`, `plate`, `phone`, and `…Key` another text's key.
+// `count` and `context` choose among i18next's forms. Keep a text within one SMS.
+import fp from 'fastify-plugin';
+import { z } from 'zod';
+import { id, instant } from '../../../domain/fields.js';
+import { HOUR } from '../../../domain/time.js';
+import { pageQuery, readPage } from '../../database/paging.js';
+import {
+  clearOldNotices,
+  countUnread,
+  describeNotice,
+  markRead,
+  noticesOfUser,
+} from './queries.js';
+import { sendNotices } from './send.js';
+
+const listSchema = {
+  summary: 'My notices, newest first, and how many are unread',
+  querystring: pageQuery,
+};
+const readSchema = {
+  summary: 'Mark as read the notices with these ids, or all up to an instant',
+  body: z.object({ ids: z.array(id).min(1).max(200).optional(), upTo: instant.optional() }),
+};
+
+async function notices(app) {
+  app.decorate('notices', { send: (tx, list) => sendNotices(app, tx, list) });
+
+  app.get('/notices', { schema: listSchema }, async ({ userId, query }) => {
+    const { items, nextCursor } = await readPage(noticesOfUser(app.db, userId), query);
+    const unread = await countUnread(app.db, userId);
+    return { items: items.map(describeNotice), nextCursor, unread };
+  });
+
+  app.post('/notices/read', { schema: readSchema }, ({ userId, body }) =>
+    app.transaction(async (tx) => {
+      await markRead(tx, { userId, now: app.clock.now() }, body);
+      app.events.publish(tx, [userId], 'notice.read');
+      return { unread: await countUnread(tx, userId) };
+    }),
+  );
+
+  app.accountData.register('notices', {
+    collect: async (db, userId) =>
+      (await noticesOfUser(db, userId).orderBy('createdAt').execute()).map(describeNotice),
+    erase: (tx, userId) => tx.deleteFrom('notices').where('userId', '=', userId).execute(),
+  });
+  app.timedWork.add('clearing notices', (now) => clearOldNotices(app.db, now), { everyMs: HOUR });
+}
+
+export default fp(notices, { name: 'notices' });

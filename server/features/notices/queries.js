@@ -1,0 +1,46 @@
+import { sql } from 'kysely';
+import { DAY, later } from '../../../domain/time.js';
+
+const KEPT_FOR = 365 * DAY;
+const CLEARING_BATCH = 500;
+
+export const noticesOfUser = (db, userId) =>
+  db
+    .selectFrom('notices')
+    .select(['id', 'key', 'type', 'params', 'link', 'createdAt', 'readAt'])
+    .where('userId', '=', userId);
+
+export const describeNotice = (row) => ({ ...row, params: JSON.parse(row.params) });
+
+export async function countUnread(db, userId) {
+  const { count } = await db
+    .selectFrom('notices')
+    .select((eb) => eb.fn.countAll().as('count'))
+    .where('userId', '=', userId)
+    .where('readAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  return Number(count);
+}
+
+/** Marks the notices with these `ids`, or all those made up to the instant `upTo`. */
+export const markRead = (db, { userId, now }, { ids, upTo }) =>
+  db
+    .updateTable('notices')
+    .set({ readAt: now })
+    .where('userId', '=', userId)
+    .where('readAt', 'is', null)
+    .where((eb) => (ids ? eb('id', 'in', ids) : eb('createdAt', '<=', upTo ?? now)))
+    .execute();
+
+export async function clearOldNotices(db, now) {
+  const old = db
+    .selectFrom('notices')
+    .select(['userId', 'key'])
+    .where('createdAt', '<', later(now, -KEPT_FOR))
+    .limit(CLEARING_BATCH);
+  const { numDeletedRows } = await db
+    .deleteFrom('notices')
+    .where(sql`(${sql.ref('userId')}, ${sql.ref('key')})`, 'in', old)
+    .executeTakeFirstOrThrow();
+  return Number(numDeletedRows) === CLEARING_BATCH;
+}
