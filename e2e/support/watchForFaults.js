@@ -44,6 +44,11 @@ export async function watchForFaults(context, serverUrl, faults) {
   context.on('request', (request) => checkHost(request.url()));
   context.on('page', (page) => page.on('websocket', (socket) => checkHost(socket.url())));
   context.on('weberror', (thrown) => faults.add(`Page error: ${thrown.error().stack}`));
+  // React logs what an error boundary caught. The browser's own notes on requests have no arguments.
+  context.on('console', (message) => {
+    const isFromApp = message.type() === 'error' && message.args().length > 0;
+    if (isFromApp) faults.add(`Logged error: ${message.text()}`);
+  });
   await context.exposeFunction('reportFault', (fault) => void faults.add(fault));
   await context.addInitScript(reportFromPage, rawTextPattern);
 }

@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import appConfig from '../../app.config.js';
+import { deferSharedChunk } from './deferSharedChunk.js';
 import { inRoot, listFiles } from './project.js';
 
 const base = appConfig.experiments.baseUrl;
@@ -16,13 +17,8 @@ async function completePage(folder) {
     .map((url) => `<link rel="preload" href="${url}" as="font" type="font/woff2" crossorigin>`);
   const html = (await readFile(page, 'utf8'))
     .replace('</head>', `${preloads.join('')}</head>`)
-    // Only lazy screens need this chunk: utils/importLazily.cjs loads it with the first of them.
-    .replace(
-      /<script src="([^"]*__common-[^"]*)" defer><\/script>/,
-      '<meta name="shared-chunk" content="$1">',
-    )
     .replace('<!-- mark -->', await readFile(inRoot('assets/mark.svg'), 'utf8'));
-  await writeFile(page, html);
+  await writeFile(page, deferSharedChunk(html, folder));
 }
 
 async function writeServiceWorker(folder, { quick }) {

@@ -43,7 +43,7 @@ globalThis.FormData = class extends outside.FormData {
 
 AppState.addEventListener = (type, listener) => subscribe(`app:${type}`, listener);
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 15_000 });
 
 function mute(level, text) {
   const log = console[level];
