@@ -1,4 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
+import { useConnection } from '../store/connection';
 import { currentRecords, useRecordState } from '../store/vehicleRecords';
 
 const thenSync =
@@ -37,5 +38,19 @@ export function useSyncState(recordId) {
       const { reason, fields } = worst?.refusal ?? {};
       return { state: worst?.state ?? 'synced', reason, fields };
     }),
+  );
+}
+
+/** Counts of the queue. It `isStalled` while there is no network, or after a failed attempt. */
+export function useSyncSummary() {
+  const online = useConnection((connection) => connection.online);
+  return useRecordState(
+    useShallow(({ edits, problem, storageFull }) => ({
+      unsent: edits.length,
+      refused: edits.filter(({ state }) => state === 'refused').length,
+      isStalled: !online || Boolean(problem),
+      online,
+      storageFull,
+    })),
   );
 }

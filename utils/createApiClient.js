@@ -6,6 +6,8 @@ const TIMEOUT_MS = 15_000;
 /** Enough for a 10 MB file at 150 kbit/s. */
 export const TRANSFER_TIMEOUT_MS = 600_000;
 
+// The first renewal may only adopt another tab's token, which can have expired as well.
+const MAX_RENEWALS = 2;
 const CREDENTIALS_KEY = 'session';
 const OPEN_PATHS = ['/health', '/auth/code', '/auth/verify', '/auth/refresh', '/auth/sign-out'];
 // A proxy in front of the server answers without a reason of ours.
@@ -118,9 +120,10 @@ export function createApiClient({ baseURL, secrets, withLock }) {
       const { config } = failure;
       // A wrong one-time code is a 401 too, and sending it again would use up a guess.
       const tokenRefused = error.status === 401 && config.sentToken && !/code/.test(error.reason);
-      if (!tokenRefused || config.renewed) throw error;
+      const { renewals = 0 } = config;
+      if (!tokenRefused || renewals === MAX_RENEWALS) throw error;
       await credentials.renew(config.sentToken);
-      return api.request({ ...config, renewed: true });
+      return api.request({ ...config, renewals: renewals + 1 });
     },
   );
 

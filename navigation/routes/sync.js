@@ -1,1 +1,3 @@
-export const syncRoutes = [];
+export const syncRoutes = [
+  { name: 'SyncStatus', path: 'sync', load: () => import('../../screens/owner/SyncStatusScreen') },
+];

@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { Pill } from '../../ui/Pill';
+
+const LOOKS = {
+  pending: { tone: 'neutral', icon: 'cloud-upload-outline' },
+  waiting: { tone: 'warning', icon: 'time-outline' },
+  refused: { tone: 'bad', icon: 'alert-circle' },
+};
+
+export function SyncStatePill({ state, style }) {
+  const { t } = useTranslation();
+  return <Pill label={t(`sync.state.${state}`)} style={style} {...LOOKS[state]} />;
+}
