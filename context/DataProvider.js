@@ -30,13 +30,11 @@ export function DataProvider({ realtime = openSocket, children }) {
     if (!connected) return undefined;
     sendRevocations().catch(console.warn);
     queryClient.invalidateQueries({}, { cancelRefetch: false });
-    if (!accountId) return undefined;
-    refreshUser();
-    return startRealtime(realtime);
+    return accountId ? startRealtime(realtime) : undefined;
   }, [accountId, connected, realtime]);
 
   useRealtimeEvent(RESYNC, refreshLiveQueries);
-  useRealtimeEvent([RESYNC, 'user.updated'], refreshUser);
+  useRealtimeEvent('user.updated', refreshUser);
 
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

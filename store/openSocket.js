@@ -1,8 +1,7 @@
 import ReconnectingWebSocket from 'partysocket/ws';
 import { API_URL } from '../constants/config';
 import { credentials } from '../utils/api';
-
-const TOKEN_ENDED = 4401;
+import { refreshUser } from './session';
 
 // partysocket copies each message into a MessageEvent, which React Native does not make global.
 globalThis.MessageEvent ??= class extends Event {
@@ -12,18 +11,15 @@ globalThis.MessageEvent ??= class extends Event {
   }
 };
 
+// A refused handshake does not say why. Fetching the user first renews an expired token, and finds
+// out that the session has ended.
+async function address() {
+  await refreshUser();
+  return `${API_URL.replace(/^http/, 'ws')}/ws?token=${credentials.get()?.accessToken}`;
+}
+
 /** The realtime transport over the server's WebSocket. It reconnects until it is closed. */
 export function openSocket({ onOpen, onClose, onEvent }) {
-  let token;
-  let tokenEnded = false;
-
-  async function address() {
-    if (tokenEnded) await credentials.renew(token);
-    tokenEnded = false;
-    token = credentials.get()?.accessToken;
-    return `${API_URL.replace(/^http/, 'ws')}/ws?token=${token}`;
-  }
-
   const socket = new ReconnectingWebSocket(address, null, {
     // Spread out, so that a restarted server is not met by every phone in the same instant.
     minReconnectionDelay: 1_000 + Math.random() * 1_000,
@@ -32,10 +28,6 @@ export function openSocket({ onOpen, onClose, onEvent }) {
     connectionTimeout: 15_000,
     // A position or an answer to an offer is wrong if it is delivered late.
     maxEnqueuedMessages: 0,
-    shouldReconnectOnClose({ code }) {
-      tokenEnded ||= code === TOKEN_ENDED;
-      return true;
-    },
   });
   socket.onopen = onOpen;
   socket.onclose = onClose;

@@ -58,14 +58,15 @@ export function createApiClient({ baseURL, secrets, withLock }) {
       await (next ? secrets.set(CREDENTIALS_KEY, next) : secrets.remove(CREDENTIALS_KEY));
       current = next;
     },
-    /** Trades the refresh token for new tokens, unless someone has since replaced `staleToken`. */
-    renew(staleToken) {
-      renewal ??= withLock('token-renewal', () => renewOnce(staleToken)).finally(() => {
-        renewal = null;
-      });
-      return renewal;
-    },
   };
+
+  /** Trades the refresh token for new tokens, unless someone has since replaced `staleToken`. */
+  function renew(staleToken) {
+    renewal ??= withLock('token-renewal', () => renewOnce(staleToken)).finally(() => {
+      renewal = null;
+    });
+    return renewal;
+  }
 
   async function renewOnce(staleToken) {
     const userId = current?.userId;
@@ -122,7 +123,7 @@ export function createApiClient({ baseURL, secrets, withLock }) {
       const tokenRefused = error.status === 401 && config.sentToken && !/code/.test(error.reason);
       const { renewals = 0 } = config;
       if (!tokenRefused || renewals === MAX_RENEWALS) throw error;
-      await credentials.renew(config.sentToken);
+      await renew(config.sentToken);
       return api.request({ ...config, renewals: renewals + 1 });
     },
   );

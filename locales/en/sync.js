@@ -19,6 +19,7 @@ export default {
     move_one: 'Move {{count}} change to the existing vehicle',
     move_other: 'Move {{count}} changes to the existing vehicle',
     moved: 'Moved to the existing vehicle',
+    discard: 'Discard',
     discardTitle: 'Discard this change?',
     discardHelp: 'It is only on this device, and cannot be brought back.',
     discardWaiting_one:

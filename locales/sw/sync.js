@@ -19,6 +19,7 @@ export default {
     move_one: 'Hamishia badiliko {{count}} kwenye gari lililopo',
     move_other: 'Hamishia mabadiliko {{count}} kwenye gari lililopo',
     moved: 'Yamehamishiwa kwenye gari lililopo',
+    discard: 'Futa',
     discardTitle: 'Ufute badiliko hili?',
     discardHelp: 'Lipo kwenye kifaa hiki tu, na haliwezi kurudishwa.',
     discardWaiting_one:

@@ -4,6 +4,9 @@ import { isUnanswered } from '../../utils/ApiError.js';
 import { fileNameOf } from './fileNames.js';
 import { findBlockers, settle } from './queueRules.js';
 
+// A file that the server says it lacks is uploaded again, but not without end.
+const MAX_UPLOADS_PER_RUN = 2;
+
 const needsUpload = ({ file }) => Boolean(file) && !file.uploaded;
 /** A verdict on what was sent, as opposed to trouble that passes. */
 const isVerdict = ({ status, reason }) =>
@@ -20,7 +23,7 @@ export async function exchange(device) {
   const isApplied = ({ id }) => applied.has(id);
   // Edits whose upload failed for a passing reason: the others go on without them.
   const postponed = new Map();
-  const uploadedOnce = new Set();
+  const uploadedKeys = [];
   let batchSize = MAX_EDITS_PER_SYNC;
   let mustPull = true;
 
@@ -41,7 +44,8 @@ export async function exchange(device) {
 
   async function upload(edit) {
     const { name, type } = edit.file;
-    if (uploadedOnce.has(edit.key + name)) return refuse(edit, { reason: 'file_missing' });
+    const uploads = uploadedKeys.filter((key) => key === edit.key).length;
+    if (uploads === MAX_UPLOADS_PER_RUN) return refuse(edit, { reason: 'file_missing' });
     if (!(await files.has(name))) return refuse(edit, { reason: 'file_lost' });
     let uploaded;
     try {
@@ -53,7 +57,7 @@ export async function exchange(device) {
       if (isUnanswered(error) && postponed.size > 0) throw error;
       return postponed.set(edit.key, error);
     }
-    uploadedOnce.add(edit.key + name);
+    uploadedKeys.push(edit.key);
     return locked(async () => {
       const withUrl = (one) =>
         one.file?.name === name ? { ...one, file: { ...one.file, uploaded } } : one;

@@ -23,8 +23,8 @@ export function RefusalActions({ edit }) {
     const agreed = await confirm({
       title: t('sync.discardTitle'),
       message: count > 0 ? t('sync.discardWaiting', { count }) : t('sync.discardHelp'),
-      confirmLabel: t('common.discard'),
-      destructive: true,
+      confirmLabel: t('sync.discard'),
+      danger: true,
     });
     if (agreed) await discard(key);
   }
@@ -41,7 +41,7 @@ export function RefusalActions({ edit }) {
       )}
       <Row>
         <Button grow variant="quiet" label={t('common.retry')} onPress={() => retry(key)} />
-        <Button grow variant="danger" label={t('common.discard')} onPress={askAndDiscard} />
+        <Button grow variant="danger" label={t('sync.discard')} onPress={askAndDiscard} />
       </Row>
     </Column>
   );
