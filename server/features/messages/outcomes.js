@@ -1,0 +1,8 @@
+// What became of one attempt to hand a message to its gateway.
+export const SENT = 'sent';
+/** Certainly not taken, and worth another try. */
+export const NOT_TAKEN = 'not_taken';
+/** Refused for good, such as for an address that does not exist. */
+export const REFUSED = 'refused';
+/** Written but never answered. It may be on its way, so it is never tried again. */
+export const UNCONFIRMED = 'unconfirmed';

@@ -1,0 +1,46 @@
+import fp from 'fastify-plugin';
+import { HOUR } from '../../../domain/time.js';
+import { openChannels } from './channels.js';
+import { dispatcher } from './dispatch.js';
+import { addMessages, forgetOldMessages } from './outbox.js';
+import { sendCode } from './sendCode.js';
+
+async function messages(app) {
+  const channels = await openChannels(app.config);
+  const canSend = (channel, to) => Boolean(to && channels[channel]?.reaches(to));
+
+  app.decorate('messages', {
+    hasSender: (channel) => channel in channels,
+    canSend,
+    /**
+     * Queues notices, each `{ key, userId, channel, to, subject, text, expiresAt }`. A key is sent
+     * once on each channel, and what `canSend` refuses is left out. Codes go through `sendCode`.
+     */
+    async queue(tx, notices) {
+      if (notices.some(({ purpose }) => purpose === 'code')) {
+        throw new Error('A code must not be stored: use app.messages.sendCode.');
+      }
+      const sendable = notices.filter(({ channel, to }) => canSend(channel, to));
+      await addMessages(tx, sendable, app.clock.now());
+    },
+    sendCode: (message) => sendCode(app, channels[message.channel], message),
+  });
+
+  for (const [name, channel] of Object.entries(channels)) {
+    app.timedWork.add(`sending ${name}`, dispatcher(app, name, channel));
+  }
+  app.timedWork.add('forgetting messages', (now) => forgetOldMessages(app.db, now), {
+    everyMs: HOUR,
+  });
+  app.accountData.register('messages', {
+    collect: (db, userId) =>
+      db
+        .selectFrom('messages')
+        .select(['channel', 'recipient', 'subject', 'text', 'status'])
+        .where('userId', '=', userId)
+        .execute(),
+    erase: (tx, userId) => tx.deleteFrom('messages').where('userId', '=', userId).execute(),
+  });
+}
+
+export default fp(messages, { name: 'messages' });

@@ -1,0 +1,4 @@
+export default () => [
+  { route: 'POST /auth/code', public: true },
+  { route: 'POST /auth/verify', public: true },
+];

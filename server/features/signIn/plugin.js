@@ -1,0 +1,39 @@
+import { contactOf, language, oneTimeCode, withContact } from '../../../domain/account.js';
+import { MINUTE } from '../../../domain/time.js';
+import { forgetLapsedAllowances } from '../../database/allowances.js';
+import { startSession } from '../sessions/sessions.js';
+import { createUser, loadUser } from '../sessions/users.js';
+import { findHolder, forgetExpiredCodes, issueCode, redeemCode, SIGN_IN } from './codes.js';
+
+const open = (summary, shape) => ({
+  config: { public: true },
+  schema: { summary, body: withContact({ language: language.default('en'), ...shape }) },
+});
+
+export default async function signIn(app) {
+  app.post('/auth/code', open('Send a sign-in code to a phone or an e-mail'), ({ body, ip }) =>
+    issueCode(app, { ...SIGN_IN, contact: contactOf(body), language: body.language, address: ip }),
+  );
+
+  const verify = open('Sign in with a code, making the account if it is new', {
+    code: oneTimeCode,
+  });
+  app.post('/auth/verify', verify, ({ body }) => {
+    const contact = contactOf(body);
+    return redeemCode(app, { ...SIGN_IN, contact, code: body.code }, async (tx) => {
+      const holder = await findHolder(tx, contact);
+      const fields = { [contact.kind]: contact.value, language: body.language };
+      const user = await (holder
+        ? loadUser(tx, holder.id)
+        : createUser(tx, fields, app.clock.now()));
+      const { accessToken, refreshToken } = await startSession(app, tx, user.id);
+      return { accessToken, refreshToken, user };
+    });
+  });
+
+  async function forgetLapsed(now) {
+    await forgetExpiredCodes(app.db, now);
+    await forgetLapsedAllowances(app.db, now);
+  }
+  app.timedWork.add('forgetting codes and limits', forgetLapsed, { everyMs: 10 * MINUTE });
+}
