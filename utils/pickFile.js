@@ -1,0 +1,72 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, FileMode } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import { HEAD_BYTES, PDF } from '../domain/fileContent.js';
+import { ApiError } from './ApiError.js';
+import { assertSaneDimensions, prepareFile } from './prepareFile.js';
+
+const PHOTOS = { mediaTypes: ['images'], quality: 1 };
+
+const PICKERS = {
+  async camera() {
+    const { granted } = await requestCameraPermissionsAsync();
+    if (!granted) throw new ApiError({ reason: 'camera_denied' });
+    return launchCameraAsync(PHOTOS).catch(() => {
+      throw new ApiError({ reason: 'camera_unavailable' });
+    });
+  },
+  // The system's photo picker needs no permission.
+  gallery: () => launchImageLibraryAsync(PHOTOS),
+  pdf: () => getDocumentAsync({ type: PDF, copyToCacheDirectory: true }),
+};
+
+function readHead(file) {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    return handle.readBytes(Math.min(HEAD_BYTES, file.size));
+  } finally {
+    handle.close();
+  }
+}
+
+async function render(context) {
+  try {
+    return await context.renderAsync();
+  } finally {
+    context.release();
+  }
+}
+
+async function openPicture(asset) {
+  assertSaneDimensions(asset);
+  const upright = await render(ImageManipulator.manipulate(asset.uri));
+  return {
+    width: upright.width,
+    height: upright.height,
+    async save({ width, height, type, quality }) {
+      const image = await render(ImageManipulator.manipulate(upright).resize({ width, height }));
+      const format = type === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
+      const { uri } = await image.saveAsync({ format, compress: quality });
+      image.release();
+      const file = new File(uri);
+      return { uri, size: file.size, discard: () => file.delete() };
+    },
+    close: () => upright.release(),
+  };
+}
+
+/** A file from the `camera`, the `gallery` or a `pdf` picker, ready to keep; null if cancelled. */
+export async function pickFile(source, options) {
+  const { canceled, assets } = await PICKERS[source]();
+  if (canceled) return null;
+  const [asset] = assets;
+  const file = new File(asset.uri);
+  const name = asset.name ?? asset.fileName ?? 'photo';
+  const picked = { uri: asset.uri, name, size: file.size, head: readHead(file) };
+  return prepareFile(picked, () => openPicture(asset), options);
+}
