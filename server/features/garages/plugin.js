@@ -1,0 +1,86 @@
+import fp from 'fastify-plugin';
+import { z } from 'zod';
+import { id, optional, text } from '../../../domain/fields.js';
+import { scheduleFields } from '../../../domain/garages/hours.js';
+import { serviceFields } from '../../../domain/garages/services.js';
+import { notFound } from '../../../domain/refusal.js';
+import { dateInTanzania } from '../../../domain/time.js';
+import { nearbyQuery } from '../providers/nearest.js';
+import {
+  assertApproved,
+  findListedProvider,
+  findOwnProvider,
+  lockOwnProvider,
+} from '../providers/queries.js';
+import { describeGarage, eraseGarage, searchGarages, setUpGarage } from './queries.js';
+import { changeSchedule } from './schedule.js';
+import { removeService, saveService } from './services.js';
+
+const params = z.object({ id });
+const schemas = {
+  search: {
+    summary: 'Approved garages, nearest first',
+    querystring: nearbyQuery.extend({ service: optional(text(60)), q: optional(text(100)) }),
+  },
+  profile: { summary: "A garage's profile, hours and services", params },
+  schedule: {
+    summary: "Change my garage's hours, closed days, slot length or bays",
+    params,
+    body: scheduleFields.partial(),
+  },
+  addService: { summary: 'Add a service, or change its price', params, body: serviceFields },
+  removeService: { summary: 'Remove a service', params: params.extend({ serviceId: id }) },
+};
+
+async function garages(app) {
+  /** Runs a change by the garage's operator, holding the lock on its `providers` row. */
+  const asOperator = (request, change) =>
+    app.transaction(async (tx) => {
+      const garage = await lockOwnProvider(tx, request.userId, request.params.id);
+      if (garage.role !== 'garage') throw notFound();
+      assertApproved(garage);
+      app.events.publish(tx, [garage.userId], 'garage.updated', { id: garage.id });
+      return change(tx, garage);
+    });
+
+  app.get('/garages', { schema: schemas.search }, ({ query }) =>
+    searchGarages(app.db, query, app.clock.now()),
+  );
+  app.get('/garages/:id', { schema: schemas.profile }, async (request) => {
+    const garage = await findListedProvider(app.db, request.params.id, 'garage');
+    return describeGarage(app.db, garage, app.clock.now());
+  });
+  app.patch('/garages/:id', { schema: schemas.schedule }, (request) =>
+    asOperator(request, async (tx, garage) => {
+      await changeSchedule(tx, garage.id, request.body, dateInTanzania(app.clock.now()));
+      return describeGarage(tx, garage, app.clock.now());
+    }),
+  );
+  app.post('/garages/:id/services', { schema: schemas.addService }, async (request, reply) => {
+    const save = (tx, garage) => saveService(tx, garage.id, request.body);
+    return reply.code(201).send(await asOperator(request, save));
+  });
+  const removal = { schema: schemas.removeService };
+  app.delete('/garages/:id/services/:serviceId', removal, async (request, reply) => {
+    await asOperator(request, (tx, garage) =>
+      removeService(tx, garage.id, request.params.serviceId),
+    );
+    return reply.code(204).send();
+  });
+
+  app.providers.onChange(async (tx, provider, before) => {
+    if (provider.role === 'garage' && !before) await setUpGarage(tx, provider.id);
+  });
+  app.accountData.register('garage', {
+    async collect(db, userId) {
+      const garage = await findOwnProvider(db, userId, 'garage');
+      return garage ? describeGarage(db, garage, app.clock.now()) : null;
+    },
+    async erase(tx, userId) {
+      const garage = await findOwnProvider(tx, userId, 'garage');
+      if (garage) await eraseGarage(tx, garage.id);
+    },
+  });
+}
+
+export default fp(garages, { name: 'garages', dependencies: ['providers'] });

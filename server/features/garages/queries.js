@@ -1,0 +1,51 @@
+import { sql } from 'kysely';
+import { DEFAULT_SCHEDULE, openAt } from '../../../domain/garages/hours.js';
+import { DEFAULT_SERVICES } from '../../../domain/garages/services.js';
+import { hasWords, nearestProviders } from '../providers/nearest.js';
+import { publicProvider } from '../providers/views.js';
+import { loadSchedule, scheduleColumns } from './schedule.js';
+import { listServices, saveService, serviceKeyOf, summaryColumns } from './services.js';
+
+/** Usual hours and two general services, so that a garage can be booked as soon as it is approved. */
+export async function setUpGarage(tx, garageId) {
+  const columns = { garageId, ...scheduleColumns(DEFAULT_SCHEDULE), ...summaryColumns([]) };
+  await tx.insertInto('garages').values(columns).execute();
+  for (const name of DEFAULT_SERVICES) await saveService(tx, garageId, { name });
+}
+
+export async function eraseGarage(tx, garageId) {
+  await tx.deleteFrom('garageServices').where('garageId', '=', garageId).execute();
+  await tx
+    .updateTable('garages')
+    .set(summaryColumns([]))
+    .where('garageId', '=', garageId)
+    .execute();
+}
+
+export async function describeGarage(db, provider, now) {
+  const schedule = await loadSchedule(db, provider.id);
+  const services = await listServices(db, provider.id);
+  return { ...publicProvider(provider), ...schedule, openNow: openAt(now)(schedule), services };
+}
+
+const offers = (service) =>
+  sql`exists (select 1 from "garageServices" where "garageServices"."garageId" = providers.id and "nameKey" = ${serviceKeyOf(service)})`;
+
+export async function searchGarages(db, { service, q, ...page }, now) {
+  function refine(nearest) {
+    let query = nearest
+      .innerJoin('garages', 'garages.garageId', 'providers.id')
+      .select(['hours', 'closedDays', 'serviceSummary']);
+    if (service) query = query.where(offers(service));
+    return q ? query.where(hasWords(['searchText', 'serviceText'], q)) : query;
+  }
+  const filterName = `${service ?? ''} ${q ?? ''}`;
+  const { items, nextCursor } = await nearestProviders(db, 'garage', page, { refine, filterName });
+  const isOpen = openAt(now);
+  const describe = (row) =>
+    Object.assign(publicProvider(row), {
+      openNow: isOpen({ hours: JSON.parse(row.hours), closedDays: JSON.parse(row.closedDays) }),
+      services: JSON.parse(row.serviceSummary),
+    });
+  return { items: items.map(describe), nextCursor };
+}

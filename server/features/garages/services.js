@@ -1,0 +1,67 @@
+// `await findService(tx, garageId, 'Breki')` gives the garage's service of that name, or undefined.
+import { randomUUID } from 'node:crypto';
+import { byServiceOrder, isInCatalogue, MAX_SERVICES } from '../../../domain/garages/services.js';
+import { conflict, invalid, notFound } from '../../../domain/refusal.js';
+import { searchTextOf } from '../../../domain/searchWords.js';
+import { WORK_KINDS } from '../../../domain/workKinds.js';
+import { textsIn } from '../../texts.js';
+
+const namesOfKind = (kind) => [kind, ...['en', 'sw'].map((code) => textsIn(code)(`work.${kind}`))];
+const KIND_BY_WORDS = new Map(
+  WORK_KINDS.flatMap((kind) => namesOfKind(kind).map((name) => [searchTextOf(name), kind])),
+);
+
+/** The same for every way to write a service: its catalogue code if it has one, in either language. */
+export function serviceKeyOf(name) {
+  const words = searchTextOf(name);
+  return KIND_BY_WORDS.get(words) ?? words;
+}
+
+const servicesOf = (db, garageId) =>
+  db
+    .selectFrom('garageServices')
+    .select(['id', 'garageId', 'name', 'priceFromTzs'])
+    .where('garageId', '=', garageId);
+
+export const listServices = async (db, garageId) =>
+  (await servicesOf(db, garageId).execute()).sort(byServiceOrder);
+
+export const findService = (db, garageId, name) =>
+  servicesOf(db, garageId).where('nameKey', '=', serviceKeyOf(name)).executeTakeFirst();
+
+export const summaryColumns = (services) => ({
+  serviceSummary: JSON.stringify(
+    services.map(({ name, priceFromTzs }) => ({ name, priceFromTzs })),
+  ),
+  serviceText: searchTextOf(
+    ...services.flatMap(({ name }) => (isInCatalogue(name) ? namesOfKind(name) : name)),
+  ),
+});
+
+async function summarise(tx, garageId) {
+  const services = await listServices(tx, garageId);
+  if (services.length > MAX_SERVICES) throw conflict('too_many_services');
+  if (services.length === 0) throw conflict('last_service');
+  const columns = summaryColumns(services);
+  await tx.updateTable('garages').set(columns).where('garageId', '=', garageId).execute();
+}
+
+/** Adds a service, or sets the price of the one with that name. */
+export async function saveService(tx, garageId, { name, priceFromTzs = null }) {
+  const nameKey = serviceKeyOf(name);
+  if (!nameKey) throw invalid({ name: 'not_valid' });
+  const shown = { name: isInCatalogue(nameKey) ? nameKey : name, priceFromTzs };
+  await tx
+    .insertInto('garageServices')
+    .values({ id: randomUUID(), garageId, nameKey, ...shown })
+    .onConflict((existing) => existing.columns(['garageId', 'nameKey']).doUpdateSet(shown))
+    .execute();
+  await summarise(tx, garageId);
+  return findService(tx, garageId, name);
+}
+
+export async function removeService(tx, garageId, id) {
+  const removal = tx.deleteFrom('garageServices').where((eb) => eb.and({ id, garageId }));
+  if (!(await removal.returning('id').executeTakeFirst())) throw notFound();
+  await summarise(tx, garageId);
+}

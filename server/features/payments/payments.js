@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import { notFound } from '../../../domain/refusal.js';
+import { readPage } from '../../database/paging.js';
+import { requireApprovedProvider } from '../providers/queries.js';
+import { findAbout } from '../providers/subjects.js';
+
+/** Names the job as the data model does: `reservationId`, `orderId` or `hireId`. */
+const describe = (row) => ({ ...row, [`${row.subjectType}Id`]: row.subjectId });
+
+/** Records a job's one payment. A repeat changes nothing and gives the first. */
+export async function recordPayment(app, tx, payment) {
+  const { subjectType, subjectId, payerId, providerId, amountTzs, method, recordedBy } = payment;
+  const facts = { subjectType, subjectId, payerId, providerId, amountTzs, method, recordedBy };
+  const added = await tx
+    .insertInto('payments')
+    .values({ id: randomUUID(), ...facts, at: app.clock.now() })
+    .onConflict((conflict) => conflict.columns(['subjectType', 'subjectId']).doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!added) return describe(await findAbout(tx, 'payments', facts));
+  app.events.publish(tx, [payerId, recordedBy], 'payment.recorded', describe(added));
+  return describe(added);
+}
+
+/** The payments of a page of jobs, by the job's id. */
+export async function paymentsFor(db, subjectType, subjectIds) {
+  if (subjectIds.length === 0) return new Map();
+  const rows = await db
+    .selectFrom('payments')
+    .selectAll()
+    .where('subjectType', '=', subjectType)
+    .where('subjectId', 'in', subjectIds)
+    .execute();
+  return new Map(rows.map((row) => [row.subjectId, describe(row)]));
+}
+
+const payments = (db) =>
+  db
+    .selectFrom('payments')
+    .innerJoin('providers', 'providers.id', 'payments.providerId')
+    .selectAll('payments')
+    .select('businessName');
+
+const involving = (db, userId) =>
+  payments(db).where((eb) =>
+    eb.or([
+      eb('payerId', '=', userId),
+      eb('providerId', 'in', db.selectFrom('providers').select('id').where('userId', '=', userId)),
+    ]),
+  );
+
+export async function loadPayment(db, userId, id) {
+  const row = await involving(db, userId).where('payments.id', '=', id).executeTakeFirst();
+  if (!row) throw notFound();
+  return describe(row);
+}
+
+async function paymentsSeenAs(db, userId, role) {
+  if (!role) return { query: involving(db, userId) };
+  if (role === 'owner') return { query: payments(db).where('payerId', '=', userId) };
+  const provider = await requireApprovedProvider(db, userId, role);
+  return { query: payments(db).where('providerId', '=', provider.id) };
+}
+
+export async function listPayments(db, userId, { as: role, subjectId, ...page }) {
+  let { query } = await paymentsSeenAs(db, userId, role);
+  if (subjectId) query = query.where('subjectId', '=', subjectId);
+  const { items, nextCursor } = await readPage(query, page, { by: 'at', id: 'payments.id' });
+  return { items: items.map(describe), nextCursor };
+}
+
+export const collectPayments = async (db, userId) =>
+  (await involving(db, userId).execute()).map(describe);

@@ -1,0 +1,66 @@
+// Payments are recorded, never collected: one for each reservation, order or hire.
+// Inside a move of its own, such as a check-out, a feature calls payments.js:
+//
+//   await recordPayment(app, tx, { subjectType, subjectId, payerId, providerId, amountTzs, method, recordedBy });
+//
+// To let the provider record one with `POST /payments` (plugin dependency: 'payments'):
+//
+//   app.payments.subject('order', async (tx, id) => ({ ownerId, providerId, amountTzs, payable }));
+//
+// Load the job with `lockRow` there, so that it cannot be cancelled while it is being paid.
+import fp from 'fastify-plugin';
+import { z } from 'zod';
+import { choice, id } from '../../../domain/fields.js';
+import { paymentMethod } from '../../../domain/providers/payments.js';
+import { PROVIDER_ROLES } from '../../../domain/providers/profile.js';
+import { subjectFields } from '../../../domain/providers/reviews.js';
+import { conflict, forbidden, notFound } from '../../../domain/refusal.js';
+import { pageQuery } from '../../database/paging.js';
+import { assertApproved, providersOfUser } from '../providers/queries.js';
+import { createSubjects } from '../providers/subjects.js';
+import { collectPayments, listPayments, loadPayment, recordPayment } from './payments.js';
+
+const schemas = {
+  list: {
+    summary: 'Payments that I made or received, or only those of one of my roles',
+    querystring: pageQuery.extend({
+      as: choice(['owner', ...PROVIDER_ROLES]).optional(),
+      subjectId: id.optional(),
+    }),
+  },
+  one: { summary: 'A payment', params: z.object({ id }) },
+  create: {
+    summary: 'Record, as the provider, that a job was paid; the amount comes from the job',
+    body: subjectFields.extend({ method: paymentMethod }),
+  },
+};
+
+async function payments(app) {
+  const subjects = createSubjects();
+  app.decorate('payments', { subject: subjects.register });
+
+  async function recordAsProvider(tx, userId, body) {
+    const { ownerId, providerId, amountTzs, payable } = await subjects.load(tx, body);
+    const provider = (await providersOfUser(tx, userId)).find((own) => own.id === providerId);
+    if (!provider) throw ownerId === userId ? forbidden() : notFound();
+    assertApproved(provider);
+    if (!payable) throw conflict('payment_not_due');
+    const parties = { payerId: ownerId, providerId, recordedBy: userId };
+    return recordPayment(app, tx, { ...body, ...parties, amountTzs });
+  }
+
+  app.get('/payments', { schema: schemas.list }, ({ userId, query }) =>
+    listPayments(app.db, userId, query),
+  );
+  app.get('/payments/:id', { schema: schemas.one }, ({ userId, params }) =>
+    loadPayment(app.db, userId, params.id),
+  );
+  app.post('/payments', { schema: schemas.create }, async ({ userId, body }, reply) =>
+    reply.code(201).send(await app.transaction((tx) => recordAsProvider(tx, userId, body))),
+  );
+
+  // A payment is the other party's record too, and holds no name of its own.
+  app.accountData.register('payments', { collect: collectPayments, erase: async () => {} });
+}
+
+export default fp(payments, { name: 'payments' });

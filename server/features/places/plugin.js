@@ -1,0 +1,62 @@
+// Place names to positions. For a landmark in someone's own words, outside any transaction:
+//
+//   const place = await app.places.findLandmark('near the Shell at Sinza'); // { name, lat, lng } or null
+import fp from 'fastify-plugin';
+import { z } from 'zod';
+import { text } from '../../../domain/fields.js';
+import { createGazetteer } from './gazetteer.js';
+import { markPlacesChanged, placesVersion, storedPlaces } from './queries.js';
+import { loadTowns } from './towns.js';
+
+const MAX_RESULTS = 10;
+const schema = {
+  summary: 'Places and approved addresses that match a typed name, best first',
+  querystring: z.object({ q: text(200) }),
+};
+
+const describe = ({ name, kind, district = null, region = null, lat, lng }) => ({
+  name,
+  kind,
+  district,
+  region,
+  lat,
+  lng,
+});
+
+const listedAddress = (provider) =>
+  provider?.verification === 'approved'
+    ? [provider.address, provider.lat, provider.lng].join()
+    : '';
+
+async function places(app) {
+  let latest;
+  const build = async () =>
+    createGazetteer([...(await storedPlaces(app.db)), ...(await loadTowns())]);
+
+  async function gazetteer() {
+    const version = await placesVersion(app.db);
+    if (latest?.version !== version) latest = { version, built: build() };
+    return latest.built.catch((error) => {
+      latest = undefined;
+      throw error;
+    });
+  }
+
+  app.decorate('places', {
+    async findLandmark(description) {
+      const place = (await gazetteer()).findIn(description);
+      return place && describe(place);
+    },
+  });
+
+  app.get('/geo/resolve', { schema }, async ({ query }) => ({
+    items: (await gazetteer()).search(query.q, MAX_RESULTS).map(describe),
+    nextCursor: null,
+  }));
+
+  app.providers.onChange(async (tx, provider, before) => {
+    if (listedAddress(provider) !== listedAddress(before)) await markPlacesChanged(tx);
+  });
+}
+
+export default fp(places, { name: 'places', dependencies: ['providers'] });

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { choice, id, optional, text } from '../../../domain/fields.js';
+import { approval, rejection } from '../../../domain/providers/profile.js';
+import { pageQuery } from '../../database/paging.js';
+import { decide, listApplications, loadApplication } from './decisions.js';
+import { requireAdmin } from './queries.js';
+
+const params = z.object({ id });
+const querystring = pageQuery.extend({
+  verification: choice(['pending', 'approved', 'rejected']).default('pending'),
+  q: optional(text(100)),
+});
+
+export default async function adminRoutes(app) {
+  app.addHook('preValidation', ({ userId }) => requireAdmin(app.db, userId));
+
+  const list = { summary: 'The verification queue, or those already decided', querystring };
+  app.get('/admin/providers', { schema: list }, ({ query }) => listApplications(app.db, query));
+
+  const one = { summary: 'An application and every decision about it', params };
+  app.get('/admin/providers/:id', { schema: one }, (request) =>
+    loadApplication(app.db, request.params.id),
+  );
+
+  const deciding = (verification) => async (request) => {
+    await decide(app, {
+      ...request.body,
+      ...request.params,
+      adminId: request.userId,
+      verification,
+    });
+    return loadApplication(app.db, request.params.id);
+  };
+  const approve = { summary: 'Approve a provider', params, body: approval };
+  app.post('/admin/providers/:id/approve', { schema: approve }, deciding('approved'));
+  const reject = { summary: 'Reject a provider, or withdraw an approval', params, body: rejection };
+  app.post('/admin/providers/:id/reject', { schema: reject }, deciding('rejected'));
+}

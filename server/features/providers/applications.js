@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import { licenceProblems, needsApprovalAgain } from '../../../domain/providers/profile.js';
+import { conflict, invalid } from '../../../domain/refusal.js';
+import { searchTextOf } from '../../../domain/searchWords.js';
+import { dateInTanzania } from '../../../domain/time.js';
+import { lockRow } from '../../database/portable.js';
+import { findRepeatedCreate } from '../../database/repeatedCreate.js';
+import { findOwnFile } from '../files/files.js';
+import { positionColumns } from './nearest.js';
+import { findOwnProvider, lockOwnProvider, updateProvider } from './queries.js';
+import { applicationOf, positionToKeep } from './views.js';
+
+const queuedAt = (appliedAt) => ({
+  verification: 'pending',
+  rejectReason: null,
+  onDuty: 0,
+  appliedAt,
+});
+
+function assertLicenceValid(profile, now) {
+  const problems = licenceProblems(profile, dateInTanzania(now));
+  if (Object.keys(problems).length > 0) throw invalid(problems);
+}
+
+async function columnsOf(tx, userId, profile) {
+  const { role, businessName, address, phone } = profile;
+  const isDriver = role === 'driver';
+  return {
+    businessName,
+    address,
+    phone,
+    searchText: searchTextOf(businessName, address),
+    ...positionColumns(positionToKeep(role, profile)),
+    licenceFileId: (await findOwnFile(tx, userId, profile.licencePhotoUrl)).id,
+    licenceClasses: isDriver ? profile.licenceClasses.join(' ') : null,
+    licenceExpiryDate: isDriver ? profile.licenceExpiryDate : null,
+  };
+}
+
+/** A first application for a role, or a new one after a rejection. */
+export const apply = (app, userId, body) =>
+  app.transaction(async (tx) => {
+    const now = app.clock.now();
+    await lockRow(tx, 'users', userId);
+    const repeated = await findRepeatedCreate(tx, 'providers', body.id, ['userId', userId]);
+    if (repeated && repeated.role !== body.role) throw conflict('id_taken');
+    const earlier = await findOwnProvider(tx, userId, body.role);
+    const before = earlier && (await lockRow(tx, 'providers', earlier.id));
+    if (before && before.verification !== 'rejected') {
+      if (repeated) return before;
+      throw conflict('already_applied');
+    }
+    assertLicenceValid(body, now);
+    const columns = { ...(await columnsOf(tx, userId, body)), ...queuedAt(now) };
+    const provider = before
+      ? await updateProvider(tx, before.id, { ...columns, revision: before.revision + 1 })
+      : await tx
+          .insertInto('providers')
+          .values({
+            ...columns,
+            id: body.id ?? randomUUID(),
+            userId,
+            role: body.role,
+            createdAt: now,
+          })
+          .returningAll()
+          .executeTakeFirst();
+    return app.providers.changed(tx, provider, before);
+  });
+
+export const editProfile = (app, userId, id, changes) =>
+  app.transaction(async (tx) => {
+    const now = app.clock.now();
+    const before = await lockOwnProvider(tx, userId, id);
+    const profile = { ...applicationOf(before), ...changes };
+    const backToQueue = needsApprovalAgain(applicationOf(before), changes);
+    if (backToQueue) assertLicenceValid(profile, now);
+    const provider = await updateProvider(tx, id, {
+      ...(await columnsOf(tx, userId, profile)),
+      ...(backToQueue && before.verification !== 'pending' && queuedAt(now)),
+      revision: before.revision + 1,
+    });
+    return app.providers.changed(tx, provider, before);
+  });
+
+/** The row stays, nameless and unlisted, for other people's bookings, payments and reviews. */
+export async function eraseProvider(app, tx, before) {
+  const provider = await updateProvider(tx, before.id, {
+    businessName: null,
+    address: null,
+    phone: null,
+    searchText: '',
+    ...positionColumns({ lat: 0, lng: 0 }),
+    licenceFileId: null,
+    licenceClasses: null,
+    licenceExpiryDate: null,
+    verification: 'rejected',
+    rejectReason: null,
+    onDuty: 0,
+    lastLat: null,
+    lastLng: null,
+    lastSeenAt: null,
+    deletedAt: app.clock.now(),
+  });
+  await tx
+    .updateTable('providerDecisions')
+    .set({ businessName: null, reason: null })
+    .where('providerId', '=', before.id)
+    .execute();
+  await app.providers.changed(tx, provider, before);
+}

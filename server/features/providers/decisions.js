@@ -1,0 +1,106 @@
+import { conflict, forbidden, notFound } from '../../../domain/refusal.js';
+import { readPage } from '../../database/paging.js';
+import { lockRow } from '../../database/portable.js';
+import { addRole, loadUser } from '../sessions/users.js';
+import { hasWords } from './nearest.js';
+import { updateProvider } from './queries.js';
+import { applicationOf } from './views.js';
+
+// A rejection of an approved provider withdraws the approval.
+const DECISIONS = {
+  approved: { pending: 'approved', rejected: 'approved' },
+  rejected: { pending: 'rejected', approved: 'withdrawn' },
+};
+
+async function tellApplicant(app, tx, { id, userId, role, revision, decision, rejectReason }) {
+  await app.notices.send(tx, [
+    {
+      userId,
+      key: `provider:${id}:${revision}`,
+      type: 'providerDecided',
+      params: { context: decision, roleKey: `providers.role.${role}`, reason: rejectReason },
+      link: 'applications',
+      switch: 'requests',
+    },
+  ]);
+}
+
+/** Sets `verification` to approved or rejected, and records who did and when. */
+export const decide = (app, { adminId, id, verification, reason = null, revision }) =>
+  app.transaction(async (tx) => {
+    const before = await lockRow(tx, 'providers', id);
+    if (!before || before.deletedAt) throw notFound();
+    const approves = verification === 'approved';
+    if (approves && before.userId === adminId) throw forbidden('own_application');
+    const decision = DECISIONS[verification][before.verification];
+    if (!decision) return before;
+    if (revision && revision !== before.revision) throw conflict('application_changed');
+
+    const provider = await updateProvider(tx, id, {
+      verification,
+      decision,
+      rejectReason: reason,
+      onDuty: 0,
+      revision: before.revision + 1,
+    });
+    await tx
+      .insertInto('providerDecisions')
+      .values({
+        providerId: id,
+        revision: provider.revision,
+        decision,
+        reason,
+        businessName: provider.businessName,
+        decidedBy: adminId,
+        at: app.clock.now(),
+      })
+      .execute();
+    // The role outlives a withdrawal, so that its holder can still see why its screens are shut.
+    if (approves) {
+      await addRole(tx, provider.userId, provider.role);
+      app.events.publish(
+        tx,
+        [provider.userId],
+        'user.updated',
+        await loadUser(tx, provider.userId),
+      );
+    }
+    await tellApplicant(app, tx, provider);
+    return app.providers.changed(tx, provider, before);
+  });
+
+const applications = (db) =>
+  db
+    .selectFrom('providers')
+    .innerJoin('users', 'users.id', 'providers.userId')
+    .selectAll('providers')
+    .select('users.displayName as applicantName')
+    .where('providers.deletedAt', 'is', null);
+
+const forAdmin = (row) => ({ ...applicationOf(row), applicantName: row.applicantName });
+
+/** Those who wait come longest first; the decided, newest first. */
+export async function listApplications(db, { verification, q, ...page }) {
+  let query = applications(db).where('verification', '=', verification);
+  if (q) query = query.where(hasWords(['searchText'], q));
+  const direction = verification === 'pending' ? 'asc' : 'desc';
+  const order = { by: 'appliedAt', id: 'providers.id', direction };
+  const { items, nextCursor } = await readPage(query, page, order);
+  return { items: items.map(forAdmin), nextCursor };
+}
+
+export const decisionsAbout = (db, providerId) =>
+  db
+    .selectFrom('providerDecisions')
+    .innerJoin('users', 'users.id', 'decidedBy')
+    .select(['revision', 'decision', 'reason', 'businessName', 'decidedBy', 'at'])
+    .select('displayName as decidedByName')
+    .where('providerId', '=', providerId)
+    .orderBy('revision', 'desc')
+    .execute();
+
+export async function loadApplication(db, id) {
+  const row = await applications(db).where('providers.id', '=', id).executeTakeFirst();
+  if (!row) throw notFound();
+  return { ...forAdmin(row), decisions: await decisionsAbout(db, id) };
+}

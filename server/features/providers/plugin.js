@@ -1,0 +1,62 @@
+// Profiles of the five provider roles. Other features use queries.js, views.js and nearest.js, and
+//
+//   app.providers.onChange(async (tx, provider, before) => …);
+//
+// which runs inside each application (`before` is undefined for the first), edit, decision and
+// erasure (`provider.deletedAt`, with name, address and phone null).
+import fp from 'fastify-plugin';
+import { z } from 'zod';
+import { id } from '../../../domain/fields.js';
+import { application, profileFields } from '../../../domain/providers/profile.js';
+import adminRoutes from './adminRoutes.js';
+import { apply, editProfile, eraseProvider } from './applications.js';
+import { adminIds, mayReadLicence, providersOfUser } from './queries.js';
+import { ownProvider } from './views.js';
+
+const applySchema = { summary: 'Apply for a provider role, or apply again', body: application };
+const editSchema = {
+  summary: 'Change my profile; a new name or licence needs approval again',
+  params: z.object({ id }),
+  body: profileFields.partial(),
+};
+
+const listOwn = async (db, userId) => (await providersOfUser(db, userId)).map(ownProvider);
+
+async function providers(app) {
+  const listeners = [];
+  app.decorate('providers', {
+    onChange: (listener) => listeners.push(listener),
+    async changed(tx, provider, before) {
+      for (const listener of listeners) await listener(tx, provider, before);
+      const concerned = [provider.userId, ...(await adminIds(tx))];
+      app.events.publish(tx, concerned, 'provider.updated', { id: provider.id });
+      return provider;
+    },
+  });
+
+  app.get('/providers', { schema: { summary: 'My provider profiles' } }, async ({ userId }) => ({
+    items: await listOwn(app.db, userId),
+    nextCursor: null,
+  }));
+  app.post('/providers', { schema: applySchema }, async ({ userId, body }, reply) =>
+    reply.code(201).send(ownProvider(await apply(app, userId, body))),
+  );
+  app.patch('/providers/:id', { schema: editSchema }, async ({ userId, params, body }) =>
+    ownProvider(await editProfile(app, userId, params.id, body)),
+  );
+  await app.register(adminRoutes);
+
+  app.files.heldBy({
+    table: 'providers',
+    column: 'licenceFileId',
+    mayRead: (viewerId, fileId) => mayReadLicence(app.db, viewerId, fileId),
+  });
+  app.accountData.register('providers', {
+    collect: listOwn,
+    async erase(tx, userId) {
+      for (const row of await providersOfUser(tx, userId)) await eraseProvider(app, tx, row);
+    },
+  });
+}
+
+export default fp(providers, { name: 'providers', dependencies: ['files'] });

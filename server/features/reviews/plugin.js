@@ -1,0 +1,58 @@
+// One review for each completed job. A feature names its kind of job (plugin dependency: 'reviews'):
+//
+//   app.reviews.subject('booking', async (tx, id) => ({ ownerId, providerId, completed }));
+//
+// Give undefined for an unknown id, and `ownBusiness: true` when the owner works for that provider.
+import fp from 'fastify-plugin';
+import { z } from 'zod';
+import { id } from '../../../domain/fields.js';
+import { replyFields, reviewFields, subjectFields } from '../../../domain/providers/reviews.js';
+import { pageQuery } from '../../database/paging.js';
+import { createSubjects } from '../providers/subjects.js';
+import { collectReviews, eraseWords, listReviews, loadReview } from './queries.js';
+import { createReview, editReview } from './writeReview.js';
+
+const params = z.object({ id });
+const schemas = {
+  list: {
+    summary: "A provider's reviews, or without providerId my own",
+    querystring: pageQuery.merge(subjectFields.extend({ providerId: id }).partial()),
+  },
+  one: { summary: 'A review', params },
+  create: {
+    summary: 'Review a completed job of mine, once',
+    body: reviewFields.merge(subjectFields).extend({ id: id.optional() }),
+  },
+  edit: {
+    summary: 'Change my review, or reply as the provider',
+    params,
+    body: reviewFields.partial().merge(replyFields),
+  },
+};
+
+async function reviews(app) {
+  const subjects = createSubjects();
+  app.decorate('reviews', { subject: subjects.register });
+
+  app.get('/reviews', { schema: schemas.list }, ({ userId, query }) =>
+    listReviews(app.db, userId, query),
+  );
+  app.get('/reviews/:id', { schema: schemas.one }, (request) =>
+    loadReview(app.db, request.userId, request.params.id),
+  );
+  app.post('/reviews', { schema: schemas.create }, async ({ userId, body }, reply) => {
+    const reviewId = await app.transaction(async (tx) =>
+      createReview(app, tx, { authorId: userId, subject: await subjects.load(tx, body), body }),
+    );
+    return reply.code(201).send(await loadReview(app.db, userId, reviewId));
+  });
+  app.patch('/reviews/:id', { schema: schemas.edit }, async (request) => {
+    const { userId, body } = request;
+    await app.transaction((tx) => editReview(app, tx, { userId, id: request.params.id, body }));
+    return loadReview(app.db, userId, request.params.id);
+  });
+
+  app.accountData.register('reviews', { collect: collectReviews, erase: eraseWords });
+}
+
+export default fp(reviews, { name: 'reviews' });
