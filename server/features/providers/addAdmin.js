@@ -16,7 +16,7 @@ export async function addAdmin(app, contact) {
     const { id } = existing ?? (await createUser(tx, { [column]: value }, app.clock.now()));
     await addRole(tx, id, 'admin');
     const user = await loadUser(tx, id);
-    app.events.publish(tx, [id], 'user.updated', user);
+    app.events.publish(tx, [id], 'user.updated', { id });
     return { user, isNew: !existing };
   });
 }

@@ -1,7 +1,7 @@
 import { conflict, forbidden, notFound } from '../../../domain/refusal.js';
 import { readPage } from '../../database/paging.js';
 import { lockRow } from '../../database/portable.js';
-import { addRole, loadUser } from '../sessions/users.js';
+import { addRole } from '../sessions/users.js';
 import { hasWords } from './nearest.js';
 import { updateProvider } from './queries.js';
 import { applicationOf } from './views.js';
@@ -58,12 +58,7 @@ export const decide = (app, { adminId, id, verification, reason = null, revision
     // The role outlives a withdrawal, so that its holder can still see why its screens are shut.
     if (approves) {
       await addRole(tx, provider.userId, provider.role);
-      app.events.publish(
-        tx,
-        [provider.userId],
-        'user.updated',
-        await loadUser(tx, provider.userId),
-      );
+      app.events.publish(tx, [provider.userId], 'user.updated', { id: provider.userId });
     }
     await tellApplicant(app, tx, provider);
     return app.providers.changed(tx, provider, before);
