@@ -21,6 +21,8 @@ export function noticeText({ type, params }, t, language) {
     const [, format] = FORMATS.find(([pattern]) => pattern.test(name)) ?? [];
     return [name, format && value !== null ? format(value, language, t) : (value ?? '')];
   });
-  const { count, context } = params;
-  return t(`notices.${type}`, { count, context, replace: Object.fromEntries(worded) });
+  // `nameKey` also fills `{{name}}`, for what is sometimes the user's own word and sometimes ours.
+  const withoutKey = worded.map(([name, text]) => [name.replace(/Key$/, ''), text]);
+  const replace = Object.fromEntries([...withoutKey, ...worded]);
+  return t(`notices.${type}`, { count: params.count, context: params.context, replace });
 }

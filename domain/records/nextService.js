@@ -14,15 +14,18 @@ function dateAtKm(readings, since, dueKm, limit) {
   return days < daysBetween(last.date, limit) ? addDays(last.date, days) : null;
 }
 
+export const lastRoutineService = (serviceRecords) =>
+  serviceRecords
+    .filter(({ kinds }) => isRoutine(kinds))
+    .reduce((latest, record) => (latest && byDate(latest, record) > 0 ? latest : record), null);
+
 /**
  * When the next routine service is due, by months or by kilometres, whichever comes first; null with
  * no service on record. Today's date plays no part, so only an edit can move it.
  */
 export function nextService(vehicleRecord) {
   const { vehicle, serviceRecords } = vehicleRecord;
-  const last = serviceRecords
-    .filter(({ kinds }) => isRoutine(kinds))
-    .reduce((latest, record) => (latest && byDate(latest, record) > 0 ? latest : record), null);
+  const last = lastRoutineService(serviceRecords);
   if (!last) return null;
 
   const { serviceEveryMonths, serviceEveryKm } = vehicle;
@@ -37,4 +40,18 @@ export function nextService(vehicleRecord) {
     // An estimated date drifts with each reading; the wait that it belongs to does not.
     cycle: `${last.date}/${serviceEveryMonths}/${dueKm ?? ''}`,
   };
+}
+
+/** The date of the latest reading after which the service was still more than `days` away, or null. */
+export function lastReadingWellBefore(vehicleRecord, days) {
+  const { vehicle, serviceRecords } = vehicleRecord;
+  const last = lastRoutineService(serviceRecords);
+  const byMonths = addMonths(last.date, vehicle.serviceEveryMonths);
+  const dueKm = last.odometerKm + vehicle.serviceEveryKm;
+  const found = readingsOf(vehicleRecord).findLast(({ date, odometerKm }, index, readings) => {
+    if (date <= last.date || odometerKm >= dueKm || daysBetween(date, byMonths) <= days) return false;
+    const byKm = dateAtKm(readings.slice(0, index + 1), last.date, dueKm, byMonths);
+    return byKm === null || daysBetween(date, byKm) > days;
+  });
+  return found?.date ?? null;
 }

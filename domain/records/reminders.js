@@ -1,6 +1,6 @@
 // Reminders are derived from a VehicleRecord, so they appear offline at once and device and server agree.
 // One that follows a document has the document's id, and the service reminder has the vehicle's.
-import { addDays, addMonths } from '../dates.js';
+import { addDays, addMonths, daysBetween } from '../dates.js';
 import { dateInTanzania, instantInTanzania, toInstant } from '../time.js';
 import { nextService } from './nextService.js';
 
@@ -11,11 +11,32 @@ const KINDS_OF_THEIR_OWN = ['insurance', 'inspection', 'registration'];
 export const seriesOf = (document) => document.seriesId ?? document.id;
 export const isOpen = ({ status }) => status === 'scheduled' || status === 'sent';
 
-/** A reminder's two notices: its lead days before the deadline, then on the day. */
-export const noticesOf = ({ dueDate, leadDays }) => [
-  { stage: 'lead', at: instantInTanzania(addDays(dueDate, -leadDays), NOTICE_TIME) },
-  { stage: 'due', at: instantInTanzania(dueDate, NOTICE_TIME) },
-];
+/** The reminder's due date and, if it repeats, the `more` that follow. */
+export function dueDatesOf({ dueDate, firstDate, occurrence, repeatMonths }, more) {
+  const following = (_, index) => addMonths(firstDate, (occurrence + index + 1) * repeatMonths);
+  return [dueDate, ...(repeatMonths ? Array.from({ length: more }, following) : [])];
+}
+
+/** Two notices for each due date, in order: the lead days before it, then on the day. */
+export function noticesOf(reminder, more = 1) {
+  return dueDatesOf(reminder, more).flatMap((dueDate, index, dates) => {
+    const leadDate = addDays(dueDate, -reminder.leadDays);
+    // A long lead waits until the time before has passed.
+    const waits = index > 0 && leadDate <= dates[index - 1];
+    const first = waits ? addDays(dates[index - 1], 1) : leadDate;
+    return [
+      { stage: 'lead', dueDate, at: instantInTanzania(first, NOTICE_TIME) },
+      { stage: 'due', dueDate, at: instantInTanzania(dueDate, NOTICE_TIME) },
+    ];
+  });
+}
+
+/** What to call a reminder: the owner's own `name`, or the key of a text. */
+export function nameOf({ source, title, preset, documentType }) {
+  if (title) return { name: title };
+  if (source !== 'document') return { nameKey: `reminders.untitled.${source}` };
+  return { nameKey: preset ? `preset.${preset}` : `documentType.${documentType}` };
+}
 
 function documentDeadlines(documents) {
   const lastExpiry = new Map();
@@ -44,24 +65,25 @@ function documentDeadlines(documents) {
 /** Each occurrence counts from the first, so one set for the 31st returns to the 31st. */
 function currentOccurrence({ dueDate, repeatMonths, closedFor }, leadDays, today) {
   const leadWindowEnd = addDays(today, leadDays);
-  let occurrence = dueDate;
-  for (let count = 1; ; count += 1) {
-    const next = addMonths(dueDate, count * repeatMonths);
-    const isClosed = closedFor !== null && occurrence <= closedFor && occurrence < '2101';
+  let date = dueDate;
+  for (let occurrence = 0; ; occurrence += 1) {
+    const next = addMonths(dueDate, (occurrence + 1) * repeatMonths);
+    const isClosed = closedFor !== null && date <= closedFor && date < '2101';
     // One left unanswered must not silence the next.
-    const isOvertaken = occurrence < today && next <= leadWindowEnd;
-    if (!isClosed && !isOvertaken) return occurrence;
-    occurrence = next;
+    const isOvertaken = date < today && next <= leadWindowEnd;
+    if (!isClosed && !isOvertaken) return { dueDate: date, occurrence };
+    date = next;
   }
 }
 
 function customDeadline(stored, leadDays, today) {
-  const { id, kind, title, repeatMonths } = stored;
+  const { id, kind, title, repeatMonths, dueDate: firstDate } = stored;
   const repeats = repeatMonths !== null && stored.status !== 'dismissed';
-  const dueDate = repeats
+  const current = repeats
     ? currentOccurrence(stored, stored.leadDays ?? leadDays, today)
-    : stored.dueDate;
-  return { id, source: 'custom', kind, title, dueDate, cycle: dueDate, repeatMonths };
+    : { dueDate: firstDate, occurrence: 0 };
+  const cycle = current.dueDate;
+  return { id, source: 'custom', kind, title, ...current, firstDate, cycle, repeatMonths };
 }
 
 function closedStatus(deadline, stored) {
@@ -71,10 +93,17 @@ function closedStatus(deadline, stored) {
   return stored.repeatMonths !== null && stored.status === 'done' ? null : stored.status;
 }
 
-/**
- * Every reminder of a VehicleRecord, soonest first. `leadDays` is the viewer's setting.
- * To close one, update it with `{ status, closedFor: reminder.cycle }`.
- */
+/** The fields that give a reminder this status; `scheduled` opens it again. */
+export function statusFields({ cycle, repeatMonths }, status, closedFor = cycle) {
+  if (status !== 'scheduled') return { status, closedFor: cycle };
+  // The earlier times of a repeating one stay closed.
+  const wasDated = repeatMonths && Date.parse(closedFor);
+  return { status, closedFor: wasDated ? addDays(closedFor, -1) : null };
+}
+
+export const bySoonest = (a, b) => daysBetween(b.dueDate, a.dueDate) || (a.id < b.id ? -1 : 1);
+
+/** Every reminder of a VehicleRecord, soonest first. `leadDays` is the viewer's setting. */
 export function remindersOf(vehicleRecord, { leadDays = DEFAULT_LEAD_DAYS, now }) {
   const { vehicle, documents, reminders } = vehicleRecord;
   if (vehicle.deletedAt) return [];
@@ -102,12 +131,13 @@ export function remindersOf(vehicleRecord, { leadDays = DEFAULT_LEAD_DAYS, now }
       };
       const closed = closedStatus(deadline, stored);
       if (closed) return { ...reminder, status: closed, notifyOn: null };
-      const next = noticesOf(reminder).find(({ at }) => at > instant);
+      const notices = noticesOf(reminder);
+      const next = notices.find(({ at }) => at > instant);
       return {
         ...reminder,
-        status: next?.stage === 'lead' ? 'scheduled' : 'sent',
+        status: next === notices[0] ? 'scheduled' : 'sent',
         notifyOn: next ? dateInTanzania(next.at) : null,
       };
     })
-    .sort((a, b) => Date.parse(a.dueDate) - Date.parse(b.dueDate));
+    .sort(bySoonest);
 }
