@@ -63,12 +63,14 @@ function documentDeadlines(documents) {
 }
 
 /** Each occurrence counts from the first, so one set for the 31st returns to the 31st. */
-function currentOccurrence({ dueDate, repeatMonths, closedFor }, leadDays, today) {
+function currentOccurrence({ dueDate, repeatMonths, status, closedFor }, leadDays, today) {
   const leadWindowEnd = addDays(today, leadDays);
   let date = dueDate;
   for (let occurrence = 0; ; occurrence += 1) {
     const next = addMonths(dueDate, (occurrence + 1) * repeatMonths);
-    const isClosed = closedFor !== null && date <= closedFor && date < '2101';
+    // Stopping a series finishes none of its times, so it can go on from where it was.
+    const isDone = date < closedFor || (date === closedFor && status !== 'dismissed');
+    const isClosed = closedFor !== null && isDone && date < '2101';
     // One left unanswered must not silence the next.
     const isOvertaken = date < today && next <= leadWindowEnd;
     if (!isClosed && !isOvertaken) return { dueDate: date, occurrence };
@@ -78,10 +80,10 @@ function currentOccurrence({ dueDate, repeatMonths, closedFor }, leadDays, today
 
 function customDeadline(stored, leadDays, today) {
   const { id, kind, title, repeatMonths, dueDate: firstDate } = stored;
-  const repeats = repeatMonths !== null && stored.status !== 'dismissed';
-  const current = repeats
-    ? currentOccurrence(stored, stored.leadDays ?? leadDays, today)
-    : { dueDate: firstDate, occurrence: 0 };
+  const current =
+    repeatMonths === null
+      ? { dueDate: firstDate, occurrence: 0 }
+      : currentOccurrence(stored, stored.leadDays ?? leadDays, today);
   const cycle = current.dueDate;
   return { id, source: 'custom', kind, title, ...current, firstDate, cycle, repeatMonths };
 }
@@ -94,11 +96,10 @@ function closedStatus(deadline, stored) {
 }
 
 /** The fields that give a reminder this status; `scheduled` opens it again. */
-export function statusFields({ cycle, repeatMonths }, status, closedFor = cycle) {
+export function statusFields({ cycle, repeatMonths }, status) {
   if (status !== 'scheduled') return { status, closedFor: cycle };
   // The earlier times of a repeating one stay closed.
-  const wasDated = repeatMonths && Date.parse(closedFor);
-  return { status, closedFor: wasDated ? addDays(closedFor, -1) : null };
+  return { status, closedFor: repeatMonths ? addDays(cycle, -1) : null };
 }
 
 export const bySoonest = (a, b) => daysBetween(b.dueDate, a.dueDate) || (a.id < b.id ? -1 : 1);

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { isOpen } from '../../../domain/records/reminders.js';
+import { reminderName, repeatText } from '../../../domain/records/reminderWords.js';
+import { useSetReminderStatus } from '../../../hooks/owner/useSetReminderStatus';
+import { useFormat } from '../../../hooks/useFormat';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Divider } from '../../ui/Divider';
+import { IconButton } from '../../ui/IconButton';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { SyncBadge } from '../sync/SyncBadge';
+import { destinationOf, ReminderRow } from './ReminderRow';
+
+function MainAction({ reminder }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const setStatus = useSetReminderStatus();
+  const { source, status, renewed, isMine } = reminder;
+  const look = { grow: true, variant: status === 'sent' ? 'accent' : 'quiet' };
+
+  if (!isOpen(reminder) && !renewed && isMine) {
+    const reopen = () => setStatus(reminder, 'scheduled');
+    return <Button {...look} label={t('reminders.reopen')} onPress={reopen} />;
+  }
+  if (source === 'custom') {
+    const finish = () => setStatus(reminder, 'done');
+    return <Button {...look} label={t('reminders.markDone')} onPress={finish} />;
+  }
+  return (
+    <Button
+      {...look}
+      label={t(source === 'service' ? 'reminders.bookService' : 'reminders.openDocument')}
+      onPress={() => navigation.navigate(...destinationOf(reminder))}
+    />
+  );
+}
+
+/** A reminder with the one thing to do about it. `children` are further actions. */
+export function ReminderCard({ reminder, onEdit, children }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id, source, notifyOn, repeatMonths } = reminder;
+  return (
+    <Card>
+      <ReminderRow reminder={reminder}>
+        {repeatMonths ? <Text variant="caption">{repeatText(repeatMonths, t)}</Text> : null}
+        {source === 'custom' && <SyncBadge recordId={id} />}
+      </ReminderRow>
+      {notifyOn ? (
+        <Text variant="caption">{t('reminders.nextNotice', { date: format.date(notifyOn) })}</Text>
+      ) : null}
+      <Divider dashed />
+      <Row>
+        <MainAction reminder={reminder} />
+        {onEdit ? (
+          <IconButton
+            filled
+            icon="create-outline"
+            label={t('reminders.change', { name: reminderName(reminder, t) })}
+            onPress={onEdit}
+          />
+        ) : null}
+      </Row>
+      {children}
+    </Card>
+  );
+}

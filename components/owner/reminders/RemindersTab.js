@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { isOpen } from '../../../domain/records/reminders.js';
+import { useReminders } from '../../../hooks/owner/useReminders';
+import { useFileTransfers } from '../../../hooks/useFileTransfers';
+import { useRecordsStatus, useVehicleRecord } from '../../../hooks/useVehicleRecords';
+import { useAccountId } from '../../../store/session';
+import { Button } from '../../ui/Button';
+import { Column } from '../../ui/Column';
+import { Loading } from '../../ui/Loading';
+import { QueryList } from '../../ui/QueryList';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { DevicePermissionNotice } from './DevicePermissionNotice';
+import { ReminderCard } from './ReminderCard';
+import { ServiceIntervalCard } from './ServiceIntervalCard';
+
+export function RemindersTab({ vehicleId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { downloadFile } = useFileTransfers();
+  const accountId = useAccountId();
+  const vehicle = useVehicleRecord(vehicleId)?.vehicle;
+  const { hasHistory } = useRecordsStatus();
+  const reminders = useReminders(vehicleId);
+  if (!vehicle || !hasHistory) return <Loading />;
+
+  const isMine = vehicle.ownerId === accountId;
+  const open = reminders.filter(isOpen);
+  // A renewed paper's reminder has nothing left to do or to undo.
+  const closed = reminders.filter((one) => !isOpen(one) && !one.renewed).reverse();
+  const openForm = (params) => navigation.navigate('ReminderForm', params);
+  const addToCalendar = () =>
+    downloadFile('/calendar.ics', { name: `${vehicle.plate}.ics`, params: { vehicleId } });
+
+  const renderItem = (reminder) => (
+    <Column gap="md">
+      {reminder === closed[0] && <SectionTitle>{t('reminders.closed')}</SectionTitle>}
+      <ReminderCard
+        reminder={reminder}
+        onEdit={isMine ? () => openForm({ reminderId: reminder.id }) : undefined}
+      />
+    </Column>
+  );
+
+  return (
+    <QueryList
+      items={[...open, ...closed]}
+      renderItem={renderItem}
+      header={open.length > 0 && <DevicePermissionNotice />}
+      empty={{
+        icon: 'alarm-outline',
+        title: t('reminders.empty'),
+        message: t(isMine ? 'reminders.emptyHelp' : 'reminders.emptyShared'),
+      }}
+      footer={
+        <>
+          {isMine && (
+            <>
+              <Button
+                icon="add"
+                label={t('reminders.add')}
+                onPress={() => openForm({ vehicleId })}
+              />
+              <ServiceIntervalCard
+                vehicle={vehicle}
+                hasService={reminders.some(({ source }) => source === 'service')}
+                onPress={() => openForm({ reminderId: vehicleId })}
+              />
+            </>
+          )}
+          {open.length > 0 && (
+            <Button
+              variant="quiet"
+              icon="calendar-outline"
+              label={t('reminders.addToCalendar')}
+              onPress={addToCalendar}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}

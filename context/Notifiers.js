@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+import { remindersToTell } from '../domain/records/reminderNotices.js';
+import { instantInTanzania } from '../domain/time.js';
+import { useLeadDays } from '../hooks/owner/useReminders';
+import { useInAppNotifier } from '../hooks/useInAppNotifier';
+import { useToday } from '../hooks/useNow';
+import { useSystemNotifier } from '../hooks/useSystemNotifier';
+import { useRecordsStatus, useVehicleRecords } from '../hooks/useVehicleRecords';
+
+/** Hands the open reminders to both Notifiers while someone is signed in. */
+export default function Notifiers() {
+  const records = useVehicleRecords();
+  const { hasHistory, caughtUp } = useRecordsStatus();
+  const leadDays = useLeadDays();
+  const today = useToday();
+  // A record that is only partly loaded would cancel good notifications.
+  const isLoaded = hasHistory && (records.length > 0 || caughtUp);
+
+  const reminders = useMemo(() => {
+    const viewer = { leadDays, now: instantInTanzania(today, '00:00') };
+    return isLoaded ? records.flatMap((record) => remindersToTell(record, viewer)) : null;
+  }, [isLoaded, records, leadDays, today]);
+
+  useSystemNotifier(reminders);
+  useInAppNotifier(reminders);
+  return null;
+}

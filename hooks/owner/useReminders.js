@@ -1,0 +1,29 @@
+import { useMemo } from 'react';
+import { bySoonest, remindersOf } from '../../domain/records/reminders.js';
+import { useAccountId, useSession } from '../../store/session';
+import { useNow } from '../useNow';
+import { useVehicleRecords } from '../useVehicleRecords';
+
+export const useLeadDays = () => useSession(({ user }) => user?.reminderLeadDays);
+
+/** The reminders of one vehicle, or of all, soonest first, each with its `vehicle` and `isMine`. */
+export function useReminders(vehicleId) {
+  const records = useVehicleRecords();
+  const accountId = useAccountId();
+  const leadDays = useLeadDays();
+  const now = useNow();
+  return useMemo(
+    () =>
+      records
+        .filter(({ vehicle }) => !vehicleId || vehicle.id === vehicleId)
+        .flatMap((record) =>
+          remindersOf(record, { leadDays, now }).map((reminder) => ({
+            ...reminder,
+            vehicle: record.vehicle,
+            isMine: record.vehicle.ownerId === accountId,
+          })),
+        )
+        .sort(bySoonest),
+    [records, vehicleId, accountId, leadDays, now],
+  );
+}

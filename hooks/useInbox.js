@@ -1,0 +1,25 @@
+import { noticeDue, remindersToTell } from '../domain/records/reminderNotices.js';
+import { useConnection } from '../store/connection';
+import { useLeadDays } from './owner/useReminders';
+import { useNotices } from './useNotices';
+import { useNow } from './useNow';
+import { useVehicleRecords } from './useVehicleRecords';
+
+/** The server's notices and, while offline, the reminders that it has had no way to tell of. */
+export function useInbox() {
+  const query = useNotices();
+  const online = useConnection((connection) => connection.online);
+  const records = useVehicleRecords();
+  const leadDays = useLeadDays();
+  const now = useNow();
+  if (online) return { query, online, items: query.items };
+
+  const known = new Set(query.items.map(({ key }) => key));
+  const knownSince = query.hasNextPage ? query.items.at(-1).createdAt : '';
+  const untold = records
+    .flatMap((record) => remindersToTell(record, { leadDays, now }))
+    .map((reminder) => noticeDue(reminder, now))
+    .filter((notice) => notice && !known.has(notice.key) && notice.at > knownSince)
+    .map((notice) => ({ ...notice, createdAt: notice.at, readAt: null }));
+  return { query, online, items: [...untold, ...query.items] };
+}

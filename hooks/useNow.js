@@ -1,0 +1,22 @@
+import { useSyncExternalStore } from 'react';
+import { dateInTanzania, MINUTE, SECOND, toInstant } from '../domain/time.js';
+import { useConnection } from '../store/connection';
+
+function subscribe(onTick) {
+  const timer = setInterval(onTick, 10 * SECOND);
+  // Timers stand still while a phone sleeps.
+  const stop = useConnection.subscribe(onTick);
+  return () => {
+    clearInterval(timer);
+    stop();
+  };
+}
+
+const thisMinute = () => toInstant(Math.floor(Date.now() / MINUTE) * MINUTE);
+const today = () => dateInTanzania(Date.now());
+
+/** The current instant, to the minute. */
+export const useNow = () => useSyncExternalStore(subscribe, thisMinute);
+
+/** Today's date in Tanzania, whatever the device's zone. */
+export const useToday = () => useSyncExternalStore(subscribe, today);

@@ -1,0 +1,54 @@
+import { noticeDue } from '../../domain/records/reminderNotices.js';
+
+const MOST_REMEMBERED = 500;
+const SHOWN = 'shown';
+const LEFT_TO_SERVER = 'left';
+
+/**
+ * The Notifier that shows banners: the server's notices as they come, and while offline the
+ * reminders that come due. It needs no permission. `memory` is `{ load, save }`, and
+ * `wasShownElsewhere(notice)` says that the phone's own notification came first.
+ */
+export function createInAppNotifier({ show, connection, wasShownElsewhere, memory, now }) {
+  const reminders = new Map();
+  let handled = null;
+  let loading;
+
+  function remember(notices, how) {
+    if (notices.length === 0) return;
+    for (const { key } of notices) handled.set(key, how);
+    memory.save([...handled].slice(-MOST_REMEMBERED));
+  }
+
+  function registerDevice() {
+    loading ??= memory.load().then((entries) => (handled = new Map(entries)));
+    return loading;
+  }
+
+  return {
+    registerDevice,
+    schedule: (reminder) => reminders.set(reminder.id, reminder),
+    cancel: (id) => reminders.delete(id),
+
+    async showDue() {
+      await registerDevice();
+      const { online, socketOpen, foreground } = connection();
+      if (!foreground || (online && !socketOpen)) return;
+      const due = [...reminders.values()]
+        .map((reminder) => noticeDue(reminder, now()))
+        .filter((notice) => notice && !handled.has(notice.key));
+      if (online) return remember(due, LEFT_TO_SERVER);
+      const unseen = due.filter((notice) => !wasShownElsewhere(notice));
+      remember(unseen, SHOWN);
+      // One banner has the screen at a time; the rest are in the list.
+      if (unseen.length > 0) show(unseen.sort((a, b) => a.params.days - b.params.days)[0]);
+    },
+
+    async showFromServer(notice) {
+      await registerDevice();
+      if (handled.get(notice.key) === SHOWN) return;
+      if (notice.type.startsWith('reminder.')) remember([notice], SHOWN);
+      show(notice);
+    },
+  };
+}
