@@ -35,6 +35,7 @@ export default {
     noFile: 'No photo of this paper',
     missing: 'Usual papers not added',
     valid: 'Valid',
+    stored: 'Stored',
     expired: 'Expired',
     replaced: 'Replaced',
     notStarted: 'Not started',

@@ -34,6 +34,7 @@ export default {
     noFile: 'Hati hii haina picha',
     missing: 'Nyaraka ambazo hujaweka',
     valid: 'Halali',
+    stored: 'Imehifadhiwa',
     expired: 'Imeisha',
     replaced: 'Imebadilishwa',
     notStarted: 'Haijaanza',

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sizes, space } from '../../../constants/theme';
+import { currentOdometerKm } from '../../../domain/records/odometer.js';
+import { usePaperWords } from '../../../hooks/owner/usePaperWords';
+import { useFormat } from '../../../hooks/useFormat';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Divider } from '../../ui/Divider';
+import { Pill } from '../../ui/Pill';
+import { Plate } from '../../ui/Plate';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { SyncBadge } from '../sync/SyncBadge';
+
+function Glance({ standing: { series, alerts, missing, isOwner } }) {
+  const { t } = useTranslation();
+  const words = usePaperWords();
+  const names = missing.map(words.shortName).join(', ');
+  return (
+    <Row wrap gap="xs">
+      {alerts.map((alert) => (
+        <Pill key={alert.id} {...words.alert(alert)} />
+      ))}
+      {series.length > 0 && alerts.length === 0 && (
+        <Pill tone="good" label={t('papers.glance.current')} />
+      )}
+      {missing.length > 0 && <Pill icon="add" label={t('papers.glance.missing', { names })} />}
+      {!isOwner && <Pill icon="people-outline" label={t('vehicles.shared')} />}
+    </Row>
+  );
+}
+
+export function VehicleCard({ standing }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { vehicle, isOwner } = standing;
+  const open = (screen) => () => navigation.navigate(screen, { vehicleId: vehicle.id });
+
+  return (
+    <Card role="group" aria-label={format.plate(vehicle.plate)}>
+      <Touchable onPress={open('VehicleDetail')} style={styles.summary}>
+        <Row align="flex-start">
+          <View style={styles.names}>
+            <Text variant="heading" numberOfLines={2}>
+              {vehicle.make} {vehicle.model}
+            </Text>
+            <Text variant="caption">{format.km(currentOdometerKm(standing)) || vehicle.year}</Text>
+            <SyncBadge recordId={vehicle.id} />
+          </View>
+          <Plate plate={vehicle.plate} />
+        </Row>
+        <Glance standing={standing} />
+      </Touchable>
+      <Divider dashed />
+      <Row>
+        <Button
+          grow
+          variant="dark"
+          icon="id-card-outline"
+          label={t('papers.show')}
+          onPress={open('ShowPapers')}
+        />
+        {isOwner && (
+          <Button
+            grow
+            variant="quiet"
+            label={t('home.bookService')}
+            onPress={open('GarageSearch')}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { minHeight: sizes.touch, gap: space.sm },
+  names: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,44 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { readDate } from '../../../domain/dates.js';
+import { suggestedExpiries } from '../../../domain/records/papers.js';
+import { useFormat } from '../../../hooks/useFormat';
+import { Chip } from '../../ui/Chip';
+import { ChipRow } from '../../ui/ChipRow';
+import { DateField } from '../../ui/DateField';
+
+/** A usual validity is offered and never filled in: only the paper itself can say when it ends. */
+export function PaperDateFields({ form }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const name = ['type', 'preset', 'issueDate', 'expiryDate'];
+  const [type, preset, issued, expires] = useWatch({ control: form.control, name });
+  const issueDate = readDate(issued).value;
+  const suggestions = suggestedExpiries({ type, preset, issueDate });
+  const isTaken = suggestions.some(({ date }) => date === readDate(expires).value);
+  const take = (date) =>
+    form.setValue('expiryDate', date, { shouldDirty: true, shouldValidate: true });
+
+  return (
+    <>
+      <DateField name="issueDate" label={t('papers.issueDate')} hint={t('papers.issueDateHelp')} />
+      <DateField
+        name="expiryDate"
+        label={t('papers.expiryDate')}
+        hint={t('papers.expiryHelp')}
+        min={issueDate}
+      />
+      {suggestions.length > 0 && !isTaken && (
+        <ChipRow scroll>
+          {suggestions.map(({ months, date }) => (
+            <Chip
+              key={months}
+              label={t('papers.suggestion', { count: months, date: format.date(date) })}
+              onPress={() => take(date)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,135 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { sizes, space } from '../../../constants/theme';
+import { filesOf, isInForce } from '../../../domain/records/papers.js';
+import { usePaperWords } from '../../../hooks/owner/usePaperWords';
+import { ChipGroup } from '../../ui/ChipGroup';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { useBottomClearance, useColumn } from '../../ui/layout';
+import { BlankPage, PageViewer } from '../../ui/PageViewer';
+import { Pill } from '../../ui/Pill';
+import { Plate } from '../../ui/Plate';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+
+// On a phone turned sideways the paper gets the room.
+const LOW_WINDOW = 480;
+
+function KeepAwake() {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+function Caption({ paper: { series } }) {
+  const words = usePaperWords();
+  const { shown } = series;
+  return (
+    <Row>
+      <View style={styles.grow}>
+        <Text role="heading" aria-level={1} variant="heading" color="onInk" numberOfLines={2}>
+          {words.name(shown)}
+        </Text>
+        <Text variant="caption" color="onInkSecondary" numberOfLines={2}>
+          {[words.validity(shown), shown.number].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      <Pill {...words.pill(series)} />
+    </Row>
+  );
+}
+
+function Page({ paper, standing }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const words = usePaperWords();
+  if (paper?.files.length > 0) {
+    const { shown } = paper.series;
+    return <PageViewer key={shown.id} files={paper.files} title={words.name(shown)} />;
+  }
+
+  const shown = paper?.series.shown;
+  const mayEdit = standing.isOwner && (!shown || shown.vehicleId === standing.vehicle.id);
+  const target = shown ? { documentId: shown.id } : { vehicleId: standing.vehicle.id };
+  const add = {
+    icon: 'camera-outline',
+    label: shown ? t('papers.addPhoto') : t('papers.add'),
+    onPress: () => navigation.navigate('DocumentForm', target),
+  };
+  const facts = shown && [shown.issuer, shown.number, words.validity(shown)].filter(Boolean);
+  return (
+    <BlankPage>
+      <EmptyState
+        icon="image-outline"
+        title={shown ? t('papers.noFile') : t('papers.none')}
+        message={facts?.join('\n')}
+        action={mayEdit && add}
+      />
+    </BlankPage>
+  );
+}
+
+/**
+ * A vehicle's papers as they are shown at a checkpoint, those in force first.
+ * `extraPapers` are shown beside them, each `{ series, files }` with a series from `paperSeries`.
+ */
+export function PapersOnShow({ standing, extraPapers = [] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const words = usePaperWords();
+  const isFocused = useIsFocused();
+  const isLow = useWindowDimensions().height < LOW_WINDOW;
+  const layout = [useColumn(), styles.stage, { paddingBottom: space.md + useBottomClearance() }];
+  const [chosenId, setChosenId] = useState(null);
+
+  const { vehicle } = standing;
+  const papers = standing.series
+    .map((series) => ({ series, files: filesOf(standing, series.shown) }))
+    .concat(extraPapers)
+    .sort((a, b) => isInForce(b.series) - isInForce(a.series));
+  const paper = papers.find(({ series }) => series.id === chosenId) ?? papers[0];
+
+  return (
+    <Screen dark scroll={false} header={null}>
+      {isFocused && <KeepAwake />}
+      <View style={layout}>
+        <Row align="flex-start" style={styles.bar}>
+          <IconButton icon="close" label={t('common.close')} onPress={() => navigation.goBack()} />
+          <View style={styles.vehicle}>
+            <Plate large={!isLow} plate={vehicle.plate} />
+            {!isLow && (
+              <Text variant="caption" color="onInkSecondary" align="center">
+                {vehicle.make} {vehicle.model} · {vehicle.year}
+              </Text>
+            )}
+          </View>
+        </Row>
+        <Page paper={paper} standing={standing} />
+        {paper && <Caption paper={paper} />}
+        {papers.length > 1 && (
+          <ChipGroup
+            scroll
+            label={t('vehicles.tabs.documents')}
+            options={papers.map(({ series }) => ({
+              value: series.id,
+              label: words.shortName(series.shown),
+            }))}
+            value={paper.series.id}
+            onChange={setChosenId}
+          />
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.lg },
+  bar: { gap: 0, marginHorizontal: -space.md, paddingRight: sizes.touch },
+  vehicle: { flex: 1, alignItems: 'center', gap: 2 },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,56 @@
+// Suggestions only, the commonest in Tanzania first: any make or model can be typed.
+const MODELS = {
+  Toyota: [
+    'IST',
+    'Harrier',
+    'Crown',
+    'Alphard',
+    'Noah',
+    'RAV4',
+    'Prado',
+    'Hilux',
+    'Hiace',
+    'Corolla',
+    'Vitz',
+    'Probox',
+    'Land Cruiser',
+    'Premio',
+    'Passo',
+    'Raum',
+    'Spacio',
+    'Sienta',
+    'Wish',
+    'Vanguard',
+    'Rumion',
+    'Mark X',
+    'Aqua',
+    'Coaster',
+    'Dyna',
+    'TownAce',
+  ],
+  Nissan: ['X-Trail', 'Dualis', 'Juke', 'Note', 'March', 'Navara', 'Patrol', 'Caravan', 'Civilian'],
+  Subaru: ['Forester', 'Impreza', 'Legacy', 'Outback', 'XV'],
+  Suzuki: ['Carry', 'Swift', 'Escudo', 'Jimny'],
+  Bajaj: ['Boxer', 'RE', 'Maxima', 'Pulsar'],
+  TVS: ['King', 'HLX', 'Apache'],
+  Mitsubishi: ['Pajero', 'Outlander', 'Canter', 'Fuso', 'Rosa', 'L200'],
+  Honda: ['Fit', 'CR-V', 'Vezel', 'Crossroad', 'Ace'],
+  Mazda: ['CX-5', 'Demio', 'Verisa', 'Axela', 'Bongo'],
+  Isuzu: ['D-Max', 'Elf', 'Forward'],
+  Haojue: [],
+  Ford: ['Ranger', 'Everest'],
+  'Land Rover': ['Defender', 'Discovery', 'Range Rover'],
+  'Mercedes-Benz': ['C-Class', 'E-Class', 'Actros'],
+  BMW: ['X1', 'X3', 'X5', '3 Series'],
+  Volkswagen: ['Golf', 'Polo', 'Tiguan', 'Amarok'],
+  Scania: [],
+  Sinotruk: ['Howo'],
+  Tata: [],
+  Yutong: [],
+};
+
+export const MAKES = Object.keys(MODELS);
+
+const listed = (make) => MAKES.find((name) => name.toLowerCase() === make?.trim().toLowerCase());
+
+export const modelsOf = (make) => MODELS[listed(make)] ?? [];

@@ -1,0 +1,45 @@
+import { mostUrgentFirst, paperStanding } from '../../domain/records/papers.js';
+import { useSession } from '../../store/session';
+import { useToday } from '../useToday';
+import { useVehicleRecord, useVehicleRecords } from '../useVehicleRecords';
+
+// An unchanged VehicleRecord keeps its identity, so an edit works out one vehicle and not fifty.
+const known = new WeakMap();
+
+function standingOf(record, today, leadDays, userId) {
+  const inputs = [today, leadDays, userId].join();
+  if (known.get(record)?.inputs !== inputs) {
+    const isOwner = record.vehicle.ownerId === userId;
+    known.set(record, { inputs, standing: paperStanding(record, { today, leadDays, isOwner }) });
+  }
+  return known.get(record).standing;
+}
+
+function useStandingOf() {
+  const today = useToday();
+  const userId = useSession(({ user }) => user?.id);
+  const leadDays = useSession(({ user }) => user?.reminderLeadDays);
+  return (record) =>
+    record && !record.vehicle.deletedAt ? standingOf(record, today, leadDays, userId) : undefined;
+}
+
+/** Every vehicle's record with its `paperStanding`, most urgent first. */
+export function useVehicleStandings() {
+  const standing = useStandingOf();
+  return mostUrgentFirst(useVehicleRecords().map(standing));
+}
+
+/** One of them; undefined when the device has no such vehicle, or it is deleted. */
+export function useVehicleStanding(vehicleId) {
+  const standing = useStandingOf();
+  return standing(useVehicleRecord(vehicleId));
+}
+
+/** `{ standing, series, document }` for a document's id, or undefined. */
+export function usePaper(documentId) {
+  const isWanted = ({ id }) => id === documentId;
+  const record = useVehicleRecords().find(({ documents }) => documents.some(isWanted));
+  const standing = useStandingOf()(record);
+  const series = standing?.series.find(({ papers }) => papers.some(isWanted));
+  return series && { standing, series, document: series.papers.find(isWanted) };
+}

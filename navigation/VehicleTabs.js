@@ -1,0 +1,34 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { DocumentsTab } from '../components/owner/papers/DocumentsTab';
+import { RecordNotHere } from '../components/owner/vehicles/RecordNotHere';
+import { SegmentedTabBar } from '../components/ui/SegmentedTabBar';
+import { useVehicleStanding } from '../hooks/owner/usePapers';
+import VehicleDetailScreen from '../screens/owner/VehicleDetailScreen';
+
+const Tabs = createBottomTabNavigator();
+const screenOptions = { headerShown: false, tabBarPosition: 'top' };
+
+export default function VehicleTabs({ route }) {
+  const { t } = useTranslation();
+  const { vehicleId } = route.params;
+  const standing = useVehicleStanding(vehicleId);
+  if (!standing) return <RecordNotHere title={t('vehicles.gone')} />;
+
+  const tab = (name, Content, title, count) => (
+    <Tabs.Screen name={name} options={{ title, tabBarBadge: count }}>
+      {() => <Content vehicleId={vehicleId} />}
+    </Tabs.Screen>
+  );
+  return (
+    <VehicleDetailScreen standing={standing}>
+      <Tabs.Navigator
+        backBehavior="none"
+        screenOptions={screenOptions}
+        tabBar={(props) => <SegmentedTabBar {...props} />}
+      >
+        {tab('Documents', DocumentsTab, t('vehicles.tabs.documents'), standing.series.length)}
+      </Tabs.Navigator>
+    </VehicleDetailScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { OtherYears } from '../../components/owner/papers/OtherYears';
+import { PaperFacts } from '../../components/owner/papers/PaperFacts';
+import { PaperFiles } from '../../components/owner/papers/PaperFiles';
+import { RenewButton } from '../../components/owner/papers/RenewButton';
+import { RecordNotHere } from '../../components/owner/vehicles/RecordNotHere';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
+import { Plate } from '../../components/ui/Plate';
+import { Screen } from '../../components/ui/Screen';
+import { confirm } from '../../context/dialogs';
+import { usePaper } from '../../hooks/owner/usePapers';
+import { usePaperWords } from '../../hooks/owner/usePaperWords';
+import { useRecordEdits } from '../../hooks/useRecordEdits';
+
+export default function DocumentDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const words = usePaperWords();
+  const { save } = useRecordEdits();
+  const { documentId } = route.params;
+  const paper = usePaper(documentId);
+  if (!paper) return <RecordNotHere title={t('papers.gone')} />;
+
+  const { standing, series, document } = paper;
+  const { vehicle, isOwner } = standing;
+  const name = words.name(document);
+  const edit = () => navigation.navigate('DocumentForm', { documentId });
+
+  async function remove() {
+    const question = { title: t('papers.deleteTitle', { name }), message: t('papers.deleteHelp') };
+    if (!(await confirm({ ...question, confirmLabel: t('common.delete'), danger: true }))) return;
+    await save([{ resource: 'documents', action: 'delete', recordId: documentId }]);
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      eyebrow={`${vehicle.make} ${vehicle.model}`}
+      title={name}
+      headerExtra={<Plate plate={vehicle.plate} />}
+      actions={[isOwner && { icon: 'create-outline', label: t('papers.edit'), onPress: edit }]}
+      footer={isOwner && series.latest.expiryDate && <RenewButton series={series} />}
+    >
+      {series.openGap && (
+        <Notice tone="warning" title={t('papers.gap')} message={words.gap(series.openGap)} />
+      )}
+      <PaperFacts series={series} document={document} />
+      <PaperFiles standing={standing} document={document} onAdd={isOwner && edit} />
+      <OtherYears series={series} document={document} />
+      {isOwner && (
+        <Button variant="danger" icon="trash-outline" label={t('papers.delete')} onPress={remove} />
+      )}
+    </Screen>
+  );
+}

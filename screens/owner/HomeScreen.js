@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { headlineOf } from '../../components/owner/home/headlineOf';
+import { HomeActions } from '../../components/owner/home/HomeActions';
+import { sectionsAbove, sectionsBelow } from '../../components/owner/home/homeSections';
+import { NoVehicles } from '../../components/owner/home/NoVehicles';
+import { VehicleCard } from '../../components/owner/home/VehicleCard';
+import { Button } from '../../components/ui/Button';
+import { QueryList } from '../../components/ui/QueryList';
+import { Screen } from '../../components/ui/Screen';
+import { SearchBox } from '../../components/ui/SearchBox';
+import { normalisePlate } from '../../domain/plate.js';
+import { useVehicleStandings } from '../../hooks/owner/usePapers';
+import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useToday';
+
+// A fleet shows its most urgent few, so that what lies under the list stays within reach.
+const FEW = 3;
+
+const draw = (sections) => sections.map((Section, index) => <Section key={index} />);
+const matches = ({ plate, make, model }, wanted) =>
+  plate.includes(wanted) || normalisePlate(make + model).includes(wanted);
+
+export default function HomeScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const standings = useVehicleStandings();
+  const [search, setSearch] = useState('');
+  const [showsAll, setShowsAll] = useState(false);
+
+  const isFleet = standings.length > FEW;
+  const wanted = isFleet ? normalisePlate(search) : '';
+  const found = standings.filter(({ vehicle }) => matches(vehicle, wanted));
+  const noMatch = {
+    icon: 'search-outline',
+    title: t('home.noMatch'),
+    message: t('home.noMatchHelp'),
+  };
+
+  return (
+    <Screen
+      scroll={false}
+      eyebrow={format.longDay(today)}
+      title={headlineOf(standings, t)}
+      top={isFleet && <SearchBox label={t('home.search')} value={search} onChange={setSearch} />}
+    >
+      <QueryList
+        items={showsAll || wanted ? found : found.slice(0, FEW)}
+        keyOf={({ vehicle }) => vehicle.id}
+        renderItem={(standing) => <VehicleCard standing={standing} />}
+        initialNumToRender={FEW}
+        windowSize={7}
+        empty={wanted ? noMatch : <NoVehicles />}
+        header={draw(sectionsAbove)}
+        footer={
+          <>
+            {isFleet && !wanted && (
+              <Button
+                variant="quiet"
+                label={showsAll ? t('home.showFewer') : t('home.showAll', { count: found.length })}
+                onPress={() => setShowsAll(!showsAll)}
+              />
+            )}
+            {draw(sectionsBelow)}
+            <HomeActions hasVehicles={standings.length > 0} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
