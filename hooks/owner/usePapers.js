@@ -1,7 +1,8 @@
 import { mostUrgentFirst, paperStanding } from '../../domain/records/papers.js';
-import { useSession } from '../../store/session';
+import { useAccountId } from '../../store/session';
 import { useToday } from '../useToday';
 import { useVehicleRecord, useVehicleRecords } from '../useVehicleRecords';
+import { useLeadDays } from './useReminders';
 
 // An unchanged VehicleRecord keeps its identity, so an edit works out one vehicle and not fifty.
 const known = new WeakMap();
@@ -17,8 +18,8 @@ function standingOf(record, today, leadDays, userId) {
 
 function useStandingOf() {
   const today = useToday();
-  const userId = useSession(({ user }) => user?.id);
-  const leadDays = useSession(({ user }) => user?.reminderLeadDays);
+  const userId = useAccountId();
+  const leadDays = useLeadDays();
   return (record) =>
     record && !record.vehicle.deletedAt ? standingOf(record, today, leadDays, userId) : undefined;
 }

@@ -5,6 +5,7 @@ import { HomeActions } from '../../components/owner/home/HomeActions';
 import { sectionsAbove, sectionsBelow } from '../../components/owner/home/homeSections';
 import { NoVehicles } from '../../components/owner/home/NoVehicles';
 import { VehicleCard } from '../../components/owner/home/VehicleCard';
+import { NoticeBell } from '../../components/owner/reminders/NoticeBell';
 import { Button } from '../../components/ui/Button';
 import { QueryList } from '../../components/ui/QueryList';
 import { Screen } from '../../components/ui/Screen';
@@ -43,6 +44,7 @@ export default function HomeScreen() {
       scroll={false}
       eyebrow={format.longDay(today)}
       title={headlineOf(standings, t)}
+      actions={[<NoticeBell key="bell" />]}
       top={isFleet && <SearchBox label={t('home.search')} value={search} onChange={setSearch} />}
     >
       <QueryList
