@@ -3,7 +3,7 @@ import { remindersToTell } from '../domain/records/reminderNotices.js';
 import { instantInTanzania } from '../domain/time.js';
 import { useLeadDays } from '../hooks/owner/useReminders';
 import { useInAppNotifier } from '../hooks/useInAppNotifier';
-import { useToday } from '../hooks/useNow';
+import { useToday } from '../hooks/useToday';
 import { useSystemNotifier } from '../hooks/useSystemNotifier';
 import { useRecordsStatus, useVehicleRecords } from '../hooks/useVehicleRecords';
 

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { dateInTanzania, MINUTE, SECOND, toInstant } from '../domain/time.js';
+import { MINUTE, SECOND, toInstant } from '../domain/time.js';
 import { useConnection } from '../store/connection';
 
 function subscribe(onTick) {
@@ -13,10 +13,6 @@ function subscribe(onTick) {
 }
 
 const thisMinute = () => toInstant(Math.floor(Date.now() / MINUTE) * MINUTE);
-const today = () => dateInTanzania(Date.now());
 
 /** The current instant, to the minute. */
 export const useNow = () => useSyncExternalStore(subscribe, thisMinute);
-
-/** Today's date in Tanzania, whatever the device's zone. */
-export const useToday = () => useSyncExternalStore(subscribe, today);

@@ -5,7 +5,8 @@ import { dateInTanzania, instantInTanzania, toInstant } from '../time.js';
 import { nextService } from './nextService.js';
 
 export const DEFAULT_LEAD_DAYS = 14;
-const NOTICE_TIME = '08:00';
+export const NOTICE_HOUR = 8;
+const NOTICE_TIME = `0${NOTICE_HOUR}:00`;
 const KINDS_OF_THEIR_OWN = ['insurance', 'inspection', 'registration'];
 
 export const seriesOf = (document) => document.seriesId ?? document.id;

@@ -25,7 +25,6 @@ export default {
     add: 'Add reminder',
     change: 'Change reminder: {{name}}',
     addToCalendar: 'Add to calendar',
-    calendarEvent: '{{plate}}: {{heading}}',
     bookService: 'Book service',
     openDocument: 'Open document',
     markDone: 'Mark done',
@@ -70,6 +69,7 @@ export default {
       emptyHelp: 'Reminders and news of your bookings arrive here.',
     },
   },
+  errors: { calendar_too_large: 'A calendar file can hold at most 5,000 dates.' },
   notices: {
     reminder: {
       document: {

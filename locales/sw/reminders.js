@@ -29,7 +29,6 @@ export default {
     add: 'Ongeza kikumbusho',
     change: 'Badilisha kikumbusho: {{name}}',
     addToCalendar: 'Weka kwenye kalenda',
-    calendarEvent: '{{plate}}: {{heading}}',
     bookService: 'Weka miadi ya sevisi',
     openDocument: 'Fungua nyaraka',
     markDone: 'Nimemaliza',
@@ -78,6 +77,7 @@ export default {
       emptyHelp: 'Vikumbusho na habari za miadi yako hufika hapa.',
     },
   },
+  errors: { calendar_too_large: 'Faili la kalenda hubeba tarehe zisizozidi 5,000.' },
   notices: {
     reminder: {
       document: {

@@ -3,7 +3,7 @@ import { daysBetween } from '../../../domain/dates.js';
 import { isOpen } from '../../../domain/records/reminders.js';
 import { reminderHeading, reminderName } from '../../../domain/records/reminderWords.js';
 import { useFormat } from '../../../hooks/useFormat';
-import { useToday } from '../../../hooks/useNow';
+import { useToday } from '../../../hooks/useToday';
 import { ListRow } from '../../ui/ListRow';
 import { Pill } from '../../ui/Pill';
 

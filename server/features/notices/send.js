@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { noticeText } from '../../../domain/noticeText.js';
-import { DAY, later } from '../../../domain/time.js';
 import { inChunks } from '../../database/portable.js';
 import { textsIn } from '../../texts.js';
 import { NOTIFICATION_SWITCHES } from '../sessions/users.js';
@@ -48,18 +47,17 @@ function messagesFor(app, notice, user) {
   const channels = Object.entries(CHANNELS_OF_SWITCH[notice.switch] ?? {})
     .filter(([, setting]) => user[setting])
     .map(([channel]) => ({ channel, to: user[CONTACT_OF_CHANNEL[channel]] }))
-    .filter(({ channel, to }) => to && app.messages?.canSend(channel, to));
+    .filter(({ channel, to }) => app.messages.canSend(channel, to));
   if (channels.length === 0) return [];
   const text = noticeText(notice, textsIn(user.language), user.language);
   return channels.map(({ channel, to }) => ({
-    key: `notice:${notice.id}:${channel}`,
+    key: `notice:${notice.id}`,
     userId: user.id,
     channel,
     to,
     subject: text,
     text,
-    purpose: 'notice',
-    expiresAt: notice.expiresAt ?? later(notice.createdAt, DAY),
+    expiresAt: notice.expiresAt,
   }));
 }
 
