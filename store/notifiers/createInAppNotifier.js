@@ -39,7 +39,7 @@ export function createInAppNotifier({ show, connection, wasShownElsewhere, memor
         .filter((notice) => notice && !handled.has(notice.key));
       if (online) return remember(due, LEFT_TO_SERVER);
       const unseen = due.filter((notice) => !wasShownElsewhere(notice));
-      remember(unseen, SHOWN);
+      remember(due, SHOWN);
       // One banner has the screen at a time; the rest are in the list.
       if (unseen.length > 0) show(unseen.sort((a, b) => a.params.days - b.params.days)[0]);
     },

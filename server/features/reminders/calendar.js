@@ -9,12 +9,6 @@ import { textsIn } from '../../texts.js';
 const MONTHS_AHEAD = 24;
 const MAX_EVENTS = 5000;
 
-const alarm = (daysBefore) => ({
-  type: 'display',
-  relatesTo: 'START',
-  trigger: (daysBefore * DAY - NOTICE_HOUR * HOUR) / SECOND,
-});
-
 // Each time is an event of its own, since a monthly RRULE for the 31st skips the shorter months.
 function eventsOf(reminder, summary, now) {
   const { id, occurrence = 0, repeatMonths, leadDays } = reminder;
@@ -29,7 +23,7 @@ function eventsOf(reminder, summary, now) {
     end: new Date(addDays(date, 1)),
     summary,
     transparency: 'TRANSPARENT',
-    alarms: [alarm(leadDays), alarm(0)],
+    alarmDays: [leadDays, 0],
   }));
 }
 
@@ -44,5 +38,13 @@ export async function calendarOf(reminders, { vehicles, language, now }) {
   }
   const { default: ical } = await import('ical-generator');
   const name = t('common.appName');
-  return ical({ name, prodId: { company: name, product: name, language }, events }).toString();
+  const calendar = ical({ name, prodId: { company: name, product: name, language } });
+  for (const { alarmDays, ...fields } of events) {
+    const event = calendar.createEvent(fields);
+    for (const days of alarmDays) {
+      // Unless told through this setter, the library counts an alarm after the start from the end.
+      event.createAlarm({ trigger: (days * DAY - NOTICE_HOUR * HOUR) / SECOND }).relatesTo('START');
+    }
+  }
+  return calendar.toString();
 }
