@@ -1,0 +1,39 @@
+import { buffer } from 'node:stream/consumers';
+import PDFDocument from 'pdfkit';
+import sharp from 'sharp';
+import { drawPaper } from '../demo/drawPaper.js';
+
+/** The opening box of an iPhone's photo. */
+export const SAMPLE_HEIC = Buffer.concat([Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic')], 2000);
+
+/** One page for each of `fonts`, which are standard ones and so not embedded. */
+export function samplePdf({ fonts = ['Helvetica'], ...options } = {}) {
+  const pdf = new PDFDocument({ size: 'A4', ...options });
+  fonts.forEach((font, index) => {
+    if (index > 0) pdf.addPage();
+    pdf.font(font).fontSize(28).text('Sample cover note');
+    pdf.fontSize(7).text('Sample small print of a policy, in seven points. '.repeat(60));
+  });
+  pdf.end();
+  return buffer(pdf);
+}
+
+/** As a phone held sideways saves a paper: grainy, turned by EXIF, and with its location. */
+export async function sidewaysPhoto({ width = 3000, height = 4000, grain = 8 } = {}) {
+  const paper = await drawPaper({
+    title: 'Insurance',
+    rows: [['Plate', 'T 123 ABC']],
+    width,
+    height,
+  });
+  const noise = { type: 'gaussian', mean: 128, sigma: grain };
+  const input = { create: { width: height, height: width, channels: 3, noise } };
+  return sharp(paper)
+    .rotate(-90)
+    .linear(0.7, 20)
+    .composite([{ input, blend: 'overlay' }])
+    .withExif({ IFD3: { GPSLatitudeRef: 'S', GPSLatitude: '6/1 48/1 0/1' } })
+    .withMetadata({ orientation: 6 })
+    .jpeg({ quality: 92 })
+    .toBuffer();
+}
