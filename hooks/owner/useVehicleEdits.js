@@ -2,12 +2,12 @@ import { newId } from '../../utils/newId';
 import { useRecordEdits } from '../useRecordEdits';
 import { useToday } from '../useToday';
 
+/** `add` and `update` resolve to the vehicle's id. */
 export function useVehicleEdits() {
   const { save } = useRecordEdits();
   const today = useToday();
   const edit = (action, recordId, more) => ({ resource: 'vehicles', action, recordId, ...more });
 
-  /** Resolves to the new vehicle's id. */
   async function add({ odometerKm = null, ...fields }) {
     const vehicleId = newId();
     const reading = {
@@ -19,9 +19,14 @@ export function useVehicleEdits() {
     return vehicleId;
   }
 
+  async function update(before, fields) {
+    await save([edit('update', before.id, { fields, before })]);
+    return before.id;
+  }
+
   return {
     add,
-    update: (before, fields) => save([edit('update', before.id, { fields, before })]),
+    update,
     remove: (vehicleId) => save([edit('delete', vehicleId)]),
     restore: (vehicleId) => save([edit('restore', vehicleId)]),
   };

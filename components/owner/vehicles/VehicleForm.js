@@ -2,14 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { confirm, showError, toast } from '../../../context/dialogs';
 import { kilometres, optional } from '../../../domain/fields.js';
 import { MAKES, modelsOf } from '../../../domain/makes.js';
-import { FUELS, RESOURCES, RESTORE_DAYS, VEHICLE_USES } from '../../../domain/records/resources.js';
+import { FUELS, RESOURCES, VEHICLE_USES } from '../../../domain/records/resources.js';
 import { useVehicleEdits } from '../../../hooks/owner/useVehicleEdits';
-import { useFormat } from '../../../hooks/useFormat';
 import { useZodForm } from '../../../hooks/useZodForm';
-import { Button } from '../../ui/Button';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { Form } from '../../ui/Form';
 import { NumberField } from '../../ui/NumberField';
@@ -18,6 +15,7 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { TextField } from '../../ui/TextField';
+import { DeleteVehicleButton } from './DeleteVehicleButton';
 
 const details = RESOURCES.vehicles.fields.omit({ serviceEveryMonths: true, serviceEveryKm: true });
 const withOdometer = details.extend({ odometerKm: optional(kilometres) });
@@ -34,7 +32,6 @@ const BLANK = {
 /** Adds a vehicle, or edits the one given. */
 export function VehicleForm({ vehicle }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const navigation = useNavigation();
   const edits = useVehicleEdits();
   const [opened] = useState(vehicle);
@@ -43,32 +40,11 @@ export function VehicleForm({ vehicle }) {
     schema: opened ? details : withOdometer,
     defaults: opened ?? BLANK,
     async onSubmit(values) {
-      if (!opened)
-        return navigation.replace('VehicleDetail', { vehicleId: await edits.add(values) });
-      await edits.update(opened, values);
-      return navigation.popTo('VehicleDetail', { vehicleId: opened.id });
+      const vehicleId = await (opened ? edits.update(opened, values) : edits.add(values));
+      navigation[opened ? 'popTo' : 'replace']('VehicleDetail', { vehicleId });
     },
   });
   const make = useWatch({ control: form.control, name: 'make' });
-
-  async function remove() {
-    const plate = format.plate(opened.plate);
-    const sure = await confirm({
-      title: t('vehicles.deleteTitle', { plate }),
-      message: t('vehicles.deleteHelp', { days: RESTORE_DAYS }),
-      confirmLabel: t('common.delete'),
-      danger: true,
-    });
-    if (!sure) return;
-    await edits.remove(opened.id);
-    form.allowLeave();
-    navigation.popToTop();
-    const undo = {
-      label: t('common.undo'),
-      onPress: () => edits.restore(opened.id).catch(showError),
-    };
-    toast(t('vehicles.deleted', { plate }), { action: undo });
-  }
 
   return (
     <Screen
@@ -109,14 +85,7 @@ export function VehicleForm({ vehicle }) {
           options={VEHICLE_USES.map((value) => ({ value, label: t(`vehicles.uses.${value}`) }))}
         />
       </Form>
-      {opened && (
-        <Button
-          variant="danger"
-          icon="trash-outline"
-          label={t('vehicles.delete')}
-          onPress={remove}
-        />
-      )}
+      {opened && <DeleteVehicleButton vehicle={opened} form={form} />}
     </Screen>
   );
 }

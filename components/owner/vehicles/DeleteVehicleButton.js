@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { confirm, showError, toast } from '../../../context/dialogs';
+import { RESTORE_DAYS } from '../../../domain/records/resources.js';
+import { useVehicleEdits } from '../../../hooks/owner/useVehicleEdits';
+import { useFormat } from '../../../hooks/useFormat';
+import { Button } from '../../ui/Button';
+
+export function DeleteVehicleButton({ vehicle, form }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const edits = useVehicleEdits();
+  const plate = useFormat().plate(vehicle.plate);
+
+  async function remove() {
+    const sure = await confirm({
+      title: t('vehicles.deleteTitle', { plate }),
+      message: t('vehicles.deleteHelp', { days: RESTORE_DAYS }),
+      confirmLabel: t('common.delete'),
+      danger: true,
+    });
+    if (!sure) return;
+    await edits.remove(vehicle.id);
+    form.allowLeave();
+    navigation.popToTop();
+    const undo = () => edits.restore(vehicle.id).catch(showError);
+    toast(t('vehicles.deleted', { plate }), { action: { label: t('common.undo'), onPress: undo } });
+  }
+
+  return (
+    <Button variant="danger" icon="trash-outline" label={t('vehicles.delete')} onPress={remove} />
+  );
+}
