@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { headlineOf } from '../../components/owner/home/headlineOf';
 import { HomeActions } from '../../components/owner/home/HomeActions';
 import { sectionsAbove, sectionsBelow } from '../../components/owner/home/homeSections';
@@ -10,6 +11,7 @@ import { Button } from '../../components/ui/Button';
 import { QueryList } from '../../components/ui/QueryList';
 import { Screen } from '../../components/ui/Screen';
 import { SearchBox } from '../../components/ui/SearchBox';
+import { space } from '../../constants/theme';
 import { normalisePlate } from '../../domain/plate.js';
 import { useVehicleStandings } from '../../hooks/owner/usePapers';
 import { useFormat } from '../../hooks/useFormat';
@@ -55,6 +57,7 @@ export default function HomeScreen() {
         windowSize={7}
         empty={wanted ? noMatch : <NoVehicles />}
         header={draw(sectionsAbove)}
+        ListHeaderComponentStyle={styles.above}
         footer={
           <>
             {isFleet && !wanted && (
@@ -72,3 +75,6 @@ export default function HomeScreen() {
     </Screen>
   );
 }
+
+// The sections above are mostly empty, and would leave a double gap.
+const styles = StyleSheet.create({ above: { gap: space.md, marginVertical: -space.xs } });

@@ -19,14 +19,14 @@ export function samplePdf({ fonts = ['Helvetica'], ...options } = {}) {
 }
 
 /** As a phone held sideways saves a paper: grainy, turned by EXIF, and with its location. */
-export async function sidewaysPhoto({ width = 3000, height = 4000, grain = 8 } = {}) {
+export async function sidewaysPhoto({ width = 3000, height = 4000 } = {}) {
   const paper = await drawPaper({
     title: 'Insurance',
     rows: [['Plate', 'T 123 ABC']],
     width,
     height,
   });
-  const noise = { type: 'gaussian', mean: 128, sigma: grain };
+  const noise = { type: 'gaussian', mean: 128, sigma: 24 };
   const input = { create: { width: height, height: width, channels: 3, noise } };
   return sharp(paper)
     .rotate(-90)

@@ -83,6 +83,7 @@ export function DocumentForm({ standing, edited, renewed, kind }) {
       footer={<SubmitButton form={form} />}
     >
       <Form form={form}>
+        <FileField multiple name="files" label={t('papers.pages')} hint={t('papers.pagesHelp')} />
         <PaperKindFields form={form} fixedType={Boolean(renewed)} />
         {candidate && (
           <Card>
@@ -93,7 +94,6 @@ export function DocumentForm({ standing, edited, renewed, kind }) {
             />
           </Card>
         )}
-        <FileField multiple name="files" label={t('papers.pages')} hint={t('papers.pagesHelp')} />
         <PaperDateFields form={form} />
         {series && <GapWarning form={form} series={series} />}
         <TextField

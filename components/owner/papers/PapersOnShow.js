@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, space } from '../../../constants/theme';
 import { filesOf, isInForce } from '../../../domain/records/papers.js';
 import { usePaperWords } from '../../../hooks/owner/usePaperWords';
+import { useConnection } from '../../../store/connection';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
@@ -82,6 +83,8 @@ export function PapersOnShow({ standing, extraPapers = [] }) {
   const navigation = useNavigation();
   const words = usePaperWords();
   const isFocused = useIsFocused();
+  // A browser drops the wake lock when its tab is hidden, so it is taken anew on each return.
+  const isInFront = useConnection(({ foreground }) => foreground);
   const isLow = useWindowDimensions().height < LOW_WINDOW;
   const layout = [useColumn(), styles.stage, { paddingBottom: space.md + useBottomClearance() }];
   const [chosenId, setChosenId] = useState(null);
@@ -95,7 +98,7 @@ export function PapersOnShow({ standing, extraPapers = [] }) {
 
   return (
     <Screen dark scroll={false} header={null}>
-      {isFocused && <KeepAwake />}
+      {isFocused && isInFront && <KeepAwake />}
       <View style={layout}>
         <Row align="flex-start" style={styles.bar}>
           <IconButton icon="close" label={t('common.close')} onPress={() => navigation.goBack()} />
