@@ -27,6 +27,27 @@ export function contradictedReading(readings, { id, date, odometerKm }) {
   return after && after.odometerKm < odometerKm ? after : null;
 }
 
+// More than a long-haul lorry covers, which is what a slipped digit looks like.
+const LEAP = { km: 5000, kmPerDay: 1000 };
+
+/** Why a form should question a reading: `{ doubt: 'lower' | 'higher' | 'leap', other }`, or null. */
+export function doubtAbout(readings, reading) {
+  const { id, date, odometerKm } = reading;
+  const other = contradictedReading(readings, reading);
+  if (other) return { doubt: other.odometerKm > odometerKm ? 'lower' : 'higher', other };
+  const before = readings.findLast((one) => one.id !== id && one.date <= date);
+  const plausibleKm = before && LEAP.km + LEAP.kmPerDay * daysBetween(before.date, date);
+  const isLeap = before && odometerKm - before.odometerKm > plausibleKm;
+  return isLeap ? { doubt: 'leap', other: before } : null;
+}
+
+/** Each two neighbours of sorted `readings` between which the odometer runs backwards. */
+export const backwardSteps = (readings) =>
+  readings
+    .slice(1)
+    .map((reading, index) => [readings[index], reading])
+    .filter(([earlier, later]) => later.odometerKm < earlier.odometerKm);
+
 // A few days say little about how a vehicle is driven.
 const MIN_DAYS_FOR_A_PACE = 7;
 

@@ -1,0 +1,5 @@
+import { Timeline } from './Timeline';
+
+export function HistoryTab({ vehicleId }) {
+  return <Timeline vehicleId={vehicleId} />;
+}

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { backwardSteps } from '../../../domain/records/odometer.js';
+import { isFromService } from '../../../hooks/owner/useOdometer';
+import { useFormat } from '../../../hooks/useFormat';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { IconButton } from '../../ui/IconButton';
+import { ListRow } from '../../ui/ListRow';
+import { Pill } from '../../ui/Pill';
+import { SectionTitle } from '../../ui/SectionTitle';
+
+const FIRST_SHOWN = 4;
+const MORE_SHOWN = 20;
+
+export function ReadingList({ readings, mayCorrect, onCorrect }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [count, setCount] = useState(FIRST_SHOWN);
+  if (readings.length === 0) return null;
+
+  const outOfOrder = new Set(backwardSteps(readings).flat());
+  const sourceOf = (reading) => {
+    if (isFromService(reading)) return t('history.odometer.fromService');
+    return reading.enteredBy && t('history.odometer.fromDriver');
+  };
+  const newest = readings.slice(-count).reverse();
+  return (
+    <>
+      <SectionTitle>{t('history.odometer.readings')}</SectionTitle>
+      <Card inset list>
+        {newest.map((reading) => (
+          <ListRow
+            key={reading.id}
+            title={format.km(reading.odometerKm)}
+            subtitle={[format.date(reading.date), sourceOf(reading)].filter(Boolean).join(' · ')}
+            action={
+              mayCorrect(reading) && (
+                <IconButton
+                  icon="create-outline"
+                  label={t('history.odometer.correctOne', { km: format.km(reading.odometerKm) })}
+                  onPress={() => onCorrect(reading)}
+                />
+              )
+            }
+          >
+            {outOfOrder.has(reading) && (
+              <Pill tone="warning" label={t('history.odometer.outOfOrder')} />
+            )}
+          </ListRow>
+        ))}
+      </Card>
+      {readings.length > count && (
+        <Button
+          variant="quiet"
+          label={t('common.loadMore')}
+          onPress={() => setCount(count + MORE_SHOWN)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { addMonths } from '../dates.js';
+import { readingsOf } from '../records/odometer.js';
+
+// Over a shorter distance one bill decides the figure.
+const MIN_KM_FOR_A_RATE = 100;
+
+export const totalCost = (records) => records.reduce((sum, { costTzs }) => sum + (costTzs ?? 0), 0);
+
+function addUp(amounts) {
+  const totals = new Map();
+  for (const [key, amount] of amounts) totals.set(key, (totals.get(key) ?? 0) + (amount ?? 0));
+  return totals;
+}
+
+const asRows = (totals) => [...totals].map(([key, totalTzs]) => ({ key, totalTzs }));
+const dearestFirst = (totals) => asRows(totals).sort((a, b) => b.totalTzs - a.totalTzs);
+
+/** The first day of the twelve calendar months that end with today's. */
+export const startOfLastTwelveMonths = (today) => addMonths(`${today.slice(0, 7)}-01`, -11);
+
+/** Twelve `{ key: 'YYYY-MM', totalTzs }`, oldest first. */
+export function costsByMonth(records, today) {
+  const totals = addUp(records.map(({ date, costTzs }) => [date.slice(0, 7), costTzs]));
+  const start = startOfLastTwelveMonths(today);
+  return Array.from({ length: 12 }, (_, index) => {
+    const key = addMonths(start, index).slice(0, 7);
+    return { key, totalTzs: totals.get(key) ?? 0 };
+  });
+}
+
+export function costsByYear(records) {
+  const totals = addUp(records.map(({ date, costTzs }) => [date.slice(0, 4), costTzs]));
+  return asRows(totals).sort((a, b) => b.key - a.key);
+}
+
+export const costsByVehicle = (records) =>
+  dearestFirst(addUp(records.map(({ vehicleId, costTzs }) => [vehicleId, costTzs])));
+
+function sharesOfKinds({ kinds, costTzs }) {
+  if (kinds.length === 0) return [[null, costTzs]];
+  const cost = costTzs ?? 0;
+  const share = Math.floor(cost / kinds.length);
+  return kinds.map((kind, index) => [kind, share + Number(index < cost % kinds.length)]);
+}
+
+/** A bill for several kinds is shared equally, so the kinds add up to the total. No kind is `null`. */
+export const costsByKind = (records) => dearestFirst(addUp(records.flatMap(sharesOfKinds)));
+
+/**
+ * Shillings a kilometre from the first reading since `since` to the last, or null when the readings
+ * cannot tell. Work done at the first reading paid for earlier driving, and is left out.
+ */
+export function costPerKm(vehicleRecord, since = '') {
+  const readings = readingsOf(vehicleRecord).filter(({ date }) => date >= since);
+  const [first, last] = [readings[0], readings.at(-1)];
+  if (!first || last.odometerKm - first.odometerKm < MIN_KM_FOR_A_RATE) return null;
+  const isOutside = ({ odometerKm }) =>
+    odometerKm < first.odometerKm || odometerKm > last.odometerKm;
+  if (readings.some(isOutside)) return null;
+  const spent = totalCost(
+    vehicleRecord.serviceRecords.filter(({ date }) => date > first.date && date <= last.date),
+  );
+  return spent > 0 ? spent / (last.odometerKm - first.odometerKm) : null;
+}
