@@ -11,6 +11,7 @@ export function RoleTabs({ route }) {
   return (
     <BottomClearance value={clearanceOf(role)}>
       <Tabs.Navigator
+        backBehavior="history"
         screenOptions={{ headerShown: false }}
         tabBar={({ state, navigation }) => (
           <TabBar

@@ -58,7 +58,7 @@ export function Button({
       label={label}
       aria-busy={working}
       disabled={disabled || working}
-      onPress={press}
+      onPress={() => void press()}
       style={[styles.button, { backgroundColor: fill }, grow && styles.grow, style]}
       {...rest}
     >

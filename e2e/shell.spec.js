@@ -1,0 +1,35 @@
+import { expect, expectAccessible, test } from './support/test.js';
+
+const heading = (page, name) => page.getByRole('heading', { name, level: 1 });
+
+test('tabs have addresses that survive a reload and the back button', async ({
+  server,
+  openAs,
+}) => {
+  const page = await openAs(await server.signUp(), '/services');
+  await expect(heading(page, 'Services')).toBeVisible();
+  await expect(page).toHaveURL(/\/app\/services$/);
+  await expectAccessible(page);
+
+  await page.getByRole('tab', { name: 'Activity' }).click();
+  await expect(page).toHaveURL(/\/app\/activity$/);
+  await page.goBack();
+  await expect(heading(page, 'Services')).toBeVisible();
+  await page.reload();
+  await expect(heading(page, 'Services')).toBeVisible();
+});
+
+test('a screen that could not be downloaded comes with the network, in Swahili', async ({
+  server,
+  openAs,
+}) => {
+  const page = await openAs(await server.signUp(), '/services', { language: 'sw' });
+  await expect(heading(page, 'Huduma')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByText('Bila mtandao')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Shughuli' }).click();
+  await expect(page.getByRole('button', { name: 'Jaribu tena' })).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(heading(page, 'Shughuli')).toBeVisible();
+});
