@@ -5,26 +5,26 @@ import { Loading } from '../components/ui/Loading';
 import { Screen } from '../components/ui/Screen';
 import { useConnection } from '../store/connection';
 
-function Waiting({ failed, onRetry }) {
+function Waiting({ failed, bare, onRetry }) {
   const { t } = useTranslation();
-  return (
-    <Screen title={failed ? t('common.appName') : ' '}>
-      {failed ? (
-        <EmptyState
-          icon="cloud-offline-outline"
-          title={t('common.loadFailed')}
-          message={t('common.offlineHelp')}
-          action={{ label: t('common.retry'), onPress: onRetry }}
-        />
-      ) : (
-        <Loading />
-      )}
-    </Screen>
+  const content = failed ? (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title={t('common.loadFailed')}
+      message={t('common.offlineHelp')}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  ) : (
+    <Loading />
   );
+  return bare ? content : <Screen>{content}</Screen>;
 }
 
-/** Unlike React.lazy, tries a failed download again: on request, and when the network is back. */
-export function lazyComponent(load, { silent } = {}) {
+/**
+ * Unlike React.lazy, tries a failed download again: on request, and when the network is back.
+ * Meanwhile `bare` draws no header, for a part of a screen, and `silent` draws nothing.
+ */
+export function lazyComponent(load, { bare, silent } = {}) {
   const cache = new Map();
   const fetchModule = async () => cache.set('module', await load()).get('module');
 
@@ -48,6 +48,6 @@ export function lazyComponent(load, { silent } = {}) {
     }
 
     if (module) return <module.default {...props} />;
-    return silent ? null : <Waiting failed={failed} onRetry={retry} />;
+    return silent ? null : <Waiting bare={bare} failed={failed} onRetry={retry} />;
   };
 }
