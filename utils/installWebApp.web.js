@@ -40,6 +40,8 @@ function switchToWaitingVersion(registration) {
 
 async function register() {
   const registration = await navigator.serviceWorker.register(`${process.env.EXPO_BASE_URL}/sw.js`);
+  // A browser under automation may refuse by answering with nothing.
+  if (!registration) return;
   // Offline the look-up fails, and the next one tries again.
   const lookForVersion = () => registration.update().catch(() => {});
   setInterval(lookForVersion, LOOK_FOR_VERSION_MS);
