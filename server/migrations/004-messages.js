@@ -39,4 +39,6 @@ export async function up(db) {
   await addIndex(db, 'messages', ['channel', 'dueAt']).where('dueAt', 'is not', null).execute();
   await addIndex(db, 'messages', ['userId']).execute();
   await addIndex(db, 'messages', ['expiresAt']).execute();
+
+  await addIndex(db, 'users', ['deletedAt']).where('deletedAt', 'is not', null).execute();
 }

@@ -8,9 +8,14 @@ import {
   withContact,
 } from '../../../domain/account.js';
 import { flag } from '../../../domain/fields.js';
+import { HOUR } from '../../../domain/time.js';
 import { loadUser, NOTIFICATION_SWITCHES } from '../sessions/users.js';
 import { issueCode, newContactOf, redeemCode } from '../signIn/codes.js';
+import { archiveAccount } from './archive.js';
+import { deleteAccount, finishDeletions } from './deletion.js';
 import { setContact, updateProfile } from './profile.js';
+
+const EXPORTS_PER_MINUTE = 3;
 
 const switches = Object.fromEntries(NOTIFICATION_SWITCHES.map((name) => [name, flag]));
 const profileChanges = z.object({ ...profileShape, ...switches }).partial();
@@ -24,6 +29,25 @@ export default async function account(app) {
   app.patch('/me', change, ({ userId, body }) =>
     app.transaction((tx) => updateProfile(app, tx, userId, body)),
   );
+
+  app.delete('/me', described('Delete my account'), async ({ userId }, reply) => {
+    await deleteAccount(app, userId);
+    return reply.code(204).send();
+  });
+  app.timedWork.add('finishing deletions', (now) => finishDeletions(app, now), { everyMs: HOUR });
+
+  const download = {
+    ...described('All my data and files, as a zip'),
+    compress: false,
+    config: { rateLimit: { max: EXPORTS_PER_MINUTE } },
+  };
+  app.get('/me/export', download, async ({ userId }, reply) => {
+    const archive = await archiveAccount(app, userId);
+    return reply
+      .type('application/zip')
+      .header('content-disposition', 'attachment; filename="gari-langu.zip"')
+      .send(archive);
+  });
 
   app.get('/me/channels', described('Whether SMS and e-mail can reach me'), async ({ userId }) => {
     const user = await loadUser(app.db, userId);

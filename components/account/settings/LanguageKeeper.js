@@ -1,0 +1,6 @@
+import { useAccountLanguage } from '../../../hooks/account/useLanguage';
+
+export default function LanguageKeeper() {
+  useAccountLanguage();
+  return null;
+}

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { email, phone } from '../../../domain/fields.js';
+import { useZodForm } from '../../../hooks/useZodForm';
+import { Button } from '../../ui/Button';
+import { Form } from '../../ui/Form';
+import { PhoneField } from '../../ui/PhoneField';
+import { SubmitButton } from '../../ui/SubmitButton';
+import { TextField } from '../../ui/TextField';
+
+const SCHEMAS = { phone: z.object({ phone }), email: z.object({ email }) };
+// After these, a code may be on the phone all the same.
+const MAY_HAVE_A_CODE = ['too_many_codes', 'code_unconfirmed', 'timeout'];
+
+/** Asks for a code. `onSent(contact, delivery)` follows, with no delivery for an earlier code. */
+export function ContactForm({ kind, initial = '', hint, requestCode, onSent }) {
+  const { t } = useTranslation();
+  const [stalled, setStalled] = useState(null);
+  const form = useZodForm({
+    schema: SCHEMAS[kind],
+    defaults: { [kind]: initial },
+    guard: false,
+    async onSubmit(contact) {
+      setStalled(null);
+      const { delivery } = await requestCode(contact).catch((error) => {
+        if (MAY_HAVE_A_CODE.includes(error.reason)) setStalled(contact);
+        throw error;
+      });
+      onSent(contact, delivery);
+    },
+  });
+  const field = { name: kind, label: t(`account.contact.${kind}`), hint, submitOnEnter: true };
+  return (
+    <Form form={form}>
+      {kind === 'phone' ? <PhoneField {...field} /> : <TextField keypad="email" {...field} />}
+      <SubmitButton form={form} label={t('account.code.send')} />
+      {stalled ? (
+        <Button variant="link" label={t('account.code.haveOne')} onPress={() => onSent(stalled)} />
+      ) : null}
+    </Form>
+  );
+}

@@ -1,0 +1,22 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { catchPrintedCodes } from '../../server/testing/codes.js';
+import { renderApp } from './support/app';
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+test('a new owner signs in with a phone, a code and a name', async () => {
+  const codes = catchPrintedCodes();
+  await renderApp();
+  await type('Phone number', '0754123456');
+  await press('Send code');
+  expect(await screen.findByLabelText('Six-digit code')).toHaveProp(
+    'autoComplete',
+    'one-time-code',
+  );
+  await type('Six-digit code', codes.last('+255754123456'));
+  codes.stop();
+  await type('Your name', 'Sample Asha');
+  await press('Continue');
+  expect(await screen.findByText('Add your first vehicle')).toBeOnTheScreen();
+});

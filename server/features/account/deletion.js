@@ -1,0 +1,67 @@
+import { DAY, later } from '../../../domain/time.js';
+import { inChunks, lockRow } from '../../database/portable.js';
+import { removeStoredFile } from '../files/fileStore.js';
+import { endSessions } from '../sessions/sessions.js';
+
+const RETRIED_FOR = 30 * DAY;
+
+/** The account's files that no other person's record names. */
+function unheldFiles(app, db, userId) {
+  const own = db.selectFrom('files').select(['id', 'previewCount']).where('ownerId', '=', userId);
+  const notHeldBy = (query, { table, column }) =>
+    query.where(({ not, exists, selectFrom }) =>
+      not(exists(selectFrom(table).select(column).whereRef(`${table}.${column}`, '=', 'files.id'))),
+    );
+  return app.files.holders.reduce(notHeldBy, own).execute();
+}
+
+/** Nothing names these files any more, so the bytes go first: a row that is left marks work to finish. */
+async function removeFiles(app, userId) {
+  for (const files of inChunks(await unheldFiles(app, app.db, userId))) {
+    for (const file of files) await removeStoredFile(app.config.dataDir, file);
+    const ids = files.map(({ id }) => id);
+    await app.db.deleteFrom('files').where('id', 'in', ids).execute();
+  }
+}
+
+/** The `users` row stays, empty, so that other people's bookings and payments stay whole. */
+export async function deleteAccount(app, userId) {
+  await app.transaction(async (tx) => {
+    await lockRow(tx, 'users', userId);
+    const drivers = await tx
+      .selectFrom('vehicleGrants')
+      .innerJoin('vehicles', 'vehicles.id', 'vehicleGrants.vehicleId')
+      .select('userId')
+      .where('ownerId', '=', userId)
+      .execute();
+    const driverIds = drivers.map((driver) => driver.userId);
+    app.events.publish(tx, driverIds, 'record.changed');
+    // First, so that whatever a part tells other people carries no name and reaches no contact.
+    await tx
+      .updateTable('users')
+      .set({ displayName: null, phone: null, email: null, deletedAt: app.clock.now() })
+      .where('id', '=', userId)
+      .execute();
+    // The vehicle record goes last: other parts may still read it while they let go.
+    const { records, ...others } = Object.fromEntries(app.accountData.parts);
+    for (const { erase } of [...Object.values(others), records]) await erase(tx, userId);
+    await tx.deleteFrom('userRoles').where('userId', '=', userId).execute();
+    await endSessions(app, tx, { userId });
+  });
+  await removeFiles(app, userId).catch((error) =>
+    app.log.error({ err: error }, 'files of a deleted account are left for the next sweep'),
+  );
+}
+
+/** Finishes deletions that a crash or a disk error cut short. */
+export async function finishDeletions(app, now) {
+  const unfinished = await app.db
+    .selectFrom('users')
+    .select('id')
+    .where('deletedAt', '>', later(now, -RETRIED_FOR))
+    .where(({ exists, selectFrom }) =>
+      exists(selectFrom('files').select('files.id').whereRef('ownerId', '=', 'users.id')),
+    )
+    .execute();
+  for (const { id } of unfinished) await removeFiles(app, id);
+}
