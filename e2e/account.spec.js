@@ -102,7 +102,7 @@ test('signing out warns of unsent edits', async ({ server, openAs }) => {
   const page = await openAs(account, '/');
   await expect(page.getByText('Toyota IST').first()).toBeVisible();
   await page.context().route('**/me/sync', (route) => route.abort());
-  await page.goto(`/app/vehicle-form?vehicleId=${vehicle.id}`);
+  await page.goto(`/app/vehicles/form?vehicleId=${vehicle.id}`);
   await box(page, 'Model').fill('Vitz');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Toyota Vitz').first()).toBeAttached();
