@@ -29,6 +29,7 @@ export function useZodForm({ schema, defaults, onSubmit, guard = true }) {
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState(null);
   const sending = useRef(false);
+  const awaited = useRef(null);
   const settled = useRef(null);
 
   const snapshot = () => JSON.stringify(form.getValues());
@@ -72,12 +73,19 @@ export function useZodForm({ schema, defaults, onSubmit, guard = true }) {
     sending.current = true;
     setBusy(true);
     setFailure(null);
+    await awaited.current;
     await form
       .handleSubmit(send)()
       .finally(() => {
         sending.current = false;
         setBusy(false);
       });
+  }
+
+  /** A submit waits for a value that is still being made, such as a photo being shrunk. */
+  function waitFor(work) {
+    awaited.current = Promise.allSettled([awaited.current, work]);
+    return work;
   }
 
   function describeProblem() {
@@ -88,5 +96,5 @@ export function useZodForm({ schema, defaults, onSubmit, guard = true }) {
     return Object.keys(errors).length > 0 ? t('common.checkForm') : null;
   }
 
-  return { ...form, submit, busy, error: describeProblem(), confirmDiscard, allowLeave };
+  return { ...form, submit, waitFor, busy, error: describeProblem(), confirmDiscard, allowLeave };
 }

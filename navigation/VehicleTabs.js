@@ -14,6 +14,7 @@ const screenOptions = { headerShown: false, tabBarPosition: 'top' };
 
 const lazyTab = (load, name) =>
   lazyComponent(async () => ({ default: (await load())[name] }), { bare: true });
+const HistoryTab = lazyTab(() => import('../components/owner/history/HistoryTab'), 'HistoryTab');
 const RemindersTab = lazyTab(
   () => import('../components/owner/reminders/RemindersTab'),
   'RemindersTab',
@@ -39,6 +40,8 @@ export default function VehicleTabs({ route }) {
         tabBar={(props) => <SegmentedTabBar {...props} />}
       >
         {tab('Documents', DocumentsTab, t('vehicles.tabs.documents'), standing.series.length)}
+        {standing.isOwner &&
+          tab('History', HistoryTab, t('vehicles.tabs.history'), standing.serviceRecords.length)}
         {tab('Reminders', RemindersTab, t('vehicles.tabs.reminders'), openReminders.length)}
       </Tabs.Navigator>
     </VehicleDetailScreen>

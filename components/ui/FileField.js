@@ -21,7 +21,7 @@ const SOURCES = [
  */
 export function FileField({ name, label, hint, multiple, max = 10, pdf = true }) {
   const { t } = useTranslation();
-  const { value, onChange, error } = useField(name);
+  const { value, onChange, error, waitFor } = useField(name);
   const [refusal, setRefusal] = useState(null);
   const files = [value ?? []].flat();
   // Another page may be added or removed while a photo is being shrunk.
@@ -55,7 +55,7 @@ export function FileField({ name, label, hint, multiple, max = 10, pdf = true })
             icon={option.icon}
             label={t(option.label)}
             disabled={isFull}
-            onPress={() => add(option.source)}
+            onPress={() => waitFor(add(option.source))}
           />
         ))}
       </Row>

@@ -28,5 +28,6 @@ export function useField(name) {
     attach: field.ref,
     error: problem && errorText({ reason: problem.message, params: problem.params }, 'invalid'),
     submit: form.submit,
+    waitFor: form.waitFor,
   };
 }

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UpdateOdometerSheet } from '../../components/owner/history/UpdateOdometerSheet';
 import { Plate } from '../../components/ui/Plate';
 import { Screen } from '../../components/ui/Screen';
 import { currentOdometerKm } from '../../domain/records/odometer.js';
@@ -10,6 +12,7 @@ export default function VehicleDetailScreen({ standing, children }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const [updating, setUpdating] = useState(false);
   const { vehicle, isOwner } = standing;
   const facts = [vehicle.year, t(`fuel.${vehicle.fuel}`), format.km(currentOdometerKm(standing))];
   const link = (icon, label, screen) => ({
@@ -25,11 +28,21 @@ export default function VehicleDetailScreen({ standing, children }) {
       subtitle={facts.filter(Boolean).join(' · ')}
       right={<Plate plate={vehicle.plate} />}
       actions={[
+        {
+          icon: 'speedometer-outline',
+          label: t('vehicles.updateOdometer'),
+          onPress: () => setUpdating(true),
+        },
         isOwner && link('share-outline', t('vehicles.share'), 'VehicleSharing'),
         isOwner && link('create-outline', t('vehicles.edit'), 'VehicleForm'),
       ]}
     >
       {children}
+      <UpdateOdometerSheet
+        vehicleId={vehicle.id}
+        visible={updating}
+        onClose={() => setUpdating(false)}
+      />
     </Screen>
   );
 }
