@@ -43,7 +43,7 @@ export function CodeForm({ contact, firstDelivery, requestCode, verifyCode, onCh
     toast(t('account.code.resent'));
   }
 
-  const to = contact.phone ? formatPhone(contact.phone) : contact.email;
+  const to = contact.phone ? formatPhone(contact.phone).replaceAll(' ', '\u00a0') : contact.email;
   const whereItWent = [`account.code.delivery.${delivery}`, 'account.code.delivery.earlier'];
   return (
     <>
