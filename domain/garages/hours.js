@@ -71,3 +71,15 @@ export const scheduleFields = z.object({
   slotMinutes: field.wholeNumber(15, 480),
   bays: field.wholeNumber(1, MAX_BAYS),
 });
+
+/** Neighbouring weekdays with the same hours, as `{ first, last, day }`; 1 is Monday. */
+export function runsOfDays(hours) {
+  const runs = [];
+  for (const [index, day] of hours.entries()) {
+    const run = runs.at(-1);
+    if (run && run.day?.opens === day?.opens && run.day?.closes === day?.closes)
+      run.last = index + 1;
+    else runs.push({ first: index + 1, last: index + 1, day });
+  }
+  return runs;
+}

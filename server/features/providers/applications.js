@@ -25,13 +25,15 @@ function assertLicenceValid(profile, now) {
 async function columnsOf(tx, userId, profile) {
   const { role, businessName, address, phone } = profile;
   const isDriver = role === 'driver';
+  const licence = await findOwnFile(tx, userId, profile.licencePhotoUrl);
+  if (!licence.type.startsWith('image/')) throw invalid({ licencePhotoUrl: 'licence_required' });
   return {
     businessName,
     address,
     phone,
     searchText: searchTextOf(businessName, address),
     ...positionColumns(positionToKeep(role, profile)),
-    licenceFileId: (await findOwnFile(tx, userId, profile.licencePhotoUrl)).id,
+    licenceFileId: licence.id,
     licenceClasses: isDriver ? profile.licenceClasses.join(' ') : null,
     licenceExpiryDate: isDriver ? profile.licenceExpiryDate : null,
   };

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { PROVIDER_ICONS } from '../../../constants/providerIcons';
+import { standingOf } from '../../../domain/providers/profile.js';
+import { useOpenRole } from '../../../hooks/providers/useMyProvider';
+import { StandingNotice, StandingPill } from '../../providers/Standing';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { Row } from '../../ui/Row';
+
+export function ApplicationCard({ provider }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openRole = useOpenRole();
+  const { role, verification } = provider;
+  return (
+    <Card>
+      <ListRow
+        icon={PROVIDER_ICONS[role]}
+        title={provider.businessName}
+        subtitle={`${t(`providers.role.${role}`)} · ${provider.address}`}
+      >
+        <StandingPill standing={standingOf(provider)} />
+      </ListRow>
+      {verification === 'approved' ? null : <StandingNotice provider={provider} />}
+      {verification === 'rejected' ? null : (
+        <Row>
+          <Button
+            grow
+            variant="quiet"
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('ProviderForm', { role })}
+          />
+          {verification === 'approved' ? (
+            <Button
+              grow
+              label={t('providers.open')}
+              onPress={() => {
+                navigation.popToTop();
+                openRole(role);
+              }}
+            />
+          ) : null}
+        </Row>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { date, optional } from '../../../domain/fields.js';
+import { scheduleFields, SLOT_LENGTHS, USUAL_DAY } from '../../../domain/garages/hours.js';
+import { useGarageSettings } from '../../../hooks/garage/useGarageSettings';
+import { useToday } from '../../../hooks/useToday';
+import { useZodForm } from '../../../hooks/useZodForm';
+import { SideBySide } from '../../providers/SideBySide';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { ChoiceField } from '../../ui/ChoiceField';
+import { Form } from '../../ui/Form';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { SubmitButton } from '../../ui/SubmitButton';
+import { BaysField, ClosedDaysFields, DayFields } from './ScheduleFields';
+
+const LATER_DAYS = [1, 2, 3, 4, 5, 6];
+
+const schemaOn = (today) =>
+  z.preprocess(
+    (values) => ({ ...values, hours: values.hours.map((day) => (day.isOpen ? day : null)) }),
+    scheduleFields.extend({
+      nextClosedDay: optional(date.refine((day) => day >= today, 'closed_day_past')),
+    }),
+  );
+
+export function ScheduleForm({ garage, onSaved }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { saveSchedule } = useGarageSettings(garage.id);
+  const form = useZodForm({
+    schema: schemaOn(today),
+    defaults: {
+      hours: garage.hours.map((day) => ({ ...(day ?? USUAL_DAY), isOpen: Boolean(day) })),
+      closedDays: garage.closedDays.filter((day) => day >= today),
+      nextClosedDay: '',
+      slotMinutes: garage.slotMinutes,
+      bays: garage.bays,
+    },
+    // A day that was typed and not yet added counts too.
+    onSubmit: ({ nextClosedDay, closedDays, ...rest }) =>
+      saveSchedule({ ...rest, closedDays: closedDays.concat(nextClosedDay ?? []) }).then(onSaved),
+  });
+
+  function copyMonday() {
+    for (const part of ['opens', 'closes']) {
+      const time = form.getValues(`hours.0.${part}`);
+      for (const day of LATER_DAYS)
+        form.setValue(`hours.${day}.${part}`, time, { shouldDirty: true });
+    }
+  }
+
+  const lengths = [...new Set([...SLOT_LENGTHS, garage.slotMinutes])].map((minutes) => ({
+    value: minutes,
+    label: t('garages.minutes', { minutes }),
+  }));
+  return (
+    <Screen
+      wide
+      title={t('garages.hours')}
+      subtitle={t('garages.clockHint')}
+      footer={<SubmitButton form={form} />}
+    >
+      <Form form={form}>
+        <SideBySide>
+          <Card>
+            <DayFields index={0} />
+            <Button variant="link" label={t('garages.copyMonday')} onPress={copyMonday} />
+            {LATER_DAYS.map((index) => (
+              <DayFields key={index} index={index} />
+            ))}
+          </Card>
+          <>
+            <Card>
+              <ChoiceField name="slotMinutes" label={t('garages.slotLength')} options={lengths} />
+              <BaysField />
+            </Card>
+            <Card>
+              <ClosedDaysFields today={today} />
+            </Card>
+            <Notice tone="neutral" message={t('garages.bookingsStay')} />
+          </>
+        </SideBySide>
+      </Form>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { shortWeekdayName } from '../../../domain/formatDate.js';
+import { runsOfDays } from '../../../domain/garages/hours.js';
+import { useFormat } from '../../../hooks/useFormat';
+import { useToday } from '../../../hooks/useToday';
+import { Card } from '../../ui/Card';
+import { DetailRow } from '../../ui/DetailRow';
+import { Divider } from '../../ui/Divider';
+import { Text } from '../../ui/Text';
+
+const CLOSED_DAYS_SHOWN = 8;
+
+export function OpeningHours({ schedule, children }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const closedDays = schedule.closedDays
+    .filter((date) => date >= today)
+    .slice(0, CLOSED_DAYS_SHOWN);
+
+  const daysText = ({ first, last }) =>
+    [...new Set([first, last])].map((day) => shortWeekdayName(day, format.language)).join(' – ');
+
+  function hoursText(day) {
+    if (!day) return t('garages.closed');
+    if (day.opens === day.closes) return t('garages.allDay');
+    return t('garages.between', { opens: format.time(day.opens), closes: format.time(day.closes) });
+  }
+
+  return (
+    <Card>
+      {runsOfDays(schedule.hours).map((run) => (
+        <DetailRow key={run.first} label={daysText(run)} value={hoursText(run.day)} />
+      ))}
+      {closedDays.length > 0 ? (
+        <>
+          <Divider dashed />
+          <Text>{t('garages.closedOn', { dates: closedDays.map(format.day).join(', ') })}</Text>
+        </>
+      ) : null}
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,49 @@
+// "Near me, or a typed place", for any search:
+//
+//   const search = useSearchPlace(); // hooks/providers/usePlaces
+//   <Screen scroll={false} headerExtra={<PlacePicker search={search} />}>
+//     <NeedsPlace search={search}>…a list queried with search.params…</NeedsPlace>
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../ui/Chip';
+import { Notice } from '../ui/Notice';
+import { Row } from '../ui/Row';
+import { ScrollBody } from '../ui/ScrollBody';
+import { Sheet } from '../ui/Sheet';
+import { PlaceFinder } from './PlaceFinder';
+
+export function PlacePicker({ search: { place, choose } }) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  if (!place) return null;
+  const label = place.name ? t('places.near', { place: place.name }) : t('places.nearMe');
+  return (
+    <Row>
+      <Chip
+        icon="location"
+        label={`${label} · ${t('places.change')}`}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet visible={open} onClose={() => setOpen(false)} title={t('places.where')}>
+        <PlaceFinder
+          onChoose={(chosen) => {
+            choose(chosen);
+            setOpen(false);
+          }}
+        />
+      </Sheet>
+    </Row>
+  );
+}
+
+/** Its children once there is a place. Until then a place can be typed, with no wait for the phone. */
+export function NeedsPlace({ search: { place, problem, choose }, children }) {
+  const { t } = useTranslation();
+  if (place) return children;
+  return (
+    <ScrollBody>
+      {problem ? null : <Notice icon="locate" message={t('places.locating')} />}
+      <PlaceFinder problem={problem} onChoose={choose} />
+    </ScrollBody>
+  );
+}

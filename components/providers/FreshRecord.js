@@ -1,0 +1,12 @@
+import { QueryState } from '../ui/QueryState';
+import { Screen } from '../ui/Screen';
+
+/** Mounts a form only once `query` has been fetched anew: saving an old copy would undo later changes. */
+export function FreshRecord({ query, title, children }) {
+  if (query.data && query.isFetchedAfterMount) return children;
+  return (
+    <Screen title={title}>
+      <QueryState query={{ ...query, data: undefined }} />
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { PROVIDER_ICONS } from '../../constants/providerIcons';
+import { formatDistance } from '../../domain/geo.js';
+import { Card } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Row';
+import { Rating } from './Rating';
+
+export function VerifiedPill() {
+  const { t } = useTranslation();
+  return <Pill tone="good" icon="shield-checkmark" label={t('providers.verified')} />;
+}
+
+/** A listed provider with its verified mark, rating and distance. `pills` go beside the mark. */
+export function ProviderCard({ provider, pills, onPress, children }) {
+  const { role, businessName, address, distanceKm } = provider;
+  return (
+    <Card {...(onPress && { onPress })}>
+      <ListRow
+        icon={PROVIDER_ICONS[role]}
+        title={businessName}
+        subtitle={address}
+        right={distanceKm === undefined ? null : formatDistance(distanceKm)}
+      />
+      <Row wrap>
+        <VerifiedPill />
+        {pills}
+        <Rating provider={provider} />
+      </Row>
+      {children}
+    </Card>
+  );
+}

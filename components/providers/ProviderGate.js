@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { PROVIDER_ICONS } from '../../constants/providerIcons';
+import { useMyProvider } from '../../hooks/providers/useMyProvider';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { QueryState } from '../ui/QueryState';
+import { Screen } from '../ui/Screen';
+import { StandingNotice } from './Standing';
+
+/**
+ * A role's screen while my profile is approved; otherwise a screen that says why not:
+ * `<ProviderGate role="yard">{(yard) => <Dashboard yard={yard} />}</ProviderGate>`
+ */
+export function ProviderGate({ role, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useMyProvider(role);
+  const { provider } = query;
+  if (provider?.verification === 'approved') return children(provider);
+
+  const apply = () => navigation.navigate('ProviderForm', { role });
+  return (
+    <Screen title={t(`providers.role.${role}`)} subtitle={provider?.businessName}>
+      <QueryState query={query}>
+        {() =>
+          provider ? (
+            <>
+              <StandingNotice provider={provider} />
+              <Button
+                variant="quiet"
+                label={t('providers.myApplications')}
+                onPress={() => navigation.navigate('MyApplications')}
+              />
+            </>
+          ) : (
+            <EmptyState
+              icon={PROVIDER_ICONS[role]}
+              title={t('providers.notApplied')}
+              message={t(`providers.roleHelp.${role}`)}
+              action={{ label: t('providers.apply'), onPress: apply }}
+            />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}

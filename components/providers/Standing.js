@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { standingOf } from '../../domain/providers/profile.js';
+import { Notice } from '../ui/Notice';
+import { Pill } from '../ui/Pill';
+
+const TONES = { pending: 'warning', approved: 'good', rejected: 'bad', withdrawn: 'bad' };
+
+export function StandingPill({ standing }) {
+  const { t } = useTranslation();
+  return <Pill tone={TONES[standing]} label={t(`providers.standing.${standing}`)} />;
+}
+
+/** Why my profile is not listed, and what to do about it. */
+export function StandingNotice({ provider }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const standing = standingOf(provider);
+  const isRefused = provider.verification === 'rejected';
+  const applyAgain = {
+    label: t('providers.applyAgain'),
+    onPress: () => navigation.navigate('ProviderForm', { role: provider.role }),
+  };
+  return (
+    <Notice
+      tone={TONES[standing]}
+      title={t(`providers.standingHelp.${standing}`)}
+      message={isRefused ? provider.rejectReason : t('providers.willTell')}
+      action={isRefused ? applyAgain : undefined}
+    />
+  );
+}

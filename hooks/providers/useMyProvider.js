@@ -1,0 +1,40 @@
+import { useRef } from 'react';
+import { uploadFile } from '../../store/fileTransfers';
+import { useSession } from '../../store/session';
+import { useServerCreate, useServerMutation } from '../useServerMutation';
+import { useServerQuery } from '../useServerQuery';
+
+const invalidates = ['/providers', '/garages'];
+
+export const useMyProviders = () =>
+  useServerQuery('/providers', { refreshOn: ['provider.updated'], keepOffline: true });
+
+/** The query of my profiles, with `provider`: the one for this role, whatever its verification. */
+export function useMyProvider(role) {
+  const query = useMyProviders();
+  return { ...query, provider: query.data?.items.find((profile) => profile.role === role) };
+}
+
+export const useOpenRole = () => useSession((session) => session.setActiveRole);
+
+/** Sends the profile form: an application, unless `provider` is pending or approved. */
+export function useSaveProfile(role, provider) {
+  const apply = useServerCreate('/providers', { invalidates });
+  const toEdit = (body) => ({ method: 'patch', path: `/providers/${provider.id}`, body });
+  const edit = useServerMutation(toEdit, { invalidates });
+  const uploaded = useRef(null);
+
+  async function urlOf(licence) {
+    if (licence.fileUrl) return licence.fileUrl;
+    if (uploaded.current?.uri !== licence.uri) {
+      uploaded.current = { uri: licence.uri, url: (await uploadFile(licence)).url };
+    }
+    return uploaded.current.url;
+  }
+
+  return async ({ licence, position: { lat, lng }, ...fields }) => {
+    const body = { ...fields, lat, lng, licencePhotoUrl: await urlOf(licence) };
+    const isEdit = provider && provider.verification !== 'rejected';
+    return isEdit ? edit.mutateAsync(body) : apply.mutateAsync({ ...body, role });
+  };
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { ApplicationFacts, DecisionHistory } from '../../components/admin/ApplicationFacts';
+import { DecisionButtons } from '../../components/admin/DecisionButtons';
+import { QueryState } from '../../components/ui/QueryState';
+import { Screen } from '../../components/ui/Screen';
+import { useApplication } from '../../hooks/admin/useApplications';
+
+export default function AdminApplicationScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const query = useApplication(route.params.id);
+  const provider = query.data;
+  return (
+    <Screen
+      title={provider?.businessName ?? t('admin.title')}
+      subtitle={provider && t(`providers.role.${provider.role}`)}
+      footer={
+        provider && <DecisionButtons provider={provider} onDecided={() => navigation.goBack()} />
+      }
+    >
+      <QueryState query={query}>
+        {(loaded) => (
+          <>
+            <ApplicationFacts provider={loaded} />
+            <DecisionHistory provider={loaded} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

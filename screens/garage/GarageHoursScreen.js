@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { ScheduleForm } from '../../components/garage/settings/ScheduleForm';
+import { FreshRecord } from '../../components/providers/FreshRecord';
+import { ProviderGate } from '../../components/providers/ProviderGate';
+import { toast } from '../../context/dialogs';
+import { useGarage } from '../../hooks/owner/useGarages';
+
+function Hours({ garageId, navigation }) {
+  const { t } = useTranslation();
+  const query = useGarage(garageId);
+
+  function leave() {
+    toast(t('common.saved'));
+    navigation.goBack();
+  }
+
+  return (
+    <FreshRecord query={query} title={t('garages.hours')}>
+      <ScheduleForm garage={query.data} onSaved={leave} />
+    </FreshRecord>
+  );
+}
+
+export default function GarageHoursScreen({ navigation }) {
+  return (
+    <ProviderGate role="garage">
+      {({ id }) => <Hours garageId={id} navigation={navigation} />}
+    </ProviderGate>
+  );
+}

@@ -1,0 +1,24 @@
+import { ApiError } from './ApiError.js';
+import { askForLocation, readDevicePosition } from './devicePosition';
+
+const TIMEOUT_MS = 12_000;
+
+/**
+ * A fresh `{ lat, lng }`, asking for permission if need be. Rejects with the reason
+ * `location_denied`, `location_timeout` or `location_unavailable`. `precise` turns on GPS.
+ */
+export async function currentPosition({ timeoutMs = TIMEOUT_MS, precise = true } = {}) {
+  let timer;
+  try {
+    if (!(await askForLocation())) throw new ApiError({ reason: 'location_denied' });
+    const tooLate = new Promise((_, reject) => {
+      timer = setTimeout(() => reject(new ApiError({ reason: 'location_timeout' })), timeoutMs);
+    });
+    const { latitude, longitude } = await Promise.race([readDevicePosition({ precise }), tooLate]);
+    return { lat: latitude, lng: longitude };
+  } catch (error) {
+    throw error instanceof ApiError ? error : new ApiError({ reason: 'location_unavailable' });
+  } finally {
+    clearTimeout(timer);
+  }
+}
