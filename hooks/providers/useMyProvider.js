@@ -20,7 +20,7 @@ export const useOpenRole = () => useSession((session) => session.setActiveRole);
 /** Sends the profile form: an application, unless `provider` is pending or approved. */
 export function useSaveProfile(role, provider) {
   const apply = useServerCreate('/providers', { invalidates });
-  const toEdit = (body) => ({ method: 'patch', path: `/providers/${provider.id}`, body });
+  const toEdit = (body) => ({ method: 'patch', path: `/providers/${provider?.id}`, body });
   const edit = useServerMutation(toEdit, { invalidates });
   const uploaded = useRef(null);
 

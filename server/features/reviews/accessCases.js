@@ -1,20 +1,18 @@
-import { randomUUID } from 'node:crypto';
 import { SECRET } from '../../testing/accessWorld.js';
 import { addProvider, decideAsAdmin } from '../providers/samples.js';
+import { addSampleJob } from './samples.js';
 
 export default async ({ server, owner }) => {
   const { app } = server;
   const provider = await addProvider(app, await server.signUp(), 'garage');
-  const job = { ownerId: owner.user.id, providerId: provider.id, completed: true };
-  app.reviews.subject('sample', () => job);
-  const body = { subjectType: 'sample', subjectId: randomUUID(), stars: 4, comment: SECRET };
+  const body = { ...addSampleJob(app, owner, provider), stars: 4, comment: SECRET };
   const url = `/reviews/${(await owner.create('/reviews', body)).id}`;
   await decideAsAdmin(app, provider, 'Withdrawn, so its reviews are no longer public');
   return [
     { route: 'GET /reviews', stranger: 200 },
     { route: 'GET /reviews', url: `/reviews?providerId=${provider.id}`, stranger: 200 },
     { route: 'GET /reviews/:id', url, stranger: 404 },
-    { route: 'POST /reviews', body: { ...body, subjectId: randomUUID() }, stranger: 404 },
+    { route: 'POST /reviews', body, stranger: 404 },
     { route: 'PATCH /reviews/:id', url, body: { stars: 1 }, stranger: 404 },
     { route: 'PATCH /reviews/:id', url, body: { reply: 'Thanks' }, stranger: 404 },
   ];
