@@ -15,7 +15,10 @@ const withItsCare = (part) =>
 
 // In order: the words that a rule matches are used up, so "engine wash" is only a wash.
 const RULES = [
-  ['car_wash', `(?:${ENGINE} )?(?:car ?)?wash(?:ed|ing)?(?: ${SERVICE})?|(?:ku)?osha(?: ${ENGINE})?`],
+  [
+    'car_wash',
+    `(?:${ENGINE} )?(?:car ?)?wash(?:ed|ing)?(?: ${SERVICE})?|(?:ku)?osha(?: ${ENGINE})?`,
+  ],
   ['car_wash', 'usafi|cleaning|valet\\w*|polish\\w*'],
   ['puncture', `(?:${TYRES} )?(?:punctures?|pancha)(?:${OF}${TYRES})?|flat ${TYRES}`],
   ['engine', `${OIL} (?:leak\\w*|pump|seals?|pressure|sump|inavuja)`],

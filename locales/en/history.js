@@ -30,7 +30,6 @@ export default {
       saved: 'Service saved',
       lastReading: 'Last reading: {{km}}. Leave empty if unknown.',
       listedGarage: 'A garage in this app: you can book it again from the record.',
-      addReceipt: 'Add a receipt',
       losesMark:
         '{{garage}} confirmed this record. Changing any detail removes the mark “Confirmed by garage”. Adding a receipt does not.',
     },
@@ -38,7 +37,6 @@ export default {
       title: 'Service record',
       missing: 'This record is no longer here',
       unknown: 'Not noted',
-      receipt: 'Receipt {{number}}',
       bookAgain: 'Book this garage again',
       findGarage: 'Find a garage for this work',
       delete: 'Delete record',
@@ -92,7 +90,8 @@ export default {
       csvHelp: 'A CSV file that opens in Excel and can be imported again.',
       shareCsv: 'Export CSV',
       offline: 'Export and import need a connection.',
-      unsent: 'Some changes to this vehicle have not been sent yet, and will be missing from the file.',
+      unsent:
+        'Some changes to this vehicle have not been sent yet, and will be missing from the file.',
     },
     import: {
       title: 'Import from a file',
@@ -106,7 +105,8 @@ export default {
       problems: 'Problems',
       alreadyStored: 'Already here',
       line: 'Line {{line}}',
-      skipped: 'Rows with a problem are left out. Correct them and import again: nothing is added twice.',
+      skipped:
+        'Rows with a problem are left out. Correct them and import again: nothing is added twice.',
       ignored: 'Columns not read: {{names}}',
       dateOrder: 'Dates such as 05/03/2026 are read',
       dayFirst: 'Day first',

@@ -30,7 +30,6 @@ export default {
       saved: 'Sevisi imehifadhiwa',
       lastReading: 'Mara ya mwisho: {{km}}. Acha wazi kama hujui.',
       listedGarage: 'Gereji hii ipo kwenye programu: unaweza kuweka miadi tena kupitia rekodi hii.',
-      addReceipt: 'Ongeza risiti',
       losesMark:
         '{{garage}} ilithibitisha rekodi hii. Ukibadilisha taarifa yoyote, alama ya “Imethibitishwa na gereji” itaondolewa. Kuongeza risiti hakuiondoi.',
     },
@@ -38,7 +37,6 @@ export default {
       title: 'Rekodi ya sevisi',
       missing: 'Rekodi hii haipo tena',
       unknown: 'Haijaandikwa',
-      receipt: 'Risiti ya {{number}}',
       bookAgain: 'Weka miadi tena gereji hii',
       findGarage: 'Tafuta gereji kwa kazi hii',
       delete: 'Futa rekodi',
@@ -92,7 +90,8 @@ export default {
       csvHelp: 'Faili la CSV linalofunguka kwenye Excel na linaloweza kuingizwa tena.',
       shareCsv: 'Pakua CSV',
       offline: 'Kupakua na kuingiza kunahitaji mtandao.',
-      unsent: 'Baadhi ya mabadiliko ya gari hili hayajatumwa bado, hivyo hayatakuwemo kwenye faili.',
+      unsent:
+        'Baadhi ya mabadiliko ya gari hili hayajatumwa bado, hivyo hayatakuwemo kwenye faili.',
     },
     import: {
       title: 'Ingiza kutoka faili',
@@ -136,7 +135,8 @@ export default {
       'Safu “{{first}}” na “{{second}}” zinaweza kuwa na maana moja. Badilisha jina au ondoa mojawapo, au ongeza safu ya “Jumla” kwa gharama.',
     import_extra_cells:
       'Mstari huu una visanduku vingi kuliko vichwa. Weka maandishi au kiasi chenye koma ndani ya alama za kunukuu.',
-    import_scaled_amounts: 'Kiasi hiki kimeandikwa kwa maelfu au mamilioni. Kiandike kwa ukamilifu.',
+    import_scaled_amounts:
+      'Kiasi hiki kimeandikwa kwa maelfu au mamilioni. Kiandike kwa ukamilifu.',
     import_other_vehicle: 'Mstari huu ni wa gari lenye namba nyingine.',
     history_too_long: 'PDF haiwezi kuzidi rekodi 10,000. Pakua jedwali badala yake.',
   },
