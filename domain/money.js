@@ -5,7 +5,8 @@ export const MAX_TZS = 2_000_000_000;
 
 const SHILLINGS = '(?:t\\.? ?shs?|shs?|tzs|shilingi|shillings?)\\.?';
 const MARKS = new RegExp(`^${SHILLINGS} ?| ?(?:/[=-]|=)? ?(?:${SHILLINGS})?$`, 'g');
-const OTHER_CURRENCY = /[$€£¥₹]|usd|eur|gbp|kes|ksh|ugx|ush|zar|aed|jpy|dol+ar?/;
+const OTHER_CURRENCY =
+  /[$¢-¥\u20a0-\u20bf]|(?:^|[^a-z])(?:usd|eur|gbp|kes|ksh|ugx|ush|rwf|zar|zmw|aed|jpy|inr|cny|dol+a)/i;
 const SCALES = { k: 1e3, elfu: 1e3, laki: 1e5, m: 1e6, mil: 1e6, milioni: 1e6, million: 1e6 };
 const AMOUNT = '(\\d+(?:[.,]\\d{1,2})?)';
 const SCALE_FIRST = new RegExp(`^(elfu|laki|milioni) ?${AMOUNT}$`);
@@ -23,10 +24,16 @@ function readWhole(text) {
   return number && Number(number.decimals) === 0 ? number.whole : null;
 }
 
+export const namesOtherCurrency = (text) => OTHER_CURRENCY.test(text);
+
+// A number's point is never a thousands mark, and a spreadsheet's sum can be a hair off.
+const asText = (typed) =>
+  typeof typed === 'number' ? typed.toFixed(4).replace(/\.0000$/, '') : tidy(typed);
+
 /** Reads whole shillings as people write them: `{ value }` or `{ problem }`. */
 export function readMoney(typed) {
-  const text = tidy(typed);
-  if (OTHER_CURRENCY.test(text)) return { problem: 'money_currency' };
+  const text = asText(typed);
+  if (namesOtherCurrency(text)) return { problem: 'money_currency' };
   const bare = text.replace(MARKS, '');
   if (/^[-−(]/.test(bare)) return { problem: 'money_negative' };
   const value = readScaled(bare) ?? readWhole(bare);

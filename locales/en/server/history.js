@@ -1,0 +1,11 @@
+export default {
+  historyFile: {
+    garageId: 'Garage ID',
+    odometer: 'Odometer over time',
+    backwards: 'The reading of {{date}} is lower than an earlier one.',
+    source:
+      'A record marked “Confirmed by garage” was entered by the garage that did the work, and has not been changed since. All others are the owner’s own.',
+    made: 'Made with {{app}} on {{date}}',
+    page: 'Page {{page}} of {{pages}}',
+  },
+};

@@ -1,0 +1,11 @@
+export default {
+  historyFile: {
+    garageId: 'Kitambulisho cha gereji',
+    odometer: 'Mwenendo wa kilomita',
+    backwards: 'Kilomita za tarehe {{date}} ni chini ya zilizotangulia.',
+    source:
+      'Rekodi yenye alama ya “Imethibitishwa na gereji” iliandikwa na gereji iliyofanya kazi hiyo, na haijabadilishwa. Nyingine zote zimeandikwa na mmiliki.',
+    made: 'Imetolewa na {{app}} tarehe {{date}}',
+    page: 'Ukurasa {{page}} kati ya {{pages}}',
+  },
+};

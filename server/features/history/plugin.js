@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { choice, flag, id, text } from '../../../domain/fields.js';
+import { Refusal } from '../../../domain/refusal.js';
+import { dateInTanzania } from '../../../domain/time.js';
+import { readUpload } from '../files/readUpload.js';
+import { requireOwnVehicle } from '../records/access.js';
+import { loadVehicleRecords, ODOMETER_SOURCES } from '../records/queries.js';
+import { findNewRecords, storeImport } from './import/storeImport.js';
+
+const MAX_PDF_RECORDS = 10_000;
+const params = z.object({ id });
+const language = choice(['en', 'sw']).default('en');
+const job = (path) => new URL(path, import.meta.url);
+
+export default async function history(app) {
+  const viewerOf = ({ userId }) => ({ userId, now: app.clock.now() });
+  const vehicleOf = (request) => requireOwnVehicle(app.db, viewerOf(request), request.params.id);
+
+  async function importFile(request, reply) {
+    const vehicle = await vehicleOf(request);
+    const viewer = viewerOf(request);
+    const { dryRun, ...options } = request.query;
+    const { bytes } = await readUpload(request);
+    const read = await app.inWorker(job('import/readHistory.js'), 'readHistory', {
+      ...options,
+      bytes,
+      plate: vehicle.plate,
+      today: dateInTanzania(viewer.now),
+    });
+    const records = dryRun
+      ? await findNewRecords(app.db, vehicle.id, read.records)
+      : await storeImport(app, viewer, vehicle.id, read.records);
+    reply.code(dryRun || records.length === 0 ? 200 : 201);
+    return { ...read, records, alreadyStored: read.records.length - records.length };
+  }
+
+  const exportAs = (extension, type, render) => async (request, reply) => {
+    const vehicle = await vehicleOf(request);
+    const [vehicleRecord] = await loadVehicleRecords(app.db, [vehicle], ODOMETER_SOURCES);
+    if (extension === 'pdf' && vehicleRecord.serviceRecords.length > MAX_PDF_RECORDS) {
+      throw new Refusal(413, 'history_too_long');
+    }
+    const input = { ...request.query, vehicleRecord, today: dateInTanzania(app.clock.now()) };
+    const file = await app.inWorker(job(`export/${render}.js`), render, input);
+    return reply
+      .type(type)
+      .header('content-disposition', `attachment; filename="${vehicle.plate}.${extension}"`)
+      .send(Buffer.from(file));
+  };
+
+  const schema = (summary, query) => ({ summary, params, querystring: z.object(query) });
+  app.post(
+    '/vehicles/:id/import',
+    {
+      config: { upload: true },
+      schema: schema('Import service records from CSV or .xlsx, or preview them', {
+        dryRun: flag.optional(),
+        monthFirst: flag.optional(),
+        sheet: text(100).optional(),
+      }),
+    },
+    importFile,
+  );
+  app.get(
+    '/vehicles/:id/history.csv',
+    { schema: schema('The service history as CSV', { language }) },
+    exportAs('csv', 'text/csv; charset=utf-8', 'renderCsv'),
+  );
+  app.get(
+    '/vehicles/:id/history.pdf',
+    { schema: schema('The service history as a PDF', { language, costs: flag.default(true) }) },
+    exportAs('pdf', 'application/pdf', 'renderPdf'),
+  );
+}
