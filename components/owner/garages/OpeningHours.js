@@ -4,8 +4,8 @@ import { runsOfDays } from '../../../domain/garages/hours.js';
 import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useToday';
 import { Card } from '../../ui/Card';
-import { DetailRow } from '../../ui/DetailRow';
 import { Divider } from '../../ui/Divider';
+import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 
 const CLOSED_DAYS_SHOWN = 8;
@@ -30,7 +30,10 @@ export function OpeningHours({ schedule, children }) {
   return (
     <Card>
       {runsOfDays(schedule.hours).map((run) => (
-        <DetailRow key={run.first} label={daysText(run)} value={hoursText(run.day)} />
+        <Row key={run.first} between wrap>
+          <Text color="secondary">{daysText(run)}</Text>
+          <Text variant="strong">{hoursText(run.day)}</Text>
+        </Row>
       ))}
       {closedDays.length > 0 ? (
         <>

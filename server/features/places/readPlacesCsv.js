@@ -12,7 +12,7 @@ const HEADINGS = {
   region: ['region', 'mkoa'],
   population: ['population', 'idadi ya watu'],
 };
-const DELIMITERS = [',', ';', '\t'];
+const DELIMITERS = ['\t', ';', ','];
 const MAX_TEXT = 120;
 
 const inTanzania = (lat, lng) => lat > -12.5 && lat < 0 && lng > 28.5 && lng < 41.5;
@@ -26,17 +26,18 @@ function readRows(bytes, options) {
   }
 }
 
-/** The delimiter that makes the heading row readable, and each field's column. */
+/** The heading row's delimiter, since the other rows may hold decimal commas, and each field's column. */
 function readHeading(bytes) {
-  for (const delimiter of DELIMITERS) {
-    const [heading = []] = readRows(bytes, { delimiter, to: 1 });
-    const titles = heading.map((title) => searchTextOf(title));
-    const columnOf = (name) => titles.findIndex((title) => HEADINGS[name].includes(title));
-    if (['name', 'lat', 'lng'].every((name) => columnOf(name) >= 0)) {
-      return { delimiter, columns: Object.keys(HEADINGS).map((name) => [name, columnOf(name)]) };
-    }
+  const [{ record = [], raw } = {}] = readRows(bytes, { delimiter: DELIMITERS, to: 1, raw: true });
+  const titles = record.map((title) => searchTextOf(title));
+  const columnOf = (name) => titles.findIndex((title) => HEADINGS[name].includes(title));
+  if (['name', 'lat', 'lng'].some((name) => columnOf(name) < 0)) {
+    throw new PlacesFileError('The first row must name the columns: name, lat and lng at least.');
   }
-  throw new PlacesFileError('The first row must name the columns: name, lat and lng at least.');
+  return {
+    delimiter: DELIMITERS.find((mark) => raw.includes(mark)),
+    columns: Object.keys(HEADINGS).map((name) => [name, columnOf(name)]),
+  };
 }
 
 /** `-6.82`, `-6,82` or `6.82° S` */

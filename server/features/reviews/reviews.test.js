@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { serverFor } from '../../testing/server.js';
+import { addProvider } from '../providers/samples.js';
+import { addSampleJob } from './samples.js';
+
+async function setUp(t) {
+  const server = await serverFor(t);
+  const [owner, operator] = [await server.signUp(), await server.signUp()];
+  const garage = await addProvider(server.app, operator, 'garage');
+  return {
+    owner,
+    operator,
+    garage,
+    job: (who, fields) => addSampleJob(server.app, who, garage, fields),
+  };
+}
+
+const statusesOf = (replies) => replies.map(({ status }) => status).sort();
+
+test('the average stays right under concurrent reviews, repeats and edits', async (t) => {
+  const { owner, garage, job } = await setUp(t);
+  const bodies = Array.from({ length: 10 }, () => ({ ...job(owner), stars: 4 }));
+  const replies = await Promise.all(
+    [...bodies, ...bodies].map((body) => owner.post('/reviews', body)),
+  );
+  assert.deepEqual(statusesOf(replies), [...Array(10).fill(201), ...Array(10).fill(409)]);
+  const edits = replies
+    .filter(({ status }) => status === 201)
+    .flatMap(({ body }) =>
+      [1, 5, 2].map((stars) => owner.must('PATCH', `/reviews/${body.id}`, { stars })),
+    );
+  await Promise.all(edits);
+  const { items } = await owner.must('GET', `/reviews?providerId=${garage.id}`);
+  const { ratingAvg, ratingCount } = await owner.must('GET', `/garages/${garage.id}`);
+  assert.deepEqual(
+    [ratingAvg, ratingCount],
+    [items.reduce((sum, { stars }) => sum + stars, 0) / 10, 10],
+  );
+});
+
+test("only a completed job of someone else's business is reviewed, and each writes their own part", async (t) => {
+  const { owner, operator, job } = await setUp(t);
+  const review = (who, fields) => who.post('/reviews', { ...job(who, fields), stars: 5 });
+  assert.equal((await review(owner, { completed: false })).body.reason, 'review_too_early');
+  assert.equal((await review(operator)).body.reason, 'own_business_review');
+  assert.equal((await review(owner, { ownBusiness: true })).status, 403);
+
+  const url = `/reviews/${(await review(owner)).body.id}`;
+  assert.equal((await operator.patch(url, { stars: 1 })).status, 403);
+  assert.equal((await owner.patch(url, { reply: 'Thanks' })).status, 403);
+  const seen = await operator.must('PATCH', url, { reply: 'Thanks' });
+  assert.deepEqual([seen.reply, seen.authorName, seen.authorId], ['Thanks', 'Sample', undefined]);
+});
+
+test('a payment is recorded once, by the provider, at the price of the job', async (t) => {
+  const { owner, operator, job } = await setUp(t);
+  const body = { ...job(owner), method: 'mobile_money', amountTzs: 1 };
+  assert.equal((await owner.post('/payments', body)).status, 403);
+  const early = { ...job(owner, { payable: false }), method: 'cash' };
+  assert.equal((await operator.post('/payments', early)).body.reason, 'payment_not_due');
+  const taps = await Promise.all(
+    Array.from({ length: 10 }, () => operator.create('/payments', body)),
+  );
+  assert.equal(new Set(taps.map(({ id }) => id)).size, 1);
+  for (const [account, query] of [
+    [owner, ''],
+    [owner, '?as=owner'],
+    [operator, '?as=garage'],
+  ]) {
+    const { items } = await account.must('GET', `/payments${query}`);
+    assert.deepEqual(
+      items.map(({ amountTzs }) => amountTzs),
+      [3000],
+    );
+  }
+});
