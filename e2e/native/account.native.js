@@ -6,7 +6,7 @@ const press = async (name) => fireEvent.press(await screen.findByRole('button', 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 test('a new owner signs in with a phone, a code and a name', async () => {
-  const codes = catchPrintedCodes();
+  const codes = catchPrintedCodes(globalThis.outside.serverConsole);
   await renderApp();
   await type('Phone number', '0754123456');
   await press('Send code');

@@ -43,6 +43,7 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
       no_proxy: '127.0.0.1',
     });
     this.global.outside = {
+      serverConsole: console,
       startTestServer,
       line: this.line,
       sharp: require('sharp'),
