@@ -31,6 +31,18 @@ export async function describeGarage(db, provider, now) {
 const offers = (service) =>
   sql`exists (select 1 from "garageServices" where "garageServices"."garageId" = providers.id and "nameKey" = ${serviceKeyOf(service)})`;
 
+/** Many garages keep the same hours, so each stored schedule is read once. */
+function storedScheduleOpenAt(now) {
+  const isOpen = openAt(now);
+  const answers = new Map();
+  return ({ hours, closedDays }) => {
+    const key = hours + closedDays;
+    if (!answers.has(key))
+      answers.set(key, isOpen({ hours: JSON.parse(hours), closedDays: JSON.parse(closedDays) }));
+    return answers.get(key);
+  };
+}
+
 export async function searchGarages(db, { service, q, ...page }, now) {
   function refine(nearest) {
     let query = nearest
@@ -41,10 +53,10 @@ export async function searchGarages(db, { service, q, ...page }, now) {
   }
   const filterName = `${service ?? ''} ${q ?? ''}`;
   const { items, nextCursor } = await nearestProviders(db, 'garage', page, { refine, filterName });
-  const isOpen = openAt(now);
+  const isOpen = storedScheduleOpenAt(now);
   const describe = (row) =>
     Object.assign(publicProvider(row), {
-      openNow: isOpen({ hours: JSON.parse(row.hours), closedDays: JSON.parse(row.closedDays) }),
+      openNow: isOpen(row),
       services: JSON.parse(row.serviceSummary),
     });
   return { items: items.map(describe), nextCursor };

@@ -28,14 +28,16 @@ function readRows(bytes, options) {
 
 /** The heading row's delimiter, since the other rows may hold decimal commas, and each field's column. */
 function readHeading(bytes) {
-  const [{ record = [], raw } = {}] = readRows(bytes, { delimiter: DELIMITERS, to: 1, raw: true });
+  const [record = []] = readRows(bytes, { delimiter: DELIMITERS, to: 1 });
   const titles = record.map((title) => searchTextOf(title));
   const columnOf = (name) => titles.findIndex((title) => HEADINGS[name].includes(title));
   if (['name', 'lat', 'lng'].some((name) => columnOf(name) < 0)) {
     throw new PlacesFileError('The first row must name the columns: name, lat and lng at least.');
   }
   return {
-    delimiter: DELIMITERS.find((mark) => raw.includes(mark)),
+    delimiter: String.fromCharCode(
+      bytes.find((byte) => DELIMITERS.includes(String.fromCharCode(byte))),
+    ),
     columns: Object.keys(HEADINGS).map((name) => [name, columnOf(name)]),
   };
 }

@@ -20,11 +20,11 @@ export const nearbyQuery = pageQuery.extend({
 });
 
 // The index runs by band of latitude, then by longitude, so a box is a few short runs of it.
-const BANDS_PER_DEGREE = 4;
+const BANDS_PER_DEGREE = 16;
 const bandOf = (lat) => Math.floor(lat * BANDS_PER_DEGREE);
 
 const FIRST_RADIUS_KM = 2;
-const LARGEST_BOX_KM = 1500;
+const LARGEST_BOX_KM = 700;
 const GROWTH = 3;
 const MAX_REMEMBERED = 20_000;
 const MAX_SEARCH_WORDS = 8;
@@ -90,7 +90,7 @@ export async function nearestProviders(db, role, page, { refine, filterName = ''
 
   const rows = await widenUntilFull(query, { page, gap, radiusKm });
   const last = rows.length > limit && rows[limit - 1];
-  if (!cursor) remember(area, last ? kmOf(rows[limit].gap) * 1.02 + 0.5 : Infinity);
+  if (!cursor) remember(area, last ? kmOf(rows[limit].gap) * 1.1 + 0.2 : Infinity);
   for (const row of rows) row.distanceKm = Math.round(kmOf(row.gap) * 1000) / 1000;
   return {
     items: rows.slice(0, limit),
@@ -105,7 +105,7 @@ async function widenUntilFull(query, { page, gap, radiusKm }) {
   for (let radius = radiusKm; ; radius *= GROWTH) {
     const box = boxAround(page, radius);
     if (!box) return query.execute();
-    const bands = sql.raw(box.bands.join());
+    const bands = sql.join(box.bands);
     const inCircle = sql`providers.band in (${bands}) and providers.lng between ${box.west} and ${box.east} and ${gap} <= ${geo.chordOfKm(radius) ** 2}`;
     const rows = await query.where(inCircle).execute();
     if (rows.length > page.limit) return rows;
