@@ -1,15 +1,10 @@
 /** The screen, with its params, where the record of a refused edit can be corrected. */
 export function formOfEdit({ resource, recordId, vehicleId, fields }) {
-  switch (resource) {
-    case 'vehicles':
-      return ['VehicleForm', { vehicleId }];
-    case 'documents':
-    case 'document-pages':
-      return ['DocumentForm', { vehicleId, documentId: fields.documentId ?? recordId }];
-    case 'service-records':
-    case 'receipts':
-      return ['ServiceRecordForm', { vehicleId, recordId: fields.serviceRecordId ?? recordId }];
-    default:
-      return ['VehicleDetail', { vehicleId }];
-  }
+  const documentId = resource === 'documents' ? recordId : fields.documentId;
+  const serviceId = resource === 'service-records' ? recordId : fields.serviceRecordId;
+  if (resource === 'vehicles') return ['VehicleForm', { vehicleId }];
+  if (resource === 'reminders') return ['ReminderForm', { vehicleId, reminderId: recordId }];
+  if (documentId) return ['DocumentForm', { vehicleId, documentId }];
+  if (serviceId) return ['ServiceRecordForm', { vehicleId, recordId: serviceId }];
+  return ['VehicleDetail', { vehicleId }];
 }

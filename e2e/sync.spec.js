@@ -1,0 +1,112 @@
+import { addVehicle, samplePhoto } from '../server/testing/samples.js';
+import { expect, expectAccessible, shot, test } from './support/test.js';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const shown = (page, text) => page.getByText(text).filter({ visible: true });
+
+/** Cuts off the sync and uploads alone, so that pages can still load. */
+async function holdSync(page) {
+  const paths = /\/(me\/sync|files)$/;
+  await page.context().route(paths, (route) => route.abort());
+  return () => page.context().unroute(paths);
+}
+
+async function saveVehicle(page, plate) {
+  await page.goto('/app/vehicles/form');
+  await page.getByLabel('Plate', { exact: true }).fill(plate);
+  await button(page, 'Toyota').click();
+  await button(page, 'IST').click();
+  await page.getByLabel('Year').fill('2012');
+  await page.getByLabel('Odometer').fill('128,400');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Edit vehicle')).toBeVisible();
+  return page.url().match(/vehicles\/([\w-]+)/)[1];
+}
+
+const platesOf = async (owner) =>
+  (await owner.get('/vehicles')).body.items.map(({ plate }) => plate).sort();
+
+test('two tabs share one queue, and another account sees none of it', async ({
+  server,
+  openAs,
+}) => {
+  const [owner, stranger] = [await server.signUp(), await server.signUp()];
+  const first = await openAs(owner);
+  const releaseSync = await holdSync(first);
+  const second = await first.context().newPage();
+  await saveVehicle(first, 'T100AAA');
+  await first.goto('/app/sync');
+  await saveVehicle(second, 'T200BBB');
+  await expect(first.getByRole('heading', { name: 'New vehicle' })).toHaveCount(2);
+  await shot(first, 'sync-pending');
+  await second.close();
+
+  async function switchTo({ user, accessToken, refreshToken }, path) {
+    const session = JSON.stringify({ userId: user.id, accessToken, refreshToken });
+    await first.evaluate((value) => localStorage.setItem('session', value), session);
+    await first.goto(path);
+  }
+  await switchTo(stranger, '/app/sync');
+  await expect(first.getByText('Everything is sent')).toBeVisible();
+  await releaseSync();
+  await first.goto('/app/');
+  await expect(first.getByText('Add your first vehicle')).toBeVisible();
+
+  await switchTo(owner, '/app/sync');
+  await expect.poll(() => platesOf(owner)).toEqual(['T100AAA', 'T200BBB']);
+  expect(await platesOf(stranger)).toEqual([]);
+});
+
+async function withRefusedVehicle(server, openAs) {
+  const owner = await server.signUp();
+  const page = await openAs(owner);
+  const releaseSync = await holdSync(page);
+  const vehicleId = await saveVehicle(page, 'T123ABC');
+  await page.goto(`/app/documents/form?vehicleId=${vehicleId}`);
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Gallery').click();
+  const file = { name: 'bima.jpg', mimeType: 'image/jpeg', buffer: await samplePhoto() };
+  await (await chooser).setFiles(file);
+  await expect(button(page, 'View file 1')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(page).not.toHaveURL(/form/);
+
+  const existing = await addVehicle(owner);
+  await releaseSync();
+  await page.goto('/app/');
+  await expect(shown(page, '1 change was refused')).toBeVisible();
+  await shot(page, 'sync-banner');
+  await shown(page, '1 change was refused').click();
+  await expect(page.getByText('You already have a vehicle with this plate.')).toBeVisible();
+  return { owner, page, existing };
+}
+
+test('the paper behind a duplicate plate moves to the existing vehicle', async ({
+  server,
+  openAs,
+}) => {
+  const { owner, page, existing } = await withRefusedVehicle(server, openAs);
+  await expectAccessible(page);
+  await shot(page, 'sync-refused');
+  await owner.patch('/me', { language: 'sw' });
+  await page.setViewportSize({ width: 320, height: 740 });
+  const move = button(page, 'Hamishia mabadiliko 2 kwenye gari lililopo');
+  await expect(move).toBeVisible();
+  await shot(page, 'sync-refused-sw');
+
+  await move.click();
+  await expect(page.getByText('Kila kitu kimetumwa')).toBeVisible();
+  await shot(page, 'sync-empty-sw');
+  expect((await owner.get('/documents')).body.items).toMatchObject([
+    { vehicleId: existing.id, fileType: 'image/jpeg' },
+  ]);
+});
+
+test('a refused vehicle is corrected in its own form', async ({ server, openAs }) => {
+  const { owner, page } = await withRefusedVehicle(server, openAs);
+  await button(page, 'Correct').click();
+  await page.getByLabel('Plate', { exact: true }).fill('T124ABC');
+  await button(page, 'Save').click();
+  await expect.poll(() => platesOf(owner)).toEqual(['T123ABC', 'T124ABC']);
+  await expect.poll(async () => (await owner.get('/documents')).body.items).toHaveLength(1);
+});
