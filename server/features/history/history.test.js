@@ -61,6 +61,7 @@ test('each problem names its line, column and cause', async () => {
   for (const [file, column, reason] of [
     [`${HEADER}\n2026-03-05,1,Oil,"9,99"`, 'Cost', 'money_unclear'],
     [`${HEADER}\n2026-03-05,1,Oil,95,000`, undefined, 'import_extra_cells'],
+    [`${HEADER}\n2026-03-05,1.18200E+05,Oil,1.18E+05`, 'Cost', 'money_unclear'],
     [`${HEADER}\n,1,Total engine oil,9000`, 'Date', 'required'],
     [`${HEADER}\n2030-03-05,1,Oil,9000`, 'Date', 'date_in_future'],
     [`${HEADER} (USD)\n2026-03-05,1,Oil,20`, 'Cost (USD)', 'money_currency'],

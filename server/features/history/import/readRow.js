@@ -28,6 +28,12 @@ export function readCellDate(text, monthFirst) {
   return text ? readDate(text.slice(0, 100), { monthFirst }) : { problem: 'required' };
 }
 
+/** Excel's 1.18200E+05 as a number. 1.18E+05 has lost digits, and stays the problem that it is. */
+function withoutExponent(cell) {
+  const [, decimals, power] = /^\d\.(\d+)e\+?(\d\d?)$/i.exec(cell) ?? [];
+  return decimals?.length >= Number(power) ? Number(cell) : cell;
+}
+
 /** In our own export the kinds are named, and none means none. Unknown work is no routine service. */
 function kindsOf(named, description) {
   const labels = named?.split(/[,;]/).map(tidy).filter(Boolean);
@@ -66,8 +72,11 @@ export function readRow({ line, cells }, table, { monthFirst, today, plate }) {
   const { columns, isDrivvo } = table;
   if (hasSpilled(cells, table)) return { problems: [{ line, reason: 'import_extra_cells' }] };
 
-  const text = (field) => unguardFormula(textAt(cells, columns[field]));
-  const amount = (field) => (UNKNOWN.test(text(field)) ? null : cells[columns[field].index]);
+  // Our own export, known by its column of kinds, keeps even its no-break spaces.
+  const spaced = (value) => (columns.kinds ? value : value.replaceAll('\u00a0', ' '));
+  const text = (field) => spaced(unguardFormula(textAt(cells, columns[field])));
+  const amount = (field) =>
+    UNKNOWN.test(text(field)) ? null : withoutExponent(cells[columns[field].index]);
   const date = readCellDate(text('date'), monthFirst);
   const named = columns.kinds && text('kinds');
   const given = {
