@@ -30,7 +30,7 @@ test('nobody reaches what is not theirs, by any route', async (t) => {
   const routes = new Map();
   const onRoute = ({ method, url, config }) =>
     method !== 'HEAD' && routes.set(`${method} ${url}`, Boolean(config?.public));
-  const server = await serverFor(t, { onRoute });
+  const server = await serverFor(t, { prepare: (app) => app.addHook('onRoute', onRoute) });
   const world = await createAccessWorld(server);
   const rows = await loadRows(world);
   const recordOfOwner = async () => (await world.owner.create('/me/sync', {})).changes;

@@ -23,8 +23,8 @@ const logSerializers = {
   err: ({ name, code, message, stack }) => ({ type: name, code, message, stack }),
 };
 
-/** The whole server, ready to listen. `millis` is its clock; `onRoute` sees each route as it is added. */
-export async function buildApp(config, { millis = Date.now, logStream, onRoute } = {}) {
+/** The whole server, ready to listen. `millis` is its clock; `prepare(app)` runs before any plugin. */
+export async function buildApp(config, { millis = Date.now, logStream, prepare } = {}) {
   const db = await openDatabase(config);
   const app = Fastify({
     logger: { level: config.logLevel, serializers: logSerializers, stream: logStream },
@@ -34,7 +34,7 @@ export async function buildApp(config, { millis = Date.now, logStream, onRoute }
     frameworkErrors: sendError,
   });
   app.addHook('onClose', () => db.destroy());
-  if (onRoute) app.addHook('onRoute', onRoute);
+  prepare?.(app);
 
   const settings = await db.selectFrom('settings').selectAll().execute();
   app.decorate('config', config);

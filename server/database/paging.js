@@ -19,6 +19,8 @@ export function decodeCursor(cursor, schema) {
 }
 
 const position = z.tuple([text(200), text(64)]);
+export const readPosition = (cursor) => decodeCursor(cursor, position);
+
 const nameOf = (column) => column.split('.').at(-1);
 
 /** One page of `query` as `{ items, nextCursor }`, ordered by two selected text columns. */
@@ -26,7 +28,7 @@ export async function readPage(query, { limit, cursor }, options = {}) {
   const { by = 'createdAt', id = 'id', direction = 'desc' } = options;
   let page = query.orderBy(by, direction).orderBy(id, direction);
   if (cursor) {
-    const [value, lastId] = decodeCursor(cursor, position);
+    const [value, lastId] = readPosition(cursor);
     const beyond = sql.raw(direction === 'desc' ? '<' : '>');
     page = page.where(sql`(${sql.ref(by)}, ${sql.ref(id)}) ${beyond} (${value}, ${lastId})`);
   }

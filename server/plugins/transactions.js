@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import fp from 'fastify-plugin';
 import { sql } from 'kysely';
+import { groupCommit } from '../database/groupCommit.js';
 import { isDeadlock } from '../database/portable.js';
 
 const CHANNEL = 'events';
@@ -35,12 +36,13 @@ export default fp(async (app) => {
   const { databaseUrl } = app.config;
   const emitter = new EventEmitter();
   const unsentEvents = new WeakMap();
+  const execute = databaseUrl ? (work) => app.db.transaction().execute(work) : groupCommit(app.db);
   const deliver = (events) => events.forEach((event) => emitter.emit('event', event));
 
   async function transaction(work, attempt = 1) {
     const events = [];
     try {
-      const result = await app.db.transaction().execute(async (tx) => {
+      const result = await execute(async (tx) => {
         unsentEvents.set(tx, events);
         const value = await work(tx);
         for (const payload of databaseUrl ? notifyPayloads(events) : []) {

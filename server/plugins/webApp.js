@@ -31,6 +31,8 @@ export default async function webApp(app) {
   await app.register(serveStatic, {
     root: app.config.webDir,
     serve: false,
+    // The server also runs alone, with no web build.
+    suppressWarning: true,
     preCompressed: true,
     cacheControl: false,
   });

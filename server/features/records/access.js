@@ -1,6 +1,8 @@
 // Who may see and change which part of a vehicle's record. Every route and the sync ask here.
+import { sql } from 'kysely';
 import { isPersonal } from '../../../domain/records/paperPresets.js';
 import { forbidden, notFound } from '../../../domain/refusal.js';
+import { precompiled } from '../../database/precompiled.js';
 
 /** `withdrawn` marks a row that drivers could once see, so that their phones are told to drop it. */
 export const AUDIENCE = { owner: 'owner', drivers: 'drivers', withdrawn: 'withdrawn' };
@@ -28,13 +30,13 @@ export const currentGrants = (db, now) =>
 
 const VEHICLE = ['vehicles.id', 'ownerId', 'plate', 'deletedAt'];
 
+const readVehicle = precompiled((db, { vehicleId }) =>
+  db.selectFrom('vehicles').select(VEHICLE).where('id', '=', vehicleId),
+);
+
 /** The vehicle's row with `isOwner`, deleted or not, or undefined when this viewer may not know of it. */
 export async function findVehicleFor(db, { userId, now }, vehicleId) {
-  const vehicle = await db
-    .selectFrom('vehicles')
-    .select(VEHICLE)
-    .where('id', '=', vehicleId)
-    .executeTakeFirst();
+  const [vehicle] = await readVehicle(db, { vehicleId });
   if (!vehicle || vehicle.ownerId === userId) return vehicle && { ...vehicle, isOwner: true };
   const grant = await currentGrants(db, now)
     .select('vehicleId')
@@ -72,7 +74,10 @@ export async function listVehiclesFor(db, { userId, now }, { deleted = false } =
 
 export const maySee = (vehicle, row) => vehicle.isOwner || row.audience === AUDIENCE.drivers;
 
-/** `maySee` as a condition on the `records` table. */
+/** `maySee` as a condition on one vehicle's rows; `isOwner` is 0 or 1. */
+export const seenBy = (isOwner) => sql`(${isOwner} = 1 or audience = ${AUDIENCE.drivers})`;
+
+/** The same over several vehicles. */
 export const visibleIn = (vehicles) => (eb) => {
   const idsOf = (isOwner) => vehicles.filter((v) => v.isOwner === isOwner).map(({ id }) => id);
   const [owned, driven] = [idsOf(true), idsOf(false)];

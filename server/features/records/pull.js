@@ -1,8 +1,10 @@
 // A pull follows one stream for the viewer's own records, and one for each owner who shares with them.
 // A stream's key names exactly which vehicles it covers, so a change of access starts it afresh.
 import { createHash } from 'node:crypto';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { decodeCursor, encodeCursor } from '../../database/paging.js';
+import { precompiled } from '../../database/precompiled.js';
 import { AUDIENCE, currentGrants } from './access.js';
 
 const PAGE_SIZE = 500;
@@ -21,22 +23,27 @@ function sharedVehicles(grants) {
   return [...ends].map(([vehicleId, until]) => ({ vehicleId, until }));
 }
 
-async function streamsFor(app, { userId, now }) {
-  const { syncEpoch } = app.settings;
-  const { recordVersion } = await app.db
+// One query, since most syncs end with it: the viewer's own counter, then a row for each grant.
+const readCounters = precompiled((db, { userId, now }) =>
+  db
     .selectFrom('users')
-    .select('recordVersion')
+    .select([sql`''`.as('vehicleId'), sql`null`.as('until'), 'id as ownerId', 'recordVersion'])
     .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  const grants = await currentGrants(app.db, now)
-    .innerJoin('users', 'users.id', 'vehicles.ownerId')
-    .select(['vehicleId', 'until', 'ownerId', 'recordVersion'])
-    .where('userId', '=', userId)
-    .orderBy('vehicleId')
-    .execute();
+    .unionAll(
+      currentGrants(db, now)
+        .innerJoin('users', 'users.id', 'vehicles.ownerId')
+        .select(['vehicleId', 'until', 'ownerId', 'recordVersion'])
+        .where('userId', '=', userId),
+    )
+    .orderBy('vehicleId'),
+);
+
+async function streamsFor(app, viewer) {
+  const { syncEpoch } = app.settings;
+  const [own, ...grants] = await readCounters(app.db, viewer);
   const owners = new Map(grants.map((grant) => [grant.ownerId, grant.recordVersion]));
   return [
-    { key: keyOf(syncEpoch, userId), ownerId: userId, latest: recordVersion },
+    { key: syncEpoch + own.ownerId.slice(0, 8), ownerId: own.ownerId, latest: own.recordVersion },
     ...[...owners].map(([ownerId, latest]) => {
       const shared = sharedVehicles(grants.filter((grant) => grant.ownerId === ownerId));
       return { key: keyOf(syncEpoch, ownerId, shared), ownerId, latest, shared };

@@ -1,11 +1,19 @@
 import { emptyVehicleRecord, RESOURCES } from '../../../domain/records/resources.js';
+import { precompiled } from '../../database/precompiled.js';
 import { visibleIn } from './access.js';
 
 export const livingRecords = (db) => db.selectFrom('records').where('body', 'is not', null);
 
+const readRows = precompiled((db, { id }) =>
+  db.selectFrom('records').selectAll().where('id', '=', id),
+);
+
 /** Rows under these ids, of any resource, deleted ones too. */
-export const findRows = (db, ids) =>
-  db.selectFrom('records').selectAll().where('id', 'in', ids).execute();
+export async function findRows(db, ids) {
+  const rows = [];
+  for (const id of new Set(ids)) rows.push(...(await readRows(db, { id })));
+  return rows;
+}
 
 /**
  * A VehicleRecord for each of `vehicles` (rows from access.js), in order, holding what its viewer

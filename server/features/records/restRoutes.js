@@ -3,10 +3,11 @@ import { z } from 'zod';
 import { flag, id } from '../../../domain/fields.js';
 import { RESOURCES } from '../../../domain/records/resources.js';
 import { notFound } from '../../../domain/refusal.js';
-import { pageQuery, readPage, slicePage } from '../../database/paging.js';
-import { listVehiclesFor, maySee, requireVehicle, visibleIn } from './access.js';
+import { pageQuery, slicePage } from '../../database/paging.js';
+import { listVehiclesFor, maySee, requireVehicle } from './access.js';
 import { describeVehicles, findReminder, listReminders } from './derived.js';
-import { findRows, livingRecords } from './queries.js';
+import { listRecordsJson } from './listRecords.js';
+import { findRows } from './queries.js';
 import { withRowWriter } from './rowWriter.js';
 import { odometerInput, storeEdit } from './storeEdit.js';
 
@@ -46,13 +47,8 @@ export default async function restRoutes(app, { resource }) {
       const page = slicePage(vehicles, query);
       return { ...page, items: await describeVehicles(db, page.items) };
     }
-    const rows = livingRecords(db)
-      .select(['id', 'sortKey', 'body'])
-      .where(visibleIn(vehicles))
-      .where('resource', '=', resource);
-    const { items, nextCursor } = await readPage(rows, query, { by: 'sortKey' });
     reply.type('application/json');
-    return `{"items":[${items.map(({ body }) => body)}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+    return listRecordsJson(db, vehicles, resource, query);
   }
 
   async function write(request, action, recordId) {

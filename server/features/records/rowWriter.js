@@ -1,19 +1,51 @@
 import { sql } from 'kysely';
 import { vehicleIdOf } from '../../../domain/records/resources.js';
 import { Refusal } from '../../../domain/refusal.js';
-import { inChunks, lockRow } from '../../database/portable.js';
+import { inChunks } from '../../database/portable.js';
+import { precompiled } from '../../database/precompiled.js';
 import { fileIdOf } from '../files/files.js';
 import { AUDIENCE, audienceOf, currentGrants } from './access.js';
+import { sortKeyOf } from './listRecords.js';
 
 const MAX_RECORDS_PER_ACCOUNT = 200_000;
 const REWRITTEN = ['sortKey', 'version', 'audience', 'fileId', 'body'];
 const fromNewRow = Object.fromEntries(REWRITTEN.map((name) => [name, sql.ref(`excluded.${name}`)]));
 
+const COLUMNS = ['vehicleId', 'resource', 'id', 'ownerId', ...REWRITTEN];
+
+const upsert = (db, rows) =>
+  db
+    .insertInto('records')
+    .values(rows.map((row) => Object.fromEntries(COLUMNS.map((name) => [name, row[name]]))))
+    .onConflict((conflict) =>
+      conflict
+        .columns(['id', 'resource'])
+        .doUpdateSet(fromNewRow)
+        .whereRef('records.ownerId', '=', 'excluded.ownerId'),
+    );
+const upsertOne = precompiled((db, row) => upsert(db, [row]));
+
+const lockCounters = precompiled((db, { ownerId }) =>
+  db
+    .updateTable('users')
+    .set({ recordVersion: sql.ref('recordVersion') })
+    .where('id', '=', ownerId)
+    .returning(['id', 'recordVersion', 'recordCount', 'deletedAt']),
+);
+const saveCounters = precompiled((db, { id, recordVersion, recordCount }) =>
+  db.updateTable('users').set({ recordVersion, recordCount }).where('id', '=', id),
+);
+
+// The reminder task then works out the vehicle's next notice again.
+const markForNotices = precompiled((db, { id, now }) =>
+  db.updateTable('vehicles').set({ noticeAt: now }).where('id', '=', id),
+);
+
 export function rowFor(resource, record, { parentRow, previousRow } = {}) {
   return {
     vehicleId: vehicleIdOf(resource, record),
     resource,
-    sortKey: record.date ?? record.createdAt ?? '',
+    sortKey: sortKeyOf(record),
     id: record.id,
     audience: audienceOf(resource, record, { parentRow, previousRow }),
     fileId: fileIdOf(record.fileUrl),
@@ -40,7 +72,7 @@ export async function withRowWriter(app, tx, work) {
 
   /** Call before reading anything that the write depends on. */
   async function lockOwner(ownerId) {
-    if (!owners.has(ownerId)) owners.set(ownerId, await lockRow(tx, 'users', ownerId));
+    if (!owners.has(ownerId)) owners.set(ownerId, (await lockCounters(tx, { ownerId }))[0]);
     return owners.get(ownerId);
   }
 
@@ -54,16 +86,8 @@ export async function withRowWriter(app, tx, work) {
     owner.recordCount += added;
     owner.hasChanged = true;
     for (const chunk of inChunks(rows)) {
-      await tx
-        .insertInto('records')
-        .values(chunk.map((row) => ({ ...row, ownerId, version: ++owner.recordVersion })))
-        .onConflict((conflict) =>
-          conflict
-            .columns(['id', 'resource'])
-            .doUpdateSet(fromNewRow)
-            .whereRef('records.ownerId', '=', 'excluded.ownerId'),
-        )
-        .execute();
+      const numbered = chunk.map((row) => ({ ...row, ownerId, version: ++owner.recordVersion }));
+      await (numbered.length === 1 ? upsertOne(tx, numbered[0]) : upsert(tx, numbered).execute());
     }
     for (const { vehicleId, audience } of rows) {
       changedVehicleIds.add(vehicleId);
@@ -76,19 +100,8 @@ export async function withRowWriter(app, tx, work) {
 
   const now = app.clock.now();
   const changedOwners = [...owners.values()].filter(({ hasChanged }) => hasChanged);
-  for (const { id, recordVersion, recordCount } of changedOwners) {
-    await tx
-      .updateTable('users')
-      .set({ recordVersion, recordCount })
-      .where('id', '=', id)
-      .execute();
-  }
-  // The reminder task works out the vehicle's next notice again.
-  await tx
-    .updateTable('vehicles')
-    .set({ noticeAt: now })
-    .where('id', 'in', [...changedVehicleIds])
-    .execute();
+  for (const owner of changedOwners) await saveCounters(tx, owner);
+  for (const id of changedVehicleIds) await markForNotices(tx, { id, now });
   const drivers = await driversOf(tx, [...sharedVehicleIds], now);
   app.events.publish(tx, [...changedOwners.map(({ id }) => id), ...drivers], 'record.changed');
   return result;
