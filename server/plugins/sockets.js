@@ -22,6 +22,11 @@ function readMessage(bytes) {
 /** `/ws?token=`: events go out, and messages that a feature has registered come in, as `{ type, data }`. */
 export default fp(async (app) => {
   await app.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
+  // An upgrade that the token check refuses would otherwise keep its connection open for ever.
+  app.addHook('onResponse', ({ raw }, reply, done) => {
+    if (raw.upgrade) raw.socket.destroy();
+    done();
+  });
   const socketsByUser = new Map();
   const handlers = new Map();
   const allSockets = () => app.websocketServer.clients;

@@ -29,10 +29,7 @@ export default async function webApp(app) {
     },
   });
   await app.register(serveStatic, {
-    root: app.config.webDir,
     serve: false,
-    // The server also runs alone, with no web build.
-    suppressWarning: true,
     preCompressed: true,
     cacheControl: false,
   });
@@ -50,6 +47,6 @@ export default async function webApp(app) {
     const file = path.extname(wanted) ? wanted : 'index.html';
     const lasting = HAS_CONTENT_HASH.test(file);
     reply.header('cache-control', lasting ? 'public, max-age=31536000, immutable' : 'no-cache');
-    return reply.header('vary', 'accept-encoding').sendFile(file);
+    return reply.header('vary', 'accept-encoding').sendFile(file, app.config.webDir);
   });
 }

@@ -59,6 +59,7 @@ test('signing out ends tokens and sockets, here or everywhere, for good', async 
   for (const phone of [first, second, third]) {
     assert.equal((await phone.get('/me')).status, 401);
     assert.equal((await refresh(server, phone)).status, 401);
+    await assert.rejects(openSocket(server, phone), /401/);
   }
 });
 
@@ -69,6 +70,7 @@ test('the log holds no token', async (t) => {
   const account = await server.signUp();
   const { accessToken, refreshToken } = account;
   await openSocket(server, account);
+  await assert.rejects(openSocket(server, { accessToken: `${accessToken}x` }), /401/);
   await account.get(`/nowhere?token=${accessToken}`);
   await fetch(`${server.url}/ws?token=${accessToken}`);
   const { body: renewed } = await refresh(server, account);
