@@ -1,24 +1,17 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { HistoryTab } from '../components/owner/history/HistoryTab';
 import { DocumentsTab } from '../components/owner/papers/DocumentsTab';
+import { RemindersTab } from '../components/owner/reminders/RemindersTab';
 import { RecordNotHere } from '../components/owner/vehicles/RecordNotHere';
 import { SegmentedTabBar } from '../components/ui/SegmentedTabBar';
 import { isOpen } from '../domain/records/reminders.js';
 import { useVehicleStanding } from '../hooks/owner/usePapers';
 import { useReminders } from '../hooks/owner/useReminders';
 import VehicleDetailScreen from '../screens/owner/VehicleDetailScreen';
-import { lazyComponent } from './lazyComponent';
 
 const Tabs = createBottomTabNavigator();
 const screenOptions = { headerShown: false, tabBarPosition: 'top' };
-
-const lazyTab = (load, name) =>
-  lazyComponent(async () => ({ default: (await load())[name] }), { bare: true });
-const HistoryTab = lazyTab(() => import('../components/owner/history/HistoryTab'), 'HistoryTab');
-const RemindersTab = lazyTab(
-  () => import('../components/owner/reminders/RemindersTab'),
-  'RemindersTab',
-);
 
 export default function VehicleTabs({ route }) {
   const { t } = useTranslation();

@@ -17,7 +17,6 @@ export default {
     useAs: 'Use the app as',
     addRole: 'Add role',
     applications: 'My applications',
-    sharedWithMe: 'Shared with me',
     deletedVehicles: 'Deleted vehicles',
     signIn: {
       headline: 'Your car’s papers, always with you',

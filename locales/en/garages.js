@@ -17,7 +17,6 @@ export default {
     from: 'from {{price}}',
     askPrice: 'Ask for a price',
     also: 'Also: {{services}}',
-    book: 'Book',
     hours: 'Opening hours',
     between: '{{opens}} – {{closes}}',
     allDay: 'Open 24 hours',

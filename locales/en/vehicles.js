@@ -21,7 +21,6 @@ export default {
     add: 'Add vehicle',
     edit: 'Edit vehicle',
     delete: 'Delete vehicle',
-    share: 'Share with a driver',
     shared: 'Shared with you',
     gone: 'This vehicle is no longer here',
     goHome: 'Go to Home',

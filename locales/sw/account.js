@@ -17,7 +17,6 @@ export default {
     useAs: 'Tumia programu kama',
     addRole: 'Ongeza jukumu',
     applications: 'Maombi yangu',
-    sharedWithMe: 'Niliyoshirikishwa',
     deletedVehicles: 'Magari yaliyofutwa',
     signIn: {
       headline: 'Nyaraka za gari, mkononi mwako',

@@ -18,7 +18,6 @@ export default {
     from: 'kuanzia {{price}}',
     askPrice: 'Uliza bei',
     also: 'Pia: {{services}}',
-    book: 'Weka miadi',
     hours: 'Saa za kazi',
     between: '{{opens}}\nhadi {{closes}}',
     allDay: 'Wazi saa 24',

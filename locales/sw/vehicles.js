@@ -21,7 +21,6 @@ export default {
     add: 'Ongeza gari',
     edit: 'Hariri gari',
     delete: 'Futa gari',
-    share: 'Mshirikishe dereva',
     shared: 'Umeshirikishwa',
     gone: 'Gari hili halipo tena',
     goHome: 'Rudi mwanzo',

@@ -1,1 +1,6 @@
-export const emergencyRoutes = [];
+import EmergencyScreen from '../../screens/owner/EmergencyScreen';
+
+// Not lazy: it has to open with no network.
+export const emergencyRoutes = [
+  { name: 'Emergency', path: 'emergency', component: EmergencyScreen },
+];

@@ -5,7 +5,6 @@ import { hasStreets, PinMap } from '../../components/places/PinMap';
 import { LatestReviews } from '../../components/providers/LatestReviews';
 import { VerifiedPill } from '../../components/providers/ProviderCard';
 import { Rating } from '../../components/providers/Rating';
-import { Button } from '../../components/ui/Button';
 import { CallButton } from '../../components/ui/CallButton';
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -18,7 +17,7 @@ import { Text } from '../../components/ui/Text';
 import { serviceLabel } from '../../domain/garages/services.js';
 import { useGarage } from '../../hooks/owner/useGarages';
 
-function Profile({ garage, onBook }) {
+function Profile({ garage }) {
   const { t } = useTranslation();
   const priceText = usePriceText();
   return (
@@ -38,7 +37,6 @@ function Profile({ garage, onBook }) {
             key={service.id}
             title={serviceLabel(service.name, t)}
             subtitle={priceText(service)}
-            onPress={() => onBook(service.name)}
           />
         ))}
       </Card>
@@ -57,7 +55,6 @@ export default function GarageProfileScreen({ navigation, route }) {
   const { garageId, vehicleId, service: wanted } = route.params;
   const query = useGarage(garageId);
   const garage = query.data;
-  const book = (service) => navigation.navigate('BookingForm', { garageId, vehicleId, service });
 
   if (query.error?.reason === 'not_found') {
     const findAnother = () => navigation.popTo('GarageSearch', { vehicleId, service: wanted });
@@ -75,21 +72,9 @@ export default function GarageProfileScreen({ navigation, route }) {
     <Screen
       title={garage?.businessName ?? t('providers.role.garage')}
       subtitle={garage?.address}
-      footer={
-        garage && (
-          <Row>
-            <CallButton grow phone={garage.phone} />
-            <Button
-              grow
-              icon="calendar-outline"
-              label={t('garages.book')}
-              onPress={() => book(wanted)}
-            />
-          </Row>
-        )
-      }
+      footer={garage && <CallButton variant="accent" phone={garage.phone} />}
     >
-      <QueryState query={query}>{(loaded) => <Profile garage={loaded} onBook={book} />}</QueryState>
+      <QueryState query={query}>{(loaded) => <Profile garage={loaded} />}</QueryState>
     </Screen>
   );
 }

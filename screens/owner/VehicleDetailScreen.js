@@ -33,7 +33,6 @@ export default function VehicleDetailScreen({ standing, children }) {
           label: t('vehicles.updateOdometer'),
           onPress: () => setUpdating(true),
         },
-        isOwner && link('share-outline', t('vehicles.share'), 'VehicleSharing'),
         isOwner && link('create-outline', t('vehicles.edit'), 'VehicleForm'),
       ]}
     >
