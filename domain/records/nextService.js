@@ -49,7 +49,8 @@ export function lastReadingWellBefore(vehicleRecord, days) {
   const byMonths = addMonths(last.date, vehicle.serviceEveryMonths);
   const dueKm = last.odometerKm + vehicle.serviceEveryKm;
   const found = readingsOf(vehicleRecord).findLast(({ date, odometerKm }, index, readings) => {
-    if (date <= last.date || odometerKm >= dueKm || daysBetween(date, byMonths) <= days) return false;
+    if (date <= last.date || odometerKm >= dueKm || daysBetween(date, byMonths) <= days)
+      return false;
     const byKm = dateAtKm(readings.slice(0, index + 1), last.date, dueKm, byMonths);
     return byKm === null || daysBetween(date, byKm) > days;
   });
