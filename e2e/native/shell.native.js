@@ -22,7 +22,8 @@ const press = async (name) => fire.press(await screen.findByRole('button', { nam
 const type = async (label, text) => fire.changeText(await screen.findByLabelText(label), text);
 const shown = (label) => screen.getByLabelText(label).props.value;
 const goBack = () => (Platform.OS === 'android' ? phone.pressBack() : press('Back'));
-const formCloses = () => waitFor(() => expect(screen.queryByText('Sample form')).toBeNull());
+const formCloses = () =>
+  waitFor(() => expect(screen.queryByText('Sample form')).not.toBeOnTheScreen());
 
 beforeEach(() => sample.save.mockReset());
 
@@ -70,7 +71,7 @@ test('a form names what is wrong, keeps it after a refusal, and saves once', asy
   await press('Save');
   await screen.findByText(/24-hour clock/);
   await type('Start: time', '2:30 pm');
-  await waitFor(() => expect(screen.queryByText('Check the marked fields.')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Check the marked fields.')).not.toBeOnTheScreen());
 
   sample.save.mockRejectedValueOnce({ reason: 'plate_taken', fields: { plate: 'plate_taken' } });
   await press('Save');
@@ -108,7 +109,7 @@ test('going back from a changed form asks first', async () => {
   await type('Cost', '90k');
   await goBack();
   await press('Keep editing');
-  await waitFor(() => expect(screen.queryByText('Discard your changes?')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen());
   expect(shown('Cost')).toBe('90k');
   await goBack();
   await press('Discard');
