@@ -5,6 +5,8 @@ import { z } from 'zod';
 import { id, wholeNumber } from '../../../domain/fields.js';
 import { MAX_FILE_BYTES } from '../../../domain/files.js';
 import { notFound } from '../../../domain/refusal.js';
+import { HOUR } from '../../../domain/time.js';
+import { unnamedFileClearer } from './clearUnnamed.js';
 import { describeFile, saveUpload } from './files.js';
 import { filePath } from './fileStore.js';
 import { readUpload } from './readUpload.js';
@@ -24,6 +26,8 @@ async function files(app) {
     /** Names a column that holds file ids. `mayRead(viewerId, fileId)` lets in others than the uploader. */
     heldBy: (holder) => holders.push(holder),
   });
+
+  app.timedWork.add('clearing unnamed files', unnamedFileClearer(app), { everyMs: HOUR });
 
   async function findReadable(viewerId, fileId) {
     const query = app.db.selectFrom('files').selectAll().where('id', '=', fileId);
