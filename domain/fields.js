@@ -39,6 +39,7 @@ export const text = (maxLength) =>
     .min(1)
     .max(maxLength)
     // PostgreSQL cannot store NUL, and the other control characters only garble what is shown.
+    // eslint-disable-next-line no-control-regex
     .refine((value) => !/[\u0000-\u0008\u000b\u000c\u000e-\u001f]/.test(value), 'not_valid');
 
 const numberFromText = (value) =>
