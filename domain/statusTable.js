@@ -3,19 +3,22 @@ import { conflict, forbidden } from './refusal.js';
 /**
  * A table of who may move a status where: `{ from: { to: [party] } }`.
  * A viewer may be several parties at once, such as a garage's operator who is also its mechanic.
+ * A status is open while it has a move.
  */
 export function statusTable(moves) {
   const targets = Object.values(moves).flatMap(Object.keys);
-  const movesFor = (from, parties) =>
-    Object.keys(moves[from] ?? {}).filter((to) =>
-      moves[from][to].some((party) => parties.includes(party)),
-    );
+  const moverOf = (from, to, parties) => moves[from][to].find((party) => parties.includes(party));
   return {
     statuses: [...new Set([...Object.keys(moves), ...targets])],
-    movesFor,
+    isOpen: (status) => Object.keys(moves[status] ?? {}).length > 0,
+    movesFor: (from, parties) =>
+      Object.keys(moves[from] ?? {}).filter((to) => moverOf(from, to, parties)),
+    /** Gives the party that makes the move. */
     assertMove(from, to, parties) {
       if (!moves[from]?.[to]) throw conflict('move_not_allowed');
-      if (!movesFor(from, parties).includes(to)) throw forbidden();
+      const party = moverOf(from, to, parties);
+      if (!party) throw forbidden();
+      return party;
     },
   };
 }

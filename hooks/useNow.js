@@ -12,7 +12,8 @@ function subscribe(onTick) {
   };
 }
 
-const thisMinute = () => toInstant(Math.floor(Date.now() / MINUTE) * MINUTE);
+/** `read(millis)`, drawn again only when it changes. */
+export const useClock = (read) => useSyncExternalStore(subscribe, () => read(Date.now()));
 
 /** The current instant, to the minute. */
-export const useNow = () => useSyncExternalStore(subscribe, thisMinute);
+export const useNow = () => useClock((millis) => toInstant(Math.floor(millis / MINUTE) * MINUTE));

@@ -6,6 +6,7 @@ import emergency from './emergency.js';
 import fields from './fields.js';
 import garages from './garages.js';
 import history from './history.js';
+import jobs from './jobs.js';
 import papers from './papers.js';
 import parking from './parking.js';
 import parts from './parts.js';
@@ -23,6 +24,7 @@ export default [
   fields,
   garages,
   history,
+  jobs,
   papers,
   parking,
   parts,

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { dateInTanzania, timeInTanzania } from '../../domain/time.js';
+import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useToday';
+import { Card } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+import { StepTracker } from '../ui/StepTracker';
+
+/**
+ * A job's way along `path`, its usual statuses in order. A status beside the path takes the place of
+ * the last one reached, and one that ends the job says why.
+ */
+export function JobSteps({ kind, job, path }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const labelOf = (status) => t(`${kind.texts}.status.${status}`);
+  const last = job.steps.at(-1);
+
+  if (job.endedAt && !path.includes(job.status)) {
+    const cause = last.by.endsWith('_gone') ? t(`jobs.${last.by}`) : job.reason;
+    const message = [cause, format.dateTime(last.at)].filter(Boolean).join('\n');
+    return <Notice tone="warning" title={labelOf(job.status)} message={message} />;
+  }
+
+  const reached = path.indexOf(job.steps.findLast(({ status }) => path.includes(status))?.status);
+  const steps = path.map((usual, index) => {
+    const status = index === reached ? job.status : usual;
+    const at = index <= reached && job.steps.findLast((step) => step.status === status)?.at;
+    const time = at && (dateInTanzania(at) === today ? timeInTanzania(at) : format.day(at));
+    return { label: labelOf(status), time: time || undefined };
+  });
+  return (
+    <Card>
+      <StepTracker steps={steps} current={job.endedAt ? path.length : reached} />
+    </Card>
+  );
+}

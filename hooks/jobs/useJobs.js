@@ -1,0 +1,22 @@
+// A `kind` of job is `{ path: '/bookings', event: 'booking.updated', texts: 'bookings' }`. Under
+// `texts`, the locales hold `status.<status>` and, for MoveButtons, `move.<status>`.
+import { useServerMutation } from '../useServerMutation';
+import { useServerList, useServerQuery } from '../useServerQuery';
+
+const liveFor = ({ event }) => ({ refreshOn: [event, 'payment.recorded'] });
+
+/** `params` are `as`, `state` and the kind's own filters. */
+export const useJobList = (kind, params, options) =>
+  useServerList(kind.path, { ...liveFor(kind), params, ...options });
+
+export const useJob = (kind, id, options) =>
+  useServerQuery(id && `${kind.path}/${id}`, { ...liveFor(kind), ...options });
+
+/** Gives `move(id, { status, … })`, which resolves to the job. */
+export function useMoveJob({ path }) {
+  const { mutateAsync } = useServerMutation(
+    ({ id, body }) => ({ method: 'patch', path: `${path}/${id}`, body }),
+    { invalidates: [path] },
+  );
+  return (id, body) => mutateAsync({ id, body });
+}

@@ -1,0 +1,15 @@
+export default {
+  jobs: {
+    open: 'Za sasa',
+    ended: 'Zilizopita',
+    noneEnded: 'Hakuna iliyokwisha bado',
+    keep: 'Hapana, rudi',
+    owner_gone: 'Mteja amefunga akaunti yake.',
+    provider_gone: 'Mtoa huduma huyu hapatikani tena.',
+    formerCustomer: 'Mteja wa zamani',
+    formerProvider: 'Mtoa huduma wa zamani',
+  },
+  errors: {
+    too_many_open_jobs: 'Tayari una {{limit}} zinazoendelea. Maliza au ghairi moja kwanza.',
+  },
+};

@@ -1,0 +1,21 @@
+import { notFound } from '../../../domain/refusal.js';
+import { assertApproved } from '../providers/queries.js';
+
+/** What this user is to a job: any of owner, provider and the kind's staff. */
+export async function partiesOf(db, { staff }, { job, provider }, userId) {
+  const isApproved = provider?.verification === 'approved';
+  const isStaff = staff && isApproved && (await staff.userIds(db, job)).includes(userId);
+  return [
+    job.ownerId === userId && 'owner',
+    isApproved && provider.userId === userId && 'provider',
+    isStaff && staff.party,
+  ].filter(Boolean);
+}
+
+/** The same, or a 403 for the job's unapproved provider and a 404 for anyone else. */
+export async function requireParties(db, kind, found, userId) {
+  const parties = await partiesOf(db, kind, found, userId);
+  if (parties.length > 0) return parties;
+  if (found.provider?.userId === userId) assertApproved(found.provider);
+  throw notFound();
+}

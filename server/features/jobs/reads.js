@@ -1,0 +1,97 @@
+import { notFound } from '../../../domain/refusal.js';
+import { readPage } from '../../database/paging.js';
+import { inChunks } from '../../database/portable.js';
+import { paymentsFor } from '../payments/payments.js';
+import { findOwnProvider, requireApprovedProvider } from '../providers/queries.js';
+import { publicProvider } from '../providers/views.js';
+import { partiesOf, requireParties } from './parties.js';
+
+async function rowsById(query, ids) {
+  const wanted = [...new Set(ids)].filter(Boolean);
+  const rows = wanted.length > 0 ? await query.where('id', 'in', wanted).execute() : [];
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+const isOpen = (job) => !job.endedAt;
+
+export function jobReads(kind) {
+  const { type, table, role, providerColumn, statuses, staff, mayCall = isOpen } = kind;
+  const jobs = (db) => db.selectFrom(table).selectAll();
+  const find = (db, id) => jobs(db).where('id', '=', id).executeTakeFirst();
+
+  /** Each job with `owner`, `provider`, the viewer's `parties` and the `moves` open to them. */
+  async function describe(db, rows, userId, findParties = partiesOf) {
+    const column = (name) => rows.map((row) => row[name]);
+    const people = db.selectFrom('users').select(['id', 'displayName', 'phone']);
+    const owners = await rowsById(people, column('ownerId'));
+    const providers = await rowsById(
+      db.selectFrom('providers').selectAll(),
+      column(providerColumn),
+    );
+    const payments = kind.isPaid && (await paymentsFor(db, type, column('id')));
+
+    const views = [];
+    for (const job of rows) {
+      const provider = providers.get(job[providerColumn]);
+      const { displayName, phone } = owners.get(job.ownerId);
+      const parties = await findParties(db, kind, { job, provider }, userId);
+      const canCall = mayCall(job);
+      views.push({
+        ...job,
+        steps: JSON.parse(job.steps),
+        owner: { displayName, phone: canCall ? phone : null },
+        provider: provider
+          ? { ...publicProvider(provider), ...(canCall && { phone: provider.phone }) }
+          : null,
+        parties,
+        moves: statuses.movesFor(job.status, parties),
+        ...(payments && { payment: payments.get(job.id) ?? null }),
+      });
+    }
+    return kind.describe ? kind.describe(db, views, userId) : views;
+  }
+
+  const involving = (userId, provider) => (eb) =>
+    eb.or({ ownerId: userId, ...(provider && { [providerColumn]: provider.id }) });
+
+  async function seenAs(db, userId, party) {
+    if (party === 'owner') return involving(userId);
+    if (party === role) {
+      const provider = await requireApprovedProvider(db, userId, role);
+      return (eb) => eb(providerColumn, '=', provider.id);
+    }
+    if (party) return staff.where(db, userId);
+    const provider = await findOwnProvider(db, userId, role);
+    return involving(userId, provider?.verification === 'approved' ? provider : undefined);
+  }
+
+  const ORDERS = {
+    open: { by: kind.openOrder ?? 'createdAt', direction: 'asc' },
+    ended: { by: 'endedAt' },
+  };
+
+  return {
+    find,
+    async load(db, userId, id) {
+      const job = await find(db, id);
+      if (!job) throw notFound();
+      return (await describe(db, [job], userId, requireParties))[0];
+    },
+    async list(db, userId, params) {
+      const { as: party, state } = params;
+      let query = jobs(db).where(await seenAs(db, userId, party));
+      if (state) query = query.where('endedAt', state === 'open' ? 'is' : 'is not', null);
+      query = query.where((eb) => kind.listFilter?.where(eb, params) ?? eb.and([]));
+      const { items, nextCursor } = await readPage(query, params, ORDERS[state]);
+      return { items: await describe(db, items, userId), nextCursor };
+    },
+    async collect(db, userId) {
+      const rows = await jobs(db)
+        .where(await seenAs(db, userId))
+        .execute();
+      const views = [];
+      for (const chunk of inChunks(rows)) views.push(...(await describe(db, chunk, userId)));
+      return views;
+    },
+  };
+}

@@ -1,0 +1,136 @@
+import { randomUUID } from 'node:crypto';
+import { conflict, forbidden, notFound } from '../../../domain/refusal.js';
+import { lockRow } from '../../database/portable.js';
+import { findRepeatedCreate } from '../../database/repeatedCreate.js';
+import { requireOwnVehicle } from '../records/access.js';
+import { loadVehicleRecords } from '../records/queries.js';
+import { requireParties } from './parties.js';
+
+const MAX_OPEN = 20;
+// A job can go back and forth, so only its latest steps are kept.
+const MAX_STEPS = 100;
+
+async function loadOwnVehicle(tx, viewer, vehicleId) {
+  const row = await requireOwnVehicle(tx, viewer, vehicleId);
+  const [{ vehicle }] = await loadVehicleRecords(tx, [row], []);
+  return vehicle;
+}
+
+/** All run under the provider's lock, so a check of its bays, spaces, stock or hires holds. */
+export function jobWrites(app, kind) {
+  const { type, table, role, providerColumn, statuses, staff, maxOpen = MAX_OPEN } = kind;
+
+  async function concerned(tx, job) {
+    const provider = await tx
+      .selectFrom('providers')
+      .select('userId')
+      .where('id', '=', job[providerColumn] ?? '')
+      .executeTakeFirst();
+    return [job.ownerId, provider?.userId, ...(staff ? await staff.userIds(tx, job) : [])];
+  }
+
+  async function announce(tx, job, before) {
+    const userIds = [...(await concerned(tx, job)), ...(before ? await concerned(tx, before) : [])];
+    app.events.publish(tx, userIds, `${type}.updated`, { id: job.id, status: job.status });
+    return job;
+  }
+
+  async function assertRoomForMore(tx, userId) {
+    const { count } = await tx
+      .selectFrom(table)
+      .select((eb) => eb.fn.countAll().as('count'))
+      .where('ownerId', '=', userId)
+      .where('endedAt', 'is', null)
+      .executeTakeFirst();
+    if (count >= maxOpen) throw conflict('too_many_open_jobs', { params: { limit: maxOpen } });
+  }
+
+  const progress = (earlier, status, by) => {
+    const at = app.clock.now();
+    const steps = JSON.stringify([...earlier.slice(1 - MAX_STEPS), { status, at, by }]);
+    return { status, steps, updatedAt: at, endedAt: statuses.isOpen(status) ? null : at };
+  };
+
+  /**
+   * Takes `id`, `vehicleId` and the provider's id from `body`, each optional, and gives the row, or
+   * the first one for a repeat. `build` checks the feature's rules and gives `status` and its columns.
+   */
+  async function create(tx, userId, body, build) {
+    const now = app.clock.now();
+    if ((await lockRow(tx, 'users', userId)).deletedAt) throw forbidden();
+    const repeated = await findRepeatedCreate(tx, table, body.id, ['ownerId', userId]);
+    if (repeated) return repeated;
+
+    const providerId = body[providerColumn];
+    const provider = providerId && (await lockRow(tx, 'providers', providerId));
+    const isListed = provider?.role === role && provider.verification === 'approved';
+    if (providerId && !isListed) throw notFound();
+    const vehicle = body.vehicleId && (await loadOwnVehicle(tx, { userId, now }, body.vehicleId));
+    await assertRoomForMore(tx, userId);
+
+    const id = body.id ?? randomUUID();
+    const columns = await build({ id, provider, vehicle });
+    const { plate, make, model } = vehicle || {};
+    const job = await tx
+      .insertInto(table)
+      .values({
+        ...{ id, ownerId: userId, [providerColumn]: providerId, createdAt: now },
+        ...{ vehicleId: body.vehicleId, plate, make, model },
+        ...columns,
+        ...progress([], columns.status, 'owner'),
+      })
+      .returningAll()
+      .executeTakeFirst();
+    await kind.moved?.(tx, job, undefined, 'owner');
+    return announce(tx, job);
+  }
+
+  /** `{ job, provider }`, both locked, for timed work; undefined if there is no such job. */
+  async function lockAsSystem(tx, id) {
+    const named = tx.selectFrom(table).select(providerColumn).where('id', '=', id);
+    const row = await named.executeTakeFirst();
+    if (!row) return undefined;
+    const lockProviderOf = async (job) =>
+      job[providerColumn] ? lockRow(tx, 'providers', job[providerColumn]) : undefined;
+    const first = await lockProviderOf(row);
+    const job = await lockRow(tx, table, id);
+    const provider =
+      job[providerColumn] === row[providerColumn] ? first : await lockProviderOf(job);
+    return { job, provider, parties: ['system'] };
+  }
+
+  /** `{ job, provider, parties }` for someone that the job concerns. */
+  async function lock(tx, userId, id) {
+    const found = await lockAsSystem(tx, id);
+    if (!found) throw notFound();
+    return { ...found, parties: await requireParties(tx, kind, found, userId) };
+  }
+
+  const save = (tx, { id }, columns) =>
+    tx.updateTable(table).set(columns).where('id', '=', id).returningAll().executeTakeFirst();
+
+  /** Changes columns other than the status, and tells those concerned. */
+  const update = async (tx, job, columns) =>
+    announce(tx, await save(tx, job, { ...columns, updatedAt: app.clock.now() }), job);
+
+  /** A change of status that the table need not list. `by` goes into the step and to `moved`. */
+  async function force(tx, before, status, columns = {}, by = 'system') {
+    const steps = JSON.parse(before.steps);
+    const job = await save(tx, before, { ...columns, ...progress(steps, status, by) });
+    await kind.moved?.(tx, job, before, by);
+    return announce(tx, job, before);
+  }
+
+  /**
+   * A move of the status table, given what `lock` returned. `columns` may be an async function, which
+   * runs the feature's own checks. Repeating one's last move, after a lost reply, changes nothing.
+   */
+  async function move(tx, { job, parties }, status, columns = {}) {
+    const last = JSON.parse(job.steps).at(-1);
+    if (job.status === status && parties.includes(last.by)) return job;
+    const by = statuses.assertMove(job.status, status, parties);
+    return force(tx, job, status, typeof columns === 'function' ? await columns() : columns, by);
+  }
+
+  return { create, lock, lockAsSystem, update, move, force };
+}
