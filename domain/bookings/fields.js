@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import * as field from '../fields.js';
+import { WORK_KINDS } from '../workKinds.js';
+import { billLimit } from './quotes.js';
+
+export const MAX_OPEN_REQUESTS = 10;
+export const MAX_BLOCK_DAYS = 60;
+
+export const bookingFields = z.object({
+  vehicleId: field.id,
+  serviceName: field.text(60),
+  slotStart: field.instant,
+  notes: field.optional(field.text(1000)),
+});
+
+export const reasonField = field.optional(field.text(500));
+
+/** What the garage enters on finishing, named as on the service record that it makes. */
+export const completionFields = z.object({
+  costTzs: field.money,
+  odometerKm: field.kilometres,
+  description: field.text(2000),
+  kinds: z.array(field.choice(WORK_KINDS)).max(WORK_KINDS.length).optional(),
+});
+
+export function completionFieldsFor(quotes) {
+  const limit = billLimit(quotes) ?? Infinity;
+  return completionFields.extend({
+    costTzs: field.money.refine((cost) => !(cost > limit), 'over_approved_quote'),
+  });
+}
+
+/** One bay, kept from bookings. With no `start`, from now. */
+export const blockFields = z.object({
+  start: field.optional(field.instant),
+  end: field.instant,
+  note: field.optional(field.text(120)),
+});

@@ -1,0 +1,44 @@
+import { statusTable } from '../statusTable.js';
+import { HOUR, millisOf } from '../time.js';
+
+const GARAGE = ['provider'];
+const WORKSHOP = ['provider', 'mechanic'];
+// The system ends a booking whose garage is withdrawn, or one of whose parties has left.
+const GARAGE_OR_SYSTEM = ['provider', 'system'];
+
+export const bookingStatuses = statusTable({
+  requested: { accepted: GARAGE, declined: GARAGE_OR_SYSTEM, cancelled: ['owner', 'system'] },
+  accepted: { in_progress: WORKSHOP, cancelled: GARAGE_OR_SYSTEM },
+  in_progress: { awaiting_parts: WORKSHOP, completed: WORKSHOP, cancelled: GARAGE_OR_SYSTEM },
+  awaiting_parts: { in_progress: WORKSHOP, cancelled: GARAGE_OR_SYSTEM },
+});
+
+export const STARTED_STATUSES = ['in_progress', 'awaiting_parts'];
+
+/** A booking holds a bay for its slot while it has one of these. */
+export const OPEN_STATUSES = ['requested', 'accepted', ...STARTED_STATUSES];
+
+export const CANCEL_NOTICE = 2 * HOUR;
+export const ANSWER_WAIT = HOUR;
+
+export const isOpen = ({ status }) => OPEN_STATUSES.includes(status);
+
+/** Unanswered at its slot's start. */
+export const hasLapsed = ({ status, slotStart }, now) =>
+  status === 'requested' && millisOf(slotStart) <= millisOf(now);
+
+export const ownerMayCancel = ({ status, slotStart }, now) =>
+  status === 'requested' && millisOf(slotStart) - millisOf(now) >= CANCEL_NOTICE;
+
+export const ownerMayAskToCancel = (booking, now) =>
+  isOpen(booking) && !ownerMayCancel(booking, now);
+
+export const mayChangeSlot = (booking, now) =>
+  booking.status === 'requested' && !hasLapsed(booking, now);
+
+export const hasWaitedTooLong = ({ status, createdAt }, now) =>
+  status === 'requested' && millisOf(now) - millisOf(createdAt) >= ANSWER_WAIT;
+
+/** The garage says why it turns work away; an owner need not. */
+export const needsReason = (from, to) =>
+  to === 'declined' || (to === 'cancelled' && from !== 'requested');
