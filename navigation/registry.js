@@ -4,6 +4,7 @@ import { driversRoutes } from './routes/drivers';
 import { emergencyRoutes } from './routes/emergency';
 import { garagesRoutes } from './routes/garages';
 import { historyRoutes } from './routes/history';
+import { invitationsRoutes } from './routes/invitations';
 import { papersRoutes } from './routes/papers';
 import { parkingRoutes } from './routes/parking';
 import { partsRoutes } from './routes/parts';
@@ -12,6 +13,7 @@ import { remindersRoutes } from './routes/reminders';
 import { shellRoutes } from './routes/shell';
 import { syncRoutes } from './routes/sync';
 import { vehiclesRoutes } from './routes/vehicles';
+import { workshopRoutes } from './routes/workshop';
 
 export const ROLES = [
   'owner',
@@ -32,6 +34,8 @@ const entries = [
   ...historyRoutes,
   ...garagesRoutes,
   ...bookingsRoutes,
+  ...workshopRoutes,
+  ...invitationsRoutes,
   ...parkingRoutes,
   ...partsRoutes,
   ...driversRoutes,

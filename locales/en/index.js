@@ -7,6 +7,7 @@ import fields from './fields.js';
 import garages from './garages.js';
 import history from './history.js';
 import jobs from './jobs.js';
+import invitations from './invitations.js';
 import papers from './papers.js';
 import parking from './parking.js';
 import parts from './parts.js';
@@ -14,6 +15,7 @@ import providers from './providers.js';
 import reminders from './reminders.js';
 import sync from './sync.js';
 import vehicles from './vehicles.js';
+import workshop from './workshop.js';
 
 export default [
   account,
@@ -25,6 +27,7 @@ export default [
   garages,
   history,
   jobs,
+  invitations,
   papers,
   parking,
   parts,
@@ -32,4 +35,5 @@ export default [
   reminders,
   sync,
   vehicles,
+  workshop,
 ];

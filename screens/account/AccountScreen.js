@@ -12,6 +12,7 @@ import { useUser } from '../../hooks/account/useProfile';
 const LINKS = [
   { screen: 'Settings', icon: 'settings-outline', title: 'account.settings.title' },
   { screen: 'MyApplications', icon: 'document-text-outline', title: 'account.applications' },
+  { screen: 'Invitations', icon: 'mail-open-outline', title: 'invitations.title' },
   { screen: 'DeletedVehicles', icon: 'trash-outline', title: 'account.deletedVehicles' },
   { screen: 'Credits', icon: 'information-circle-outline', title: 'account.credits.title' },
 ];

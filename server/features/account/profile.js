@@ -46,5 +46,7 @@ export async function setContact(app, tx, userId, { kind, value }) {
   const after = { ...before, [kind]: value };
   if (!after.phone && !after.email) throw conflict('last_contact');
   if (before[kind]) await dropUnsent(tx, userId, before[kind]);
-  return saveUser(app, tx, userId, { [kind]: value });
+  const user = await saveUser(app, tx, userId, { [kind]: value });
+  await app.invitations.tellWaiting(tx, userId);
+  return user;
 }

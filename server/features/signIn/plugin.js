@@ -26,6 +26,7 @@ export default async function signIn(app) {
       const user = await (holder
         ? loadUser(tx, holder.id)
         : createUser(tx, fields, app.clock.now()));
+      if (!holder) await app.invitations.tellWaiting(tx, user.id);
       const { accessToken, refreshToken } = await startSession(app, tx, user.id);
       return { accessToken, refreshToken, user };
     });

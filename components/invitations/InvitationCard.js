@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { confirm, toast } from '../../context/dialogs';
+import { noticeText } from '../../domain/noticeText.js';
+import { useFormat } from '../../hooks/useFormat';
+import { useAnswerInvitation } from '../../hooks/useInvitations';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { Row } from '../ui/Row';
+
+export function InvitationCard({ invitation: { id, kind, params, expiresAt } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const answer = useAnswerInvitation();
+  const offer = noticeText(
+    { type: 'invited', params: { ...params, context: kind } },
+    t,
+    format.language,
+  );
+
+  async function accept() {
+    await answer({ id, status: 'accepted' });
+    toast(t(`invitations.accepted.${kind}`));
+  }
+
+  async function decline() {
+    const question = { title: t('invitations.declineTitle'), message: offer, danger: true };
+    if (!(await confirm({ ...question, confirmLabel: t('common.decline') }))) return;
+    await answer({ id, status: 'declined' });
+  }
+
+  return (
+    <Card>
+      <ListRow
+        icon="mail-open-outline"
+        tone="accent"
+        title={offer}
+        subtitle={t('invitations.openUntil', { date: format.date(expiresAt) })}
+      />
+      <Row>
+        <Button grow variant="quiet" label={t('common.decline')} onPress={decline} />
+        <Button grow label={t('common.accept')} onPress={accept} />
+      </Row>
+    </Card>
+  );
+}

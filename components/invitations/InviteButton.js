@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { toast } from '../../context/dialogs';
+import { CONTACT_KINDS } from '../../domain/account.js';
+import { email, phone } from '../../domain/fields.js';
+import { INVITATION_LIFE_DAYS } from '../../domain/invitations.js';
+import { useInvite } from '../../hooks/useInvitations';
+import { useZodForm } from '../../hooks/useZodForm';
+import { Button } from '../ui/Button';
+import { Form } from '../ui/Form';
+import { PhoneField } from '../ui/PhoneField';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Sheet } from '../ui/Sheet';
+import { SubmitButton } from '../ui/SubmitButton';
+import { TextField } from '../ui/TextField';
+
+const CONTACTS = { phone: { phone }, email: { email } };
+
+/**
+ * A button that opens the invitation form. A kind with further fields gives their zod object as
+ * `details`, their `defaults`, and the fields as children, named `details.<name>`.
+ */
+export function InviteButton({ kind, subjectId, label, help, details, defaults = {}, children }) {
+  const { t } = useTranslation();
+  const invite = useInvite();
+  const [visible, setVisible] = useState(false);
+  const [by, setBy] = useState('phone');
+  const blank = { phone: '', email: '', details: defaults };
+  const form = useZodForm({
+    schema: z.object({ ...CONTACTS[by], ...(details && { details }) }),
+    defaults: blank,
+    async onSubmit(values) {
+      await invite({ kind, subjectId, ...values });
+      setVisible(false);
+      toast(t('invitations.sent'));
+    },
+  });
+
+  function open() {
+    form.reset(blank);
+    setVisible(true);
+  }
+
+  function switchTo(contactKind) {
+    form.clearErrors();
+    setBy(contactKind);
+  }
+
+  const field = {
+    name: by,
+    label: t(`account.contact.${by}`),
+    hint: t('invitations.howTheyFindIt', { days: INVITATION_LIFE_DAYS }),
+    submitOnEnter: true,
+    // Autofill would offer the inviter's own contact.
+    autoComplete: 'off',
+  };
+  return (
+    <>
+      <Button icon="person-add-outline" label={label} onPress={open} />
+      <Sheet
+        visible={visible}
+        onClose={() => setVisible(false)}
+        form={form}
+        title={label}
+        subtitle={help}
+        footer={<SubmitButton form={form} label={t('invitations.send')} />}
+      >
+        <SegmentedControl
+          options={CONTACT_KINDS.map((value) => ({ value, label: t(`invitations.by.${value}`) }))}
+          value={by}
+          onChange={switchTo}
+        />
+        <Form form={form}>
+          {by === 'phone' ? <PhoneField {...field} /> : <TextField keypad="email" {...field} />}
+          {children}
+        </Form>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { useServerMutation } from './useServerMutation';
+import { useServerList } from './useServerQuery';
+
+const refreshOn = ['invitation.updated'];
+const invalidates = ['/invitations'];
+
+export const useReceivedInvitations = () => useServerList('/invitations', { refreshOn });
+
+/** `subject` is `{ kind, subjectId }`. */
+export const useSentInvitations = (subject) =>
+  useServerList('/invitations/sent', { params: subject, refreshOn });
+
+export const useInvite = () =>
+  useServerMutation((body) => ({ path: '/invitations', body }), { invalidates }).mutateAsync;
+
+export const useWithdrawInvitation = () =>
+  useServerMutation(({ id }) => ({ method: 'delete', path: `/invitations/${id}` }), { invalidates })
+    .mutateAsync;
+
+export const useAnswerInvitation = () =>
+  useServerMutation(
+    ({ id, status }) => ({ method: 'patch', path: `/invitations/${id}`, body: { status } }),
+    { invalidates },
+  ).mutateAsync;

@@ -1,0 +1,7 @@
+export const invitationsRoutes = [
+  {
+    name: 'Invitations',
+    path: 'invitations',
+    load: () => import('../../screens/account/InvitationsScreen'),
+  },
+];

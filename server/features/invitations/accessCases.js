@@ -1,0 +1,18 @@
+import { SECRET } from '../../testing/accessWorld.js';
+import { addProvider } from '../providers/samples.js';
+
+export default async ({ server }) => {
+  const operator = await server.signUp();
+  const garage = await addProvider(server.app, operator, 'garage');
+  const subject = { kind: 'mechanic', subjectId: garage.id };
+  const body = { ...subject, email: `${SECRET}@example.com` };
+  const url = `/invitations/${(await operator.create('/invitations', body)).id}`;
+  const sent = `/invitations/sent?${new URLSearchParams(subject)}`;
+  return [
+    { route: 'POST /invitations', body, stranger: 404 },
+    { route: 'GET /invitations', stranger: 200 },
+    { route: 'GET /invitations/sent', url: sent, stranger: 200 },
+    { route: 'PATCH /invitations/:id', url, body: { status: 'accepted' }, stranger: 404 },
+    { route: 'DELETE /invitations/:id', url, stranger: 404 },
+  ];
+};

@@ -1,0 +1,18 @@
+import { SECRET } from '../../testing/accessWorld.js';
+import { addProvider } from '../providers/samples.js';
+import { addMechanic } from './samples.js';
+
+export default async ({ server }) => {
+  const operator = await server.signUp();
+  const garage = await addProvider(server.app, operator, 'garage');
+  const { id } = await addMechanic(
+    operator,
+    garage.id,
+    await server.signUp({ displayName: SECRET }),
+  );
+  return [
+    { route: 'GET /mechanics', stranger: 403 },
+    { route: 'GET /mechanics', url: '/mechanics?as=mechanic', stranger: 200 },
+    { route: 'DELETE /mechanics/:id', url: `/mechanics/${id}`, stranger: 404 },
+  ];
+};

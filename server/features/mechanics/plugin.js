@@ -1,0 +1,111 @@
+// Who works at which garage. A mechanic joins by invitation. Other features use queries.js, and
+//
+//   app.mechanics.onRemove(async (tx, mechanic) => …);
+//
+// which runs inside the removal, with the garage's `providers` row locked.
+import fp from 'fastify-plugin';
+import { z } from 'zod';
+import { choice, id } from '../../../domain/fields.js';
+import { conflict, notFound } from '../../../domain/refusal.js';
+import { lockRow } from '../../database/portable.js';
+import { assertApproved, lockOwnProvider, requireApprovedProvider } from '../providers/queries.js';
+import { addRole, removeRole } from '../sessions/users.js';
+import {
+  deleteMechanic,
+  findPost,
+  insertMechanic,
+  mechanicsOfGarage,
+  postsOfUser,
+} from './queries.js';
+
+export const MAX_MECHANICS = 50;
+
+const listSchema = {
+  summary: "My garage's mechanics or, as a mechanic, the garages that I work at",
+  querystring: z.object({ as: choice(['garage', 'mechanic']).default('garage') }),
+};
+const removeSchema = {
+  summary: 'Remove a mechanic from my garage, or leave a garage',
+  params: z.object({ id }),
+};
+
+async function mechanics(app) {
+  const listeners = [];
+  app.decorate('mechanics', { onRemove: (listener) => listeners.push(listener) });
+
+  /** The role lasts while its holder works at any garage. */
+  async function settleRole(tx, userId, garage) {
+    await lockRow(tx, 'users', userId);
+    const works = (await postsOfUser(tx, userId)).length > 0;
+    await (works ? addRole : removeRole)(tx, userId, 'mechanic');
+    app.events.publish(tx, [userId], 'user.updated', { id: userId });
+    app.events.publish(tx, [userId, garage.userId], 'mechanic.updated');
+  }
+
+  async function remove(tx, mechanic, byUserId) {
+    const garage = await lockRow(tx, 'providers', mechanic.garageId);
+    if (!(await deleteMechanic(tx, mechanic.id))) return;
+    for (const listener of listeners) await listener(tx, mechanic);
+    await settleRole(tx, mechanic.userId, garage);
+    if (mechanic.userId === garage.userId) return;
+    const notice =
+      byUserId === mechanic.userId
+        ? { userId: garage.userId, type: 'mechanicLeft', link: 'garage/mechanics' }
+        : { userId: mechanic.userId, type: 'mechanicRemoved' };
+    const name = notice.link ? mechanic.displayName : garage.businessName;
+    const params = name ? { name } : { context: 'unnamed' };
+    await app.notices.send(tx, [{ ...notice, key: `mechanic:${mechanic.id}:ended`, params }]);
+  }
+
+  app.invitations.register('mechanic', {
+    // In a small garage the operator is often a mechanic too.
+    mayInviteSelf: true,
+    linkOf: () => 'garage/mechanics',
+    async open(tx, { userId, subjectId }) {
+      const garage = await lockOwnProvider(tx, userId, subjectId);
+      if (garage.role !== 'garage') throw notFound();
+      assertApproved(garage);
+      if ((await mechanicsOfGarage(tx, garage.id)).length >= MAX_MECHANICS) {
+        throw conflict('mechanics_full', { params: { max: MAX_MECHANICS } });
+      }
+      return { garage: garage.businessName };
+    },
+    async accept(tx, { subjectId, inviterId }, userId) {
+      await insertMechanic(tx, { garageId: subjectId, userId, createdAt: app.clock.now() });
+      await settleRole(tx, userId, { userId: inviterId });
+    },
+  });
+
+  app.get('/mechanics', { schema: listSchema }, async ({ userId, query }) => {
+    const garage =
+      query.as === 'garage' && (await requireApprovedProvider(app.db, userId, 'garage'));
+    const items = await (garage
+      ? mechanicsOfGarage(app.db, garage.id)
+      : postsOfUser(app.db, userId));
+    return { items, nextCursor: null };
+  });
+  app.delete('/mechanics/:id', { schema: removeSchema }, async ({ userId, params }, reply) => {
+    await app.transaction(async (tx) => {
+      const mechanic = await findPost(tx, params.id);
+      if (!mechanic) throw notFound();
+      if (mechanic.userId !== userId) await lockOwnProvider(tx, userId, mechanic.garageId);
+      await remove(tx, mechanic, userId);
+    });
+    return reply.code(204).send();
+  });
+
+  app.providers.onChange(async (tx, provider) => {
+    if (provider.role !== 'garage' || !provider.deletedAt) return;
+    for (const mechanic of await mechanicsOfGarage(tx, provider.id)) {
+      await remove(tx, mechanic, provider.userId);
+    }
+  });
+  app.accountData.register('mechanics', {
+    collect: postsOfUser,
+    async erase(tx, userId) {
+      for (const post of await postsOfUser(tx, userId)) await remove(tx, post, userId);
+    },
+  });
+}
+
+export default fp(mechanics, { name: 'mechanics', dependencies: ['providers', 'invitations'] });
