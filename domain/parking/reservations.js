@@ -1,0 +1,22 @@
+import { statusTable } from '../statusTable.js';
+import { HOUR, later, MINUTE } from '../time.js';
+
+export const MAX_OPEN_RESERVATIONS = 10;
+export const NO_SHOW_AFTER = 30 * MINUTE;
+// Short of a day, so that tomorrow's code cannot be used today by mistake.
+const MAX_EARLY = 12 * HOUR;
+
+export const OPEN_STATUSES = ['reserved', 'checked_in'];
+
+export const reservationStatuses = statusTable({
+  reserved: { checked_in: ['yard'], cancelled: ['owner', 'yard'], no_show: [] },
+  checked_in: { completed: ['yard'] },
+});
+
+/** Half open, like a reservation's window: at `until` it is a no-show. */
+export const arrivalWindow = ({ start }) => ({
+  from: later(start, -MAX_EARLY),
+  until: later(start, NO_SHOW_AFTER),
+});
+
+export const isOverstaying = ({ status, end }, now) => status === 'checked_in' && end <= now;

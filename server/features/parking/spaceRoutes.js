@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { id } from '../../../domain/fields.js';
+import { spaceFields } from '../../../domain/parking/spaces.js';
+import { pageQuery } from '../../database/paging.js';
+import { assertApproved, lockOwnProvider, requireApprovedProvider } from '../providers/queries.js';
+import { publishOccupancy, readOccupancy } from './availability.js';
+import { addSpace, changeSpace, listSpaces, loadSpace, removeSpace } from './spaces.js';
+
+const params = z.object({ id });
+const schemas = {
+  list: { summary: "My yard's spaces, by label", querystring: pageQuery },
+  one: { summary: 'A space of my yard', params },
+  add: { summary: 'Add a space to my yard', body: spaceFields.extend({ id: id.optional() }) },
+  change: {
+    summary: 'Change a space; reservations already made keep their rate',
+    params,
+    body: spaceFields.partial(),
+  },
+  remove: { summary: 'Remove a space that is not reserved', params },
+  occupancy: { summary: "My yard's vehicles checked in, over its active spaces" },
+};
+
+export default async function spaceRoutes(app) {
+  const myYardId = async ({ userId }) => (await requireApprovedProvider(app.db, userId, 'yard')).id;
+
+  async function changeMyYard(request, change) {
+    const yardId = await myYardId(request);
+    return app.transaction(async (tx) => {
+      const yard = assertApproved(await lockOwnProvider(tx, request.userId, yardId));
+      const result = await change(tx, yardId);
+      await publishOccupancy(app, tx, yard);
+      return result;
+    });
+  }
+
+  app.get('/occupancy', { schema: schemas.occupancy }, async (request) =>
+    readOccupancy(app.db, await myYardId(request)),
+  );
+  app.get('/parking-spaces', { schema: schemas.list }, async (request) =>
+    listSpaces(app.db, await myYardId(request), request.query),
+  );
+  app.get('/parking-spaces/:id', { schema: schemas.one }, async (request) =>
+    loadSpace(app.db, await myYardId(request), request.params.id),
+  );
+  app.post('/parking-spaces', { schema: schemas.add }, async (request, reply) => {
+    const add = (tx, yardId) => addSpace(tx, yardId, request.body);
+    return reply.code(201).send(await changeMyYard(request, add));
+  });
+  app.patch('/parking-spaces/:id', { schema: schemas.change }, (request) =>
+    changeMyYard(request, async (tx, yardId) => {
+      const { space, relabelled } = await changeSpace(tx, yardId, request.params.id, request.body);
+      for (const { id, ownerId } of relabelled) {
+        app.events.publish(tx, [ownerId, request.userId], 'reservation.updated', { id });
+      }
+      return space;
+    }),
+  );
+  app.delete('/parking-spaces/:id', { schema: schemas.remove }, async (request, reply) => {
+    await changeMyYard(request, (tx, yardId) => removeSpace(tx, yardId, request.params.id));
+    return reply.code(204).send();
+  });
+}
