@@ -9,13 +9,17 @@ import { isUnanswered } from '../utils/ApiError.js';
 import { storage } from '../utils/storage';
 import { useRealtimeEvent } from './useRealtimeEvent';
 
+const keyTextOf = (kind, path, params, accountId) =>
+  JSON.stringify([path, params ?? {}, kind, accountId]);
+const storageKeyOf = (accountId, keyText) => `${accountPrefix(accountId)}query/${keyText}`;
+
 /** The part that single and paged queries share. `toData` turns a stored answer into query data. */
 function useServerSource(kind, path, options, toData) {
   const { params, refreshOn = [], keepOffline, keepPrevious, enabled = true, ...rest } = options;
   const accountId = useAccountId();
-  const keyText = JSON.stringify([path, params ?? {}, kind, accountId]);
+  const keyText = keyTextOf(kind, path, params, accountId);
   const queryKey = useMemo(() => JSON.parse(keyText), [keyText]);
-  const storageKey = `${accountPrefix(accountId)}query/${keyText}`;
+  const storageKey = storageKeyOf(accountId, keyText);
   const active = Boolean(enabled && path && accountId);
 
   useRealtimeEvent(active ? refreshOn : [], () => refreshQueries({ queryKey, exact: true }));
@@ -82,4 +86,17 @@ export function useServerList(path, options = {}) {
       if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
     },
   };
+}
+
+/** Adds a record just made to a `keepOffline` list, in case the network goes before the next fetch. */
+export async function keepInList(path, params, record) {
+  const accountId = currentAccountId();
+  if (!accountId) return;
+  const keyText = keyTextOf('pages', path, params, accountId);
+  const storageKey = storageKeyOf(accountId, keyText);
+  const kept = (await storage.get(storageKey))?.answer.items ?? [];
+  const items = [...kept.filter(({ id }) => id !== record.id), record];
+  const answer = { items, nextCursor: null };
+  queryClient.setQueryData(JSON.parse(keyText), asFirstPage(answer));
+  await storage.set(storageKey, { answer, at: Date.now() });
 }

@@ -11,8 +11,9 @@ import { StandingNotice } from './Standing';
 /**
  * A role's screen while my profile is approved; otherwise a screen that says why not:
  * `<ProviderGate role="yard">{(yard) => <Dashboard yard={yard} />}</ProviderGate>`
+ * `unfinished` is shown there, for work that a profile may finish without its approval.
  */
-export function ProviderGate({ role, children }) {
+export function ProviderGate({ role, children, unfinished }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useMyProvider(role);
@@ -32,6 +33,7 @@ export function ProviderGate({ role, children }) {
                 label={t('providers.myApplications')}
                 onPress={() => navigation.navigate('MyApplications')}
               />
+              {unfinished}
             </>
           ) : (
             <EmptyState

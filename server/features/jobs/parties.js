@@ -2,12 +2,13 @@ import { notFound } from '../../../domain/refusal.js';
 import { assertApproved } from '../providers/queries.js';
 
 /** What this user is to a job: any of owner, provider and the kind's staff. */
-export async function partiesOf(db, { staff }, { job, provider }, userId) {
+export async function partiesOf(db, { staff, outlivesApproval }, { job, provider }, userId) {
   const isApproved = provider?.verification === 'approved';
   const isStaff = staff && isApproved && (await staff.userIds(db, job)).includes(userId);
+  const mayServe = isApproved || outlivesApproval?.(job);
   return [
     job.ownerId === userId && 'owner',
-    isApproved && provider.userId === userId && 'provider',
+    mayServe && provider.userId === userId && 'provider',
     isStaff && staff.party,
   ].filter(Boolean);
 }

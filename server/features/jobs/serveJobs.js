@@ -19,6 +19,7 @@
 //     describe: async (db, views, userId) => views,        // adds or removes fields, a page at a time
 //     listFilter: { shape, where: (eb, params) => … },     // more of the list's query; `where` may give undefined
 //     staff: { party: 'mechanic', where: async (db, userId) => (eb) => …, userIds: async (db, job) => […] },
+//     outlivesApproval: (job) => …,         // its provider may finish it even when no longer approved
 //     isOwnBusiness: async (db, job) => …,                 // the owner works for the provider
 //   });
 //
