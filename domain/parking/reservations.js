@@ -9,8 +9,8 @@ const MAX_EARLY = 12 * HOUR;
 export const OPEN_STATUSES = ['reserved', 'checked_in'];
 
 export const reservationStatuses = statusTable({
-  reserved: { checked_in: ['yard'], cancelled: ['owner', 'yard'], no_show: [] },
-  checked_in: { completed: ['yard'] },
+  reserved: { checked_in: ['provider'], cancelled: ['owner', 'provider'], no_show: ['system'] },
+  checked_in: { completed: ['provider'] },
 });
 
 /** Half open, like a reservation's window: at `until` it is a no-show. */

@@ -44,12 +44,9 @@ export default {
     expected: 'For the time reserved',
     soFar: 'Owed so far',
     paid: 'Paid',
-    cancel: 'Cancel reservation',
-    cancelTitle: 'Cancel this reservation?',
-    cancelHelp: 'The space is offered to others again.',
-    keep: 'Keep it',
     none: 'No reservations',
     noneHelp: 'Reserve a space, and its code will be here.',
+    move: { checked_in: 'Check in', completed: 'Check out', cancelled: 'Cancel reservation' },
     status: {
       reserved: 'Reserved',
       checked_in: 'Checked in',
@@ -65,8 +62,6 @@ export default {
     occupancy: 'Occupancy',
     findCode: 'Find',
     codeHint: 'To check a vehicle in or out',
-    checkIn: 'Check in',
-    checkOut: 'Check out',
     checkOutAndRecord: 'Check out and record payment',
     sendTo: 'Checked in. Send the vehicle to space {{label}}.',
     noneHelp: 'Reservations appear here as owners make them.',
@@ -87,7 +82,8 @@ export default {
   },
   notices: {
     reservationMade: 'New parking reservation: {{plate}}, space {{space}}, {{start}}.',
-    reservationCancelled: 'The parking reservation for {{plate}}, {{start}}, is cancelled. {{reason}}',
+    reservationCancelled:
+      'The parking reservation for {{plate}}, {{start}}, is cancelled. {{reason}}',
     reservationMissed: '{{plate}} was not checked in, so its space for {{start}} was released.',
     reservationPaid: 'Parking for {{plate}}: {{amountTzs}} paid. Your receipt is in the app.',
   },
@@ -103,8 +99,8 @@ export default {
     parking_amount_changed: 'Another hour has begun. Check the new total, then try again.',
     parking_too_early: 'Too early. Check-in opens 12 hours before the start.',
     parking_too_late: 'Too late. The space was released 30 minutes after the start.',
-    parking_yard_full: 'No space is free from now until this reservation ends. Check a vehicle out or add a space.',
-    too_many_reservations: 'You can hold {{max}} reservations at a time. Cancel one first.',
+    parking_yard_full:
+      'No space is free from now until this reservation ends. Check a vehicle out or add a space.',
     too_many_spaces: 'A yard can have at most {{max}} spaces.',
     space_label_taken: 'You already have a space with this name.',
     space_reserved: 'This space is reserved or occupied, so it cannot be closed or removed.',

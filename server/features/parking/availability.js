@@ -58,6 +58,14 @@ export async function vacanciesOf(db, yardIds, window, now) {
   return new Map(rows.map(({ yardId, ...vacancy }) => [yardId, vacancy]));
 }
 
+export const vehiclesInside = (db, yardId) =>
+  db
+    .selectFrom('reservations')
+    .select(['id', 'plate', 'spaceLabel', 'code'])
+    .where((eb) => eb.and({ yardId, status: 'checked_in' }))
+    .orderBy('checkedInAt')
+    .execute();
+
 export async function countRows(db, table, columns) {
   const { count } = await db
     .selectFrom(table)

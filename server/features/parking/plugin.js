@@ -1,0 +1,115 @@
+import fp from 'fastify-plugin';
+import { z } from 'zod';
+import { choice, id, money, optional, text } from '../../../domain/fields.js';
+import { reservationCode } from '../../../domain/parking/code.js';
+import { reservationStatuses } from '../../../domain/parking/reservations.js';
+import { windowFields } from '../../../domain/parking/window.js';
+import { paymentMethod } from '../../../domain/providers/payments.js';
+import { forbidden, Refusal } from '../../../domain/refusal.js';
+import { lockRow } from '../../database/portable.js';
+import { serveJobs } from '../jobs/serveJobs.js';
+import { nearbyQuery } from '../providers/nearest.js';
+import { findOwnProvider, requireApprovedProvider } from '../providers/queries.js';
+import { vehiclesInside } from './availability.js';
+import { markNoShows, moveReservation } from './moves.js';
+import { reservationKind } from './reservationKind.js';
+import { findByCode, reserve } from './reserve.js';
+import spaceRoutes from './spaceRoutes.js';
+import { describeSpace, eraseSpaces, spacesOf } from './spaces.js';
+import { describeYard, searchYards } from './yards.js';
+
+const params = z.object({ id });
+const schemas = {
+  search: {
+    summary: 'Approved yards, nearest first, with their free spaces and price for a window',
+    querystring: nearbyQuery.merge(windowFields.partial()),
+  },
+  yard: {
+    summary: "A yard's free spaces and price for a window",
+    params,
+    querystring: windowFields.partial(),
+  },
+  reserve: {
+    summary: 'Reserve a named space, or the cheapest free one of a yard',
+    body: windowFields
+      .extend({
+        id: id.optional(),
+        yardId: id.optional(),
+        spaceId: id.optional(),
+        vehicleId: id,
+        hourlyRateTzs: optional(money),
+      })
+      .refine((body) => body.yardId ?? body.spaceId, { path: ['yardId'], message: 'required' }),
+  },
+  move: {
+    summary: 'Cancel, check in, or check out and record the payment with its method',
+    params,
+    body: z.object({
+      status: choice(reservationStatuses.statuses),
+      code: optional(reservationCode),
+      reason: optional(text(300)),
+      method: optional(paymentMethod),
+      amountTzs: optional(money),
+    }),
+  },
+  byCode: {
+    summary: "My yard's reservation with this code",
+    querystring: z.object({ code: reservationCode }),
+  },
+  inside: { summary: 'The vehicles inside my yard, also after its approval has ended' },
+};
+
+async function parking(app) {
+  const jobs = serveJobs(app, reservationKind(app));
+  const context = { app, jobs };
+
+  await app.register(spaceRoutes);
+  app.get('/yards', { schema: schemas.search }, ({ query }) =>
+    searchYards(app.db, query, app.clock.now()),
+  );
+  app.get('/yards/:id', { schema: schemas.yard }, (request) =>
+    describeYard(app.db, request.params.id, request.query, app.clock.now()),
+  );
+
+  app.post('/reservations', { schema: schemas.reserve }, async ({ userId, body }, reply) => {
+    const job = await app.transaction((tx) => reserve(context, tx, userId, body));
+    return reply.code(201).send(await jobs.load(userId, job.id));
+  });
+  app.patch('/reservations/:id', { schema: schemas.move }, async (request) => {
+    await app.transaction((tx) => moveReservation(context, tx, request));
+    return jobs.load(request.userId, request.params.id);
+  });
+  app.get('/reservations/by-code', { schema: schemas.byCode }, async ({ userId, query }) => {
+    const yard = await requireApprovedProvider(app.db, userId, 'yard');
+    const found = await findByCode(app.db, yard.id, query.code);
+    const unknown = 'parking_code_unknown';
+    if (!found) throw new Refusal(404, unknown, { fields: { code: unknown } });
+    return jobs.load(userId, found.id);
+  });
+  app.get('/reservations/inside', { schema: schemas.inside }, async ({ userId }) => {
+    const yard = await findOwnProvider(app.db, userId, 'yard');
+    if (!yard) throw forbidden('provider_not_approved');
+    return { items: await vehiclesInside(app.db, yard.id), nextCursor: null };
+  });
+
+  app.timedWork.add('parking no-shows', (now) => markNoShows(context, now));
+
+  // With the yard's account gone, nobody is left to check its vehicles out.
+  app.providers.onChange(async (tx, yard) => {
+    if (yard.role !== 'yard' || !yard.deletedAt) return;
+    for (const inside of await vehiclesInside(tx, yard.id)) {
+      const job = await lockRow(tx, 'reservations', inside.id);
+      await jobs.force(tx, job, 'cancelled', {}, 'provider_gone');
+    }
+    await eraseSpaces(tx, yard.id);
+  });
+  app.accountData.register('parkingSpaces', {
+    async collect(db, userId) {
+      const yard = await findOwnProvider(db, userId, 'yard');
+      return yard ? (await spacesOf(db, yard.id).execute()).map(describeSpace) : [];
+    },
+    erase: async () => {},
+  });
+}
+
+export default fp(parking, { name: 'parking', dependencies: ['providers', 'reviews'] });

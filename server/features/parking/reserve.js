@@ -1,0 +1,34 @@
+import { randomInt } from 'node:crypto';
+import { makeCode } from '../../../domain/parking/code.js';
+import { conflict, notFound } from '../../../domain/refusal.js';
+import { findFreeSpace } from './availability.js';
+import { findSpace } from './spaces.js';
+import { checkedWindow } from './yards.js';
+
+export const findByCode = (db, yardId, code) =>
+  db
+    .selectFrom('reservations')
+    .select('id')
+    .where((eb) => eb.and({ yardId, code }))
+    .executeTakeFirst();
+
+async function unusedCode(tx, yardId) {
+  const code = makeCode(randomInt);
+  return (await findByCode(tx, yardId, code)) ? unusedCode(tx, yardId) : code;
+}
+
+/** `body.hourlyRateTzs` is the rate that the owner saw: a dearer space is not taken unasked. */
+export async function reserve({ app, jobs }, tx, userId, body) {
+  const yardId = body.yardId ?? (await findSpace(tx, body.spaceId))?.yardId;
+  if (!yardId) throw notFound();
+  return jobs.create(tx, userId, { ...body, yardId }, async () => {
+    const now = app.clock.now();
+    const window = checkedWindow(body, now);
+    const space = await findFreeSpace(tx, { yardId, spaceId: body.spaceId, ...window }, now);
+    if (!space) throw conflict('parking_not_available');
+    const { id: spaceId, label: spaceLabel, hourlyRateTzs } = space;
+    if (hourlyRateTzs > (body.hourlyRateTzs ?? Infinity)) throw conflict('parking_rate_changed');
+    const code = await unusedCode(tx, yardId);
+    return { status: 'reserved', spaceId, spaceLabel, hourlyRateTzs, ...window, code };
+  });
+}
