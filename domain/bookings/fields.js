@@ -3,7 +3,7 @@ import * as field from '../fields.js';
 import { WORK_KINDS } from '../workKinds.js';
 import { billLimit } from './quotes.js';
 
-export const MAX_OPEN_REQUESTS = 10;
+export const MAX_OPEN_BOOKINGS = 20;
 export const MAX_BLOCK_DAYS = 60;
 
 export const bookingFields = z.object({

@@ -42,3 +42,10 @@ export const hasWaitedTooLong = ({ status, createdAt }, now) =>
 /** The garage says why it turns work away; an owner need not. */
 export const needsReason = (from, to) =>
   to === 'declined' || (to === 'cancelled' && from !== 'requested');
+
+/** Why the clock forbids a move that the table allows, or null. */
+export function moveObstacle(booking, to, now) {
+  if (booking.status !== 'requested') return null;
+  if (to === 'accepted' && hasLapsed(booking, now)) return 'booking_lapsed';
+  return to === 'cancelled' && !ownerMayCancel(booking, now) ? 'too_late_to_cancel' : null;
+}

@@ -1,0 +1,39 @@
+import { DAY, later } from '../../../domain/time.js';
+import { SECRET } from '../../testing/accessWorld.js';
+import { createBookingWorld } from './samples.js';
+
+export default async ({ server }) => {
+  const { operator, garage, request, book } = await createBookingWorld(server);
+  const booking = `/bookings/${(await book({ notes: SECRET }, 'accepted')).id}`;
+  const quote = { items: [{ description: SECRET, amountTzs: 1000 }] };
+  const { quotes } = await operator.create(`${booking}/quotes`, quote);
+  const site = `/garages/${garage.id}`;
+  const block = { end: later(server.clock.now(), DAY), note: SECRET };
+  const { id: blockId } = await operator.create(`${site}/blocks`, block);
+
+  const hidden = [
+    ['POST /bookings', '/bookings', request],
+    ['GET /bookings/:id', booking],
+    ['PATCH /bookings/:id', booking, { status: 'in_progress' }],
+    ['POST /bookings/:id/cancel-request', `${booking}/cancel-request`, {}],
+    ['POST /bookings/:id/quotes', `${booking}/quotes`, quote],
+    [
+      'PATCH /bookings/:id/quotes/:quoteId',
+      `${booking}/quotes/${quotes[0].id}`,
+      { status: 'approved' },
+    ],
+    ['GET /bookings/:id/past-work', `${booking}/past-work`],
+    ['GET /garages/:id/bookings', `${site}/bookings?view=upcoming`],
+    ['GET /garages/:id/bookings/counts', `${site}/bookings/counts`],
+    ['GET /garages/:id/blocks', `${site}/blocks`],
+    ['POST /garages/:id/blocks', `${site}/blocks`, block],
+    ['DELETE /garages/:id/blocks/:blockId', `${site}/blocks/${blockId}`],
+  ];
+  return [
+    { route: 'GET /bookings', stranger: 200 },
+    { route: 'GET /bookings', url: '/bookings?as=mechanic', stranger: 200 },
+    { route: 'GET /bookings', url: '/bookings?as=garage', stranger: 403 },
+    { route: 'GET /garages/:id/slots', url: `${site}/slots?date=2027-01-07`, stranger: 200 },
+    ...hidden.map(([route, url, body]) => ({ route, url, body, stranger: 404 })),
+  ];
+};

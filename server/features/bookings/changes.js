@@ -1,0 +1,131 @@
+// Each change takes `found`, the `{ job, provider, parties }` of `jobs.lock`.
+import { randomUUID } from 'node:crypto';
+import { addQuote, answerQuote, mayQuote } from '../../../domain/bookings/quotes.js';
+import * as rules from '../../../domain/bookings/statuses.js';
+import { currentOdometerKm } from '../../../domain/records/odometer.js';
+import { conflict, forbidden, invalid } from '../../../domain/refusal.js';
+import { findService } from '../garages/services.js';
+import { findMechanic } from '../mechanics/queries.js';
+import { loadVehicleRecords, ODOMETER_SOURCES } from '../records/queries.js';
+import { takeSlot } from './bays.js';
+import { completeWork } from './complete.js';
+import { tell } from './tell.js';
+
+function assertParty({ parties }, party) {
+  if (!parties.includes(party)) throw forbidden();
+}
+
+function assertOpen(job) {
+  if (!rules.isOpen(job)) throw conflict('move_not_allowed');
+}
+
+export function bookingChanges(app, jobs) {
+  const now = () => app.clock.now();
+
+  const request = (tx, userId, body) =>
+    jobs.create(tx, userId, body, async ({ id, provider, vehicle }) => {
+      const service = await findService(tx, provider.id, body.serviceName);
+      if (!service) throw invalid({ serviceName: 'service_not_offered' });
+      const slot = await takeSlot(tx, { id, garageId: provider.id }, body.slotStart, now());
+      const own = [{ id: vehicle.id, isOwner: true }];
+      const [readings] = await loadVehicleRecords(tx, own, ODOMETER_SOURCES);
+      return {
+        ...slot,
+        status: 'requested',
+        serviceName: service.name,
+        notes: body.notes,
+        year: vehicle.year,
+        fuel: vehicle.fuel,
+        lastOdometerKm: currentOdometerKm(readings),
+      };
+    });
+
+  const move = (tx, found, { status, reason, ...work }) =>
+    jobs.move(tx, found, status, () => {
+      const obstacle = rules.moveObstacle(found.job, status, now());
+      if (obstacle) throw conflict(obstacle);
+      if (status === 'completed') return completeWork(app, tx, found, work);
+      if (!reason && rules.needsReason(found.job.status, status)) {
+        throw invalid({ reason: 'required' });
+      }
+      return rules.isOpen({ status }) ? {} : { reason };
+    });
+
+  async function changeSlot(tx, found, slotStart) {
+    assertParty(found, 'owner');
+    if (!rules.mayChangeSlot(found.job, now())) throw conflict('move_not_allowed');
+    if (slotStart === found.job.slotStart) return found.job;
+    const slot = await takeSlot(tx, found.job, slotStart, now());
+    const job = await jobs.update(tx, found.job, {
+      ...slot,
+      cancelAskedAt: null,
+      cancelAskReason: null,
+    });
+    const notice = { type: 'bookingMoved', about: slotStart + now(), expiresAt: slotStart };
+    await tell(app, tx, job, ['provider'], { ...notice, isRequest: true });
+    return job;
+  }
+
+  async function assign(tx, found, mechanicId) {
+    assertParty(found, 'provider');
+    assertOpen(found.job);
+    if (mechanicId === found.job.mechanicId) return found.job;
+    if (mechanicId && !(await findMechanic(tx, found.job.garageId, mechanicId))) {
+      throw invalid({ mechanicId: 'mechanic_not_yours' });
+    }
+    const job = await jobs.update(tx, found.job, { mechanicId });
+    await tell(app, tx, job, ['mechanic'], { type: 'bookingAssigned', about: now() });
+    return job;
+  }
+
+  /** A PATCH: any of a new slot, a move and a mechanic, all or none. */
+  async function change(tx, found, { slotStart, mechanicId, ...asked }) {
+    let { job } = found;
+    // With a status, the slot is the one that the garage saw: it must not accept another unawares.
+    if (slotStart && asked.status && slotStart !== job.slotStart) throw conflict('slot_changed');
+    if (slotStart && !asked.status) job = await changeSlot(tx, found, slotStart);
+    if (asked.status) job = await move(tx, { ...found, job }, asked);
+    if (mechanicId !== undefined) await assign(tx, { ...found, job }, mechanicId);
+  }
+
+  async function askToCancel(tx, found, { reason }) {
+    assertParty(found, 'owner');
+    assertOpen(found.job);
+    if (found.job.cancelAskedAt) return;
+    const job = await jobs.update(tx, found.job, { cancelAskedAt: now(), cancelAskReason: reason });
+    const notice = { type: 'bookingCancelAsked', about: now(), isRequest: true };
+    await tell(app, tx, job, ['provider'], notice);
+  }
+
+  const saveQuotes = (tx, job, quotes) => jobs.update(tx, job, { quotes: JSON.stringify(quotes) });
+
+  async function sendQuote(tx, found, { id = randomUUID(), ...quote }) {
+    assertParty(found, 'provider');
+    const earlier = JSON.parse(found.job.quotes);
+    if (earlier.some((sent) => sent.id === id)) return;
+    if (!mayQuote(found.job.status)) throw conflict('move_not_allowed');
+    const quotes = addQuote(earlier, { id, ...quote }, now());
+    await tell(app, tx, await saveQuotes(tx, found.job, quotes), ['owner'], {
+      type: earlier.length > 0 ? 'quoteRevised' : 'quoteSent',
+      about: id,
+      params: { totalTzs: quotes.at(-1).totalTzs },
+    });
+  }
+
+  async function answer(tx, found, { id, status }) {
+    assertParty(found, 'owner');
+    const earlier = JSON.parse(found.job.quotes);
+    const quote = earlier.find((sent) => sent.id === id);
+    if (quote?.status === status) return;
+    assertOpen(found.job);
+    const job = await saveQuotes(tx, found.job, answerQuote(earlier, { id, status }, now()));
+    await tell(app, tx, job, ['provider', 'mechanic'], {
+      type: status === 'approved' ? 'quoteApproved' : 'quoteDeclined',
+      about: id,
+      params: { totalTzs: quote.totalTzs },
+      isRequest: true,
+    });
+  }
+
+  return { request, change, askToCancel, sendQuote, answer };
+}

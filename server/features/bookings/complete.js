@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { completionFieldsFor } from '../../../domain/bookings/fields.js';
+import { completionObstacle } from '../../../domain/bookings/quotes.js';
+import { isInCatalogue } from '../../../domain/garages/services.js';
+import { guessKinds } from '../../../domain/history/guessKinds.js';
+import { RESOURCES } from '../../../domain/records/resources.js';
+import { conflict, parseOrRefuse } from '../../../domain/refusal.js';
+import { dateInTanzania } from '../../../domain/time.js';
+import { findVehicleFor } from '../records/access.js';
+import { rowFor, withRowWriter } from '../records/rowWriter.js';
+import { ownerWorksAtGarage } from './staff.js';
+
+const resource = 'service-records';
+
+// Never none: a record with no kind of work would count as a routine service.
+function kindsOfWork(serviceName, description) {
+  const booked = isInCatalogue(serviceName) ? [serviceName] : guessKinds(serviceName);
+  const kinds = [...new Set([...booked, ...guessKinds(description)])];
+  return kinds.length > 0 ? kinds : ['repairs'];
+}
+
+/** Gives the record's id, or null when the vehicle is gone for good. One in the bin gets its record. */
+const addRecord = (app, tx, { ownerId, vehicleId }, record) =>
+  withRowWriter(app, tx, async ({ lockOwner, write }) => {
+    await lockOwner(ownerId);
+    const viewer = { userId: ownerId, now: record.createdAt };
+    if (!(await findVehicleFor(tx, viewer, vehicleId))?.isOwner) return null;
+    await write(ownerId, [rowFor(resource, record)], 1);
+    return record.id;
+  });
+
+/** Holds the bill to the quotes, writes the service record, and gives the booking's new columns. */
+export async function completeWork(app, tx, { job, provider }, body) {
+  const quotes = JSON.parse(job.quotes);
+  const obstacle = completionObstacle(quotes);
+  if (obstacle) throw conflict(obstacle);
+  const { kinds, ...facts } = parseOrRefuse(completionFieldsFor(quotes), body);
+
+  const now = app.clock.now();
+  const ownBusiness = provider.userId === job.ownerId || (await ownerWorksAtGarage(tx, job));
+  const garage = { garageId: provider.id, garageName: provider.businessName };
+  const recordId = await addRecord(app, tx, job, {
+    ...RESOURCES[resource].defaults,
+    ...facts,
+    ...garage,
+    id: randomUUID(),
+    vehicleId: job.vehicleId,
+    date: dateInTanzania(now),
+    kinds: kinds?.length ? [...new Set(kinds)] : kindsOfWork(job.serviceName, facts.description),
+    bookingId: job.id,
+    confirmation: ownBusiness ? null : { ...garage, plate: job.plate },
+    createdAt: now,
+  });
+  return { ...facts, recordId, ownBusiness: Number(ownBusiness) };
+}

@@ -1,0 +1,56 @@
+// A garage's lists. Each open booking is in exactly one of new, today and upcoming.
+import { STARTED_STATUSES } from '../../../domain/bookings/statuses.js';
+import { dateInTanzania, DAY, instantInTanzania, later } from '../../../domain/time.js';
+import { loadSchedule } from '../garages/schedule.js';
+import { listBlocks, openBookingsOf } from './bays.js';
+
+export const VIEWS = ['new', 'today', 'upcoming', 'done'];
+const MAX_PAST_WORK = 50;
+
+const isStarted = (eb) => eb('status', 'in', STARTED_STATUSES);
+
+export function inView(eb, view, now) {
+  const midnight = later(instantInTanzania(dateInTanzania(now), '00:00'), DAY);
+  const accepted = (comparison) =>
+    eb('status', '=', 'accepted').and('slotStart', comparison, midnight);
+  if (view === 'new') return eb('status', '=', 'requested');
+  if (view === 'today') return eb.or([isStarted(eb), accepted('<')]);
+  return view === 'upcoming' ? accepted('>=') : undefined;
+}
+
+async function countOf(query) {
+  const row = await query.select((eb) => eb.fn.countAll().as('count')).executeTakeFirst();
+  return Number(row.count);
+}
+
+export async function countBookings(db, garageId, now) {
+  const open = openBookingsOf(db, garageId);
+  const countView = (view) => countOf(open.where((eb) => inView(eb, view, now)));
+  const all = db.selectFrom('bookings').where('garageId', '=', garageId);
+  const { bays } = await loadSchedule(db, garageId);
+  const blocked = (await listBlocks(db, garageId, now)).filter(({ start }) => start <= now);
+  return {
+    new: await countView('new'),
+    today: await countView('today'),
+    upcoming: await countView('upcoming'),
+    done: await countOf(all.where('endedAt', 'is not', null)),
+    baysBusy: Math.min(bays, blocked.length + (await countOf(open.where(isStarted)))),
+    bays,
+  };
+}
+
+/** This garage's other finished jobs on the vehicle, as it wrote them. A mechanic sees their own. */
+export async function listPastWork(db, { id, garageId, vehicleId, mechanicId, parties }) {
+  if (!vehicleId) return [];
+  const isMechanicOnly = parties.every((party) => party === 'mechanic');
+  const same = { garageId, vehicleId, status: 'completed', ...(isMechanicOnly && { mechanicId }) };
+  const rows = await db
+    .selectFrom('bookings')
+    .select(['id', 'endedAt', 'serviceName', 'description', 'costTzs', 'odometerKm'])
+    .where((eb) => eb.and(same))
+    .where('id', '!=', id)
+    .orderBy('endedAt', 'desc')
+    .limit(MAX_PAST_WORK)
+    .execute();
+  return rows.map(({ endedAt, ...work }) => ({ ...work, date: dateInTanzania(endedAt) }));
+}

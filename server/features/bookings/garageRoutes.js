@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { blockFields } from '../../../domain/bookings/fields.js';
+import { choice, date, id } from '../../../domain/fields.js';
+import { notFound } from '../../../domain/refusal.js';
+import { pageQuery } from '../../database/paging.js';
+import { lockRow } from '../../database/portable.js';
+import { assertApproved, findListedProvider, findOwnProvider } from '../providers/queries.js';
+import { addBlock, listBlocks, listSlots, removeBlock } from './bays.js';
+import { countBookings, VIEWS } from './dashboard.js';
+
+const params = z.object({ id });
+const schemas = {
+  slots: {
+    summary: "A day's slots that have not begun, with the bays left in each",
+    params,
+    querystring: z.object({ date }),
+  },
+  bookings: {
+    summary: "My garage's new, today's, upcoming or ended bookings",
+    params,
+    querystring: pageQuery.extend({ view: choice(VIEWS) }),
+  },
+  counts: { summary: 'How many bookings each list has, and how many bays are busy', params },
+  blocks: { summary: "My garage's blocked bays", params },
+  block: {
+    summary: 'Keep one bay from bookings, for a walk-in or a long repair',
+    params,
+    body: blockFields.extend({ id: id.optional() }),
+  },
+  unblock: { summary: 'Free a blocked bay', params: params.extend({ blockId: id }) },
+};
+
+const whole = (items) => ({ items, nextCursor: null });
+
+async function ownGarageId(db, { userId, params }) {
+  const garage = await findOwnProvider(db, userId, 'garage');
+  if (garage?.id !== params.id) throw notFound();
+  return assertApproved(garage).id;
+}
+
+export default async function garageRoutes(app, { listBookings }) {
+  const changeBlocks = (request, change) =>
+    app.transaction(async (tx) => {
+      const garageId = await ownGarageId(tx, request);
+      await lockRow(tx, 'providers', garageId);
+      app.events.publish(tx, [request.userId], 'garage.updated', { id: garageId });
+      return change(tx, garageId);
+    });
+
+  app.get('/garages/:id/slots', { schema: schemas.slots }, async ({ params, query }) => {
+    const garage = await findListedProvider(app.db, params.id, 'garage');
+    return whole(await listSlots(app.db, garage.id, query.date, app.clock.now()));
+  });
+  app.get('/garages/:id/bookings', { schema: schemas.bookings }, async (request) => {
+    await ownGarageId(app.db, request);
+    const state = request.query.view === 'done' ? 'ended' : 'open';
+    return listBookings(app.db, request.userId, { ...request.query, as: 'garage', state });
+  });
+  app.get('/garages/:id/bookings/counts', { schema: schemas.counts }, async (request) =>
+    countBookings(app.db, await ownGarageId(app.db, request), app.clock.now()),
+  );
+  app.get('/garages/:id/blocks', { schema: schemas.blocks }, async (request) =>
+    whole(await listBlocks(app.db, await ownGarageId(app.db, request), app.clock.now())),
+  );
+  app.post('/garages/:id/blocks', { schema: schemas.block }, async (request, reply) => {
+    const add = (tx, garageId) => addBlock(tx, garageId, request.body, app.clock.now());
+    return reply.code(201).send(await changeBlocks(request, add));
+  });
+  app.delete(
+    '/garages/:id/blocks/:blockId',
+    { schema: schemas.unblock },
+    async (request, reply) => {
+      await changeBlocks(request, (tx, garageId) =>
+        removeBlock(tx, garageId, request.params.blockId),
+      );
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,43 @@
+// Bookings as a kind of job: see ../jobs/serveJobs.js.
+import { MAX_OPEN_BOOKINGS } from '../../../domain/bookings/fields.js';
+import { closePending } from '../../../domain/bookings/quotes.js';
+import { bookingStatuses, moveObstacle } from '../../../domain/bookings/statuses.js';
+import { choice } from '../../../domain/fields.js';
+import { inView, VIEWS } from './dashboard.js';
+import { mechanicsOf, mechanicStaff, ownerWorksAtGarage } from './staff.js';
+import { tellOfMove } from './tell.js';
+
+async function describe(db, views, now) {
+  const mechanics = await mechanicsOf(db, views);
+  return views.map((booking) => {
+    const quotes = JSON.parse(booking.quotes);
+    return {
+      ...booking,
+      quotes: booking.endedAt ? closePending(quotes, 'withdrawn') : quotes,
+      mechanic: mechanics.get(booking.mechanicId) ?? null,
+      moves: booking.moves.filter((status) => !moveObstacle(booking, status, now)),
+      ownBusiness: Boolean(booking.ownBusiness),
+    };
+  });
+}
+
+export const bookingKind = (app) => ({
+  type: 'booking',
+  table: 'bookings',
+  role: 'garage',
+  providerColumn: 'garageId',
+  statuses: bookingStatuses,
+  abandonedStatus: () => 'cancelled',
+  maxOpen: MAX_OPEN_BOOKINGS,
+  openOrder: 'slotStart',
+  personalColumns: ['notes', 'cancelAskReason'],
+  reviewedAt: 'completed',
+  staff: mechanicStaff,
+  isOwnBusiness: async (db, job) => Boolean(job.ownBusiness) || ownerWorksAtGarage(db, job),
+  moved: (tx, job, before, by) => tellOfMove(app, tx, job, before, by),
+  describe: (db, views) => describe(db, views, app.clock.now()),
+  listFilter: {
+    shape: { view: choice(VIEWS).optional() },
+    where: (eb, { view }) => inView(eb, view, app.clock.now()),
+  },
+});
