@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { choice, flag, id, latitude, longitude, optional, text } from '../fields.js';
+import { statusTable } from '../statusTable.js';
+import { HOUR, SECOND } from '../time.js';
+
+export const INCIDENT_TYPES = ['breakdown', 'accident', 'flat_tyre', 'fuel', 'other'];
+export const DEFAULT_INCIDENT = 'other';
+
+export const COUNTDOWN_SECONDS = 5;
+export const PING_EVERY = 10 * SECOND;
+export const PING_KEPT_FOR = HOUR;
+export const UNASSIGNED_KEPT_FOR = HOUR;
+
+export const USUAL_STATUSES = ['searching', 'assigned', 'en_route', 'on_site', 'resolved'];
+
+// Only an accepted offer makes a request `assigned`. A responder who drops out sends it back.
+const exits = { cancelled: ['owner'], searching: ['provider'] };
+export const emergencyStatuses = statusTable({
+  searching: { assigned: ['system'], unassigned: ['system'], cancelled: ['owner'] },
+  unassigned: { searching: ['owner'], cancelled: ['owner'] },
+  assigned: { en_route: ['provider'], ...exits },
+  en_route: { on_site: ['provider'], ...exits },
+  on_site: { resolved: ['provider', 'owner'], ...exits },
+});
+
+export const hasPosition = ({ lat, lng }) => lat != null && lng != null;
+
+const maybePosition = { lat: optional(latitude), lng: optional(longitude) };
+
+function requirePosition(body, context) {
+  for (const name of ['lat', 'lng'].filter((part) => body[part] == null)) {
+    context.addIssue({ code: 'custom', path: [name], message: 'required' });
+  }
+}
+
+const hasHalfPosition = ({ lat, lng }) => (lat == null) !== (lng == null);
+
+export const landmarkForm = z.object({ landmark: text(200) });
+
+export const newEmergency = z
+  .object({
+    id: id.optional(),
+    vehicleId: optional(id),
+    type: choice(INCIDENT_TYPES).default(DEFAULT_INCIDENT),
+    ...maybePosition,
+    landmark: optional(landmarkForm.shape.landmark),
+  })
+  .superRefine((body, context) => {
+    if (hasHalfPosition(body)) requirePosition(body, context);
+    else if (!hasPosition(body) && !body.landmark) {
+      context.addIssue({ code: 'custom', path: ['landmark'], message: 'required' });
+    }
+  });
+
+export const emergencyMove = z.object({ status: choice(emergencyStatuses.statuses) });
+
+export const position = z.object({ lat: latitude, lng: longitude });
+
+/** A position with no `onDuty` only keeps a responder who is on duty fresh. */
+export const dutyChange = z
+  .object({ onDuty: flag.optional(), ...maybePosition })
+  .superRefine((body, context) => body.onDuty !== false && requirePosition(body, context));

@@ -1,0 +1,56 @@
+import fp from 'fastify-plugin';
+import { emergencyStatuses, PING_KEPT_FOR } from '../../../domain/emergencies/emergency.js';
+import { later, MINUTE } from '../../../domain/time.js';
+import { serveJobs } from '../jobs/serveJobs.js';
+import { createDuty } from './duty.js';
+import { afterMove } from './moved.js';
+import { createOffers } from './offers.js';
+import { deletePings, dueEmergencies, pingsOfUser } from './queries.js';
+import { createRequests } from './requests.js';
+import { addRoutes } from './routes.js';
+import { describeEmergencies } from './views.js';
+
+async function emergencies(app) {
+  const jobs = serveJobs(app, {
+    type: 'emergency',
+    table: 'emergencies',
+    role: 'responder',
+    providerColumn: 'responderId',
+    statuses: emergencyStatuses,
+    abandonedStatus: (job, party) => (party === 'owner' ? 'cancelled' : undefined),
+    personalColumns: ['lat', 'lng', 'landmark', 'placeName'],
+    reviewedAt: 'resolved',
+    moved: (...move) => afterMove(app, ...move),
+    describe: describeEmergencies,
+  });
+  const offers = createOffers(app, jobs);
+  const requests = createRequests(app, jobs, offers);
+  const duty = createDuty(app, jobs);
+  addRoutes(app, { jobs, requests, offers, duty });
+
+  // Unlike other jobs, a request cannot wait while its responder's profile is checked again.
+  app.providers.onChange(async (tx, provider) => {
+    if (provider.role !== 'responder' || provider.verification === 'approved') return;
+    await duty.standDown(tx, provider, 'provider_gone');
+  });
+
+  // Side by side, so that a slow Valhalla delays each search once.
+  app.timedWork.add('emergency offers', async (now) => {
+    await Promise.all((await dueEmergencies(app.db, now)).map(({ id }) => offers.advance(id)));
+  });
+
+  const clearPings = (now) =>
+    deletePings(app.db, (eb) => eb('at', '<=', later(now, -PING_KEPT_FOR)));
+  app.timedWork.add('clearing pings', clearPings, { everyMs: MINUTE });
+  app.accountData.register('locationPings', {
+    collect: pingsOfUser,
+    erase: (tx, userId) => deletePings(tx, (eb) => eb('userId', '=', userId)),
+  });
+
+  if (app.config.demo) {
+    const { scriptResponder } = await import('../../demo/scriptedResponder.js');
+    scriptResponder(app, { jobs, requests, duty });
+  }
+}
+
+export default fp(emergencies, { name: 'emergencies', dependencies: ['providers', 'reviews'] });

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import {
+  dutyChange,
+  emergencyMove,
+  newEmergency,
+  position,
+} from '../../../domain/emergencies/emergency.js';
+import { id } from '../../../domain/fields.js';
+import { notFound } from '../../../domain/refusal.js';
+
+const aboutOne = (summary, body) => ({
+  schema: { summary, params: z.object({ id }), ...(body && { body }) },
+});
+const aboutRequest = z.object({ requestId: id });
+
+/** Each socket message has a route too, for when the socket is down. */
+export function addRoutes(app, { jobs, requests, offers, duty }) {
+  const ask = { summary: 'Ask for help, from a position or a landmark', body: newEmergency };
+  app.post('/emergencies', { schema: ask }, async ({ userId, body }, reply) =>
+    reply.code(201).send(await jobs.load(userId, await requests.create(userId, body))),
+  );
+
+  const move = aboutOne('Move a request; `assigned` accepts its offer', emergencyMove);
+  app.patch('/emergencies/:id', move, async ({ userId, params, body }) => {
+    await requests.move(userId, params.id, body.status);
+    // A responder who has dropped out may no longer see it.
+    return jobs.load(userId, params.id).catch((error) => {
+      if (error.reason !== notFound().reason) throw error;
+      return { id: params.id, status: body.status };
+    });
+  });
+  app.sockets.onMessage('offer.accept', aboutRequest, ({ requestId }, { userId }) =>
+    offers.accept(userId, requestId),
+  );
+
+  const decline = aboutOne('Decline the offer of a request');
+  app.post('/emergencies/:id/decline', decline, async ({ userId, params }, reply) => {
+    await offers.decline(userId, params.id);
+    return reply.code(204).send();
+  });
+  app.sockets.onMessage('offer.decline', aboutRequest, ({ requestId }, { userId }) =>
+    offers.decline(userId, requestId),
+  );
+
+  const ping = aboutOne('Share my position with the other party', position);
+  app.post('/emergencies/:id/pings', ping, async ({ userId, params, body }, reply) => {
+    await requests.ping(userId, { requestId: params.id, ...body });
+    return reply.code(204).send();
+  });
+  app.sockets.onMessage('location.ping', aboutRequest.merge(position), (reading, { userId }) =>
+    requests.ping(userId, reading),
+  );
+
+  const mine = { summary: 'Whether I am on duty, with my offer or request' };
+  app.get('/responder', { schema: mine }, ({ userId }) => duty.load(userId));
+  const change = { summary: 'Go on or off duty, or refresh my position', body: dutyChange };
+  app.patch('/responder', { schema: change }, async ({ userId, body }) => {
+    await duty.change(userId, body);
+    return duty.load(userId);
+  });
+}
