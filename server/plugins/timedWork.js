@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import fp from 'fastify-plugin';
 import { SECOND } from '../../domain/time.js';
@@ -10,6 +11,8 @@ export default fp(async (app) => {
   const tasks = [];
   const closing = new AbortController();
   const { signal } = closing;
+  // Each task sleeps on this signal, and Node warns of a leak from the eleventh.
+  setMaxListeners(0, signal);
 
   async function drain(task) {
     // Requests are answered between batches.
