@@ -1,26 +1,64 @@
-// The operator's commands. They read the same settings as the server, and may run beside it.
+#!/usr/bin/env node
+// The installed command: the server, and the operator's tasks, which read the same settings.
 import { readFile } from 'node:fs/promises';
 import { program } from 'commander';
-import { Refusal } from '../domain/refusal.js';
 import { buildApp } from './buildApp.js';
-import { ConfigError, readConfig } from './config.js';
+import { readConfig } from './config.js';
 import { importPlaces } from './features/places/importPlaces.js';
-import { PlacesFileError } from './features/places/readPlacesCsv.js';
 import { addAdmin } from './features/providers/addAdmin.js';
-import { textsIn } from './texts.js';
+import { backUp } from './operations/backUp.js';
+import { explain } from './operations/explain.js';
+import { moveToPostgres } from './operations/moveToPostgres.js';
+import { progressOn } from './operations/progress.js';
+import { restore } from './operations/restore.js';
+import { checkStoredData, whereDataIs } from './operations/storedData.js';
+import { serve } from './serve.js';
+import { version } from './version.js';
 
 const MAX_PROBLEMS_SHOWN = 20;
+const progress = progressOn(process.stderr);
+const config = () => readConfig(process.env);
 
 async function withApp(task) {
-  const app = await buildApp(readConfig(process.env));
+  console.log(await checkStoredData(config()));
+  const app = await buildApp(config());
   return task(app).finally(() => app.close());
 }
 
-program.name('node server/cli.js');
+function reportProblems(lines) {
+  for (const line of lines.slice(0, MAX_PROBLEMS_SHOWN)) console.error(line);
+  if (lines.length > MAX_PROBLEMS_SHOWN) console.error(`${lines.length} in all.`);
+  if (lines.length > 0) process.exitCode = 1;
+}
 
 program
-  .command('add-admin')
-  .description('let someone verify providers')
+  .name('gari-langu')
+  .description('The Gari Langu server. With no command, it serves the API and the web app.')
+  .version(version)
+  .option('--demo', 'serve sample data from memory; the sign-in code is 123456')
+  .helpCommand(true)
+  .allowExcessArguments()
+  .action((options, { args: [word] }) =>
+    word ? program.error(`Unknown command "${word}". See --help.`) : serve(options),
+  )
+  .addHelpText(
+    'after',
+    `
+Settings are environment variables. docs/operating.md has them all.
+  PORT, HOST    where to listen (3000, 127.0.0.1)
+  DATA_DIR      stored files and the SQLite database (./data)
+  DATABASE_URL  a PostgreSQL database to use instead of SQLite`,
+  );
+
+function task(name, description) {
+  return program
+    .command(name)
+    .description(description)
+    .allowExcessArguments(false)
+    .hook('preAction', () => program.opts().demo && program.error(`${name} has no --demo.`));
+}
+
+task('add-admin', 'let someone verify providers')
   .argument('<contact...>', 'their phone number or e-mail')
   .action(async (words) => {
     const { user, isNew } = await withApp((app) => addAdmin(app, words.join(' ')));
@@ -28,9 +66,7 @@ program
     console.log(`${user.phone ?? user.email} (${account}) is now an admin.`);
   });
 
-program
-  .command('import-places')
-  .description('add places that owners can search from')
+task('import-places', 'add places that owners can search from')
   .argument(
     '<csv>',
     'a file with name, lat and lng, and optionally kind, district, region, population',
@@ -38,20 +74,37 @@ program
   .action(async (file) => {
     const bytes = await readFile(file);
     const { added, known, problems } = await withApp((app) => importPlaces(app, bytes));
-    for (const { line, problem } of problems.slice(0, MAX_PROBLEMS_SHOWN)) {
-      console.error(`Line ${line}: ${problem}`);
-    }
+    reportProblems(problems.map(({ line, problem }) => `Line ${line}: ${problem}`));
     console.log(`Added ${added} places; ${known} were there already; skipped ${problems.length}.`);
-    if (problems.length > 0) process.exitCode = 1;
   });
 
-function explain(error) {
-  if (error instanceof Refusal) return textsIn('en')(`errors.${error.reason}`);
-  const isExpected = error instanceof ConfigError || error instanceof PlacesFileError;
-  return isExpected || error.syscall ? error.message : error;
-}
+task('backup', 'copy the database and the files, also while serving')
+  .argument('<folder>', 'a new folder for the backup')
+  .action(async (target) => {
+    console.log(`Backing up ${whereDataIs(config())}.`);
+    const { folder, accounts, files, lost } = await backUp(config(), target, { progress });
+    reportProblems(lost.map((file) => `Missing from DATA_DIR, and so from the backup: ${file}`));
+    console.log(`The backup is in ${folder} (accounts: ${accounts}, files: ${files}).`);
+  });
+
+task('restore', 'put a backup into an empty DATA_DIR, and an empty DATABASE_URL if set')
+  .argument('<folder>', 'a backup')
+  .option('--exact', 'keep sign-ins and unsent messages: nothing was served after this backup')
+  .action(async (source, { exact }) => {
+    const { createdAt, accounts, files } = await restore(config(), source, { exact, progress });
+    console.log(`Restored the backup of ${createdAt} (accounts: ${accounts}, files: ${files}).`);
+    console.log(`Data: ${whereDataIs(config())}.${exact ? '' : ' Everyone must sign in again.'}`);
+  });
+
+task('move-to-postgres', "copy DATA_DIR's SQLite database into the empty DATABASE_URL").action(
+  async () => {
+    const { rows, keptAs } = await moveToPostgres(config(), { progress });
+    console.log(`Moved ${rows} rows. Data: ${whereDataIs(config())}.`);
+    console.log(`Start the server with these same settings. The old database is now ${keptAs}.`);
+  },
+);
 
 await program.parseAsync().catch((error) => {
   console.error(explain(error));
-  process.exitCode = 1;
+  process.exit(1);
 });

@@ -1,9 +1,9 @@
-import { ConfigError } from './config.js';
+import { explain } from './operations/explain.js';
 import { serve } from './serve.js';
 
 try {
   await serve({ demo: process.argv.includes('--demo') });
 } catch (error) {
-  console.error(error instanceof ConfigError ? error.message : error);
+  console.error(explain(error));
   process.exit(1);
 }

@@ -10,26 +10,37 @@ const MIGRATIONS = new URL('../migrations/', import.meta.url);
 export const sqliteFileIn = (dataDir) => path.join(dataDir, 'database.sqlite');
 
 async function dialectFor({ demo, databaseUrl, dataDir }) {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   if (databaseUrl) return (await import('./postgres.js')).postgresDialect(databaseUrl);
   return sqliteDialect(demo ? ':memory:' : sqliteFileIn(dataDir));
 }
 
-async function getMigrations() {
-  const files = await readdir(MIGRATIONS);
-  const load = async (file) => [path.parse(file).name, await import(new URL(file, MIGRATIONS))];
-  return Object.fromEntries(await Promise.all(files.map(load)));
+/** The configured database as it is, whichever version made it. */
+export const connect = async (config) => new Kysely({ dialect: await dialectFor(config) });
+
+/** Runs `work(db)` on that, and closes it. */
+export async function withConnection(config, work) {
+  const db = await connect(config);
+  try {
+    return await work(db);
+  } finally {
+    await db.destroy();
+  }
 }
 
-async function migrate(db, dialect) {
-  const provider = {
-    async getMigrations() {
-      const migrations = Object.entries(await getMigrations());
-      const withDialect = ([name, { up }]) => [name, { up: (tx) => up(tx, { dialect }) }];
-      return Object.fromEntries(migrations.map(withDialect));
-    },
-  };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+export const migrationNames = async () =>
+  (await readdir(MIGRATIONS)).map((file) => path.parse(file).name).sort();
+
+/** Runs the migrations that `db` lacks: all of them, or those among `names`. */
+export async function migrate(db, dialect, { names, disableTransactions } = {}) {
+  async function load(name) {
+    const { up } = await import(new URL(`${name}.js`, MIGRATIONS));
+    return [name, { up: (tx) => up(tx, { dialect }) }];
+  }
+  const migrations = Object.fromEntries(
+    await Promise.all((names ?? (await migrationNames())).map(load)),
+  );
+  const provider = { getMigrations: async () => migrations };
+  const { error } = await new Migrator({ db, provider, disableTransactions }).migrateToLatest();
   if (/previously executed migration .* is missing/.test(error?.message)) {
     throw new ConfigError('The database was made by a newer version. Upgrade the server.');
   }
@@ -38,7 +49,8 @@ async function migrate(db, dialect) {
 
 /** The configured database, brought up to date. */
 export async function openDatabase(config) {
-  const db = new Kysely({ dialect: await dialectFor(config) });
+  mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
+  const db = await connect(config);
   try {
     await migrate(db, config.databaseUrl ? 'postgres' : 'sqlite');
   } catch (error) {

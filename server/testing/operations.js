@@ -1,0 +1,46 @@
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { withConnection } from '../database/open.js';
+import { filesFolderIn } from '../features/files/fileStore.js';
+import { sha256Of } from '../operations/disk.js';
+import { listTables } from '../operations/tables.js';
+import { createTestDatabase } from './database.js';
+
+/** A path where nothing is yet, inside a folder that goes when the node:test context `t` ends. */
+export async function freePath(t) {
+  const folder = await mkdtemp(path.join(tmpdir(), 'gari-langu-test-'));
+  t.after(() => rm(folder, { recursive: true, force: true }));
+  return path.join(folder, 'Nakala ya Ñ (2)');
+}
+
+/** `{ dataDir, databaseUrl }` with nothing in them, on the database that the tests run on. */
+export async function emptyPlace(t) {
+  const database = await createTestDatabase();
+  t.after(() => database?.drop());
+  return { dataDir: await freePath(t), databaseUrl: database?.url };
+}
+
+/** Restarts a test server on other data, at the same address. */
+export function switchTo(server, place) {
+  Object.assign(server.config, place);
+  return server.restart();
+}
+
+/** Every row of every table and the checksum of every file, alike on both databases. */
+export async function contentsOf(place) {
+  const tables = {};
+  await withConnection(place, async (db) => {
+    for (const table of await listTables(db, place)) {
+      if (table.startsWith('kysely_')) continue;
+      const rows = await db.selectFrom(table).selectAll().execute();
+      tables[table] = rows.map((row) => JSON.stringify(row)).sort();
+    }
+  });
+  const files = {};
+  const folder = filesFolderIn(place.dataDir);
+  for (const name of await readdir(folder, { recursive: true })) {
+    if (name.includes(path.sep)) files[name] = await sha256Of(path.join(folder, name));
+  }
+  return { tables, files };
+}
