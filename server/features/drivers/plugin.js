@@ -1,0 +1,66 @@
+import fp from 'fastify-plugin';
+import { z } from 'zod';
+import { driverProfileFields } from '../../../domain/drivers/profile.js';
+import { id } from '../../../domain/fields.js';
+import { notFound } from '../../../domain/refusal.js';
+import { MINUTE } from '../../../domain/time.js';
+import { nearbyQuery } from '../providers/nearest.js';
+import { assertApproved, lockOwnProvider } from '../providers/queries.js';
+import { followLicence, tellOfLicences } from './licenceNotices.js';
+import * as queries from './queries.js';
+
+const params = z.object({ id });
+const hasBothOrNeither = ({ lat, lng }) => (lat === undefined) === (lng === undefined);
+const schemas = {
+  list: {
+    summary: 'Drivers for hire, nearest first if a position is given',
+    querystring: nearbyQuery.partial({ lat: true, lng: true }).refine(hasBothOrNeither, 'not_valid'),
+  },
+  profile: { summary: 'A driver for hire, or my own profile', params },
+  publish: { summary: 'Publish or change my driver profile', params, body: driverProfileFields },
+};
+
+async function drivers(app) {
+  const { db } = app;
+
+  async function publish(tx, { userId, params: { id: driverId }, body }) {
+    const provider = await lockOwnProvider(tx, userId, driverId);
+    if (provider.role !== 'driver') throw notFound();
+    assertApproved(provider);
+    await queries.updateDriver(tx, driverId, { ...body, languages: body.languages.join(' ') });
+    app.events.publish(tx, [userId], 'driver.updated', { id: driverId });
+    return queries.describeDriver(await queries.findOwnDriver(tx, userId));
+  }
+
+  app.get('/drivers', { schema: schemas.list }, ({ query }) =>
+    queries.listDrivers(db, query, app.clock.now()),
+  );
+  app.get('/drivers/:id', { schema: schemas.profile }, async (request) => {
+    const own = await queries.findOwnDriver(db, request.userId);
+    const isOwn = own?.id === request.params.id;
+    const row = isOwn ? own : await queries.findListedDriver(db, request.params.id, app.clock.now());
+    return queries.describeDriver(row);
+  });
+  app.patch('/drivers/:id', { schema: schemas.publish }, (request) =>
+    app.transaction((tx) => publish(tx, request)),
+  );
+
+  app.providers.onChange(async (tx, provider, before) => {
+    if (provider.role !== 'driver') return;
+    if (!before) await tx.insertInto('drivers').values({ driverId: provider.id }).execute();
+    await followLicence(app, tx, provider);
+  });
+  app.timedWork.add('telling of licences', (now) => tellOfLicences(app, now), { everyMs: MINUTE });
+  app.accountData.register('driver', {
+    async collect(source, userId) {
+      const own = await queries.findOwnDriver(source, userId);
+      return own ? queries.describeDriver(own) : null;
+    },
+    async erase(tx, userId) {
+      const own = await queries.findOwnDriver(tx, userId);
+      if (own) await queries.eraseDriver(tx, own.id);
+    },
+  });
+}
+
+export default fp(drivers, { name: 'drivers', dependencies: ['providers', 'notices'] });

@@ -1,0 +1,17 @@
+import { SECRET } from '../../testing/accessWorld.js';
+import { addDriver } from '../drivers/samples.js';
+import { sampleHire } from './samples.js';
+
+export default async ({ server, owner, vehicle }) => {
+  const driver = await addDriver(server.app, await server.signUp());
+  const body = sampleHire(server.app, driver, vehicle, { pickup: SECRET });
+  const url = `/hires/${(await owner.create('/hires', body)).id}`;
+  return [
+    { route: 'GET /hires', stranger: 200 },
+    { route: 'GET /hires', url: '/hires?as=driver', stranger: 403 },
+    { route: 'GET /hires/:id', url, stranger: 404 },
+    { route: 'POST /hires', body, stranger: 404 },
+    { route: 'PATCH /hires/:id', url, body: { status: 'cancelled' }, stranger: 404 },
+    { route: 'PATCH /hires/:id', url, body: { sharePapers: true }, stranger: 404 },
+  ];
+};
