@@ -20,6 +20,18 @@ export function audienceOf(resource, record, { parentRow, previousRow } = {}) {
   return wasForDrivers ? AUDIENCE.withdrawn : AUDIENCE.owner;
 }
 
+/** Of the service history, drivers learn the latest reading and its date, so that odometers agree. */
+export const readingForDrivers = ({ vehicleId, date, odometerKm, createdAt }) => ({
+  id: vehicleId,
+  vehicleId,
+  date,
+  odometerKm,
+  createdAt,
+});
+
+export const concernsDrivers = ({ resource, audience }) =>
+  audience !== AUDIENCE.owner || resource === 'service-records';
+
 /** The grants in force, each joined to its vehicle. A deleted vehicle is its owner's alone. */
 export const currentGrants = (db, now) =>
   db

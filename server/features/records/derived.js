@@ -2,10 +2,16 @@
 import { currentOdometerKm } from '../../../domain/records/odometer.js';
 import { remindersOf } from '../../../domain/records/reminders.js';
 import { loadVehicleRecords, ODOMETER_SOURCES, REMINDER_SOURCES } from './queries.js';
+import { latestServiceReading } from './serviceReading.js';
 
 /** `vehicles` are rows from access.js. */
 export async function describeVehicles(db, vehicles) {
   const records = await loadVehicleRecords(db, vehicles, ODOMETER_SOURCES);
+  const driven = new Set(vehicles.filter(({ isOwner }) => !isOwner).map(({ id }) => id));
+  for (const { vehicle, odometerReadings } of records) {
+    const reading = driven.has(vehicle.id) && (await latestServiceReading(db, vehicle.id));
+    if (reading) odometerReadings.push(reading);
+  }
   return records.map((record) => ({ ...record.vehicle, odometerKm: currentOdometerKm(record) }));
 }
 

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { decodeCursor, encodeCursor } from '../../database/paging.js';
 import { precompiled } from '../../database/precompiled.js';
 import { AUDIENCE, currentGrants } from './access.js';
+import { changedServiceReadings } from './serviceReading.js';
 
 const PAGE_SIZE = 500;
 const positions = z.record(z.number().int().min(0).max(Number.MAX_SAFE_INTEGER));
@@ -87,6 +88,9 @@ export async function pull(app, viewer, seen) {
     const rows = hasNews ? await readStream(app.db, stream, after, room) : [];
     changes.push(...rows.map((row) => changeJson(row, stream)));
     reached[stream.key] = rows.length < room ? stream.latest : (rows.at(-1)?.version ?? after);
+    if (stream.shared && hasNews) {
+      changes.push(...(await changedServiceReadings(app.db, stream, after, reached[stream.key])));
+    }
   }
   const hasSameStreams =
     Object.keys(seen).length === streams.length && streams.every(({ key }) => key in seen);

@@ -4,7 +4,7 @@ import { Refusal } from '../../../domain/refusal.js';
 import { inChunks } from '../../database/portable.js';
 import { precompiled } from '../../database/precompiled.js';
 import { fileIdOf } from '../files/files.js';
-import { AUDIENCE, audienceOf, currentGrants } from './access.js';
+import { audienceOf, concernsDrivers, currentGrants } from './access.js';
 import { sortKeyOf } from './listRecords.js';
 
 const MAX_RECORDS_PER_ACCOUNT = 200_000;
@@ -89,9 +89,9 @@ export async function withRowWriter(app, tx, work) {
       const numbered = chunk.map((row) => ({ ...row, ownerId, version: ++owner.recordVersion }));
       await (numbered.length === 1 ? upsertOne(tx, numbered[0]) : upsert(tx, numbered).execute());
     }
-    for (const { vehicleId, audience } of rows) {
-      changedVehicleIds.add(vehicleId);
-      if (audience !== AUDIENCE.owner) sharedVehicleIds.add(vehicleId);
+    for (const row of rows) {
+      changedVehicleIds.add(row.vehicleId);
+      if (concernsDrivers(row)) sharedVehicleIds.add(row.vehicleId);
     }
   }
 
