@@ -14,7 +14,9 @@ const hasBothOrNeither = ({ lat, lng }) => (lat === undefined) === (lng === unde
 const schemas = {
   list: {
     summary: 'Drivers for hire, nearest first if a position is given',
-    querystring: nearbyQuery.partial({ lat: true, lng: true }).refine(hasBothOrNeither, 'not_valid'),
+    querystring: nearbyQuery
+      .partial({ lat: true, lng: true })
+      .refine(hasBothOrNeither, 'not_valid'),
   },
   profile: { summary: 'A driver for hire, or my own profile', params },
   publish: { summary: 'Publish or change my driver profile', params, body: driverProfileFields },
@@ -38,7 +40,9 @@ async function drivers(app) {
   app.get('/drivers/:id', { schema: schemas.profile }, async (request) => {
     const own = await queries.findOwnDriver(db, request.userId);
     const isOwn = own?.id === request.params.id;
-    const row = isOwn ? own : await queries.findListedDriver(db, request.params.id, app.clock.now());
+    const row = isOwn
+      ? own
+      : await queries.findListedDriver(db, request.params.id, app.clock.now());
     return queries.describeDriver(row);
   });
   app.patch('/drivers/:id', { schema: schemas.publish }, (request) =>

@@ -42,7 +42,7 @@ const describe = ({ contactPhone, dueAt, ...hire }) => ({
 
 function abandonedStatus({ status }, party) {
   // The driver has worked, and can still record the payment.
-  if (status === 'active') return 'completed';
+  if (status === 'active' && party === 'owner') return 'completed';
   return status === 'requested' && party === 'provider' ? 'declined' : 'cancelled';
 }
 

@@ -5,7 +5,7 @@ function announce(app, tx, { vehicleId, userId }, ownerId) {
   app.events.publish(tx, [userId, ownerId], 'access.changed', { vehicleId });
 }
 
-/** `grant` is `{ id, vehicleId, userId, until }`. Repeating it, or a vehicle gone for good, does nothing. */
+/** `grant` is `{ id, vehicleId, userId, until?, contact? }`. A repeat, or a purged vehicle, adds none. */
 export async function addGrant(app, tx, grant) {
   // The newcomer is told of any paper that is already due.
   const vehicle = await tx

@@ -1,0 +1,81 @@
+// A vehicle is shared by an invitation of the kind `vehicle`, or by a hire.
+import fp from 'fastify-plugin';
+import { z } from 'zod';
+import { id } from '../../../domain/fields.js';
+import { conflict, notFound } from '../../../domain/refusal.js';
+import { lockRow } from '../../database/portable.js';
+import { requireOwnVehicle, requireVehicle } from '../records/access.js';
+import { loadUser } from '../sessions/users.js';
+import { addGrant, endGrants } from './grants.js';
+import { collectShares, peopleWithAccess } from './people.js';
+
+const MAX_PEOPLE = 20;
+
+const params = z.object({ id });
+const schemas = {
+  list: { summary: 'Who has access to my vehicle; for a shared one, only my own access', params },
+  end: {
+    summary: "End a person's access to my vehicle, or leave a vehicle that is shared with me",
+    params: params.extend({ userId: id }),
+  },
+};
+
+async function sharing(app) {
+  const viewerOf = ({ userId }) => ({ userId, now: app.clock.now() });
+
+  app.invitations.register('vehicle', {
+    async open(tx, { userId, subjectId }) {
+      const { plate } = await requireOwnVehicle(tx, viewerOf({ userId }), subjectId);
+      await lockRow(tx, 'vehicles', subjectId);
+      const people = await peopleWithAccess(tx, app.clock.now(), subjectId);
+      if (people.length >= MAX_PEOPLE)
+        throw conflict('shares_full', { params: { max: MAX_PEOPLE } });
+      return { plate };
+    },
+    async accept(tx, { id: shareId, subjectId: vehicleId, inviterId, phone, email }, userId) {
+      // The contact may have become the owner's own since the invitation.
+      if (userId === inviterId) throw conflict('invitation_gone');
+      await endGrants(app, tx, { vehicleId, userId, until: null }, inviterId);
+      await addGrant(app, tx, { id: shareId, vehicleId, userId, contact: phone ?? email });
+    },
+    linkOf: ({ subjectId }) => `sharing/${subjectId}`,
+  });
+
+  app.get('/vehicles/:id/access', { schema: schemas.list }, async (request) => {
+    const viewer = viewerOf(request);
+    const vehicle = await requireVehicle(app.db, viewer, request.params.id);
+    const people = await peopleWithAccess(app.db, viewer.now, vehicle.id);
+    return {
+      items: people.filter(({ userId }) => vehicle.isOwner || userId === viewer.userId),
+      nextCursor: null,
+      ownerName: (await loadUser(app.db, vehicle.ownerId)).displayName,
+    };
+  });
+
+  async function endAccess(tx, viewer, { id: vehicleId, userId }) {
+    const { isOwner, ownerId, plate } = await requireVehicle(tx, viewer, vehicleId);
+    if (!isOwner && userId !== viewer.userId) throw notFound();
+    const people = await peopleWithAccess(tx, viewer.now, vehicleId);
+    const person = people.find((one) => one.userId === userId);
+    await app.hires.withholdPapers(tx, { ownerId, vehicleId, userId });
+    await endGrants(app, tx, { vehicleId, userId }, ownerId);
+    if (!person) return;
+    const notice = isOwner
+      ? { userId, type: 'accessEnded', params: { plate } }
+      : { userId: ownerId, type: 'shareLeft', params: { plate, name: person.displayName } };
+    await app.notices.send(tx, [{ ...notice, key: `access:${vehicleId}:${userId}:${viewer.now}` }]);
+  }
+
+  app.delete('/vehicles/:id/access/:userId', { schema: schemas.end }, async (request, reply) => {
+    await app.transaction((tx) => endAccess(tx, viewerOf(request), request.params));
+    return reply.code(204).send();
+  });
+
+  // The grants themselves go with the vehicle record.
+  app.accountData.register('sharing', {
+    collect: (db, userId) => collectShares(db, app.clock.now(), userId),
+    erase: async () => {},
+  });
+}
+
+export default fp(sharing, { name: 'sharing', dependencies: ['invitations', 'hires'] });

@@ -1,0 +1,5 @@
+import { inviteAndAccept } from '../invitations/samples.js';
+
+/** For tests and the demo: `driver` accepts `owner`'s invitation to a vehicle. */
+export const shareVehicle = (owner, driver, { id }) =>
+  inviteAndAccept(owner, driver, { kind: 'vehicle', subjectId: id });
