@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { accountPrefix } from '../store/accountKeys.js';
+import { valueKey } from '../store/accountKeys.js';
 import { queryClient } from '../store/queryClient';
 import { useAccountId } from '../store/session';
 import { ApiError } from '../utils/ApiError.js';
@@ -11,7 +11,7 @@ import { storage } from '../utils/storage';
  */
 export function useAccountValue(name, initialValue = null) {
   const accountId = useAccountId();
-  const key = `${accountPrefix(accountId)}value/${name}`;
+  const key = valueKey(accountId, name);
   const query = { queryKey: [key], queryFn: () => storage.get(key), staleTime: Infinity };
   const { data, isFetched } = useQuery({ ...query, enabled: Boolean(accountId) });
 

@@ -21,7 +21,10 @@ const theme = {
 // Without the flex, a browser grows the page instead of scrolling the screen.
 const screenOptions = { headerShown: false, cardStyle: { flex: 1 } };
 
-const overlayComponents = overlays.map(({ overlay }) => lazyComponent(overlay, { silent: true }));
+const overlayComponents = overlays.map(({ overlay, role }) => ({
+  role,
+  Overlay: lazyComponent(overlay, { silent: true }),
+}));
 
 function stageOf({ status, user }) {
   if (status !== 'signedIn') return 'signedOut';
@@ -50,6 +53,7 @@ export function RootNavigator({ onReady }) {
   const stage = useSession(stageOf);
   const accountId = useSession((session) => session.user?.id);
   const activeRole = useSession((session) => session.activeRole);
+  const heldRoles = useSession((session) => session.user?.roles);
   const [ready, setReady] = useState(false);
   const signedIn = stage === 'signedIn';
   const stackScreens = screens.filter(({ tab, when = 'signedIn' }) => !tab && when === stage);
@@ -98,7 +102,10 @@ export function RootNavigator({ onReady }) {
         </Stack.Navigator>
         {signedIn &&
           ready &&
-          overlayComponents.map((Overlay, index) => <Overlay key={`${accountId}/${index}`} />)}
+          overlayComponents.map(
+            ({ role, Overlay }, index) =>
+              (!role || heldRoles?.includes(role)) && <Overlay key={`${accountId}/${index}`} />,
+          )}
       </AppFrame>
     </NavigationContainer>
   );

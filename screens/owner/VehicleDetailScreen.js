@@ -33,6 +33,7 @@ export default function VehicleDetailScreen({ standing, children }) {
           label: t('vehicles.updateOdometer'),
           onPress: () => setUpdating(true),
         },
+        link('people-outline', t('sharing.title'), 'VehicleSharing'),
         isOwner && link('create-outline', t('vehicles.edit'), 'VehicleForm'),
       ]}
     >

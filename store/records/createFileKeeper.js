@@ -22,8 +22,9 @@ function paperUrls(vehicleRecords, today) {
   return ranks.flat().filter((url) => !isQueuedUrl(url));
 }
 
-function namesInUse(vehicleRecords, edits) {
+function namesInUse(vehicleRecords, edits, ownPapers) {
   const urls = [
+    ...ownPapers.flatMap(urlsOf),
     ...vehicleRecords.flatMap(({ documents, documentPages, receipts }) =>
       [...documents, ...documentPages, ...receipts].flatMap(urlsOf),
     ),
@@ -78,8 +79,8 @@ export function createFileKeeper({ accountId, files, transport, withLock, now, i
     return pass;
   }
 
-  async function clearUnused(vehicleRecords, edits, { queueIsWhole }) {
-    inUse = namesInUse(vehicleRecords, edits);
+  async function clearUnused(vehicleRecords, edits, { queueIsWhole, ownPapers }) {
+    inUse = namesInUse(vehicleRecords, edits, ownPapers);
     inUse.forEach((name) => visitors.delete(name));
     for (const name of await files.names()) {
       // A fresh file may belong to an edit that another tab is about to write.

@@ -1,5 +1,5 @@
 import { ApiError } from '../../utils/ApiError.js';
-import { accountLock } from '../accountKeys.js';
+import { accountLock, OWN_LICENCE, valueKey } from '../accountKeys.js';
 import { createCache } from './createCache.js';
 import { createFileKeeper } from './createFileKeeper.js';
 import { createQueue } from './createQueue.js';
@@ -154,10 +154,13 @@ export function createRecordStore(platform) {
     return nextSync;
   }
 
-  const clearUnusedFiles = () =>
-    keeper.clearUnused([...cache.byVehicle.values()], queue.edits(), {
+  async function clearUnusedFiles() {
+    const ownLicence = await storage.get(valueKey(accountId, OWN_LICENCE));
+    await keeper.clearUnused([...cache.byVehicle.values()], queue.edits(), {
       queueIsWhole: queue.isWhole(),
+      ownPapers: ownLicence ? [ownLicence] : [],
     });
+  }
 
   /** After a sync: clears the files that nothing names, and downloads the papers that are missing. */
   async function syncFiles() {

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { showError } from '../../context/dialogs';
+import { HIRES } from '../../hooks/driver/useDrivers';
+import { useMoveJob } from '../../hooks/jobs/useJobs';
+import { useVehicleRecord } from '../../hooks/useVehicleRecords';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+import { SwitchRow } from '../ui/SwitchRow';
+import { isMyJob } from './HireCard';
+
+/** The owner's switch for the papers of an open hire, or the driver's way to them. */
+export function HirePapers({ hire }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const change = useMoveJob(HIRES);
+  const { id, vehicleId, sharePapers, endedAt } = hire;
+  const isOnDevice = Boolean(useVehicleRecord(vehicleId));
+  if (endedAt) return null;
+
+  if (!isMyJob(hire)) {
+    return (
+      <Card>
+        <SwitchRow
+          label={t('hires.share')}
+          hint={t('hires.shareHint')}
+          value={sharePapers}
+          onChange={(value) => change(id, { sharePapers: value }).catch(showError)}
+        />
+      </Card>
+    );
+  }
+  if (!isOnDevice) {
+    const message = sharePapers ? t('hires.papersOnTheDay') : t('hires.papersNotShared');
+    return <Notice tone="neutral" icon="id-card-outline" message={message} />;
+  }
+  const show = () => navigation.navigate('ShowPapers', { vehicleId });
+  return <Button variant="dark" icon="id-card-outline" label={t('papers.show')} onPress={show} />;
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { ListingNotices } from '../../components/driver/ListingNotices';
+import { HireCard } from '../../components/hires/HireCard';
+import { JobList } from '../../components/jobs/JobList';
+import { NoticeBell } from '../../components/owner/reminders/NoticeBell';
+import { ProviderGate } from '../../components/providers/ProviderGate';
+import { Screen } from '../../components/ui/Screen';
+import { HIRES } from '../../hooks/driver/useDrivers';
+
+export default function DriverHiresScreen() {
+  const { t } = useTranslation();
+  const empty = { icon: 'car-outline', title: t('hires.none'), message: t('hires.noneHelp') };
+  return (
+    <ProviderGate role="driver">
+      {(provider) => (
+        <Screen
+          scroll={false}
+          title={t('hires.title')}
+          subtitle={provider.businessName}
+          actions={[<NoticeBell key="bell" />]}
+        >
+          <JobList
+            keepOffline
+            kind={HIRES}
+            as="driver"
+            header={<ListingNotices provider={provider} />}
+            renderJob={(hire) => <HireCard hire={hire} />}
+            empty={empty}
+          />
+        </Screen>
+      )}
+    </ProviderGate>
+  );
+}

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { HireAftermath, HireMoves } from '../../components/hires/HireActions';
+import { otherParty } from '../../components/hires/HireCard';
+import { HirePapers } from '../../components/hires/HirePapers';
+import { HirePrice } from '../../components/hires/HirePrice';
+import { JobSteps } from '../../components/jobs/JobSteps';
+import { CallButton } from '../../components/ui/CallButton';
+import { Card } from '../../components/ui/Card';
+import { DetailRow } from '../../components/ui/DetailRow';
+import { Divider } from '../../components/ui/Divider';
+import { Notice } from '../../components/ui/Notice';
+import { Plate } from '../../components/ui/Plate';
+import { QueryState } from '../../components/ui/QueryState';
+import { Screen } from '../../components/ui/Screen';
+import { HIRES } from '../../hooks/driver/useDrivers';
+import { useJob } from '../../hooks/jobs/useJobs';
+import { useFormat } from '../../hooks/useFormat';
+
+const PATH = ['requested', 'accepted', 'active', 'completed'];
+
+function Details({ hire }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { start, end, pickup, payment, status, steps } = hire;
+  const hasLapsed = steps.at(-1).by === 'system' && status !== 'completed';
+  return (
+    <>
+      <JobSteps kind={HIRES} job={hire} path={PATH} />
+      {hasLapsed && <Notice tone="neutral" message={t(`hires.lapsed.${status}`)} />}
+      <HirePapers hire={hire} />
+      <Card>
+        <DetailRow label={t('hires.start')} value={format.dateTime(start)} />
+        <DetailRow label={t('hires.end')} value={format.dateTime(end)} />
+        {pickup ? <DetailRow label={t('hires.pickup')} value={pickup} /> : null}
+        <Divider dashed />
+        <HirePrice period={hire} dailyRateTzs={hire.dailyRateTzs} />
+        {payment ? (
+          <DetailRow label={t('payments.paidBy')} value={t(`payments.method.${payment.method}`)} />
+        ) : null}
+      </Card>
+      <HireAftermath hire={hire} />
+    </>
+  );
+}
+
+/** One hire, for its owner or its driver. */
+export default function HireScreen({ route }) {
+  const { t } = useTranslation();
+  const query = useJob(HIRES, route.params.id, { keepOffline: true });
+  const hire = query.data;
+  const other = hire && otherParty(hire, t);
+  return (
+    <Screen
+      title={other?.name ?? t('hires.one')}
+      subtitle={hire && `${hire.make} ${hire.model}`}
+      right={hire && <Plate plate={hire.plate} />}
+      actions={[<CallButton key="call" iconOnly phone={other?.phone} />]}
+      footer={hire?.moves.length > 0 && <HireMoves hire={hire} />}
+    >
+      <QueryState query={query}>{(loaded) => <Details hire={loaded} />}</QueryState>
+    </Screen>
+  );
+}

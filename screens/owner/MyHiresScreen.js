@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { HireCard } from '../../components/hires/HireCard';
+import { JobList } from '../../components/jobs/JobList';
+import { Screen } from '../../components/ui/Screen';
+import { HIRES } from '../../hooks/driver/useDrivers';
+
+export default function MyHiresScreen({ navigation }) {
+  const { t } = useTranslation();
+  const action = { label: t('drivers.hire'), onPress: () => navigation.navigate('DriverSearch') };
+  return (
+    <Screen title={t('hires.mine')} scroll={false}>
+      <JobList
+        kind={HIRES}
+        as="owner"
+        renderJob={(hire) => <HireCard hire={hire} />}
+        empty={{ icon: 'person-outline', title: t('hires.none'), action }}
+      />
+    </Screen>
+  );
+}
