@@ -12,11 +12,11 @@ export const useJobList = (kind, params, options) =>
 export const useJob = (kind, id, options) =>
   useServerQuery(id && `${kind.path}/${id}`, { ...liveFor(kind), ...options });
 
-/** Gives `move(id, { status, … })`, which resolves to the job. */
-export function useMoveJob({ path }) {
+/** Gives `move(id, { status, … })`, which resolves to the job. A kind's `alsoChanges` paths are refetched too. */
+export function useMoveJob({ path, alsoChanges = [] }) {
   const { mutateAsync } = useServerMutation(
     ({ id, body }) => ({ method: 'patch', path: `${path}/${id}`, body }),
-    { invalidates: [path] },
+    { invalidates: [path, ...alsoChanges] },
   );
   return (id, body) => mutateAsync({ id, body });
 }

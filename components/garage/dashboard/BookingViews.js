@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGarageBookings } from '../../../hooks/garage/useWorkshop';
+import { QueryList } from '../../ui/QueryList';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { WorkshopCard } from '../job/WorkshopCard';
+
+const EMPTY_ICONS = {
+  new: 'checkmark-done-outline',
+  today: 'today-outline',
+  upcoming: 'calendar-outline',
+  done: 'time-outline',
+};
+
+/** One list of the garage's bookings, switched among `views`. */
+export function BookingViews({ garageId, views, counts, header }) {
+  const { t } = useTranslation();
+  const [view, setView] = useState(views[0]);
+  const options = views.map((value) => ({
+    value,
+    label: t(`workshop.view.${value}`),
+    count: counts?.[value],
+  }));
+  return (
+    <QueryList
+      query={useGarageBookings(garageId, view)}
+      renderItem={(job) => <WorkshopCard job={job} />}
+      header={
+        <>
+          {header}
+          <SegmentedControl options={options} value={view} onChange={setView} />
+        </>
+      }
+      empty={{
+        icon: EMPTY_ICONS[view],
+        title: t(`workshop.empty.${view}`),
+        message: t(`workshop.emptyHelp.${view}`),
+      }}
+    />
+  );
+}

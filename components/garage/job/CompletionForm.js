@@ -1,0 +1,83 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { confirm, toast } from '../../../context/dialogs';
+import { completionFieldsFor } from '../../../domain/bookings/fields.js';
+import { approvedQuote } from '../../../domain/bookings/quotes.js';
+import { isInCatalogue } from '../../../domain/garages/services.js';
+import { WORK_KINDS } from '../../../domain/workKinds.js';
+import { useMoveJob } from '../../../hooks/jobs/useJobs';
+import { WORKSHOP_JOB } from '../../../hooks/garage/useWorkshop';
+import { useFormat } from '../../../hooks/useFormat';
+import { useZodForm } from '../../../hooks/useZodForm';
+import { ChoiceField } from '../../ui/ChoiceField';
+import { MoneyField } from '../../ui/MoneyField';
+import { NumberField } from '../../ui/NumberField';
+import { SubmitButton } from '../../ui/SubmitButton';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { JobFormScreen } from './JobFormScreen';
+import { QuoteStanding } from './JobQuotes';
+import { useJobWords } from './jobWords';
+
+export function CompletionForm({ job, onDone }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const move = useMoveJob(WORKSHOP_JOB);
+  const { service } = useJobWords(job);
+  const agreed = approvedQuote(job.quotes);
+  const km = format.km(job.lastOdometerKm);
+
+  const confirmLowReading = () =>
+    confirm({
+      title: t('workshop.finish.lowTitle'),
+      message: t('workshop.finish.low', { km }),
+      confirmLabel: t('workshop.finish.lowIsRight'),
+      cancelLabel: t('common.keepEditing'),
+    });
+
+  const form = useZodForm({
+    schema: completionFieldsFor(job.quotes),
+    defaults: {
+      costTzs: agreed?.totalTzs ?? '',
+      odometerKm: '',
+      description: agreed?.items.map((item) => item.description).join(', ') ?? service,
+      kinds: [isInCatalogue(job.serviceName) ? job.serviceName : 'repairs'],
+    },
+    async onSubmit(values) {
+      const isLow = values.odometerKm < (job.lastOdometerKm ?? 0);
+      if (isLow && !(await confirmLowReading())) return false;
+      await move(job.id, { status: 'completed', ...values });
+      toast(t('workshop.finish.done'), { tone: 'good' });
+      return onDone();
+    },
+  });
+  const kinds = useWatch({ control: form.control, name: 'kinds' });
+
+  return (
+    <JobFormScreen
+      job={job}
+      form={form}
+      title={t('workshop.finish.title')}
+      footer={<SubmitButton form={form} label={t('workshop.finish.submit')} />}
+    >
+      <QuoteStanding quotes={job.quotes} />
+      <MoneyField name="costTzs" label={t('workshop.finish.cost')} />
+      <NumberField
+        name="odometerKm"
+        label={t('workshop.finish.odometer')}
+        suffix="km"
+        hint={km && t('workshop.finish.whenBooked', { km })}
+      />
+      <TextField multiline name="description" label={t('workshop.finish.description')} />
+      <ChoiceField
+        multiple
+        scroll
+        name="kinds"
+        label={t('history.field.kinds')}
+        hint={kinds.map((kind) => t(`work.${kind}`)).join(', ')}
+        options={WORK_KINDS.map((value) => ({ value, label: t(`work.${value}`) }))}
+      />
+      <Text variant="caption">{t('workshop.finish.help')}</Text>
+    </JobFormScreen>
+  );
+}

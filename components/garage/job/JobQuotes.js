@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  approvedQuote,
+  billLimit,
+  completionObstacle,
+  MAX_QUOTES,
+  mayQuote,
+} from '../../../domain/bookings/quotes.js';
+import { useFormat } from '../../../hooks/useFormat';
+import { errorText } from '../../../utils/i18n';
+import { QuoteCard } from '../../bookings/QuoteCard';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { Text } from '../../ui/Text';
+import { isOperator } from './jobWords';
+
+/** What the quotes mean for finishing the job. */
+export function QuoteStanding({ quotes }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const obstacle = completionObstacle(quotes);
+  if (obstacle) return <Notice tone="warning" message={errorText(obstacle)} />;
+  if (quotes.length === 0) return null;
+  const total = format.money(billLimit(quotes));
+  return <Notice tone="good" message={t('workshop.quote.limit', { total })} />;
+}
+
+/** The newest quote and the one that binds the bill; the others on request. */
+export function JobQuotes({ job }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [showsAll, setShowsAll] = useState(false);
+  const { quotes } = job;
+  const canSend = isOperator(job) && mayQuote(job.status) && quotes.length < MAX_QUOTES;
+  if (quotes.length === 0 && !canSend) return null;
+
+  const inForce = [quotes.at(-1), approvedQuote(quotes)];
+  const shown = quotes.filter((quote) => showsAll || inForce.includes(quote)).reverse();
+  return (
+    <>
+      <SectionTitle>{t('workshop.quote.title')}</SectionTitle>
+      {quotes.length === 0 && <Text color="secondary">{t('workshop.quote.help')}</Text>}
+      {job.endedAt ? null : <QuoteStanding quotes={quotes} />}
+      {shown.map((quote) => (
+        <QuoteCard key={quote.id} quote={quote} />
+      ))}
+      {shown.length < quotes.length && (
+        <Button
+          variant="link"
+          label={t('workshop.quote.earlier')}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+      {canSend && (
+        <Button
+          variant="dark"
+          icon="receipt-outline"
+          label={quotes.length > 0 ? t('workshop.quote.revise') : t('workshop.quote.write')}
+          onPress={() => navigation.navigate('QuoteForm', { id: job.id })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { serviceLabel } from '../../../domain/garages/services.js';
+import { usePastWork } from '../../../hooks/garage/useWorkshop';
+import { useFormat } from '../../../hooks/useFormat';
+import { Card } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { QueryState } from '../../ui/QueryState';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { Text } from '../../ui/Text';
+
+export function PastWork({ job }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const query = usePastWork(job.id);
+  return (
+    <>
+      <SectionTitle>{t('workshop.pastWork')}</SectionTitle>
+      <QueryState query={query}>
+        <Card list>
+          {query.items.length === 0 && <Text color="secondary">{t('workshop.noPastWork')}</Text>}
+          {query.items.map((work) => (
+            <ListRow
+              key={work.id}
+              title={serviceLabel(work.serviceName, t)}
+              subtitle={`${format.date(work.date)} · ${format.km(work.odometerKm)}`}
+              right={format.money(work.costTzs)}
+            >
+              <Text>{work.description}</Text>
+            </ListRow>
+          ))}
+        </Card>
+      </QueryState>
+    </>
+  );
+}

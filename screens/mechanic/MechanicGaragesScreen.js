@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { MechanicRows } from '../../components/garage/mechanics/MechanicRows';
+import { Screen } from '../../components/ui/Screen';
+
+export default function MechanicGaragesScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('workshop.posts.title')} subtitle={t('workshop.posts.help')}>
+      <MechanicRows as="mechanic" />
+    </Screen>
+  );
+}
