@@ -13,7 +13,7 @@ export function VerifiedPill() {
 }
 
 /** A listed provider with its verified mark, rating and distance. `pills` go beside the mark. */
-export function ProviderCard({ provider, pills, onPress, children }) {
+export function ProviderCard({ provider, pills, rated = true, onPress, children }) {
   const { role, businessName, address, distanceKm } = provider;
   return (
     <Card {...(onPress && { onPress })}>
@@ -26,7 +26,7 @@ export function ProviderCard({ provider, pills, onPress, children }) {
       <Row wrap>
         <VerifiedPill />
         {pills}
-        <Rating provider={provider} />
+        {rated ? <Rating provider={provider} /> : null}
       </Row>
       {children}
     </Card>

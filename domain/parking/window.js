@@ -13,7 +13,7 @@ const START_STEP = 5 * MINUTE;
 
 export const windowFields = z.object({ start: instant, end: instant });
 
-/** A window as a form asks for it. */
+/** A stay is a window as a form asks for it. */
 export const stayFields = z.object({
   start: instant,
   hours: wholeNumber(MIN_HOURS, MAX_HOURS, 'parking_hours_range'),
@@ -32,4 +32,18 @@ export function windowProblem({ start, end }, now) {
   if (start > later(now, MAX_AHEAD)) return { start: 'parking_start_far' };
   const hours = (millisOf(end) - millisOf(start)) / HOUR;
   return hours < MIN_HOURS || hours > MAX_HOURS ? { end: 'parking_hours_range' } : null;
+}
+
+/** A form's schema: a stay that can be reserved at `now`, and the fields of `shape`. */
+export const reservableStay = (now, shape = {}) =>
+  stayFields.extend(shape).superRefine((stay, context) => {
+    const message = stayFields.safeParse(stay).success && windowProblem(windowOf(stay), now)?.start;
+    if (message) context.addIssue({ code: 'custom', path: ['start'], message });
+  });
+
+/** The stay that was asked for, which starts now once its start has gone by; else the usual one. */
+export function stayFrom(asked, now) {
+  const usual = usualStay(now);
+  const { data: stay = usual } = stayFields.safeParse(asked);
+  return stay.start < now ? { ...stay, start: usual.start } : stay;
 }

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RESERVATIONS } from '../../constants/reservations';
+import { toast } from '../../context/dialogs';
+import { useMoveJob } from '../../hooks/jobs/useJobs';
+import { useFormat } from '../../hooks/useFormat';
+import { MoveButtons } from '../jobs/MoveButtons';
+import { PaymentSheet } from '../providers/PaymentSheet';
+import { DetailRow } from '../ui/DetailRow';
+
+/** Check-in, cancelling and check-out. `refresh` fetches the reservation, and so its charge, again. */
+export function GateButtons({ reservation, refresh }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const move = useMoveJob(RESERVATIONS);
+  const [paying, setPaying] = useState(false);
+  const { id, plate, hourlyRateTzs, charge } = reservation;
+  const { hours, amountTzs } = charge ?? {};
+
+  const handlers = {
+    async checked_in() {
+      const { spaceLabel: label } = await move(id, { status: 'checked_in' });
+      toast(t('yard.sendTo', { label }));
+    },
+    async completed() {
+      await refresh({ throwOnError: true });
+      setPaying(true);
+    },
+  };
+  return (
+    <>
+      <MoveButtons asksReason kind={RESERVATIONS} job={reservation} handlers={handlers} />
+      <PaymentSheet
+        visible={paying}
+        onClose={() => setPaying(false)}
+        subtitle={format.plate(plate)}
+        amountTzs={amountTzs}
+        confirmLabel={t('yard.checkOutAndRecord')}
+        onRecord={(method) => move(id, { status: 'completed', method, amountTzs })}
+      >
+        <DetailRow label={t('parking.howLong')} value={hours} />
+        <DetailRow
+          label={t('parking.rate')}
+          value={t('parking.perHour', { rate: format.money(hourlyRateTzs) })}
+        />
+      </PaymentSheet>
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+export const RESERVATIONS = {
+  path: '/reservations',
+  event: 'reservation.updated',
+  texts: 'parking',
+};

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { MoveButtons } from '../../components/jobs/MoveButtons';
+import { CodeCard } from '../../components/owner/parking/CodeCard';
+import { ReservationFacts } from '../../components/parking/ReservationFacts';
+import { CallButton } from '../../components/ui/CallButton';
+import { QueryState } from '../../components/ui/QueryState';
+import { Screen } from '../../components/ui/Screen';
+import { RESERVATIONS } from '../../constants/reservations';
+import { reservationStatuses } from '../../domain/parking/reservations.js';
+import { useMyReservation } from '../../hooks/owner/useParking';
+
+export default function ReservationScreen({ route }) {
+  const { t } = useTranslation();
+  const query = useMyReservation(route.params.id);
+  const { provider, payment } = query.data ?? {};
+  return (
+    <Screen
+      title={payment ? t('parking.receipt') : t('parking.reservation')}
+      subtitle={provider && (provider.businessName ?? t('jobs.formerProvider'))}
+      actions={provider?.phone ? [<CallButton key="call" iconOnly phone={provider.phone} />] : []}
+    >
+      <QueryState query={query}>
+        {(reservation) => (
+          <>
+            {reservation.endedAt ? null : <CodeCard reservation={reservation} />}
+            <ReservationFacts reservation={reservation} />
+            <MoveButtons
+              kind={RESERVATIONS}
+              job={reservation}
+              moves={reservationStatuses.movesFor(reservation.status, ['owner'])}
+            />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { JobList } from '../../components/jobs/JobList';
+import { ReservationCard } from '../../components/parking/ReservationCard';
+import { ProviderGate } from '../../components/providers/ProviderGate';
+import { Screen } from '../../components/ui/Screen';
+import { CodeFinder } from '../../components/yard/CodeFinder';
+import { Occupancy } from '../../components/yard/Occupancy';
+import { VehiclesInside } from '../../components/yard/VehiclesInside';
+import { RESERVATIONS } from '../../constants/reservations';
+
+export default function YardDashboardScreen({ navigation }) {
+  const { t } = useTranslation();
+  const open = ({ id }) => navigation.navigate('YardReservation', { id });
+  const showSpaces = {
+    label: t('yard.showSpaces'),
+    onPress: () => navigation.navigate('YardSpaces'),
+  };
+  return (
+    <ProviderGate role="yard" unfinished={<VehiclesInside onOpen={open} />}>
+      {(yard) => (
+        <Screen title={yard.businessName} subtitle={yard.address} scroll={false}>
+          <JobList
+            kind={RESERVATIONS}
+            as="yard"
+            header={
+              <>
+                <Occupancy />
+                <CodeFinder onFound={open} />
+              </>
+            }
+            renderJob={(reservation) => (
+              <ReservationCard
+                reservation={reservation}
+                title={reservation.owner.displayName ?? t('jobs.formerCustomer')}
+                onPress={() => open(reservation)}
+              />
+            )}
+            empty={{
+              icon: 'car-outline',
+              title: t('parking.none'),
+              message: t('yard.noneHelp'),
+              action: showSpaces,
+            }}
+          />
+        </Screen>
+      )}
+    </ProviderGate>
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { ReservationFacts } from '../../components/parking/ReservationFacts';
+import { CallButton } from '../../components/ui/CallButton';
+import { QueryState } from '../../components/ui/QueryState';
+import { Screen } from '../../components/ui/Screen';
+import { GateButtons } from '../../components/yard/GateButtons';
+import { RESERVATIONS } from '../../constants/reservations';
+import { useJob } from '../../hooks/jobs/useJobs';
+
+export default function YardReservationScreen({ route }) {
+  const { t } = useTranslation();
+  const query = useJob(RESERVATIONS, route.params.id);
+  const { code, owner } = query.data ?? {};
+  return (
+    <Screen
+      title={code ? t('parking.codeIs', { code }) : t('parking.reservation')}
+      subtitle={owner && (owner.displayName ?? t('jobs.formerCustomer'))}
+      actions={owner?.phone ? [<CallButton key="call" iconOnly phone={owner.phone} />] : []}
+    >
+      <QueryState query={query}>
+        {(reservation) => (
+          <>
+            <ReservationFacts reservation={reservation} />
+            <GateButtons reservation={reservation} refresh={query.refetch} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

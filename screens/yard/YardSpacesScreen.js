@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ProviderGate } from '../../components/providers/ProviderGate';
+import { Button } from '../../components/ui/Button';
+import { Form } from '../../components/ui/Form';
+import { MoneyField } from '../../components/ui/MoneyField';
+import { QueryList } from '../../components/ui/QueryList';
+import { Screen } from '../../components/ui/Screen';
+import { Sheet } from '../../components/ui/Sheet';
+import { SubmitButton } from '../../components/ui/SubmitButton';
+import { SwitchField } from '../../components/ui/SwitchField';
+import { TextField } from '../../components/ui/TextField';
+import { SpaceRow } from '../../components/yard/SpaceRow';
+import { spaceFields } from '../../domain/parking/spaces.js';
+import { useZodForm } from '../../hooks/useZodForm';
+import { useSpaceEdits, useSpaces } from '../../hooks/yard/useYard';
+
+const BLANK = { label: '', hourlyRateTzs: '', active: true };
+
+function Spaces({ yard }) {
+  const { t } = useTranslation();
+  const query = useSpaces();
+  const { save, remove } = useSpaceEdits();
+  const [editedId, setEditedId] = useState(null);
+  const [visible, setVisible] = useState(false);
+  const close = () => setVisible(false);
+  const form = useZodForm({
+    schema: spaceFields,
+    defaults: BLANK,
+    onSubmit: (values) => save(editedId, values).then(close),
+  });
+
+  function edit({ id, label, hourlyRateTzs, active }) {
+    form.reset({ label, hourlyRateTzs, active });
+    setEditedId(id);
+    setVisible(true);
+  }
+  const add = () => edit({ ...BLANK, hourlyRateTzs: query.items.at(-1)?.hourlyRateTzs ?? '' });
+
+  return (
+    <Screen
+      title={t('yard.spaces')}
+      subtitle={yard.businessName}
+      scroll={false}
+      footer={<Button icon="add" label={t('yard.addSpace')} onPress={add} />}
+    >
+      <QueryList
+        query={query}
+        renderItem={(space) => (
+          <SpaceRow space={space} onEdit={() => edit(space)} onRemove={() => remove(space.id)} />
+        )}
+        empty={{ icon: 'grid-outline', title: t('yard.noSpaces'), message: t('yard.noSpacesHelp') }}
+      />
+      <Sheet
+        visible={visible}
+        form={form}
+        onClose={close}
+        title={editedId ? t('yard.editSpace') : t('yard.addSpace')}
+        footer={<SubmitButton form={form} />}
+      >
+        <Form form={form}>
+          <TextField name="label" label={t('yard.label')} hint={t('yard.labelHint')} />
+          <MoneyField name="hourlyRateTzs" label={t('yard.rate')} hint={t('yard.rateHint')} />
+          <SwitchField name="active" label={t('yard.active')} />
+        </Form>
+      </Sheet>
+    </Screen>
+  );
+}
+
+export default function YardSpacesScreen() {
+  return <ProviderGate role="yard">{(yard) => <Spaces yard={yard} />}</ProviderGate>;
+}
