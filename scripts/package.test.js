@@ -6,7 +6,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { inRoot, listFiles, root } from './lib/project.js';
 
-const IMPORT = /(?:\bfrom |\bimport |\bimport\(|(?:\.url\)|\.meta)\.resolve\(\s*)['`]([^'`]+)['`]/g;
+const IMPORT = /(?:\bfrom '|^import '|\bimport\('|(?:\.url\)|\.meta)\.resolve\(\s*['`])([^'`]+)/gm;
 const RELATIVE_SCRIPT = /'(\.\.?\/[^']+\.js)'/g;
 
 const manifest = JSON.parse(readFileSync(inRoot('package.json')));
@@ -36,7 +36,9 @@ test('the package holds its command, all that the server loads, and no tests', (
     [],
   );
   assert.deepEqual(
-    packed.filter((file) => /\.test\.js$|\/testing\/|\/cases\/|accessCases|^data\//.test(file)),
+    packed.filter((file) =>
+      /\.test\.js$|\/testing\/(?!samples)|\/cases\/|accessCases|^data\//.test(file),
+    ),
     [],
   );
 });

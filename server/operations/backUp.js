@@ -53,13 +53,13 @@ async function gather(pages, dataDir, pool) {
 }
 
 /** Ends with a snapshot in `draft`, and in `pool` every file that existed at its moment. */
-async function copyOneMoment(config, { draft, pool, progress }) {
+async function copyOneMoment(config, { draft, pool, progress, snapshot }) {
   const gatherFor = (source, label) =>
     withConnection(source, (db) => gather(storedPages(db, label, progress), config.dataDir, pool));
   let absentBefore = await gatherFor(config, 'Copying files');
   for (let attempt = 0; attempt < MAX_SNAPSHOTS; attempt += 1) {
     const createdAt = new Date().toISOString();
-    await takeSnapshot(config, draft, progress);
+    await snapshot(config, draft, progress);
     const absent = await gatherFor({ dataDir: draft }, 'Copying new files');
     if ([...absent].every((file) => absentBefore.has(file))) return createdAt;
     absentBefore = absent;
@@ -109,7 +109,8 @@ async function seal(job) {
 }
 
 /** Gives `{ folder, accounts, files, lost }`; `lost` are files that the data folder itself lacks. */
-export async function backUp(config, target, { progress = silently } = {}) {
+export async function backUp(config, target, options = {}) {
+  const { progress = silently, snapshot = takeSnapshot } = options;
   const folder = path.resolve(target);
   if (!isEmptyFolder(folder)) {
     throw new ConfigError(`${folder} is not empty, and nothing is overwritten. Name a new folder.`);
@@ -121,7 +122,7 @@ export async function backUp(config, target, { progress = silently } = {}) {
 
   return disk.withDraftFolder(folder, async (draft) => {
     const job = { dataDir: config.dataDir, draft, pool: path.join(draft, 'pool'), progress };
-    const createdAt = await copyOneMoment(config, job);
+    const createdAt = await copyOneMoment(config, { ...job, snapshot });
     await disk.makePrivateFolder(filesFolderIn(draft));
     const { lost, ...facts } = await seal(job);
     await rm(job.pool, { recursive: true, force: true });

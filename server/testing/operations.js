@@ -3,7 +3,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { withConnection } from '../database/open.js';
 import { filesFolderIn } from '../features/files/fileStore.js';
+import { backUp } from '../operations/backUp.js';
 import { sha256Of } from '../operations/disk.js';
+import { restore } from '../operations/restore.js';
 import { listTables } from '../operations/tables.js';
 import { createTestDatabase } from './database.js';
 
@@ -43,4 +45,14 @@ export async function contentsOf(place) {
     if (name.includes(path.sep)) files[name] = await sha256Of(path.join(folder, name));
   }
   return { tables, files };
+}
+
+/** Backs a test server up. The function that it gives puts the server back, sign-ins included. */
+export async function rewindPoint(t, server) {
+  const [place, folder] = [await emptyPlace(t), await freePath(t)];
+  await backUp(server.config, folder);
+  return async () => {
+    await restore(place, folder, { exact: true });
+    await switchTo(server, place);
+  };
 }

@@ -3,6 +3,7 @@
 import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { Refusal } from '../../../domain/refusal.js';
 import { decodeCursor, encodeCursor } from '../../database/paging.js';
 import { precompiled } from '../../database/precompiled.js';
 import { AUDIENCE, currentGrants } from './access.js';
@@ -74,7 +75,13 @@ function changeJson({ resource, id, vehicleId, audience, body }, { shared }) {
   return `{"resource":"${resource}","id":"${id}","vehicleId":"${vehicleId}","record":${record}}`;
 }
 
-export const readSyncCursor = (cursor) => (cursor ? decodeCursor(cursor, positions) : {});
+/** A cursor from before a restore is refused, so that the phone drops what the server no longer has. */
+export function readSyncCursor(app, cursor) {
+  if (!cursor) return {};
+  const seen = decodeCursor(cursor, positions);
+  if (Object.keys(seen).some((key) => key.startsWith(app.settings.syncEpoch))) return seen;
+  throw new Refusal(400, 'bad_cursor');
+}
 
 /** What changed since `seen`. `changes` are JSON texts: stored bodies go out without being parsed. */
 export async function pull(app, viewer, seen) {

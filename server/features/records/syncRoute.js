@@ -57,7 +57,7 @@ export default async function syncRoute(app) {
   const schema = { summary: 'Send queued edits in order, and take what has changed', body };
   app.post('/me/sync', { schema }, async ({ userId, body: { cursor, edits } }, reply) => {
     const viewer = { userId, now: app.clock.now() };
-    const seen = readSyncCursor(cursor);
+    const seen = readSyncCursor(app, cursor);
     const pushAll = (tx) => withRowWriter(app, tx, (writer) => push(writer, viewer, edits));
     const results = edits.length > 0 ? await app.transaction(pushAll) : [];
     const { changes, ...rest } = await pull(app, viewer, seen);
