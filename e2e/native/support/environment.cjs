@@ -45,6 +45,7 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     this.global.outside = {
       serverConsole: console,
       startTestServer,
+      importServer: (file) => import(`../../../server/${file}`),
       line: this.line,
       sharp: require('sharp'),
       WebSocket: require('ws'),
