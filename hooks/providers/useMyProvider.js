@@ -1,8 +1,7 @@
-import { useRef } from 'react';
-import { uploadFile } from '../../store/fileTransfers';
 import { useSession } from '../../store/session';
 import { useServerCreate, useServerMutation } from '../useServerMutation';
 import { useServerQuery } from '../useServerQuery';
+import { useUploadOnce } from '../useUploadOnce';
 
 const invalidates = ['/providers', '/garages'];
 
@@ -22,15 +21,7 @@ export function useSaveProfile(role, provider) {
   const apply = useServerCreate('/providers', { invalidates });
   const toEdit = (body) => ({ method: 'patch', path: `/providers/${provider?.id}`, body });
   const edit = useServerMutation(toEdit, { invalidates });
-  const uploaded = useRef(null);
-
-  async function urlOf(licence) {
-    if (licence.fileUrl) return licence.fileUrl;
-    if (uploaded.current?.uri !== licence.uri) {
-      uploaded.current = { uri: licence.uri, url: (await uploadFile(licence)).url };
-    }
-    return uploaded.current.url;
-  }
+  const urlOf = useUploadOnce();
 
   return async ({ licence, position: { lat, lng }, ...fields }) => {
     const body = { ...fields, lat, lng, licencePhotoUrl: await urlOf(licence) };

@@ -1,0 +1,1 @@
+export const ORDERS = { path: '/orders', event: 'order.updated', texts: 'orders' };

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { JobList } from '../../components/jobs/JobList';
+import { OrderCard } from '../../components/parts/OrderCard';
+import { Screen } from '../../components/ui/Screen';
+import { ORDERS } from '../../constants/orders';
+
+export default function MyOrdersScreen({ navigation }) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('orders.mine')} scroll={false}>
+      <JobList
+        kind={ORDERS}
+        as="owner"
+        renderJob={(order) => <OrderCard order={order} />}
+        empty={{
+          icon: 'cube-outline',
+          title: t('orders.none'),
+          message: t('orders.noneHelp'),
+          action: { label: t('cart.toShop'), onPress: () => navigation.popTo('PartsShop') },
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { JobList } from '../../components/jobs/JobList';
+import { OrderCard } from '../../components/parts/OrderCard';
+import { ProviderGate } from '../../components/providers/ProviderGate';
+import { Screen } from '../../components/ui/Screen';
+import { ORDERS } from '../../constants/orders';
+
+export default function SupplierOrdersScreen() {
+  const { t } = useTranslation();
+  const none = {
+    icon: 'cube-outline',
+    title: t('orders.none'),
+    message: t('orders.noneForSupplier'),
+  };
+  return (
+    <ProviderGate role="supplier">
+      {(supplier) => (
+        <Screen title={t('orders.title')} subtitle={supplier.businessName} scroll={false}>
+          <JobList
+            kind={ORDERS}
+            as="supplier"
+            renderJob={(order) => <OrderCard order={order} />}
+            empty={none}
+          />
+        </Screen>
+      )}
+    </ProviderGate>
+  );
+}

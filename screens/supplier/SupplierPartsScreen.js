@@ -1,0 +1,8 @@
+import { ProviderGate } from '../../components/providers/ProviderGate';
+import { PartsOnOffer } from '../../components/supplier/PartsOnOffer';
+
+export default function SupplierPartsScreen() {
+  return (
+    <ProviderGate role="supplier">{(supplier) => <PartsOnOffer supplier={supplier} />}</ProviderGate>
+  );
+}

@@ -1,0 +1,74 @@
+import { makeKey, PART_CATEGORIES } from '../../../domain/parts/catalogue.js';
+import { searchWords } from '../../../domain/searchWords.js';
+import { readPage } from '../../database/paging.js';
+import { textsIn } from '../../texts.js';
+import { fileUrlOf } from '../files/files.js';
+import { PUBLIC_COLUMNS, publicProvider } from '../providers/views.js';
+
+const MAX_SEARCH_WORDS = 8;
+
+export const describePart = (row) => ({
+  id: row.id,
+  supplierId: row.supplierId,
+  name: row.name,
+  category: row.category,
+  compatibleMakes: JSON.parse(row.compatibleMakes),
+  priceTzs: row.priceTzs,
+  stock: row.stock,
+  photoUrl: fileUrlOf(row.photoFileId),
+  thumbnailUrl: fileUrlOf(row.thumbnailFileId),
+});
+
+export const makeKeysOf = (makes) => makes.map((make) => `|${makeKey(make)}|`).join('');
+
+export const parts = (db) => db.selectFrom('parts').selectAll();
+export const partsOnSale = (db) => parts(db).where('listed', '=', 1);
+export const partsOfSupplier = (db, supplierId) => parts(db).where('supplierId', '=', supplierId);
+
+export async function withSuppliers(db, rows) {
+  if (rows.length === 0) return [];
+  const ids = [...new Set(rows.map(({ supplierId }) => supplierId))];
+  const query = db.selectFrom('providers').select(PUBLIC_COLUMNS).where('id', 'in', ids);
+  const suppliers = new Map((await query.execute()).map((row) => [row.id, publicProvider(row)]));
+  return rows.map((row) => ({ ...describePart(row), supplier: suppliers.get(row.supplierId) }));
+}
+
+const CATEGORY_WORDS = PART_CATEGORIES.map((category) => {
+  const names = ['en', 'sw'].map((language) => textsIn(language)(`parts.category.${category}`));
+  return { category, words: searchWords(names.join(' ')) };
+});
+
+const categoriesNamed = (typed) =>
+  CATEGORY_WORDS.filter(({ words }) => words.some((word) => word.startsWith(typed))).map(
+    ({ category }) => category,
+  );
+
+/** A word is looked for in a part's name and makes, and in its category's name in either language. */
+const hasWord = (word) => (eb) => {
+  // So that "pads" finds "Brake pad".
+  const singular = word.replace(/(?<=\p{L}{3})s$/u, '');
+  const inText = eb('searchText', 'like', `%${singular}%`);
+  const categories = categoriesNamed(word);
+  return categories.length > 0 ? eb.or([eb('category', 'in', categories), inText]) : inText;
+};
+
+const fits = (make) => (eb) =>
+  eb.or([eb('makeKeys', '=', ''), eb('makeKeys', 'like', `%${makeKeysOf([make])}%`)]);
+
+/** A page of `source`, newest first. The index holds every column that is filtered here. */
+export async function searchParts(db, source, { q, category, make, ids, ...page }) {
+  let query = source.clearSelect().select(['id', 'createdAt']);
+  if (ids) query = query.where('id', 'in', ids);
+  if (category) query = query.where('category', '=', category);
+  // A long word rules out the most rows, so that the other conditions are seldom reached.
+  const words = [...new Set(searchWords(q ?? ''))].slice(0, MAX_SEARCH_WORDS);
+  for (const word of words.sort((a, b) => b.length - a.length)) query = query.where(hasWord(word));
+  if (make) query = query.where(fits(make));
+
+  const { items, nextCursor } = await readPage(query, page);
+  if (items.length === 0) return { items, nextCursor };
+  const found = items.map(({ id }) => id);
+  const rows = await parts(db).where('id', 'in', found).execute();
+  rows.sort((a, b) => found.indexOf(a.id) - found.indexOf(b.id));
+  return { items: await withSuppliers(db, rows), nextCursor };
+}

@@ -1,0 +1,39 @@
+import { sql } from 'kysely';
+import { addIndex, key, mayReferTo, refersTo, required } from '../database/columns.js';
+import { createJobTable } from '../database/jobTable.js';
+
+const SEARCHED = ['createdAt', 'id', 'category', 'makeKeys', 'searchText'];
+
+export async function up(db) {
+  // `listed` repeats whether the supplier is approved, so that a search reads one index and no join.
+  await db.schema
+    .createTable('parts')
+    .addColumn('id', 'text', key)
+    .addColumn('supplierId', 'text', refersTo('providers.id'))
+    .addColumn('listed', 'integer', required)
+    .addColumn('name', 'text', required)
+    .addColumn('category', 'text', required)
+    .addColumn('compatibleMakes', 'text', required)
+    .addColumn('makeKeys', 'text', required)
+    .addColumn('searchText', 'text', required)
+    .addColumn('priceTzs', 'integer', required)
+    .addColumn('stock', 'integer', (column) => column.notNull().check(sql`stock >= 0`))
+    .addColumn('photoFileId', 'text', mayReferTo('files.id'))
+    .addColumn('thumbnailFileId', 'text', mayReferTo('files.id'))
+    .addColumn('createdAt', 'text', required)
+    .execute();
+  await db.schema.createIndex('parts_search').on('parts').columns(['listed', ...SEARCHED]).execute();
+  await addIndex(db, 'parts', ['supplierId', 'listed', 'createdAt', 'id']).execute();
+  await addIndex(db, 'parts', ['photoFileId']).execute();
+  await addIndex(db, 'parts', ['thumbnailFileId']).execute();
+
+  // `items` is JSON of `{ partId, name, qty, priceTzs }`, copied when the order is placed.
+  await createJobTable(db, 'orders', 'supplierId', (table) =>
+    table
+      .addColumn('items', 'text', required)
+      .addColumn('totalTzs', 'integer', required)
+      .addColumn('delivery', 'text', required)
+      .addColumn('address', 'text')
+      .addColumn('phone', 'text'),
+  );
+}
