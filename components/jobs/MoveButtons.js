@@ -9,9 +9,18 @@ const isSetback = (status) => SETBACKS.includes(status);
 
 /**
  * A button for each of `moves`, by default all that the server offers this viewer. Declining and
- * cancelling ask first, for a reason if `asksReason`. `handlers` replace a move's own request.
+ * cancelling ask first, for a reason if `asksReason`, under `warning`. `handlers` replace a move's
+ * own request.
  */
-export function MoveButtons({ kind, job, moves = job.moves, asksReason, handlers, labels }) {
+export function MoveButtons({
+  kind,
+  job,
+  moves = job.moves,
+  asksReason,
+  warning,
+  handlers,
+  labels,
+}) {
   const { t } = useTranslation();
   const move = useMoveJob(kind);
   const labelOf = (status) => labels?.[status] ?? t(`${kind.texts}.move.${status}`);
@@ -20,6 +29,7 @@ export function MoveButtons({ kind, job, moves = job.moves, asksReason, handlers
     if (!isSetback(status)) return move(job.id, { status });
     const question = {
       title: `${labelOf(status)}?`,
+      message: warning,
       confirmLabel: labelOf(status),
       cancelLabel: t('jobs.keep'),
       danger: true,

@@ -75,7 +75,11 @@ export function PartForm({ part, onDone }) {
         <TextField name="name" label={t('parts.mine.name')} hint={t('parts.mine.nameHint')} />
         <MoneyField name="priceTzs" label={t('parts.price')} />
         <NumberField name="stock" label={t('parts.mine.stock')} hint={t('parts.mine.stockHint')} />
-        <ChoiceField name="category" label={t('parts.categoryLabel')} options={categoryOptions(t)} />
+        <ChoiceField
+          name="category"
+          label={t('parts.categoryLabel')}
+          options={categoryOptions(t)}
+        />
         <FileField
           name="photo"
           pdf={false}

@@ -47,7 +47,12 @@ export function useCart() {
 export function useCheckout(cart) {
   const online = useConnection((connection) => connection.online);
   const ids = cart.lines.map(({ part }) => part.id).join(',');
-  const query = useServerQuery('/parts', { params: { ids }, enabled: ids !== '', gcTime: 0 });
+  const query = useServerQuery('/parts', {
+    params: { ids },
+    enabled: ids !== '',
+    gcTime: 0,
+    keepPrevious: true,
+  });
   const review = reviewCart(cart, query.data?.items);
   const { mutateAsync } = useServerMutation((body) => ({ path: '/orders', body }), {
     invalidates: ['/orders', '/parts'],

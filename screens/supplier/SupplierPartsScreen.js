@@ -3,6 +3,8 @@ import { PartsOnOffer } from '../../components/supplier/PartsOnOffer';
 
 export default function SupplierPartsScreen() {
   return (
-    <ProviderGate role="supplier">{(supplier) => <PartsOnOffer supplier={supplier} />}</ProviderGate>
+    <ProviderGate role="supplier">
+      {(supplier) => <PartsOnOffer supplier={supplier} />}
+    </ProviderGate>
   );
 }

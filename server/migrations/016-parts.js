@@ -22,7 +22,11 @@ export async function up(db) {
     .addColumn('thumbnailFileId', 'text', mayReferTo('files.id'))
     .addColumn('createdAt', 'text', required)
     .execute();
-  await db.schema.createIndex('parts_search').on('parts').columns(['listed', ...SEARCHED]).execute();
+  await db.schema
+    .createIndex('parts_search')
+    .on('parts')
+    .columns(['listed', ...SEARCHED])
+    .execute();
   await addIndex(db, 'parts', ['supplierId', 'listed', 'createdAt', 'id']).execute();
   await addIndex(db, 'parts', ['photoFileId']).execute();
   await addIndex(db, 'parts', ['thumbnailFileId']).execute();

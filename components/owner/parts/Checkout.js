@@ -35,7 +35,11 @@ export function Checkout({ cart, onPlaced }) {
       title={t('cart.title')}
       subtitle={supplier.businessName}
       footer={
-        <SubmitButton form={form} label={t('cart.place', { total })} disabled={items.length === 0} />
+        <SubmitButton
+          form={form}
+          label={t('cart.place', { total })}
+          disabled={items.length === 0}
+        />
       }
     >
       {!online && (

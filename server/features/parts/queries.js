@@ -45,10 +45,10 @@ const categoriesNamed = (typed) =>
 
 /** A word is looked for in a part's name and makes, and in its category's name in either language. */
 const hasWord = (word) => (eb) => {
-  // So that "pads" finds "Brake pad".
-  const singular = word.replace(/(?<=\p{L}{3})s$/u, '');
-  const inText = eb('searchText', 'like', `%${singular}%`);
-  const categories = categoriesNamed(word);
+  // So that "pads" finds "Brake pad", and "battery" finds Batteries.
+  const stem = word.replace(/(?<=\p{L}{4})(?:ies|y)$|(?<=\p{L}{3})s$/u, '');
+  const inText = eb('searchText', 'like', `%${stem}%`);
+  const categories = categoriesNamed(stem);
   return categories.length > 0 ? eb.or([eb('category', 'in', categories), inText]) : inText;
 };
 
