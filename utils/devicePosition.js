@@ -1,9 +1,14 @@
 import * as Location from 'expo-location';
 
-export const askForLocation = async () =>
-  (await Location.requestForegroundPermissionsAsync()).granted;
+export async function askForLocation({ quiet }) {
+  const permission = quiet
+    ? Location.getForegroundPermissionsAsync()
+    : Location.requestForegroundPermissionsAsync();
+  return (await permission).granted;
+}
 
-export async function readDevicePosition({ precise }) {
+export async function readDevicePosition({ precise, quiet }) {
   const accuracy = precise ? Location.Accuracy.High : Location.Accuracy.Balanced;
-  return (await Location.getCurrentPositionAsync({ accuracy })).coords;
+  const options = { accuracy, mayShowUserSettingsDialog: !quiet };
+  return (await Location.getCurrentPositionAsync(options)).coords;
 }

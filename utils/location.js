@@ -6,15 +6,23 @@ const TIMEOUT_MS = 12_000;
 /**
  * A fresh `{ lat, lng }`, asking for permission if need be. Rejects with the reason
  * `location_denied`, `location_timeout` or `location_unavailable`. `precise` turns on GPS.
+ * A reading that repeats by itself is `quiet`: it opens none of the phone's dialogs.
  */
-export async function currentPosition({ timeoutMs = TIMEOUT_MS, precise = true } = {}) {
+export async function currentPosition({
+  timeoutMs = TIMEOUT_MS,
+  precise = true,
+  quiet = false,
+} = {}) {
   let timer;
   try {
-    if (!(await askForLocation())) throw new ApiError({ reason: 'location_denied' });
+    if (!(await askForLocation({ quiet }))) throw new ApiError({ reason: 'location_denied' });
     const tooLate = new Promise((_, reject) => {
       timer = setTimeout(() => reject(new ApiError({ reason: 'location_timeout' })), timeoutMs);
     });
-    const { latitude, longitude } = await Promise.race([readDevicePosition({ precise }), tooLate]);
+    const { latitude, longitude } = await Promise.race([
+      readDevicePosition({ precise, quiet }),
+      tooLate,
+    ]);
     return { lat: latitude, lng: longitude };
   } catch (error) {
     throw error instanceof ApiError ? error : new ApiError({ reason: 'location_unavailable' });

@@ -1,13 +1,12 @@
 import { z } from 'zod';
 import { choice, flag, id, latitude, longitude, optional, text } from '../fields.js';
 import { statusTable } from '../statusTable.js';
-import { HOUR, SECOND } from '../time.js';
+import { HOUR } from '../time.js';
 
 export const INCIDENT_TYPES = ['breakdown', 'accident', 'flat_tyre', 'fuel', 'other'];
 export const DEFAULT_INCIDENT = 'other';
 
 export const COUNTDOWN_SECONDS = 5;
-export const PING_EVERY = 10 * SECOND;
 export const PING_KEPT_FOR = HOUR;
 export const UNASSIGNED_KEPT_FOR = HOUR;
 
@@ -35,7 +34,11 @@ function requirePosition(body, context) {
 
 const hasHalfPosition = ({ lat, lng }) => (lat == null) !== (lng == null);
 
-export const landmarkForm = z.object({ landmark: text(200) });
+const landmark = text(200);
+
+/** A landmark is needed only where the phone gives no position. */
+export const landmarkForm = (isLocated) =>
+  z.object({ landmark: isLocated ? optional(landmark) : landmark });
 
 export const newEmergency = z
   .object({
@@ -43,7 +46,7 @@ export const newEmergency = z
     vehicleId: optional(id),
     type: choice(INCIDENT_TYPES).default(DEFAULT_INCIDENT),
     ...maybePosition,
-    landmark: optional(landmarkForm.shape.landmark),
+    landmark: optional(landmark),
   })
   .superRefine((body, context) => {
     if (hasHalfPosition(body)) requirePosition(body, context);

@@ -1,28 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { CallButton } from '../../components/ui/CallButton';
-import { Card } from '../../components/ui/Card';
+import { PoliceCall } from '../../components/emergency/PoliceCall';
+import { HelpOrCall } from '../../components/owner/emergency/HelpOrCall';
 import { Screen } from '../../components/ui/Screen';
-import { Text } from '../../components/ui/Text';
 
-const POLICE = '112';
-const FIRE_AND_RESCUE = '114';
-
-export default function EmergencyScreen() {
+export default function EmergencyScreen({ AskForHelp }) {
   const { t } = useTranslation();
   return (
-    <Screen title={t('common.emergency')}>
-      <Card>
-        <Text>{t('emergency.callHelp')}</Text>
-        <CallButton
-          variant="emergency"
-          phone={POLICE}
-          label={t('emergency.police', { phone: POLICE })}
-        />
-        <CallButton
-          phone={FIRE_AND_RESCUE}
-          label={t('emergency.fire', { phone: FIRE_AND_RESCUE })}
-        />
-      </Card>
+    <Screen title={t('common.emergency')} footer={<PoliceCall />}>
+      <HelpOrCall AskForHelp={AskForHelp} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
+import { sql } from 'kysely';
 import { SEEN_WITHIN } from '../../../domain/emergencies/matching.js';
 import { hasPosition } from '../../../domain/emergencies/emergency.js';
 import { later } from '../../../domain/time.js';
-import { sql } from 'kysely';
 
 const openEmergencies = (db) => db.selectFrom('emergencies').where('endedAt', 'is', null);
 

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { sizes, space } from '../../constants/theme';
+import { showError } from '../../context/dialogs';
+import { useServerMutation } from '../../hooks/useServerMutation';
+import { useServerQuery } from '../../hooks/useServerQuery';
+import { Pill } from '../ui/Pill';
+import { Touchable } from '../ui/Touchable';
+
+const path = '/demo/responder';
+
+/** On the demo's strip: puts the scripted responder on or off duty. */
+export default function ScriptedResponderSwitch() {
+  const { t } = useTranslation();
+  const onDuty = Boolean(useServerQuery(path).data?.onDuty);
+  const { mutate } = useServerMutation((body) => ({ method: 'patch', path, body }), {
+    invalidates: [path],
+    onError: showError,
+  });
+  const label = onDuty ? t('emergency.scriptedOn') : t('emergency.scriptedOff');
+  return (
+    <Touchable
+      role="switch"
+      label={label}
+      aria-checked={onDuty}
+      onPress={() => mutate({ onDuty: !onDuty })}
+      style={styles.target}
+    >
+      <Pill tone={onDuty ? 'good' : 'accent'} icon="power" label={label} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: sizes.touch, marginVertical: -space.xs, justifyContent: 'center' },
+});

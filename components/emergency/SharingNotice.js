@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { askForPosition, useSharingState } from '../../hooks/usePositionSharing';
+import { errorText } from '../../utils/i18n';
+import { Notice } from '../ui/Notice';
+
+/** Says when this phone's position is not going out, or stopped while the app was away. */
+export function SharingNotice() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { problem, pausedAt } = useSharingState();
+  if (problem) {
+    return (
+      <Notice
+        tone="warning"
+        title={t('emergency.notShared')}
+        message={errorText(problem)}
+        action={{ label: t('emergency.allowLocation'), onPress: askForPosition }}
+      />
+    );
+  }
+  if (!pausedAt) return null;
+  const message = t('emergency.wasPaused', { time: format.time(pausedAt) });
+  return <Notice tone="warning" message={message} />;
+}

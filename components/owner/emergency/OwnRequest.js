@@ -1,0 +1,90 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from '../../../context/dialogs';
+import { USUAL_STATUSES } from '../../../domain/emergencies/emergency.js';
+import { useMoveJob } from '../../../hooks/jobs/useJobs';
+import { EMERGENCY, useFollowedEmergencyId } from '../../../hooks/useEmergency';
+import { Distance, isAtLandmark } from '../../emergency/Distance';
+import { SharingNotice } from '../../emergency/SharingNotice';
+import { JobSteps } from '../../jobs/JobSteps';
+import { MoveButtons } from '../../jobs/MoveButtons';
+import { RateButton } from '../../providers/RateButton';
+import { Rating } from '../../providers/Rating';
+import { CallButton } from '../../ui/CallButton';
+import { Card } from '../../ui/Card';
+import { Notice } from '../../ui/Notice';
+import { Text } from '../../ui/Text';
+
+function NobodyFound({ request }) {
+  const { t } = useTranslation();
+  const move = useMoveJob(EMERGENCY);
+  async function retry() {
+    const { status } = await move(request.id, { status: 'searching' });
+    if (status === 'unassigned') toast(t('emergency.stillNobody'), { tone: 'warning' });
+  }
+  return (
+    <Notice
+      tone="bad"
+      title={t('emergency.unassigned')}
+      message={t('emergency.unassignedHelp')}
+      action={{ label: t('emergency.retry'), icon: 'refresh', onPress: retry }}
+    />
+  );
+}
+
+function Responder({ request }) {
+  const { t } = useTranslation();
+  const { provider, endedAt, distanceKm, responderPosition } = request;
+  return (
+    <Card>
+      <Text variant="heading">{provider.businessName ?? t('jobs.formerProvider')}</Text>
+      <Rating provider={provider} />
+      {!endedAt && (
+        <Distance km={distanceKm} isRough={isAtLandmark(request)} seenAt={responderPosition?.at} />
+      )}
+      <CallButton variant="accent" phone={provider.phone} label={t('emergency.callResponder')} />
+      {request.status === 'resolved' && (
+        <RateButton subjectType="emergency" subjectId={request.id} />
+      )}
+    </Card>
+  );
+}
+
+export function OwnRequest({ request }) {
+  const { t } = useTranslation();
+  const { id, status, endedAt } = request;
+  const [, setFollowedId] = useFollowedEmergencyId();
+  const follow = useEffectEvent(() => setFollowedId(id).catch(console.warn));
+  useEffect(() => {
+    if (!endedAt) follow();
+  }, [id, endedAt]);
+
+  return (
+    <>
+      {status === 'unassigned' ? (
+        <NobodyFound request={request} />
+      ) : (
+        <JobSteps kind={EMERGENCY} job={request} path={USUAL_STATUSES} />
+      )}
+      {status === 'searching' && (
+        <Notice
+          icon="search"
+          title={t('emergency.searching')}
+          message={t('emergency.searchingHelp')}
+        />
+      )}
+      {request.provider ? <Responder request={request} /> : null}
+      {!endedAt && (
+        <>
+          <MoveButtons
+            kind={EMERGENCY}
+            job={request}
+            moves={request.moves.filter((move) => move !== 'searching')}
+          />
+          <SharingNotice />
+          <Text variant="caption">{t('emergency.sharing')}</Text>
+        </>
+      )}
+    </>
+  );
+}

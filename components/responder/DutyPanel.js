@@ -1,0 +1,72 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useTranslation } from 'react-i18next';
+import { showError } from '../../context/dialogs';
+import { useDuty, useSetOnDuty } from '../../hooks/responder/useDuty';
+import { useEmergency } from '../../hooks/useEmergency';
+import { useRealtimeEvent } from '../../hooks/useRealtimeEvent';
+import { SharingNotice } from '../emergency/SharingNotice';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { QueryState } from '../ui/QueryState';
+import { SwitchRow } from '../ui/SwitchRow';
+import { OfferCard } from './OfferCard';
+import { ResponderJob } from './ResponderJob';
+
+function DutySwitch({ onDuty }) {
+  const { t } = useTranslation();
+  const { mutate, isPending } = useSetOnDuty();
+  return (
+    <Card>
+      <SwitchRow
+        label={t('emergency.onDuty')}
+        hint={isPending && !onDuty ? t('emergency.locating') : t('emergency.onDutyHelp')}
+        value={onDuty}
+        disabled={isPending}
+        onChange={(next) => mutate(next, { onError: showError })}
+      />
+    </Card>
+  );
+}
+
+function OnDuty({ duty: { offer, requestId }, receivedAt }) {
+  const { t } = useTranslation();
+  const job = useEmergency(requestId);
+  // A screen that sleeps puts the app in the background.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  if (requestId) {
+    return <QueryState query={job}>{(request) => <ResponderJob request={request} />}</QueryState>;
+  }
+  if (offer) return <OfferCard key={offer.expiresAt} offer={offer} receivedAt={receivedAt} />;
+  return (
+    <EmptyState
+      icon="radio-outline"
+      title={t('emergency.waiting')}
+      message={t('emergency.waitingHelp')}
+    />
+  );
+}
+
+export function DutyPanel() {
+  const { t } = useTranslation();
+  const query = useDuty();
+  useRealtimeEvent('error', (refusal) => refusal.about?.startsWith('offer.') && showError(refusal));
+  return (
+    <QueryState query={query}>
+      {(duty) => (
+        <>
+          {!duty.requestId && <DutySwitch onDuty={duty.onDuty} />}
+          <SharingNotice />
+          {duty.onDuty ? (
+            <OnDuty duty={duty} receivedAt={query.dataUpdatedAt} />
+          ) : (
+            <EmptyState
+              icon="moon-outline"
+              title={t('emergency.offDuty')}
+              message={t('emergency.offDutyHelp')}
+            />
+          )}
+        </>
+      )}
+    </QueryState>
+  );
+}

@@ -1,0 +1,33 @@
+import { currentPosition } from '../../utils/location';
+import { EMERGENCY } from '../useEmergency';
+import { sendRealtime } from '../useRealtimeEvent';
+import { useServerMutation } from '../useServerMutation';
+import { useServerQuery } from '../useServerQuery';
+
+const PATH = '/responder';
+const invalidates = [PATH];
+const refreshOn = ['emergency.offer', EMERGENCY.event, 'responder.updated', 'provider.updated'];
+
+/** `{ onDuty, offer, requestId }` */
+export const useDuty = (options) =>
+  useServerQuery(PATH, { refreshOn, keepOffline: true, ...options });
+
+export const useSetOnDuty = () =>
+  useServerMutation(
+    async (onDuty) => {
+      const position = onDuty ? await currentPosition() : {};
+      return { method: 'patch', path: PATH, body: { onDuty, ...position } };
+    },
+    { invalidates },
+  );
+
+/** Answers over the socket, whose refusals come as `error` events, or by request while it is down. */
+export function useAnswerOffer(requestId) {
+  const { mutateAsync } = useServerMutation((request) => request, { invalidates });
+  const path = `${EMERGENCY.path}/${requestId}`;
+  const answer = (type, request) => () => sendRealtime(type, { requestId }) || mutateAsync(request);
+  return {
+    accept: answer('offer.accept', { method: 'patch', path, body: { status: 'assigned' } }),
+    decline: answer('offer.decline', { path: `${path}/decline` }),
+  };
+}

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { ProviderGate } from '../../components/providers/ProviderGate';
+import { DutyPanel } from '../../components/responder/DutyPanel';
+import { Screen } from '../../components/ui/Screen';
+
+export default function ResponderConsoleScreen() {
+  const { t } = useTranslation();
+  return (
+    <ProviderGate role="responder">
+      {({ businessName }) => (
+        <Screen title={t('emergency.console')} subtitle={businessName}>
+          <DutyPanel />
+        </Screen>
+      )}
+    </ProviderGate>
+  );
+}
