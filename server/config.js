@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
@@ -12,11 +13,17 @@ const url = (protocols, example) =>
     );
 const count = (min, max, fallback) =>
   wholeNumber(min, max, `must be a whole number from ${min} to ${max}`).default(fallback);
-const list = (pattern, example) =>
+const list = (isValid, example) =>
   z
     .string()
     .transform((value) => value.split(',').map((item) => item.trim()))
-    .refine((items) => items.every((item) => pattern.test(item)), `must be like ${example}`);
+    .refine((items) => items.every(isValid), `must be like ${example}`);
+const isCountry = (text) => /^[A-Z]{2}$/.test(text);
+
+function isAddressRange(text) {
+  const [, address, bits = 1] = /^([^/]+)(?:\/(\d+))?$/.exec(text) ?? [];
+  return bits >= 1 && bits <= { 4: 32, 6: 128 }[isIP(address)];
+}
 
 const settings = z.object({
   PORT: count(0, 65535, 3000),
@@ -25,11 +32,11 @@ const settings = z.object({
   DATABASE_URL: url(['postgres', 'postgresql'], 'postgres://user@host/database').optional(),
   RATE_LIMIT_PER_MINUTE: count(1, 1e9, 600),
   STORAGE_PER_ACCOUNT_MB: count(10, 1e6, 1000),
-  TRUSTED_PROXIES: list(/^[\da-f.:]+(\/\d+)?$/i, '127.0.0.1,10.0.0.0/8').optional(),
+  TRUSTED_PROXIES: list(isAddressRange, '127.0.0.1,10.0.0.0/8').optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
   HTTPS_ONLY: flag.default(false),
   KANNEL_URL: url(['http', 'https'], 'http://host:13013/cgi-bin/sendsms?username=…').optional(),
-  SMS_COUNTRIES: list(/^[A-Z]{2}$/, 'TZ,KE').default('TZ'),
+  SMS_COUNTRIES: list(isCountry, 'TZ,KE').default('TZ'),
   SMS_CODES_PER_DAY: count(0, 1e9, 5000),
   SMS_NOTICES_PER_DAY: count(0, 1e9, 20000),
   SMTP_URL: url(['smtp', 'smtps'], 'smtps://user:password@host').optional(),

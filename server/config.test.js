@@ -19,6 +19,9 @@ test('each bad setting is named, and its value is not repeated', () => {
       !message.includes('hunter2'),
   );
   assert.throws(() => readConfig({ SMTP_URL: 'smtp://127.0.0.1' }), /MAIL_FROM/);
+  for (const TRUSTED_PROXIES of ['true', 'dead', '300.1.1.1', '0.0.0.0/0', '10.0.0.0/33', '::1,']) {
+    assert.throws(() => readConfig({ TRUSTED_PROXIES }), /TRUSTED_PROXIES/);
+  }
 });
 
 test('the demo opens no stored data and no real sender', () => {

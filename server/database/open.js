@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { appendFileSync, existsSync, mkdirSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { Kysely, Migrator } from 'kysely';
@@ -11,11 +11,15 @@ export const sqliteFileIn = (dataDir) => path.join(dataDir, 'database.sqlite');
 
 async function dialectFor({ demo, databaseUrl, dataDir }) {
   if (databaseUrl) return (await import('./postgres.js')).postgresDialect(databaseUrl);
-  return sqliteDialect(demo ? ':memory:' : sqliteFileIn(dataDir));
+  if (demo) return sqliteDialect(':memory:');
+  const file = sqliteFileIn(dataDir);
+  // It holds the signing secret, and SQLite would make it readable by everyone.
+  if (!existsSync(file)) appendFileSync(file, '', { mode: 0o600 });
+  return sqliteDialect(file);
 }
 
 /** The configured database as it is, whichever version made it. */
-export const connect = async (config) => new Kysely({ dialect: await dialectFor(config) });
+const connect = async (config) => new Kysely({ dialect: await dialectFor(config) });
 
 /** Runs `work(db)` on that, and closes it. */
 export async function withConnection(config, work) {

@@ -7,7 +7,7 @@ import { ConfigError } from '../config.js';
 import { sqliteFileIn, withConnection } from '../database/open.js';
 import { filePath, filesFolderIn } from '../features/files/fileStore.js';
 import { version } from '../version.js';
-import { sumLineFor, sumsFileIn, writeManifest } from './backupFormat.js';
+import { manifestFileIn, sumLineFor, sumsFileIn, writeManifest } from './backupFormat.js';
 import * as disk from './disk.js';
 import { silently } from './progress.js';
 import { takeSnapshot } from './snapshot.js';
@@ -108,6 +108,17 @@ async function seal(job) {
   }
 }
 
+async function publish(draft, folder) {
+  if (path.dirname(draft) === folder) {
+    for (const fileIn of [filesFolderIn, sqliteFileIn, sumsFileIn, manifestFileIn]) {
+      await rename(fileIn(draft), fileIn(folder));
+    }
+  } else {
+    await rename(draft, folder);
+  }
+  await disk.flushFolder(path.dirname(draft));
+}
+
 /** Gives `{ folder, accounts, files, lost }`; `lost` are files that the data folder itself lacks. */
 export async function backUp(config, target, options = {}) {
   const { progress = silently, snapshot = takeSnapshot } = options;
@@ -120,7 +131,9 @@ export async function backUp(config, target, options = {}) {
   }
   await withConnection(config, appliedMigrations);
 
-  return disk.withDraftFolder(folder, async (draft) => {
+  // A folder that is there already may be a mount, which nothing can be renamed onto.
+  const prefix = existsSync(folder) ? path.join(folder, 'backup') : folder;
+  return disk.withDraftFolder(prefix, async (draft) => {
     const job = { dataDir: config.dataDir, draft, pool: path.join(draft, 'pool'), progress };
     const createdAt = await copyOneMoment(config, { ...job, snapshot });
     await disk.makePrivateFolder(filesFolderIn(draft));
@@ -128,8 +141,7 @@ export async function backUp(config, target, options = {}) {
     await rm(job.pool, { recursive: true, force: true });
     await writeManifest(draft, { version, createdAt, ...facts });
     await disk.flushFolder(draft, 2);
-    await rename(draft, folder);
-    await disk.flushFolder(path.dirname(folder));
+    await publish(draft, folder);
     return { folder, lost, ...facts };
   });
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
-import { cp, readdir, readFile, rm, stat, truncate, writeFile } from 'node:fs/promises';
+import { cp, mkdir, readdir, readFile, rm, stat, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import { DAY } from '../../domain/time.js';
@@ -120,6 +120,7 @@ test('a damaged or newer backup is refused, nothing is left of the try, and noth
   const server = await serverFor(t);
   const { fileId } = await ownerWithPaper(server);
   const good = await freePath(t);
+  await mkdir(good);
   await backUp(server.config, good);
   const manifest = JSON.parse(await readFile(path.join(good, 'backup.json')));
   const changeManifest = (at, fields) =>

@@ -22,6 +22,7 @@ const manifestSchema = z.object({
   sumsSha256: z.string(),
 });
 
+export const manifestFileIn = (folder) => path.join(folder, MANIFEST);
 export const sumsFileIn = (folder) => path.join(folder, 'SHA256SUMS');
 
 export const damaged = (problem) =>
@@ -35,12 +36,12 @@ export async function sumLineFor(folder, file) {
 export async function writeManifest(folder, facts) {
   const manifest = { format: FORMAT, ...facts, sumsSha256: await sha256Of(sumsFileIn(folder)) };
   const text = `${JSON.stringify(manifest, null, 2)}\n`;
-  await writeFile(path.join(folder, MANIFEST), text, { mode: 0o600, flush: true });
+  await writeFile(manifestFileIn(folder), text, { mode: 0o600, flush: true });
 }
 
 async function readJson(folder) {
   try {
-    return JSON.parse(await readFile(path.join(folder, MANIFEST), 'utf8'));
+    return JSON.parse(await readFile(manifestFileIn(folder), 'utf8'));
   } catch (error) {
     if (error instanceof SyntaxError) return null;
     if (!['ENOENT', 'ENOTDIR'].includes(error.code)) throw error;

@@ -7,6 +7,7 @@ import { openDatabase, migrate, migrationNames, withConnection } from '../databa
 import { emptyPlace, freePath, switchTo } from '../testing/operations.js';
 import { startTestServer } from '../testing/server.js';
 import { answerTo, readAnswers, STORED_SERVERS, storeServer } from '../testing/storedServer.js';
+import { version } from '../version.js';
 import { backUp } from './backUp.js';
 import { makePrivateFolder } from './disk.js';
 import { restore } from './restore.js';
@@ -47,16 +48,17 @@ async function assertAnswersAsBefore(t, folder) {
   }
 }
 
-for (const version of readdirSync(STORED_SERVERS).filter((name) => !name.startsWith('.'))) {
-  test(`the data of version ${version} opens, restores, and answers as it did`, (t) =>
-    assertAnswersAsBefore(t, path.join(STORED_SERVERS, version)));
-}
+const stored = readdirSync(STORED_SERVERS).filter((name) => !name.startsWith('.'));
 
-test('so does the demo’s data as this version stores it', async (t) => {
-  const folder = await freePath(t);
-  await storeServer(folder);
-  await assertAnswersAsBefore(t, folder);
-});
+for (const name of new Set([...stored, version])) {
+  test(`the data of version ${name} opens, restores, and answers as it did`, async (t) => {
+    if (stored.includes(name)) return assertAnswersAsBefore(t, path.join(STORED_SERVERS, name));
+    // Not released yet: what `npm run fixture` would store.
+    const folder = await freePath(t);
+    await storeServer(folder);
+    return assertAnswersAsBefore(t, folder);
+  });
+}
 
 test('an older database is backed up untouched, and its restore is up to date', async (t) => {
   const [old, restored, folder] = [await emptyPlace(t), await emptyPlace(t), await freePath(t)];

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { optional, text } from '../../../domain/fields.js';
 import { editSchema, MAX_EDITS_PER_SYNC } from '../../../domain/records/applyEdit.js';
 import { parseOrRefuse, Refusal } from '../../../domain/refusal.js';
+import { rememberResults } from './editResults.js';
 import { pull, readSyncCursor } from './pull.js';
 import { withRowWriter } from './rowWriter.js';
 import { storeEdit } from './storeEdit.js';
@@ -44,9 +45,9 @@ async function push(writer, viewer, edits) {
     if (refusals.has(edit.id)) continue;
     const refusal = await refusalOf(writer, viewer, edit);
     refusals.set(edit.id, refusal);
-    fresh.push({ userId, id: edit.id, refusal });
+    fresh.push({ id: edit.id, refusal });
   }
-  if (fresh.length > 0) await tx.insertInto('editResults').values(fresh).execute();
+  await rememberResults(tx, userId, fresh);
   return ids.map((id) => {
     const refusal = JSON.parse(refusals.get(id));
     return { id, status: refusal ? 'refused' : 'applied', ...refusal };

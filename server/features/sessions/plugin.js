@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { text } from '../../../domain/fields.js';
-import { DAY, later } from '../../../domain/time.js';
-import { endSessions, refreshSession, SESSION_IDLE_LIFE, signOut } from './sessions.js';
+import { DAY } from '../../../domain/time.js';
+import { endSessions, forgetIdleSessions, refreshSession, signOut } from './sessions.js';
 
 const withRefreshToken = (summary) => ({
   config: { public: true },
@@ -24,10 +24,6 @@ export default async function sessions(app) {
     return reply.code(204).send();
   });
 
-  const forgetIdle = (now) =>
-    app.db
-      .deleteFrom('sessions')
-      .where('refreshedAt', '<', later(now, -SESSION_IDLE_LIFE))
-      .execute();
+  const forgetIdle = (now) => forgetIdleSessions(app, now);
   app.timedWork.add('forgetting idle sessions', forgetIdle, { everyMs: DAY });
 }

@@ -42,6 +42,17 @@ export async function endSessions(app, tx, match) {
   }
 }
 
+/** A socket may still be open on a sign-in that nobody renews. */
+export const forgetIdleSessions = (app, now) =>
+  app.transaction(async (tx) => {
+    const idle = tx
+      .deleteFrom('sessions')
+      .where('refreshedAt', '<', later(now, -SESSION_IDLE_LIFE));
+    for (const { id, userId } of await idle.returning(['id', 'userId']).execute()) {
+      app.events.publish(tx, [userId], 'session.ended', { id });
+    }
+  });
+
 export async function signOut(app, refreshToken) {
   const claim = readRefreshToken(app, refreshToken);
   if (claim) await app.transaction((tx) => endSessions(app, tx, { id: claim.id }));
