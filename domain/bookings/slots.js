@@ -44,3 +44,10 @@ export function slotsOn(schedule, holds, date, now) {
     .filter((start) => start > now)
     .map((start) => ({ start, free: freeBays(schedule, holds, slotAt(schedule, start)) }));
 }
+
+/** Each date from today on that bookings reach, with whether any of its slots is still to come. */
+export const daysAhead = (schedule, now) =>
+  Array.from({ length: DAYS_AHEAD + 1 }, (_, days) => {
+    const date = addDays(dateInTanzania(now), days);
+    return { date, isBookable: slotStartsOn(schedule, date).at(-1) > now };
+  });

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { OpenPill, usePriceText } from '../../components/owner/garages/GarageCard';
+import { GarageNotListed } from '../../components/owner/garages/GarageNotListed';
 import { OpeningHours } from '../../components/owner/garages/OpeningHours';
 import { hasStreets, PinMap } from '../../components/places/PinMap';
 import { LatestReviews } from '../../components/providers/LatestReviews';
 import { VerifiedPill } from '../../components/providers/ProviderCard';
 import { Rating } from '../../components/providers/Rating';
+import { Button } from '../../components/ui/Button';
 import { CallButton } from '../../components/ui/CallButton';
 import { Card } from '../../components/ui/Card';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { ListRow } from '../../components/ui/ListRow';
 import { QueryState } from '../../components/ui/QueryState';
 import { Row } from '../../components/ui/Row';
@@ -17,7 +18,7 @@ import { Text } from '../../components/ui/Text';
 import { serviceLabel } from '../../domain/garages/services.js';
 import { useGarage } from '../../hooks/owner/useGarages';
 
-function Profile({ garage }) {
+function Profile({ garage, onBook }) {
   const { t } = useTranslation();
   const priceText = usePriceText();
   return (
@@ -37,6 +38,7 @@ function Profile({ garage }) {
             key={service.id}
             title={serviceLabel(service.name, t)}
             subtitle={priceText(service)}
+            onPress={() => onBook(service.name)}
           />
         ))}
       </Card>
@@ -56,25 +58,30 @@ export default function GarageProfileScreen({ navigation, route }) {
   const query = useGarage(garageId);
   const garage = query.data;
 
+  const book = (service) => navigation.navigate('BookingForm', { garageId, vehicleId, service });
+
   if (query.error?.reason === 'not_found') {
-    const findAnother = () => navigation.popTo('GarageSearch', { vehicleId, service: wanted });
-    return (
-      <Screen title={t('providers.role.garage')}>
-        <EmptyState
-          icon="construct-outline"
-          title={t('garages.notListed')}
-          action={{ label: t('garages.find'), onPress: findAnother }}
-        />
-      </Screen>
-    );
+    return <GarageNotListed wanted={{ vehicleId, service: wanted }} />;
   }
   return (
     <Screen
       title={garage?.businessName ?? t('providers.role.garage')}
       subtitle={garage?.address}
-      footer={garage && <CallButton variant="accent" phone={garage.phone} />}
+      footer={
+        garage && (
+          <Row>
+            <CallButton grow phone={garage.phone} />
+            <Button
+              grow
+              icon="calendar-outline"
+              label={t('bookings.book')}
+              onPress={() => book(wanted)}
+            />
+          </Row>
+        )
+      }
     >
-      <QueryState query={query}>{(loaded) => <Profile garage={loaded} />}</QueryState>
+      <QueryState query={query}>{(loaded) => <Profile garage={loaded} onBook={book} />}</QueryState>
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ export default function ServiceRecordScreen({ navigation, route }) {
 
   function book() {
     const work = { vehicleId, service: record.kinds[0] };
-    if (garageId) navigation.navigate('GarageProfile', { ...work, garageId });
+    if (garageId) navigation.navigate('BookingForm', { ...work, garageId });
     else navigation.navigate('GarageSearch', work);
   }
 

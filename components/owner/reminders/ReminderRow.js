@@ -38,7 +38,7 @@ function deadlineText({ dueDate, dueKm, dueByKm }, t, format) {
 /** The screen where a reminder is dealt with, as the arguments of `navigate`. */
 export function destinationOf({ id, source, vehicleId, documentId }) {
   if (source === 'document') return ['DocumentDetail', { documentId }];
-  if (source === 'service') return ['GarageSearch', { vehicleId, service: 'service' }];
+  if (source === 'service') return ['BookService', { vehicleId }];
   return ['ReminderForm', { reminderId: id }];
 }
 

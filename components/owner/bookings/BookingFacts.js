@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../hooks/useFormat';
+import { Card } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+
+export function BookingFacts({ booking }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { garageId, provider, mechanic, notes } = booking;
+  return (
+    <Card list>
+      <ListRow
+        icon="calendar-outline"
+        title={format.longDay(booking.slotStart)}
+        subtitle={format.time(booking.slotStart)}
+      />
+      <ListRow
+        icon="car-outline"
+        title={`${booking.make} ${booking.model}`}
+        subtitle={format.plate(booking.plate)}
+      />
+      {provider.businessName ? (
+        <ListRow
+          icon="location-outline"
+          title={provider.businessName}
+          subtitle={provider.address}
+          onPress={() => navigation.navigate('GarageProfile', { garageId })}
+        />
+      ) : null}
+      {mechanic ? (
+        <ListRow
+          icon="person-outline"
+          title={mechanic.displayName}
+          subtitle={t('bookings.mechanic')}
+        />
+      ) : null}
+      {notes ? (
+        <ListRow icon="chatbox-outline" title={t('bookings.yourNotes')} subtitle={notes} />
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { pendingQuote } from '../../../domain/bookings/quotes.js';
+import { BOOKING } from '../../../hooks/bookings/bookingKind';
+import { JobStatusPill } from '../../jobs/JobStatusPill';
+import { Pill } from '../../ui/Pill';
+
+/** The status, unless the garage is waiting for the owner. */
+export function BookingPill({ booking }) {
+  const { t } = useTranslation();
+  if (!pendingQuote(booking.quotes)) return <JobStatusPill kind={BOOKING} job={booking} />;
+  return <Pill tone="warning" label={t('bookings.quote.waiting')} />;
+}

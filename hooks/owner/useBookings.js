@@ -1,0 +1,34 @@
+import { MINUTE } from '../../domain/time.js';
+import { BOOKING } from '../bookings/bookingKind';
+import { useJobList } from '../jobs/useJobs';
+import { useServerCreate, useServerMutation } from '../useServerMutation';
+import { useServerQuery } from '../useServerQuery';
+
+const invalidates = [BOOKING.path, '/garages'];
+
+export const useOpenBookings = (options) =>
+  useJobList(BOOKING, { as: 'owner', state: 'open' }, { keepOffline: true, ...options });
+
+/** Other owners' bookings raise no event here, so an open form looks again now and then. */
+export const useSlots = (garageId, date) =>
+  useServerQuery(`/garages/${garageId}/slots`, {
+    params: { date },
+    refreshOn: [BOOKING.event],
+    refetchInterval: MINUTE,
+    gcTime: 0,
+  });
+
+export const useRequestBooking = () => useServerCreate(BOOKING.path, { invalidates }).mutateAsync;
+
+/** What an owner can do to a booking, other than move its status. */
+export function useBookingActions(id) {
+  const { mutateAsync: send } = useServerMutation(
+    ([method, subpath, body]) => ({ method, path: `${BOOKING.path}/${id}${subpath}`, body }),
+    { invalidates },
+  );
+  return {
+    changeSlot: (slotStart) => send(['patch', '', { slotStart }]),
+    askToCancel: (reason) => send(['post', '/cancel-request', { reason }]),
+    answerQuote: (quoteId, status) => send(['patch', `/quotes/${quoteId}`, { status }]),
+  };
+}

@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryFallback } from '../../components/ui/QueryState';
+import { Screen } from '../../components/ui/Screen';
+import { isRoutine } from '../../domain/workKinds.js';
+import { useHistory } from '../../hooks/owner/useHistory';
+
+/** From a service reminder to the listed garage that last serviced the vehicle, or else to a search. */
+export default function BookServiceScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { vehicleId } = route.params;
+  const { query, records } = useHistory(vehicleId);
+  const isKnown = Boolean(query.data);
+  const garageId = records.find((record) => record.garageId && isRoutine(record.kinds))?.garageId;
+
+  useEffect(() => {
+    if (!isKnown) return;
+    const wanted = { vehicleId, service: 'service' };
+    if (garageId) navigation.replace('BookingForm', { ...wanted, garageId });
+    else navigation.replace('GarageSearch', wanted);
+  }, [navigation, isKnown, garageId, vehicleId]);
+
+  return (
+    <Screen title={t('bookings.form.title')}>
+      <QueryFallback query={query} />
+    </Screen>
+  );
+}
