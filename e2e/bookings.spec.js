@@ -87,7 +87,7 @@ test('check 11: after a quoted job, one review and a confirmed record', async ({
   await radio(page, '4 stars').click();
   await shot(page, 'booking-review');
   await button(page, 'Send review').click();
-  await expect(button(page, 'Change your review')).toBeVisible();
+  await expect(button(page, 'Edit your review')).toBeVisible();
   const second = { subjectType: 'booking', subjectId: booking.id, stars: 1 };
   expect((await owner.post('/reviews', second)).body.reason).toBe('already_reviewed');
   const rating = { ratingAvg: 4, ratingCount: 1 };
