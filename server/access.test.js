@@ -3,28 +3,9 @@
 // two being statuses, or `{ route, public: true }`. A route with no row fails the test.
 // A row with `endsSignIn` is tried on accounts of its own.
 import assert from 'node:assert/strict';
-import { readdir } from 'node:fs/promises';
 import { test } from 'node:test';
-import { createAccessWorld, SECRET } from './testing/accessWorld.js';
+import { createAccessWorld, loadAccessRows, SECRET } from './testing/accessWorld.js';
 import { serverFor } from './testing/server.js';
-
-const FEATURES = new URL('features/', import.meta.url);
-const SHARED_ROWS = [
-  ...['/', '/app', '/app/*', '/health', '/openapi.json'].map((url) => ({
-    route: `GET ${url}`,
-    public: true,
-  })),
-  { route: 'GET /ws', stranger: 401 },
-];
-
-async function loadRows(world) {
-  const files = await readdir(FEATURES, { recursive: true });
-  const rows = [...SHARED_ROWS];
-  for (const file of files.filter((name) => name.endsWith('accessCases.js')).sort()) {
-    rows.push(...(await (await import(new URL(file, FEATURES))).default(world)));
-  }
-  return rows;
-}
 
 test('nobody reaches what is not theirs, by any route', async (t) => {
   const routes = new Map();
@@ -32,7 +13,7 @@ test('nobody reaches what is not theirs, by any route', async (t) => {
     method !== 'HEAD' && routes.set(`${method} ${url}`, Boolean(config?.public));
   const server = await serverFor(t, { prepare: (app) => app.addHook('onRoute', onRoute) });
   const world = await createAccessWorld(server);
-  const rows = await loadRows(world);
+  const rows = await loadAccessRows(world);
   const recordOfOwner = async () => (await world.owner.create('/me/sync', {})).changes;
   const before = await recordOfOwner();
 

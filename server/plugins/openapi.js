@@ -3,7 +3,7 @@ import fp from 'fastify-plugin';
 import { zodToJsonSchema } from 'zod-to-json-schema';
 import { version } from '../version.js';
 
-const toJsonSchema = (schema) =>
+export const toJsonSchema = (schema) =>
   zodToJsonSchema(schema, { target: 'openApi3', $refStrategy: 'none', pipeStrategy: 'input' });
 
 const mapValues = (object, change) =>

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
 import { addVehicle, uploadPhoto } from './samples.js';
 
 /** Put this in each private text: no reply to an outsider may hold it. */
@@ -27,4 +28,23 @@ export async function createAccessWorld(server) {
     .values([grant(driver, null), grant(formerDriver, server.clock.now())])
     .execute();
   return { server, owner, stranger, driver, formerDriver, vehicle, document };
+}
+
+const FEATURES = new URL('../features/', import.meta.url);
+const SHARED_ROWS = [
+  ...['/', '/app', '/app/*', '/health', '/openapi.json'].map((url) => ({
+    route: `GET ${url}`,
+    public: true,
+  })),
+  { route: 'GET /ws', stranger: 401 },
+];
+
+/** The rows of every feature's accessCases.js. */
+export async function loadAccessRows(world) {
+  const files = await readdir(FEATURES, { recursive: true });
+  const rows = [...SHARED_ROWS];
+  for (const file of files.filter((name) => name.endsWith('accessCases.js')).sort()) {
+    rows.push(...(await (await import(new URL(file, FEATURES))).default(world)));
+  }
+  return rows;
 }
