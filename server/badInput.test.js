@@ -20,7 +20,14 @@ const firstSeed = Number(process.env.BAD_INPUT_SEED ?? 1);
 
 /** Requests of one kind take the same path through a route. */
 const kindOf = ({ route, input: { body, querystring } }) =>
-  [route.name, body?.status, body?.role, body?.subjectType, body?.edits?.[0]?.id, querystring.as].join();
+  [
+    route.name,
+    body?.status,
+    body?.role,
+    body?.subjectType,
+    body?.edits?.[0]?.id,
+    querystring.as,
+  ].join();
 
 test('no input makes the server fail', async (t) => {
   t.after(catchPrintedCodes().stop);

@@ -13,7 +13,8 @@ export const isDeadlock = ({ code }) => code === '40P01';
 export const isDiskFull = ({ code }) => ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'].includes(code);
 
 export const isUnavailable = ({ code, message }) =>
-  /^(?:ECONN|EPIPE|ETIMEDOUT|SQLITE_BUSY|SQLITE_IOERR|08|57P|53300)/.test(code) ||
+  /^E(?:CONN|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH|NETUNREACH)/.test(code) ||
+  /^(?:SQLITE_BUSY|SQLITE_IOERR|08|25006|53|57P)/.test(code) ||
   /Connection terminated|timeout exceeded when trying to connect|not queryable/.test(message);
 
 /**

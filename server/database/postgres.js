@@ -16,7 +16,10 @@ export function postgresDialect(connectionString) {
   return new PostgresDialect({ pool });
 }
 
-/** Listens on a channel until the returned function is called. `onResume` follows each lost connection. */
+/**
+ * Listens on a channel until the returned function is called. `onResume` follows each lost
+ * connection, and is tried again on a new one until it succeeds.
+ */
 export async function listen(connectionString, channel, { onPayload, onResume, onError }) {
   let client;
   let retry;
@@ -31,10 +34,19 @@ export async function listen(connectionString, channel, { onPayload, onResume, o
     });
     client.on('notification', ({ payload }) => onPayload(payload)).on('error', onError);
     client.once('end', () => {
-      if (!stopped) retry = setTimeout(() => connect().then(onResume, onError), RELISTEN_MS);
+      if (!stopped) retry = setTimeout(resume, RELISTEN_MS);
     });
     await client.connect();
     await client.query(`listen ${channel}`);
+  }
+
+  async function resume() {
+    const connecting = connect();
+    const attempt = client;
+    await connecting.then(onResume).catch((error) => {
+      onError(error);
+      return attempt.end();
+    });
   }
 
   await connect();

@@ -27,12 +27,13 @@ export default fp(async (app) => {
     const ended = app.db.selectFrom('sessions').select('id').where('revokedAt', '>', since);
     for (const { id } of await ended.execute()) rememberEnded(id);
   }
-  await loadEnded();
-  app.events.onGap(() => loadEnded().catch((error) => app.log.error({ err: error })));
   app.events.onEvent(({ type, data }) => type === 'session.ended' && rememberEnded(data.id));
+  app.events.onGap(loadEnded);
+  await loadEnded();
 
   app.decorate('tokens', {
     rememberEnded,
+    hasEnded: (sessionId) => endedSessions.has(sessionId),
     /** A keyed hash, for refresh tokens and stored codes. */
     sign: (purpose, text) =>
       createHmac('sha256', secret).update(`${purpose}:${text}`).digest('base64url'),

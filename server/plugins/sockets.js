@@ -66,6 +66,8 @@ export default fp(async (app) => {
 
   const options = { websocket: true, config: { tokenInQuery: true }, schema: { hide: true } };
   app.get('/ws', options, (socket, { userId, sessionId }) => {
+    // It may have ended between the token check and the upgrade.
+    if (app.tokens.hasEnded(sessionId)) return socket.close(CLOSE.sessionEnded);
     const sockets = socketsByUser.get(userId) ?? new Set();
     if (sockets.size >= MAX_SOCKETS_PER_ACCOUNT) [...sockets][0].terminate();
     socketsByUser.set(userId, sockets.add(socket));

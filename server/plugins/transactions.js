@@ -2,16 +2,25 @@ import { EventEmitter } from 'node:events';
 import fp from 'fastify-plugin';
 import { sql } from 'kysely';
 import { groupCommit } from '../database/groupCommit.js';
-import { isDeadlock } from '../database/portable.js';
+import { inChunks, isDeadlock } from '../database/portable.js';
 
 const CHANNEL = 'events';
 const MAX_NOTIFY_BYTES = 7900;
+const MAX_USERS_IN_AN_EVENT = 100;
 const MAX_ATTEMPTS = 3;
+
+function inParts(event) {
+  if (event.userIds.length <= MAX_USERS_IN_AN_EVENT) return event;
+  return [...inChunks(event.userIds, MAX_USERS_IN_AN_EVENT)].map((userIds) => ({
+    ...event,
+    userIds,
+  }));
+}
 
 function* notifyPayloads(events) {
   let batch = [];
   let bytes = 2;
-  for (const event of events) {
+  for (const event of events.flatMap(inParts)) {
     let json = JSON.stringify(event);
     // Too large for NOTIFY: the id is enough for the app to fetch the rest.
     if (Buffer.byteLength(json) > MAX_NOTIFY_BYTES - 3) {
@@ -35,6 +44,7 @@ function* notifyPayloads(events) {
 export default fp(async (app) => {
   const { databaseUrl } = app.config;
   const emitter = new EventEmitter();
+  const gapListeners = [];
   const unsentEvents = new WeakMap();
   const execute = databaseUrl ? (work) => app.db.transaction().execute(work) : groupCommit(app.db);
   const deliver = (events) => events.forEach((event) => emitter.emit('event', event));
@@ -65,15 +75,17 @@ export default fp(async (app) => {
       unsentEvents.get(tx).push({ userIds: [...new Set(userIds)].filter(Boolean), type, data });
     },
     onEvent: (listener) => emitter.on('event', listener),
-    /** Called after a time in which events may have been missed. */
-    onGap: (listener) => emitter.on('gap', listener),
+    /** Called in turn after a time in which events may have been missed, and again if one fails. */
+    onGap: (listener) => gapListeners.push(listener),
   });
 
   if (databaseUrl) {
     const { listen } = await import('../database/postgres.js');
     const stop = await listen(databaseUrl, CHANNEL, {
       onPayload: (payload) => deliver(JSON.parse(payload)),
-      onResume: () => emitter.emit('gap'),
+      async onResume() {
+        for (const listener of gapListeners) await listener();
+      },
       onError: (error) => app.log.warn({ err: error }, 'lost the connection that carries events'),
     });
     app.addHook('onClose', stop);

@@ -29,6 +29,7 @@ export async function startTestServer(options = {}) {
 
   const server = {
     config,
+    others: [],
     clock: {
       now: () => server.app.clock.now(),
       /** Moves the clock, then runs the work that has come due. */
@@ -53,7 +54,7 @@ export async function startTestServer(options = {}) {
       await start();
     },
     async close() {
-      await server.app.close();
+      for (const app of [...server.others, server.app]) await app.close();
       await database?.drop();
       await rm(dataDir, { recursive: true, force: true });
     },

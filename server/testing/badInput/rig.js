@@ -63,7 +63,12 @@ export async function startRig(t) {
       ...(userId && { authorization: `Bearer ${tokenOf(userId)}` }),
       ...((raw || payload) && { 'content-type': type }),
     };
-    const reply = await inject({ method: route.method, url: urlOf(route, input), headers, payload });
+    const reply = await inject({
+      method: route.method,
+      url: urlOf(route, input),
+      headers,
+      payload,
+    });
     if (reply.statusCode >= 500) faults.push(`${route.name} ${briefly(raw ?? input)}`);
     return reply.statusCode < 400 || reply.body.includes(`"reason":"${UNDONE}"`);
   }

@@ -1,0 +1,128 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { describe, test } from 'node:test';
+import { sql } from 'kysely';
+import pg from 'pg';
+import { buildApp } from './buildApp.js';
+import { readConfig } from './config.js';
+import { addProvider } from './features/providers/samples.js';
+import { catchPrintedCodes, otherThan } from './testing/codes.js';
+import { createTestDatabase } from './testing/database.js';
+import { addVehicle, uploadPhoto } from './testing/samples.js';
+import { addProcess, needsPostgres } from './testing/secondProcess.js';
+import { serverFor } from './testing/server.js';
+import { openSocket } from './testing/socket.js';
+
+async function setUp(t) {
+  const first = await serverFor(t, { listen: true });
+  return { first, second: await addProcess(first), owner: await first.signUp() };
+}
+
+const closeCodeOf = async ({ socket }) => (await once(socket, 'close'))[0];
+
+describe('several processes on one PostgreSQL', needsPostgres, () => {
+  test('started together on an empty database, they migrate once and share a secret', async (t) => {
+    const database = await createTestDatabase();
+    const DATA_DIR = await mkdtemp(path.join(tmpdir(), 'gari-langu-test-'));
+    const config = readConfig({ DATABASE_URL: database.url, DATA_DIR });
+    const starts = await Promise.allSettled([1, 2, 3].map(() => buildApp(config)));
+    t.after(async () => {
+      for (const { value } of starts) await value?.close();
+      await database.drop();
+      await rm(DATA_DIR, { recursive: true });
+    });
+    for (const { reason } of starts) assert.ifError(reason);
+    assert.equal(new Set(starts.map(({ value }) => value.settings.signingSecret)).size, 1);
+  });
+
+  test('an event, a file and a place from one are found on another', async (t) => {
+    const { first, second, owner } = await setUp(t);
+    const socket = await openSocket(second, owner);
+    await addVehicle(owner);
+    await socket.next('record.changed');
+
+    const crowd = Array.from({ length: 400 }, () => crypto.randomUUID());
+    await first.app.transaction(async (tx) => {
+      const data = { id: 'large', text: '€'.repeat(3000) };
+      first.app.events.publish(tx, [...crowd, owner.user.id], 'trial', data);
+    });
+    assert.deepEqual(await socket.next('trial'), { id: 'large' });
+
+    const there = second.as(owner);
+    assert.equal((await there.get(await uploadPhoto(owner))).status, 200);
+    const found = async () => (await there.must('GET', '/geo/resolve?q=Zzyzx')).items.length;
+    assert.equal(await found(), 0);
+    await addProvider(first.app, owner, 'garage', { address: 'Zzyzx' });
+    assert.equal(await found(), 1);
+  });
+
+  test('each reminder is told once', async (t) => {
+    const { first, second, owner } = await setUp(t);
+    const socket = await openSocket(second, owner);
+    for (let number = 100; number < 110; number += 1) {
+      const { id } = await addVehicle(owner, { plate: `T${number}ABC` });
+      await owner.create('/reminders', { vehicleId: id, title: 'Tyres', dueDate: '2027-02-01' });
+    }
+    await Promise.all([first.clock.set('2027-01-18T05:00:00Z'), second.app.timedWork.runDue()]);
+    await owner.must('PATCH', '/me', { displayName: 'Sample, after the reminders' });
+    await socket.next('user.updated');
+    assert.equal(socket.received.filter(({ type }) => type === 'notice.created').length, 10);
+    assert.equal((await owner.must('GET', '/notices')).items.length, 10);
+  });
+
+  test('codes and guesses are counted across them', async (t) => {
+    const codes = catchPrintedCodes();
+    t.after(codes.stop);
+    const { first, second } = await setUp(t);
+    const email = 'sample@example.com';
+    async function answeredWith(status, url, body) {
+      const call = (_, index) => [first, second][index % 2].anonymous.post(url, body);
+      const answers = await Promise.all(Array.from({ length: 12 }, call));
+      return answers.filter((answer) => answer.status === status).length;
+    }
+    assert.equal(await answeredWith(200, '/auth/code', { email }), 5);
+    const code = otherThan(codes.last(email));
+    assert.equal(await answeredWith(401, '/auth/verify', { email, code }), 5);
+  });
+
+  test('signing out on one ends the token and the socket on another', async (t) => {
+    const { first, second, owner } = await setUp(t);
+    const closed = closeCodeOf(await openSocket(second, owner));
+    await first.anonymous.must('POST', '/auth/sign-out', { refreshToken: owner.refreshToken });
+    assert.equal(await closed, 4401);
+    for (const { as } of [second, await addProcess(first)]) {
+      assert.equal((await as(owner).get('/me')).body.reason, 'session_ended');
+    }
+  });
+
+  test('after losing LISTEN, one learns of sign-outs and has its clients refetch', async (t) => {
+    const { first, second, owner } = await setUp(t);
+    const leaver = await first.signUp();
+    const closed = closeCodeOf(await openSocket(second, owner));
+    // No event tells of this sign-out, and it cannot be read until the lock is let go.
+    const unheard = new pg.Client(first.config.databaseUrl);
+    await unheard.connect();
+    await unheard.query('begin; lock table sessions');
+    const revoke = 'update sessions set "revokedAt" = $1 where "userId" = $2';
+    await unheard.query(revoke, [first.clock.now(), leaver.user.id]);
+    const endConnections = async (condition) => {
+      const { rows } = await sql`select pg_terminate_backend(pid) from pg_stat_activity
+        where datname = current_database() and ${condition}`.execute(first.app.db);
+      return rows.length;
+    };
+    assert.equal(await endConnections(sql`query = 'listen events'`), 2);
+    // The first try of each at catching up fails too.
+    const catchingUp = sql`wait_event_type = 'Lock' and query like 'select "id" from "sessions"%'`;
+    for (let failed = 0; failed < 2;) failed += await endConnections(catchingUp);
+    await unheard.query('commit').finally(() => unheard.end());
+
+    assert.equal(await closed, 1012);
+    assert.equal((await second.as(leaver).get('/me')).body.reason, 'session_ended');
+    const socket = await openSocket(second, owner);
+    await addVehicle(owner);
+    await socket.next('record.changed');
+  });
+});
