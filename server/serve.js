@@ -5,10 +5,12 @@ import closeWithGrace from 'close-with-grace';
 import { buildApp } from './buildApp.js';
 import { ConfigError, readConfig } from './config.js';
 import { checkStoredData } from './operations/storedData.js';
+import { keepHeapSmall } from './frugalHeap.js';
 import { hasWebApp } from './plugins/webApp.js';
 
 /** Serves until a signal ends the process. The demo keeps its files in a folder that goes with it. */
 export async function serve({ demo }) {
+  keepHeapSmall();
   const config = readConfig(process.env, { demo });
   if (demo) config.dataDir = await mkdtemp(path.join(tmpdir(), 'gari-langu-demo-'));
   else console.log(await checkStoredData(config));
