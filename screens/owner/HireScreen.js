@@ -27,6 +27,7 @@ function Details({ hire }) {
     <>
       <JobSteps kind={HIRES} job={hire} path={PATH} />
       {hasLapsed && <Notice tone="neutral" message={t(`hires.lapsed.${status}`)} />}
+      <CallButton phone={otherParty(hire, t).phone} />
       <HirePapers hire={hire} />
       <Card>
         <DetailRow label={t('hires.start')} value={format.dateTime(start)} />
@@ -48,13 +49,11 @@ export default function HireScreen({ route }) {
   const { t } = useTranslation();
   const query = useJob(HIRES, route.params.id, { keepOffline: true });
   const hire = query.data;
-  const other = hire && otherParty(hire, t);
   return (
     <Screen
-      title={other?.name ?? t('hires.one')}
+      title={hire ? otherParty(hire, t).name : t('hires.one')}
       subtitle={hire && `${hire.make} ${hire.model}`}
       right={hire && <Plate plate={hire.plate} />}
-      actions={[<CallButton key="call" iconOnly phone={other?.phone} />]}
       footer={hire?.moves.length > 0 && <HireMoves hire={hire} />}
     >
       <QueryState query={query}>{(loaded) => <Details hire={loaded} />}</QueryState>

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { id } from '../../../domain/fields.js';
 import { conflict, notFound } from '../../../domain/refusal.js';
 import { lockRow } from '../../database/portable.js';
+import { closeInvitations } from '../invitations/answer.js';
 import { requireOwnVehicle, requireVehicle } from '../records/access.js';
 import { loadUser } from '../sessions/users.js';
 import { addGrant, endGrants } from './grants.js';
@@ -60,6 +61,11 @@ async function sharing(app) {
     await app.hires.withholdPapers(tx, { ownerId, vehicleId, userId });
     await endGrants(app, tx, { vehicleId, userId }, ownerId);
     if (!person) return;
+    // An invitation that still waits would let them back in.
+    const { phone, email } = await loadUser(tx, userId);
+    for (const contact of [phone, email].filter(Boolean)) {
+      await closeInvitations(app, tx, { kind: 'vehicle', subjectId: vehicleId, contact });
+    }
     const notice = isOwner
       ? { userId, type: 'accessEnded', params: { plate } }
       : { userId: ownerId, type: 'shareLeft', params: { plate, name: person.displayName } };

@@ -51,7 +51,9 @@ test('a share begins on acceptance, holds nothing private, and ends at once', as
   const [{ displayName, contact, until }] = await people();
   assert.deepEqual([displayName, contact, until], ['Sample driver', '+255754123456', null]);
 
+  await inviteAccount(owner, driver, subject);
   await owner.must('DELETE', `${accessUrl}/${driver.user.id}`);
+  assert.deepEqual((await driver.must('GET', '/invitations')).items, []);
   await socket.next('record.changed');
   assert.equal((await driver.get(insurance.fileUrl)).status, 404);
   assert.deepEqual((await driver.create('/me/sync', { cursor: pulled.cursor })).shared, []);

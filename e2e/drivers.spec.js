@@ -1,0 +1,150 @@
+import { HOUR } from '../domain/time.js';
+import { addDriver } from '../server/features/drivers/samples.js';
+import { moveHire, sampleHire } from '../server/features/hires/samples.js';
+import { addProvider, SINZA } from '../server/features/providers/samples.js';
+import { addVehicle, uploadPhoto } from '../server/testing/samples.js';
+import { waitUntilStoredOffline } from './support/offline.js';
+import { expect, expectAccessible, shot, test } from './support/test.js';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+const picture = (page, name) => page.getByRole('img', { name });
+const confirm = (page, name) => button(page.getByRole('dialog'), name).click();
+
+const holdsOwnLicence = () =>
+  new Promise((resolve) => {
+    indexedDB.open('garage-data').onsuccess = ({ target: { result: database } }) => {
+      const request = database.transaction('entries').objectStore('entries').getAllKeys();
+      request.onsuccess = () => resolve(request.result.some((key) => key.endsWith('ownLicence')));
+    };
+  });
+
+async function ownerWithPapers(server) {
+  const owner = await server.signUp({ displayName: 'Sample Owner' });
+  const vehicle = await addVehicle(owner, { odometerKm: 1000 });
+  for (const paper of [{ type: 'insurance' }, { type: 'licence', preset: 'driving_licence' }]) {
+    const fileUrl = await uploadPhoto(owner);
+    await owner.create('/documents', {
+      ...paper,
+      vehicleId: vehicle.id,
+      fileUrl,
+      expiryDate: '2027-09-01',
+    });
+  }
+  const account = await server.signUp({ displayName: 'Sample Driver', phone: '+255754123456' });
+  return { owner, vehicle, account };
+}
+
+test('a hire from request to review', async ({ server, openAs }) => {
+  const { owner, account } = await ownerWithPapers(server);
+  await addProvider(server.app, account, 'driver', { businessName: 'Sample Driver' });
+  const driver = await openAs(account, '/driver');
+  await button(driver, 'Set up my profile').click();
+  await driver.getByRole('checkbox', { name: 'English' }).click();
+  await field(driver, 'Years of experience').fill('8');
+  await field(driver, 'Daily rate').fill('40000');
+  await shot(driver, 'drivers-profile-form');
+  await button(driver, 'Publish').click();
+  await expect(driver.getByText('Profile published')).toBeVisible();
+
+  const geolocation = { latitude: SINZA.lat, longitude: SINZA.lng };
+  const page = await openAs(owner, '/drivers', { geolocation, permissions: ['geolocation'] });
+  await expect(page.getByText('TSh 40,000 a day')).toBeVisible();
+  await shot(page, 'drivers-list');
+  await page.getByText('Sample Driver').click();
+  await expect(page.getByText('Swahili, English')).toBeVisible();
+  await shot(page, 'drivers-profile');
+  await button(page, 'Request this driver').click();
+  await field(page, 'End: date').fill('7/1/2027');
+  await field(page, 'Pickup point').fill('Mlimani City');
+  await field(page, 'Your phone').fill('0713 000 111');
+  await page.getByRole('switch', { name: /Share the vehicle’s papers/ }).click();
+  await expect(page.getByText('TSh 80,000')).toBeVisible();
+  await expectAccessible(page);
+  await shot(page, 'drivers-request');
+  await button(page, 'Send request').click();
+  await expect(button(page, 'Cancel hire')).toBeVisible();
+  await expect(button(page, 'Call')).toBeHidden();
+
+  await expect(button(driver, 'Accept')).toBeVisible();
+  await shot(driver, 'drivers-incoming');
+  await button(driver, 'Accept').click();
+  await expect(button(page, 'Call')).toBeVisible();
+  await shot(page, 'drivers-hire-owner');
+  await driver.getByText('Mlimani City').click();
+  await button(driver, 'Start hire').click();
+  await expect(button(driver, 'Show papers')).toBeVisible();
+  await expect(button(driver, 'Call')).toBeVisible();
+  await expectAccessible(driver);
+  await shot(driver, 'drivers-hire-driver');
+  await button(driver, 'Complete hire').click();
+  await confirm(driver, 'Complete hire');
+  await expect(driver.getByRole('dialog')).toBeHidden();
+  await button(driver, 'Record payment').click();
+  await driver.getByRole('radio', { name: 'Mobile money' }).click();
+  await shot(driver, 'drivers-payment');
+  await confirm(driver, 'Record payment');
+
+  await expect(page.getByText('Mobile money')).toBeVisible();
+  await button(page, 'Write a review').click();
+  await page.getByRole('radio', { name: '4 stars' }).click();
+  await button(page, 'Send review').click();
+  await expect(button(page, 'Edit your review')).toBeVisible();
+  const [listed] = (await owner.must('GET', '/drivers')).items;
+  expect(listed).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
+});
+
+test('a shared driver shows papers offline, then loses access', async ({ server, openAs }) => {
+  const { owner, vehicle, account } = await ownerWithPapers(server);
+  await addDriver(server.app, account);
+  const page = await openAs(owner, `/vehicles/${vehicle.id}`);
+  await button(page, 'Sharing').click();
+  await button(page, 'Share this vehicle').click();
+  await page.getByRole('dialog').getByRole('textbox').fill('0754 123 456');
+  await button(page, 'Invite').click();
+  await expect(page.getByText('Waiting for an answer')).toBeVisible();
+
+  const first = await openAs(account, '/invitations', { serviceWorkers: 'allow', language: 'sw' });
+  await button(first, 'Kubali').click();
+  await expect(button(page, 'Remove: Sample Driver')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expectAccessible(page);
+  await shot(page, 'sharing-owner');
+  // The insurance and the driver's own licence, but not the owner's.
+  await waitUntilStoredOffline(first, { files: 2 });
+  await expect.poll(() => first.evaluate(holdsOwnLicence)).toBe(true);
+
+  const context = first.context();
+  await context.setOffline(true);
+  await first.close();
+  const phone = await context.newPage();
+  await phone.goto('/app/driver/papers');
+  await expect(button(phone, 'Onyesha nyaraka')).toBeVisible();
+  await shot(phone, 'sharing-driver-papers');
+  await button(phone, 'Onyesha nyaraka').click();
+  await expect(picture(phone, /^Bima/)).toHaveJSProperty('naturalWidth', 300);
+  await expect(phone.getByRole('radio')).toHaveText([/Bima/, /Leseni yangu/]);
+  await phone.getByRole('radio', { name: 'Leseni yangu' }).click();
+  await expect(picture(phone, /^Leseni yangu/)).toHaveJSProperty('naturalWidth', 300);
+  await shot(phone, 'sharing-own-licence');
+
+  await button(page, 'Remove: Sample Driver').click();
+  await confirm(page, 'End access');
+  await expect(page.getByText(/^Only you\./)).toBeVisible();
+  await context.setOffline(false);
+  await expect(phone.getByRole('radio')).toHaveCount(0);
+  await waitUntilStoredOffline(phone, { files: 1 });
+});
+
+test("a hire's papers leave an offline phone at its end", async ({ server, openAs }) => {
+  const { owner, vehicle, account } = await ownerWithPapers(server);
+  const body = sampleHire(server.app, await addDriver(server.app, account), vehicle);
+  const hire = await owner.create('/hires', { ...body, sharePapers: true });
+  await moveHire(account, hire, 'accepted', 'active');
+  const phone = await openAs(account, '/driver/papers');
+  await expect(button(phone, 'Show papers')).toBeVisible();
+  await phone.context().setOffline(true);
+  await server.clock.advance(9 * HOUR);
+  await phone.clock.fastForward('01:01');
+  await expect(phone.getByText('No vehicle is shared with you')).toBeVisible();
+});
