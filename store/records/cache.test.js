@@ -106,6 +106,15 @@ test('a vehicle that is no longer shared leaves the phone with its files', async
   assertGone(driver, vehicle);
 });
 
+test('so does a paper that was shown after a start with no network', async () => {
+  const { driver, revoke, vehicle } = await withDriver(null);
+  await driver.restart();
+  await driver.ensureFile(driver.records()[0].documents[0].fileUrl);
+  await revoke();
+  await syncAll(driver);
+  assertGone(driver, vehicle);
+});
+
 test('a share ends offline, and comes back whole if only the phone’s clock was ahead', async () => {
   let ahead = 0;
   const now = () => millisOf(server.clock.now()) + ahead;

@@ -47,7 +47,6 @@ export function createFileKeeper({ accountId, files, transport, withLock, now, i
   /** Resolves to the name of the file at `url`, once it is on the device. */
   async function ensure(url) {
     const name = fileNameOf(url);
-    if (!inUse.has(name)) visitors.add(name);
     if (await files.has(name)) return name;
     if (isQueuedUrl(url)) throw new ApiError({ reason: 'file_lost' });
     await withLock(`file-download/${accountId}/${name}`, async () => {
@@ -59,6 +58,13 @@ export function createFileKeeper({ accountId, files, transport, withLock, now, i
       });
     });
     return name;
+  }
+
+  /** The same for a file that is looked at. A paper is never a visitor: it must go with its vehicle. */
+  function open(url, vehicleRecords) {
+    const name = fileNameOf(url);
+    if (!inUse.has(name) && !namesInUse(vehicleRecords, [], []).has(name)) visitors.add(name);
+    return ensure(url);
   }
 
   async function downloadMissing(vehicleRecords) {
@@ -91,5 +97,5 @@ export function createFileKeeper({ accountId, files, transport, withLock, now, i
     }
   }
 
-  return { ensure, downloadPapers, clearUnused };
+  return { open, downloadPapers, clearUnused };
 }

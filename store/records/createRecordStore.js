@@ -190,7 +190,7 @@ export function createRecordStore(platform) {
     sync,
     syncFiles,
     dropEndedShares,
-    ensureFile: keeper.ensure,
+    ensureFile: (url) => keeper.open(url, state.records),
     close() {
       closed = true;
       stopListening();
