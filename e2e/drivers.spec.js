@@ -2,6 +2,7 @@ import { HOUR } from '../domain/time.js';
 import { addDriver } from '../server/features/drivers/samples.js';
 import { moveHire, sampleHire } from '../server/features/hires/samples.js';
 import { addProvider, SINZA } from '../server/features/providers/samples.js';
+import { shareVehicle } from '../server/features/sharing/samples.js';
 import { addVehicle, uploadPhoto } from '../server/testing/samples.js';
 import { waitUntilStoredOffline } from './support/offline.js';
 import { expect, expectAccessible, shot, test } from './support/test.js';
@@ -147,4 +148,26 @@ test("a hire's papers leave an offline phone at its end", async ({ server, openA
   await server.clock.advance(9 * HOUR);
   await phone.clock.fastForward('01:01');
   await expect(phone.getByText('No vehicle is shared with you')).toBeVisible();
+});
+
+test('a family member updates the odometer, then leaves', async ({ server, openAs }) => {
+  const { owner, vehicle, account } = await ownerWithPapers(server);
+  await shareVehicle(owner, account, vehicle);
+  const page = await openAs(account, `/vehicles/${vehicle.id}`);
+  await expect(page.getByText(/^2012 · Petrol · 1,000 km/)).toBeVisible();
+  const service = { vehicleId: vehicle.id, date: '2027-01-06', description: 'Oil' };
+  await owner.create('/service-records', { ...service, odometerKm: 1200 });
+  await expect(page.getByText(/^2012 · Petrol · 1,200 km/)).toBeVisible();
+
+  await button(page, 'Update odometer').click();
+  await page.getByRole('dialog').getByRole('textbox').fill('1500');
+  await confirm(page, 'Save');
+  const odometer = async () => (await owner.must('GET', `/vehicles/${vehicle.id}`)).odometerKm;
+  await expect.poll(odometer).toBe(1500);
+
+  await button(page, 'Sharing').click();
+  await expect(page.getByText('Shared by Sample Owner')).toBeVisible();
+  await button(page, 'Leave this vehicle').click();
+  await confirm(page, 'Leave');
+  await expect(page.getByText('Add your first vehicle')).toBeVisible();
 });

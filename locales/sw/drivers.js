@@ -71,10 +71,10 @@ export default {
       cancelled: 'Safari haikuanza hadi muda wake ulipoisha.',
     },
     status: {
-      requested: 'Imeombwa',
+      requested: 'Ombi',
       accepted: 'Imekubaliwa',
       declined: 'Imekataliwa',
-      active: 'Inaendelea',
+      active: 'Safarini',
       completed: 'Imekamilika',
       cancelled: 'Imeghairiwa',
     },

@@ -6,14 +6,13 @@ import { phone } from '../../../domain/fields.js';
 import { invalid } from '../../../domain/refusal.js';
 import { HOUR, later, millisOf, toInstant } from '../../../domain/time.js';
 import { useRequestHire } from '../../../hooks/driver/useDrivers';
-import { useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
 import { useToday } from '../../../hooks/useToday';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { useSession } from '../../../store/session';
 import { HirePrice } from '../../hires/HirePrice';
+import { VehicleField } from '../../jobs/VehicleField';
 import { Card } from '../../ui/Card';
-import { ChoiceField } from '../../ui/ChoiceField';
 import { DateTimeField } from '../../ui/DateTimeField';
 import { Form } from '../../ui/Form';
 import { PhoneField } from '../../ui/PhoneField';
@@ -40,9 +39,8 @@ function Price({ form, dailyRateTzs }) {
   return <HirePrice period={period} dailyRateTzs={dailyRateTzs} />;
 }
 
-export function HireForm({ driver, vehicles }) {
+export function HireForm({ driver }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const navigation = useNavigation();
   const now = useNow();
   const today = useToday();
@@ -54,7 +52,7 @@ export function HireForm({ driver, vehicles }) {
     schema: hasPhone ? hireFields : withPhone,
     defaults: {
       ...workingDayFrom(now),
-      vehicleId: vehicles.length === 1 ? vehicles[0].id : null,
+      vehicleId: null,
       pickup: '',
       contactPhone: '',
       sharePapers: false,
@@ -68,7 +66,6 @@ export function HireForm({ driver, vehicles }) {
     },
   });
 
-  const options = vehicles.map(({ id, plate }) => ({ value: id, label: format.plate(plate) }));
   return (
     <Screen
       title={t('hires.request')}
@@ -81,7 +78,7 @@ export function HireForm({ driver, vehicles }) {
       }
     >
       <Form form={form}>
-        <ChoiceField name="vehicleId" label={t('hires.vehicle')} options={options} />
+        <VehicleField form={form} label={t('hires.vehicle')} />
         <DateTimeField name="start" label={t('hires.start')} min={today} />
         <DateTimeField name="end" label={t('hires.end')} min={today} />
         <TextField name="pickup" label={t('hires.pickup')} hint={t('hires.pickupHint')} />
