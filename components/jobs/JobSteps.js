@@ -8,7 +8,8 @@ import { StepTracker } from '../ui/StepTracker';
 
 /**
  * A job's way along `path`, its usual statuses in order. A status beside the path takes the place of
- * the last one reached, and one that ends the job says why.
+ * the last one reached, and one that ends the job says why. `step.<status>` texts, where a kind has
+ * them, are shorter words that fit side by side.
  */
 export function JobSteps({ kind, job, path }) {
   const { t } = useTranslation();
@@ -28,7 +29,10 @@ export function JobSteps({ kind, job, path }) {
     const status = index === reached ? job.status : usual;
     const at = index <= reached && job.steps.findLast((step) => step.status === status)?.at;
     const time = at && (dateInTanzania(at) === today ? timeInTanzania(at) : format.day(at));
-    return { label: labelOf(status), time: time || undefined };
+    return {
+      label: t([`${kind.texts}.step.${status}`, `${kind.texts}.status.${status}`]),
+      time: time || undefined,
+    };
   });
   return (
     <Card>

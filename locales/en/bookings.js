@@ -16,6 +16,7 @@ export default {
       completed: 'Completed',
       cancelled: 'Cancelled',
     },
+    step: { requested: 'Requested', in_progress: 'In progress', completed: 'Completed' },
     move: {
       accepted: 'Accept',
       declined: 'Decline',
@@ -36,9 +37,6 @@ export default {
       sent: 'Request sent',
       terms: 'Nothing is paid here. Until the garage accepts, you can cancel up to 2 hours before.',
       otherGarage: 'Other garages',
-      noVehicle: 'Add your vehicle first',
-      noVehicleHelp: 'The garage needs to know what is coming.',
-      addVehicle: 'Add a vehicle',
       alreadyBooked: 'This vehicle already has a booking: {{when}}.',
       noSlots: 'No free time on this day.',
       noDays: 'This garage has no opening days ahead. Call it, or choose another.',

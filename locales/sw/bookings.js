@@ -16,6 +16,7 @@ export default {
       completed: 'Imekamilika',
       cancelled: 'Imeghairiwa',
     },
+    step: { requested: 'Ombi', in_progress: 'Kazini', completed: 'Tayari' },
     move: {
       accepted: 'Kubali',
       declined: 'Kataa',
@@ -36,9 +37,6 @@ export default {
       sent: 'Ombi limetumwa',
       terms: 'Hulipi chochote hapa. Kabla gereji haijakubali, unaweza kughairi hadi saa 2 kabla.',
       otherGarage: 'Gereji nyingine',
-      noVehicle: 'Ongeza gari lako kwanza',
-      noVehicleHelp: 'Gereji inahitaji kujua ni gari gani linakuja.',
-      addVehicle: 'Ongeza gari',
       alreadyBooked: 'Gari hili tayari lina miadi: {{when}}.',
       noSlots: 'Hakuna muda ulio wazi siku hii.',
       noDays: 'Gereji hii haina siku za kazi zijazo. Ipigie simu, au chagua nyingine.',

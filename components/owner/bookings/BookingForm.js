@@ -7,8 +7,10 @@ import { serviceLabel } from '../../../domain/garages/services.js';
 import { useOpenBookings, useRequestBooking } from '../../../hooks/owner/useBookings';
 import { useSlotForm } from '../../../hooks/owner/useSlotForm';
 import { useFormat } from '../../../hooks/useFormat';
+import { VehicleField } from '../../jobs/VehicleField';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { Form } from '../../ui/Form';
+import { longChoices } from '../../ui/longChoices';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { SubmitButton } from '../../ui/SubmitButton';
@@ -17,44 +19,23 @@ import { TextField } from '../../ui/TextField';
 import { usePriceText } from '../garages/GarageCard';
 import { SlotField } from './SlotField';
 
-const FEW = 6;
-
-/** The one wanted if it is among `values`, or the only one when none is wanted. */
-function preselect(values, wanted) {
-  if (wanted) return values.includes(wanted) ? wanted : null;
-  return values.length === 1 ? values[0] : null;
-}
-
-/** Many choices scroll on one line, with the one that was asked for in sight. */
-const choicesOf = (options, wanted) =>
-  options.length <= FEW
-    ? { options }
-    : {
-        scroll: true,
-        options: [...options].sort((a, b) => (b.value === wanted) - (a.value === wanted)),
-      };
-
-export function BookingForm({ garage, vehicles, wanted }) {
+export function BookingForm({ garage, wanted }) {
   const { t } = useTranslation();
   const format = useFormat();
   const priceText = usePriceText();
   const navigation = useNavigation();
   const request = useRequestBooking();
-  const vehicleOptions = vehicles.map(({ id, plate, model }) => ({
-    value: id,
-    label: `${format.plate(plate)} · ${model}`,
-  }));
   const serviceOptions = garage.services.map(({ name }) => ({
     value: name,
     label: serviceLabel(name, t),
   }));
-  const valuesOf = (options) => options.map(({ value }) => value);
+  const serviceNamed = (name) => garage.services.find((service) => service.name === name);
 
   const form = useSlotForm({
     schema: bookingFields,
     defaults: {
-      vehicleId: preselect(valuesOf(vehicleOptions), wanted.vehicleId),
-      serviceName: preselect(valuesOf(serviceOptions), wanted.service),
+      vehicleId: null,
+      serviceName: serviceNamed(wanted.service)?.name ?? null,
       slotStart: null,
       notes: '',
     },
@@ -68,7 +49,7 @@ export function BookingForm({ garage, vehicles, wanted }) {
     control: form.control,
     name: ['vehicleId', 'serviceName', 'slotStart'],
   });
-  const service = garage.services.find(({ name }) => name === serviceName);
+  const service = serviceNamed(serviceName);
   const booked = useOpenBookings().items.find((booking) => booking.vehicleId === vehicleId);
 
   const otherGarages = {
@@ -98,11 +79,7 @@ export function BookingForm({ garage, vehicles, wanted }) {
       }
     >
       <Form form={form}>
-        <ChoiceField
-          name="vehicleId"
-          label={t('bookings.form.vehicle')}
-          {...choicesOf(vehicleOptions, wanted.vehicleId)}
-        />
+        <VehicleField form={form} label={t('bookings.form.vehicle')} wantedId={wanted.vehicleId} />
         {booked ? (
           <Notice
             message={t('bookings.form.alreadyBooked', { when: format.dateTime(booked.slotStart) })}
@@ -112,7 +89,7 @@ export function BookingForm({ garage, vehicles, wanted }) {
           name="serviceName"
           label={t('bookings.form.service')}
           hint={service && priceText(service)}
-          {...choicesOf(serviceOptions, wanted.service)}
+          {...longChoices(serviceOptions, wanted.service)}
         />
         <SlotField garage={garage} />
         <TextField
