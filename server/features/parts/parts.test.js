@@ -34,7 +34,7 @@ test('a part is found by name, number, make, and its category in either language
     [{ q: 'betri' }, [N50]],
     [{ q: 'battery' }, [N50]],
     [{ q: 'injini pad' }, []],
-    [{ q: 'p%d' }, [PAD]],
+    [{ q: 'front%plug' }, []],
     [{ q: '', category: 'engine' }, [PLUG]],
     [{ make: 'LAND-ROVER' }, [PLUG, N50]],
     [{ make: 'Rover' }, [N50]],
