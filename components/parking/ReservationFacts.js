@@ -29,6 +29,7 @@ export function ReservationFacts({ reservation }) {
   const { provider, status, checkedInAt, checkedOutAt, payment } = reservation;
   const [totalLabel, total] = totalOf(reservation, now);
   const facts = {
+    date: format.date(payment?.at),
     place: [provider.businessName, provider.address].filter(Boolean).join(', '),
     space: reservation.spaceLabel,
     vehicle: format.plate(reservation.plate),

@@ -19,8 +19,8 @@ export function GateButtons({ reservation, refresh }) {
 
   const handlers = {
     async checked_in() {
-      const { spaceLabel: label } = await move(id, { status: 'checked_in' });
-      toast(t('yard.sendTo', { label }));
+      const { spaceId, spaceLabel: label } = await move(id, { status: 'checked_in' });
+      if (spaceId !== reservation.spaceId) toast(t('yard.sendTo', { label }), { tone: 'warning' });
     },
     async completed() {
       await refresh({ throwOnError: true });

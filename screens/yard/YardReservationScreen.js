@@ -10,20 +10,18 @@ import { useJob } from '../../hooks/jobs/useJobs';
 export default function YardReservationScreen({ route }) {
   const { t } = useTranslation();
   const query = useJob(RESERVATIONS, route.params.id);
-  const { code, owner } = query.data ?? {};
+  const { code, owner, moves = [] } = query.data ?? {};
   return (
     <Screen
       title={code ? t('parking.codeIs', { code }) : t('parking.reservation')}
       subtitle={owner && (owner.displayName ?? t('jobs.formerCustomer'))}
+      footer={
+        moves.length > 0 ? <GateButtons reservation={query.data} refresh={query.refetch} /> : null
+      }
       actions={owner?.phone ? [<CallButton key="call" iconOnly phone={owner.phone} />] : []}
     >
       <QueryState query={query}>
-        {(reservation) => (
-          <>
-            <ReservationFacts reservation={reservation} />
-            <GateButtons reservation={reservation} refresh={query.refetch} />
-          </>
-        )}
+        {(reservation) => <ReservationFacts reservation={reservation} />}
       </QueryState>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { stayFields, windowOf } from '../../../domain/parking/window.js';
@@ -17,6 +18,13 @@ export function StayFields({ form }) {
   const { t } = useTranslation();
   const format = useFormat();
   const window = useTypedWindow(form);
+  const { getFieldState, clearErrors } = form;
+
+  // The server's "not available" is about one window, also when only its length changes.
+  useEffect(() => {
+    if (getFieldState('start').error?.type === 'server') clearErrors('start');
+  }, [window?.end, getFieldState, clearErrors]);
+
   return (
     <>
       <DateTimeField name="start" label={t('parking.from')} min={useToday()} />

@@ -22,8 +22,11 @@ export function YardCard({ yard, onPress, showsOffer = true }) {
         <>
           <Divider dashed />
           <DetailRow
-            label={t('parking.perHour', { rate: format.money(yard.hourlyRateTzs) })}
-            value={t('parking.price', { amount: format.money(yard.amountTzs), count: yard.hours })}
+            label={t('parking.price', {
+              rate: format.money(yard.hourlyRateTzs),
+              count: yard.hours,
+            })}
+            value={format.money(yard.amountTzs)}
           />
         </>
       ) : null}

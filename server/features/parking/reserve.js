@@ -5,6 +5,8 @@ import { findFreeSpace } from './availability.js';
 import { findSpace } from './spaces.js';
 import { checkedWindow } from './yards.js';
 
+const TAKEN = 'parking_not_available';
+
 export const findByCode = (db, yardId, code) =>
   db
     .selectFrom('reservations')
@@ -25,7 +27,7 @@ export async function reserve({ app, jobs }, tx, userId, body) {
     const now = app.clock.now();
     const window = checkedWindow(body, now);
     const space = await findFreeSpace(tx, { yardId, spaceId: body.spaceId, ...window }, now);
-    if (!space) throw conflict('parking_not_available');
+    if (!space) throw conflict(TAKEN, { fields: { start: TAKEN } });
     const { id: spaceId, label: spaceLabel, hourlyRateTzs } = space;
     if (hourlyRateTzs > (body.hourlyRateTzs ?? Infinity)) throw conflict('parking_rate_changed');
     const code = await unusedCode(tx, yardId);
