@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { addIndex, key, mayReferTo, refersTo, required } from '../database/columns.js';
 import { createJobTable } from '../database/jobTable.js';
 
-const SEARCHED = ['createdAt', 'id', 'category', 'makeKeys', 'searchText'];
+const SEARCHED = ['createdAt', 'id', 'category', 'makeKeys', 'searchText', 'listed'];
 
 export async function up(db) {
   // `listed` repeats whether the supplier is approved, so that a search reads one index and no join.
@@ -22,12 +22,14 @@ export async function up(db) {
     .addColumn('thumbnailFileId', 'text', mayReferTo('files.id'))
     .addColumn('createdAt', 'text', required)
     .execute();
+  // Were `listed` its first column, SQLite would also walk this index to find a cart's few parts.
   await db.schema
     .createIndex('parts_search')
     .on('parts')
-    .columns(['listed', ...SEARCHED])
+    .columns(SEARCHED)
+    .where(sql.ref('listed'), '=', 1)
     .execute();
-  await addIndex(db, 'parts', ['supplierId', 'listed', 'createdAt', 'id']).execute();
+  await addIndex(db, 'parts', ['supplierId', 'createdAt', 'id']).execute();
   await addIndex(db, 'parts', ['photoFileId']).execute();
   await addIndex(db, 'parts', ['thumbnailFileId']).execute();
 

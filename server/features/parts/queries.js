@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { makeKey, PART_CATEGORIES } from '../../../domain/parts/catalogue.js';
 import { searchWords } from '../../../domain/searchWords.js';
 import { readPage } from '../../database/paging.js';
@@ -22,7 +23,7 @@ export const describePart = (row) => ({
 export const makeKeysOf = (makes) => makes.map((make) => `|${makeKey(make)}|`).join('');
 
 export const parts = (db) => db.selectFrom('parts').selectAll();
-export const partsOnSale = (db) => parts(db).where('listed', '=', 1);
+export const partsOnSale = (db) => parts(db).where('listed', '=', sql.lit(1));
 export const partsOfSupplier = (db, supplierId) => parts(db).where('supplierId', '=', supplierId);
 
 export async function withSuppliers(db, rows) {
