@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGarageBookings } from '../../../hooks/garage/useWorkshop';
 import { QueryList } from '../../ui/QueryList';
+import { SectionTitle } from '../../ui/SectionTitle';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { WorkshopCard } from '../job/WorkshopCard';
 
@@ -28,7 +29,7 @@ export function BookingViews({ garageId, views, counts, header }) {
       header={
         <>
           {header}
-          <SegmentedControl options={options} value={view} onChange={setView} />
+          {views.length > 1 ? <SegmentedControl options={options} value={view} onChange={setView} /> : <SectionTitle>{options[0].label}</SectionTitle>}
         </>
       }
       empty={{

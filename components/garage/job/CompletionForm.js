@@ -4,10 +4,13 @@ import { confirm, toast } from '../../../context/dialogs';
 import { completionFieldsFor } from '../../../domain/bookings/fields.js';
 import { approvedQuote } from '../../../domain/bookings/quotes.js';
 import { isInCatalogue } from '../../../domain/garages/services.js';
+import { doubtAbout } from '../../../domain/records/odometer.js';
+import { dateInTanzania } from '../../../domain/time.js';
 import { WORK_KINDS } from '../../../domain/workKinds.js';
 import { useMoveJob } from '../../../hooks/jobs/useJobs';
 import { WORKSHOP_JOB } from '../../../hooks/garage/useWorkshop';
 import { useFormat } from '../../../hooks/useFormat';
+import { useToday } from '../../../hooks/useToday';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { MoneyField } from '../../ui/MoneyField';
@@ -22,18 +25,24 @@ import { useJobWords } from './jobWords';
 export function CompletionForm({ job, onDone }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const today = useToday();
   const move = useMoveJob(WORKSHOP_JOB);
   const { service } = useJobWords(job);
   const agreed = approvedQuote(job.quotes);
   const km = format.km(job.lastOdometerKm);
 
-  const confirmLowReading = () =>
-    confirm({
-      title: t('workshop.finish.lowTitle'),
-      message: t('workshop.finish.low', { km }),
-      confirmLabel: t('workshop.finish.lowIsRight'),
-      cancelLabel: t('common.keepEditing'),
+  /** The reading goes into a record that the garage cannot correct, so a slipped digit is questioned. */
+  function acceptReading(odometerKm) {
+    const atBooking = { id: job.id, date: dateInTanzania(job.createdAt), odometerKm: job.lastOdometerKm };
+    const found = km && doubtAbout([atBooking], { date: today, odometerKm });
+    if (!found) return true;
+    return confirm({
+      title: t('history.odometer.isRight', { km: format.km(odometerKm) }),
+      message: t('workshop.finish.doubt', { km }),
+      confirmLabel: t('history.odometer.keep'),
+      cancelLabel: t('history.odometer.change'),
     });
+  }
 
   const form = useZodForm({
     schema: completionFieldsFor(job.quotes),
@@ -41,11 +50,10 @@ export function CompletionForm({ job, onDone }) {
       costTzs: agreed?.totalTzs ?? '',
       odometerKm: '',
       description: agreed?.items.map((item) => item.description).join(', ') ?? service,
-      kinds: [isInCatalogue(job.serviceName) ? job.serviceName : 'repairs'],
+      kinds: isInCatalogue(job.serviceName) ? [job.serviceName] : [],
     },
     async onSubmit(values) {
-      const isLow = values.odometerKm < (job.lastOdometerKm ?? 0);
-      if (isLow && !(await confirmLowReading())) return false;
+      if (!(await acceptReading(values.odometerKm))) return false;
       await move(job.id, { status: 'completed', ...values });
       toast(t('workshop.finish.done'), { tone: 'good' });
       return onDone();
@@ -60,6 +68,7 @@ export function CompletionForm({ job, onDone }) {
       title={t('workshop.finish.title')}
       footer={<SubmitButton form={form} label={t('workshop.finish.submit')} />}
     >
+      <Text variant="caption">{t('workshop.finish.help')}</Text>
       <QuoteStanding quotes={job.quotes} />
       <MoneyField name="costTzs" label={t('workshop.finish.cost')} />
       <NumberField
@@ -77,7 +86,6 @@ export function CompletionForm({ job, onDone }) {
         hint={kinds.map((kind) => t(`work.${kind}`)).join(', ')}
         options={WORK_KINDS.map((value) => ({ value, label: t(`work.${value}`) }))}
       />
-      <Text variant="caption">{t('workshop.finish.help')}</Text>
     </JobFormScreen>
   );
 }

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { showError } from '../../../context/dialogs';
+import { showError, toast } from '../../../context/dialogs';
 import { completionObstacle } from '../../../domain/bookings/quotes.js';
 import { bookingStatuses } from '../../../domain/bookings/statuses.js';
+import { dateInTanzania } from '../../../domain/time.js';
 import { WORKSHOP_JOB } from '../../../hooks/garage/useWorkshop';
 import { useMoveJob } from '../../../hooks/jobs/useJobs';
+import { useToday } from '../../../hooks/useToday';
 import { MoveButtons } from '../../jobs/MoveButtons';
 
 /** The garage's moves, leaving out the owner's where the viewer has booked their own garage. */
@@ -19,10 +21,16 @@ export const usualMoves = (job) => workshopMoves(job).filter((status) => status 
 export function JobMoves({ job, moves = usualMoves(job) }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const today = useToday();
   const move = useMoveJob(WORKSHOP_JOB);
   const labels = job.status === 'awaiting_parts' ? { in_progress: t('workshop.resume') } : {};
-  // With the time that is on screen, so that a request moved meanwhile is not accepted unseen.
-  const accept = () => move(job.id, { status: 'accepted', slotStart: job.slotStart });
+
+  async function accept() {
+    // With the time that is on screen, so that a request moved meanwhile is not accepted unseen.
+    await move(job.id, { status: 'accepted', slotStart: job.slotStart });
+    const view = dateInTanzania(job.slotStart) > today ? 'upcoming' : 'today';
+    toast(t('workshop.accepted', { list: t(`workshop.view.${view}`) }), { tone: 'good' });
+  }
 
   function finish() {
     const reason = completionObstacle(job.quotes);

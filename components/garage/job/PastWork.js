@@ -7,17 +7,19 @@ import { ListRow } from '../../ui/ListRow';
 import { QueryState } from '../../ui/QueryState';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
+import { isOperator } from './jobWords';
 
 export function PastWork({ job }) {
   const { t } = useTranslation();
   const format = useFormat();
   const query = usePastWork(job.id);
+  const context = isOperator(job) ? undefined : 'mechanic';
   return (
     <>
       <SectionTitle>{t('workshop.pastWork')}</SectionTitle>
       <QueryState query={query}>
         <Card list>
-          {query.items.length === 0 && <Text color="secondary">{t('workshop.noPastWork')}</Text>}
+          {query.items.length === 0 && <Text color="secondary">{t('workshop.noPastWork', { context })}</Text>}
           {query.items.map((work) => (
             <ListRow
               key={work.id}

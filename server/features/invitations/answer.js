@@ -1,10 +1,10 @@
 import { conflict, Refusal } from '../../../domain/refusal.js';
+import { lockRow } from '../../database/portable.js';
 import {
   deleteInvitations,
   describeInvitation,
   findHolderId,
   invitationsTo,
-  loadPerson,
 } from './queries.js';
 
 const gone = (status) => new Refusal(status, 'invitation_gone');
@@ -30,7 +30,8 @@ async function assertStillOffered(tx, rules, { inviterId, subjectId, details }) 
 
 export const answer = (app, kinds, { userId, id, status }) =>
   app.transaction(async (tx) => {
-    const invitee = await loadPerson(tx, userId);
+    // Locked, so that an account that is being deleted joins nothing.
+    const invitee = await lockRow(tx, 'users', userId);
     const mine = invitationsTo(tx, app.clock.now(), invitee);
     const found = await mine.where('id', '=', id).executeTakeFirst();
     if (!found) throw gone(404);
