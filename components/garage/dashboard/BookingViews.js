@@ -29,7 +29,11 @@ export function BookingViews({ garageId, views, counts, header }) {
       header={
         <>
           {header}
-          {views.length > 1 ? <SegmentedControl options={options} value={view} onChange={setView} /> : <SectionTitle>{options[0].label}</SectionTitle>}
+          {views.length > 1 ? (
+            <SegmentedControl options={options} value={view} onChange={setView} />
+          ) : (
+            <SectionTitle>{options[0].label}</SectionTitle>
+          )}
         </>
       }
       empty={{

@@ -33,7 +33,11 @@ export function CompletionForm({ job, onDone }) {
 
   /** The reading goes into a record that the garage cannot correct, so a slipped digit is questioned. */
   function acceptReading(odometerKm) {
-    const atBooking = { id: job.id, date: dateInTanzania(job.createdAt), odometerKm: job.lastOdometerKm };
+    const atBooking = {
+      id: job.id,
+      date: dateInTanzania(job.createdAt),
+      odometerKm: job.lastOdometerKm,
+    };
     const found = km && doubtAbout([atBooking], { date: today, odometerKm });
     if (!found) return true;
     return confirm({

@@ -19,7 +19,9 @@ export function PastWork({ job }) {
       <SectionTitle>{t('workshop.pastWork')}</SectionTitle>
       <QueryState query={query}>
         <Card list>
-          {query.items.length === 0 && <Text color="secondary">{t('workshop.noPastWork', { context })}</Text>}
+          {query.items.length === 0 && (
+            <Text color="secondary">{t('workshop.noPastWork', { context })}</Text>
+          )}
           {query.items.map((work) => (
             <ListRow
               key={work.id}

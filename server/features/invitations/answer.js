@@ -1,11 +1,6 @@
 import { conflict, Refusal } from '../../../domain/refusal.js';
 import { lockRow } from '../../database/portable.js';
-import {
-  deleteInvitations,
-  describeInvitation,
-  findHolderId,
-  invitationsTo,
-} from './queries.js';
+import { deleteInvitations, describeInvitation, findHolderId, invitationsTo } from './queries.js';
 
 const gone = (status) => new Refusal(status, 'invitation_gone');
 
