@@ -1,6 +1,6 @@
 // What differs between SQLite and PostgreSQL, settled once. Columns hold only text and numbers:
 // booleans are 0 or 1, dates and instants are ISO text, lists are JSON text.
-import { sql } from 'kysely';
+import { sql, SqliteAdapter } from 'kysely';
 
 export const isUniqueViolation = ({ code }) =>
   ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'].includes(code);
@@ -21,13 +21,12 @@ export const isUnavailable = ({ code, message }) =>
  * The row, locked until the transaction ends. Open with this on the parent row before any
  * check-then-write: without it, PostgreSQL lets two transactions pass the same check.
  */
-export const lockRow = (tx, table, id) =>
-  tx
-    .updateTable(table)
-    .set({ id: sql.ref('id') })
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirst();
+export function lockRow(tx, table, id) {
+  const row = tx.selectFrom(table).selectAll().where('id', '=', id);
+  // A SQLite transaction already holds the only write lock.
+  const isSqlite = tx.getExecutor().adapter instanceof SqliteAdapter;
+  return (isSqlite ? row : row.forNoKeyUpdate()).executeTakeFirst();
+}
 
 /** Matches in any letter case, with `%` and `_` in the user's text taken literally. */
 export function containsText(column, text) {
