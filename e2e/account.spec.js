@@ -30,6 +30,16 @@ test('a new owner signs in with a phone, a code and a name', async ({ openAs }) 
   await expect(page.getByText('Add your first vehicle').first()).toBeVisible();
 });
 
+test('a link opened while signed out is followed after sign-in', async ({ server, openAs }) => {
+  const { id } = await addVehicle(await server.signUp({ phone: '+255754123456' }));
+  const page = await openAs(null, `/vehicles/${id}/history`);
+  await box(page, 'Phone number').fill('0754123456');
+  await press(page, 'Send code');
+  await box(page, 'Six-digit code').waitFor();
+  await box(page, 'Six-digit code').fill(codes.last('+255754123456'));
+  await expect(page).toHaveURL(`/app/vehicles/${id}/history`);
+});
+
 test.describe('in the demo', () => {
   test.use({ serverOptions: { demo: true } });
 

@@ -8,7 +8,7 @@ import {
 import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { useSession } from '../store/session';
-import { navigationRef } from '../utils/links';
+import { navigationRef, openLink } from '../utils/links';
 import { roleOfTabsScreen, screenNamed, screens, tabsOf, tabsScreenOf } from './registry';
 
 const BASE = '/app';
@@ -64,8 +64,12 @@ function shownRoute(state) {
 export const linking = {
   prefixes: Platform.OS === 'web' ? [] : [createURL('/')],
   getStateFromPath(path) {
-    const state = readPath(path);
-    return state && stateShowing(state.routes[0]);
+    const route = readPath(path)?.routes[0];
+    const needsSignIn = route && !screenNamed(route.name).when;
+    if (!needsSignIn || useSession.getState().user?.displayName)
+      return route && stateShowing(route);
+    openLink(path);
+    return undefined;
   },
   getPathFromState: (state) => BASE + getPathFromState({ routes: [shownRoute(state)] }, config),
   getActionFromState: () => undefined,

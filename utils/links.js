@@ -5,7 +5,7 @@ export const navigationRef = createNavigationContainerRef();
 let follow = null;
 let waitingPath = null;
 
-/** Opens a screen by its path, such as `bookings/42`. A link that comes during start-up waits. */
+/** Opens a screen by its path, such as `bookings/42`. A link waits for start-up and sign-in. */
 export function openLink(path) {
   if (follow) follow(path);
   else waitingPath = path;
