@@ -28,6 +28,8 @@ export async function buildApp(config, { millis = Date.now, logStream, prepare }
   const db = await openDatabase(config);
   const app = Fastify({
     logger: { level: config.logLevel, serializers: logSerializers, stream: logStream },
+    // Loading every feature can pass the usual ten seconds on a busy machine.
+    pluginTimeout: 0,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: SLOWEST_UPLOAD_MS,
     trustProxy: config.trustedProxies ?? false,
