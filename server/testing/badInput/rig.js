@@ -1,9 +1,9 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { inspect } from 'node:util';
-import { conflict } from '../../../domain/refusal.js';
+import { conflict, parseOrRefuse, Refusal } from '../../../domain/refusal.js';
 import { serverFor } from '../server.js';
 
-export const UNDONE = 'undone';
+const UNDONE = 'undone';
 const PARTS = ['params', 'querystring', 'body'];
 
 const asText = (value) => (typeof value === 'string' ? value : (JSON.stringify(value) ?? ''));
@@ -19,7 +19,7 @@ function urlOf(route, { params = {}, querystring = {} }) {
   return `${path}?${query.join('&')}`;
 }
 
-export const briefly = (value) =>
+const briefly = (value) =>
   inspect(value, { depth: 5, maxStringLength: 80, maxArrayLength: 3, breakLength: Infinity });
 
 /**
@@ -73,6 +73,18 @@ export async function startRig(t) {
     return reply.statusCode < 400 || reply.body.includes(`"reason":"${UNDONE}"`);
   }
 
+  /** The same for a socket message, without the socket's limit on their rate. */
+  async function deliver(type, data, userId) {
+    const { schema, handle } = app.sockets.handlers.get(type);
+    try {
+      await handle(parseOrRefuse(schema, data ?? {}), { userId });
+      return true;
+    } catch (error) {
+      if (!(error instanceof Refusal)) faults.push(`${type} ${briefly(data)} ${error.stack}`);
+      return error.reason === UNDONE;
+    }
+  }
+
   /** A request as `{ route, input }`. */
   function read(method, address, body) {
     const { pathname, searchParams } = new URL(address, server.url);
@@ -95,5 +107,5 @@ export async function startRig(t) {
   }
 
   const undoing = (work) => trial.run(true, work);
-  return { server, routes, faults, tokenOf, send, read, intercepting, undoing };
+  return { server, routes, faults, send, deliver, read, intercepting, undoing };
 }

@@ -24,6 +24,9 @@ export const BAD_VALUES = [
   '00000000-0000-0000-0000-000000000000',
 ];
 
+/** Those that PostgreSQL refuses to store. Every run tries them wherever a schema lets them by. */
+export const UNSTORABLE = ['a\0b', 2 ** 31, 1e21];
+
 /** What a JSON schema allows at its very edges, and just beyond them. */
 export function edgesOf({ enum: choices = [], minimum, maximum, maxLength, maxItems }, current) {
   return [

@@ -2,7 +2,7 @@
 import fc from 'fast-check';
 import { encodeCursor } from '../../database/paging.js';
 import { toJsonSchema } from '../../plugins/openapi.js';
-import { BAD_VALUES, edgesOf } from './values.js';
+import { BAD_VALUES, edgesOf, UNSTORABLE } from './values.js';
 
 const isObject = (value) => value !== null && typeof value === 'object';
 const alternatives = (schema) => (schema.anyOf ?? schema.allOf)?.flatMap(alternatives) ?? [schema];
@@ -25,7 +25,7 @@ function withChange(value, [[key, ...rest], replacement]) {
 /** Each place in a value, and each that its JSON schemas allow, with the values to put there. */
 function* placesIn(value, schemas, path = []) {
   const forms = schemas.flatMap(alternatives);
-  yield { path, value, edges: forms.flatMap((form) => edgesOf(form, value)) };
+  yield { path, edges: forms.flatMap((form) => edgesOf(form, value)) };
   const isList = Array.isArray(value) || forms.some(({ items }) => items);
   const names = [isObject(value) ? value : {}, ...forms.map(({ properties = {} }) => properties)];
   const last = Math.max((value?.length ?? 0) - 1, 0);
@@ -36,15 +36,11 @@ function* placesIn(value, schemas, path = []) {
 }
 
 // Lists and syncs keep JSON in their cursors, which a route's schema sees only as text.
-function badCursors(given) {
-  const known = [['2027-01-06', 'a'], [1, 'a'], 0, { a: 1 }];
-  if (given) known.push(JSON.parse(Buffer.from(given, 'base64url')));
-  return known.flatMap((cursor) =>
-    [...placesIn(cursor, [])].flatMap(({ path }) =>
-      BAD_VALUES.map((value) => encodeCursor(withChange(cursor, [path, value ?? null]))),
-    ),
+const badCursorsLike = (cursor) =>
+  [...placesIn(cursor, [])].flatMap(({ path }) =>
+    BAD_VALUES.map((value) => encodeCursor(withChange(cursor, [path, value ?? null]))),
   );
-}
+const BAD_CURSORS = [['2027-01-06', 'a'], [1, 'a'], { a: 1 }].flatMap(badCursorsLike);
 
 /** Fills what a schema requires and `value` lacks, with the first of `candidates` that fits. */
 export function completed(schema, value, candidates) {
@@ -64,25 +60,28 @@ export function completed(schema, value, candidates) {
  * `schemas` let through, since only they reach the queries.
  */
 export function variantsOf(input, schemas, { count, seed, realValues }) {
-  const changes = Object.entries(schemas).flatMap(([part, schema]) =>
-    [...placesIn(input[part], [toJsonSchema(schema)], [part])]
-      .filter(({ path }) => part === 'body' || path.length > 1)
-      .flatMap(({ path, value, edges }) => {
-        const cursors = path.at(-1) === 'cursor' ? badCursors(value) : [];
-        const values = [...edges, ...BAD_VALUES, ...realValues, ...pick(cursors, count * 4, seed)];
-        return values.map((replacement) => [path, replacement]);
-      }),
-  );
+  const places = Object.entries(schemas)
+    .flatMap(([part, schema]) => [...placesIn(input[part], [toJsonSchema(schema)], [part])])
+    .filter(({ path }) => path[0] === 'body' || path.length > 1);
+  const changesTo = (valuesFor) =>
+    places.flatMap((place) => valuesFor(place).map((value) => [place.path, value]));
+  const changes = changesTo(({ path, edges }) => {
+    const cursors = path.at(-1) === 'cursor' ? pick(BAD_CURSORS, count * 4, seed) : [];
+    return [...edges, ...BAD_VALUES, ...realValues, ...cursors];
+  });
+  function passes(change) {
+    const [[part]] = change;
+    return schemas[part].safeParse(withChange(input, change)[part]).success;
+  }
   const [passing, failing] = [[], []];
   for (const change of pick(changes, count * 10, seed)) {
-    const [[part]] = change;
-    const passes = schemas[part].safeParse(withChange(input, change)[part]).success;
-    (passes ? passing : failing).push(change);
+    (passes(change) ? passing : failing).push(change);
   }
+  const unstorable = pick(changesTo(() => UNSTORABLE).filter(passes), count * 2, seed);
   const few = Math.min(Math.ceil(count / 4), 100);
   const partners = pick(passing, few, seed + 1).reverse();
   return [
-    ...[...pick(passing, count, seed), ...pick(failing, few, seed)].map((change) => [change]),
+    ...[...unstorable, ...pick(passing, count, seed), ...pick(failing, few, seed)].map((change) => [change]),
     ...pick(passing, few, seed + 2).map((change, index) => [change, partners[index]]),
   ].map((together) => together.reduce(withChange, input));
 }
