@@ -1,5 +1,6 @@
 import { DAY, later } from '../../../domain/time.js';
 import { removeStoredFile } from './fileStore.js';
+import { markUnsettled } from './unsettled.js';
 
 // Long enough for the edit that will name an upload to arrive. A later one uploads it again.
 const GRACE = DAY;
@@ -15,7 +16,7 @@ export function unnamedFileClearer(app) {
     lastId = ids.length === BATCH ? ids.at(-1) : '';
     if (ids.length === 0) return false;
 
-    const removed = await app.transaction((tx) => {
+    const removed = await app.transaction(async (tx) => {
       let unnamed = tx
         .deleteFrom('files')
         .where('id', 'in', ids)
@@ -27,9 +28,12 @@ export function unnamedFileClearer(app) {
           tx.selectFrom(table).select(column).where(column, 'in', ids),
         );
       }
-      return unnamed.returning(['id', 'previewCount']).execute();
+      const files = await unnamed.returning(['id', 'previewCount']).execute();
+      return Promise.all(files.map(async (file) => [file, await markUnsettled(app, file)]));
     });
-    for (const file of removed) await removeStoredFile(app.config.dataDir, file);
+    for (const [file, settle] of removed) {
+      await removeStoredFile(app.config.dataDir, file).then(settle);
+    }
     return lastId !== '';
   };
 }

@@ -6,7 +6,8 @@ import { addVehicle, uploadPhoto } from '../../testing/samples.js';
 import { serverFor } from '../../testing/server.js';
 import { addProvider } from '../providers/samples.js';
 import { fileIdOf } from './files.js';
-import { filePath } from './fileStore.js';
+import { filePath, writeStoredFile } from './fileStore.js';
+import { markUnsettled } from './unsettled.js';
 
 test('files that nothing names are cleared after a day, and no others', async (t) => {
   const server = await serverFor(t);
@@ -36,4 +37,30 @@ test('files that nothing names are cleared after a day, and no others', async (t
     assert.deepEqual(await stateOf(url), [200, true]);
   }
   assert.deepEqual(await stateOf(deleted.fileUrl), [404, false]);
+});
+
+test('bytes that a crash left with no row are cleared after a day, and no others', async (t) => {
+  const server = await serverFor(t);
+  const { dataDir } = server.config;
+  const owner = await server.signUp();
+  const fileUrl = await uploadPhoto(owner);
+  await owner.create('/documents', {
+    vehicleId: (await addVehicle(owner)).id,
+    type: 'other',
+    fileUrl,
+  });
+  const [committed, cutShort, unknown] = [
+    fileIdOf(fileUrl),
+    crypto.randomUUID(),
+    crypto.randomUUID(),
+  ];
+  for (const id of [committed, cutShort]) await markUnsettled(server.app, { id, previewCount: 0 });
+  for (const id of [cutShort, unknown]) await writeStoredFile(dataDir, id, Buffer.from('a'), []);
+  const onDisk = () =>
+    [committed, cutShort, unknown].filter((id) => existsSync(filePath(dataDir, id)));
+
+  await server.clock.advance(DAY - 1);
+  assert.deepEqual(onDisk(), [committed, cutShort, unknown]);
+  await server.clock.advance(1);
+  assert.deepEqual(onDisk(), [committed, unknown]);
 });

@@ -3,6 +3,7 @@ import { Refusal } from '../../../domain/refusal.js';
 import { lockRow } from '../../database/portable.js';
 import { removeStoredFile, writeStoredFile } from './fileStore.js';
 import { inspectUpload } from './inspectUpload.js';
+import { markUnsettled } from './unsettled.js';
 
 export const fileUrlOf = (id) => id && `/files/${id}`;
 export const fileIdOf = (url) => url?.replace('/files/', '') ?? null;
@@ -47,6 +48,7 @@ export async function saveUpload(app, ownerId, upload) {
     previewProblem,
     createdAt: app.clock.now(),
   };
+  const settle = await markUnsettled(app, file);
   let mayBeCommitted = false;
   try {
     await writeStoredFile(app.config.dataDir, file.id, bytes, previews);
@@ -56,8 +58,9 @@ export async function saveUpload(app, ownerId, upload) {
       mayBeCommitted = true;
     });
   } catch (error) {
-    if (!mayBeCommitted) await removeStoredFile(app.config.dataDir, file);
+    if (!mayBeCommitted) await removeStoredFile(app.config.dataDir, file).then(settle);
     throw error;
   }
+  await settle();
   return file;
 }

@@ -10,6 +10,7 @@ import { unnamedFileClearer } from './clearUnnamed.js';
 import { describeFile, saveUpload } from './files.js';
 import { filePath } from './fileStore.js';
 import { readUpload } from './readUpload.js';
+import { clearUnsettled } from './unsettled.js';
 
 const encodeName = (name) =>
   encodeURIComponent(name.toWellFormed()).replace(
@@ -28,6 +29,7 @@ async function files(app) {
   });
 
   app.timedWork.add('clearing unnamed files', unnamedFileClearer(app), { everyMs: HOUR });
+  app.timedWork.add('clearing files with no row', () => clearUnsettled(app), { everyMs: HOUR });
 
   async function findReadable(viewerId, fileId) {
     const query = app.db.selectFrom('files').selectAll().where('id', '=', fileId);
