@@ -9,4 +9,8 @@ export default {
       text: '{{code}} ni msimbo wa kuongeza mawasiliano haya kwenye akaunti ya Gari Langu. Unatumika kwa dakika {{minutes}}. Usimpe mtu yeyote.',
     },
   },
+  contactChanged: {
+    subject: 'Mawasiliano ya akaunti yako ya Gari Langu yamebadilika',
+    text: 'Namba au barua pepe ya akaunti yako ya Gari Langu imeongezwa, imebadilishwa au imeondolewa. Si wewe? Kagua Akaunti, kisha chagua Toka kwenye vifaa vyote.',
+  },
 };

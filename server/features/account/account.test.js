@@ -7,10 +7,13 @@ import yauzl from 'yauzl';
 import { createAccessWorld } from '../../testing/accessWorld.js';
 import { catchPrintedCodes } from '../../testing/codes.js';
 import { addVehicle, uploadPhoto } from '../../testing/samples.js';
+import { freePort } from '../../testing/messages.js';
 import { serverFor } from '../../testing/server.js';
 import { openSocket } from '../../testing/socket.js';
+import { textsIn } from '../../texts.js';
 import { filePath } from '../files/fileStore.js';
 import { fileIdOf } from '../files/files.js';
+import { fitOneSms } from '../messages/smsText.js';
 import { addProvider } from '../providers/samples.js';
 
 const [lost, phone] = ['+255754000001', '+255754000002'];
@@ -83,6 +86,21 @@ test('a second contact lets an owner replace a lost number', async (t) => {
   assert.equal((await addContact(account, { phone: lost })).body.reason, 'contact_taken');
   const removals = ['phone', 'email'].map((kind) => account.delete(`/me/contacts/${kind}`));
   assert.deepEqual((await Promise.all(removals)).map(({ status }) => status).sort(), [200, 409]);
+});
+
+test('a change of contact is told to the earlier ones, a removed one included', async (t) => {
+  const server = await serverFor(t, {
+    env: { KANNEL_URL: `http://127.0.0.1:${await freePort()}` },
+  });
+  const account = await server.signUp({ phone: lost, language: 'sw', remindersBySms: 0 });
+  const waiting = () =>
+    server.app.db.selectFrom('messages').select(['recipient', 'text']).execute();
+  const warning = { recipient: lost, text: textsIn('sw')('contactChanged.text') };
+  assert.equal(fitOneSms(warning.text), warning.text);
+  await addContact(account, { email: 'sample@example.com' });
+  assert.deepEqual(await waiting(), [warning]);
+  await account.must('DELETE', '/me/contacts/phone');
+  assert.deepEqual(await waiting(), [warning]);
 });
 
 test('a code for a new contact serves only the account that asked', async (t) => {
