@@ -82,7 +82,7 @@ test('no input makes the server fail', async (t) => {
       good.set(kind, request);
       reached.add(request.route.name);
       await vary(request);
-      if (request.route.method === 'POST') await varyAsMessages(request);
+      if (request.route.method !== 'GET') await varyAsMessages(request);
     });
 
   let world;

@@ -4,10 +4,11 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { describe, test } from 'node:test';
-import { sql } from 'kysely';
 import pg from 'pg';
+import { OFFER_LASTS } from '../domain/emergencies/matching.js';
 import { buildApp } from './buildApp.js';
 import { readConfig } from './config.js';
+import { addResponder, askForHelp } from './features/emergencies/samples.js';
 import { addProvider } from './features/providers/samples.js';
 import { catchPrintedCodes, otherThan } from './testing/codes.js';
 import { createTestDatabase } from './testing/database.js';
@@ -73,6 +74,25 @@ describe('several processes on one PostgreSQL', needsPostgres, () => {
     assert.equal((await owner.must('GET', '/notices')).items.length, 10);
   });
 
+  test('an emergency is offered once, to one responder at a time', async (t) => {
+    const { first, second } = await setUp(t);
+    const responders = await Promise.all([1, 2, 3].map((km) => addResponder(first, km)));
+    const sockets = await Promise.all(responders.map((account) => openSocket(second, account)));
+    const { url } = await askForHelp(first);
+    await Promise.all([first.clock.advance(OFFER_LASTS), second.app.timedWork.runDue()]);
+    await second.as(responders[1]).must('PATCH', url, { status: 'assigned' });
+
+    for (const [index, account] of responders.entries()) {
+      await account.must('PATCH', '/me', { displayName: 'Sample, after the offers' });
+      await sockets[index].next('user.updated');
+    }
+    const offersOn = ({ received }) => received.filter(({ type }) => type === 'emergency.offer');
+    assert.deepEqual(
+      sockets.map(offersOn).map(({ length }) => length),
+      [1, 1, 0],
+    );
+  });
+
   test('codes and guesses are counted across them', async (t) => {
     const codes = catchPrintedCodes();
     t.after(codes.stop);
@@ -108,14 +128,15 @@ describe('several processes on one PostgreSQL', needsPostgres, () => {
     await unheard.query('begin; lock table sessions');
     const revoke = 'update sessions set "revokedAt" = $1 where "userId" = $2';
     await unheard.query(revoke, [first.clock.now(), leaver.user.id]);
-    const endConnections = async (condition) => {
-      const { rows } = await sql`select pg_terminate_backend(pid) from pg_stat_activity
-        where datname = current_database() and ${condition}`.execute(first.app.db);
-      return rows.length;
-    };
-    assert.equal(await endConnections(sql`query = 'listen events'`), 2);
+    async function endConnections(condition) {
+      await unheard.query('select pg_stat_clear_snapshot()');
+      const { rowCount } = await unheard.query(`select pg_terminate_backend(pid)
+        from pg_stat_activity where datname = current_database() and ${condition}`);
+      return rowCount;
+    }
+    assert.equal(await endConnections(`query = 'listen events'`), 2);
     // The first try of each at catching up fails too.
-    const catchingUp = sql`wait_event_type = 'Lock' and query like 'select "id" from "sessions"%'`;
+    const catchingUp = `wait_event_type = 'Lock' and query like 'select "id" from "sessions"%'`;
     for (let failed = 0; failed < 2;) failed += await endConnections(catchingUp);
     await unheard.query('commit').finally(() => unheard.end());
 

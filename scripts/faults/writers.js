@@ -19,7 +19,8 @@ function writesOf(account, vehicleId) {
   const service = { vehicleId, date: '2020-01-01', description: 'Sample service. '.repeat(40) };
   const upload = async () => (await account.create('/files', fileForm(photo, 'sample.jpg'))).url;
   return {
-    record: async () => `/service-records/${(await account.create('/service-records', service)).id}`,
+    record: async () =>
+      `/service-records/${(await account.create('/service-records', service)).id}`,
     async edit() {
       const id = randomUUID();
       const edit = { id, resource: 'service-records', action: 'create', recordId: id };

@@ -81,7 +81,9 @@ export function variantsOf(input, schemas, { count, seed, realValues }) {
   const few = Math.min(Math.ceil(count / 4), 100);
   const partners = pick(passing, few, seed + 1).reverse();
   return [
-    ...[...unstorable, ...pick(passing, count, seed), ...pick(failing, few, seed)].map((change) => [change]),
+    ...[...unstorable, ...pick(passing, count, seed), ...pick(failing, few, seed)].map((change) => [
+      change,
+    ]),
     ...pick(passing, few, seed + 2).map((change, index) => [change, partners[index]]),
   ].map((together) => together.reduce(withChange, input));
 }
