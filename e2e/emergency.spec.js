@@ -22,8 +22,9 @@ test('offline, the red button offers the call', async ({ server, openAs }) => {
 
 test('check 7: with no responder, the request is unassigned', async ({ server, openAs }) => {
   const owner = await server.signUp();
-  const page = await openAs(owner, '/', at(0));
-  await redButton(page).click();
+  // A page that is loaded again must not ask for help by itself.
+  const page = await openAs(owner, '/emergency', at(0));
+  await button(page, 'Ask for help').click();
   await button(page, 'Cancel').click();
   await expect(button(page, 'Call the police: 112')).toHaveCount(0);
   expect(await requestsOf(owner)).toEqual([]);
@@ -61,11 +62,15 @@ test('check 8: the nearer declines, the other comes, and pings run to the end', 
   await expect(far.getByText('Waiting for a request')).toBeVisible();
 
   const account = await server.signUp({ phone: '+255754123456' });
-  await addVehicle(account);
+  const vehicle = await addVehicle(account);
   const owner = await openAs(account, '/', at(0));
-  const request = await account.create('/emergencies', { ...kmNorth(0), type: 'flat_tyre' });
-  await owner.getByRole('button', { name: 'Emergency', exact: true }).last().click();
+  await expect(button(owner, 'Show papers')).toBeVisible();
+  await redButton(owner).last().click();
+  await owner.getByRole('radio', { name: 'Flat tyre' }).click();
+  await owner.clock.fastForward(5000);
   await expect(owner.getByText('Looking for a responder')).toBeVisible();
+  const [request] = await requestsOf(account);
+  expect(request).toMatchObject({ type: 'flat_tyre', plate: vehicle.plate });
   await expect(near.getByText('1.0 km away')).toBeVisible();
   await shot(near, 'emergency-offer');
   await button(near, 'Decline').click();
@@ -85,10 +90,12 @@ test('check 8: the nearer declines, the other comes, and pings run to the end', 
   await shot(far, 'emergency-job');
   await shot(owner, 'emergency-assigned');
 
-  await button(owner, 'Back').click();
+  await owner.waitForURL(`**/emergencies/${request.id}`);
+  await owner.goBack();
+  await expect(button(owner, 'Call responder')).toHaveCount(0);
   await moveTo(owner, 1);
   await expect(far.getByText('2.0 km away')).toBeVisible();
-  await owner.getByRole('button', { name: 'Emergency', exact: true }).last().click();
+  await redButton(owner).last().click();
   await button(far, 'I have arrived').click();
   await button(far, 'Mark as resolved').click();
   await expect(far.getByText('Waiting for a request')).toBeVisible();
@@ -125,8 +132,8 @@ test.describe('the demo', () => {
   }) => {
     const viewport = { width: 320, height: 640 };
     const page = await openAs(await server.signUp(), '/', { language: 'sw', viewport });
-    await page.getByRole('switch', { name: 'Mtoa msaada: hayupo' }).click();
-    await expect(page.getByRole('switch', { name: 'Mtoa msaada: yupo' })).toBeChecked();
+    await page.getByRole('switch', { name: 'Msaada: haupo' }).click();
+    await expect(page.getByRole('switch', { name: 'Msaada: upo' })).toBeChecked();
     await redButton(page, 'Dharura').click();
     await expect(button(page, 'Tuma sasa')).toBeVisible();
     await shot(page, 'emergency-countdown-sw');

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { confirm } from '../../context/dialogs';
-import { USUAL_STATUSES } from '../../domain/emergencies/emergency.js';
+import { RESPONDER_STEPS } from '../../domain/emergencies/emergency.js';
 import { useMoveJob } from '../../hooks/jobs/useJobs';
 import { EMERGENCY } from '../../hooks/useEmergency';
 import { Distance, isAtLandmark } from '../emergency/Distance';
@@ -38,7 +38,7 @@ export function ResponderJob({ request, onDropped }) {
 
   return (
     <>
-      <JobSteps kind={EMERGENCY} job={request} path={USUAL_STATUSES} />
+      <JobSteps kind={EMERGENCY} job={request} path={RESPONDER_STEPS} />
       <Card>
         <Row between wrap>
           <Text variant="heading">{name}</Text>

@@ -10,7 +10,7 @@ export const COUNTDOWN_SECONDS = 5;
 export const PING_KEPT_FOR = HOUR;
 export const UNASSIGNED_KEPT_FOR = HOUR;
 
-export const USUAL_STATUSES = ['searching', 'assigned', 'en_route', 'on_site', 'resolved'];
+export const RESPONDER_STEPS = ['assigned', 'en_route', 'on_site', 'resolved'];
 
 // Only an accepted offer makes a request `assigned`. A responder who drops out sends it back.
 const exits = { cancelled: ['owner'], searching: ['provider'] };

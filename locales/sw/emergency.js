@@ -30,9 +30,9 @@ export default {
     status: {
       searching: 'Tunatafuta',
       assigned: 'Amekubali',
-      en_route: 'Yuko njiani',
+      en_route: 'Njiani',
       on_site: 'Amefika',
-      resolved: 'Imetatuliwa',
+      resolved: 'Imeisha',
       cancelled: 'Limeghairiwa',
       unassigned: 'Hakuna mtoa msaada',
     },
@@ -75,8 +75,8 @@ export default {
     you: 'Wewe',
     dropOut: 'Siwezi kufika',
     dropOutHelp: 'Ombi litaenda kwa mtoa msaada mwingine.',
-    scriptedOn: 'Mtoa msaada: yupo',
-    scriptedOff: 'Mtoa msaada: hayupo',
+    scriptedOn: 'Msaada: upo',
+    scriptedOff: 'Msaada: haupo',
   },
   notices: {
     emergencyMoved_assigned: 'Mtoa msaada amekubali ombi lako la dharura.',

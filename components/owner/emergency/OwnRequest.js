@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../../context/dialogs';
-import { USUAL_STATUSES } from '../../../domain/emergencies/emergency.js';
+import { RESPONDER_STEPS } from '../../../domain/emergencies/emergency.js';
 import { useMoveJob } from '../../../hooks/jobs/useJobs';
 import { EMERGENCY, useFollowedEmergencyId } from '../../../hooks/useEmergency';
 import { Distance, isAtLandmark } from '../../emergency/Distance';
@@ -32,6 +32,17 @@ function NobodyFound({ request }) {
   );
 }
 
+function Progress({ request }) {
+  const { t } = useTranslation();
+  if (request.status === 'unassigned') return <NobodyFound request={request} />;
+  if (request.status !== 'searching') {
+    return <JobSteps kind={EMERGENCY} job={request} path={RESPONDER_STEPS} />;
+  }
+  return (
+    <Notice icon="search" title={t('emergency.searching')} message={t('emergency.searchingHelp')} />
+  );
+}
+
 function Responder({ request }) {
   const { t } = useTranslation();
   const { provider, endedAt, distanceKm, responderPosition } = request;
@@ -52,7 +63,7 @@ function Responder({ request }) {
 
 export function OwnRequest({ request }) {
   const { t } = useTranslation();
-  const { id, status, endedAt } = request;
+  const { id, endedAt } = request;
   const [, setFollowedId] = useFollowedEmergencyId();
   const follow = useEffectEvent(() => setFollowedId(id).catch(console.warn));
   useEffect(() => {
@@ -61,18 +72,7 @@ export function OwnRequest({ request }) {
 
   return (
     <>
-      {status === 'unassigned' ? (
-        <NobodyFound request={request} />
-      ) : (
-        <JobSteps kind={EMERGENCY} job={request} path={USUAL_STATUSES} />
-      )}
-      {status === 'searching' && (
-        <Notice
-          icon="search"
-          title={t('emergency.searching')}
-          message={t('emergency.searchingHelp')}
-        />
-      )}
+      <Progress request={request} />
       {request.provider ? <Responder request={request} /> : null}
       {!endedAt && (
         <>
