@@ -25,6 +25,7 @@ test("a responder's location stops in the background, and the console says so", 
   const { addResponder } = await importServer('features/emergencies/samples.js');
   const responder = await addResponder(server);
   const lastLat = async () => (await responder.must('GET', '/providers')).items[0].lastLat;
+  responder.user = await responder.must('GET', '/me');
   await renderApp({ account: responder, path: '/responder' });
   fireEvent.press(await screen.findByRole('switch', { name: 'On duty' }));
   await screen.findByText('Waiting for a request');
