@@ -55,6 +55,7 @@ test('an owner moves a request, is offered Call, and cancels', async ({ server, 
   await page.clock.fastForward(10_000);
   await expect(button(page, 'Pigia gereji')).toBeVisible();
   await shot(page, 'booking-unanswered-sw');
+  await expect(page.getByRole('listitem', { name: /saa 4:00\sasubuhi\s\(10:00\)/ })).toBeVisible();
   await button(page, 'Ghairi miadi').click();
   await button(page.getByRole('dialog'), 'Ghairi miadi').click();
   await expect(button(page, 'Weka miadi tena')).toBeVisible();

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { dateInTanzania, timeInTanzania } from '../../domain/time.js';
+import { dateInTanzania } from '../../domain/time.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
 import { Card } from '../ui/Card';
@@ -18,6 +18,12 @@ export function JobSteps({ kind, job, path }) {
   const labelOf = (status) => t(`${kind.texts}.status.${status}`);
   const last = job.steps.at(-1);
 
+  // A step is narrow, and a Swahili time has both clocks.
+  function timeLines(at) {
+    const time = format.time(at).replace(/ (?!\d)/g, '\n');
+    return dateInTanzania(at) === today ? time : `${format.day(at)}\n${time}`;
+  }
+
   if (job.endedAt && !path.includes(job.status)) {
     const cause = last.by.endsWith('_gone') ? t(`jobs.${last.by}`) : job.reason;
     const message = [cause, format.dateTime(last.at)].filter(Boolean).join('\n');
@@ -28,7 +34,7 @@ export function JobSteps({ kind, job, path }) {
   const steps = path.map((usual, index) => {
     const status = index === reached ? job.status : usual;
     const at = index <= reached && job.steps.findLast((step) => step.status === status)?.at;
-    const time = at && (dateInTanzania(at) === today ? timeInTanzania(at) : format.day(at));
+    const time = at && timeLines(at);
     return {
       label: t([`${kind.texts}.step.${status}`, `${kind.texts}.status.${status}`]),
       time: time || undefined,

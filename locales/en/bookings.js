@@ -34,7 +34,6 @@ export default {
       notes: 'Notes (optional)',
       notesHint: 'What did you notice? For example, a noise when braking.',
       send: 'Request booking',
-      sent: 'Request sent',
       terms: 'Nothing is paid here. Until the garage accepts, you can cancel up to 2 hours before.',
       otherGarage: 'Other garages',
       alreadyBooked: 'This vehicle already has a booking: {{when}}.',
@@ -112,7 +111,7 @@ export default {
   },
   notices: {
     bookingRequested:
-      'New booking request: {{plate}}, {{slotStart}}. Accept or decline it in Gari Langu.',
+      'New booking request: {{plate}}, {{slotStart}}. Open it to accept or decline.',
     bookingMoved: 'The request for {{plate}} has moved to {{slotStart}}.',
     bookingWithdrawn: 'The customer cancelled {{plate}}, {{slotStart}}.',
     bookingCancelAsked: 'The customer asks you to cancel {{plate}}, {{slotStart}}.',
@@ -129,9 +128,10 @@ export default {
     bookingCancelled: '{{garage}} cancelled your booking for {{plate}}: {{reason}}',
     bookingGarageGone:
       'Your booking for {{plate}} is cancelled: the garage is no longer available.',
-    quoteSent: '{{garage}} quotes {{totalTzs}} for {{plate}}. Approve or decline it in Gari Langu.',
+    quoteSent:
+      '{{garage}} quotes {{totalTzs}} for {{plate}}. Open the booking to approve or decline.',
     quoteRevised:
-      '{{garage}} now quotes {{totalTzs}} for {{plate}}. Approve or decline it in Gari Langu.',
+      '{{garage}} now quotes {{totalTzs}} for {{plate}}. Open the booking to approve or decline.',
     quoteApproved: 'The customer approved {{totalTzs}} for {{plate}}.',
     quoteDeclined: 'The customer declined {{totalTzs}} for {{plate}}.',
   },

@@ -34,7 +34,6 @@ export default {
       notes: 'Maelezo (si lazima)',
       notesHint: 'Umeona tatizo gani? Kwa mfano, kelele ukikanyaga breki.',
       send: 'Omba miadi',
-      sent: 'Ombi limetumwa',
       terms: 'Hulipi chochote hapa. Kabla gereji haijakubali, unaweza kughairi hadi saa 2 kabla.',
       otherGarage: 'Gereji nyingine',
       alreadyBooked: 'Gari hili tayari lina miadi: {{when}}.',
@@ -113,7 +112,7 @@ export default {
   },
   notices: {
     bookingRequested:
-      'Ombi jipya la miadi: {{plate}}, {{slotStart}}. Kubali au kataa kwenye Gari Langu.',
+      'Ombi jipya la miadi: {{plate}}, {{slotStart}}. Lifungue ili ukubali au ukatae.',
     bookingMoved: 'Ombi la {{plate}} limehamishwa hadi {{slotStart}}.',
     bookingWithdrawn: 'Mteja ameghairi {{plate}}, {{slotStart}}.',
     bookingCancelAsked: 'Mteja anaomba ughairi {{plate}}, {{slotStart}}.',
@@ -130,9 +129,9 @@ export default {
     bookingCancelled: '{{garage}} imeghairi miadi ya {{plate}}: {{reason}}',
     bookingGarageGone: 'Miadi yako ya {{plate}} imeghairiwa: gereji haipatikani tena.',
     quoteSent:
-      '{{garage}} imekadiria {{totalTzs}} kwa {{plate}}. Kubali au kataa kwenye Gari Langu.',
+      '{{garage}} imekadiria {{totalTzs}} kwa {{plate}}. Fungua miadi ili ukubali au ukatae.',
     quoteRevised:
-      '{{garage}} sasa imekadiria {{totalTzs}} kwa {{plate}}. Kubali au kataa kwenye Gari Langu.',
+      '{{garage}} sasa imekadiria {{totalTzs}} kwa {{plate}}. Fungua miadi ili ukubali au ukatae.',
     quoteApproved: 'Mteja amekubali {{totalTzs}} kwa {{plate}}.',
     quoteDeclined: 'Mteja amekataa {{totalTzs}} kwa {{plate}}.',
   },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
+import { Plate } from '../../ui/Plate';
 
 export function BookingFacts({ booking }) {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ export function BookingFacts({ booking }) {
       <ListRow
         icon="car-outline"
         title={`${booking.make} ${booking.model}`}
-        subtitle={format.plate(booking.plate)}
+        right={<Plate plate={booking.plate} />}
       />
       {provider.businessName ? (
         <ListRow

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { toast } from '../../../context/dialogs';
 import { bookingFields } from '../../../domain/bookings/fields.js';
 import { serviceLabel } from '../../../domain/garages/services.js';
 import { useOpenBookings, useRequestBooking } from '../../../hooks/owner/useBookings';
@@ -41,7 +40,6 @@ export function BookingForm({ garage, wanted }) {
     },
     async onSubmit(values) {
       const { id } = await request({ ...values, garageId: garage.id });
-      toast(t('bookings.form.sent'));
       navigation.replace('Booking', { id });
     },
   });

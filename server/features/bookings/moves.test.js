@@ -162,7 +162,7 @@ test('the garage gets an SMS unless it opts out, and the owner where chosen', as
   assert.deepEqual(
     sent.map(({ to, text }) => `${to} ${fitOneSms(text)}`),
     [
-      '+255754000002 New booking request: T 123 ABC, Thu 7 Jan, 08:00. Accept or decline it in Gari Langu.',
+      '+255754000002 New booking request: T 123 ABC, Thu 7 Jan, 08:00. Open it to accept or decline.',
       '+255754000001 Sample garage imekubali miadi ya T 123 ABC: Alh 7 Jan, saa 2:00 asubuhi (08:00).',
     ],
   );
