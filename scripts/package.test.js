@@ -34,6 +34,7 @@ test('the package holds its command, all that the server loads, and no tests', (
   assert.deepEqual(
     needed.filter((file) => !packed.includes(file)),
     [],
+    'A helper that only tests use belongs in server/testing/, or in a file named testing.js.',
   );
   assert.deepEqual(
     packed.filter((file) =>

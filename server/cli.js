@@ -73,7 +73,10 @@ task('import-places', 'add places that owners can search from')
   )
   .action(async (file) => {
     const bytes = await readFile(file);
-    const { added, known, problems } = await withApp((app) => importPlaces(app, bytes));
+    const { added, known, problems } = await withApp((app) => {
+      progress('Reading and storing places');
+      return importPlaces(app, bytes);
+    });
     reportProblems(problems.map(({ line, problem }) => `Line ${line}: ${problem}`));
     console.log(`Added ${added} places; ${known} were there already; skipped ${problems.length}.`);
   });

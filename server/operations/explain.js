@@ -10,9 +10,9 @@ export function explain(error) {
   if (error instanceof ConfigError || error instanceof PlacesFileError) return error.message;
   const cause = error.message || error.code;
   if (isDiskFull(error)) return `The disk is full (${cause}).`;
+  if (error.severity || /^SQLITE_/.test(error.code)) return `The database failed: ${cause}`;
   if (isUnavailable(error) || error.syscall === 'getaddrinfo') {
     return `Cannot reach the database (${cause}).`;
   }
-  if (error.severity || /^SQLITE_/.test(error.code)) return `The database refused: ${cause}`;
   return error.syscall ? cause : error;
 }
