@@ -70,6 +70,7 @@ test('check 5: an overlap is refused; the next hour gives a code that opens offl
   await shot(page, 'parking-code-offline');
 
   await page.context().setOffline(false);
+  await expect(shown(page, 'Offline')).toHaveCount(0);
   await button(page, 'Cancel reservation').click();
   await button(page.getByRole('dialog'), 'Cancel reservation').click();
   await expect(shown(page, 'Cancelled')).toBeVisible();
