@@ -16,7 +16,12 @@ export default {
       completed: 'Completed',
       cancelled: 'Cancelled',
     },
-    step: { requested: 'Requested', in_progress: 'In progress', completed: 'Completed' },
+    step: {
+      requested: 'Requested',
+      awaiting_parts: 'Awaiting parts',
+      in_progress: 'In progress',
+      completed: 'Completed',
+    },
     move: {
       accepted: 'Accept',
       declined: 'Decline',

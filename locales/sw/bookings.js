@@ -16,7 +16,12 @@ export default {
       completed: 'Imekamilika',
       cancelled: 'Imeghairiwa',
     },
-    step: { requested: 'Ombi', in_progress: 'Kazini', completed: 'Tayari' },
+    step: {
+      requested: 'Ombi',
+      awaiting_parts: 'Vipuri',
+      in_progress: 'Kazini',
+      completed: 'Tayari',
+    },
     move: {
       accepted: 'Kubali',
       declined: 'Kataa',

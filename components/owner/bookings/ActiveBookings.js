@@ -6,6 +6,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useVehicleRecords } from '../../../hooks/useVehicleRecords';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
+import { Row } from '../../ui/Row';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
 import { BookingPill } from './BookingPill';
@@ -26,11 +27,13 @@ export function ActiveBookings() {
             key={booking.id}
             icon="construct-outline"
             title={serviceLabel(booking.serviceName, t)}
-            subtitle={booking.provider.businessName}
-            right={<BookingPill booking={booking} />}
+            subtitle={`${booking.provider.businessName} · ${format.plate(booking.plate)}`}
             onPress={() => navigation.navigate('Booking', { id: booking.id })}
           >
             <Text variant="caption">{format.dateTime(booking.slotStart)}</Text>
+            <Row>
+              <BookingPill booking={booking} />
+            </Row>
           </ListRow>
         ))}
       </Card>
