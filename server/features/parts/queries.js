@@ -45,26 +45,36 @@ const categoriesNamed = (typed) =>
   );
 
 /** A word is looked for in a part's name and makes, and in its category's name in either language. */
-const hasWord = (word) => (eb) => {
+function hasWord(eb, word) {
   // So that "pads" finds "Brake pad", and "battery" finds Batteries.
   const stem = word.replace(/(?<=\p{L}{4})(?:ies|y)$|(?<=\p{L}{3})s$/u, '');
   const inText = eb('searchText', 'like', `%${stem}%`);
   const categories = categoriesNamed(stem);
   return categories.length > 0 ? eb.or([eb('category', 'in', categories), inText]) : inText;
-};
+}
 
-const fits = (make) => (eb) =>
+const fits = (eb, make) =>
   eb.or([eb('makeKeys', '=', ''), eb('makeKeys', 'like', `%${makeKeysOf([make])}%`)]);
+
+function matches(eb, { q, category, make }) {
+  // A long word rules out the most rows, so that the other conditions are seldom reached.
+  const words = [...new Set(searchWords(q ?? ''))].slice(0, MAX_SEARCH_WORDS);
+  words.sort((a, b) => b.length - a.length);
+  return eb.and([
+    ...(category ? [eb('category', '=', category)] : []),
+    ...words.map((word) => hasWord(eb, word)),
+    ...(make ? [fits(eb, make)] : []),
+  ]);
+}
+
+// Expecting few matches, PostgreSQL would read the table, which is slower than the whole index.
+const unestimated = (condition) => sql`case when ${condition} then true else false end`;
 
 /** A page of `source`, newest first. The index holds every column that is filtered here. */
 export async function searchParts(db, source, { q, category, make, ids, ...page }) {
   let query = source.clearSelect().select(['id', 'createdAt']);
   if (ids) query = query.where('id', 'in', ids);
-  if (category) query = query.where('category', '=', category);
-  // A long word rules out the most rows, so that the other conditions are seldom reached.
-  const words = [...new Set(searchWords(q ?? ''))].slice(0, MAX_SEARCH_WORDS);
-  for (const word of words.sort((a, b) => b.length - a.length)) query = query.where(hasWord(word));
-  if (make) query = query.where(fits(make));
+  query = query.where((eb) => unestimated(matches(eb, { q, category, make })));
 
   const { items, nextCursor } = await readPage(query, page);
   if (items.length === 0) return { items, nextCursor };
