@@ -147,7 +147,7 @@ test('no input makes the server fail', async (t) => {
       for (const request of reads) await send(request);
     }
     const everything = rig.read('GET', '/me/export');
-    for (const userId of pick([...writers], count / 4, firstSeed)) {
+    for (const userId of pick([...writers], Math.ceil(count / 4), firstSeed)) {
       await send({ ...everything, userId });
     }
     for (const userId of writers) await send({ ...rig.read('DELETE', '/me'), userId });
