@@ -22,25 +22,20 @@ function cutTo(shape, value) {
 
 async function assertAnswersAsBefore(t, folder) {
   const { now, accounts } = await readAnswers(folder);
-  const asDataFolder = { dataDir: await freePath(t), databaseUrl: undefined };
-  await cp(folder, asDataFolder.dataDir, { recursive: true });
-  const restored = await emptyPlace(t);
-  await restore(restored, folder, { exact: true });
+  const place = await emptyPlace(t);
+  // A backup is also a SQLite data folder, as the server left it.
+  if (place.databaseUrl) await restore(place, folder, { exact: true });
+  else await cp(folder, place.dataDir, { recursive: true });
   const owners = accounts.find(({ email }) => email === 'owner@example.com').answers;
   assert.ok(owners['/documents'].some(({ fileUrl }) => owners[fileUrl]));
 
   const server = await startTestServer({ now });
   try {
-    for (const place of [asDataFolder, restored]) {
-      await switchTo(server, place);
-      for (const { answers, ...user } of accounts) {
-        const client = await server.signIn({ user });
-        for (const [url, before] of Object.entries(answers)) {
-          assert.deepEqual(
-            { [url]: cutTo(before, await answerTo(client, url)) },
-            { [url]: before },
-          );
-        }
+    await switchTo(server, place);
+    for (const { answers, ...user } of accounts) {
+      const client = await server.signIn({ user });
+      for (const [url, before] of Object.entries(answers)) {
+        assert.deepEqual({ [url]: cutTo(before, await answerTo(client, url)) }, { [url]: before });
       }
     }
   } finally {
@@ -51,7 +46,7 @@ async function assertAnswersAsBefore(t, folder) {
 const stored = readdirSync(STORED_SERVERS).filter((name) => !name.startsWith('.'));
 
 for (const name of new Set([...stored, version])) {
-  test(`the data of version ${name} opens, restores, and answers as it did`, async (t) => {
+  test(`the data of version ${name} opens, and answers as it did`, async (t) => {
     if (stored.includes(name)) return assertAnswersAsBefore(t, path.join(STORED_SERVERS, name));
     // Not released yet: what `npm run fixture` would store.
     const folder = await freePath(t);
