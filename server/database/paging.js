@@ -23,21 +23,34 @@ export const readPosition = (cursor) => decodeCursor(cursor, position);
 
 const nameOf = (column) => column.split('.').at(-1);
 
-/** One page of `query` as `{ items, nextCursor }`, ordered by two selected text columns. */
-export async function readPage(query, { limit, cursor }, options = {}) {
+/**
+ * One page of `source` as `{ items, nextCursor }`, ordered by two selected text columns. A list of
+ * queries gives their union: each walks its own index, where an `or` would sort all their rows.
+ */
+export async function readPage(source, { limit, cursor }, options = {}) {
   const { by = 'createdAt', id = 'id', direction = 'desc' } = options;
-  let page = query.orderBy(by, direction).orderBy(id, direction);
-  if (cursor) {
-    const [value, lastId] = readPosition(cursor);
-    const beyond = sql.raw(direction === 'desc' ? '<' : '>');
-    page = page.where(sql`(${sql.ref(by)}, ${sql.ref(id)}) ${beyond} (${value}, ${lastId})`);
+  const positionOf = (row) => [row[nameOf(by)], row[nameOf(id)]];
+
+  function read(query) {
+    let page = query.orderBy(by, direction).orderBy(id, direction);
+    if (cursor) {
+      const [value, lastId] = readPosition(cursor);
+      const beyond = sql.raw(direction === 'desc' ? '<' : '>');
+      page = page.where(sql`(${sql.ref(by)}, ${sql.ref(id)}) ${beyond} (${value}, ${lastId})`);
+    }
+    return page.limit(limit + 1).execute();
   }
-  const rows = await page.limit(limit + 1).execute();
+
+  function merge(lists) {
+    const byPosition = new Map(lists.flat().map((row) => [positionOf(row).join(' '), row]));
+    const rows = [...byPosition.keys()].sort().map((key) => byPosition.get(key));
+    return direction === 'desc' ? rows.reverse() : rows;
+  }
+
+  const lists = await Promise.all([source].flat().map(read));
+  const rows = lists.length === 1 ? lists[0] : merge(lists);
   const last = rows.length > limit && rows[limit - 1];
-  return {
-    items: rows.slice(0, limit),
-    nextCursor: last ? encodeCursor([last[nameOf(by)], last[nameOf(id)]]) : null,
-  };
+  return { items: rows.slice(0, limit), nextCursor: last ? encodeCursor(positionOf(last)) : null };
 }
 
 /** The same shape for a list that is worked out in memory. */

@@ -6,6 +6,8 @@ import { listBlocks, openBookingsOf } from './bays.js';
 
 export const VIEWS = ['new', 'today', 'upcoming', 'done'];
 const MAX_PAST_WORK = 50;
+// A badge says "99+" from here.
+const MAX_COUNTED = 100;
 
 const isStarted = (eb) => eb('status', 'in', STARTED_STATUSES);
 
@@ -26,14 +28,17 @@ async function countOf(query) {
 export async function countBookings(db, garageId, now) {
   const open = openBookingsOf(db, garageId);
   const countView = (view) => countOf(open.where((eb) => inView(eb, view, now)));
-  const all = db.selectFrom('bookings').where('garageId', '=', garageId);
+  const ended = db
+    .selectFrom('bookings')
+    .where('garageId', '=', garageId)
+    .where('endedAt', '>', '');
   const { bays } = await loadSchedule(db, garageId);
   const blocked = (await listBlocks(db, garageId, now)).filter(({ start }) => start <= now);
   return {
     new: await countView('new'),
     today: await countView('today'),
     upcoming: await countView('upcoming'),
-    done: await countOf(all.where('endedAt', 'is not', null)),
+    done: await countOf(db.selectFrom(ended.select('id').limit(MAX_COUNTED).as('ended'))),
     baysBusy: Math.min(bays, blocked.length + (await countOf(open.where(isStarted)))),
     bays,
   };

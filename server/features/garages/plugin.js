@@ -14,7 +14,7 @@ import {
 } from '../providers/queries.js';
 import { describeGarage, eraseGarage, searchGarages, setUpGarage } from './queries.js';
 import { changeSchedule } from './schedule.js';
-import { removeService, saveService } from './services.js';
+import { indexGarage, removeService, saveService } from './services.js';
 
 const params = z.object({ id });
 const schemas = {
@@ -69,7 +69,9 @@ async function garages(app) {
   });
 
   app.providers.onChange(async (tx, provider, before) => {
-    if (provider.role === 'garage' && !before) await setUpGarage(tx, provider.id);
+    if (provider.role !== 'garage') return;
+    if (!before) await setUpGarage(tx, provider.id);
+    else if (provider.searchText !== before.searchText) await indexGarage(tx, provider.id);
   });
   app.accountData.register('garage', {
     async collect(db, userId) {

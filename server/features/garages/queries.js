@@ -1,10 +1,17 @@
 import { sql } from 'kysely';
 import { DEFAULT_SCHEDULE, openAt } from '../../../domain/garages/hours.js';
 import { DEFAULT_SERVICES } from '../../../domain/garages/services.js';
-import { hasWords, nearestProviders } from '../providers/nearest.js';
+import { forgetWords, hasWords, typedWords } from '../../database/wordSearch.js';
+import { nearestProviders } from '../providers/nearest.js';
 import { publicProvider } from '../providers/views.js';
 import { loadSchedule, scheduleColumns } from './schedule.js';
-import { listServices, saveService, serviceKeyOf, summaryColumns } from './services.js';
+import {
+  garagesThatMayMatch,
+  listServices,
+  saveService,
+  serviceKeyOf,
+  summaryColumns,
+} from './services.js';
 
 /** Usual hours and two general services, so that a garage can be booked as soon as it is approved. */
 export async function setUpGarage(tx, garageId) {
@@ -20,6 +27,7 @@ export async function eraseGarage(tx, garageId) {
     .set(summaryColumns([]))
     .where('garageId', '=', garageId)
     .execute();
+  await forgetWords(tx, [garageId]);
 }
 
 export async function describeGarage(db, provider, now) {
@@ -49,10 +57,12 @@ export async function searchGarages(db, { service, q, ...page }, now) {
       .innerJoin('garages', 'garages.garageId', 'providers.id')
       .select(['hours', 'closedDays', 'serviceSummary']);
     if (service) query = query.where(offers(service));
-    return q ? query.where(hasWords(['searchText', 'serviceText'], q)) : query;
+    return q ? query.where(hasWords(['searchText', 'serviceText'], typedWords(q))) : query;
   }
   const filterName = `${service ?? ''} ${q ?? ''}`;
-  const { items, nextCursor } = await nearestProviders(db, 'garage', page, { refine, filterName });
+  const among = await garagesThatMayMatch(db, { service, q });
+  const options = { refine, filterName, among };
+  const { items, nextCursor } = await nearestProviders(db, 'garage', page, options);
   const isOpen = storedScheduleOpenAt(now);
   const describe = (row) =>
     Object.assign(publicProvider(row), {

@@ -4,6 +4,7 @@ import { DEFAULT_SCHEDULE } from '../../../domain/garages/hours.js';
 import { distanceKm } from '../../../domain/geo.js';
 import { WORK_KINDS } from '../../../domain/workKinds.js';
 import { inChunks } from '../../database/portable.js';
+import { indexWords } from '../../database/wordSearch.js';
 import { positionColumns } from '../providers/nearest.js';
 import { scheduleColumns } from './schedule.js';
 import { summaryColumns } from './services.js';
@@ -69,6 +70,7 @@ export async function addSampleCountry(app, count) {
       for (const rows of inChunks(garages.flatMap(rowOf)))
         await tx.insertInto(table).values(rows).execute();
     }
+    await indexWords(tx, 'garages', garages.map(rowsOf.providers));
   });
   return garages;
 }

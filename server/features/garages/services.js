@@ -2,8 +2,9 @@
 import { randomUUID } from 'node:crypto';
 import { byServiceOrder, isInCatalogue, MAX_SERVICES } from '../../../domain/garages/services.js';
 import { conflict, invalid, notFound } from '../../../domain/refusal.js';
-import { searchTextOf } from '../../../domain/searchWords.js';
+import { searchTextOf, searchWords } from '../../../domain/searchWords.js';
 import { WORK_KINDS } from '../../../domain/workKinds.js';
+import { fewCandidates, indexWords, typedWords } from '../../database/wordSearch.js';
 import { textsIn } from '../../texts.js';
 
 const namesOfKind = (kind) => [kind, ...['en', 'sw'].map((code) => textsIn(code)(`work.${kind}`))];
@@ -16,6 +17,25 @@ export function serviceKeyOf(name) {
   const words = searchTextOf(name);
   return KIND_BY_WORDS.get(words) ?? words;
 }
+
+// Most garages have these, so they are left out of the index of words.
+const CATALOGUE_WORDS = searchWords([...KIND_BY_WORDS.keys()].join(' '));
+const isUncommon = (word) => !CATALOGUE_WORDS.some((common) => common.startsWith(word));
+
+/** Call when a garage's name, address or services have changed. */
+export async function indexGarage(tx, id) {
+  const { searchText, serviceText } = await tx
+    .selectFrom('providers')
+    .innerJoin('garages', 'garages.garageId', 'providers.id')
+    .select(['searchText', 'serviceText'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  const words = searchWords(`${searchText} ${serviceText}`).filter(isUncommon);
+  await indexWords(tx, 'garages', [{ id, searchText: words.join(' ') }]);
+}
+
+export const garagesThatMayMatch = (db, { service, q }) =>
+  fewCandidates(db, 'garages', [...typedWords(q), ...typedWords(service)].filter(isUncommon));
 
 const servicesOf = (db, garageId) =>
   db
@@ -44,6 +64,7 @@ async function summarise(tx, garageId) {
   if (services.length === 0) throw conflict('last_service');
   const columns = summaryColumns(services);
   await tx.updateTable('garages').set(columns).where('garageId', '=', garageId).execute();
+  await indexGarage(tx, garageId);
 }
 
 /** Adds a service, or sets the price of the one with that name. */

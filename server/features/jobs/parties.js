@@ -4,7 +4,9 @@ import { assertApproved } from '../providers/queries.js';
 /** What this user is to a job: any of owner, provider and the kind's staff. */
 export async function partiesOf(db, { staff, outlivesApproval }, { job, provider }, userId) {
   const isApproved = provider?.verification === 'approved';
-  const isStaff = staff && isApproved && (await staff.userIds(db, job)).includes(userId);
+  // The operator can do all that the staff can.
+  const mayBeStaff = staff && isApproved && provider.userId !== userId;
+  const isStaff = mayBeStaff && (await staff.userIds(db, job)).includes(userId);
   const mayServe = isApproved || outlivesApproval?.(job);
   return [
     job.ownerId === userId && 'owner',

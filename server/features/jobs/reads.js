@@ -51,18 +51,18 @@ export function jobReads(kind) {
     return kind.describe ? kind.describe(db, views, userId) : views;
   }
 
-  const involving = (userId, provider) => (eb) =>
-    eb.or({ ownerId: userId, ...(provider && { [providerColumn]: provider.id }) });
-
-  async function seenAs(db, userId, party) {
-    if (party === 'owner') return involving(userId);
-    if (party === role) {
-      const provider = await requireApprovedProvider(db, userId, role);
-      return (eb) => eb(providerColumn, '=', provider.id);
-    }
-    if (party) return staff.where(db, userId);
+  /** A condition for each side that the viewer may be on. */
+  async function sidesOf(db, userId, party) {
+    const asOwner = (eb) => eb('ownerId', '=', userId);
+    const asProvider =
+      ({ id }) =>
+      (eb) =>
+        eb(providerColumn, '=', id);
+    if (party === 'owner') return [asOwner];
+    if (party === role) return [asProvider(await requireApprovedProvider(db, userId, role))];
+    if (party) return [await staff.where(db, userId)];
     const provider = await findOwnProvider(db, userId, role);
-    return involving(userId, provider?.verification === 'approved' ? provider : undefined);
+    return provider?.verification === 'approved' ? [asOwner, asProvider(provider)] : [asOwner];
   }
 
   const ORDERS = {
@@ -79,15 +79,17 @@ export function jobReads(kind) {
     },
     async list(db, userId, params) {
       const { as: party, state } = params;
-      let query = jobs(db).where(await seenAs(db, userId, party));
+      let query = jobs(db);
       if (state) query = query.where('endedAt', state === 'open' ? 'is' : 'is not', null);
       query = query.where((eb) => kind.listFilter?.where(eb, params) ?? eb.and([]));
-      const { items, nextCursor } = await readPage(query, params, ORDERS[state]);
+      const sides = (await sidesOf(db, userId, party)).map((side) => query.where(side));
+      const { items, nextCursor } = await readPage(sides, params, ORDERS[state]);
       return { items: await describe(db, items, userId), nextCursor };
     },
     async collect(db, userId) {
+      const sides = await sidesOf(db, userId);
       const rows = await jobs(db)
-        .where(await seenAs(db, userId))
+        .where((eb) => eb.or(sides.map((side) => side(eb))))
         .execute();
       const views = [];
       for (const chunk of inChunks(rows)) views.push(...(await describe(db, chunk, userId)));

@@ -3,6 +3,7 @@ import { MAX_PARTS_PER_SUPPLIER, partSearchText } from '../../../domain/parts/ca
 import { conflict, notFound } from '../../../domain/refusal.js';
 import { lockRow } from '../../database/portable.js';
 import { findRepeatedCreate } from '../../database/repeatedCreate.js';
+import { forgetWords, indexWords } from '../../database/wordSearch.js';
 import { assertApproved, findOwnProvider, requireApprovedProvider } from '../providers/queries.js';
 import { storePhoto } from './photos.js';
 import { describePart, makeKeysOf, parts } from './queries.js';
@@ -36,11 +37,9 @@ export async function addPart(app, userId, body) {
     await assertRoom(tx, supplierId);
     const own = { id: body.id ?? randomUUID(), supplierId, listed: 1, createdAt: app.clock.now() };
     app.events.publish(tx, [userId], 'part.updated', { id: own.id });
-    return tx
-      .insertInto('parts')
-      .values({ ...own, ...partColumns(body), ...photo })
-      .returningAll()
-      .executeTakeFirst();
+    const row = { ...own, ...partColumns(body), ...photo };
+    await indexWords(tx, 'parts', [row]);
+    return tx.insertInto('parts').values(row).returningAll().executeTakeFirst();
   });
 }
 
@@ -68,9 +67,11 @@ export async function editPart(app, userId, id, changes) {
     if (!part) throw notFound();
     assertStockAsSeen(part, changes);
     app.events.publish(tx, [userId], 'part.updated', { id });
+    const columns = partColumns({ ...describePart(part), ...changes });
+    await indexWords(tx, 'parts', [{ id, ...columns }]);
     return tx
       .updateTable('parts')
-      .set({ ...partColumns({ ...describePart(part), ...changes }), ...photo })
+      .set({ ...columns, ...photo })
       .where('id', '=', id)
       .returningAll()
       .executeTakeFirst();
@@ -81,6 +82,7 @@ export async function editPart(app, userId, id, changes) {
 export const removePart = (app, userId, id) =>
   app.transaction(async (tx) => {
     await requireOwnPart(tx, userId, id);
+    await forgetWords(tx, [id]);
     await tx.deleteFrom('parts').where('id', '=', id).execute();
     app.events.publish(tx, [userId], 'part.updated', { id });
   });
@@ -89,6 +91,7 @@ export const removePart = (app, userId, id) =>
 export async function followSupplier(tx, { id, role, verification, deletedAt }, before) {
   if (role !== 'supplier') return;
   if (deletedAt) {
+    await forgetWords(tx, tx.selectFrom('parts').select('id').where('supplierId', '=', id));
     await tx.deleteFrom('parts').where('supplierId', '=', id).execute();
   } else if (verification !== before?.verification) {
     const listed = Number(verification === 'approved');

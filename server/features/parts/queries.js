@@ -2,11 +2,10 @@ import { sql } from 'kysely';
 import { makeKey, PART_CATEGORIES } from '../../../domain/parts/catalogue.js';
 import { searchWords } from '../../../domain/searchWords.js';
 import { readPage } from '../../database/paging.js';
+import { fewCandidates, hasWord, typedWords } from '../../database/wordSearch.js';
 import { textsIn } from '../../texts.js';
 import { fileUrlOf } from '../files/files.js';
 import { PUBLIC_COLUMNS, publicProvider } from '../providers/views.js';
-
-const MAX_SEARCH_WORDS = 8;
 
 export const describePart = (row) => ({
   id: row.id,
@@ -44,11 +43,12 @@ const categoriesNamed = (typed) =>
     ({ category }) => category,
   );
 
+// So that "pads" finds "Brake pad", and "battery" finds Batteries.
+const stemOf = (word) => word.replace(/(?<=\p{L}{4})(?:ies|y)$|(?<=\p{L}{3})s$/u, '');
+
 /** A word is looked for in a part's name and makes, and in its category's name in either language. */
-function hasWord(eb, word) {
-  // So that "pads" finds "Brake pad", and "battery" finds Batteries.
-  const stem = word.replace(/(?<=\p{L}{4})(?:ies|y)$|(?<=\p{L}{3})s$/u, '');
-  const inText = eb('searchText', 'like', `%${stem}%`);
+function mentions(eb, stem) {
+  const inText = hasWord('searchText', stem);
   const categories = categoriesNamed(stem);
   return categories.length > 0 ? eb.or([eb('category', 'in', categories), inText]) : inText;
 }
@@ -56,13 +56,10 @@ function hasWord(eb, word) {
 const fits = (eb, make) =>
   eb.or([eb('makeKeys', '=', ''), eb('makeKeys', 'like', `%${makeKeysOf([make])}%`)]);
 
-function matches(eb, { q, category, make }) {
-  // A long word rules out the most rows, so that the other conditions are seldom reached.
-  const words = [...new Set(searchWords(q ?? ''))].slice(0, MAX_SEARCH_WORDS);
-  words.sort((a, b) => b.length - a.length);
+function matches(eb, { stems, category, make }) {
   return eb.and([
     ...(category ? [eb('category', '=', category)] : []),
-    ...words.map((word) => hasWord(eb, word)),
+    ...stems.map((stem) => mentions(eb, stem)),
     ...(make ? [fits(eb, make)] : []),
   ]);
 }
@@ -73,8 +70,12 @@ const unestimated = (condition) => sql`case when ${condition} then true else fal
 /** A page of `source`, newest first. The index holds every column that is filtered here. */
 export async function searchParts(db, source, { q, category, make, ids, ...page }) {
   let query = source.clearSelect().select(['id', 'createdAt']);
-  if (ids) query = query.where('id', 'in', ids);
-  query = query.where((eb) => unestimated(matches(eb, { q, category, make })));
+  const stems = typedWords(q).map(stemOf);
+  const inTextAlone = stems.filter((stem) => categoriesNamed(stem).length === 0);
+  const among = ids ?? (await fewCandidates(db, 'parts', inTextAlone));
+  if (among?.length === 0) return { items: [], nextCursor: null };
+  if (among) query = query.where('id', 'in', among);
+  query = query.where((eb) => unestimated(matches(eb, { stems, category, make })));
 
   const { items, nextCursor } = await readPage(query, page);
   if (items.length === 0) return { items, nextCursor };

@@ -4,6 +4,7 @@ import { MAKES, modelsOf } from '../../../domain/makes.js';
 import { PART_CATEGORIES } from '../../../domain/parts/catalogue.js';
 import { later } from '../../../domain/time.js';
 import { inChunks } from '../../database/portable.js';
+import { indexWords } from '../../database/wordSearch.js';
 import { seededRandom } from '../garages/sampleCountry.js';
 import { partColumns } from './editParts.js';
 
@@ -33,5 +34,6 @@ export async function addSampleCatalogue(app, supplierId, count, seed = 1) {
   });
   await app.transaction(async (tx) => {
     for (const chunk of inChunks(rows)) await tx.insertInto('parts').values(chunk).execute();
+    await indexWords(tx, 'parts', rows);
   });
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { notFound } from '../../../domain/refusal.js';
 import { readPage } from '../../database/paging.js';
-import { requireApprovedProvider } from '../providers/queries.js';
+import { providersOfUser, requireApprovedProvider } from '../providers/queries.js';
 import { findAbout } from '../providers/subjects.js';
 
 /** Names the job as the data model does: `reservationId`, `orderId` or `hireId`. */
@@ -55,17 +55,19 @@ export async function loadPayment(db, userId, id) {
   return describe(row);
 }
 
-async function paymentsSeenAs(db, userId, role) {
-  if (!role) return { query: involving(db, userId) };
-  if (role === 'owner') return { query: payments(db).where('payerId', '=', userId) };
-  const provider = await requireApprovedProvider(db, userId, role);
-  return { query: payments(db).where('providerId', '=', provider.id) };
+/** A condition for each of the viewer's roles, or for the one that is asked for. */
+async function sidesOf(db, userId, role) {
+  const asOwner = { payerId: userId };
+  if (role === 'owner') return [asOwner];
+  if (role) return [{ providerId: (await requireApprovedProvider(db, userId, role)).id }];
+  return [asOwner, ...(await providersOfUser(db, userId)).map(({ id }) => ({ providerId: id }))];
 }
 
 export async function listPayments(db, userId, { as: role, subjectId, ...page }) {
-  let { query } = await paymentsSeenAs(db, userId, role);
-  if (subjectId) query = query.where('subjectId', '=', subjectId);
-  const { items, nextCursor } = await readPage(query, page, { by: 'at', id: 'payments.id' });
+  const sides = (await sidesOf(db, userId, role)).map((side) =>
+    payments(db).where((eb) => eb.and({ ...side, ...(subjectId && { subjectId }) })),
+  );
+  const { items, nextCursor } = await readPage(sides, page, { by: 'at', id: 'payments.id' });
   return { items: items.map(describe), nextCursor };
 }
 

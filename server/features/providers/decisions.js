@@ -1,8 +1,8 @@
 import { conflict, forbidden, notFound } from '../../../domain/refusal.js';
 import { readPage } from '../../database/paging.js';
 import { lockRow } from '../../database/portable.js';
+import { hasWords, typedWords } from '../../database/wordSearch.js';
 import { addRole } from '../sessions/users.js';
-import { hasWords } from './nearest.js';
 import { updateProvider } from './queries.js';
 import { applicationOf } from './views.js';
 
@@ -77,7 +77,7 @@ const forAdmin = (row) => ({ ...applicationOf(row), applicantName: row.applicant
 /** Those who wait come longest first; the decided, newest first. */
 export async function listApplications(db, { verification, q, ...page }) {
   let query = applications(db).where('verification', '=', verification);
-  if (q) query = query.where(hasWords(['searchText'], q));
+  if (q) query = query.where(hasWords(['searchText'], typedWords(q)));
   const direction = verification === 'pending' ? 'asc' : 'desc';
   const order = { by: 'appliedAt', id: 'providers.id', direction };
   const { items, nextCursor } = await readPage(query, page, order);

@@ -9,7 +9,6 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { latitude, longitude, text, wholeNumber } from '../../../domain/fields.js';
 import * as geo from '../../../domain/geo.js';
-import { searchWords } from '../../../domain/searchWords.js';
 import { decodeCursor, encodeCursor, pageQuery } from '../../database/paging.js';
 import { PUBLIC_COLUMNS } from './views.js';
 
@@ -27,7 +26,6 @@ const FIRST_RADIUS_KM = 2;
 const LARGEST_BOX_KM = 700;
 const GROWTH = 3;
 const MAX_REMEMBERED = 20_000;
-const MAX_SEARCH_WORDS = 8;
 
 export const positionColumns = ({ lat, lng }) => ({
   lat,
@@ -35,14 +33,6 @@ export const positionColumns = ({ lat, lng }) => ({
   band: bandOf(lat),
   ...geo.unitVector({ lat, lng }),
 });
-
-/** A condition: each word of `typed` is in one of these columns, which hold `searchTextOf` texts. */
-export const hasWords = (columns, typed) => (eb) =>
-  eb.and(
-    searchWords(typed)
-      .slice(0, MAX_SEARCH_WORDS)
-      .map((word) => eb.or(columns.map((column) => eb(column, 'like', `%${word}%`)))),
-  );
 
 /** The bands and longitudes that hold a circle; null if it is huge or meets a pole or the date line. */
 function boxAround({ lat, lng }, radiusKm) {
@@ -64,18 +54,27 @@ function remember(area, radiusKm) {
   radiiThatSufficed.set(area, radiusKm);
 }
 
+const listed = (role) => sql`providers.role = ${role} and providers.verification = 'approved'`;
+// Hidden in a `case`, the role cannot draw the planner to its own, much longer index.
+const listedAmong = (role, ids) =>
+  sql`providers.id in (${sql.join(ids)}) and case when ${listed(role)} then true else false end`;
+
 const position = z.tuple([z.number().min(0).max(5), text(64)]);
 const kmOf = (squaredChord) => geo.kmOfChord(Math.sqrt(squaredChord));
 
-/** `filterName` tells apart filters that leave very different numbers of providers. */
-export async function nearestProviders(db, role, page, { refine, filterName = '' } = {}) {
+/**
+ * `filterName` tells apart filters that leave very different numbers of providers. `among` are the
+ * ids of the only ones that can match, when they are few.
+ */
+export async function nearestProviders(db, role, page, { refine, filterName = '', among } = {}) {
+  if (among?.length === 0) return { items: [], nextCursor: null };
   const { lat, lng, limit, cursor } = page;
   const { x, y, z } = geo.unitVector(page);
   const gap = sql`((providers.x - ${x}) * (providers.x - ${x}) + (providers.y - ${y}) * (providers.y - ${y}) + (providers.z - ${z}) * (providers.z - ${z}))`;
   let query = db
     .selectFrom('providers')
     .select(sql`${SELECTED}, ${gap}`.as('gap'))
-    .where(sql`providers.role = ${role} and providers.verification = 'approved'`)
+    .where(among ? listedAmong(role, among) : listed(role))
     .orderBy(sql`gap, providers.id`)
     .limit(limit + 1);
   if (refine) query = refine(query);
@@ -88,7 +87,7 @@ export async function nearestProviders(db, role, page, { refine, filterName = ''
     radiusKm = kmOf(lastGap) * 1.5 + FIRST_RADIUS_KM;
   }
 
-  const rows = await widenUntilFull(query, { page, gap, radiusKm });
+  const rows = await (among ? query.execute() : widenUntilFull(query, { page, gap, radiusKm }));
   const last = rows.length > limit && rows[limit - 1];
   if (!cursor) remember(area, last ? kmOf(rows[limit].gap) * 1.1 + 0.2 : Infinity);
   for (const row of rows) row.distanceKm = Math.round(kmOf(row.gap) * 1000) / 1000;
