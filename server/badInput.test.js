@@ -1,6 +1,6 @@
 // Feeds every route and socket message bad input made from its schema. The good requests that are
 // varied come from the demo data and the access cases, so a new route is covered with no change here.
-// BAD_INPUT_VARIANTS=2000 tries nearly every variant; BAD_INPUT_SEED picks other ones.
+// BAD_INPUT_VARIANTS=400 tries far more of them; BAD_INPUT_SEED picks other ones.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { RESOURCE_NAMES } from '../domain/records/resources.js';
@@ -92,6 +92,8 @@ test('no input makes the server fail', async (t) => {
       world = await createAccessWorld(server);
       options.realValues = [world.vehicle.id, world.document.id, world.document.fileUrl];
       await fillDemo(server.app);
+      const reading = { vehicleId: world.vehicle.id, date: '2027-01-06', odometerKm: 1000 };
+      await world.owner.create('/odometer-readings', reading);
       rows = await loadAccessRows(world);
     }),
   );
