@@ -52,6 +52,8 @@ export default {
   },
   web: { bundler: 'metro', output: 'single' },
   plugins: [
+    // The first one has the last word.
+    './scripts/phoneBuildPlugin.cjs',
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: ink },

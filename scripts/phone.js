@@ -36,6 +36,8 @@ const startNode = (args, stdin, env) =>
 const children = [
   startNode(['server/main.js', ...process.argv.slice(2)], 'ignore', { HOST: address, PORT: port }),
   startNode([toolScript('expo'), 'start', '--go'], 'inherit', {
+    // Else each screen is fetched from the bundler when first opened, which fails in flight mode.
+    EXPO_NO_METRO_LAZY: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_PUBLIC_API_URL: apiUrl,
     REACT_NATIVE_PACKAGER_HOSTNAME: address,

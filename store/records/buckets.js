@@ -1,4 +1,4 @@
-// How a VehicleRecord is cut into storage entries. Android allows 2 MB an entry and 6 MB in all, so
+// How a VehicleRecord is cut into storage entries. Android reads at most 2 MB an entry, so
 // history is spread over several entries, and field names are written once for each of them.
 import { RESOURCES, RESOURCE_NAMES } from '../../domain/records/resources.js';
 
