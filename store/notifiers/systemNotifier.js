@@ -24,6 +24,9 @@ const NOT_SHOWN = {
 export const useSystemPermission = create(() => undefined);
 
 const reminders = new Map();
+// Android drops the alarms of an app that is force-stopped, yet expo-notifications still lists
+// them as pending. So only those set since the app started are trusted.
+const setSinceStart = new Set();
 let queue = Promise.resolve();
 let isUpdateWaiting = false;
 
@@ -71,8 +74,10 @@ async function update() {
     if (isWanted.has(fingerprint(request)) || isOnItsWay) continue;
     await Notifications.cancelScheduledNotificationAsync(request.identifier);
   }
-  for (const request of wanted.filter((one) => !isPending.has(fingerprint(one)))) {
+  for (const request of wanted) {
+    if (isPending.has(fingerprint(request)) && setSinceStart.has(request.identifier)) continue;
     await Notifications.scheduleNotificationAsync(request).catch(console.warn);
+    setSinceStart.add(request.identifier);
   }
 }
 
@@ -121,6 +126,7 @@ export const systemNotifier = {
   /** Leaves nothing of an account on the phone, not even in the tray. */
   clear() {
     reminders.clear();
+    setSinceStart.clear();
     inTurn(Notifications.cancelAllScheduledNotificationsAsync);
     inTurn(Notifications.dismissAllNotificationsAsync);
   },
