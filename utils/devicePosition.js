@@ -1,10 +1,10 @@
 import * as Location from 'expo-location';
 
 export async function askForLocation({ quiet }) {
-  const permission = quiet
-    ? Location.getForegroundPermissionsAsync()
-    : Location.requestForegroundPermissionsAsync();
-  return (await permission).granted;
+  // Asking pauses an Android app even when no question is shown, which would close the socket.
+  const { granted } = await Location.getForegroundPermissionsAsync();
+  if (granted || quiet) return granted;
+  return (await Location.requestForegroundPermissionsAsync()).granted;
 }
 
 export async function readDevicePosition({ precise, quiet }) {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { askForPosition, useSharingState } from '../../hooks/usePositionSharing';
 import { errorText } from '../../utils/i18n';
+import { LocationNotice } from '../places/LocationNotice';
 import { Notice } from '../ui/Notice';
 
 /** Says when this phone's position is not going out, or stopped while the app was away. */
@@ -11,8 +12,8 @@ export function SharingNotice() {
   const { problem, pausedAt } = useSharingState();
   if (problem) {
     return (
-      <Notice
-        tone="warning"
+      <LocationNotice
+        problem={problem}
         title={t('emergency.notShared')}
         message={errorText(problem)}
         action={{ label: t('emergency.allowLocation'), onPress: askForPosition }}

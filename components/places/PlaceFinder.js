@@ -11,6 +11,7 @@ import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
 import { SearchBox } from '../ui/SearchBox';
 import { Text } from '../ui/Text';
+import { LocationNotice } from './LocationNotice';
 
 const areaOf = ({ name, district, region }) =>
   [...new Set([district, region])].filter((part) => part && part !== name).join(', ');
@@ -53,7 +54,11 @@ export function PlaceFinder({ onChoose, problem, precise = false }) {
   return (
     <Column>
       {failure && !text ? (
-        <Notice tone="warning" title={errorText(failure)} message={t('places.typeInstead')} />
+        <LocationNotice
+          problem={failure}
+          title={errorText(failure)}
+          message={t('places.typeInstead')}
+        />
       ) : null}
       <SearchBox label={t('places.search')} value={text} onChange={setText} />
       {matches && text ? (

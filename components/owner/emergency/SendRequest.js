@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { landmarkForm } from '../../../domain/emergencies/emergency.js';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { errorText } from '../../../utils/i18n';
+import { LocationNotice } from '../../places/LocationNotice';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Form } from '../../ui/Form';
-import { Notice } from '../../ui/Notice';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { TextField } from '../../ui/TextField';
 
@@ -26,8 +26,8 @@ export function SendRequest({ reading, send }) {
     <Card>
       {!isLocated && (
         <>
-          <Notice
-            tone="warning"
+          <LocationNotice
+            problem={reading.error}
             title={reading.error ? errorText(reading.error) : t('emergency.locating')}
             message={t('emergency.needLandmark')}
           />

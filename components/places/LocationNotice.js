@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import { Linking, Platform } from 'react-native';
+import { Notice } from '../ui/Notice';
+
+/** A warning about a missing position. A phone stops asking after a refusal, so it offers settings. */
+export function LocationNotice({ problem, action, ...texts }) {
+  const { t } = useTranslation();
+  const isRefused = problem?.reason === 'location_denied' && Platform.OS !== 'web';
+  const openSettings = { label: t('files.openSettings'), onPress: () => Linking.openSettings() };
+  return <Notice tone="warning" action={isRefused ? openSettings : action} {...texts} />;
+}
