@@ -6,8 +6,10 @@ import { currentRecords } from './vehicleRecords';
 
 const EXTENSIONS = { 'application/pdf': '.pdf', 'image/jpeg': '.jpg', 'image/png': '.png' };
 
-// A paper's title may hold anything, and must not become a path.
-const plainName = (name) => name.replace(/[\\/:*?"<>|%#\s]+/g, ' ').replace(/^[. ]+/, '') || 'file';
+// A paper's title may hold anything, and must not become a path. Android reads the file's address
+// with java.net.URI, which throws on brackets and carets.
+const plainName = (name) =>
+  name.replace(/[\\/:*?"<>|%#[\]^\s]+/g, ' ').replace(/^[. ]+/, '') || 'file';
 
 /** Sends a picked file to `path` (`/files` unless given) and resolves to the server's answer. */
 export async function uploadFile(picked, { path, params } = {}) {

@@ -2,7 +2,11 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { ApiError } from './ApiError.js';
 
-const exportFolder = () => new Directory(Paths.cache, 'exports');
+const EXPORTS = 'exports';
+// Each picker leaves a copy of what was picked in a cache folder of its own.
+const FOLDERS_OF_COPIES = [EXPORTS, 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
+
+const exportFolder = () => new Directory(Paths.cache, EXPORTS);
 const create = (folder) => folder.create({ intermediates: true, idempotent: true });
 
 function removeIfThere(item) {
@@ -51,7 +55,9 @@ export function openFileStore(accountId) {
     copy: (from, to) => place(to, (draft) => fileAt(from).copy(draft)),
     remove: async (name) => removeIfThere(fileAt(name)),
     formPart: (name, type) => pickedFormPart({ uri: fileAt(name).uri, name, type }),
-    clearExports: async () => removeIfThere(exportFolder()),
+    async clearExports() {
+      for (const name of FOLDERS_OF_COPIES) removeIfThere(new Directory(Paths.cache, name));
+    },
   };
 }
 

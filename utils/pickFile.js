@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -16,8 +17,10 @@ const PICKERS = {
   async camera() {
     const { granted } = await requestCameraPermissionsAsync();
     if (!granted) throw new ApiError({ reason: 'camera_denied' });
-    return launchCameraAsync(PHOTOS).catch(() => {
-      throw new ApiError({ reason: 'camera_unavailable' });
+    return launchCameraAsync(PHOTOS).catch(({ code }) => {
+      // Up to Android 9 the camera asks for storage as well.
+      const isRefused = code === 'ERR_USER_REJECTED_PERMISSIONS';
+      throw new ApiError({ reason: isRefused ? 'camera_denied' : 'camera_unavailable' });
     });
   },
   // The system's photo picker needs no permission.
@@ -60,13 +63,24 @@ async function openPicture(asset) {
   };
 }
 
-/** A file from the `camera`, the `gallery` or a `pdf` picker, ready to keep; null if cancelled. */
-export async function pickFile(source, options) {
-  const { canceled, assets } = await PICKERS[source]();
-  if (canceled) return null;
-  const [asset] = assets;
+async function prepareAsset(asset, options) {
   const file = new File(asset.uri);
   const name = asset.name ?? asset.fileName ?? 'photo';
   const picked = { uri: asset.uri, name, size: file.size, head: readHead(file) };
-  return prepareFile(picked, () => openPicture(asset), options);
+  const prepared = await prepareFile(picked, () => openPicture(asset), options);
+  // The picker's full-size copy takes megabytes, and still says where the photo was taken.
+  if (prepared.uri !== asset.uri) file.delete();
+  return prepared;
+}
+
+/** A file from the `camera`, the `gallery` or a `pdf` picker, ready to keep; null if cancelled. */
+export async function pickFile(source, options) {
+  const { canceled, assets } = await PICKERS[source]();
+  return canceled ? null : prepareAsset(assets[0], options);
+}
+
+/** The photo that came back after Android had closed the app's window behind the camera, or null. */
+export async function takeInterruptedPhoto() {
+  const asset = (await getPendingResultAsync())?.assets?.[0];
+  return asset ? prepareAsset(asset) : null;
 }

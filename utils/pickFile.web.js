@@ -52,3 +52,6 @@ export async function pickFile(source, options) {
   const picked = { uri, name: file.name, size: file.size, head };
   return prepareFile(picked, () => openPicture(uri), options);
 }
+
+/** A browser hands a photo to the page that asked for it, or to nobody. */
+export const takeInterruptedPhoto = async () => null;

@@ -1,8 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { errorText } from '../../utils/i18n';
-import { pickFile } from '../../utils/pickFile';
+import { pickFile, takeInterruptedPhoto } from '../../utils/pickFile';
 import { Button } from './Button';
 import { FieldFrame } from './FieldFrame';
 import { FileThumbnails } from './FileThumbnails';
@@ -30,11 +30,20 @@ export function FileField({ name, label, hint, multiple, max = 10, pdf = true })
     latest.current = files;
   });
 
-  async function add(source) {
-    setRefusal(null);
-    const file = await pickFile(source, { pdf }).catch(setRefusal);
+  async function add(picking) {
+    const file = await picking.catch(setRefusal);
     if (file) onChange(multiple ? [...latest.current, file] : file);
   }
+
+  function pick(source) {
+    setRefusal(null);
+    return add(pickFile(source, { pdf }));
+  }
+
+  const addInterrupted = useEffectEvent(() => add(takeInterruptedPhoto()));
+  useEffect(() => {
+    addInterrupted();
+  }, []);
 
   const remove = (file) => onChange(multiple ? files.filter((other) => other !== file) : null);
   const isFull = multiple && files.length >= max;
@@ -55,7 +64,7 @@ export function FileField({ name, label, hint, multiple, max = 10, pdf = true })
             icon={option.icon}
             label={t(option.label)}
             disabled={isFull}
-            onPress={() => waitFor(add(option.source))}
+            onPress={() => waitFor(pick(option.source))}
           />
         ))}
       </Row>
