@@ -31,6 +31,20 @@ const zones = (serverExceptions) => [
   { target: 'screens', from: ['store', 'utils/api.js'], message: 'Reach data through a hook.' },
 ];
 
+// Node and Chromium have these, so no test would notice that a phone does not: see docs/phones.md.
+const notInHermes = (what) => ({ ...what, message: 'Hermes, the engine on phones, lacks this.' });
+const missingGlobals = ['Intl', 'crypto', 'Iterator', 'FinalizationRegistry', 'BroadcastChannel'];
+const missingMethods = [
+  { property: 'toSorted' },
+  { property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+];
+const missingSyntax = [
+  'Literal[regex.flags=/v/]',
+  // Iterator helpers, as in map.values().filter(…).
+  'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name=/^(map|filter|find|some|every|reduce|flatMap|forEach|take|drop|toArray)$/]',
+];
+
 module.exports = defineConfig([
   globalIgnores(['dist', 'data', '.cache', '.expo', 'android', 'ios', 'test-results', 'coverage']),
   js.configs.recommended,
@@ -55,6 +69,18 @@ module.exports = defineConfig([
         'error',
         { name: 'date-fns', message: 'Import by subpath, or the whole library is bundled.' },
         { name: '@expo/vector-icons', message: 'Import @expo/vector-icons/Ionicons.' },
+      ],
+    },
+  },
+  {
+    files: [...appLayers.flat().map((folder) => `${folder}/**`), 'App.js', 'index.js'],
+    ignores: ['**/*.web.js', '**/*.test.js', '**/testing/**'],
+    rules: {
+      'no-restricted-globals': ['error', ...missingGlobals.map((name) => notInHermes({ name }))],
+      'no-restricted-properties': ['error', ...missingMethods.map(notInHermes)],
+      'no-restricted-syntax': [
+        'error',
+        ...missingSyntax.map((selector) => notInHermes({ selector })),
       ],
     },
   },
