@@ -8,6 +8,14 @@ import { server } from './server';
 
 export { device, server };
 
+export const VEHICLE = {
+  plate: 'T123ABC',
+  make: 'Toyota',
+  model: 'IST',
+  year: 2012,
+  fuel: 'petrol',
+};
+
 const { line } = globalThis.outside;
 
 /** Starts the real app, signed in if there is an `account`, as if opened by a link to `path`. */

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 const freshDevice = () => ({
   online: true,
@@ -7,6 +7,8 @@ const freshDevice = () => ({
   secrets: new Map(),
   /** Files that the next pickers return, as `{ name, type, bytes }`. With none, a picker is cancelled. */
   picks: [],
+  /** The photo that came back while Android had closed the app's window. */
+  interruptedPick: null,
   /** What went to the share sheet, as `{ uri, bytes, ...options }`. */
   shared: [],
   /** Pending system notifications by their identifier. */
@@ -44,8 +46,10 @@ export const askPermission = (name) => async () => {
 
 let cachedFiles = 0;
 
-export function writeToCache(name, bytes) {
-  const file = new File(Paths.cache, `${++cachedFiles}.${name.split('.').pop()}`);
+export function writeToCache(name, bytes, folderName = 'Sample') {
+  const folder = new Directory(Paths.cache, folderName);
+  folder.create({ idempotent: true });
+  const file = new File(folder, `${++cachedFiles}.${name.split('.').pop()}`);
   file.write(new Uint8Array(bytes));
   return file.uri;
 }

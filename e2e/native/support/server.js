@@ -22,8 +22,8 @@ const realTimers = [
 /** The running test's own server, as `startTestServer` returns it. */
 export let server;
 
-export async function startServer() {
-  server = await startTestServer({ listen: true });
+export async function startServer(options) {
+  server = await startTestServer({ listen: true, ...options });
   line.connect(server.url);
   // Only the date is faked: it starts at the server's and runs on.
   const serverTime = () => new Date(server.clock.now()).getTime();

@@ -31,6 +31,13 @@ jest.mock(
 
 const { outside } = globalThis;
 
+// As on a phone: Hermes lacks the first three, and events are React Native's own.
+delete Array.prototype.toSorted;
+delete Intl.PluralRules;
+delete globalThis.MessageEvent;
+globalThis.Event = require('react-native/src/private/webapis/dom/events/Event').default;
+globalThis.EventTarget = require('react-native/src/private/webapis/dom/events/EventTarget').default;
+
 globalThis.WebSocket = outside.WebSocket;
 
 // React Native's FormData takes a file as { uri, name, type } and reads it when it sends.

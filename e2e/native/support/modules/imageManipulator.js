@@ -19,7 +19,7 @@ async function render(source, steps) {
     async saveAsync({ format = SaveFormat.JPEG, compress = 1 } = {}) {
       const quality = Math.max(1, Math.round(compress * 100));
       const bytes = await sharp(pixels).toFormat(format, { quality }).toBuffer();
-      return { ...size, uri: writeToCache(`image.${format}`, bytes) };
+      return { ...size, uri: writeToCache(`image.${format}`, bytes, 'ImageManipulator') };
     },
   };
 }

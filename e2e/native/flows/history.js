@@ -1,9 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { device, renderApp, server } from './support/app';
-
-const VEHICLE = { plate: 'T123ABC', make: 'Toyota', model: 'IST', year: 2012, fuel: 'petrol' };
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+import { device, renderApp, server, VEHICLE } from '../support/app';
+import { press } from '../support/user';
 
 async function openFor(path) {
   const account = await server.signUp();

@@ -1,9 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderApp, server } from './support/app';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { openLink } from '../../../utils/links';
+import { renderApp, server } from '../support/app';
+import { press, type } from '../support/user';
 
 const { importServer } = globalThis.outside;
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 
 test('an owner books, approves a quote, reviews and finds the confirmed record', async () => {
   const { createBookingWorld, moveBooking } = await importServer('features/bookings/samples.js');
@@ -27,4 +27,26 @@ test('an owner books, approves a quote, reviews and finds the confirmed record',
   await waitFor(() => expect(screen.queryByText('Send review')).not.toBeOnTheScreen());
   await press('See the service record');
   expect(await screen.findByText('Confirmed by garage')).toBeOnTheScreen();
+});
+
+test('a garage accepts a request, starts the work and completes it', async () => {
+  const { createBookingWorld } = await importServer('features/bookings/samples.js');
+  const { owner, operator, garage, book } = await createBookingWorld(server);
+  const { id } = await book();
+  operator.user = await operator.must('GET', '/me');
+  await renderApp({ account: operator, path: '/garage' });
+  await press('Accept');
+  await screen.findByText('No requests are waiting');
+
+  await act(async () => openLink(`garage/bookings/${id}`));
+  await press('Start work');
+  await press('Complete');
+  await type('Bill', '95,000/=');
+  await type('Odometer', '128500');
+  await type('Work done', 'Oil and filter');
+  await press('Finish and record');
+  await screen.findByText('TSh 95,000');
+  expect((await owner.must('GET', '/service-records')).items).toMatchObject([
+    { costTzs: 95_000, odometerKm: 128_500, garageId: garage.id },
+  ]);
 });

@@ -1,21 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHookAsync, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
-import { DataProvider } from '../../context/DataProvider';
-import { useAccountValue } from '../../hooks/useAccountValue';
-import { useFileTransfers } from '../../hooks/useFileTransfers';
-import { useFileUri } from '../../hooks/useFileUri';
-import { sendRealtime } from '../../hooks/useRealtimeEvent';
-import { useRecordEdits, useUnsentEdits } from '../../hooks/useRecordEdits';
-import { useServerCreate } from '../../hooks/useServerMutation';
-import { useServerList } from '../../hooks/useServerQuery';
-import { useVehicleRecords } from '../../hooks/useVehicleRecords';
-import { useConnection } from '../../store/connection';
-import { signIn, signOut, useSession } from '../../store/session';
-import { device, phone, server } from './support/app';
-import { readFile, writeToCache } from './support/device';
+import { DataProvider } from '../../../context/DataProvider';
+import { useAccountValue } from '../../../hooks/useAccountValue';
+import { useFileTransfers } from '../../../hooks/useFileTransfers';
+import { useFileUri } from '../../../hooks/useFileUri';
+import { sendRealtime } from '../../../hooks/useRealtimeEvent';
+import { useRecordEdits, useUnsentEdits } from '../../../hooks/useRecordEdits';
+import { useServerCreate } from '../../../hooks/useServerMutation';
+import { useServerList } from '../../../hooks/useServerQuery';
+import { useVehicleRecords } from '../../../hooks/useVehicleRecords';
+import { useConnection } from '../../../store/connection';
+import { signIn, signOut, useSession } from '../../../store/session';
+import { device, phone, server, VEHICLE } from '../support/app';
+import { readFile, writeToCache } from '../support/device';
 
-const VEHICLE = { plate: 'T123ABC', make: 'Toyota', model: 'IST', year: 2012, fuel: 'petrol' };
 const PNG = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
   'base64',
@@ -63,7 +62,7 @@ test('a photo saved offline outlives a restart and a sign-out, and then reaches 
   app = await start(useFirstPaper);
   await waitFor(() => expect(app.result.current.file.status).toBe('ready'));
   expect(readFile(app.result.current.file.uri)).toEqual(PNG);
-  await app.result.current.shareFile(app.result.current.paper, '../Bima 50%');
+  await app.result.current.shareFile(app.result.current.paper, '../Bima [50%]');
   expect(device.shared).toMatchObject([{ bytes: PNG, mimeType: 'image/png' }]);
   expect(decodeURIComponent(device.shared[0].uri)).toMatch(/\/exports\/Bima 50 ?\.png$/);
 

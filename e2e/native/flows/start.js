@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { useConnection } from '../../store/connection';
-import { device, phone, renderApp, server } from './support/app';
+import { useConnection } from '../../../store/connection';
+import { device, phone, renderApp, server } from '../support/app';
 
 const socketIsOpen = () => useConnection.getState().socketOpen;
 

@@ -1,9 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { catchPrintedCodes } from '../../server/testing/codes.js';
-import { renderApp } from './support/app';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+import { screen } from '@testing-library/react-native';
+import { catchPrintedCodes } from '../../../server/testing/codes.js';
+import { renderApp } from '../support/app';
+import { press, type } from '../support/user';
 
 test('a new owner signs in with a phone, a code and a name', async () => {
   const codes = catchPrintedCodes(globalThis.outside.serverConsole);

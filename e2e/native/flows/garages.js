@@ -1,10 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
-import { device, renderApp, server } from './support/app';
+import { Linking, Platform } from 'react-native';
+import { device, renderApp, server } from '../support/app';
+import { press, type } from '../support/user';
 
 const { sharp } = globalThis.outside;
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 // The test build has no Maps key, which only Android needs.
 const hasMap = Platform.OS === 'ios';
 
@@ -40,6 +39,8 @@ test('with location refused, the search takes a typed place', async () => {
   device.permissions.location = false;
   await renderApp({ account: await server.signUp(), path: '/garages' });
   await screen.findByText('This app may not use your location.');
+  await press('Open phone settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
   await type('Town, ward or area', 'mwanza');
   fireEvent.press((await screen.findAllByText('Mwanza'))[0]);
   await screen.findByText('No garages found');

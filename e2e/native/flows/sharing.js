@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
-import { phone, renderApp, server } from './support/app';
+import { phone, renderApp, server } from '../support/app';
+import { press } from '../support/user';
 
 const { importServer } = globalThis.outside;
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('a shared driver shows papers and their own licence offline, then loses access', async () => {
   const { addDriver } = await importServer('features/drivers/samples.js');

@@ -1,12 +1,10 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { signOut } from '../../store/session';
-import { setLanguage } from '../../utils/i18n';
-import { navigationRef } from '../../utils/links';
-import { device, phone, renderApp, server } from './support/app';
-
-const VEHICLE = { plate: 'T123ABC', make: 'Toyota', model: 'IST', year: 2012, fuel: 'petrol' };
+import { signIn, signOut } from '../../../store/session';
+import { setLanguage } from '../../../utils/i18n';
+import { navigationRef } from '../../../utils/links';
+import { device, phone, renderApp, server, VEHICLE } from '../support/app';
 
 const pending = () =>
   [...device.notifications.values()].sort((a, b) => a.trigger.date - b.trigger.date);
@@ -91,4 +89,18 @@ test('with notifications refused, a reminder saved on the form still gets its ba
   await phone.setAppState('background');
   await phone.setAppState('active');
   await waitFor(() => expect(times()).toEqual(['2027-01-07T05:00:00.000Z']));
+});
+
+test('notifications that are listed but lost their alarm in a force stop are set again', async () => {
+  const { account, addPaper } = await ownerWithVehicle();
+  await addPaper('2027-01-26');
+  await renderApp({ account, path: '/activity' });
+  await waitFor(() => expect(times()).toHaveLength(2));
+  const listed = pending();
+  await act(() => signOut());
+  await waitFor(() => expect(times()).toEqual([]));
+
+  for (const one of listed) device.notifications.set(one.identifier, { ...one, isLost: true });
+  await act(async () => signIn(await server.signIn(account)));
+  await waitFor(() => expect(pending()).toEqual(listed));
 });

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { device, phone, renderApp, server } from './support/app';
+import { device, phone, renderApp, server } from '../support/app';
+import { press } from '../support/user';
 
 const { importServer } = globalThis.outside;
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('with location denied, the request warns and goes with a landmark', async () => {
   device.permissions.location = false;

@@ -1,11 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { device, phone, renderApp, server } from './support/app';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Directory, Paths } from 'expo-file-system';
+import { signOut } from '../../../store/session';
+import { device, phone, renderApp, server, VEHICLE } from '../support/app';
+import { press, type } from '../support/user';
 
 const { sharp } = globalThis.outside;
-const VEHICLE = { plate: 'T123ABC', make: 'Toyota', model: 'IST', year: 2012, fuel: 'petrol' };
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const listOf = async (owner, path) => (await owner.get(path)).body.items;
 
 const sidewaysPhoto = () =>
@@ -15,7 +15,7 @@ const sidewaysPhoto = () =>
     .jpeg()
     .toBuffer();
 
-test('acceptance check 1: add a vehicle', async () => {
+test('a new owner adds a vehicle', async () => {
   const owner = await server.signUp();
   await renderApp({ account: owner, path: '/' });
   await screen.findByText('Add your first vehicle');
@@ -73,4 +73,20 @@ test('a photo and a PDF are saved offline, shown at once, shared, and sent later
   const [{ fileUrl, expiryDate }] = await listOf(owner, '/documents');
   const { width, height, exif } = await sharp((await owner.get(fileUrl)).bytes).metadata();
   expect([expiryDate, width, height, exif]).toEqual(['2027-01-15', 1796, 2394, undefined]);
+});
+
+test('a photo outlives Android closing the window, and leaves no copy after sign-out', async () => {
+  const owner = await server.signUp();
+  const { id } = await owner.create('/vehicles', VEHICLE);
+  const copiesIn = (name) => new Directory(Paths.cache, name).list();
+  const bytes = await sharp(await sidewaysPhoto())
+    .resize(400)
+    .toBuffer();
+  device.interruptedPick = { name: 'IMG_2.jpg', type: 'image/jpeg', bytes };
+  await renderApp({ account: owner, path: `/documents/form?vehicleId=${id}` });
+  await screen.findByRole('button', { name: 'View file 1' });
+  expect(copiesIn('ImagePicker')).toEqual([]);
+  expect(copiesIn('ImageManipulator')).toHaveLength(1);
+  await act(() => signOut());
+  expect(Paths.cache.list()).toEqual([]);
 });
