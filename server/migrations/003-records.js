@@ -12,7 +12,7 @@ export async function up(db, { dialect }) {
     .addColumn('noticeAt', 'text')
     .execute();
   await addIndex(db, 'vehicles', ['ownerId']).execute();
-  await addIndex(db, 'vehicles', ['noticeAt']).execute();
+  await addIndex(db, 'vehicles', ['noticeAt', 'ownerId']).execute();
   await addIndex(db, 'vehicles', ['deletedAt']).where('deletedAt', 'is not', null).execute();
   await addIndex(db, 'vehicles', ['ownerId', 'plate'])
     .unique()

@@ -51,7 +51,7 @@ function messagesFor(app, notice, user) {
   if (channels.length === 0) return [];
   const text = noticeText(notice, textsIn(user.language), user.language);
   return channels.map(({ channel, to }) => ({
-    key: `notice:${notice.id}`,
+    key: `${user.id}/notice:${notice.id}`,
     userId: user.id,
     channel,
     to,

@@ -4,8 +4,14 @@ import { emptyVehicleRecord, RESOURCES } from '../../../domain/records/resources
 import { currentGrants, maySee } from '../records/access.js';
 import { livingRecords, ODOMETER_SOURCES } from '../records/queries.js';
 
+/** By owner within one instant, so that a batch writes its notices to a few pages and not hundreds. */
 export const dueVehicles = (db, now) =>
-  db.selectFrom('vehicles').select('id').where('noticeAt', '<=', now).orderBy('noticeAt');
+  db
+    .selectFrom('vehicles')
+    .select('id')
+    .where('noticeAt', '<=', now)
+    .orderBy('noticeAt')
+    .orderBy('ownerId');
 
 /**
  * Locks only vehicles and waits for none, so it cannot deadlock with a writer, who locks the owner

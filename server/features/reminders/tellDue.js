@@ -8,7 +8,7 @@ import {
 import { dateInTanzania, DAY, HOUR, later } from '../../../domain/time.js';
 import * as queries from './queries.js';
 
-const BATCH = 100;
+const BATCH = 200;
 const LONGEST_LEAD = 91 * DAY;
 
 const earlier = (a, b) => (a && (!b || a < b) ? a : b);
