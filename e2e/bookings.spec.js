@@ -1,10 +1,10 @@
 import { HOUR, instantInTanzania } from '../domain/time.js';
 import { createBookingWorld, moveBooking } from '../server/features/bookings/samples.js';
 import { addVehicle } from '../server/testing/samples.js';
-import { expect, expectAccessible, shot, test } from './support/test.js';
+import { SMALL_IN_SWAHILI } from './support/devices.js';
+import { button, dialog, press, radio } from './support/page.js';
+import { expect, expectAccessible, test } from './support/test.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 const thursday = (time) => instantInTanzania('2027-01-07', time);
 const bookingsOf = async (owner) => (await owner.must('GET', '/bookings')).items;
 
@@ -12,7 +12,7 @@ test('losing the last bay keeps the form and shows fresh slots', async ({ server
   const { owner, operator, garage, request } = await createBookingWorld(server);
   await operator.must('PATCH', `/garages/${garage.id}`, { bays: 1 });
   const page = await openAs(owner, `/garages/${garage.id}`, { timezoneId: 'America/New_York' });
-  await page.getByRole('button', { name: /^Routine service/ }).click();
+  await press(page, /^Routine service/);
   await expect(radio(page, '11:00')).toBeVisible();
   await expect(radio(page, '10:00')).toBeHidden();
   await expect(radio(page, 'Sunday 10 January')).toBeDisabled();
@@ -20,33 +20,29 @@ test('losing the last bay keeps the form and shows fresh slots', async ({ server
   await radio(page, '08:00').click();
   await page.getByLabel('Notes (optional)').fill('Noise when braking');
   await expectAccessible(page);
-  await shot(page, 'booking-form');
 
   const rival = await server.signUp();
   await rival.create('/bookings', { ...request, vehicleId: (await addVehicle(rival)).id });
-  await button(page, 'Request booking').click();
+  await press(page, 'Request booking');
   await expect(page.getByText('That time has just been taken.')).toBeVisible();
   await expect(radio(page, '08:00')).toBeHidden();
-  await shot(page, 'booking-form-taken');
   await radio(page, '09:00').click();
-  await button(page, 'Request booking').click();
+  await press(page, 'Request booking');
 
   await expect(page.getByText('Waiting for the garage to answer.')).toBeVisible();
   expect(await bookingsOf(owner)).toMatchObject([
     { slotStart: thursday('09:00'), serviceName: 'service', notes: 'Noise when braking' },
   ]);
-  await shot(page, 'booking-requested');
 });
 
 test('an owner moves a request, is offered Call, and cancels', async ({ server, openAs }) => {
   const { owner, book } = await createBookingWorld(server);
   await book();
-  const page = await openAs(owner, '/', { language: 'sw', viewport: { width: 320, height: 640 } });
-  await page.getByRole('button', { name: /Imeombwa/ }).click();
-  await button(page, 'Badilisha muda').click();
+  const page = await openAs(owner, '/', SMALL_IN_SWAHILI);
+  await press(page, /Imeombwa/);
+  await press(page, 'Badilisha muda');
   await radio(page, 'saa 7:00 mchana (13:00)').click();
-  await shot(page, 'booking-time-sw');
-  await button(page, 'Hifadhi').click();
+  await press(page, 'Hifadhi');
   await expect(button(page, 'Ghairi miadi')).toBeVisible();
   expect(await bookingsOf(owner)).toMatchObject([{ slotStart: thursday('13:00') }]);
 
@@ -54,15 +50,14 @@ test('an owner moves a request, is offered Call, and cancels', async ({ server, 
   await server.clock.advance(HOUR);
   await page.clock.fastForward(10_000);
   await expect(button(page, 'Pigia gereji')).toBeVisible();
-  await shot(page, 'booking-unanswered-sw');
   await expect(page.getByRole('listitem', { name: /saa 4:00\sasubuhi\s\(10:00\)/ })).toBeVisible();
-  await button(page, 'Ghairi miadi').click();
-  await button(page.getByRole('dialog'), 'Ghairi miadi').click();
+  await press(page, 'Ghairi miadi');
+  await press(dialog(page), 'Ghairi miadi');
   await expect(button(page, 'Weka miadi tena')).toBeVisible();
   expect(await bookingsOf(owner)).toMatchObject([{ status: 'cancelled' }]);
 });
 
-test('check 11: after a quoted job, one review and a confirmed record', async ({
+test('acceptance check 11: after a quoted job, one review and a confirmed record', async ({
   server,
   openAs,
 }) => {
@@ -76,30 +71,25 @@ test('check 11: after a quoted job, one review and a confirmed record', async ({
       { description: 'Labour', amountTzs: 25_000 },
     ],
   });
-  await button(page, 'Approve').click({ trial: true });
+  await expect(button(page, 'Approve')).toBeVisible();
   await expectAccessible(page);
-  await shot(page, 'booking-quote');
-  await button(page, 'Approve').click();
+  await press(page, 'Approve');
   await expect(page.getByText('The bill cannot be more than TSh 110,000.')).toBeVisible();
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await shot(page, 'booking-approved');
+  await expect(dialog(page)).toBeHidden();
 
   await moveBooking(operator, booking, 'completed');
   await radio(page, '4 stars').click();
-  await shot(page, 'booking-review');
-  await button(page, 'Send review').click();
+  await press(page, 'Send review');
   await expect(button(page, 'Edit your review')).toBeVisible();
   const second = { subjectType: 'booking', subjectId: booking.id, stars: 1 };
   expect((await owner.post('/reviews', second)).body.reason).toBe('already_reviewed');
   const rating = { ratingAvg: 4, ratingCount: 1 };
   expect(await owner.must('GET', `/garages/${garage.id}`)).toMatchObject(rating);
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await shot(page, 'booking-completed');
+  await expect(dialog(page)).toBeHidden();
 
-  await button(page, 'See the service record').click();
+  await press(page, 'See the service record');
   await expect(page.getByText('Confirmed by garage')).toBeVisible();
-  await shot(page, 'record-confirmed');
-  await button(page, 'Book this garage again').click();
+  await press(page, 'Book this garage again');
   await expect(radio(page, 'Routine service')).toBeChecked();
 });
 
@@ -109,8 +99,7 @@ test('a service reminder opens the form of the usual garage', async ({ server, o
   await book({ serviceName: 'repairs' }, 'accepted');
   const page = await openAs(owner, '/');
   await expect(page.getByText('Active bookings')).toBeVisible();
-  await shot(page, 'home-bookings');
-  await page.getByRole('button', { name: /^Service due/ }).click();
+  await press(page, /^Service due/);
   await expect(radio(page, 'Routine service')).toBeChecked();
   await expect(radio(page, 'T 123 ABC · IST')).toBeChecked();
   await expect(page.getByText('This vehicle already has a booking')).toBeVisible();

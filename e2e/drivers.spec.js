@@ -5,12 +5,8 @@ import { addProvider, SINZA } from '../server/features/providers/samples.js';
 import { shareVehicle } from '../server/features/sharing/samples.js';
 import { addVehicle, uploadPhoto } from '../server/testing/samples.js';
 import { waitUntilStoredOffline } from './support/offline.js';
-import { expect, expectAccessible, shot, test } from './support/test.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const picture = (page, name) => page.getByRole('img', { name });
-const confirm = (page, name) => button(page.getByRole('dialog'), name).click();
+import { button, checkbox, dialog, field, picture, press, radio } from './support/page.js';
+import { expect, expectAccessible, test } from './support/test.js';
 
 const holdsOwnLicence = () =>
   new Promise((resolve) => {
@@ -40,56 +36,47 @@ test('a hire from request to review', async ({ server, openAs }) => {
   const { owner, account } = await ownerWithPapers(server);
   await addProvider(server.app, account, 'driver', { businessName: 'Sample Driver' });
   const driver = await openAs(account, '/driver');
-  await button(driver, 'Set up my profile').click();
-  await driver.getByRole('checkbox', { name: 'English' }).click();
+  await press(driver, 'Set up my profile');
+  await checkbox(driver, 'English').click();
   await field(driver, 'Years of experience').fill('8');
   await field(driver, 'Daily rate').fill('40000');
-  await shot(driver, 'drivers-profile-form');
-  await button(driver, 'Publish').click();
+  await press(driver, 'Publish');
   await expect(driver.getByText('Profile published')).toBeVisible();
 
   const geolocation = { latitude: SINZA.lat, longitude: SINZA.lng };
-  const page = await openAs(owner, '/drivers', { geolocation, permissions: ['geolocation'] });
+  const page = await openAs(owner, '/drivers', { geolocation });
   await expect(page.getByText('TSh 40,000 a day')).toBeVisible();
-  await shot(page, 'drivers-list');
   await page.getByText('Sample Driver').click();
   await expect(page.getByText('Swahili, English')).toBeVisible();
-  await shot(page, 'drivers-profile');
-  await button(page, 'Request this driver').click();
+  await press(page, 'Request this driver');
   await field(page, 'End: date').fill('7/1/2027');
   await field(page, 'Pickup point').fill('Mlimani City');
   await field(page, 'Your phone').fill('0713 000 111');
   await page.getByRole('switch', { name: /Share the vehicle’s papers/ }).click();
   await expect(page.getByText('TSh 80,000')).toBeVisible();
   await expectAccessible(page);
-  await shot(page, 'drivers-request');
-  await button(page, 'Send request').click();
+  await press(page, 'Send request');
   await expect(button(page, 'Cancel hire')).toBeVisible();
   await expect(button(page, 'Call')).toBeHidden();
 
-  await expect(button(driver, 'Accept')).toBeVisible();
-  await shot(driver, 'drivers-incoming');
-  await button(driver, 'Accept').click();
+  await press(driver, 'Accept');
   await expect(button(page, 'Call')).toBeVisible();
-  await shot(page, 'drivers-hire-owner');
-  await driver.getByText('Mlimani City').click();
-  await button(driver, 'Start hire').click();
+  await press(driver, /Mlimani City/);
+  await press(driver, 'Start hire');
   await expect(button(driver, 'Show papers')).toBeVisible();
   await expect(button(driver, 'Call')).toBeVisible();
   await expectAccessible(driver);
-  await shot(driver, 'drivers-hire-driver');
-  await button(driver, 'Complete hire').click();
-  await confirm(driver, 'Complete hire');
-  await expect(driver.getByRole('dialog')).toBeHidden();
-  await button(driver, 'Record payment').click();
-  await driver.getByRole('radio', { name: 'Mobile money' }).click();
-  await shot(driver, 'drivers-payment');
-  await confirm(driver, 'Record payment');
+  await press(driver, 'Complete hire');
+  await press(dialog(driver), 'Complete hire');
+  await expect(dialog(driver)).toBeHidden();
+  await press(driver, 'Record payment');
+  await radio(driver, 'Mobile money').click();
+  await press(dialog(driver), 'Record payment');
 
   await expect(page.getByText('Mobile money')).toBeVisible();
-  await button(page, 'Write a review').click();
-  await page.getByRole('radio', { name: '4 stars' }).click();
-  await button(page, 'Send review').click();
+  await press(page, 'Write a review');
+  await radio(page, '4 stars').click();
+  await press(page, 'Send review');
   await expect(button(page, 'Edit your review')).toBeVisible();
   const [listed] = (await owner.must('GET', '/drivers')).items;
   expect(listed).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
@@ -99,18 +86,17 @@ test('a shared driver shows papers offline, then loses access', async ({ server,
   const { owner, vehicle, account } = await ownerWithPapers(server);
   await addDriver(server.app, account);
   const page = await openAs(owner, `/vehicles/${vehicle.id}`);
-  await button(page, 'Sharing').click();
-  await button(page, 'Share this vehicle').click();
-  await page.getByRole('dialog').getByRole('textbox').fill('0754 123 456');
-  await button(page, 'Invite').click();
+  await press(page, 'Sharing');
+  await press(page, 'Share this vehicle');
+  await dialog(page).getByRole('textbox').fill('0754 123 456');
+  await press(page, 'Invite');
   await expect(page.getByText('Waiting for an answer')).toBeVisible();
 
   const first = await openAs(account, '/invitations', { serviceWorkers: 'allow', language: 'sw' });
-  await button(first, 'Kubali').click();
+  await press(first, 'Kubali');
   await expect(button(page, 'Remove: Sample Driver')).toBeVisible();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(dialog(page)).toBeHidden();
   await expectAccessible(page);
-  await shot(page, 'sharing-owner');
   // The insurance and the driver's own licence, but not the owner's.
   await waitUntilStoredOffline(first, { files: 2 });
   await expect.poll(() => first.evaluate(holdsOwnLicence)).toBe(true);
@@ -120,17 +106,14 @@ test('a shared driver shows papers offline, then loses access', async ({ server,
   await first.close();
   const phone = await context.newPage();
   await phone.goto('/app/driver/papers');
-  await expect(button(phone, 'Onyesha nyaraka')).toBeVisible();
-  await shot(phone, 'sharing-driver-papers');
-  await button(phone, 'Onyesha nyaraka').click();
+  await press(phone, 'Onyesha nyaraka');
   await expect(picture(phone, /^Bima/)).toHaveJSProperty('naturalWidth', 300);
   await expect(phone.getByRole('radio')).toHaveText([/Bima/, /Leseni yangu/]);
-  await phone.getByRole('radio', { name: 'Leseni yangu' }).click();
+  await radio(phone, 'Leseni yangu').click();
   await expect(picture(phone, /^Leseni yangu/)).toHaveJSProperty('naturalWidth', 300);
-  await shot(phone, 'sharing-own-licence');
 
-  await button(page, 'Remove: Sample Driver').click();
-  await confirm(page, 'End access');
+  await press(page, 'Remove: Sample Driver');
+  await press(dialog(page), 'End access');
   await expect(page.getByText(/^Only you\./)).toBeVisible();
   await context.setOffline(false);
   await expect(phone.getByRole('radio')).toHaveCount(0);
@@ -159,15 +142,15 @@ test('a family member updates the odometer, then leaves', async ({ server, openA
   await owner.create('/service-records', { ...service, odometerKm: 1200 });
   await expect(page.getByText(/^2012 · Petrol · 1,200 km/)).toBeVisible();
 
-  await button(page, 'Update odometer').click();
-  await page.getByRole('dialog').getByRole('textbox').fill('1500');
-  await confirm(page, 'Save');
+  await press(page, 'Update odometer');
+  await dialog(page).getByRole('textbox').fill('1500');
+  await press(dialog(page), 'Save');
   const odometer = async () => (await owner.must('GET', `/vehicles/${vehicle.id}`)).odometerKm;
   await expect.poll(odometer).toBe(1500);
 
-  await button(page, 'Sharing').click();
+  await press(page, 'Sharing');
   await expect(page.getByText('Shared by Sample Owner')).toBeVisible();
-  await button(page, 'Leave this vehicle').click();
-  await confirm(page, 'Leave');
+  await press(page, 'Leave this vehicle');
+  await press(dialog(page), 'Leave');
   await expect(page.getByText('Add your first vehicle')).toBeVisible();
 });

@@ -1,12 +1,31 @@
+import { COUNTDOWN_SECONDS } from '../domain/emergencies/emergency.js';
+import { SECOND } from '../domain/time.js';
 import { addResponder, askForHelp, kmNorth } from '../server/features/emergencies/samples.js';
 import { addVehicle } from '../server/testing/samples.js';
-import { expect, expectAccessible, shot, test } from './support/test.js';
+import { SMALL_IN_SWAHILI } from './support/devices.js';
+import { button, dialog, press, radio } from './support/page.js';
+import { expect, expectAccessible, test } from './support/test.js';
 
 const coordinatesAt = (km) => ({ latitude: kmNorth(km).lat, longitude: kmNorth(km).lng });
 const at = (km) => ({ geolocation: coordinatesAt(km) });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const redButton = (page, name = 'Emergency') =>
   button(page, name).or(page.getByRole('tab', { name }));
+
+/** Stops the page's clock first, so that the countdown cannot run out under a slow test. */
+async function startCountdown(page, control) {
+  await expect(control).toBeVisible();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10 * SECOND);
+  await control.click();
+  const isOpenAfterAMoment = () => page.clock.runFor(100).then(() => dialog(page).isVisible());
+  await expect.poll(isOpenAfterAMoment, { intervals: [50] }).toBe(true);
+  await page.clock.runFor(SECOND);
+}
+
+async function waitOutCountdown(page) {
+  await page.clock.fastForward(COUNTDOWN_SECONDS * SECOND);
+  await page.clock.resume();
+}
+
 const requestsOf = async (owner) => (await owner.must('GET', '/emergencies')).items;
 
 test('offline, the red button offers the call', async ({ server, openAs }) => {
@@ -17,22 +36,24 @@ test('offline, the red button offers the call', async ({ server, openAs }) => {
   await expect(button(page, 'Call the police: 112')).toBeVisible();
   await expect(page.getByText('Asking for a responder needs a connection.')).toBeVisible();
   await expectAccessible(page);
-  await shot(page, 'emergency-offline');
 });
 
-test('check 7: with no responder, the request is unassigned', async ({ server, openAs }) => {
+test('acceptance check 7: with no responder, the request is unassigned', async ({
+  server,
+  openAs,
+}) => {
   const owner = await server.signUp();
   // A page that is loaded again must not ask for help by itself.
   const page = await openAs(owner, '/emergency', at(0));
-  await button(page, 'Ask for help').click();
-  await button(page, 'Cancel').click();
+  await startCountdown(page, button(page, 'Ask for help'));
+  await press(page, 'Cancel');
+  await page.clock.resume();
   await expect(button(page, 'Call the police: 112')).toHaveCount(0);
   expect(await requestsOf(owner)).toEqual([]);
 
-  await redButton(page).click();
-  await expect(page.getByRole('radio', { name: 'Other' })).toBeChecked();
-  await shot(page, 'emergency-countdown');
-  await page.clock.fastForward(5000);
+  await startCountdown(page, redButton(page));
+  await expect(radio(page, 'Other')).toBeChecked();
+  await waitOutCountdown(page);
   await expect(page.getByText('No responder is available')).toBeVisible();
   await expect(button(page, 'Call the police: 112')).toBeVisible();
   await expect(button(page, 'Retry')).toBeVisible();
@@ -40,15 +61,14 @@ test('check 7: with no responder, the request is unassigned', async ({ server, o
     { status: 'unassigned', type: 'other', ...kmNorth(0) },
   ]);
   await expectAccessible(page);
-  await shot(page, 'emergency-unassigned');
 
   await page.goto('/app/');
   await addResponder(server, 1);
-  await button(page, 'Retry').click();
+  await press(page, 'Retry');
   await expect(page.getByText('Looking for a responder')).toBeVisible();
 });
 
-test('check 8: the nearer declines, the other comes, and pings run to the end', async ({
+test('acceptance check 8: the nearer declines, the other comes, and pings run to the end', async ({
   server,
   openAs,
 }) => {
@@ -65,20 +85,19 @@ test('check 8: the nearer declines, the other comes, and pings run to the end', 
   const vehicle = await addVehicle(account);
   const owner = await openAs(account, '/', at(0));
   await expect(button(owner, 'Show papers')).toBeVisible();
-  await redButton(owner).last().click();
-  await owner.getByRole('radio', { name: 'Flat tyre' }).click();
-  await owner.clock.fastForward(5000);
+  await startCountdown(owner, redButton(owner).last());
+  await radio(owner, 'Flat tyre').click();
+  await waitOutCountdown(owner);
   await expect(owner.getByText('Looking for a responder')).toBeVisible();
   const [request] = await requestsOf(account);
   expect(request).toMatchObject({ type: 'flat_tyre', plate: vehicle.plate });
   await expect(near.getByText('1.0 km away')).toBeVisible();
-  await shot(near, 'emergency-offer');
-  await button(near, 'Decline').click();
-  await button(far, 'Accept').click();
+  await press(near, 'Decline');
+  await press(far, 'Accept');
   await expect(owner.getByText('Sample Far')).toBeVisible();
   await expect(owner.getByText('4.0 km away')).toBeVisible();
   await expect(button(owner, 'Call responder')).toBeVisible();
-  await button(far, 'I am on my way').click();
+  await press(far, 'I am on my way');
 
   async function moveTo(page, km) {
     await page.context().setGeolocation(coordinatesAt(km));
@@ -87,8 +106,6 @@ test('check 8: the nearer declines, the other comes, and pings run to the end', 
   await moveTo(far, 3);
   await expect(owner.getByText('3.0 km away')).toBeVisible();
   await expectAccessible(far);
-  await shot(far, 'emergency-job');
-  await shot(owner, 'emergency-assigned');
 
   await owner.waitForURL(`**/emergencies/${request.id}`);
   await owner.goBack();
@@ -96,8 +113,8 @@ test('check 8: the nearer declines, the other comes, and pings run to the end', 
   await moveTo(owner, 1);
   await expect(far.getByText('2.0 km away')).toBeVisible();
   await redButton(owner).last().click();
-  await button(far, 'I have arrived').click();
-  await button(far, 'Mark as resolved').click();
+  await press(far, 'I have arrived');
+  await press(far, 'Mark as resolved');
   await expect(far.getByText('Waiting for a request')).toBeVisible();
   await expect(button(owner, 'Write a review')).toBeVisible();
 
@@ -105,7 +122,7 @@ test('check 8: the nearer declines, the other comes, and pings run to the end', 
     navigator.geolocation.getCurrentPosition = () => (window.wasLocated = true);
   });
   await owner.clock.fastForward(10_000);
-  await button(owner, 'Write a review').click();
+  await press(owner, 'Write a review');
   await owner.waitForURL(`**/review/emergency/${request.id}`);
   expect(await owner.evaluate(() => window.wasLocated)).toBeUndefined();
 });
@@ -118,7 +135,7 @@ test('with the socket down, a responder polls, accepts and pings', async ({ serv
   const request = await askForHelp(server);
   await page.clock.fastForward(15_000);
   const pinged = page.waitForResponse('**/pings');
-  await button(page, 'Accept').click();
+  await press(page, 'Accept');
   expect((await pinged).status()).toBe(204);
   expect((await request.read()).status).toBe('assigned');
 });
@@ -130,21 +147,17 @@ test.describe('the demo', () => {
     server,
     openAs,
   }) => {
-    const viewport = { width: 320, height: 640 };
-    const page = await openAs(await server.signUp(), '/', { language: 'sw', viewport });
+    const page = await openAs(await server.signUp(), '/', SMALL_IN_SWAHILI);
     await page.getByRole('switch', { name: 'Msaada: haupo' }).click();
     await expect(page.getByRole('switch', { name: 'Msaada: upo' })).toBeChecked();
-    await redButton(page, 'Dharura').click();
+    await startCountdown(page, redButton(page, 'Dharura'));
     await expect(button(page, 'Tuma sasa')).toBeVisible();
-    await shot(page, 'emergency-countdown-sw');
-    await page.clock.fastForward(5000);
+    await waitOutCountdown(page);
     await page.getByLabel('Alama ya mahali').fill('Kituo cha mafuta Morogoro');
-    await shot(page, 'emergency-landmark-sw');
-    await button(page, 'Tuma ombi').click();
+    await press(page, 'Tuma ombi');
     await expect(page.getByText('Tunatafuta mtoa msaada')).toBeVisible();
     await server.clock.advance(3000);
     await expect(page.getByText('Umbali wa takriban 3.0 km')).toBeVisible();
     await expect(button(page, 'Piga polisi: 112')).toBeVisible();
-    await shot(page, 'emergency-assigned-sw');
   });
 });

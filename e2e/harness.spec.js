@@ -1,3 +1,4 @@
+import { tab } from './support/page.js';
 import { expect, test } from './support/test.js';
 
 test('the harness reports a raw text key and an uncaught error', async ({
@@ -21,7 +22,7 @@ test('a page speaks the chosen language and keeps the server’s date', async ({
   openAs,
 }) => {
   const page = await openAs(await server.signUp(), '/services', { language: 'sw' });
-  await expect(page.getByRole('tab', { name: 'Huduma' })).toBeVisible();
+  await expect(tab(page, 'Huduma')).toBeVisible();
   await server.clock.set('2027-01-20T09:00:00.000Z');
   expect(await page.evaluate(() => new Date().toISOString())).toMatch(/^2027-01-20T09:0/);
 });

@@ -1,11 +1,17 @@
-import { readFileSync } from 'node:fs';
 import { addProvider } from '../server/features/providers/samples.js';
 import { addVehicle, samplePhoto } from '../server/testing/samples.js';
-import { expect, expectAccessible, shot, test } from './support/test.js';
-
-const button = (page, name) => page.getByRole('button', { name });
-const box = (page, name) => page.getByRole('textbox', { name });
-const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
+import { SMALL_IN_SWAHILI } from './support/devices.js';
+import {
+  button,
+  checkbox,
+  download,
+  field,
+  pickFile,
+  pickPhoto,
+  press,
+  shown,
+} from './support/page.js';
+import { expect, expectAccessible, test } from './support/test.js';
 
 async function ownerWithService(server, fields) {
   const owner = await server.signUp();
@@ -22,12 +28,6 @@ async function ownerWithService(server, fields) {
   return { owner, vehicleId, record, stored };
 }
 
-async function pick(page, name, file) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, name).click();
-  await (await chooser).setFiles(file);
-}
-
 test('acceptance check 9: offline editing', async ({ server, openAs }) => {
   const { owner, record, stored } = await ownerWithService(server);
   const page = await openAs(owner, `/service-records/${record.id}`, { serviceWorkers: 'allow' });
@@ -36,9 +36,9 @@ test('acceptance check 9: offline editing', async ({ server, openAs }) => {
   await page.context().setOffline(true);
   await page.reload();
 
-  await button(page, 'Edit service').click();
-  await box(page, 'Cost').fill('120,000/=');
-  await button(page, /^Save$/).click();
+  await press(page, 'Edit service');
+  await field(page, 'Cost').fill('120,000/=');
+  await press(page, 'Save');
   await page.waitForURL(`/app/service-records/${record.id}`);
   await page.reload();
   await expect(shown(page, 'TSh 120,000')).toBeVisible();
@@ -56,39 +56,32 @@ test('an oil change is entered, questioned, found and deleted', async ({ server,
     businessName: 'Sample Motors',
   });
   const page = await openAs(owner, '/history');
-  await button(page, 'Add service').click();
-  await page.getByRole('checkbox', { name: 'Oil change' }).click();
-  await box(page, 'Odometer').fill('12,800');
-  await box(page, 'Cost').fill('95k');
-  await shot(page, 'history-form');
-  await box(page, 'Garage').fill('motors');
-  await button(page, 'Sample Motors').click();
-  await pick(page, 'Gallery', {
-    name: 'a.jpg',
-    mimeType: 'image/jpeg',
-    buffer: await samplePhoto(),
-  });
+  await press(page, 'Add service');
+  await checkbox(page, 'Oil change').click();
+  await field(page, 'Odometer').fill('12,800');
+  await field(page, 'Cost').fill('95k');
+  await field(page, 'Garage').fill('motors');
+  await press(page, 'Sample Motors');
+  await pickPhoto(page, await samplePhoto());
   await expect(button(page, /^Remove/)).toBeVisible();
   await expectAccessible(page);
-  await button(page, /^Save$/).click();
-  await expect(shown(page, 'It is lower than the 126,000 km')).toBeVisible();
-  await button(page, 'Change it').click();
-  await box(page, 'Odometer').fill('128,000');
-  await button(page, /^Save$/).click();
+  await press(page, 'Save');
+  await expect(shown(page, /It is lower than the 126,000 km/)).toBeVisible();
+  await press(page, 'Change it');
+  await field(page, 'Odometer').fill('128,000');
+  await press(page, 'Save');
 
   await expect(shown(page, 'TSh 205,000')).toBeVisible();
   await expect.poll(async () => (await owner.must('GET', '/receipts')).items).toHaveLength(1);
   expect((await stored())[0]).toMatchObject({ description: 'Oil change', garageId: garage.id });
-  await button(page, 'Search and filter').click();
+  await press(page, 'Search and filter');
   await page.getByRole('searchbox').fill('motors');
   await expect(shown(page, '1 record · TSh 95,000')).toBeVisible();
   await expectAccessible(page);
-  await shot(page, 'history-search');
-  await button(page, /^Oil change/).click();
+  await press(page, /^Oil change/);
   await expect(button(page, 'Book this garage again')).toBeVisible();
-  await shot(page, 'history-record');
-  await button(page, 'Delete record').click();
-  await button(page, /^Delete$/).click();
+  await press(page, 'Delete record');
+  await press(page, 'Delete');
   await expect.poll(stored).toHaveLength(1);
 });
 
@@ -100,37 +93,28 @@ test('correcting a mistyped reading corrects the vehicle and its cost per km', a
   await owner.create('/odometer-readings', { vehicleId, date: '2026-08-01', odometerKm: 125146 });
   const page = await openAs(owner, `/vehicles/${vehicleId}/history`);
   await expect(shown(page, 'TSh 1 / km')).toBeVisible();
-  await button(page, /odometer/i).click();
-  await shot(page, 'history-odometer');
-  await button(page, 'Correct 301,464 km').click();
-  await box(page, 'Right reading').fill('130146');
-  await button(page, /^Save$/).click();
+  await press(page, /odometer/i);
+  await press(page, 'Correct 301,464 km');
+  await field(page, 'Right reading').fill('130146');
+  await press(page, 'Save');
   await expect(shown(page, 'TSh 22 / km')).toBeVisible();
   const vehicle = () => owner.must('GET', `/vehicles/${vehicleId}`);
   await expect.poll(vehicle).toMatchObject({ odometerKm: 130146 });
-  await shot(page, 'history-tab');
-  await button(page, /^Costs/).click();
+  await press(page, /^Costs/);
   await expect(shown(page, 'By kind of work')).toBeVisible();
-  await shot(page, 'history-costs');
 });
 
 test('a file is previewed, imported and exported in Swahili', async ({ server, openAs }) => {
   const { owner, stored } = await ownerWithService(server);
-  const viewport = { width: 320, height: 740 };
-  const page = await openAs(owner, '/history', { language: 'sw', viewport });
-  await button(page, 'Pakua au ingiza').click();
-  await button(page, /Ingiza kutoka faili/).click();
-  await pick(page, 'Chagua faili', 'server/features/history/cases/two-bad-rows.csv');
+  const page = await openAs(owner, '/history', SMALL_IN_SWAHILI);
+  await press(page, 'Pakua au ingiza');
+  await press(page, /Ingiza kutoka faili/);
+  await pickFile(page, 'Chagua faili', 'server/features/history/cases/two-bad-rows.csv');
   await expect(shown(page, 'Mstari wa 4 · Cost · $20')).toBeVisible();
-  await shot(page, 'history-import-sw');
   expect(await stored()).toHaveLength(1);
-  await button(page, 'Ingiza rekodi 1').click();
+  await press(page, 'Ingiza rekodi 1');
   await expect(shown(page, 'TSh 205,000')).toBeVisible();
-  await shot(page, 'history-all-sw');
 
-  await button(page, 'Pakua au ingiza').click();
-  const download = page.waitForEvent('download');
-  await button(page, 'Pakua CSV').click();
-  expect(readFileSync(await (await download).path(), 'utf8')).toContain('Oil and filter,95000');
-  await shot(page, 'history-export-sw');
+  await press(page, 'Pakua au ingiza');
+  expect(String((await download(page, 'Pakua CSV')).bytes)).toContain('Oil and filter,95000');
 });

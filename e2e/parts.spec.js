@@ -1,14 +1,13 @@
 import { drawPart } from '../server/demo/drawPart.js';
 import { addSupplier, orderOf } from '../server/features/parts/samples.js';
 import { addVehicle } from '../server/testing/samples.js';
-import { expect, expectAccessible, shot, test } from './support/test.js';
+import { button, checkbox, dialog, pickPhoto, press, radio, shown } from './support/page.js';
+import { expect, expectAccessible, test } from './support/test.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 const newSupplier = async (server, businessName = 'Sample Spares') =>
   addSupplier(server.app, await server.signUp(), { businessName });
 
-test('check 10: the quantity is capped at the stock', async ({ server, openAs }) => {
+test('acceptance check 10: the quantity is capped at the stock', async ({ server, openAs }) => {
   await (await newSupplier(server)).addPart({ stock: 2 });
   const rival = await newSupplier(server, 'Sample Tyre Shop');
   const tyre = await rival.addPart({ name: 'Tyre', category: 'tyres', compatibleMakes: ['Tata'] });
@@ -16,25 +15,23 @@ test('check 10: the quantity is capped at the stock', async ({ server, openAs })
   await addVehicle(owner);
 
   const page = await openAs(owner, '/services');
-  await button(page, /Spare parts/).click();
+  await press(page, /Spare parts/);
   await expect(button(page, /in stock/)).toHaveCount(2);
   await expectAccessible(page);
-  await shot(page, 'parts-shop');
-  await page.getByRole('radio', { name: 'Fits my Toyota' }).click();
+  await radio(page, 'Fits my Toyota').click();
   await expect(button(page, /in stock/)).toHaveText([/Front brake pads/]);
-  await button(page, /Front brake pads/).click();
-  await button(page, 'Add to cart').click();
-  await button(page, 'Increase: Front brake pads').click();
+  await press(page, /Front brake pads/);
+  await press(page, 'Add to cart');
+  await press(page, 'Increase: Front brake pads');
   await expect(button(page, 'Cart: 2')).toBeVisible();
-  await button(page, 'Increase: Front brake pads').click();
+  await press(page, 'Increase: Front brake pads');
   await expect(shown(page, 'Only 2 in stock, so your cart has 2.')).toBeVisible();
-  await shot(page, 'parts-capped');
 
-  await page.goto(`${server.url}/app/parts/${tyre.id}`);
+  await page.goto(`/app/parts/${tyre.id}`);
   await expect(button(page, 'Cart: 2')).toBeVisible();
   await expect(page.getByText(/Not listed for your Toyota/)).toBeVisible();
-  await button(page, 'Add to cart').click();
-  await button(page, 'Start new cart').click();
+  await press(page, 'Add to cart');
+  await press(page, 'Start new cart');
   await expect(button(page, 'Cart: 1')).toBeVisible();
 });
 
@@ -42,58 +39,53 @@ test('an order goes from the cart to its payment', async ({ server, openAs }) =>
   const supplier = await newSupplier(server);
   const pads = await supplier.addPart();
   const buyer = await openAs(await server.signUp(), `/parts/${pads.id}`);
-  await button(buyer, 'Add to cart').click();
+  await press(buyer, 'Add to cart');
   const cartChecked = buyer.waitForResponse(/\/parts\?ids=/);
-  await button(buyer, 'View cart').click();
+  await press(buyer, 'View cart');
   await cartChecked;
-  await buyer.getByRole('radio', { name: 'Delivery' }).click();
-  await button(buyer, 'Place order · TSh 85,000').click();
+  await radio(buyer, 'Delivery').click();
+  await press(buyer, 'Place order · TSh 85,000');
   await expect(buyer.getByText('Enter the address to deliver to.')).toBeVisible();
   await buyer.getByLabel('Delivery address').fill('Sinza, by the market');
 
   await supplier.must('PATCH', `/parts/${pads.id}`, { priceTzs: 90000 });
-  await button(buyer, 'Place order · TSh 85,000').click();
+  await press(buyer, 'Place order · TSh 85,000');
   await expect(buyer.getByText('The price was TSh 85,000, and is now TSh 90,000.')).toBeVisible();
   await expectAccessible(buyer);
-  await shot(buyer, 'parts-cart');
-  await button(buyer, 'Place order · TSh 90,000').click();
+  await press(buyer, 'Place order · TSh 90,000');
   await expect(button(buyer, 'Cancel order')).toBeVisible();
 
   const shop = await openAs(supplier, '/supplier');
-  await button(shop, /1 × Front brake pads/).click();
+  await press(shop, /1 × Front brake pads/);
   await expect(shown(shop, 'Sinza, by the market')).toBeVisible();
-  await button(shop, 'Confirm order').click();
-  await button(shop, 'Mark ready').click();
+  await press(shop, 'Confirm order');
+  await press(shop, 'Mark ready');
   await expect(button(shop, 'Mark delivered')).toBeVisible();
   await expectAccessible(shop);
-  await shot(shop, 'parts-order');
-  await button(shop, 'Mark delivered').click();
+  await press(shop, 'Mark delivered');
   await expect(button(shop, 'Mark delivered')).toHaveCount(0);
-  await button(shop, 'Record payment').click();
-  await shop.getByRole('radio', { name: 'Mobile money' }).click();
-  await button(shop.getByRole('dialog'), 'Record payment').click();
+  await press(shop, 'Record payment');
+  await radio(shop, 'Mobile money').click();
+  await press(dialog(shop), 'Record payment');
 
   await expect(buyer.getByText(/^Mobile money · /)).toBeVisible();
   expect((await supplier.must('GET', `/parts/${pads.id}`)).stock).toBe(1);
-  await buyer.goto(`${server.url}/app/cart`);
+  await buyer.goto('/app/cart');
   await expect(buyer.getByText('Your cart is empty')).toBeVisible();
 });
 
 test('a supplier lists a part, and is told when its stock moved', async ({ server, openAs }) => {
   const supplier = await newSupplier(server);
   const page = await openAs(supplier, '/supplier/parts');
-  await button(page, 'Add part').click();
+  await press(page, 'Add part');
   await page.getByLabel('Name', { exact: true }).fill('Oil filter');
   await page.getByLabel('Price').fill('15000');
   await page.getByLabel('Stock').fill('5');
-  await page.getByRole('radio', { name: 'Filters' }).click();
-  await page.getByRole('checkbox', { name: 'Toyota' }).click();
+  await radio(page, 'Filters').click();
+  await checkbox(page, 'Toyota').click();
   await page.getByLabel('Other makes').fill('Hino');
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Gallery').click();
-  const buffer = await drawPart('filters');
-  await (await chooser).setFiles({ name: 'filter.jpg', mimeType: 'image/jpeg', buffer });
-  await button(page, 'Save').click();
+  await pickPhoto(page, await drawPart('filters'));
+  await press(page, 'Save');
   const card = button(page, /Oil filter.*Toyota, Hino.*TSh 15,000/);
   await expect(card.locator('img')).toBeVisible();
 
@@ -103,10 +95,10 @@ test('a supplier lists a part, and is told when its stock moved', async ({ serve
   const [part] = (await supplier.must('GET', '/parts')).items;
   const { id } = await (await server.signUp()).create('/orders', orderOf([part, 2]));
   await supplier.must('PATCH', `/orders/${id}`, { status: 'confirmed' });
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText(/The stock changed to 3/)).toBeVisible();
   await expectAccessible(page);
   await page.getByLabel('Stock').fill('8');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(card).toHaveText(/8 in stock/);
 });

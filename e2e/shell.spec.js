@@ -1,6 +1,5 @@
+import { button, heading, tab } from './support/page.js';
 import { expect, expectAccessible, test } from './support/test.js';
-
-const heading = (page, name) => page.getByRole('heading', { name, level: 1 });
 
 test('tabs have addresses that survive a reload and the back button', async ({
   server,
@@ -11,7 +10,7 @@ test('tabs have addresses that survive a reload and the back button', async ({
   await expect(page).toHaveURL(/\/app\/services$/);
   await expectAccessible(page);
 
-  await page.getByRole('tab', { name: 'Activity' }).click();
+  await tab(page, 'Activity').click();
   await expect(page).toHaveURL(/\/app\/activity$/);
   await page.goBack();
   await expect(heading(page, 'Services')).toBeVisible();
@@ -28,8 +27,8 @@ test('a screen that could not be downloaded comes with the network, in Swahili',
   await page.context().setOffline(true);
   await expect(page.getByText('Bila mtandao')).toBeVisible();
 
-  await page.getByRole('tab', { name: 'Shughuli' }).click();
-  await expect(page.getByRole('button', { name: 'Jaribu tena' })).toBeVisible();
+  await tab(page, 'Shughuli').click();
+  await expect(button(page, 'Jaribu tena')).toBeVisible();
   await page.context().setOffline(false);
   await expect(heading(page, 'Shughuli')).toBeVisible();
 });

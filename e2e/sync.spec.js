@@ -1,8 +1,7 @@
 import { addVehicle, samplePhoto } from '../server/testing/samples.js';
-import { expect, expectAccessible, shot, test } from './support/test.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
+import { fillVehicle } from './support/fillVehicle.js';
+import { button, heading, pickPhoto, press, shown } from './support/page.js';
+import { expect, expectAccessible, test } from './support/test.js';
 
 /** Cuts off the sync and uploads alone, so that pages can still load. */
 async function holdSync(page) {
@@ -13,13 +12,10 @@ async function holdSync(page) {
 
 async function saveVehicle(page, plate) {
   await page.goto('/app/vehicles/form');
-  await page.getByLabel('Plate', { exact: true }).fill(plate);
-  await button(page, 'Toyota').click();
-  await button(page, 'IST').click();
-  await page.getByLabel('Year').fill('2012');
-  await page.getByLabel('Odometer').fill('128,400');
-  await button(page, 'Save').click();
+  await fillVehicle(page, plate);
+  await press(page, 'Save');
   await expect(button(page, 'Edit vehicle')).toBeVisible();
+  await page.waitForURL(/vehicles\/(?!form)/);
   return page.url().match(/vehicles\/([\w-]+)/)[1];
 }
 
@@ -37,8 +33,7 @@ test('two tabs share one queue, and another account sees none of it', async ({
   await saveVehicle(first, 'T100AAA');
   await first.goto('/app/sync');
   await saveVehicle(second, 'T200BBB');
-  await expect(first.getByRole('heading', { name: 'New vehicle' })).toHaveCount(2);
-  await shot(first, 'sync-pending');
+  await expect(heading(first, 'New vehicle')).toHaveCount(2);
   await second.close();
 
   async function switchTo({ user, accessToken, refreshToken }, path) {
@@ -63,20 +58,15 @@ async function withRefusedVehicle(server, openAs) {
   const releaseSync = await holdSync(page);
   const vehicleId = await saveVehicle(page, 'T123ABC');
   await page.goto(`/app/documents/form?vehicleId=${vehicleId}`);
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Gallery').click();
-  const file = { name: 'bima.jpg', mimeType: 'image/jpeg', buffer: await samplePhoto() };
-  await (await chooser).setFiles(file);
+  await pickPhoto(page, await samplePhoto());
   await expect(button(page, 'View file 1')).toBeVisible();
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page).not.toHaveURL(/form/);
 
   const existing = await addVehicle(owner);
   await releaseSync();
   await page.goto('/app/');
-  await expect(shown(page, '1 change was refused')).toBeVisible();
-  await shot(page, 'sync-banner');
-  await shown(page, '1 change was refused').click();
+  await shown(page, /1 change was refused/).click();
   await expect(page.getByText('You already have a vehicle with this plate.')).toBeVisible();
   return { owner, page, existing };
 }
@@ -87,16 +77,9 @@ test('the paper behind a duplicate plate moves to the existing vehicle', async (
 }) => {
   const { owner, page, existing } = await withRefusedVehicle(server, openAs);
   await expectAccessible(page);
-  await shot(page, 'sync-refused');
   await owner.patch('/me', { language: 'sw' });
-  await page.setViewportSize({ width: 320, height: 740 });
-  const move = button(page, 'Hamishia mabadiliko 2 kwenye gari lililopo');
-  await expect(move).toBeVisible();
-  await shot(page, 'sync-refused-sw');
-
-  await move.click();
+  await press(page, 'Hamishia mabadiliko 2 kwenye gari lililopo');
   await expect(page.getByText('Kila kitu kimetumwa')).toBeVisible();
-  await shot(page, 'sync-empty-sw');
   expect((await owner.get('/documents')).body.items).toMatchObject([
     { vehicleId: existing.id, fileType: 'image/jpeg' },
   ]);
@@ -104,9 +87,9 @@ test('the paper behind a duplicate plate moves to the existing vehicle', async (
 
 test('a refused vehicle is corrected in its own form', async ({ server, openAs }) => {
   const { owner, page } = await withRefusedVehicle(server, openAs);
-  await button(page, 'Correct').click();
+  await press(page, 'Correct');
   await page.getByLabel('Plate', { exact: true }).fill('T124ABC');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect.poll(() => platesOf(owner)).toEqual(['T123ABC', 'T124ABC']);
   await expect.poll(async () => (await owner.get('/documents')).body.items).toHaveLength(1);
 });

@@ -4,7 +4,8 @@ import path from 'node:path';
 import { webFolder } from '../scripts/lib/buildWeb.js';
 import { finishWebExport } from '../scripts/lib/finishWebExport.js';
 import { listFiles } from '../scripts/lib/project.js';
-import { test as base, expect, expectAccessible, shot } from './support/test.js';
+import { tab } from './support/page.js';
+import { test as base, expect, expectAccessible } from './support/test.js';
 
 const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
@@ -45,20 +46,19 @@ const hasWaitingVersion = (page) =>
 
 test('the web app can be installed, and opens offline on any link', async ({ server, openAs }) => {
   const page = await openInstalled(openAs, server);
-  await expect(page.getByRole('tab', { name: 'Services' })).toBeVisible();
+  await expect(tab(page, 'Services')).toBeVisible();
   const devTools = await page.context().newCDPSession(page);
   const { installabilityErrors } = await devTools.send('Page.getInstallabilityErrors');
   const obstacles = installabilityErrors.map(({ errorId }) => errorId);
   expect(obstacles.filter((id) => id !== 'in-incognito')).toEqual([]);
 
-  await page.getByRole('tab', { name: 'Activity' }).click();
+  await tab(page, 'Activity').click();
   await page.waitForURL('/app/activity');
   await page.context().setOffline(true);
   await devTools.send('Network.clearBrowserCache');
   expect((await page.reload()).fromServiceWorker()).toBe(true);
   await expect(page.getByRole('tab', { name: 'Activity', selected: true })).toBeVisible();
   await expectAccessible(page);
-  await shot(page, 'offline-start');
 });
 
 test('an untouched page takes a new version by itself', async ({ openAs, server }) => {

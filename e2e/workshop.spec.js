@@ -1,15 +1,10 @@
 import { createBookingWorld } from '../server/features/bookings/samples.js';
-import { expect, expectAccessible, shot, test } from './support/test.js';
+import { LAPTOP } from './support/devices.js';
+import { button, dialog, field, press, radio, shown, tab } from './support/page.js';
+import { expect, expectAccessible, test } from './support/test.js';
 
-const LAPTOP = { viewport: { width: 1280, height: 800 }, hasTouch: false };
 const POLL = 15_000;
 const OWNER = { displayName: 'Sample owner', phone: '+255700000201' };
-
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const tab = (page, name) => page.getByRole('tab', { name });
-const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const inDialog = (page) => page.getByRole('dialog');
 
 const refuseSockets = (app) =>
   app.addHook('onRequest', async ({ url }, reply) => {
@@ -30,37 +25,40 @@ const followToRecord =
     ]);
     await expect(desk.getByText('No requests are waiting')).toBeVisible();
 
-    await phone.getByRole('radio', { name: /14:00/ }).click();
-    await button(phone, 'Request booking').click();
+    await radio(phone, /14:00/).click();
+    await press(phone, 'Request booking');
     await expect(phone.getByText('Waiting for the garage to answer')).toBeVisible();
 
     await sees(desk, button(desk, 'Accept'));
-    await button(desk, 'Accept').click();
+    await press(desk, 'Accept');
     await expect(desk.getByText('No requests are waiting')).toBeVisible();
     await sees(phone, phone.getByText('Bring the vehicle on'));
 
     await tab(desk, /Today.*1/).click();
-    await button(desk, 'Start work').click();
+    await press(desk, 'Start work');
     await expect(button(desk, 'Complete')).toBeVisible();
     await sees(phone, phone.getByText('The garage is working on your vehicle.'));
 
-    await button(desk, 'Complete').click();
+    await press(desk, 'Complete');
     await field(desk, 'Bill').fill('95,000/=');
     await field(desk, 'Odometer').fill('128500');
     await field(desk, 'Work done').fill('Oil and filter');
-    await button(desk, 'Finish and record').click();
+    await press(desk, 'Finish and record');
     await expect(tab(desk, /Done.*1/)).toBeVisible();
 
-    await sees(phone, phone.getByRole('radio', { name: '4 stars' }));
-    await button(inDialog(phone), 'Close').click();
-    await button(phone, 'See the service record').click();
+    await sees(phone, radio(phone, '4 stars'));
+    await press(dialog(phone), 'Close');
+    await press(phone, 'See the service record');
     await expect(phone.getByText(/Confirmed by/).filter({ visible: true })).toBeVisible();
     const { items } = await owner.must('GET', '/service-records');
     expect(items).toMatchObject([{ costTzs: 95_000, odometerKm: 128_500, garageId: garage.id }]);
     expect(server.app.websocketServer.clients.size).toBe(isCut ? 0 : 2);
   };
 
-test('the owner sees each status live, and gets a record', followToRecord({ isCut: false }));
+test(
+  'acceptance check 3: the owner sees each status live, and gets a record',
+  followToRecord({ isCut: false }),
+);
 
 test.describe('with the socket cut', () => {
   test.use({ serverOptions: { prepare: refuseSockets } });
@@ -78,42 +76,40 @@ test('a quote is revised, approved, and limits the bill', async ({ server, openA
   await expect(shown(page, 'Noise at the front left')).toBeVisible();
   await expect(shown(page, '0700 000 201')).toBeVisible();
 
-  await button(page, 'Write a quote').click();
+  await press(page, 'Write a quote');
   await field(page, 'Item 1').fill('Front pads');
   await field(page, 'Price of item 1').fill('85k');
-  await button(page, 'Send to the owner').click();
+  await press(page, 'Send to the owner');
   await expect(shown(page, 'Awaiting answer')).toBeVisible();
   await answerLast('declined');
   await expect(page.getByText('No quote is approved')).toBeVisible();
 
-  await button(page, 'Revise the quote').click();
+  await press(page, 'Revise the quote');
   await expect(field(page, 'Price of item 1')).toHaveValue('85,000');
   await field(page, 'Price of item 1').fill('70000');
-  await button(page, 'Add a part or labour').click();
-  await button(page, 'Add a part or labour').click();
+  await press(page, 'Add a part or labour');
+  await press(page, 'Add a part or labour');
   await field(page, 'Item 3').fill('Labour');
   await field(page, 'Price of item 3').fill('25,000');
-  await button(page, 'Remove item 2').click();
+  await press(page, 'Remove item 2');
   await expect(shown(page, 'TSh 95,000')).toBeVisible();
   await expectAccessible(page);
-  await shot(page, 'quote-form');
-  await button(page, 'Send to the owner').click();
+  await press(page, 'Send to the owner');
   await expect(shown(page, 'Awaiting answer')).toBeVisible();
   await answerLast('approved');
   await expect(page.getByText('approved a bill of up to TSh 95,000')).toBeVisible();
   await expectAccessible(page);
 
-  await button(page, 'Complete').click();
+  await press(page, 'Complete');
   await expect(field(page, 'Work done')).toHaveValue('Front pads, Labour');
   await field(page, 'Bill').fill('95001');
   await field(page, 'Odometer').fill('12850');
-  await button(page, 'Finish and record').click();
+  await press(page, 'Finish and record');
   await expect(page.getByText('more than the approved quote')).toBeVisible();
-  await shot(page, 'completion-form');
   await field(page, 'Bill').fill('90000');
-  await button(page, 'Finish and record').click();
+  await press(page, 'Finish and record');
   await expect(page.getByText('The vehicle had 128,000 km')).toBeVisible();
-  await button(page, 'Yes, save it').click();
+  await press(page, 'Yes, save it');
   await expect(shown(page, 'TSh 90,000')).toBeVisible();
   await expect(button(page, 'Revise the quote')).toHaveCount(0);
 });
@@ -127,37 +123,35 @@ test('a mechanic is invited, assigned and removed', async ({ server, openAs }) =
     openAs(operator, '/garage/mechanics'),
     openAs(mechanic, '/account'),
   ]);
-  await button(phone, 'Invitations').click();
+  await press(phone, 'Invitations');
   await expect(phone.getByText('No invitations are waiting')).toBeVisible();
 
-  await button(desk, 'Invite a mechanic').click();
-  await inDialog(desk).getByRole('textbox').fill('0700000202');
-  await button(desk, 'Invite').click();
+  await press(desk, 'Invite a mechanic');
+  await dialog(desk).getByRole('textbox').fill('0700000202');
+  await press(desk, 'Invite');
   await expect(button(desk, 'Withdraw the invitation to 0700 000 202')).toBeVisible();
-  await expect(button(phone, 'Accept')).toBeVisible();
-  await shot(phone, 'invitations');
-  await button(phone, 'Accept').click();
+  await press(phone, 'Accept');
   await expect(button(desk, 'Remove Sample mechanic')).toBeVisible();
-  await button(phone, 'Back').click();
-  await phone.getByRole('radio', { name: 'Mechanic' }).click();
+  await press(phone, 'Back');
+  await radio(phone, 'Mechanic').click();
   await expect(phone.getByText('No jobs are assigned to you')).toBeVisible();
 
   await tab(desk, 'Bookings').click();
   await tab(desk, /Later.*2/).click();
-  await button(desk, /Other repairs/).click();
-  await desk.getByRole('radio', { name: 'Sample mechanic' }).click();
-  await button(phone, 'Start work').click();
+  await press(desk, /Other repairs/);
+  await radio(desk, 'Sample mechanic').click();
+  await press(phone, 'Start work');
   await expect(button(desk, 'Wait for parts')).toBeVisible();
   await expect(phone.getByText('Routine service')).toHaveCount(0);
   await expectAccessible(phone);
-  await button(phone, /Other repairs/).click();
+  await press(phone, /Other repairs/);
   await expect(shown(phone, '128,000 km')).toBeVisible();
   await expect(button(phone, /quote|Cancel/)).toHaveCount(0);
 
-  await button(desk, 'Back').click();
+  await press(desk, 'Back');
   await tab(desk, 'Mechanics').click();
-  await button(desk, 'Remove Sample mechanic').click();
-  await button(desk, 'Remove').click();
+  await press(desk, 'Remove Sample mechanic');
+  await press(desk, 'Remove');
   await expect(desk.getByText('No mechanics yet')).toBeVisible();
   await expect(phone.getByText('Add your first vehicle')).toBeVisible();
   await expect(phone.getByText('Other repairs')).toHaveCount(0);
@@ -169,9 +163,9 @@ test('on a laptop, a garage declines, cancels and blocks a bay', async ({ server
   const started = await book({}, 'accepted', 'in_progress');
   const page = await openAs(operator, '/garage', LAPTOP);
   const giveReason = async (action, reason) => {
-    await button(page, action).click();
-    await inDialog(page).getByRole('textbox').fill(reason);
-    await button(inDialog(page), action).click();
+    await press(page, action);
+    await dialog(page).getByRole('textbox').fill(reason);
+    await press(dialog(page), action);
   };
   await expect(button(page, 'Wait for parts')).toBeVisible();
   await expectAccessible(page);
@@ -180,7 +174,7 @@ test('on a laptop, a garage declines, cancels and blocks a bay', async ({ server
 
   await owner.create(`/bookings/${started.id}/cancel-request`, { reason: 'I am travelling' });
   await expect(shown(page, 'Owner asks to cancel')).toBeVisible();
-  await button(page, /Routine service/).click();
+  await press(page, /Routine service/);
   await expect(shown(page, 'I am travelling')).toBeVisible();
   await giveReason('Cancel booking', 'As you asked');
   await expect(button(page, 'Wait for parts')).toHaveCount(0);
@@ -190,19 +184,19 @@ test('on a laptop, a garage declines, cancels and blocks a bay', async ({ server
     { status: 'cancelled', reason: 'As you asked' },
   ]);
 
-  await button(page, 'Back').click();
-  await button(page, 'Block or free a bay').click();
-  await button(page, 'Block a bay').click();
-  await button(page, '3 hours').click();
+  await press(page, 'Back');
+  await press(page, 'Block or free a bay');
+  await press(page, 'Block a bay');
+  await press(page, '3 hours');
   await field(page, 'What for').fill('Walk-in');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(button(page, 'Free the bay')).toBeVisible();
   const freeAtNoon = async () => {
     const { items } = await owner.must('GET', `/garages/${garage.id}/slots?date=2027-01-06`);
     return items.find(({ start }) => start === '2027-01-06T09:00:00.000Z').free;
   };
   expect(await freeAtNoon()).toBe(1);
-  await button(page, 'Free the bay').click();
+  await press(page, 'Free the bay');
   await expect(page.getByText('No bay is blocked')).toBeVisible();
   expect(await freeAtNoon()).toBe(2);
 });
