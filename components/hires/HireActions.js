@@ -8,8 +8,8 @@ import { useRecordPayment } from '../../hooks/providers/useRecordPayment';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { MoveButtons } from '../jobs/MoveButtons';
+import { AskForReview } from '../providers/AskForReview';
 import { PaymentSheet } from '../providers/PaymentSheet';
-import { RateButton } from '../providers/RateButton';
 import { Button } from '../ui/Button';
 import { isMyJob } from './HireCard';
 
@@ -42,7 +42,9 @@ export function HireAftermath({ hire }) {
   const [paying, setPaying] = useState(false);
   const subject = { subjectType: 'hire', subjectId: hire.id };
   const isDone = hire.status === 'completed';
-  if (!isMyJob(hire)) return isDone ? <RateButton {...subject} /> : null;
+  if (!isMyJob(hire)) {
+    return isDone ? <AskForReview {...subject} subtitle={hire.provider.businessName} /> : null;
+  }
   return (
     <>
       {isPayable(hire) && !hire.payment && (

@@ -8,11 +8,11 @@ import { Touchable } from '../ui/Touchable';
 import { JobStatusPill } from './JobStatusPill';
 
 /** A job in a list: a title and grey `lines`. Children, such as buttons, lie outside the tapped area. */
-export function JobCard({ kind, job, title, lines = [], onPress, children }) {
+export function JobCard({ kind, job, pill, title, lines = [], onPress, children }) {
   const summary = (
     <>
       <Row between wrap>
-        <JobStatusPill kind={kind} job={job} />
+        {pill ?? <JobStatusPill kind={kind} job={job} />}
         {job.plate ? <Plate plate={job.plate} /> : null}
       </Row>
       <Text variant="heading">{title}</Text>

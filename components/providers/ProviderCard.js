@@ -17,13 +17,11 @@ export function ProviderCard({ provider, pills, rated = true, onPress, children 
   const { role, businessName, address, distanceKm } = provider;
   return (
     <Card {...(onPress && { onPress })}>
-      <ListRow
-        icon={PROVIDER_ICONS[role]}
-        title={businessName}
-        subtitle={address}
-        right={distanceKm === undefined ? null : formatDistance(distanceKm)}
-      />
+      <ListRow icon={PROVIDER_ICONS[role]} title={businessName} subtitle={address} />
       <Row wrap>
+        {distanceKm === undefined ? null : (
+          <Pill icon="navigate-outline" label={formatDistance(distanceKm)} />
+        )}
         <VerifiedPill />
         {pills}
         {rated ? <Rating provider={provider} /> : null}

@@ -1,7 +1,6 @@
 export default {
   bookings: {
     title: 'Garage bookings',
-    hint: 'Follow a job, approve its quote',
     one: 'Booking',
     active: 'Active bookings',
     none: 'No booking under way',

@@ -3,7 +3,6 @@ export default {
     find: 'Find parking',
     findHint: 'Reserve a space near you',
     mine: 'My parking',
-    mineHint: 'Reservations, codes and receipts',
     when: 'When do you need it?',
     hours_one: '{{count}} hour',
     hours_other: '{{count}} hours',

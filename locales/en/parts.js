@@ -90,7 +90,6 @@ export default {
   },
   orders: {
     mine: 'My orders',
-    mineHint: 'Spare parts',
     title: 'Orders',
     number: 'Order {{number}}',
     one: 'Order',

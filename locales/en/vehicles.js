@@ -14,6 +14,7 @@ export default {
     noMatchHelp: 'Try fewer letters of the plate.',
     showAll: 'Show all {{count}} vehicles',
     showFewer: 'Show only the most urgent',
+    openEmergency: 'Your emergency request is open',
     bookService: 'Book service',
     emergency: 'Get emergency help',
   },

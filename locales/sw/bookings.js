@@ -1,7 +1,6 @@
 export default {
   bookings: {
     title: 'Miadi ya gereji',
-    hint: 'Fuatilia kazi, kubali makadirio ya bei',
     one: 'Miadi',
     active: 'Miadi inayoendelea',
     none: 'Hakuna miadi inayoendelea',
@@ -69,7 +68,7 @@ export default {
     workDone: 'Kazi iliyofanyika',
     odometer: 'Kilomita',
     bill: 'Gharama',
-    seeRecord: 'Ona rekodi ya huduma',
+    seeRecord: 'Ona rekodi ya sevisi',
     quote: {
       all: 'Makadirio ya bei',
       waiting: 'Jibu makadirio',

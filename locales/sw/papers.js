@@ -65,7 +65,7 @@ export default {
       missing: 'Hujaweka: {{names}}',
     },
     type: 'Aina',
-    preset: 'Ipi',
+    preset: 'Ni ipi hasa?',
     title: 'Jina la hati',
     pages: 'Picha au PDF',
     pagesHelp: 'Weka upande wa mbele, kisha wa nyuma. PDF isizidi MB 10.',

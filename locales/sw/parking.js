@@ -3,7 +3,6 @@ export default {
     find: 'Tafuta maegesho',
     findHint: 'Weka nafasi karibu nawe',
     mine: 'Maegesho yangu',
-    mineHint: 'Nafasi ulizoweka, misimbo na risiti',
     when: 'Unahitaji lini?',
     hours_one: 'kwa saa {{count}}',
     hours_other: 'kwa saa {{count}}',

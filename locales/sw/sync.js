@@ -40,9 +40,9 @@ export default {
         delete: 'Ukurasa umefutwa',
       },
       'service-records': {
-        create: 'Rekodi mpya ya matengenezo',
-        update: 'Rekodi ya matengenezo imebadilishwa',
-        delete: 'Rekodi ya matengenezo imefutwa',
+        create: 'Rekodi mpya ya sevisi',
+        update: 'Rekodi ya sevisi imebadilishwa',
+        delete: 'Rekodi ya sevisi imefutwa',
       },
       receipts: {
         create: 'Risiti mpya',

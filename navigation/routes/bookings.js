@@ -13,7 +13,7 @@ export const bookingsRoutes = [
     name: 'Bookings',
     path: 'bookings',
     load: () => import('../../screens/owner/BookingsScreen'),
-    activity: { label: 'bookings.title', hint: 'bookings.hint', icon: 'construct-outline' },
+    activity: { label: 'bookings.title', icon: 'construct-outline' },
   },
   {
     name: 'Booking',

@@ -14,7 +14,7 @@ export const parkingRoutes = [
     name: 'MyReservations',
     path: 'reservations',
     load: () => import('../../screens/owner/MyReservationsScreen'),
-    activity: { label: 'parking.mine', hint: 'parking.mineHint', icon: 'car-outline' },
+    activity: { label: 'parking.mine', icon: 'car-outline' },
   },
   {
     name: 'Reservation',

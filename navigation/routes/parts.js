@@ -15,7 +15,7 @@ export const partsRoutes = [
     name: 'MyOrders',
     path: 'orders',
     load: () => import('../../screens/owner/MyOrdersScreen'),
-    activity: { label: 'orders.mine', hint: 'orders.mineHint', icon: 'cube-outline' },
+    activity: { label: 'orders.mine', icon: 'cube-outline' },
   },
   { name: 'Order', path: 'orders/:id', load: () => import('../../screens/owner/OrderScreen') },
   {

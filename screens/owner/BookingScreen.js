@@ -6,8 +6,7 @@ import { BookingFacts } from '../../components/owner/bookings/BookingFacts';
 import { FinishedWork } from '../../components/owner/bookings/FinishedWork';
 import { QuoteQuestion } from '../../components/owner/bookings/QuoteQuestion';
 import { WhatNext } from '../../components/owner/bookings/WhatNext';
-import { RateButton } from '../../components/providers/RateButton';
-import { ReviewPrompt } from '../../components/providers/ReviewPrompt';
+import { AskForReview } from '../../components/providers/AskForReview';
 import { CallButton } from '../../components/ui/CallButton';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
@@ -32,10 +31,7 @@ function Booking({ booking }) {
       {!booking.endedAt && <WhatNext booking={booking} />}
       {isCompleted && <FinishedWork booking={booking} />}
       {isCompleted && !booking.ownBusiness && (
-        <>
-          <RateButton {...subject} />
-          <ReviewPrompt {...subject} subtitle={summary.filter(Boolean).join(' · ')} />
-        </>
+        <AskForReview {...subject} subtitle={summary.filter(Boolean).join(' · ')} />
       )}
       <BookingFacts booking={booking} />
       {settledQuotes.length > 0 && <SectionTitle>{t('bookings.quote.all')}</SectionTitle>}

@@ -10,6 +10,7 @@ export default function MyHiresScreen({ navigation }) {
   return (
     <Screen title={t('hires.mine')} scroll={false}>
       <JobList
+        keepOffline
         kind={HIRES}
         as="owner"
         renderJob={(hire) => <HireCard hire={hire} />}

@@ -9,6 +9,7 @@ export default function MyOrdersScreen({ navigation }) {
   return (
     <Screen title={t('orders.mine')} scroll={false}>
       <JobList
+        keepOffline
         kind={ORDERS}
         as="owner"
         renderJob={(order) => <OrderCard order={order} />}

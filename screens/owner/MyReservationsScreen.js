@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { JobList } from '../../components/jobs/JobList';
-import { ReservationCard } from '../../components/parking/ReservationCard';
+import { MyReservationCard } from '../../components/owner/parking/MyReservationCard';
 import { Screen } from '../../components/ui/Screen';
 import { RESERVATIONS } from '../../constants/reservations';
 
@@ -12,13 +12,7 @@ export default function MyReservationsScreen({ navigation }) {
         keepOffline
         kind={RESERVATIONS}
         as="owner"
-        renderJob={(reservation) => (
-          <ReservationCard
-            reservation={reservation}
-            title={reservation.provider.businessName ?? t('jobs.formerProvider')}
-            onPress={() => navigation.navigate('Reservation', { id: reservation.id })}
-          />
-        )}
+        renderJob={(reservation) => <MyReservationCard reservation={reservation} />}
         empty={{
           icon: 'car-outline',
           title: t('parking.none'),

@@ -10,7 +10,7 @@ import { useJob } from '../../hooks/jobs/useJobs';
 /** For the buyer and the supplier alike. */
 export default function OrderScreen({ route }) {
   const { t } = useTranslation();
-  const query = useJob(ORDERS, route.params.id);
+  const query = useJob(ORDERS, route.params.id, { keepOffline: true });
   const order = query.data;
   return (
     <Screen

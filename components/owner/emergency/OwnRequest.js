@@ -8,7 +8,7 @@ import { Distance, isAtLandmark } from '../../emergency/Distance';
 import { SharingNotice } from '../../emergency/SharingNotice';
 import { JobSteps } from '../../jobs/JobSteps';
 import { MoveButtons } from '../../jobs/MoveButtons';
-import { RateButton } from '../../providers/RateButton';
+import { AskForReview } from '../../providers/AskForReview';
 import { Rating } from '../../providers/Rating';
 import { CallButton } from '../../ui/CallButton';
 import { Card } from '../../ui/Card';
@@ -55,7 +55,11 @@ function Responder({ request }) {
       )}
       <CallButton variant="accent" phone={provider.phone} label={t('emergency.callResponder')} />
       {request.status === 'resolved' && (
-        <RateButton subjectType="emergency" subjectId={request.id} />
+        <AskForReview
+          subjectType="emergency"
+          subjectId={request.id}
+          subtitle={provider.businessName}
+        />
       )}
     </Card>
   );

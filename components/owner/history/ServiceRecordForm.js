@@ -11,12 +11,12 @@ import { FileField } from '../../ui/FileField';
 import { Form } from '../../ui/Form';
 import { MoneyField } from '../../ui/MoneyField';
 import { NumberField } from '../../ui/NumberField';
+import { Plate } from '../../ui/Plate';
 import { Screen } from '../../ui/Screen';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { TextField } from '../../ui/TextField';
 import { ConfirmationWarning } from './ConfirmationWarning';
 import { GarageField } from './GarageField';
-import { vehicleLine } from './vehicleLine';
 
 export function ServiceRecordForm({ vehicle, record, receipts }) {
   const { t } = useTranslation();
@@ -43,8 +43,7 @@ export function ServiceRecordForm({ vehicle, record, receipts }) {
   return (
     <Screen
       title={record ? t('history.form.edit') : t('history.add')}
-      subtitle={vehicleLine(vehicle)}
-      backIcon="close"
+      right={<Plate plate={vehicle.plate} />}
       footer={<SubmitButton form={form} />}
     >
       <Form form={form}>

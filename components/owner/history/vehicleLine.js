@@ -1,3 +1,3 @@
 import { formatPlate } from '../../../domain/plate.js';
 
-export const vehicleLine = ({ make, model, plate }) => `${make} ${model} · ${formatPlate(plate)}`;
+export const vehicleLine = ({ make, model, plate }) => `${formatPlate(plate)} · ${make} ${model}`;

@@ -23,7 +23,7 @@ import { Touchable } from '../../ui/Touchable';
 function Photo({ part }) {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
-  const thumbnail = <PartThumbnail part={part} size={112} />;
+  const thumbnail = <PartThumbnail part={part} size={88} />;
   if (!part.photoUrl) return thumbnail;
   const files = [{ fileUrl: part.photoUrl }];
   return (
@@ -49,7 +49,7 @@ export function PartFacts({ part }) {
         <Row gap="md">
           <Photo part={part} />
           <Column grow gap="sm">
-            <Text variant="title">{format.money(part.priceTzs)}</Text>
+            <Text variant="heading">{format.money(part.priceTzs)}</Text>
             <StockPill stock={part.stock} />
           </Column>
         </Row>

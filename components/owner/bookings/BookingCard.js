@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { serviceLabel } from '../../../domain/garages/services.js';
+import { BOOKING } from '../../../hooks/bookings/bookingKind';
+import { useFormat } from '../../../hooks/useFormat';
+import { JobCard } from '../../jobs/JobCard';
+import { BookingPill } from './BookingPill';
+
+export function BookingCard({ booking }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  return (
+    <JobCard
+      job={booking}
+      pill={<BookingPill booking={booking} />}
+      title={serviceLabel(booking.serviceName, t)}
+      lines={[
+        booking.provider.businessName ?? t('jobs.formerProvider'),
+        format.dateTime(booking.slotStart),
+        format.money(booking.costTzs),
+      ]}
+      onPress={() => navigation.navigate('Booking', { id: booking.id })}
+    />
+  );
+}
