@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { serviceLabel } from '../../../domain/garages/services.js';
-import { BOOKING } from '../../../hooks/bookings/bookingKind';
 import { useFormat } from '../../../hooks/useFormat';
 import { JobCard } from '../../jobs/JobCard';
 import { BookingPill } from './BookingPill';
