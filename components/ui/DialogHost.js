@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../context/dialogs';
+import { useModalTurn } from '../../hooks/useModalTurn';
 import { BottomModal } from './BottomModal';
 import { Button } from './Button';
 import { Input } from './Input';
@@ -14,6 +15,7 @@ function Dialog({ question }) {
   const [missing, setMissing] = useState(false);
   // The answer is given once the dialog has slid away, so that the next sheet can open on iOS.
   const [reply, setReply] = useState(null);
+  const hasTurn = useModalTurn(true);
   const dismiss = () => setReply({ give: question.dismiss });
 
   function agree() {
@@ -23,7 +25,7 @@ function Dialog({ question }) {
 
   return (
     <BottomModal
-      visible={!reply}
+      visible={hasTurn && !reply}
       title={title}
       onClose={text ? undefined : dismiss}
       onHidden={() => reply.give()}

@@ -1,4 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { confirm } from '../../../context/dialogs';
 import { openLink } from '../../../utils/links';
 import { renderApp, server } from '../support/app';
 import { press, type } from '../support/user';
@@ -49,4 +51,23 @@ test('a garage accepts a request, starts the work and completes it', async () =>
   expect((await owner.must('GET', '/service-records')).items).toMatchObject([
     { costTzs: 95_000, odometerKm: 128_500, garageId: garage.id },
   ]);
+});
+
+test('a quote that comes while a dialog is open loses neither', async () => {
+  const { createBookingWorld } = await importServer('features/bookings/samples.js');
+  const { owner, operator, book } = await createBookingWorld(server);
+  const { id } = await book({}, 'accepted', 'in_progress');
+  await renderApp({ account: owner, path: `/bookings/${id}` });
+  await screen.findByText('The garage is working on your vehicle.');
+  await act(async () => void confirm({ title: 'Sample question' }));
+  await screen.findByText('Sample question');
+
+  const items = [{ description: 'Oil and filter', amountTzs: 95_000 }];
+  await operator.create(`/bookings/${id}/quotes`, { items });
+  await screen.findAllByText('TSh 95,000', { includeHiddenElements: true });
+  const isWaiting =
+    screen.queryByText('Approve this quote?', { includeHiddenElements: true }) === null;
+  expect(isWaiting).toBe(Platform.OS === 'ios');
+  await press('Confirm');
+  expect(await screen.findByText('Approve this quote?')).toBeOnTheScreen();
 });
