@@ -4,7 +4,8 @@ import { useServerList } from './useServerQuery';
 const refreshOn = ['invitation.updated'];
 const invalidates = ['/invitations'];
 
-export const useReceivedInvitations = () => useServerList('/invitations', { refreshOn });
+export const useReceivedInvitations = (options) =>
+  useServerList('/invitations', { refreshOn, ...options });
 
 /** `subject` is `{ kind, subjectId }`. */
 export const useSentInvitations = (subject) =>

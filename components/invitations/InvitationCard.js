@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { confirm, toast } from '../../context/dialogs';
 import { noticeText } from '../../domain/noticeText.js';
@@ -11,6 +12,7 @@ import { Row } from '../ui/Row';
 export function InvitationCard({ invitation: { id, kind, params, expiresAt } }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const navigation = useNavigation();
   const answer = useAnswerInvitation();
   const offer = noticeText(
     { type: 'invited', params: { ...params, context: kind } },
@@ -21,6 +23,7 @@ export function InvitationCard({ invitation: { id, kind, params, expiresAt } }) 
   async function accept() {
     await answer({ id, status: 'accepted' });
     toast(t(`invitations.accepted.${kind}`));
+    if (kind === 'vehicle') navigation.popToTop();
   }
 
   async function decline() {

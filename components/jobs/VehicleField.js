@@ -1,9 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { formatPlate } from '../../domain/plate.js';
 import { useSharedVehicles, useVehicleRecords } from '../../hooks/useVehicleRecords';
-import { NoVehicles } from '../owner/home/NoVehicles';
+import { Button } from '../ui/Button';
 import { ChoiceField } from '../ui/ChoiceField';
+import { FieldFrame } from '../ui/FieldFrame';
+import { useField } from '../ui/Form';
 import { longChoices } from '../ui/longChoices';
+
+function AddVehicle({ label }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { error } = useField('vehicleId');
+  return (
+    <FieldFrame label={label} hint={t('jobs.needsOwnVehicle')} error={error}>
+      <Button
+        variant="dark"
+        icon="add"
+        label={t('vehicles.add')}
+        onPress={() => navigation.navigate('VehicleForm', { after: 'back' })}
+      />
+    </FieldFrame>
+  );
+}
 
 /**
  * The form's `vehicleId`, among my own vehicles. `wantedId`, or else an only vehicle, is chosen; with
@@ -25,6 +45,6 @@ export function VehicleField({ form: { resetField }, label, wantedId }) {
     if (defaultId) resetField('vehicleId', { defaultValue: defaultId });
   }, [defaultId, resetField]);
 
-  if (options.length === 0) return <NoVehicles />;
+  if (options.length === 0) return <AddVehicle label={label} />;
   return <ChoiceField name="vehicleId" label={label} {...longChoices(options, wantedId)} />;
 }

@@ -6,7 +6,7 @@ export default {
     add: 'Add service',
     empty: 'No services yet',
     emptyHelp: 'Note each oil change and repair, and you will be reminded when the next is due.',
-    needsVehicle: 'Add a vehicle on Home, then note its services here.',
+    needsVehicle: 'Add a vehicle of your own, then note its services here.',
     ownerOnly: 'Only the owner sees the history of this vehicle.',
     noMatch: 'No service matches',
     search: 'Search the history',

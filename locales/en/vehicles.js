@@ -15,6 +15,7 @@ export default {
     showAll: 'Show all {{count}} vehicles',
     showFewer: 'Show only the most urgent',
     openEmergency: 'Your emergency request is open',
+    invited: 'An invitation is waiting for you',
     bookService: 'Book service',
     emergency: 'Get emergency help',
   },

@@ -15,6 +15,7 @@ export default {
     showAll: 'Onyesha magari yote {{count}}',
     showFewer: 'Onyesha machache',
     openEmergency: 'Ombi lako la dharura linaendelea',
+    invited: 'Una mwaliko unaosubiri jibu',
     bookService: 'Panga sevisi',
     emergency: 'Omba msaada wa dharura',
   },

@@ -35,9 +35,9 @@ export default function DocumentDetailScreen({ navigation, route }) {
 
   return (
     <Screen
-      eyebrow={`${vehicle.make} ${vehicle.model}`}
+      subtitle={`${vehicle.make} ${vehicle.model}`}
       title={name}
-      headerExtra={<Plate plate={vehicle.plate} />}
+      right={<Plate plate={vehicle.plate} />}
       actions={[isOwner && { icon: 'create-outline', label: t('papers.edit'), onPress: edit }]}
       footer={isOwner && series.latest.expiryDate && <RenewButton series={series} />}
     >

@@ -3,10 +3,11 @@ import { RecordNotHere } from '../../components/owner/vehicles/RecordNotHere';
 import { VehicleForm } from '../../components/owner/vehicles/VehicleForm';
 import { useVehicleStanding } from '../../hooks/owner/usePapers';
 
-export default function VehicleFormScreen({ route }) {
+export default function VehicleFormScreen({ navigation, route }) {
   const { t } = useTranslation();
   const vehicleId = route.params?.vehicleId;
   const standing = useVehicleStanding(vehicleId);
   if (vehicleId && !standing?.isOwner) return <RecordNotHere title={t('vehicles.gone')} />;
-  return <VehicleForm key={vehicleId} vehicle={standing?.vehicle} />;
+  const onSaved = route.params?.after === 'back' ? navigation.goBack : undefined;
+  return <VehicleForm key={vehicleId} vehicle={standing?.vehicle} onSaved={onSaved} />;
 }

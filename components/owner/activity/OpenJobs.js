@@ -5,27 +5,27 @@ import { EmergencyCard } from '../../emergency/EmergencyCard';
 import { HireCard } from '../../hires/HireCard';
 import { OrderCard } from '../../parts/OrderCard';
 import { Loading } from '../../ui/Loading';
+import { Notice } from '../../ui/Notice';
 import { StaleNotice } from '../../ui/QueryState';
 import { SectionTitle } from '../../ui/SectionTitle';
-import { Text } from '../../ui/Text';
 import { BookingCard } from '../bookings/BookingCard';
 import { MyReservationCard } from '../parking/MyReservationCard';
 
 // The rest are in each kind's own list.
 const FEW_OF_A_KIND = 3;
 
-const CARDS = {
-  emergencies: (request) => <EmergencyCard request={request} as="owner" />,
-  bookings: (booking) => <BookingCard booking={booking} />,
-  reservations: (reservation) => <MyReservationCard reservation={reservation} />,
-  hires: (hire) => <HireCard hire={hire} />,
-  orders: (order) => <OrderCard order={order} />,
-};
+const KINDS = [
+  ['emergencies', 'providers.role.responder', (job) => <EmergencyCard request={job} as="owner" />],
+  ['bookings', 'providers.role.garage', (job) => <BookingCard booking={job} />],
+  ['reservations', 'providers.role.yard', (job) => <MyReservationCard reservation={job} />],
+  ['hires', 'providers.role.driver', (job) => <HireCard hire={job} />],
+  ['orders', 'parts.shop', (job) => <OrderCard order={job} />],
+];
 
 function NoneShown({ queries }) {
   const { t } = useTranslation();
   const unknown = queries.filter(({ data }) => data === undefined);
-  if (unknown.length === 0) return <Text color="secondary">{t('jobs.noneOpen')}</Text>;
+  if (unknown.length === 0) return <Notice tone="neutral" message={t('jobs.noneOpen')} />;
   return unknown.some(({ error }) => !error) ? <Loading /> : null;
 }
 
@@ -34,16 +34,19 @@ export function OpenJobs() {
   const { t } = useTranslation();
   const open = useOpenJobs();
   const queries = Object.values(open);
-  const cards = Object.entries(CARDS).flatMap(([kind, card]) =>
-    open[kind].items
-      .slice(0, FEW_OF_A_KIND)
-      .map((job) => <Fragment key={job.id}>{card(job)}</Fragment>),
-  );
+  const shown = KINDS.filter(([kind]) => open[kind].items.length > 0);
   return (
     <>
-      <SectionTitle>{t('jobs.underWay')}</SectionTitle>
       <StaleNotice query={queries.find(({ error }) => error)} />
-      {cards.length > 0 ? cards : <NoneShown queries={queries} />}
+      {shown.length === 0 && <NoneShown queries={queries} />}
+      {shown.map(([kind, title, card]) => (
+        <Fragment key={kind}>
+          <SectionTitle>{t(title)}</SectionTitle>
+          {open[kind].items.slice(0, FEW_OF_A_KIND).map((job) => (
+            <Fragment key={job.id}>{card(job)}</Fragment>
+          ))}
+        </Fragment>
+      ))}
     </>
   );
 }

@@ -13,8 +13,10 @@ export function DriverCard({ driver, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
   const classes = t('drivers.classes', { classes: driver.licenceClasses.join(', ') });
+  // A driver's position is stored to about a kilometre, so metres would mislead.
+  const distanceKm = Math.max(1, driver.distanceKm);
   return (
-    <ProviderCard provider={{ ...driver, address: driver.area }} onPress={onPress}>
+    <ProviderCard provider={{ ...driver, address: driver.area, distanceKm }} onPress={onPress}>
       <Divider dashed />
       <Row between wrap>
         <Text variant="caption">{`${experienceOf(driver, t)} · ${classes}`}</Text>

@@ -28,7 +28,9 @@ export function Timeline({ vehicleId }) {
     if (records.length > 0) return { icon: 'search-outline', title: t('history.noMatch') };
     const state = { icon: 'construct-outline', title: t('history.empty') };
     if (vehicles.size === 0) {
-      return { ...state, message: vehicleId ? t('history.ownerOnly') : t('history.needsVehicle') };
+      if (vehicleId) return { ...state, message: t('history.ownerOnly') };
+      const action = { icon: 'add', label: t('vehicles.add'), onPress: open('VehicleForm') };
+      return { ...state, message: t('history.needsVehicle'), action };
     }
     const importing = (
       <Button variant="link" label={t('history.import.title')} onPress={open('HistoryImport')} />

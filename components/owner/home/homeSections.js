@@ -2,8 +2,9 @@ import { ActiveBookings } from '../bookings/ActiveBookings';
 import { UpcomingReminders } from '../reminders/UpcomingReminders';
 import { SyncBanner } from '../sync/SyncBanner';
 import { OpenEmergency } from './OpenEmergency';
+import { WaitingInvitation } from './WaitingInvitation';
 
 // Home's sections, above and below the vehicles. Each takes no props, draws nothing when it has
 // nothing to say, and is part of the first download.
-export const sectionsAbove = [OpenEmergency, SyncBanner];
+export const sectionsAbove = [OpenEmergency, WaitingInvitation, SyncBanner];
 export const sectionsBelow = [UpcomingReminders, ActiveBookings];

@@ -8,15 +8,31 @@ import { Pill } from '../../ui/Pill';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 
+// By the first part of a notice's link.
+const ICONS = {
+  bookings: 'construct-outline',
+  reservations: 'car-outline',
+  orders: 'cube-outline',
+  hires: 'person-outline',
+  emergencies: 'warning-outline',
+  invitations: 'mail-open-outline',
+  review: 'star-outline',
+  reviews: 'star-outline',
+};
+
+function iconOf({ type, link }) {
+  if (type.startsWith('reminder.')) return 'alarm-outline';
+  return ICONS[link?.split('/')[0]] ?? 'notifications-outline';
+}
+
 export function NoticeCard({ notice, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
   const isNew = !notice.readAt;
-  const icon = notice.type.startsWith('reminder.') ? 'alarm-outline' : 'notifications-outline';
   return (
     <Card onPress={onPress}>
       <Row gap="md" align="flex-start">
-        <IconTile icon={icon} tone={isNew ? 'accent' : 'neutral'} />
+        <IconTile icon={iconOf(notice)} tone={isNew ? 'accent' : 'neutral'} />
         <Column grow gap="xs">
           <Text variant={isNew ? 'strong' : 'body'}>{noticeText(notice, t, format.language)}</Text>
           <Row between wrap>

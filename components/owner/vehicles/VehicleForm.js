@@ -29,8 +29,8 @@ const BLANK = {
   use: 'private',
 };
 
-/** Adds a vehicle, or edits the one given. */
-export function VehicleForm({ vehicle }) {
+/** Adds a vehicle, or edits the one given. `onSaved` takes the place of opening it. */
+export function VehicleForm({ vehicle, onSaved }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const edits = useVehicleEdits();
@@ -41,7 +41,8 @@ export function VehicleForm({ vehicle }) {
     defaults: opened ?? BLANK,
     async onSubmit(values) {
       const vehicleId = await (opened ? edits.update(opened, values) : edits.add(values));
-      navigation[opened ? 'popTo' : 'replace']('VehicleDetail', { vehicleId });
+      if (onSaved) onSaved();
+      else navigation[opened ? 'popTo' : 'replace']('VehicleDetail', { vehicleId });
     },
   });
   const make = useWatch({ control: form.control, name: 'make' });
