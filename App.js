@@ -4,8 +4,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ui/ErrorBoundary';
 import { DataProvider } from './context/DataProvider';
 import { useLanguageReady } from './hooks/useLanguageReady';
+import { useRecordsRead } from './hooks/useRecordsRead';
 import { RootNavigator } from './navigation/RootNavigator';
-import { useSession } from './store/session';
 import { useAppFonts } from './utils/fonts';
 
 SplashScreen.preventAutoHideAsync();
@@ -14,13 +14,13 @@ SplashScreen.preventAutoHideAsync();
 export default function App({ realtime }) {
   const fontsReady = useAppFonts();
   const languageReady = useLanguageReady();
-  const sessionReady = useSession((session) => session.status !== 'loading');
+  const recordsRead = useRecordsRead();
 
   return (
     <SafeAreaProvider>
       <StatusBar style="light" />
       <DataProvider realtime={realtime}>
-        {fontsReady && languageReady && sessionReady && (
+        {fontsReady && languageReady && recordsRead && (
           <ErrorBoundary onError={SplashScreen.hideAsync}>
             <RootNavigator onReady={SplashScreen.hideAsync} />
           </ErrorBoundary>

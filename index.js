@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import './utils/headStart';
 import App from './App';
 import { installWebApp } from './utils/installWebApp';
 

@@ -5,6 +5,18 @@ import { Loading } from '../components/ui/Loading';
 import { Screen } from '../components/ui/Screen';
 import { useConnection } from '../store/connection';
 
+// A stored screen is there sooner than this, and a spinner would only flash.
+const SPINNER_DELAY_MS = 400;
+
+function LateSpinner() {
+  const [isLate, setIsLate] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setIsLate, SPINNER_DELAY_MS, true);
+    return () => clearTimeout(timer);
+  }, []);
+  return isLate ? <Loading /> : null;
+}
+
 function Waiting({ failed, bare, onRetry }) {
   const { t } = useTranslation();
   const content = failed ? (
@@ -15,7 +27,7 @@ function Waiting({ failed, bare, onRetry }) {
       action={{ label: t('common.retry'), onPress: onRetry }}
     />
   ) : (
-    <Loading />
+    <LateSpinner />
   );
   return bare ? content : <Screen>{content}</Screen>;
 }

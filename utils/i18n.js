@@ -1,14 +1,13 @@
-import { getLocales } from 'expo-localization';
 import { setI18n } from 'react-i18next';
 import { createTranslator } from '../locales/createTranslator.js';
-import { storage } from './storage';
-import { bundledTexts, loadTexts } from './texts';
-
-const STORAGE_KEY = 'language';
+import { languageWishes, rememberLanguage } from './languageWishes';
+import { loadTexts } from './texts';
 
 export const LANGUAGES = ['en', 'sw'];
 
-export const i18n = createTranslator(bundledTexts);
+export const firstSpoken = (wishes) => wishes.find((wish) => LANGUAGES.includes(wish)) ?? 'en';
+
+export const i18n = createTranslator({});
 setI18n(i18n);
 
 async function applyLanguage(language) {
@@ -23,14 +22,12 @@ async function applyLanguage(language) {
 
 /** Starts in the stored language, else in the first of the phone's that the app speaks. */
 export async function restoreLanguage() {
-  const stored = await storage.get(STORAGE_KEY).catch(() => null);
-  const wishes = [stored, ...getLocales().map((locale) => locale.languageCode)];
-  await applyLanguage(wishes.find((wish) => LANGUAGES.includes(wish)) ?? 'en');
+  await applyLanguage(firstSpoken(await languageWishes()));
 }
 
 export async function setLanguage(language) {
   await applyLanguage(language);
-  await storage.set(STORAGE_KEY, language);
+  await rememberLanguage(language);
 }
 
 /** The words for a thrown error, or for a stable code such as `plate_required`. */

@@ -1,6 +1,4 @@
 import en from '../locales/en/index.js';
 import sw from '../locales/sw/index.js';
 
-export const bundledTexts = { en, sw };
-
-export const loadTexts = async (language) => bundledTexts[language];
+export const loadTexts = async (language) => (language === 'sw' ? sw : en);

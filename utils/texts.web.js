@@ -4,6 +4,4 @@ const loaders = {
   sw: () => import('../locales/sw/index.js'),
 };
 
-export const bundledTexts = {};
-
 export const loadTexts = async (language) => (await loaders[language]()).default;

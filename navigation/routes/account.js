@@ -41,5 +41,5 @@ export const accountRoutes = [
     load: () => import('../../screens/account/DeleteAccountScreen'),
   },
   { name: 'Credits', path: 'credits', load: () => import('../../screens/account/CreditsScreen') },
-  { overlay: () => import('../../components/account/settings/LanguageKeeper') },
+  { overlay: () => require('../../components/account/settings/LanguageKeeper') },
 ];

@@ -35,6 +35,6 @@ export const emergencyRoutes = [
     load: () => import('../../screens/responder/ResponderJobsScreen'),
     tab: { role: 'responder', order: 2, icon: 'list-outline', label: 'emergency.jobs' },
   },
-  { overlay: () => import('../../context/EmergencyWatch') },
+  { overlay: () => require('../../context/EmergencyWatch') },
   { demoControl: () => import('../../components/emergency/ScriptedResponderSwitch') },
 ];

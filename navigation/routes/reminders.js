@@ -5,5 +5,5 @@ export const remindersRoutes = [
     path: 'reminders/:reminderId?',
     load: () => import('../../screens/owner/ReminderFormScreen'),
   },
-  { overlay: () => import('../../context/Notifiers') },
+  { overlay: () => require('../../context/Notifiers') },
 ];
