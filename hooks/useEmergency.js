@@ -1,7 +1,6 @@
+import { EMERGENCY } from '../constants/jobKinds';
 import { useJob } from './jobs/useJobs';
 import { useAccountValue } from './useAccountValue';
-
-export const EMERGENCY = { path: '/emergencies', event: 'emergency.updated', texts: 'emergency' };
 
 /** It is kept on the device, so that the other party's number is there with no network. */
 export const useEmergency = (id) =>

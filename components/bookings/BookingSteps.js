@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { BOOKING } from '../../hooks/bookings/bookingKind';
+import { BOOKING } from '../../constants/jobKinds';
 import { JobSteps } from '../jobs/JobSteps';
 
 const PATH = ['requested', 'accepted', 'in_progress', 'completed'];

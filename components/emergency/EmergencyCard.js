@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { EMERGENCY } from '../../hooks/useEmergency';
+import { EMERGENCY } from '../../constants/jobKinds';
 import { useFormat } from '../../hooks/useFormat';
 import { JobCard } from '../jobs/JobCard';
 

@@ -1,4 +1,4 @@
-import { EMERGENCY } from '../../hooks/useEmergency';
+import { EMERGENCY } from '../../constants/jobKinds';
 import { JobList } from '../jobs/JobList';
 import { EmergencyCard } from './EmergencyCard';
 

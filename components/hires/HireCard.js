@@ -1,19 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { HIRES } from '../../hooks/driver/useDrivers';
+import { HIRE } from '../../constants/jobKinds';
 import { useFormat } from '../../hooks/useFormat';
 import { JobCard } from '../jobs/JobCard';
 import { MoveButtons } from '../jobs/MoveButtons';
-
-export const isMyJob = ({ parties }) => parties.includes('provider');
-
-/** The name and phone of whoever the viewer deals with. */
-export function otherParty(hire, t) {
-  const { owner, provider } = hire;
-  return isMyJob(hire)
-    ? { name: owner.displayName ?? t('jobs.formerCustomer'), phone: owner.phone }
-    : { name: provider.businessName ?? t('jobs.formerProvider'), phone: provider.phone };
-}
+import { isProvider, otherPartyName } from '../jobs/parties';
 
 export function HireCard({ hire }) {
   const { t } = useTranslation();
@@ -23,9 +14,9 @@ export function HireCard({ hire }) {
   const isUnpaid = status === 'completed' && !payment;
   return (
     <JobCard
-      kind={HIRES}
+      kind={HIRE}
       job={hire}
-      title={otherParty(hire, t).name}
+      title={otherPartyName(hire, t)}
       lines={[
         t('hires.period', { start: format.dateTime(start), end: format.dateTime(end) }),
         pickup,
@@ -33,8 +24,8 @@ export function HireCard({ hire }) {
       ]}
       onPress={() => navigation.navigate('Hire', { id })}
     >
-      {isMyJob(hire) && status === 'requested' && (
-        <MoveButtons asksReason kind={HIRES} job={hire} />
+      {isProvider(hire) && status === 'requested' && (
+        <MoveButtons asksReason kind={HIRE} job={hire} />
       )}
     </JobCard>
   );

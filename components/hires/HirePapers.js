@@ -1,25 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { HIRE } from '../../constants/jobKinds';
 import { showError } from '../../context/dialogs';
-import { HIRES } from '../../hooks/driver/useDrivers';
 import { useMoveJob } from '../../hooks/jobs/useJobs';
 import { useVehicleRecord } from '../../hooks/useVehicleRecords';
+import { isProvider } from '../jobs/parties';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { SwitchRow } from '../ui/SwitchRow';
-import { isMyJob } from './HireCard';
 
 /** The owner's switch for the papers of an open hire, or the driver's way to them. */
 export function HirePapers({ hire }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const change = useMoveJob(HIRES);
+  const change = useMoveJob(HIRE);
   const { id, vehicleId, sharePapers, endedAt } = hire;
   const isOnDevice = Boolean(useVehicleRecord(vehicleId));
   if (endedAt) return null;
 
-  if (!isMyJob(hire)) {
+  if (!isProvider(hire)) {
     return (
       <Card>
         <SwitchRow

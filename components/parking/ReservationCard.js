@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { RESERVATIONS } from '../../constants/reservations';
+import { RESERVATION } from '../../constants/jobKinds';
 import { isOverstaying } from '../../domain/parking/reservations.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
@@ -17,6 +17,6 @@ export function ReservationCard({ reservation, title, onPress }) {
     payment && `${t('parking.paid')}: ${format.money(payment.amountTzs)}`,
   ];
   return (
-    <JobCard kind={RESERVATIONS} job={reservation} title={title} lines={lines} onPress={onPress} />
+    <JobCard kind={RESERVATION} job={reservation} title={title} lines={lines} onPress={onPress} />
   );
 }

@@ -1,20 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ORDERS } from '../../constants/orders';
+import { ORDER } from '../../constants/jobKinds';
 import { holdsStock } from '../../domain/parts/orders.js';
 import { useRecordPayment } from '../../hooks/providers/useRecordPayment';
 import { useFormat } from '../../hooks/useFormat';
 import { MoveButtons } from '../jobs/MoveButtons';
+import { isProvider } from '../jobs/parties';
 import { PaymentSheet } from '../providers/PaymentSheet';
 import { Button } from '../ui/Button';
-import { isSupplierOf } from './orderWords';
 
 export function OrderActions({ order }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const record = useRecordPayment([ORDERS.path]);
+  const record = useRecordPayment([ORDER.path]);
   const [isPaying, setPaying] = useState(false);
-  const isSupplier = isSupplierOf(order);
+  const isSupplier = isProvider(order);
   const total = format.money(order.totalTzs);
   return (
     <>
@@ -22,7 +22,7 @@ export function OrderActions({ order }) {
         <Button variant="dark" label={t('payments.record')} onPress={() => setPaying(true)} />
       ) : null}
       <MoveButtons
-        kind={ORDERS}
+        kind={ORDER}
         job={order}
         asksReason={isSupplier}
         warning={order.payment ? t('orders.cancelPaid', { total }) : undefined}

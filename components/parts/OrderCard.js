@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ORDERS } from '../../constants/orders';
+import { ORDER } from '../../constants/jobKinds';
 import { holdsStock } from '../../domain/parts/orders.js';
 import { useFormat } from '../../hooks/useFormat';
 import { JobCard } from '../jobs/JobCard';
-import { itemsText, orderTitle, otherPartyOf } from './orderWords';
+import { otherPartyName } from '../jobs/parties';
+import { itemsText, orderTitle } from './orderWords';
 
 export function OrderCard({ order }) {
   const { t } = useTranslation();
@@ -18,11 +19,11 @@ export function OrderCard({ order }) {
   ];
   return (
     <JobCard
-      kind={ORDERS}
+      kind={ORDER}
       job={order}
       title={itemsText(order, t)}
       lines={[
-        otherPartyOf(order, t),
+        otherPartyName(order, t),
         terms.filter(Boolean).join(' · '),
         `${orderTitle(order, t)} · ${format.date(order.createdAt)}`,
       ]}

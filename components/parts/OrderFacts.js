@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { ORDERS } from '../../constants/orders';
+import { ORDER } from '../../constants/jobKinds';
 import { ORDER_STEPS } from '../../domain/parts/orders.js';
 import { useFormat } from '../../hooks/useFormat';
 import { JobSteps } from '../jobs/JobSteps';
+import { isProvider } from '../jobs/parties';
 import { CallButton } from '../ui/CallButton';
 import { Card } from '../ui/Card';
 import { DetailRow } from '../ui/DetailRow';
 import { Divider } from '../ui/Divider';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
-import { isSupplierOf, lineText } from './orderWords';
+import { lineText } from './orderWords';
 
 function PaymentRow({ order: { payment, status } }) {
   const { t } = useTranslation();
@@ -31,12 +32,12 @@ export function OrderFacts({ order }) {
   const format = useFormat();
   const total = format.money(order.totalTzs);
   const isDelivery = order.delivery === 'delivery';
-  const call = isSupplierOf(order)
+  const call = isProvider(order)
     ? { label: t('orders.callCustomer'), phone: order.phone ?? order.owner.phone }
     : { label: t('orders.callSupplier'), phone: order.provider.phone };
   return (
     <>
-      <JobSteps kind={ORDERS} job={order} path={ORDER_STEPS} />
+      <JobSteps kind={ORDER} job={order} path={ORDER_STEPS} />
       {order.payment && order.status === 'cancelled' ? (
         <Notice tone="warning" message={t('orders.refund', { total })} />
       ) : null}

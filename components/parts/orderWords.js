@@ -8,10 +8,3 @@ export function itemsText({ items }, t) {
   const first = lineText(items[0], t);
   return items.length > 1 ? t('orders.andMore', { first, others: items.length - 1 }) : first;
 }
-
-export const isSupplierOf = (order) => order.parties.includes('provider');
-
-export const otherPartyOf = (order, t) =>
-  isSupplierOf(order)
-    ? (order.owner.displayName ?? t('jobs.formerCustomer'))
-    : (order.provider.businessName ?? t('jobs.formerProvider'));

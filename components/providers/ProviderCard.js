@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { PROVIDER_ICONS } from '../../constants/providerIcons';
+import { ROLE_ICONS } from '../../constants/roles';
 import { formatDistance } from '../../domain/geo.js';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -17,7 +17,7 @@ export function ProviderCard({ provider, pills, rated = true, onPress, children 
   const { role, businessName, address, distanceKm } = provider;
   return (
     <Card {...(onPress && { onPress })}>
-      <ListRow icon={PROVIDER_ICONS[role]} title={businessName} subtitle={address} />
+      <ListRow icon={ROLE_ICONS[role]} title={businessName} subtitle={address} />
       <Row wrap>
         {distanceKm === undefined ? null : (
           <Pill icon="navigate-outline" label={formatDistance(distanceKm)} />

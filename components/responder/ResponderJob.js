@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { EMERGENCY } from '../../constants/jobKinds';
 import { confirm } from '../../context/dialogs';
 import { RESPONDER_STEPS } from '../../domain/emergencies/emergency.js';
 import { useMoveJob } from '../../hooks/jobs/useJobs';
-import { EMERGENCY } from '../../hooks/useEmergency';
 import { Distance, isAtLandmark } from '../emergency/Distance';
 import { JobSteps } from '../jobs/JobSteps';
 import { MoveButtons } from '../jobs/MoveButtons';
+import { customerName } from '../jobs/parties';
 import { PinMap } from '../places/PinMap';
 import { Button } from '../ui/Button';
 import { CallButton } from '../ui/CallButton';
@@ -20,7 +21,7 @@ export function ResponderJob({ request, onDropped }) {
   const { t } = useTranslation();
   const move = useMoveJob(EMERGENCY);
   const { id, owner, plate, endedAt, ownerPosition, responderPosition } = request;
-  const name = owner.displayName ?? t('jobs.formerCustomer');
+  const name = customerName(owner, t);
   const isRough = isAtLandmark(request);
   const spot = isRough ? null : ownerPosition;
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ORDERS } from '../../constants/orders';
+import { ORDER } from '../../constants/jobKinds';
 import { usePartSearch } from '../../hooks/owner/useParts';
 import { PartCard } from '../parts/PartCard';
 import { Button } from '../ui/Button';
@@ -9,7 +9,7 @@ import { QueryList } from '../ui/QueryList';
 import { Screen } from '../ui/Screen';
 import { SearchBox } from '../ui/SearchBox';
 
-const LIVE = { refreshOn: ['part.updated', ORDERS.event] };
+const LIVE = { refreshOn: ['part.updated', ORDER.event] };
 
 export function PartsOnOffer({ supplier }) {
   const { t } = useTranslation();

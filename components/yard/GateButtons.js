@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RESERVATIONS } from '../../constants/reservations';
+import { RESERVATION } from '../../constants/jobKinds';
 import { toast } from '../../context/dialogs';
 import { useMoveJob } from '../../hooks/jobs/useJobs';
 import { useFormat } from '../../hooks/useFormat';
@@ -12,7 +12,7 @@ import { DetailRow } from '../ui/DetailRow';
 export function GateButtons({ reservation, refresh }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const move = useMoveJob(RESERVATIONS);
+  const move = useMoveJob(RESERVATION);
   const [paying, setPaying] = useState(false);
   const { id, plate, hourlyRateTzs, charge } = reservation;
   const { hours, amountTzs } = charge ?? {};
@@ -29,7 +29,7 @@ export function GateButtons({ reservation, refresh }) {
   };
   return (
     <>
-      <MoveButtons asksReason kind={RESERVATIONS} job={reservation} handlers={handlers} />
+      <MoveButtons asksReason kind={RESERVATION} job={reservation} handlers={handlers} />
       <PaymentSheet
         visible={paying}
         onClose={() => setPaying(false)}

@@ -1,7 +1,8 @@
+import { HIRE } from '../../constants/jobKinds';
 import { useServerCreate, useServerMutation } from '../useServerMutation';
 import { useServerList, useServerQuery } from '../useServerQuery';
 
-export const HIRES = { path: '/hires', event: 'hire.updated', texts: 'hires' };
+export { HIRE as HIRES };
 
 export const useDriversNear = (position) =>
   useServerList('/drivers', { params: position, enabled: Boolean(position) });
@@ -16,4 +17,4 @@ export const usePublishDriver = (id) =>
 
 // A refused price brings the driver's new rate to the form.
 export const useRequestHire = () =>
-  useServerCreate(HIRES.path, { invalidates: [HIRES.path, '/drivers'] }).mutateAsync;
+  useServerCreate(HIRE.path, { invalidates: [HIRE.path, '/drivers'] }).mutateAsync;

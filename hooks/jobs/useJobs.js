@@ -1,5 +1,4 @@
-// A `kind` of job is `{ path: '/bookings', event: 'booking.updated', texts: 'bookings' }`. Under
-// `texts`, the locales hold `status.<status>` and, for MoveButtons, `move.<status>`.
+// A `kind` is one of constants/jobKinds.js.
 import { useServerMutation } from '../useServerMutation';
 import { useServerList, useServerQuery } from '../useServerQuery';
 

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { EMERGENCY } from '../../constants/jobKinds';
 import { useAccountId } from '../../store/session';
 import { currentPosition } from '../../utils/location';
 import { useJobList } from '../jobs/useJobs';
-import { EMERGENCY } from '../useEmergency';
 import { useUnsentEdits } from '../useRecordEdits';
 import { useServerCreate } from '../useServerMutation';
 import { useVehicleRecords } from '../useVehicleRecords';

@@ -1,5 +1,5 @@
+import { BOOKING } from '../../constants/jobKinds';
 import { MINUTE } from '../../domain/time.js';
-import { BOOKING } from '../bookings/bookingKind';
 import { useJobList } from '../jobs/useJobs';
 import { useServerCreate, useServerMutation } from '../useServerMutation';
 import { useServerQuery } from '../useServerQuery';

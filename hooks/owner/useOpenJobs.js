@@ -1,10 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { ORDERS } from '../../constants/orders';
-import { RESERVATIONS } from '../../constants/reservations';
-import { BOOKING } from '../bookings/bookingKind';
-import { HIRES } from '../driver/useDrivers';
+import { BOOKING, EMERGENCY, HIRE, ORDER, RESERVATION } from '../../constants/jobKinds';
 import { useJobList } from '../jobs/useJobs';
-import { EMERGENCY } from '../useEmergency';
 
 /** The owner's open jobs, as a query for each kind. A tab out of sight asks the server nothing. */
 export function useOpenJobs() {
@@ -13,8 +9,8 @@ export function useOpenJobs() {
   return {
     emergencies: useJobList(EMERGENCY, params, options),
     bookings: useJobList(BOOKING, params, options),
-    reservations: useJobList(RESERVATIONS, params, options),
-    hires: useJobList(HIRES, params, options),
-    orders: useJobList(ORDERS, params, options),
+    reservations: useJobList(RESERVATION, params, options),
+    hires: useJobList(HIRE, params, options),
+    orders: useJobList(ORDER, params, options),
   };
 }

@@ -1,5 +1,5 @@
+import { EMERGENCY } from '../../constants/jobKinds';
 import { currentPosition } from '../../utils/location';
-import { EMERGENCY } from '../useEmergency';
 import { sendRealtime } from '../useRealtimeEvent';
 import { useServerMutation } from '../useServerMutation';
 import { useServerQuery } from '../useServerQuery';

@@ -1,4 +1,4 @@
-import { RESERVATIONS } from '../../constants/reservations';
+import { RESERVATION } from '../../constants/jobKinds';
 import { useServerCreate, useServerMutation } from '../useServerMutation';
 import { useServerList, useServerQuery } from '../useServerQuery';
 
@@ -8,11 +8,11 @@ const changesSpaces = { invalidates: [SPACES, '/occupancy'] };
 
 export const useOccupancy = () => useServerQuery('/occupancy', live);
 export const useSpaces = () => useServerList(SPACES, live);
-export const useVehiclesInside = () => useServerList(`${RESERVATIONS.path}/inside`, live);
+export const useVehiclesInside = () => useServerList(`${RESERVATION.path}/inside`, live);
 
 /** `find({ code })` resolves to my yard's reservation. */
 export const useFindByCode = () =>
-  useServerMutation((params) => ({ method: 'get', path: `${RESERVATIONS.path}/by-code`, params }))
+  useServerMutation((params) => ({ method: 'get', path: `${RESERVATION.path}/by-code`, params }))
     .mutateAsync;
 
 export function useSpaceEdits() {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ProfileForm } from '../../components/account/applications/ProfileForm';
-import { FreshRecord } from '../../components/providers/FreshRecord';
+import { FreshRecord } from '../../components/ui/FreshRecord';
 import { toast } from '../../context/dialogs';
 import { PROVIDER_ROLES } from '../../domain/providers/profile.js';
 import { useMyProvider } from '../../hooks/providers/useMyProvider';

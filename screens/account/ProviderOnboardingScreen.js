@@ -5,7 +5,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
-import { PROVIDER_ICONS } from '../../constants/providerIcons';
+import { ROLE_ICONS } from '../../constants/roles';
 import { PROVIDER_ROLES, standingOf } from '../../domain/providers/profile.js';
 import { useMyProviders } from '../../hooks/providers/useMyProvider';
 
@@ -18,7 +18,7 @@ export default function ProviderOnboardingScreen({ navigation }) {
     return (
       <ListRow
         key={role}
-        icon={PROVIDER_ICONS[role]}
+        icon={ROLE_ICONS[role]}
         title={t(`providers.role.${role}`)}
         subtitle={t(`providers.roleHelp.${role}`)}
         onPress={open}

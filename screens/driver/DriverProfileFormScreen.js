@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { FreshRecord } from '../../components/providers/FreshRecord';
 import { ProviderGate } from '../../components/providers/ProviderGate';
 import { ChoiceField } from '../../components/ui/ChoiceField';
 import { Form } from '../../components/ui/Form';
+import { FreshRecord } from '../../components/ui/FreshRecord';
 import { MoneyField } from '../../components/ui/MoneyField';
 import { Screen } from '../../components/ui/Screen';
 import { SubmitButton } from '../../components/ui/SubmitButton';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { CompletionForm } from '../../components/garage/job/CompletionForm';
-import { FreshRecord } from '../../components/providers/FreshRecord';
+import { FreshRecord } from '../../components/ui/FreshRecord';
 import { useWorkshopJob } from '../../hooks/garage/useWorkshop';
 
 export default function CompletionFormScreen({ navigation, route }) {

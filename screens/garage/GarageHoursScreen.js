@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScheduleForm } from '../../components/garage/settings/ScheduleForm';
-import { FreshRecord } from '../../components/providers/FreshRecord';
 import { ProviderGate } from '../../components/providers/ProviderGate';
+import { FreshRecord } from '../../components/ui/FreshRecord';
 import { toast } from '../../context/dialogs';
 import { useGarage } from '../../hooks/owner/useGarages';
 

@@ -3,13 +3,13 @@ import { ServiceEditor } from '../../components/garage/settings/ServiceEditor';
 import { OpeningHours } from '../../components/owner/garages/OpeningHours';
 import { ProviderCard } from '../../components/providers/ProviderCard';
 import { ProviderGate } from '../../components/providers/ProviderGate';
-import { SideBySide } from '../../components/providers/SideBySide';
 import { Button } from '../../components/ui/Button';
 import { DetailRow } from '../../components/ui/DetailRow';
 import { Divider } from '../../components/ui/Divider';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { SectionTitle } from '../../components/ui/SectionTitle';
+import { SideBySide } from '../../components/ui/SideBySide';
 import { useGarage } from '../../hooks/owner/useGarages';
 import { useFormat } from '../../hooks/useFormat';
 

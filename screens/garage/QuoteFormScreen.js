@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { QuoteForm } from '../../components/garage/job/QuoteForm';
-import { FreshRecord } from '../../components/providers/FreshRecord';
+import { FreshRecord } from '../../components/ui/FreshRecord';
 import { useWorkshopJob } from '../../hooks/garage/useWorkshop';
 
 export default function QuoteFormScreen({ navigation, route }) {

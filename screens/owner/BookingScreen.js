@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { BookingSteps } from '../../components/bookings/BookingSteps';
 import { QuoteCard } from '../../components/bookings/QuoteCard';
+import { providerName } from '../../components/jobs/parties';
 import { BookingActions } from '../../components/owner/bookings/BookingActions';
 import { BookingFacts } from '../../components/owner/bookings/BookingFacts';
 import { FinishedWork } from '../../components/owner/bookings/FinishedWork';
@@ -11,8 +12,8 @@ import { CallButton } from '../../components/ui/CallButton';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { SectionTitle } from '../../components/ui/SectionTitle';
+import { BOOKING } from '../../constants/jobKinds';
 import { serviceLabel } from '../../domain/garages/services.js';
-import { BOOKING } from '../../hooks/bookings/bookingKind';
 import { useJob } from '../../hooks/jobs/useJobs';
 import { useFormat } from '../../hooks/useFormat';
 
@@ -50,7 +51,7 @@ export default function BookingScreen({ route }) {
   return (
     <Screen
       title={booking ? serviceLabel(booking.serviceName, t) : t('bookings.one')}
-      subtitle={booking && (booking.provider.businessName ?? t('jobs.formerProvider'))}
+      subtitle={booking && providerName(booking.provider, t)}
       actions={[<CallButton key="call" iconOnly phone={booking?.provider.phone} />]}
     >
       <QueryState query={query}>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { JobList } from '../../components/jobs/JobList';
 import { BookingCard } from '../../components/owner/bookings/BookingCard';
 import { Screen } from '../../components/ui/Screen';
-import { BOOKING } from '../../hooks/bookings/bookingKind';
+import { BOOKING } from '../../constants/jobKinds';
 
 export default function BookingsScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { HireAftermath, HireMoves } from '../../components/hires/HireActions';
-import { otherParty } from '../../components/hires/HireCard';
 import { HirePapers } from '../../components/hires/HirePapers';
 import { HirePrice } from '../../components/hires/HirePrice';
 import { JobSteps } from '../../components/jobs/JobSteps';
+import { isProvider, otherPartyName } from '../../components/jobs/parties';
 import { CallButton } from '../../components/ui/CallButton';
 import { Card } from '../../components/ui/Card';
 import { DetailRow } from '../../components/ui/DetailRow';
@@ -12,7 +12,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Plate } from '../../components/ui/Plate';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
-import { HIRES } from '../../hooks/driver/useDrivers';
+import { HIRE } from '../../constants/jobKinds';
 import { useJob } from '../../hooks/jobs/useJobs';
 import { useFormat } from '../../hooks/useFormat';
 
@@ -25,9 +25,9 @@ function Details({ hire }) {
   const hasLapsed = steps.at(-1).by === 'system' && status !== 'completed';
   return (
     <>
-      <JobSteps kind={HIRES} job={hire} path={PATH} />
+      <JobSteps kind={HIRE} job={hire} path={PATH} />
       {hasLapsed && <Notice tone="neutral" message={t(`hires.lapsed.${status}`)} />}
-      <CallButton phone={otherParty(hire, t).phone} />
+      <CallButton phone={(isProvider(hire) ? hire.owner : hire.provider).phone} />
       <HirePapers hire={hire} />
       <Card>
         <DetailRow label={t('hires.start')} value={format.dateTime(start)} />
@@ -47,11 +47,11 @@ function Details({ hire }) {
 /** One hire, for its owner or its driver. */
 export default function HireScreen({ route }) {
   const { t } = useTranslation();
-  const query = useJob(HIRES, route.params.id, { keepOffline: true });
+  const query = useJob(HIRE, route.params.id, { keepOffline: true });
   const hire = query.data;
   return (
     <Screen
-      title={hire ? otherParty(hire, t).name : t('hires.one')}
+      title={hire ? otherPartyName(hire, t) : t('hires.one')}
       subtitle={hire && `${hire.make} ${hire.model}`}
       right={hire && <Plate plate={hire.plate} />}
       footer={hire?.moves.length > 0 && <HireMoves hire={hire} />}

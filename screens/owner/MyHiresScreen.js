@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { HireCard } from '../../components/hires/HireCard';
 import { JobList } from '../../components/jobs/JobList';
 import { Screen } from '../../components/ui/Screen';
-import { HIRES } from '../../hooks/driver/useDrivers';
+import { HIRE } from '../../constants/jobKinds';
 
 export default function MyHiresScreen({ navigation }) {
   const { t } = useTranslation();
@@ -11,7 +11,7 @@ export default function MyHiresScreen({ navigation }) {
     <Screen title={t('hires.mine')} scroll={false}>
       <JobList
         keepOffline
-        kind={HIRES}
+        kind={HIRE}
         as="owner"
         renderJob={(hire) => <HireCard hire={hire} />}
         empty={{ icon: 'person-outline', title: t('hires.none'), action }}

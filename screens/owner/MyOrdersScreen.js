@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { JobList } from '../../components/jobs/JobList';
 import { OrderCard } from '../../components/parts/OrderCard';
 import { Screen } from '../../components/ui/Screen';
-import { ORDERS } from '../../constants/orders';
+import { ORDER } from '../../constants/jobKinds';
 
 export default function MyOrdersScreen({ navigation }) {
   const { t } = useTranslation();
@@ -10,7 +10,7 @@ export default function MyOrdersScreen({ navigation }) {
     <Screen title={t('orders.mine')} scroll={false}>
       <JobList
         keepOffline
-        kind={ORDERS}
+        kind={ORDER}
         as="owner"
         renderJob={(order) => <OrderCard order={order} />}
         empty={{

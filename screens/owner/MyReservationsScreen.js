@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { JobList } from '../../components/jobs/JobList';
 import { MyReservationCard } from '../../components/owner/parking/MyReservationCard';
 import { Screen } from '../../components/ui/Screen';
-import { RESERVATIONS } from '../../constants/reservations';
+import { RESERVATION } from '../../constants/jobKinds';
 
 export default function MyReservationsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -10,7 +10,7 @@ export default function MyReservationsScreen({ navigation }) {
     <Screen title={t('parking.mine')} scroll={false}>
       <JobList
         keepOffline
-        kind={RESERVATIONS}
+        kind={RESERVATION}
         as="owner"
         renderJob={(reservation) => <MyReservationCard reservation={reservation} />}
         empty={{

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { MoveButtons } from '../../components/jobs/MoveButtons';
+import { providerName } from '../../components/jobs/parties';
 import { CodeCard } from '../../components/owner/parking/CodeCard';
 import { ReservationFacts } from '../../components/parking/ReservationFacts';
 import { CallButton } from '../../components/ui/CallButton';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
-import { RESERVATIONS } from '../../constants/reservations';
+import { RESERVATION } from '../../constants/jobKinds';
 import { reservationStatuses } from '../../domain/parking/reservations.js';
 import { useMyReservation } from '../../hooks/owner/useParking';
 
@@ -16,7 +17,7 @@ export default function ReservationScreen({ route }) {
   return (
     <Screen
       title={payment ? t('parking.receipt') : t('parking.reservation')}
-      subtitle={provider && (provider.businessName ?? t('jobs.formerProvider'))}
+      subtitle={provider && providerName(provider, t)}
       actions={provider?.phone ? [<CallButton key="call" iconOnly phone={provider.phone} />] : []}
     >
       <QueryState query={query}>
@@ -25,7 +26,7 @@ export default function ReservationScreen({ route }) {
             {reservation.endedAt ? null : <CodeCard reservation={reservation} />}
             <ReservationFacts reservation={reservation} />
             <MoveButtons
-              kind={RESERVATIONS}
+              kind={RESERVATION}
               job={reservation}
               moves={reservationStatuses.movesFor(reservation.status, ['owner'])}
             />

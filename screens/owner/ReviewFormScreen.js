@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { FreshRecord } from '../../components/providers/FreshRecord';
 import { Reply } from '../../components/providers/ReviewCard';
 import { ReviewFields } from '../../components/providers/ReviewFields';
+import { FreshRecord } from '../../components/ui/FreshRecord';
 import { Screen } from '../../components/ui/Screen';
 import { SubmitButton } from '../../components/ui/SubmitButton';
 import { useReviewForm } from '../../hooks/providers/useReviewForm';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { FreshRecord } from '../../components/providers/FreshRecord';
 import { ProviderGate } from '../../components/providers/ProviderGate';
 import { PartForm } from '../../components/supplier/PartForm';
+import { FreshRecord } from '../../components/ui/FreshRecord';
 import { usePart } from '../../hooks/owner/useParts';
 
 export default function PartFormScreen({ navigation, route }) {

@@ -1,20 +1,21 @@
 import { useTranslation } from 'react-i18next';
+import { customerName } from '../../components/jobs/parties';
 import { ReservationFacts } from '../../components/parking/ReservationFacts';
 import { CallButton } from '../../components/ui/CallButton';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { GateButtons } from '../../components/yard/GateButtons';
-import { RESERVATIONS } from '../../constants/reservations';
+import { RESERVATION } from '../../constants/jobKinds';
 import { useJob } from '../../hooks/jobs/useJobs';
 
 export default function YardReservationScreen({ route }) {
   const { t } = useTranslation();
-  const query = useJob(RESERVATIONS, route.params.id);
+  const query = useJob(RESERVATION, route.params.id);
   const { code, owner, moves = [] } = query.data ?? {};
   return (
     <Screen
       title={code ? t('parking.codeIs', { code }) : t('parking.reservation')}
-      subtitle={owner && (owner.displayName ?? t('jobs.formerCustomer'))}
+      subtitle={owner && customerName(owner, t)}
       footer={
         moves.length > 0 ? <GateButtons reservation={query.data} refresh={query.refetch} /> : null
       }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { PROVIDER_ICONS } from '../../../constants/providerIcons';
+import { ROLE_ICONS } from '../../../constants/roles';
 import { standingOf } from '../../../domain/providers/profile.js';
 import { useOpenRole } from '../../../hooks/providers/useMyProvider';
 import { StandingNotice, StandingPill } from '../../providers/Standing';
@@ -17,7 +17,7 @@ export function ApplicationCard({ provider }) {
   return (
     <Card>
       <ListRow
-        icon={PROVIDER_ICONS[role]}
+        icon={ROLE_ICONS[role]}
         title={provider.businessName}
         subtitle={`${t(`providers.role.${role}`)} · ${provider.address}`}
       >

@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { BookingSteps } from '../../bookings/BookingSteps';
-import { SideBySide } from '../../providers/SideBySide';
+import { isProvider } from '../../jobs/parties';
 import { Card } from '../../ui/Card';
 import { DetailRow } from '../../ui/DetailRow';
 import { Notice } from '../../ui/Notice';
 import { Plate } from '../../ui/Plate';
 import { StaleNotice } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
+import { SideBySide } from '../../ui/SideBySide';
 import { JobBill } from './JobBill';
 import { JobFacts } from './JobFacts';
 import { JobMoves, usualMoves, workshopMoves } from './JobMoves';
 import { JobQuotes } from './JobQuotes';
-import { isOperator, useJobWords } from './jobWords';
+import { useJobWords } from './jobWords';
 import { MechanicPicker } from './MechanicPicker';
 import { PastWork } from './PastWork';
 
@@ -40,7 +41,7 @@ export function JobDetail({ query }) {
           <BookingSteps booking={job} />
           {job.status === 'completed' && <JobBill job={job} />}
           <JobFacts job={job} />
-          {isOpen && isOperator(job) && <MechanicPicker job={job} />}
+          {isOpen && isProvider(job) && <MechanicPicker job={job} />}
           {!isOpen && job.mechanic ? (
             <Card>
               <DetailRow

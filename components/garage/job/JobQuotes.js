@@ -11,11 +11,11 @@ import {
 import { useFormat } from '../../../hooks/useFormat';
 import { errorText } from '../../../utils/i18n';
 import { QuoteCard } from '../../bookings/QuoteCard';
+import { isProvider } from '../../jobs/parties';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
-import { isOperator } from './jobWords';
 
 /** What the quotes mean for finishing the job. */
 export function QuoteStanding({ quotes }) {
@@ -34,7 +34,7 @@ export function JobQuotes({ job }) {
   const navigation = useNavigation();
   const [showsAll, setShowsAll] = useState(false);
   const { quotes } = job;
-  const canSend = isOperator(job) && mayQuote(job.status) && quotes.length < MAX_QUOTES;
+  const canSend = isProvider(job) && mayQuote(job.status) && quotes.length < MAX_QUOTES;
   if (quotes.length === 0 && !canSend) return null;
 
   const inForce = [quotes.at(-1), approvedQuote(quotes)];

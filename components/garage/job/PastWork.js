@@ -2,18 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { serviceLabel } from '../../../domain/garages/services.js';
 import { usePastWork } from '../../../hooks/garage/useWorkshop';
 import { useFormat } from '../../../hooks/useFormat';
+import { isProvider } from '../../jobs/parties';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { QueryState } from '../../ui/QueryState';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
-import { isOperator } from './jobWords';
 
 export function PastWork({ job }) {
   const { t } = useTranslation();
   const format = useFormat();
   const query = usePastWork(job.id);
-  const context = isOperator(job) ? undefined : 'mechanic';
+  const context = isProvider(job) ? undefined : 'mechanic';
   return (
     <>
       <SectionTitle>{t('workshop.pastWork')}</SectionTitle>

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { serviceLabel } from '../../../domain/garages/services.js';
 import { useFormat } from '../../../hooks/useFormat';
-
-export const isOperator = ({ parties }) => parties.includes('provider');
+import { customerName } from '../../jobs/parties';
 
 /** A booking in the words that the workshop's cards and headers share. */
 export function useJobWords(job) {
@@ -12,6 +11,6 @@ export function useJobWords(job) {
     service: serviceLabel(job.serviceName, t),
     slot: `${format.day(job.slotStart)} · ${format.time(job.slotStart)}`,
     vehicle: [job.make, job.model].filter(Boolean).join(' '),
-    customer: job.owner.displayName ?? t('jobs.formerCustomer'),
+    customer: customerName(job.owner, t),
   };
 }

@@ -5,13 +5,13 @@ import { scheduleFields, SLOT_LENGTHS, USUAL_DAY } from '../../../domain/garages
 import { useGarageSettings } from '../../../hooks/garage/useGarageSettings';
 import { useToday } from '../../../hooks/useToday';
 import { useZodForm } from '../../../hooks/useZodForm';
-import { SideBySide } from '../../providers/SideBySide';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { Form } from '../../ui/Form';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { SideBySide } from '../../ui/SideBySide';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { BaysField, ClosedDaysFields, DayFields } from './ScheduleFields';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { BOOKING } from '../../../constants/jobKinds';
 import { prompt } from '../../../context/dialogs';
 import * as rules from '../../../domain/bookings/statuses.js';
-import { BOOKING } from '../../../hooks/bookings/bookingKind';
 import { useBookingActions } from '../../../hooks/owner/useBookings';
 import { useNow } from '../../../hooks/useNow';
 import { MoveButtons } from '../../jobs/MoveButtons';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { serviceLabel } from '../../../domain/garages/services.js';
 import { useFormat } from '../../../hooks/useFormat';
 import { JobCard } from '../../jobs/JobCard';
+import { providerName } from '../../jobs/parties';
 import { BookingPill } from './BookingPill';
 
 export function BookingCard({ booking }) {
@@ -15,7 +16,7 @@ export function BookingCard({ booking }) {
       pill={<BookingPill booking={booking} />}
       title={serviceLabel(booking.serviceName, t)}
       lines={[
-        booking.provider.businessName ?? t('jobs.formerProvider'),
+        providerName(booking.provider, t),
         format.dateTime(booking.slotStart),
         format.money(booking.costTzs),
       ]}

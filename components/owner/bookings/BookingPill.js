@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { BOOKING } from '../../../constants/jobKinds';
 import { pendingQuote } from '../../../domain/bookings/quotes.js';
-import { BOOKING } from '../../../hooks/bookings/bookingKind';
 import { JobStatusPill } from '../../jobs/JobStatusPill';
 import { Pill } from '../../ui/Pill';
 

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COUNTDOWN_SECONDS, INCIDENT_TYPES } from '../../../domain/emergencies/emergency.js';
 import { formatPlate } from '../../../domain/plate.js';
-import { useCountdown } from '../../../hooks/account/useCountdown';
+import { useCountdown } from '../../../hooks/useCountdown';
 import { PoliceCall } from '../../emergency/PoliceCall';
 import { Button } from '../../ui/Button';
 import { ChipGroup } from '../../ui/ChipGroup';

@@ -1,13 +1,15 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EMERGENCY } from '../../../constants/jobKinds';
 import { toast } from '../../../context/dialogs';
 import { RESPONDER_STEPS } from '../../../domain/emergencies/emergency.js';
 import { useMoveJob } from '../../../hooks/jobs/useJobs';
-import { EMERGENCY, useFollowedEmergencyId } from '../../../hooks/useEmergency';
+import { useFollowedEmergencyId } from '../../../hooks/useEmergency';
 import { Distance, isAtLandmark } from '../../emergency/Distance';
 import { SharingNotice } from '../../emergency/SharingNotice';
 import { JobSteps } from '../../jobs/JobSteps';
 import { MoveButtons } from '../../jobs/MoveButtons';
+import { providerName } from '../../jobs/parties';
 import { AskForReview } from '../../providers/AskForReview';
 import { Rating } from '../../providers/Rating';
 import { CallButton } from '../../ui/CallButton';
@@ -48,7 +50,7 @@ function Responder({ request }) {
   const { provider, endedAt, distanceKm, responderPosition } = request;
   return (
     <Card>
-      <Text variant="heading">{provider.businessName ?? t('jobs.formerProvider')}</Text>
+      <Text variant="heading">{providerName(provider, t)}</Text>
       <Rating provider={provider} />
       {!endedAt && (
         <Distance km={distanceKm} isRough={isAtLandmark(request)} seenAt={responderPosition?.at} />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { providerName } from '../../jobs/parties';
 import { ReservationCard } from '../../parking/ReservationCard';
 
 export function MyReservationCard({ reservation }) {
@@ -8,7 +9,7 @@ export function MyReservationCard({ reservation }) {
   return (
     <ReservationCard
       reservation={reservation}
-      title={reservation.provider.businessName ?? t('jobs.formerProvider')}
+      title={providerName(reservation.provider, t)}
       onPress={() => navigation.navigate('Reservation', { id: reservation.id })}
     />
   );

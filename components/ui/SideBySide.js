@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { Row } from '../ui/Row';
+import { Row } from './Row';
 
 /** Columns on a laptop, one under the other on a phone. For a `wide` screen. */
 export function SideBySide({ children }) {

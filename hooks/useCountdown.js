@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { SECOND } from '../../domain/time.js';
+import { SECOND } from '../domain/time.js';
 
 /** `[secondsLeft, restart]`, by the clock, since timers stop while the user reads an SMS. */
 export function useCountdown(seconds) {

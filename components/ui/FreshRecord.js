@@ -1,5 +1,5 @@
-import { QueryState } from '../ui/QueryState';
-import { Screen } from '../ui/Screen';
+import { QueryState } from './QueryState';
+import { Screen } from './Screen';
 
 /** Mounts a form only once `query` has been fetched anew: saving an old copy would undo later changes. */
 export function FreshRecord({ query, title, children }) {
