@@ -1,0 +1,65 @@
+import { usualStay, windowOf } from '../../domain/parking/window.js';
+import { firstFreeSlot } from '../../server/features/bookings/samples.js';
+import { orderOf } from '../../server/features/parts/samples.js';
+import { SINZA } from '../../server/features/providers/samples.js';
+
+const itemsOf = async (account, url) => (await account.must('GET', url)).items;
+
+async function demoAccount(server, name) {
+  const users = server.app.db.selectFrom('users').select(['id', 'email']);
+  const user = await users.where('email', '=', `${name}@example.com`).executeTakeFirstOrThrow();
+  return server.signIn({ user });
+}
+
+async function findRecords(as) {
+  const owner = await as('owner');
+  const profileOf = async (role) => (await itemsOf(await as(role), '/providers'))[0];
+  const car = (await itemsOf(owner, '/vehicles')).find(({ plate }) => plate === 'T123ABC');
+  const documents = await itemsOf(owner, `/documents?vehicleId=${car.id}`);
+  const services = await itemsOf(owner, `/service-records?vehicleId=${car.id}`);
+  const bookings = await itemsOf(owner, '/bookings');
+  const supplier = await profileOf('supplier');
+  const parts = await itemsOf(owner, `/parts?supplierId=${supplier.id}`);
+  return {
+    car,
+    document: documents.find(({ type }) => type === 'inspection'),
+    serviceRecord: services.find(({ bookingId }) => bookingId),
+    startedBooking: bookings.find(({ status }) => status === 'in_progress'),
+    finishedBooking: bookings.find(({ status }) => status === 'completed'),
+    hire: (await itemsOf(owner, '/hires')).find(({ status }) => status === 'requested'),
+    part: parts.find(({ category }) => category === 'oils'),
+    garage: await profileOf('garage'),
+    driver: await profileOf('driver'),
+    yard: await profileOf('yard'),
+    application: await profileOf('applicant'),
+  };
+}
+
+/** What the demo leaves for its owner to try. */
+async function addRecords({ app }, owner, { car, garage, yard, part }) {
+  const vehicleId = car.id;
+  const slotStart = await firstFreeSlot(app, owner, garage.id, 3);
+  const booking = { garageId: garage.id, vehicleId, serviceName: 'service', slotStart };
+  const stay = windowOf(usualStay(app.clock.now()));
+  return {
+    newBooking: await owner.create('/bookings', booking),
+    reservation: await owner.create('/reservations', { yardId: yard.id, vehicleId, ...stay }),
+    order: await owner.create('/orders', orderOf([part, 1])),
+    emergency: await owner.create('/emergencies', SINZA),
+  };
+}
+
+/** Readies a test server that has the demo's data for the tour's stops. */
+export async function prepareTour(server) {
+  const as = (name) => demoAccount(server, name);
+  const found = await findRecords(as);
+  const records = { ...found, ...(await addRecords(server, await as('owner'), found)) };
+  return {
+    /** A new sign-in for a stop's `visitor`, or null for someone signed out. */
+    async accountOf(visitor) {
+      if (visitor === 'signedOut') return null;
+      return visitor === 'unnamed' ? server.signUp({ displayName: null }) : as(visitor);
+    },
+    pathOf: ({ path }) => path.replace(/:(\w+)/g, (_, name) => records[name].id),
+  };
+}
