@@ -60,6 +60,13 @@ test('an oil change is entered, questioned, found and deleted', async ({ server,
   await checkbox(page, 'Oil change').click();
   await field(page, 'Odometer').fill('12,800');
   await field(page, 'Cost').fill('95k');
+  // The form outlives the arrival of a second vehicle.
+  const synced = page.waitForResponse(
+    async (response) =>
+      response.url().includes('/me/sync') && (await response.text()).includes('T456DEF'),
+  );
+  await addVehicle(owner, { plate: 'T456DEF' });
+  await synced;
   await field(page, 'Garage').fill('motors');
   await press(page, 'Sample Motors');
   await pickPhoto(page, await samplePhoto());

@@ -13,7 +13,10 @@ export function ForOwnVehicle({ vehicleId, title, children }) {
   const { t } = useTranslation();
   const [chosenId, setChosenId] = useState(null);
   const { vehicleRecords, query } = useHistory(vehicleId ?? chosenId);
-  if (query.data && vehicleRecords.length === 1) return children(vehicleRecords[0]);
+  const only = query.data && vehicleRecords.length === 1 ? vehicleRecords[0] : null;
+  // A vehicle added on another phone must not put the question in place of an open form.
+  if (only && !chosenId) setChosenId(only.vehicle.id);
+  if (only) return children(only);
   return (
     <Screen title={title} subtitle={t('history.field.vehicle')}>
       <QueryState query={query}>
