@@ -1,5 +1,5 @@
-import { downloadFile, shareFile, shareText, uploadFile } from '../store/fileTransfers';
+import { downloadFile, shareFile, uploadFile } from '../store/fileTransfers';
 
-const transfers = { uploadFile, downloadFile, shareFile, shareText };
+const transfers = { uploadFile, downloadFile, shareFile };
 
 export const useFileTransfers = () => transfers;

@@ -35,7 +35,3 @@ export async function shareFile({ fileUrl, fileType }, name) {
   const uri = await localUriOf(fileUrl);
   await offerFile({ uri, type: fileType, name: plainName(name) + (EXTENSIONS[fileType] ?? '') });
 }
-
-/** Hands over text made on the device, such as a calendar file. */
-export const shareText = (text, { name, type }) =>
-  offerFile({ bytes: new TextEncoder().encode(text), type, name: plainName(name) });

@@ -7,7 +7,7 @@ import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
-const TONES = { pending: 'warning', approved: 'good', declined: 'bad' };
+export const QUOTE_TONES = { pending: 'warning', approved: 'good', declined: 'bad' };
 
 export function QuoteLines({ quote }) {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function QuoteCard({ quote, children }) {
     <Card>
       <Row between wrap>
         <Pill
-          tone={TONES[quote.status] ?? 'neutral'}
+          tone={QUOTE_TONES[quote.status] ?? 'neutral'}
           label={t(`bookings.quote.status.${quote.status}`)}
         />
         <Text variant="caption">{t('bookings.quote.sent', { when })}</Text>

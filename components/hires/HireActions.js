@@ -1,17 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HIRE } from '../../constants/jobKinds';
 import { confirm } from '../../context/dialogs';
 import { earliestPickupAt, isPayable } from '../../domain/drivers/hire.js';
 import { useMoveJob } from '../../hooks/jobs/useJobs';
-import { useRecordPayment } from '../../hooks/providers/useRecordPayment';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { MoveButtons } from '../jobs/MoveButtons';
 import { isProvider } from '../jobs/parties';
+import { RecordPayment } from '../jobs/RecordPayment';
 import { AskForReview } from '../providers/AskForReview';
-import { PaymentSheet } from '../providers/PaymentSheet';
-import { Button } from '../ui/Button';
 
 export function HireMoves({ hire }) {
   const { t } = useTranslation();
@@ -37,30 +34,21 @@ export function HireMoves({ hire }) {
 
 /** The driver records the payment, and the owner reviews. */
 export function HireAftermath({ hire }) {
-  const { t } = useTranslation();
-  const record = useRecordPayment([HIRE.path]);
-  const [paying, setPaying] = useState(false);
-  const subject = { subjectType: 'hire', subjectId: hire.id };
   const isDone = hire.status === 'completed';
-  if (!isProvider(hire)) {
-    return isDone ? <AskForReview {...subject} subtitle={hire.provider.businessName} /> : null;
-  }
-  return (
-    <>
-      {isPayable(hire) && !hire.payment && (
-        <Button
-          variant={isDone ? 'accent' : 'quiet'}
-          icon="cash-outline"
-          label={t('payments.record')}
-          onPress={() => setPaying(true)}
-        />
-      )}
-      <PaymentSheet
-        visible={paying}
+  if (isProvider(hire)) {
+    return (
+      <RecordPayment
+        kind={HIRE}
+        job={hire}
+        subjectType="hire"
         amountTzs={hire.priceTzs}
-        onRecord={(method) => record({ ...subject, method })}
-        onClose={() => setPaying(false)}
+        isPayable={isPayable(hire)}
+        variant={isDone ? 'accent' : 'quiet'}
       />
-    </>
+    );
+  }
+  if (!isDone) return null;
+  return (
+    <AskForReview subjectType="hire" subjectId={hire.id} subtitle={hire.provider.businessName} />
   );
 }

@@ -19,3 +19,7 @@ export function useMoveJob({ path, alsoChanges = [] }) {
   );
   return (id, body) => mutateAsync({ id, body });
 }
+
+/** Gives `record({ subjectType, subjectId, method })`. */
+export const useRecordPayment = ({ path }) =>
+  useServerMutation((body) => ({ path: '/payments', body }), { invalidates: [path] }).mutateAsync;

@@ -1,12 +1,11 @@
-import { useEffect, useState } from 'react';
 import { garagesUsed } from '../../domain/history/timeline.js';
 import { tidy } from '../../domain/numbers.js';
 import { useServerQuery } from '../useServerQuery';
+import { useSettledValue } from '../useSettledValue';
 import { useHistory } from './useHistory';
 
 const MOST_CHOICES = 8;
 const MIN_LETTERS = 2;
-const TYPING_PAUSE_MS = 300;
 // The search wants a place to sort from. A name is found anywhere, so no location is asked for.
 const DAR_ES_SALAAM = { lat: -6.82, lng: 39.28 };
 
@@ -14,11 +13,7 @@ const DAR_ES_SALAAM = { lat: -6.82, lng: 39.28 };
 export function useGarageChoices(typed, enabled) {
   const { records } = useHistory();
   const wanted = tidy(typed);
-  const [q, setQ] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setQ(wanted), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [wanted]);
+  const q = useSettledValue(wanted);
   const { data } = useServerQuery('/garages', {
     params: { ...DAR_ES_SALAAM, q, limit: MOST_CHOICES },
     enabled: enabled && q.length >= MIN_LETTERS,

@@ -1,4 +1,3 @@
-import { useSession } from '../../store/session';
 import { useServerCreate, useServerMutation } from '../useServerMutation';
 import { useServerQuery } from '../useServerQuery';
 import { useUploadOnce } from '../useUploadOnce';
@@ -13,8 +12,6 @@ export function useMyProvider(role) {
   const query = useMyProviders();
   return { ...query, provider: query.data?.items.find((profile) => profile.role === role) };
 }
-
-export const useOpenRole = () => useSession((session) => session.setActiveRole);
 
 /** Sends the profile form: an application, unless `provider` is pending or approved. */
 export function useSaveProfile(role, provider) {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ROLE_ICONS } from '../../../constants/roles';
 import { standingOf } from '../../../domain/providers/profile.js';
-import { useOpenRole } from '../../../hooks/providers/useMyProvider';
+import { useActiveRole } from '../../../hooks/account/useProfile';
 import { StandingNotice, StandingPill } from '../../providers/Standing';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -12,7 +12,7 @@ import { Row } from '../../ui/Row';
 export function ApplicationCard({ provider }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openRole = useOpenRole();
+  const [, openRole] = useActiveRole();
   const { role, verification } = provider;
   return (
     <Card>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { WORKSHOP_JOB } from '../../../hooks/garage/useWorkshop';
 import { useFormat } from '../../../hooks/useFormat';
+import { QUOTE_TONES } from '../../bookings/QuoteCard';
 import { JobCard } from '../../jobs/JobCard';
 import { Divider } from '../../ui/Divider';
 import { Pill } from '../../ui/Pill';
@@ -10,7 +11,6 @@ import { JobMoves, usualMoves } from './JobMoves';
 import { useJobWords } from './jobWords';
 
 const NOTES_PREVIEW = 120;
-const QUOTE_TONES = { pending: 'warning', approved: 'good', declined: 'bad' };
 
 const preview = (text) =>
   text?.length > NOTES_PREVIEW ? `${text.slice(0, NOTES_PREVIEW).trimEnd()}…` : text;
