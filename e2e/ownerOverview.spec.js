@@ -1,5 +1,6 @@
 import { DAY, HOUR, later } from '../domain/time.js';
 import { createBookingWorld } from '../server/features/bookings/samples.js';
+import { addResponder, askForHelp } from '../server/features/emergencies/samples.js';
 import { inviteAccount } from '../server/features/invitations/samples.js';
 import { addSampleYard } from '../server/features/parking/samples.js';
 import { button, field, heading, press, radio, shown, tab } from './support/page.js';
@@ -19,6 +20,17 @@ test('Activity shows open jobs live, with the parking code', async ({ server, op
   await operator.must('PATCH', `/bookings/${booking.id}`, { status: 'accepted' });
   await shown(page, 'Accepted').click();
   await expect(heading(page, 'Routine service')).toBeVisible();
+});
+
+test('Home shows an emergency until it ends', async ({ server, openAs }) => {
+  await addResponder(server, 2);
+  const { owner, url, move } = await askForHelp(server);
+  const page = await openAs(owner, url);
+  await expect(button(page, 'Cancel request')).toBeVisible();
+  await press(page, 'Back');
+  await expect(button(page, /emergency request is open/)).toBeVisible();
+  await move(owner, 'cancelled');
+  await expect(button(page, /emergency request is open/)).toBeHidden();
 });
 
 test('Home leads an invited newcomer to the shared vehicle', async ({ server, openAs }) => {

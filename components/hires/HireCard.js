@@ -5,12 +5,13 @@ import { useFormat } from '../../hooks/useFormat';
 import { JobCard } from '../jobs/JobCard';
 import { MoveButtons } from '../jobs/MoveButtons';
 import { isProvider, otherPartyName } from '../jobs/parties';
+import { periodText } from '../jobs/periodText';
 
 export function HireCard({ hire }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { id, status, start, end, pickup, priceTzs, payment } = hire;
+  const { id, status, pickup, priceTzs, payment } = hire;
   const isUnpaid = status === 'completed' && !payment;
   return (
     <JobCard
@@ -18,7 +19,7 @@ export function HireCard({ hire }) {
       job={hire}
       title={otherPartyName(hire, t)}
       lines={[
-        t('hires.period', { start: format.dateTime(start), end: format.dateTime(end) }),
+        periodText(hire, t, format),
         pickup,
         [format.money(priceTzs), isUnpaid && t('hires.unpaid')].filter(Boolean).join(' · '),
       ]}

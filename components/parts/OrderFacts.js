@@ -38,6 +38,7 @@ export function OrderFacts({ order }) {
   return (
     <>
       <JobSteps kind={ORDER} job={order} path={ORDER_STEPS} />
+      {order.status === 'placed' && !isProvider(order) && <Notice message={t('orders.waiting')} />}
       {order.payment && order.status === 'cancelled' ? (
         <Notice tone="warning" message={t('orders.refund', { total })} />
       ) : null}

@@ -49,7 +49,7 @@ export default {
     vehicle: 'Vehicle',
     start: 'Start',
     end: 'End',
-    period: '{{start}} to {{end}}',
+    waiting: 'Waiting for the driver to answer. You will be told.',
     pickup: 'Pickup point',
     pickupHint: 'A street or a landmark that the driver can find.',
     phone: 'Your phone',

@@ -6,6 +6,7 @@ export default {
     needsOwnVehicle: 'This needs a vehicle of your own.',
     noneOpen: 'Nothing is booked, reserved or ordered. Start under Services.',
     everything: 'Current and past',
+    period: '{{start}} to {{end}}',
     keep: 'No, go back',
     owner_gone: 'The customer has closed their account.',
     provider_gone: 'This provider is no longer available.',

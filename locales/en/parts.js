@@ -101,6 +101,7 @@ export default {
     delivery: { pickup: 'Pickup', delivery: 'Delivery' },
     address: 'Delivery address',
     phone: 'Phone',
+    waiting: 'Waiting for the supplier to confirm. Pay only after that.',
     callSupplier: 'Call the supplier',
     callCustomer: 'Call the customer',
     paid: 'Paid',

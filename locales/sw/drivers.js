@@ -49,7 +49,7 @@ export default {
     vehicle: 'Gari',
     start: 'Kuanza',
     end: 'Kumaliza',
-    period: '{{start}} hadi {{end}}',
+    waiting: 'Tunasubiri dereva ajibu. Tutakujulisha.',
     pickup: 'Mahali pa kukutana',
     pickupHint: 'Mtaa au sehemu maarufu ambayo dereva ataipata.',
     phone: 'Simu yako',

@@ -6,6 +6,7 @@ export default {
     needsOwnVehicle: 'Unahitaji gari lako mwenyewe kwa hili.',
     noneOpen: 'Huna miadi, nafasi wala oda kwa sasa. Anzia kwenye Huduma.',
     everything: 'Za sasa na zilizopita',
+    period: '{{start}} hadi {{end}}',
     keep: 'Hapana, rudi',
     owner_gone: 'Mteja amefunga akaunti yake.',
     provider_gone: 'Mtoa huduma huyu hapatikani tena.',

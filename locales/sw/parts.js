@@ -102,6 +102,7 @@ export default {
     delivery: { pickup: 'Kuchukua dukani', delivery: 'Kuletewa' },
     address: 'Anwani ya kuletewa',
     phone: 'Simu',
+    waiting: 'Tunasubiri muuzaji akubali. Usilipe kabla ya hapo.',
     callSupplier: 'Mpigie muuzaji',
     callCustomer: 'Mpigie mteja',
     paid: 'Imelipwa',

@@ -11,10 +11,12 @@ import { Screen } from '../../components/ui/Screen';
 import { confirm } from '../../context/dialogs';
 import { usePaper } from '../../hooks/owner/usePapers';
 import { usePaperWords } from '../../hooks/owner/usePaperWords';
+import { useFormat } from '../../hooks/useFormat';
 import { useRecordEdits } from '../../hooks/useRecordEdits';
 
 export default function DocumentDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const words = usePaperWords();
   const { save } = useRecordEdits();
   const { documentId } = route.params;
@@ -39,10 +41,18 @@ export default function DocumentDetailScreen({ navigation, route }) {
       title={name}
       right={<Plate plate={vehicle.plate} />}
       actions={[isOwner && { icon: 'create-outline', label: t('papers.edit'), onPress: edit }]}
-      footer={isOwner && series.latest.expiryDate && <RenewButton series={series} />}
+      footer={
+        isOwner && series.latest.expiryDate && !series.next && <RenewButton series={series} />
+      }
     >
       {series.openGap && (
         <Notice tone="warning" title={t('papers.gap')} message={words.gap(series.openGap)} />
+      )}
+      {series.next && document.id === series.shown.id && (
+        <Notice
+          tone="good"
+          message={t('papers.renewedFrom', { date: format.date(series.next.startsOn) })}
+        />
       )}
       <PaperFacts series={series} document={document} />
       <PaperFiles standing={standing} document={document} onAdd={isOwner && edit} />

@@ -12,7 +12,8 @@ export default function EmergencyRequestScreen({ navigation, route }) {
   const format = useFormat();
   const query = useEmergency(route.params.id);
   const { type, plate, landmark } = query.data ?? {};
-  const facts = [type && t(`emergency.type.${type}`), format.plate(plate), landmark];
+  const incident = type && type !== 'other' && t(`emergency.type.${type}`);
+  const facts = [incident, format.plate(plate), landmark];
   return (
     <Screen
       title={t('common.emergency')}

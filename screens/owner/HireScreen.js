@@ -27,6 +27,7 @@ function Details({ hire }) {
     <>
       <JobSteps kind={HIRE} job={hire} path={PATH} />
       {hasLapsed && <Notice tone="neutral" message={t(`hires.lapsed.${status}`)} />}
+      {status === 'requested' && !isProvider(hire) && <Notice message={t('hires.waiting')} />}
       <CallButton phone={(isProvider(hire) ? hire.owner : hire.provider).phone} />
       <HirePapers hire={hire} />
       <Card>

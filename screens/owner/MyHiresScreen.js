@@ -8,7 +8,7 @@ export default function MyHiresScreen({ navigation }) {
   const { t } = useTranslation();
   const action = { label: t('drivers.hire'), onPress: () => navigation.navigate('DriverSearch') };
   return (
-    <Screen title={t('hires.mine')} scroll={false}>
+    <Screen title={t('hires.mine')} scroll={false} actions={[{ ...action, icon: 'add' }]}>
       <JobList
         keepOffline
         kind={HIRE}

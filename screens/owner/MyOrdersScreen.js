@@ -6,8 +6,12 @@ import { ORDER } from '../../constants/jobKinds';
 
 export default function MyOrdersScreen({ navigation }) {
   const { t } = useTranslation();
+  const action = {
+    label: t('cart.toShop'),
+    onPress: () => navigation.navigate('PartsShop', undefined, { pop: true }),
+  };
   return (
-    <Screen title={t('orders.mine')} scroll={false}>
+    <Screen title={t('orders.mine')} scroll={false} actions={[{ ...action, icon: 'add' }]}>
       <JobList
         keepOffline
         kind={ORDER}
@@ -17,7 +21,7 @@ export default function MyOrdersScreen({ navigation }) {
           icon: 'cube-outline',
           title: t('orders.none'),
           message: t('orders.noneHelp'),
-          action: { label: t('cart.toShop'), onPress: () => navigation.popTo('PartsShop') },
+          action,
         }}
       />
     </Screen>

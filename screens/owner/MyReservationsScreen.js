@@ -6,8 +6,9 @@ import { RESERVATION } from '../../constants/jobKinds';
 
 export default function MyReservationsScreen({ navigation }) {
   const { t } = useTranslation();
+  const action = { label: t('parking.find'), onPress: () => navigation.navigate('ParkingSearch') };
   return (
-    <Screen title={t('parking.mine')} scroll={false}>
+    <Screen title={t('parking.mine')} scroll={false} actions={[{ ...action, icon: 'add' }]}>
       <JobList
         keepOffline
         kind={RESERVATION}
@@ -17,7 +18,7 @@ export default function MyReservationsScreen({ navigation }) {
           icon: 'car-outline',
           title: t('parking.none'),
           message: t('parking.noneHelp'),
-          action: { label: t('parking.find'), onPress: () => navigation.navigate('ParkingSearch') },
+          action,
         }}
       />
     </Screen>

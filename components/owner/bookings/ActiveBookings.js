@@ -27,7 +27,7 @@ export function ActiveBookings() {
             key={booking.id}
             icon="construct-outline"
             title={serviceLabel(booking.serviceName, t)}
-            subtitle={`${booking.provider.businessName} · ${format.plate(booking.plate)}`}
+            subtitle={`${format.plate(booking.plate)} · ${booking.provider.businessName}`}
             onPress={() => navigation.navigate('Booking', { id: booking.id })}
           >
             <Text variant="caption">{format.dateTime(booking.slotStart)}</Text>

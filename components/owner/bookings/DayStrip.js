@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../../constants/theme';
 import { dateParts, weekdayOf } from '../../../domain/dates.js';
 import { monthName, shortWeekdayName } from '../../../domain/formatDate.js';
@@ -24,7 +24,8 @@ export function DayStrip({ days, value, onChange, label }) {
     <ScrollView
       ref={strip}
       horizontal
-      showsHorizontalScrollIndicator={false}
+      // A mouse has no other way to the later days.
+      showsHorizontalScrollIndicator={Platform.OS === 'web'}
       keyboardShouldPersistTaps="handled"
       onLayout={() => strip.current?.scrollTo({ x, animated: false })}
       style={styles.strip}
