@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { PROVIDER_ICONS } from '../../constants/providerIcons';
+import { mayServeJobs } from '../../domain/providers/profile.js';
 import { useMyProvider } from '../../hooks/providers/useMyProvider';
+import { NoticeBell } from '../owner/reminders/NoticeBell';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryState } from '../ui/QueryState';
@@ -11,18 +13,24 @@ import { StandingNotice } from './Standing';
 /**
  * A role's screen while my profile is approved; otherwise a screen that says why not:
  * `<ProviderGate role="yard">{(yard) => <Dashboard yard={yard} />}</ProviderGate>`
+ * One that `servesJobs` stays open while a new name or licence is checked.
  * `unfinished` is shown there, for work that a profile may finish without its approval.
  */
-export function ProviderGate({ role, children, unfinished }) {
+export function ProviderGate({ role, children, servesJobs, unfinished }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useMyProvider(role);
   const { provider } = query;
-  if (provider?.verification === 'approved') return children(provider);
+  const isOpen = servesJobs ? mayServeJobs(provider) : provider?.verification === 'approved';
+  if (isOpen) return children(provider);
 
   const apply = () => navigation.navigate('ProviderForm', { role });
   return (
-    <Screen title={t(`providers.role.${role}`)} subtitle={provider?.businessName}>
+    <Screen
+      title={t(`providers.role.${role}`)}
+      subtitle={provider?.businessName}
+      actions={[<NoticeBell key="notices" />]}
+    >
       <QueryState query={query}>
         {() =>
           provider ? (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { standingOf } from '../../domain/providers/profile.js';
+import { isBeingRechecked, standingOf } from '../../domain/providers/profile.js';
 import { Notice } from '../ui/Notice';
 import { Pill } from '../ui/Pill';
 
@@ -29,4 +29,11 @@ export function StandingNotice({ provider }) {
       action={isRefused ? applyAgain : undefined}
     />
   );
+}
+
+/** Above a role's jobs, while its new name or licence is checked. */
+export function RecheckNotice({ provider }) {
+  const { t } = useTranslation();
+  if (!isBeingRechecked(provider)) return null;
+  return <Notice tone="warning" message={t('providers.rechecked')} />;
 }

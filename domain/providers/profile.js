@@ -17,6 +17,14 @@ export const needsApprovalAgain = (profile, changes) =>
 export const standingOf = ({ verification, decision }) =>
   verification === 'rejected' && decision === 'withdrawn' ? 'withdrawn' : verification;
 
+/** Approved before, and back in the queue with a new name or licence. */
+export const isBeingRechecked = (profile) =>
+  profile?.verification === 'pending' && profile.decision === 'approved';
+
+/** A recheck stops new jobs, but owners rely on those that the provider already has. */
+export const mayServeJobs = (profile) =>
+  profile?.verification === 'approved' || isBeingRechecked(profile);
+
 const licenceClasses = z
   .array(z.string().trim().toUpperCase().pipe(z.enum(LICENCE_CLASSES)))
   .max(LICENCE_CLASSES.length)

@@ -26,6 +26,7 @@ export default {
       withdrawn: 'Why your approval was withdrawn',
     },
     willTell: 'Owners cannot find you until then. We will tell you the answer.',
+    rechecked: 'An admin is checking your changes. You can finish your jobs, but get no new ones.',
     verified: 'Verified',
     addRole: 'Add role',
     addRoleHelp: 'Offer your services to owners. Each role is verified separately.',
@@ -69,7 +70,7 @@ export default {
       mend: 'Put this right first',
       againTitle: 'This needs approval again',
       againHelp:
-        'An admin has to check a new name or licence. Until then owners cannot find you, and you cannot manage your jobs.',
+        'An admin has to check a new name or licence. Until then owners cannot find you, so no new jobs come.',
     },
   },
   admin: {

@@ -5,12 +5,12 @@ export default {
       driver: 'Dereva',
       yard: 'Maegesho',
       supplier: 'Muuzaji wa vipuri',
-      responder: 'Msaada barabarani',
+      responder: 'Mtoa msaada',
     },
     roleHelp: {
       garage: 'Pokea miadi ya sevisi na matengenezo',
-      driver: 'Kodiwa kuendesha kwa siku',
-      yard: 'Wamiliki waweke nafasi za maegesho yako',
+      driver: 'Pata kazi za udereva kwa siku',
+      yard: 'Kodisha nafasi zako za maegesho',
       supplier: 'Uza vipuri halisi',
       responder: 'Wasaidie waliokwama barabarani',
     },
@@ -26,6 +26,8 @@ export default {
       withdrawn: 'Sababu ya kuondolewa idhini',
     },
     willTell: 'Wamiliki hawatakuona hadi ukubaliwe. Tutakujulisha jibu.',
+    rechecked:
+      'Msimamizi anakagua mabadiliko yako. Unaweza kumaliza kazi ulizo nazo, lakini hutapata mpya.',
     verified: 'Imethibitishwa',
     addRole: 'Ongeza jukumu',
     addRoleHelp: 'Toa huduma zako kwa wamiliki. Kila jukumu huthibitishwa peke yake.',
@@ -69,7 +71,7 @@ export default {
       mend: 'Rekebisha hili kwanza',
       againTitle: 'Hili linahitaji idhini tena',
       againHelp:
-        'Jina jipya au leseni mpya lazima ikaguliwe na msimamizi. Hadi hapo wamiliki hawatakuona, wala hutaweza kusimamia kazi zako.',
+        'Jina jipya au leseni mpya lazima ikaguliwe na msimamizi. Hadi hapo wamiliki hawatakuona, kwa hiyo hutapata kazi mpya.',
     },
   },
   admin: {
@@ -78,8 +80,8 @@ export default {
     subtitle: 'Wamiliki huona tu wale unaowakubali',
     list: {
       pending: 'Mapya',
-      approved: 'Kubaliwa',
-      rejected: 'Kataliwa',
+      approved: 'Yalikubaliwa',
+      rejected: 'Yalikataliwa',
     },
     search: 'Jina au anwani',
     applied: 'Liliombwa {{date}}',

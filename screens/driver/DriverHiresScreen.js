@@ -4,6 +4,7 @@ import { HireCard } from '../../components/hires/HireCard';
 import { JobList } from '../../components/jobs/JobList';
 import { NoticeBell } from '../../components/owner/reminders/NoticeBell';
 import { ProviderGate } from '../../components/providers/ProviderGate';
+import { RecheckNotice } from '../../components/providers/Standing';
 import { Screen } from '../../components/ui/Screen';
 import { HIRES } from '../../hooks/driver/useDrivers';
 
@@ -11,7 +12,7 @@ export default function DriverHiresScreen() {
   const { t } = useTranslation();
   const empty = { icon: 'car-outline', title: t('hires.none'), message: t('hires.noneHelp') };
   return (
-    <ProviderGate role="driver">
+    <ProviderGate servesJobs role="driver">
       {(provider) => (
         <Screen
           scroll={false}
@@ -23,7 +24,12 @@ export default function DriverHiresScreen() {
             keepOffline
             kind={HIRES}
             as="driver"
-            header={<ListingNotices provider={provider} />}
+            header={
+              <>
+                <RecheckNotice provider={provider} />
+                <ListingNotices provider={provider} />
+              </>
+            }
             renderJob={(hire) => <HireCard hire={hire} />}
             empty={empty}
           />

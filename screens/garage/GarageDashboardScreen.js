@@ -2,5 +2,9 @@ import { Dashboard } from '../../components/garage/dashboard/Dashboard';
 import { ProviderGate } from '../../components/providers/ProviderGate';
 
 export default function GarageDashboardScreen() {
-  return <ProviderGate role="garage">{(garage) => <Dashboard garage={garage} />}</ProviderGate>;
+  return (
+    <ProviderGate servesJobs role="garage">
+      {(garage) => <Dashboard garage={garage} />}
+    </ProviderGate>
+  );
 }

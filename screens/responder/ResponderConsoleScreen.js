@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { NoticeBell } from '../../components/owner/reminders/NoticeBell';
 import { ProviderGate } from '../../components/providers/ProviderGate';
 import { DutyPanel } from '../../components/responder/DutyPanel';
 import { Screen } from '../../components/ui/Screen';
@@ -8,7 +9,11 @@ export default function ResponderConsoleScreen() {
   return (
     <ProviderGate role="responder">
       {({ businessName }) => (
-        <Screen title={t('emergency.console')} subtitle={businessName}>
+        <Screen
+          title={t('emergency.console')}
+          subtitle={businessName}
+          actions={[<NoticeBell key="notices" />]}
+        >
           <DutyPanel />
         </Screen>
       )}

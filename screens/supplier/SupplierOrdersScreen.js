@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { JobList } from '../../components/jobs/JobList';
+import { NoticeBell } from '../../components/owner/reminders/NoticeBell';
 import { OrderCard } from '../../components/parts/OrderCard';
 import { ProviderGate } from '../../components/providers/ProviderGate';
+import { RecheckNotice } from '../../components/providers/Standing';
 import { Screen } from '../../components/ui/Screen';
 import { ORDERS } from '../../constants/orders';
 
@@ -13,12 +15,18 @@ export default function SupplierOrdersScreen() {
     message: t('orders.noneForSupplier'),
   };
   return (
-    <ProviderGate role="supplier">
+    <ProviderGate servesJobs role="supplier">
       {(supplier) => (
-        <Screen title={t('orders.title')} subtitle={supplier.businessName} scroll={false}>
+        <Screen
+          title={t('orders.title')}
+          subtitle={supplier.businessName}
+          scroll={false}
+          actions={[<NoticeBell key="notices" />]}
+        >
           <JobList
             kind={ORDERS}
             as="supplier"
+            header={<RecheckNotice provider={supplier} />}
             renderJob={(order) => <OrderCard order={order} />}
             empty={none}
           />

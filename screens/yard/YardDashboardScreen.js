@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { JobList } from '../../components/jobs/JobList';
+import { NoticeBell } from '../../components/owner/reminders/NoticeBell';
 import { ReservationCard } from '../../components/parking/ReservationCard';
 import { ProviderGate } from '../../components/providers/ProviderGate';
+import { RecheckNotice } from '../../components/providers/Standing';
 import { Screen } from '../../components/ui/Screen';
 import { CodeFinder } from '../../components/yard/CodeFinder';
 import { Occupancy } from '../../components/yard/Occupancy';
@@ -16,14 +18,20 @@ export default function YardDashboardScreen({ navigation }) {
     onPress: () => navigation.navigate('YardSpaces'),
   };
   return (
-    <ProviderGate role="yard" unfinished={<VehiclesInside onOpen={open} />}>
+    <ProviderGate servesJobs role="yard" unfinished={<VehiclesInside onOpen={open} />}>
       {(yard) => (
-        <Screen title={yard.businessName} subtitle={yard.address} scroll={false}>
+        <Screen
+          title={yard.businessName}
+          subtitle={yard.address}
+          scroll={false}
+          actions={[<NoticeBell key="notices" />]}
+        >
           <JobList
             kind={RESERVATIONS}
             as="yard"
             header={
               <>
+                <RecheckNotice provider={yard} />
                 <Occupancy />
                 <CodeFinder onFound={open} />
               </>

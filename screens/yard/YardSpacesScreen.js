@@ -69,5 +69,9 @@ function Spaces({ yard }) {
 }
 
 export default function YardSpacesScreen() {
-  return <ProviderGate role="yard">{(yard) => <Spaces yard={yard} />}</ProviderGate>;
+  return (
+    <ProviderGate servesJobs role="yard">
+      {(yard) => <Spaces yard={yard} />}
+    </ProviderGate>
+  );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useBookingCounts } from '../../../hooks/garage/useWorkshop';
 import { NoticeBell } from '../../owner/reminders/NoticeBell';
+import { RecheckNotice } from '../../providers/Standing';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Column';
 import { useColumn } from '../../ui/layout';
@@ -49,6 +50,7 @@ export function Dashboard({ garage }) {
   const { data: counts } = useBookingCounts(garage.id);
   const header = (
     <>
+      <RecheckNotice provider={garage} />
       <Figures garage={garage} counts={counts} />
       <Button
         variant="quiet"

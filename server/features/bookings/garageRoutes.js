@@ -4,7 +4,7 @@ import { choice, date, id } from '../../../domain/fields.js';
 import { notFound } from '../../../domain/refusal.js';
 import { pageQuery } from '../../database/paging.js';
 import { lockRow } from '../../database/portable.js';
-import { assertApproved, findListedProvider, findOwnProvider } from '../providers/queries.js';
+import { assertMayServeJobs, findListedProvider, findOwnProvider } from '../providers/queries.js';
 import { addBlock, listBlocks, listSlots, removeBlock } from './bays.js';
 import { countBookings, VIEWS } from './dashboard.js';
 
@@ -35,7 +35,7 @@ const whole = (items) => ({ items, nextCursor: null });
 async function ownGarageId(db, { userId, params }) {
   const garage = await findOwnProvider(db, userId, 'garage');
   if (garage?.id !== params.id) throw notFound();
-  return assertApproved(garage).id;
+  return assertMayServeJobs(garage).id;
 }
 
 export default async function garageRoutes(app, { listBookings }) {

@@ -7,6 +7,7 @@ export async function mechanicUserIds(db, { mechanicId }) {
   return posts.map(({ userId }) => userId);
 }
 
+// The last decision stays `approved` while a new name or licence is checked.
 export const mechanicStaff = {
   party: 'mechanic',
   userIds: mechanicUserIds,
@@ -16,7 +17,7 @@ export const mechanicStaff = {
       'in',
       postsWhere(db, { 'mechanics.userId': userId })
         .innerJoin('providers', 'providers.id', 'mechanics.garageId')
-        .where('verification', '=', 'approved')
+        .where('decision', '=', 'approved')
         .select('mechanics.id'),
     ),
 };

@@ -1,13 +1,14 @@
+import { mayServeJobs } from '../../../domain/providers/profile.js';
 import { notFound } from '../../../domain/refusal.js';
-import { assertApproved } from '../providers/queries.js';
+import { assertMayServeJobs } from '../providers/queries.js';
 
 /** What this user is to a job: any of owner, provider and the kind's staff. */
 export async function partiesOf(db, { staff, outlivesApproval }, { job, provider }, userId) {
-  const isApproved = provider?.verification === 'approved';
+  const isServing = mayServeJobs(provider);
   // The operator can do all that the staff can.
-  const mayBeStaff = staff && isApproved && provider.userId !== userId;
+  const mayBeStaff = staff && isServing && provider.userId !== userId;
   const isStaff = mayBeStaff && (await staff.userIds(db, job)).includes(userId);
-  const mayServe = isApproved || outlivesApproval?.(job);
+  const mayServe = isServing || outlivesApproval?.(job);
   return [
     job.ownerId === userId && 'owner',
     mayServe && provider.userId === userId && 'provider',
@@ -19,6 +20,6 @@ export async function partiesOf(db, { staff, outlivesApproval }, { job, provider
 export async function requireParties(db, kind, found, userId) {
   const parties = await partiesOf(db, kind, found, userId);
   if (parties.length > 0) return parties;
-  if (found.provider?.userId === userId) assertApproved(found.provider);
+  if (found.provider?.userId === userId) assertMayServeJobs(found.provider);
   throw notFound();
 }

@@ -1,8 +1,9 @@
+import { mayServeJobs } from '../../../domain/providers/profile.js';
 import { notFound } from '../../../domain/refusal.js';
 import { readPage } from '../../database/paging.js';
 import { inChunks } from '../../database/portable.js';
 import { paymentsFor } from '../payments/payments.js';
-import { findOwnProvider, requireApprovedProvider } from '../providers/queries.js';
+import { findOwnProvider, requireServingProvider } from '../providers/queries.js';
 import { publicProvider } from '../providers/views.js';
 import { partiesOf, requireParties } from './parties.js';
 
@@ -59,10 +60,10 @@ export function jobReads(kind) {
       (eb) =>
         eb(providerColumn, '=', id);
     if (party === 'owner') return [asOwner];
-    if (party === role) return [asProvider(await requireApprovedProvider(db, userId, role))];
+    if (party === role) return [asProvider(await requireServingProvider(db, userId, role))];
     if (party) return [await staff.where(db, userId)];
     const provider = await findOwnProvider(db, userId, role);
-    return provider?.verification === 'approved' ? [asOwner, asProvider(provider)] : [asOwner];
+    return mayServeJobs(provider) ? [asOwner, asProvider(provider)] : [asOwner];
   }
 
   const ORDERS = {

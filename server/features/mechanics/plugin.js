@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { choice, id } from '../../../domain/fields.js';
 import { conflict, notFound } from '../../../domain/refusal.js';
 import { lockRow } from '../../database/portable.js';
-import { assertApproved, lockOwnProvider, requireApprovedProvider } from '../providers/queries.js';
+import { assertApproved, lockOwnProvider, requireServingProvider } from '../providers/queries.js';
 import { addRole, removeRole } from '../sessions/users.js';
 import {
   deleteMechanic,
@@ -78,7 +78,7 @@ async function mechanics(app) {
 
   app.get('/mechanics', { schema: listSchema }, async ({ userId, query }) => {
     const garage =
-      query.as === 'garage' && (await requireApprovedProvider(app.db, userId, 'garage'));
+      query.as === 'garage' && (await requireServingProvider(app.db, userId, 'garage'));
     const items = await (garage
       ? mechanicsOfGarage(app.db, garage.id)
       : postsOfUser(app.db, userId));

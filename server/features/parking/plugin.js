@@ -9,7 +9,7 @@ import { forbidden, Refusal } from '../../../domain/refusal.js';
 import { lockRow } from '../../database/portable.js';
 import { serveJobs } from '../jobs/serveJobs.js';
 import { nearbyQuery } from '../providers/nearest.js';
-import { findOwnProvider, requireApprovedProvider } from '../providers/queries.js';
+import { findOwnProvider, requireServingProvider } from '../providers/queries.js';
 import { vehiclesInside } from './availability.js';
 import { markNoShows, moveReservation } from './moves.js';
 import { reservationKind } from './reservationKind.js';
@@ -80,7 +80,7 @@ async function parking(app) {
     return jobs.load(request.userId, request.params.id);
   });
   app.get('/reservations/by-code', { schema: schemas.byCode }, async ({ userId, query }) => {
-    const yard = await requireApprovedProvider(app.db, userId, 'yard');
+    const yard = await requireServingProvider(app.db, userId, 'yard');
     const found = await findByCode(app.db, yard.id, query.code);
     const unknown = 'parking_code_unknown';
     if (!found) throw new Refusal(404, unknown, { fields: { code: unknown } });

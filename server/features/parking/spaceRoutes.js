@@ -2,7 +2,11 @@ import { z } from 'zod';
 import { id } from '../../../domain/fields.js';
 import { spaceFields } from '../../../domain/parking/spaces.js';
 import { pageQuery } from '../../database/paging.js';
-import { assertApproved, lockOwnProvider, requireApprovedProvider } from '../providers/queries.js';
+import {
+  assertMayServeJobs,
+  lockOwnProvider,
+  requireServingProvider,
+} from '../providers/queries.js';
 import { publishOccupancy, readOccupancy } from './availability.js';
 import { addSpace, changeSpace, listSpaces, loadSpace, removeSpace } from './spaces.js';
 
@@ -21,12 +25,12 @@ const schemas = {
 };
 
 export default async function spaceRoutes(app) {
-  const myYardId = async ({ userId }) => (await requireApprovedProvider(app.db, userId, 'yard')).id;
+  const myYardId = async ({ userId }) => (await requireServingProvider(app.db, userId, 'yard')).id;
 
   async function changeMyYard(request, change) {
     const yardId = await myYardId(request);
     return app.transaction(async (tx) => {
-      const yard = assertApproved(await lockOwnProvider(tx, request.userId, yardId));
+      const yard = assertMayServeJobs(await lockOwnProvider(tx, request.userId, yardId));
       const result = await change(tx, yardId);
       await publishOccupancy(app, tx, yard);
       return result;

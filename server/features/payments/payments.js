@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { notFound } from '../../../domain/refusal.js';
 import { readPage } from '../../database/paging.js';
-import { providersOfUser, requireApprovedProvider } from '../providers/queries.js';
+import { providersOfUser, requireServingProvider } from '../providers/queries.js';
 import { findAbout } from '../providers/subjects.js';
 
 /** Names the job as the data model does: `reservationId`, `orderId` or `hireId`. */
@@ -59,7 +59,7 @@ export async function loadPayment(db, userId, id) {
 async function sidesOf(db, userId, role) {
   const asOwner = { payerId: userId };
   if (role === 'owner') return [asOwner];
-  if (role) return [{ providerId: (await requireApprovedProvider(db, userId, role)).id }];
+  if (role) return [{ providerId: (await requireServingProvider(db, userId, role)).id }];
   return [asOwner, ...(await providersOfUser(db, userId)).map(({ id }) => ({ providerId: id }))];
 }
 

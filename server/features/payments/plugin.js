@@ -16,7 +16,7 @@ import { PROVIDER_ROLES } from '../../../domain/providers/profile.js';
 import { subjectFields } from '../../../domain/providers/reviews.js';
 import { conflict, forbidden, notFound } from '../../../domain/refusal.js';
 import { pageQuery } from '../../database/paging.js';
-import { assertApproved, providersOfUser } from '../providers/queries.js';
+import { assertMayServeJobs, providersOfUser } from '../providers/queries.js';
 import { createSubjects } from '../providers/subjects.js';
 import { collectPayments, listPayments, loadPayment, recordPayment } from './payments.js';
 
@@ -43,7 +43,7 @@ async function payments(app) {
     const { ownerId, providerId, amountTzs, payable } = await subjects.load(tx, body);
     const provider = (await providersOfUser(tx, userId)).find((own) => own.id === providerId);
     if (!provider) throw ownerId === userId ? forbidden() : notFound();
-    assertApproved(provider);
+    assertMayServeJobs(provider);
     if (!payable) throw conflict('payment_not_due');
     const parties = { payerId: ownerId, providerId, recordedBy: userId };
     return recordPayment(app, tx, { ...body, ...parties, amountTzs });

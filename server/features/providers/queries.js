@@ -2,6 +2,7 @@
 //
 //   const garage = await requireApprovedProvider(tx, userId, 'garage'); // mine, or 403
 //   const garage = await findListedProvider(tx, body.garageId, 'garage'); // anyone's, or 404
+import { mayServeJobs } from '../../../domain/providers/profile.js';
 import { forbidden, notFound } from '../../../domain/refusal.js';
 import { lockRow } from '../../database/portable.js';
 import { hasRole } from '../sessions/users.js';
@@ -23,6 +24,15 @@ export function assertApproved(provider) {
 
 export const requireApprovedProvider = async (db, userId, role) =>
   assertApproved(await findOwnProvider(db, userId, role));
+
+export function assertMayServeJobs(provider) {
+  if (!mayServeJobs(provider)) throw forbidden('provider_not_approved');
+  return provider;
+}
+
+/** For work on the jobs in hand, which goes on while a new name or licence is checked. */
+export const requireServingProvider = async (db, userId, role) =>
+  assertMayServeJobs(await findOwnProvider(db, userId, role));
 
 export async function findListedProvider(db, id, role) {
   const provider = await findWhere(db, { id, verification: 'approved', ...(role && { role }) });
