@@ -30,7 +30,9 @@ export function ReservationFacts({ reservation }) {
   const [totalLabel, total] = totalOf(reservation, now);
   const facts = {
     date: format.date(payment?.at),
-    place: [provider.businessName, provider.address].filter(Boolean).join(', '),
+    place: provider.businessName
+      ? `${provider.businessName}, ${provider.address}`
+      : t('parking.formerYard'),
     space: reservation.spaceLabel,
     vehicle: format.plate(reservation.plate),
     from: !checkedInAt && format.dateTime(reservation.start),

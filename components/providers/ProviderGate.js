@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { PROVIDER_ICONS } from '../../constants/providerIcons';
+import { ROLE_ICONS } from '../../constants/roles';
 import { mayServeJobs } from '../../domain/providers/profile.js';
 import { useMyProvider } from '../../hooks/providers/useMyProvider';
 import { NoticeBell } from '../owner/reminders/NoticeBell';
@@ -45,7 +45,7 @@ export function ProviderGate({ role, children, servesJobs, unfinished }) {
             </>
           ) : (
             <EmptyState
-              icon={PROVIDER_ICONS[role]}
+              icon={ROLE_ICONS[role]}
               title={t('providers.notApplied')}
               message={t(`providers.roleHelp.${role}`)}
               action={{ label: t('providers.apply'), onPress: apply }}

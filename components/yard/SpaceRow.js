@@ -6,6 +6,7 @@ import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { Pill } from '../ui/Pill';
 import { Plate } from '../ui/Plate';
+import { Row } from '../ui/Row';
 
 export function SpaceRow({ space, onEdit, onRemove }) {
   const { t } = useTranslation();
@@ -30,7 +31,7 @@ export function SpaceRow({ space, onEdit, onRemove }) {
       <ListRow
         title={label}
         subtitle={t('parking.perHour', { rate: format.money(hourlyRateTzs) })}
-        right={plate ? <Plate plate={plate} /> : <Pill {...state} />}
+        right={plate ? null : <Pill {...state} />}
         onPress={onEdit}
         action={
           <IconButton
@@ -40,7 +41,13 @@ export function SpaceRow({ space, onEdit, onRemove }) {
             onPress={remove}
           />
         }
-      />
+      >
+        {plate ? (
+          <Row>
+            <Plate plate={plate} />
+          </Row>
+        ) : null}
+      </ListRow>
     </Card>
   );
 }

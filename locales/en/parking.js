@@ -32,6 +32,7 @@ export default {
     overstayHelp: 'Each further hour is charged at the same rate.',
     noShowHelp: 'The vehicle was not checked in within 30 minutes of the start. Nothing is owed.',
     place: 'Place',
+    formerYard: 'A yard that has closed its account',
     vehicle: 'Vehicle',
     space: 'Space',
     spaceNamed: 'Space {{label}}',

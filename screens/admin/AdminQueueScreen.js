@@ -8,7 +8,7 @@ import { Screen } from '../../components/ui/Screen';
 import { SearchBox } from '../../components/ui/SearchBox';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Text } from '../../components/ui/Text';
-import { PROVIDER_ICONS } from '../../constants/providerIcons';
+import { ROLE_ICONS } from '../../constants/roles';
 import { standingOf } from '../../domain/providers/profile.js';
 import { useApplications } from '../../hooks/admin/useApplications';
 import { useFormat } from '../../hooks/useFormat';
@@ -26,7 +26,7 @@ export default function AdminQueueScreen({ navigation }) {
   const card = (provider) => (
     <Card>
       <ListRow
-        icon={PROVIDER_ICONS[provider.role]}
+        icon={ROLE_ICONS[provider.role]}
         title={provider.businessName}
         subtitle={`${t(`providers.role.${provider.role}`)} · ${provider.address}`}
         onPress={() => navigation.navigate('AdminApplication', { id: provider.id })}

@@ -3,13 +3,23 @@ import { EmergencyList } from '../../components/emergency/EmergencyList';
 import { ProviderGate } from '../../components/providers/ProviderGate';
 import { Screen } from '../../components/ui/Screen';
 
-export default function ResponderJobsScreen() {
+export default function ResponderJobsScreen({ navigation }) {
   const { t } = useTranslation();
   const empty = { title: t('emergency.noJobs'), message: t('emergency.offDutyHelp') };
+  const reviewsOf = (providerId) => ({
+    icon: 'star-outline',
+    label: t('reviews.title'),
+    onPress: () => navigation.navigate('ProviderReviews', { providerId }),
+  });
   return (
     <ProviderGate role="responder">
-      {() => (
-        <Screen title={t('emergency.jobs')} scroll={false}>
+      {({ id, businessName }) => (
+        <Screen
+          title={t('emergency.jobs')}
+          subtitle={businessName}
+          scroll={false}
+          actions={[reviewsOf(id)]}
+        >
           <EmergencyList as="responder" empty={empty} />
         </Screen>
       )}
