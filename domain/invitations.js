@@ -10,9 +10,6 @@ export const MAX_INVITATIONS_A_DAY_TO_ONE = 3;
 /** What someone is invited to: a garage as its mechanic, say. */
 export const invitationSubject = z.object({ kind: text(40), subjectId: id });
 
-export const newInvitation = withContact({
-  ...invitationSubject.shape,
-  details: z.record(z.unknown()).default({}),
-});
+export const newInvitation = withContact(invitationSubject.shape);
 
 export const invitationAnswer = z.object({ status: choice(['accepted', 'declined']) });

@@ -16,20 +16,17 @@ import { SubmitButton } from '../ui/SubmitButton';
 import { TextField } from '../ui/TextField';
 
 const CONTACTS = { phone: { phone }, email: { email } };
+const BLANK = { phone: '', email: '' };
 
-/**
- * A button that opens the invitation form. A kind with further fields gives their zod object as
- * `details`, their `defaults`, and the fields as children, named `details.<name>`.
- */
-export function InviteButton({ kind, subjectId, label, help, details, defaults = {}, children }) {
+/** A button that opens the invitation form. */
+export function InviteButton({ kind, subjectId, label, help }) {
   const { t } = useTranslation();
   const invite = useInvite();
   const [visible, setVisible] = useState(false);
   const [by, setBy] = useState('phone');
-  const blank = { phone: '', email: '', details: defaults };
   const form = useZodForm({
-    schema: z.object({ ...CONTACTS[by], ...(details && { details }) }),
-    defaults: blank,
+    schema: z.object(CONTACTS[by]),
+    defaults: BLANK,
     async onSubmit(values) {
       await invite({ kind, subjectId, ...values });
       setVisible(false);
@@ -38,7 +35,7 @@ export function InviteButton({ kind, subjectId, label, help, details, defaults =
   });
 
   function open() {
-    form.reset(blank);
+    form.reset(BLANK);
     setVisible(true);
   }
 
@@ -73,7 +70,6 @@ export function InviteButton({ kind, subjectId, label, help, details, defaults =
         />
         <Form form={form}>
           {by === 'phone' ? <PhoneField {...field} /> : <TextField keypad="email" {...field} />}
-          {children}
         </Form>
       </Sheet>
     </>

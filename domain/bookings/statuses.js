@@ -33,8 +33,8 @@ export const ownerMayCancel = ({ status, slotStart }, now) =>
 export const ownerMayAskToCancel = (booking, now) =>
   isOpen(booking) && !ownerMayCancel(booking, now);
 
-export const mayChangeSlot = (booking, now) =>
-  booking.status === 'requested' && !hasLapsed(booking, now);
+/** Moving gives up a slot as cancelling does, so it has the same deadline. */
+export const mayChangeSlot = ownerMayCancel;
 
 export const hasWaitedTooLong = ({ status, createdAt }, now) =>
   status === 'requested' && millisOf(now) - millisOf(createdAt) >= ANSWER_WAIT;

@@ -42,7 +42,11 @@ export const profileFields = z.object({
 });
 
 export const providerRole = field.choice(PROVIDER_ROLES);
-export const application = profileFields.extend({ id: field.id.optional(), role: providerRole });
+export const application = profileFields.extend({
+  id: field.id.optional(),
+  role: providerRole,
+  phone: field.businessPhone.optional().describe("The account's own number, if left out"),
+});
 
 /** The problems of a driver's licence, by field. */
 export function licenceProblems({ role, licenceClasses: classes, licenceExpiryDate }, today) {

@@ -100,6 +100,7 @@ export default {
     slot_changed: 'The customer has changed the time. Check it, then answer again.',
     service_not_offered: 'This garage does not offer that service. Choose another.',
     booking_lapsed: 'The time of this request has passed.',
+    too_late_to_move: 'Less than 2 hours are left. Call the garage to agree another time.',
     too_late_to_cancel: 'Less than 2 hours are left. Ask the garage to cancel.',
     mechanic_not_yours: 'That mechanic does not work at this garage.',
     quote_unanswered: 'The customer has not answered the quote yet.',

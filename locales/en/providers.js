@@ -174,6 +174,7 @@ export default {
     review_too_early: 'You can review once the job is complete.',
     own_business_review: 'You cannot review your own business.',
     already_reviewed: 'You have already reviewed this. You can change your review.',
+    payment_amount_differs: 'The amount to pay is {{total}}.',
     payment_not_due: 'A payment cannot be recorded at this stage.',
     position_required: 'Choose a place from the list, or use your location.',
     licence_required: 'Add a photo of the licence.',

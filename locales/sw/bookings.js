@@ -100,6 +100,7 @@ export default {
     slot_changed: 'Mteja amebadilisha muda. Uangalie, kisha ujibu tena.',
     service_not_offered: 'Gereji hii haitoi huduma hiyo. Chagua nyingine.',
     booking_lapsed: 'Muda wa ombi hili umepita.',
+    too_late_to_move: 'Zimebaki chini ya saa 2. Piga simu gereji mkubaliane muda mwingine.',
     too_late_to_cancel: 'Zimebaki chini ya saa 2. Iombe gereji ighairi.',
     mechanic_not_yours: 'Fundi huyo hafanyi kazi katika gereji hii.',
     quote_unanswered: 'Mteja bado hajajibu makadirio.',

@@ -176,6 +176,7 @@ export default {
     review_too_early: 'Utaweza kutoa maoni kazi ikikamilika.',
     own_business_review: 'Huwezi kutoa maoni kuhusu biashara yako mwenyewe.',
     already_reviewed: 'Umeshatoa maoni kuhusu kazi hii. Unaweza kuyabadilisha.',
+    payment_amount_differs: 'Kiasi cha kulipa ni {{total}}.',
     payment_not_due: 'Malipo hayawezi kurekodiwa katika hatua hii.',
     position_required: 'Chagua eneo kwenye orodha, au tumia mahali ulipo.',
     licence_required: 'Weka picha ya leseni.',

@@ -1,6 +1,6 @@
 // What differs between SQLite and PostgreSQL, settled once. Columns hold only text and numbers:
 // booleans are 0 or 1, dates and instants are ISO text, lists are JSON text.
-import { sql, SqliteAdapter } from 'kysely';
+import { SqliteAdapter } from 'kysely';
 
 export const isUniqueViolation = ({ code }) =>
   ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'].includes(code);
@@ -28,11 +28,14 @@ export function lockRow(tx, table, id) {
   return (isSqlite ? row : row.forNoKeyUpdate()).executeTakeFirst();
 }
 
-/** Matches in any letter case, with `%` and `_` in the user's text taken literally. */
-export function containsText(column, text) {
-  const pattern = `%${text.toLowerCase().replace(/[!%_]/g, '!$&')}%`;
-  return sql`lower(${sql.ref(column)}) like ${pattern} escape '!'`;
+export async function countOf(query) {
+  const { count } = await query.select((eb) => eb.fn.countAll().as('count')).executeTakeFirst();
+  return Number(count);
 }
+
+/** How many rows have these values, null included. */
+export const countRows = (db, table, columns) =>
+  countOf(db.selectFrom(table).where((eb) => eb.and(columns)));
 
 /** Slices that keep a statement under both databases' limits on parameters. */
 export function* inChunks(items, size = 500) {

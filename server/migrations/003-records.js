@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { addIndex, key, mayReferTo, refersTo, required } from '../database/columns.js';
+import { addIndex, key, mayReferTo, refersTo, required, withDefault } from '../database/columns.js';
 
 export async function up(db, { dialect }) {
   // What the server itself asks of a vehicle. Its fields are in `records`, like all the rest.
@@ -46,6 +46,8 @@ export async function up(db, { dialect }) {
     .addColumn('vehicleId', 'text', (column) => refersTo('vehicles.id')(column).onDelete('cascade'))
     .addColumn('userId', 'text', refersTo('users.id'))
     .addColumn('until', 'text')
+    // The phone or e-mail that the owner invited, since a display name is anyone's to choose.
+    .addColumn('contact', 'text')
     .execute();
   await addIndex(db, 'vehicleGrants', ['userId']).execute();
   await addIndex(db, 'vehicleGrants', ['vehicleId']).execute();
@@ -55,6 +57,9 @@ export async function up(db, { dialect }) {
     .addColumn('userId', 'text', refersTo('users.id'))
     .addColumn('id', 'text', required)
     .addColumn('refusal', 'text')
+    // Counts an account's edits, so that the oldest results can be forgotten.
+    .addColumn('serial', 'bigint', withDefault(0))
     .addPrimaryKeyConstraint('editResults_key', ['userId', 'id'])
     .execute();
+  await addIndex(db, 'editResults', ['userId', 'serial']).execute();
 }

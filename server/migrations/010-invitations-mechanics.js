@@ -9,7 +9,6 @@ export async function up(db) {
     .addColumn('subjectId', 'text', required)
     .addColumn('inviterId', 'text', refersTo('users.id'))
     .addColumn('contact', 'text', required)
-    .addColumn('details', 'text', required)
     .addColumn('params', 'text', required)
     .addColumn('createdAt', 'text', required)
     .addColumn('expiresAt', 'text', required)

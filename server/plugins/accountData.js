@@ -2,7 +2,8 @@ import fp from 'fastify-plugin';
 
 /**
  * Each feature says what it holds about a person, for "download my data" and "delete my account":
- * `collect(db, userId)` gives JSON, and `erase(tx, userId)` removes or anonymises it.
+ * `collect(db, userId)` gives JSON, and `erase(tx, userId, formerUser)` removes or anonymises it,
+ * unless it is another person's record too, or goes with another part.
  */
 export default fp(async (app) => {
   const parts = new Map();

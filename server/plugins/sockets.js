@@ -9,7 +9,7 @@ const MAX_MESSAGES_PER_MINUTE = 120;
 const MAX_SOCKETS_PER_ACCOUNT = 20;
 const CLOSE = { sessionEnded: 4401, tooMany: 1008, reconnect: 1012 };
 
-const envelope = z.object({ type: z.string(), data: z.unknown() });
+const envelope = z.object({ type: z.string(), data: z.unknown() }).passthrough();
 
 function readMessage(bytes) {
   try {
@@ -19,7 +19,10 @@ function readMessage(bytes) {
   }
 }
 
-/** `/ws?token=`: events go out, and messages that a feature has registered come in, as `{ type, data }`. */
+/**
+ * `/ws?token=`: events go out, and messages that a feature has registered come in, as `{ type, data }`.
+ * An incoming message may have its fields beside `type` instead.
+ */
 export default fp(async (app) => {
   await app.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
   // An upgrade that the token check refuses would otherwise keep its connection open for ever.
@@ -56,7 +59,7 @@ export default fp(async (app) => {
       const handler = handlers.get(message.type);
       if (!handler) throw new Refusal(400, 'bad_request');
       type = message.type;
-      await handler.handle(parseOrRefuse(handler.schema, message.data ?? {}), { userId });
+      await handler.handle(parseOrRefuse(handler.schema, message.data ?? message), { userId });
     } catch (error) {
       if (!(error instanceof Refusal)) app.log.error({ err: error }, `${type} failed`);
       const data = { about: type, reason: error.reason ?? 'server_error' };

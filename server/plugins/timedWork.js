@@ -1,7 +1,11 @@
 import { setMaxListeners } from 'node:events';
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import fp from 'fastify-plugin';
-import { SECOND } from '../../domain/time.js';
+import { later, MINUTE, SECOND } from '../../domain/time.js';
+import { isDiskFull, isUnavailable } from '../database/portable.js';
+
+const BATCH = 50;
+const RETRY_AFTER = MINUTE;
 
 /**
  * Time-driven work. A task claims the rows whose time has come inside a transaction, so that it
@@ -32,10 +36,37 @@ export default fp(async (app) => {
     }
   }
 
+  function add(name, run, { everyMs = SECOND } = {}) {
+    tasks.push({ name, run, everyMs, settled: Promise.resolve() });
+  }
+
+  /**
+   * `due(now)` is a query for rows with an `id`, and `handle(tx, row, now)` locks one and makes it no
+   * longer due. A row that fails is set aside for a while, so that it holds up no other.
+   */
+  function addForRows(name, { due, handle, ...options }) {
+    const retryAt = new Map();
+    async function run(now) {
+      for (const [id, at] of retryAt) if (at <= now) retryAt.delete(id);
+      const limit = BATCH + retryAt.size;
+      const rows = await due(now).limit(limit).execute();
+      for (const row of rows.filter(({ id }) => !retryAt.has(id))) {
+        try {
+          await app.transaction((tx) => handle(tx, row, now));
+        } catch (error) {
+          if (isUnavailable(error) || isDiskFull(error)) throw error;
+          retryAt.set(row.id, later(now, RETRY_AFTER));
+          app.log.error({ err: error, id: row.id }, `${name} failed for one row`);
+        }
+      }
+      return rows.length === limit;
+    }
+    add(name, run, options);
+  }
+
   app.decorate('timedWork', {
-    add(name, run, { everyMs = SECOND } = {}) {
-      tasks.push({ name, run, everyMs, settled: Promise.resolve() });
-    },
+    add,
+    addForRows,
     /** Runs everything that is due now, twice over, since one task may make work for another. */
     async runDue() {
       for (const task of [...tasks, ...tasks]) await runInTurn(task);

@@ -1,15 +1,13 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
-import { buffer } from 'node:stream/consumers';
 import { after, test } from 'node:test';
-import { promisify } from 'node:util';
-import yauzl from 'yauzl';
 import { createAccessWorld } from '../../testing/accessWorld.js';
 import { catchPrintedCodes } from '../../testing/codes.js';
 import { addVehicle, uploadPhoto } from '../../testing/samples.js';
 import { freePort } from '../../testing/messages.js';
 import { serverFor } from '../../testing/server.js';
 import { openSocket } from '../../testing/socket.js';
+import { unzip } from '../../testing/unzip.js';
 import { textsIn } from '../../texts.js';
 import { filePath } from '../files/fileStore.js';
 import { fileIdOf } from '../files/files.js';
@@ -30,15 +28,6 @@ async function signInBy(server, contact) {
   await server.anonymous.create('/auth/code', contact);
   const code = codes.last(contact.phone ?? contact.email);
   return (await server.anonymous.create('/auth/verify', { ...contact, code })).user;
-}
-
-async function unzip(bytes) {
-  const zip = await promisify(yauzl.fromBuffer)(bytes);
-  const entries = [];
-  await new Promise((done) => zip.on('entry', (entry) => entries.push(entry)).on('end', done));
-  const open = promisify(zip.openReadStream.bind(zip));
-  const read = async (entry) => [entry.fileName, await buffer(await open(entry))];
-  return Object.fromEntries(await Promise.all(entries.map(read)));
 }
 
 const isOnDisk = (server, url) => existsSync(filePath(server.config.dataDir, fileIdOf(url)));

@@ -27,7 +27,7 @@ async function removeFiles(app, userId) {
 /** The `users` row stays, empty, so that other people's bookings and payments stay whole. */
 export async function deleteAccount(app, userId) {
   await app.transaction(async (tx) => {
-    await lockRow(tx, 'users', userId);
+    const user = await lockRow(tx, 'users', userId);
     const drivers = await tx
       .selectFrom('vehicleGrants')
       .innerJoin('vehicles', 'vehicles.id', 'vehicleGrants.vehicleId')
@@ -42,9 +42,12 @@ export async function deleteAccount(app, userId) {
       .set({ displayName: null, phone: null, email: null, deletedAt: app.clock.now() })
       .where('id', '=', userId)
       .execute();
-    // The vehicle record goes last: other parts may still read it while they let go.
-    const { records, ...others } = Object.fromEntries(app.accountData.parts);
-    for (const { erase } of [...Object.values(others), records]) await erase(tx, userId);
+    // Notices go first, so that people keep those that the other parts now send them. The vehicle
+    // record goes last: other parts may still read it while they let go.
+    const { notices, records, ...others } = Object.fromEntries(app.accountData.parts);
+    for (const { erase } of [notices, ...Object.values(others), records]) {
+      await erase?.(tx, userId, user);
+    }
     await tx.deleteFrom('userRoles').where('userId', '=', userId).execute();
     await endSessions(app, tx, { userId });
   });

@@ -14,7 +14,6 @@ const schemas = {
   },
   change: {
     summary: "Move a booking's status, change its slot, or assign its mechanic",
-    params,
     body: completionFields
       .partial()
       .extend({
@@ -30,12 +29,10 @@ const schemas = {
   },
   askToCancel: {
     summary: 'Ask the garage to cancel my booking',
-    params,
     body: z.object({ reason: reasonField }),
   },
   quote: {
     summary: 'Send a quote for the whole job, in place of an unanswered one',
-    params,
     body: quoteFields.extend({ id: id.optional() }),
   },
   answer: {
@@ -49,27 +46,24 @@ const schemas = {
 export default async function bookingRoutes(app, { jobs }) {
   const changes = bookingChanges(app, jobs);
 
-  /** Applies a change to the locked booking, and gives the booking as it then is. */
-  async function apply({ userId, params }, change, input) {
-    await app.transaction(async (tx) => change(tx, await jobs.lock(tx, userId, params.id), input));
-    return jobs.load(userId, params.id);
-  }
+  const withBody = (change) => (tx, found, request) => change(tx, found, request.body);
 
-  app.post('/bookings', { schema: schemas.request }, async ({ userId, body }, reply) => {
-    const booking = await app.transaction((tx) => changes.request(tx, userId, body));
-    return reply.code(201).send(await jobs.load(userId, booking.id));
+  jobs.serveCreate(schemas.request, (tx, { userId, body }) => changes.request(tx, userId, body));
+  jobs.serveChange(schemas.change, withBody(changes.change));
+  jobs.serveChange(schemas.askToCancel, withBody(changes.askToCancel), {
+    method: 'POST',
+    path: '/cancel-request',
   });
-  app.patch('/bookings/:id', { schema: schemas.change }, (request) =>
-    apply(request, changes.change, request.body),
-  );
-  app.post('/bookings/:id/cancel-request', { schema: schemas.askToCancel }, (request) =>
-    apply(request, changes.askToCancel, request.body),
-  );
-  app.post('/bookings/:id/quotes', { schema: schemas.quote }, async (request, reply) =>
-    reply.code(201).send(await apply(request, changes.sendQuote, request.body)),
-  );
-  app.patch('/bookings/:id/quotes/:quoteId', { schema: schemas.answer }, (request) =>
-    apply(request, changes.answer, { id: request.params.quoteId, ...request.body }),
+  jobs.serveChange(schemas.quote, withBody(changes.sendQuote), {
+    method: 'POST',
+    path: '/quotes',
+    status: 201,
+  });
+  jobs.serveChange(
+    schemas.answer,
+    (tx, found, request) =>
+      changes.answer(tx, found, { id: request.params.quoteId, ...request.body }),
+    { path: '/quotes/:quoteId' },
   );
   app.get('/bookings/:id/past-work', { schema: schemas.pastWork }, async ({ userId, params }) => ({
     items: await listPastWork(app.db, await jobs.load(userId, params.id)),

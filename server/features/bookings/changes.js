@@ -9,7 +9,6 @@ import { findMechanic } from '../mechanics/queries.js';
 import { loadVehicleRecords, ODOMETER_SOURCES } from '../records/queries.js';
 import { takeSlot } from './bays.js';
 import { completeWork } from './complete.js';
-import { tell } from './tell.js';
 
 function assertParty({ parties }, party) {
   if (!parties.includes(party)) throw forbidden();
@@ -53,8 +52,9 @@ export function bookingChanges(app, jobs) {
 
   async function changeSlot(tx, found, slotStart) {
     assertParty(found, 'owner');
-    if (!rules.mayChangeSlot(found.job, now())) throw conflict('move_not_allowed');
+    if (found.job.status !== 'requested') throw conflict('move_not_allowed');
     if (slotStart === found.job.slotStart) return found.job;
+    if (!rules.mayChangeSlot(found.job, now())) throw conflict('too_late_to_move');
     const slot = await takeSlot(tx, found.job, slotStart, now());
     const job = await jobs.update(tx, found.job, {
       ...slot,
@@ -62,7 +62,7 @@ export function bookingChanges(app, jobs) {
       cancelAskReason: null,
     });
     const notice = { type: 'bookingMoved', about: slotStart + now(), expiresAt: slotStart };
-    await tell(app, tx, job, ['provider'], { ...notice, isRequest: true });
+    await jobs.tell(tx, job, [{ to: ['provider'], ...notice }]);
     return job;
   }
 
@@ -74,7 +74,7 @@ export function bookingChanges(app, jobs) {
       throw invalid({ mechanicId: 'mechanic_not_yours' });
     }
     const job = await jobs.update(tx, found.job, { mechanicId });
-    await tell(app, tx, job, ['mechanic'], { type: 'bookingAssigned', about: now() });
+    await jobs.tell(tx, job, [{ to: ['mechanic'], type: 'bookingAssigned', about: now() }]);
     return job;
   }
 
@@ -93,8 +93,7 @@ export function bookingChanges(app, jobs) {
     assertOpen(found.job);
     if (found.job.cancelAskedAt) return;
     const job = await jobs.update(tx, found.job, { cancelAskedAt: now(), cancelAskReason: reason });
-    const notice = { type: 'bookingCancelAsked', about: now(), isRequest: true };
-    await tell(app, tx, job, ['provider'], notice);
+    await jobs.tell(tx, job, [{ to: ['provider'], type: 'bookingCancelAsked', about: now() }]);
   }
 
   const saveQuotes = (tx, job, quotes) => jobs.update(tx, job, { quotes: JSON.stringify(quotes) });
@@ -105,11 +104,10 @@ export function bookingChanges(app, jobs) {
     if (earlier.some((sent) => sent.id === id)) return;
     if (!mayQuote(found.job.status)) throw conflict('move_not_allowed');
     const quotes = addQuote(earlier, { id, ...quote }, now());
-    await tell(app, tx, await saveQuotes(tx, found.job, quotes), ['owner'], {
-      type: earlier.length > 0 ? 'quoteRevised' : 'quoteSent',
-      about: id,
-      params: { totalTzs: quotes.at(-1).totalTzs },
-    });
+    const job = await saveQuotes(tx, found.job, quotes);
+    const type = earlier.length > 0 ? 'quoteRevised' : 'quoteSent';
+    const params = { totalTzs: quotes.at(-1).totalTzs };
+    await jobs.tell(tx, job, [{ to: ['owner'], type, about: id, params }]);
   }
 
   async function answer(tx, found, { id, status }) {
@@ -119,12 +117,9 @@ export function bookingChanges(app, jobs) {
     if (quote?.status === status) return;
     assertOpen(found.job);
     const job = await saveQuotes(tx, found.job, answerQuote(earlier, { id, status }, now()));
-    await tell(app, tx, job, ['provider', 'mechanic'], {
-      type: status === 'approved' ? 'quoteApproved' : 'quoteDeclined',
-      about: id,
-      params: { totalTzs: quote.totalTzs },
-      isRequest: true,
-    });
+    const type = status === 'approved' ? 'quoteApproved' : 'quoteDeclined';
+    const params = { totalTzs: quote.totalTzs };
+    await jobs.tell(tx, job, [{ to: ['provider', 'mechanic'], type, about: id, params }]);
   }
 
   return { request, change, askToCancel, sendQuote, answer };

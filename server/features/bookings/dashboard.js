@@ -1,6 +1,7 @@
 // A garage's lists. Each open booking is in exactly one of new, today and upcoming.
 import { STARTED_STATUSES } from '../../../domain/bookings/statuses.js';
 import { dateInTanzania, DAY, instantInTanzania, later } from '../../../domain/time.js';
+import { countOf } from '../../database/portable.js';
 import { loadSchedule } from '../garages/schedule.js';
 import { listBlocks, openBookingsOf } from './bays.js';
 
@@ -18,11 +19,6 @@ export function inView(eb, view, now) {
   if (view === 'new') return eb('status', '=', 'requested');
   if (view === 'today') return eb.or([isStarted(eb), accepted('<')]);
   return view === 'upcoming' ? accepted('>=') : undefined;
-}
-
-async function countOf(query) {
-  const row = await query.select((eb) => eb.fn.countAll().as('count')).executeTakeFirst();
-  return Number(row.count);
 }
 
 export async function countBookings(db, garageId, now) {

@@ -4,8 +4,8 @@ import { closePending } from '../../../domain/bookings/quotes.js';
 import { bookingStatuses, moveObstacle } from '../../../domain/bookings/statuses.js';
 import { choice } from '../../../domain/fields.js';
 import { inView, VIEWS } from './dashboard.js';
+import { noticesOfMove } from './notices.js';
 import { mechanicsOf, mechanicStaff, ownerWorksAtGarage } from './staff.js';
-import { tellOfMove } from './tell.js';
 
 async function describe(db, views, now) {
   const mechanics = await mechanicsOf(db, views);
@@ -34,7 +34,9 @@ export const bookingKind = (app) => ({
   reviewedAt: 'completed',
   staff: mechanicStaff,
   isOwnBusiness: async (db, job) => Boolean(job.ownBusiness) || ownerWorksAtGarage(db, job),
-  moved: (tx, job, before, by) => tellOfMove(app, tx, job, before, by),
+  noticesOfMove,
+  noticeParams: ({ plate, slotStart }) => ({ plate, slotStart }),
+  paths: { provider: 'garage/bookings', mechanic: 'mechanic/jobs' },
   describe: (db, views) => describe(db, views, app.clock.now()),
   listFilter: {
     shape: { view: choice(VIEWS).optional() },

@@ -39,10 +39,11 @@ test('an owner cancels a request in good time, and otherwise can only ask', asyn
   await server.clock.advance(1);
   assert.deepEqual((await load(owner, late)).moves, []);
   await assertRefused(patch(owner, late, cancel), 409, 'too_late_to_cancel');
+  const slotStart = later(request.slotStart, DAY);
+  await assertRefused(patch(owner, late, { slotStart }), 409, 'too_late_to_move');
 
   await moveBooking(operator, late, 'accepted');
   await assertRefused(patch(owner, late, cancel), 403, 'forbidden');
-  const slotStart = later(request.slotStart, DAY);
   await assertRefused(patch(owner, late, { slotStart }), 409, 'move_not_allowed');
   await owner.create(`/bookings/${late.id}/cancel-request`, { reason: 'Travelling' });
   const asked = await load(operator, late);

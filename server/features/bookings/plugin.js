@@ -1,6 +1,5 @@
 import fp from 'fastify-plugin';
 import { hasLapsed } from '../../../domain/bookings/statuses.js';
-import { jobReads } from '../jobs/reads.js';
 import { serveJobs } from '../jobs/serveJobs.js';
 import { findOwnProvider } from '../providers/queries.js';
 import { eraseBlocks, listBlocks, openBookingsOf } from './bays.js';
@@ -8,32 +7,15 @@ import bookingRoutes from './bookingRoutes.js';
 import garageRoutes from './garageRoutes.js';
 import { bookingKind } from './kind.js';
 
-const LAPSE_BATCH = 50;
-
-async function lapseUnanswered(app, jobs, now) {
-  const due = await app.db
-    .selectFrom('bookings')
-    .select('id')
-    .where('status', '=', 'requested')
-    .where('slotStart', '<=', now)
-    .limit(LAPSE_BATCH)
-    .execute();
-  for (const { id } of due) {
-    await app.transaction(async (tx) => {
-      const found = await jobs.lockAsSystem(tx, id);
-      if (hasLapsed(found.job, now)) await jobs.move(tx, found, 'declined');
-    });
-  }
-  return due.length === LAPSE_BATCH;
-}
-
 async function bookings(app) {
-  const kind = bookingKind(app);
-  const jobs = serveJobs(app, kind);
+  const jobs = serveJobs(app, bookingKind(app));
   await app.register(bookingRoutes, { jobs });
-  await app.register(garageRoutes, { listBookings: jobReads(kind).list });
+  await app.register(garageRoutes, { listBookings: jobs.list });
 
-  app.timedWork.add('lapsing bookings', (now) => lapseUnanswered(app, jobs, now));
+  jobs.whenDue('lapsing bookings', {
+    due: (all, now) => all.where('status', '=', 'requested').where('slotStart', '<=', now),
+    handle: (tx, found, now) => hasLapsed(found.job, now) && jobs.move(tx, found, 'declined'),
+  });
 
   app.mechanics.onRemove(async (tx, { id, garageId, userId }) => {
     const assigned = openBookingsOf(tx, garageId).selectAll().where('mechanicId', '=', id);

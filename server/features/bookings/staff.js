@@ -1,7 +1,7 @@
 // A mechanic's access is read from `mechanics` each time, so it ends with that row.
 const postsWhere = (db, columns) => db.selectFrom('mechanics').where((eb) => eb.and(columns));
 
-export async function mechanicUserIds(db, { mechanicId }) {
+async function mechanicUserIds(db, { mechanicId }) {
   if (!mechanicId) return [];
   const posts = await postsWhere(db, { id: mechanicId }).select('userId').execute();
   return posts.map(({ userId }) => userId);

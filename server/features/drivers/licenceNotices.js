@@ -1,9 +1,7 @@
 import { licenceStage, nextLicenceNoticeAt } from '../../../domain/drivers/profile.js';
-import { dateInTanzania } from '../../../domain/time.js';
+import { dateInTanzania, MINUTE } from '../../../domain/time.js';
 import { lockRow } from '../../database/portable.js';
 import { updateDriver } from './queries.js';
-
-const BATCH = 100;
 
 /** Says what is due about a locked provider's licence, and notes when to look again. */
 export async function followLicence(app, tx, provider) {
@@ -23,17 +21,8 @@ export async function followLicence(app, tx, provider) {
   return updateDriver(tx, id, { noticeAt: nextLicenceNoticeAt(expiryDate, now) });
 }
 
-export async function tellOfLicences(app, now) {
-  const due = await app.db
-    .selectFrom('drivers')
-    .select('driverId')
-    .where('noticeAt', '<=', now)
-    .limit(BATCH)
-    .execute();
-  for (const { driverId } of due) {
-    await app.transaction(async (tx) =>
-      followLicence(app, tx, await lockRow(tx, 'providers', driverId)),
-    );
-  }
-  return due.length === BATCH;
-}
+export const tellingOfLicences = (app) => ({
+  everyMs: MINUTE,
+  due: (now) => app.db.selectFrom('drivers').select('driverId as id').where('noticeAt', '<=', now),
+  handle: async (tx, { id }) => followLicence(app, tx, await lockRow(tx, 'providers', id)),
+});

@@ -3,10 +3,9 @@ import { z } from 'zod';
 import { driverProfileFields } from '../../../domain/drivers/profile.js';
 import { id } from '../../../domain/fields.js';
 import { notFound } from '../../../domain/refusal.js';
-import { MINUTE } from '../../../domain/time.js';
 import { nearbyQuery } from '../providers/nearest.js';
 import { assertApproved, lockOwnProvider } from '../providers/queries.js';
-import { followLicence, tellOfLicences } from './licenceNotices.js';
+import { followLicence, tellingOfLicences } from './licenceNotices.js';
 import * as queries from './queries.js';
 
 const params = z.object({ id });
@@ -54,7 +53,7 @@ async function drivers(app) {
     if (!before) await tx.insertInto('drivers').values({ driverId: provider.id }).execute();
     await followLicence(app, tx, provider);
   });
-  app.timedWork.add('telling of licences', (now) => tellOfLicences(app, now), { everyMs: MINUTE });
+  app.timedWork.addForRows('telling of licences', tellingOfLicences(app));
   app.accountData.register('driver', {
     async collect(source, userId) {
       const own = await queries.findOwnDriver(source, userId);

@@ -1,31 +1,20 @@
 import fp from 'fastify-plugin';
-import { emergencyStatuses, PING_KEPT_FOR } from '../../../domain/emergencies/emergency.js';
+import { PING_KEPT_FOR } from '../../../domain/emergencies/emergency.js';
 import { later, MINUTE } from '../../../domain/time.js';
 import { serveJobs } from '../jobs/serveJobs.js';
 import { createDuty } from './duty.js';
-import { afterMove } from './moved.js';
+import { emergencyKind } from './kind.js';
 import { createOffers } from './offers.js';
 import { deletePings, dueEmergencies, pingsOfUser } from './queries.js';
 import { createRequests } from './requests.js';
 import { addRoutes } from './routes.js';
-import { describeEmergencies } from './views.js';
 
 async function emergencies(app) {
-  const jobs = serveJobs(app, {
-    type: 'emergency',
-    table: 'emergencies',
-    role: 'responder',
-    providerColumn: 'responderId',
-    statuses: emergencyStatuses,
-    abandonedStatus: (job, party) => (party === 'owner' ? 'cancelled' : undefined),
-    personalColumns: ['lat', 'lng', 'landmark', 'placeName'],
-    reviewedAt: 'resolved',
-    moved: (...move) => afterMove(app, ...move),
-    describe: describeEmergencies,
-  });
+  const jobs = serveJobs(app, emergencyKind(app));
   const offers = createOffers(app, jobs);
   const requests = createRequests(app, jobs, offers);
   const duty = createDuty(app, jobs);
+  app.decorate('duty', duty);
   addRoutes(app, { jobs, requests, offers, duty });
 
   // Unlike other jobs, a request cannot wait while its responder's profile is checked again.

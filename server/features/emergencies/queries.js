@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { SEEN_WITHIN } from '../../../domain/emergencies/matching.js';
 import { hasPosition } from '../../../domain/emergencies/emergency.js';
 import { later } from '../../../domain/time.js';
+import { findProvider } from '../providers/queries.js';
 
 const openEmergencies = (db) => db.selectFrom('emergencies').where('endedAt', 'is', null);
 
@@ -51,11 +52,7 @@ export async function freeCandidates(db, job, now, only) {
   return free.filter(({ id }) => !refusedBy.includes(id));
 }
 
-export async function userIdOfResponder(db, id) {
-  if (!id) return undefined;
-  const named = db.selectFrom('providers').select('userId').where('id', '=', id);
-  return (await named.executeTakeFirst()).userId;
-}
+export const userIdOfResponder = async (db, id) => (await findProvider(db, id)).userId;
 
 export const savePing = (tx, { requestId, userId, ...reading }) =>
   tx

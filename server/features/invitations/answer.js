@@ -1,5 +1,5 @@
 import { conflict, Refusal } from '../../../domain/refusal.js';
-import { lockRow } from '../../database/portable.js';
+import { lockLivingUser } from '../sessions/users.js';
 import { deleteInvitations, describeInvitation, findHolderId, invitationsTo } from './queries.js';
 
 const gone = (status) => new Refusal(status, 'invitation_gone');
@@ -14,10 +14,17 @@ export async function closeInvitations(app, tx, columns) {
   return rows;
 }
 
+/** The same for those sent to either of a person's contacts. */
+export async function closeInvitationsTo(app, tx, { phone, email }, columns) {
+  for (const contact of [phone, email].filter(Boolean)) {
+    await closeInvitations(app, tx, { ...columns, contact });
+  }
+}
+
 /** The inviter may have lost the right to offer it since. */
-async function assertStillOffered(tx, rules, { inviterId, subjectId, details }) {
+async function assertStillOffered(tx, rules, { inviterId, subjectId }) {
   try {
-    await rules.open(tx, { userId: inviterId, subjectId, details });
+    await rules.open(tx, { userId: inviterId, subjectId });
   } catch (error) {
     throw error instanceof Refusal ? conflict('invitation_gone') : error;
   }
@@ -25,13 +32,12 @@ async function assertStillOffered(tx, rules, { inviterId, subjectId, details }) 
 
 export const answer = (app, kinds, { userId, id, status }) =>
   app.transaction(async (tx) => {
-    // Locked, so that an account that is being deleted joins nothing.
-    const invitee = await lockRow(tx, 'users', userId);
+    const invitee = await lockLivingUser(tx, userId);
     const mine = invitationsTo(tx, app.clock.now(), invitee);
     const found = await mine.where('id', '=', id).executeTakeFirst();
     if (!found) throw gone(404);
     const rules = kinds.get(found.kind);
-    if (status === 'accepted') await assertStillOffered(tx, rules, describeInvitation(found));
+    if (status === 'accepted') await assertStillOffered(tx, rules, found);
 
     // Whoever deletes the row wins a race between two answers, or with a withdrawal.
     const [row] = await closeInvitations(app, tx, { id });
@@ -45,8 +51,9 @@ export const answer = (app, kinds, { userId, id, status }) =>
           userId: row.inviterId === userId ? null : row.inviterId,
           key: `invitation:${id}:accepted`,
           type: 'invitationAccepted',
+          fromUserId: userId,
           params: { name: invitee.displayName },
-          link: rules.linkOf?.(invitation) ?? null,
+          link: rules.linkOf(invitation),
         },
       ]);
     }

@@ -1,5 +1,4 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { z } from 'zod';
 import { contactOf } from '../../../domain/account.js';
 import {
   INVITATION_LIFE_DAYS,
@@ -7,19 +6,17 @@ import {
   MAX_INVITATIONS_A_DAY_TO_ONE,
   MAX_WAITING_INVITATIONS,
 } from '../../../domain/invitations.js';
-import { conflict, invalid, parseOrRefuse, Refusal } from '../../../domain/refusal.js';
+import { conflict, invalid, Refusal } from '../../../domain/refusal.js';
 import { DAY, later } from '../../../domain/time.js';
 import { lockAllowance, spendAllowance } from '../../database/allowances.js';
+import { lockLivingUser } from '../sessions/users.js';
 import {
   describeInvitation,
   findHolderId,
   holds,
   invitationsFrom,
-  loadPerson,
   saveInvitation,
 } from './queries.js';
-
-const NO_DETAILS = z.object({});
 
 async function spendDailyAllowances(tx, { userId, contact, now }) {
   const digest = createHash('sha256').update(`${userId} ${contact}`).digest('base64url');
@@ -42,8 +39,9 @@ async function assertRoomFor(tx, now, subject, contact) {
 }
 
 /** In the app only: otherwise anyone could have the server text their own words to any number. */
-export const noticeOf = (userId, { id, kind, params, expiresAt }) => ({
+export const noticeOf = (userId, { id, kind, inviterId, params, expiresAt }) => ({
   userId,
+  fromUserId: inviterId,
   key: `invitation:${id}:${expiresAt.slice(0, 10)}`,
   type: 'invited',
   params: { ...JSON.parse(params), context: kind },
@@ -55,13 +53,12 @@ export async function invite(app, kinds, userId, body) {
   const { kind, subjectId } = body;
   const rules = kinds.get(kind);
   if (!rules) throw invalid({ kind: 'not_valid' });
-  const { details } = parseOrRefuse(z.object({ details: rules.details ?? NO_DETAILS }), body);
   const { kind: field, value: contact } = contactOf(body);
 
   return app.transaction(async (tx) => {
     const now = app.clock.now();
-    const params = await rules.open(tx, { userId, subjectId, details });
-    const inviter = await loadPerson(tx, userId);
+    const inviter = await lockLivingUser(tx, userId);
+    const params = await rules.open(tx, { userId, subjectId });
     if (holds(inviter, contact) && !rules.mayInviteSelf) throw invalid({ [field]: 'own_contact' });
     await spendDailyAllowances(tx, { userId, contact, now });
     await assertRoomFor(tx, now, { kind, subjectId }, contact);
@@ -72,7 +69,6 @@ export async function invite(app, kinds, userId, body) {
       subjectId,
       inviterId: userId,
       contact,
-      details: JSON.stringify(details),
       params: JSON.stringify({ inviter: inviter.displayName, ...params }),
       createdAt: now,
       expiresAt: later(now, INVITATION_LIFE_DAYS * DAY),

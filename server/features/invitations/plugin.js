@@ -1,12 +1,11 @@
 // Inviting a phone number or an e-mail address to something. A feature registers its kind:
 //
 //   app.invitations.register('mechanic', {
-//     details,                                        // optional: a zod object of further fields
-//     open(tx, { userId, subjectId, details }) {},    // refuses unless this user may invite, and gives
+//     open(tx, { userId, subjectId }) {},             // refuses unless this user may invite, and gives
 //                                                     // the params of the text `notices.invited_<kind>`;
 //                                                     // asked again just before an acceptance
 //     accept(tx, invitation, userId) {},
-//     linkOf: (invitation) => 'garage/mechanics',     // optional: where the inviter sees who accepted
+//     linkOf: (invitation) => 'garage/mechanics',     // where the inviter sees who accepted
 //     mayInviteSelf: true,                            // optional
 //   });
 import fp from 'fastify-plugin';
@@ -16,14 +15,14 @@ import { invitationAnswer, invitationSubject, newInvitation } from '../../../dom
 import { notFound } from '../../../domain/refusal.js';
 import { HOUR } from '../../../domain/time.js';
 import { pageQuery, readPage } from '../../database/paging.js';
-import { answer, closeInvitations } from './answer.js';
+import { loadUser } from '../sessions/users.js';
+import { answer, closeInvitations, closeInvitationsTo } from './answer.js';
 import { invite, noticeOf } from './invite.js';
 import {
   describeInvitation,
   forgetExpiredInvitations,
   invitationsFrom,
   invitationsTo,
-  loadPerson,
 } from './queries.js';
 
 const params = z.object({ id });
@@ -48,11 +47,10 @@ async function invitations(app) {
   const kinds = new Map();
   const sentBy = (db, columns) => invitationsFrom(db, app.clock.now(), columns);
   const sentTo = async (db, userId, use) =>
-    use(invitationsTo(db, app.clock.now(), await loadPerson(db, userId)));
+    use(invitationsTo(db, app.clock.now(), await loadUser(db, userId)));
 
   app.decorate('invitations', {
     register: (kind, rules) => kinds.set(kind, rules),
-    withdrawAll: (tx, kind, subjectId) => closeInvitations(app, tx, { kind, subjectId }),
     /** For an account that has just gained a contact. */
     async tellWaiting(tx, userId) {
       const rows = await sentTo(tx, userId, (query) => query.limit(MOST_TOLD_AT_ONCE).execute());
@@ -81,14 +79,16 @@ async function invitations(app) {
     return reply.code(204).send();
   });
 
-  // One sent to a deleted account's contact stays until it expires, as if there had been no account.
   app.accountData.register('invitations', {
     async collect(db, userId) {
       const sent = await sentBy(db, { inviterId: userId }).execute();
       const received = await sentTo(db, userId, (query) => query.execute());
       return { sent: sent.map(describeInvitation), received: received.map(describeInvitation) };
     },
-    erase: (tx, userId) => closeInvitations(app, tx, { inviterId: userId }),
+    async erase(tx, userId, formerUser) {
+      await closeInvitations(app, tx, { inviterId: userId });
+      await closeInvitationsTo(app, tx, formerUser);
+    },
   });
   app.timedWork.add('forgetting invitations', (now) => forgetExpiredInvitations(app.db, now), {
     everyMs: HOUR,

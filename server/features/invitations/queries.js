@@ -1,4 +1,4 @@
-export const waitingInvitations = (db, now) =>
+const waitingInvitations = (db, now) =>
   db.selectFrom('invitations').selectAll().where('expiresAt', '>', now);
 
 export const invitationsFrom = (db, now, columns) =>
@@ -8,16 +8,9 @@ export const invitationsFrom = (db, now, columns) =>
 export const invitationsTo = (db, now, { phone, email }) =>
   waitingInvitations(db, now).where('contact', 'in', [phone ?? '', email ?? '']);
 
-export const loadPerson = (db, userId) =>
-  db
-    .selectFrom('users')
-    .select(['id', 'displayName', 'phone', 'email'])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-
 export const holds = ({ phone, email }, contact) => contact === phone || contact === email;
 
-export const contactFields = (contact) => ({
+const contactFields = (contact) => ({
   [contact.includes('@') ? 'email' : 'phone']: contact,
 });
 
@@ -38,7 +31,7 @@ export const saveInvitation = (tx, row) =>
     .onConflict((conflict) =>
       conflict
         .columns(['subjectId', 'kind', 'contact'])
-        .doUpdateSet({ details: row.details, params: row.params, expiresAt: row.expiresAt }),
+        .doUpdateSet({ params: row.params, expiresAt: row.expiresAt }),
     )
     .returningAll()
     .executeTakeFirstOrThrow();
@@ -53,9 +46,8 @@ export const deleteInvitations = (tx, columns) =>
 export const forgetExpiredInvitations = (db, now) =>
   db.deleteFrom('invitations').where('expiresAt', '<=', now).execute();
 
-export const describeInvitation = ({ contact, details, params, ...row }) => ({
+export const describeInvitation = ({ contact, params, ...row }) => ({
   ...row,
   ...contactFields(contact),
-  details: JSON.parse(details),
   params: JSON.parse(params),
 });

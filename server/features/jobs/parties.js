@@ -1,6 +1,14 @@
 import { mayServeJobs } from '../../../domain/providers/profile.js';
 import { notFound } from '../../../domain/refusal.js';
-import { assertMayServeJobs } from '../providers/queries.js';
+import { assertMayServeJobs, findProvider } from '../providers/queries.js';
+
+/** A job's provider, if it has one yet, and the accounts of each party. */
+export async function peopleOf(db, { providerColumn, staff }, job) {
+  const provider = job[providerColumn] ? await findProvider(db, job[providerColumn]) : undefined;
+  const userIds = { owner: [job.ownerId], provider: provider ? [provider.userId] : [] };
+  if (staff) userIds[staff.party] = await staff.userIds(db, job);
+  return { provider, userIds };
+}
 
 /** What this user is to a job: any of owner, provider and the kind's staff. */
 export async function partiesOf(db, { staff, outlivesApproval }, { job, provider }, userId) {

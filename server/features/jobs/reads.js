@@ -29,7 +29,7 @@ export function jobReads(kind) {
       db.selectFrom('providers').selectAll(),
       column(providerColumn),
     );
-    const payments = kind.isPaid && (await paymentsFor(db, type, column('id')));
+    const payments = kind.bill && (await paymentsFor(db, type, column('id')));
 
     const views = [];
     for (const job of rows) {

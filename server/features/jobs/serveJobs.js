@@ -1,19 +1,22 @@
 // A job is what an owner asks of a provider: a booking, hire, reservation, order or emergency.
 //
-//   const jobs = serveJobs(app, {           // plugin dependencies: 'providers', 'reviews'
+//   const jobs = serveJobs(app, {           // plugin dependencies: 'providers', 'reviews', 'payments'
 //     type: 'booking',                      // the subject type, and the event `booking.updated`
 //     table: 'bookings',                    // made by createJobTable; also the path
 //     role: 'garage',
 //     providerColumn: 'garageId',
 //     statuses,                             // a statusTable of the parties owner, provider and system
 //     abandonedStatus: (job, party) => …,   // where an open job goes when 'owner' or 'provider' is gone; undefined stays
+//     noticesOfMove: async (job, { tx, before, by }) => […],   // see notices.js
 //
 //     // Optional:
+//     paths: { provider: 'garage/bookings' },              // where a party's notice leads; default: the table
+//     noticeParams: (job) => ({ plate }),   // given to each of its notices
 //     maxOpen: 20,                          // for one owner
 //     openOrder: 'slotStart',               // open jobs are listed by this column, earliest first
 //     personalColumns: ['notes'],           // nullable; cleared when the owner's account is deleted
 //     reviewedAt: 'completed',              // the status that allows a review
-//     isPaid: true,                         // adds `payment`
+//     bill: (job) => ({ amountTzs, payable }),             // adds `payment`, and lets POST /payments record it
 //     mayCall: (job) => …,                  // whether the two see each other's phones; default: while open
 //     moved: async (tx, job, before, party) => …,          // after each change of status, whoever made it
 //     describe: async (db, views, userId) => views,        // adds or removes fields, a page at a time
@@ -23,16 +26,15 @@
 //     isOwnBusiness: async (db, job) => …,                 // the owner works for the provider
 //   });
 //
-// It serves GET /<table> and /<table>/:id. The feature's own POST and PATCH call writes.js:
+// It serves GET /<table> and /<table>/:id, and gives writes.js with a shell for the other routes:
 //
-//   const job = await app.transaction((tx) =>
+//   jobs.serveCreate(schema, (tx, { userId, body }) =>
 //     jobs.create(tx, userId, body, async ({ provider, vehicle }) => ({ status: 'requested', notes })));
-//   await app.transaction(async (tx) => jobs.move(tx, await jobs.lock(tx, userId, id), status, { reason }));
-//   return jobs.load(userId, id);
+//   jobs.serveChange(schema, (tx, found, { body }) => jobs.move(tx, found, body.status, { reason }));
 import { z } from 'zod';
 import { choice, id } from '../../../domain/fields.js';
 import { pageQuery } from '../../database/paging.js';
-import { lockRow } from '../../database/portable.js';
+import { inChunks, lockRow } from '../../database/portable.js';
 import { jobReads } from './reads.js';
 import { jobWrites } from './writes.js';
 
@@ -55,6 +57,44 @@ export function serveJobs(app, kind) {
     reads.list(app.db, userId, query),
   );
   app.get(`/${table}/:id`, { schema: oneSchema }, ({ userId, params }) => load(userId, params.id));
+
+  function serveCreate(schema, create) {
+    app.post(`/${table}`, { schema }, async (request, reply) => {
+      const job = await app.transaction((tx) => create(tx, request));
+      return reply.code(201).send(await load(request.userId, job.id));
+    });
+  }
+
+  /** `change(tx, found, request)` runs on the locked job, and the reply is the job as it then is. */
+  function serveChange(schema, change, { method = 'PATCH', path = '', status = 200 } = {}) {
+    app.route({
+      method,
+      url: `/${table}/:id${path}`,
+      schema: { params: oneSchema.params, ...schema },
+      async handler(request, reply) {
+        const { userId, params } = request;
+        await app.transaction(async (tx) =>
+          change(tx, await writes.lock(tx, userId, params.id), request),
+        );
+        return reply.code(status).send(await load(userId, params.id));
+      },
+    });
+  }
+
+  /** Timed work: `handle(tx, found, now)` for each job that `due(jobs, now)` picks. */
+  const whenDue = (name, { due, handle, ...options }) =>
+    app.timedWork.addForRows(name, {
+      ...options,
+      due: (now) => due(app.db.selectFrom(table).select('id'), now),
+      handle: async (tx, job, now) => handle(tx, await writes.lockAsSystem(tx, job.id), now),
+    });
+
+  if (kind.bill) {
+    app.payments.subject(type, async (tx, jobId) => {
+      const { job } = (await writes.lockAsSystem(tx, jobId)) ?? {};
+      return job && { ownerId: job.ownerId, providerId: job[providerColumn], ...kind.bill(job) };
+    });
+  }
 
   if (reviewedAt) {
     app.reviews.subject(type, async (tx, jobId) => {
@@ -85,15 +125,27 @@ export function serveJobs(app, kind) {
     await abandon(tx, 'provider', providerColumn, provider.id);
   });
 
+  /** A job's reason is in the words of whoever ended it. */
+  async function eraseOwnReasons(tx, ownerId) {
+    const theirs = tx.selectFrom(table).select(['id', 'steps']).where('ownerId', '=', ownerId);
+    const ids = (await theirs.where('reason', 'is not', null).execute())
+      .filter(({ steps }) => JSON.parse(steps).at(-1).by === 'owner')
+      .map((job) => job.id);
+    for (const chunk of inChunks(ids)) {
+      await tx.updateTable(table).set({ reason: null }).where('id', 'in', chunk).execute();
+    }
+  }
+
   app.accountData.register(table, {
     collect: reads.collect,
     async erase(tx, userId) {
       await abandon(tx, 'owner', 'ownerId', userId);
+      await eraseOwnReasons(tx, userId);
       const cleared = ['vehicleId', ...(kind.personalColumns ?? [])].map((name) => [name, null]);
       const theirs = tx.updateTable(table).where('ownerId', '=', userId);
       await theirs.set(Object.fromEntries(cleared)).execute();
     },
   });
 
-  return { ...writes, load };
+  return { ...writes, load, list: reads.list, serveCreate, serveChange, whenDue };
 }

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { conflict, forbidden, notFound } from '../../../domain/refusal.js';
-import { lockRow } from '../../database/portable.js';
+import { conflict, notFound } from '../../../domain/refusal.js';
+import { countRows, lockRow } from '../../database/portable.js';
 import { findRepeatedCreate } from '../../database/repeatedCreate.js';
 import { requireOwnVehicle } from '../records/access.js';
 import { loadVehicleRecords } from '../records/queries.js';
-import { requireParties } from './parties.js';
+import { lockLivingUser } from '../sessions/users.js';
+import { tellParties } from './notices.js';
+import { peopleOf, requireParties } from './parties.js';
 
 const MAX_OPEN = 20;
 // A job can go back and forth, so only its latest steps are kept.
@@ -18,16 +20,11 @@ async function loadOwnVehicle(tx, viewer, vehicleId) {
 
 /** All run under the provider's lock, so a check of its bays, spaces, stock or hires holds. */
 export function jobWrites(app, kind) {
-  const { type, table, role, providerColumn, statuses, staff, maxOpen = MAX_OPEN } = kind;
+  const { type, table, role, providerColumn, statuses, maxOpen = MAX_OPEN } = kind;
 
-  async function concerned(tx, job) {
-    const provider = await tx
-      .selectFrom('providers')
-      .select('userId')
-      .where('id', '=', job[providerColumn] ?? '')
-      .executeTakeFirst();
-    return [job.ownerId, provider?.userId, ...(staff ? await staff.userIds(tx, job) : [])];
-  }
+  const concerned = async (tx, job) =>
+    Object.values((await peopleOf(tx, kind, job)).userIds).flat();
+  const tell = (tx, job, notices) => tellParties(app, tx, kind, job, notices);
 
   async function announce(tx, job, before) {
     const userIds = [...(await concerned(tx, job)), ...(before ? await concerned(tx, before) : [])];
@@ -35,14 +32,22 @@ export function jobWrites(app, kind) {
     return job;
   }
 
-  async function assertRoomForMore(tx, userId) {
-    const { count } = await tx
-      .selectFrom(table)
-      .select((eb) => eb.fn.countAll().as('count'))
-      .where('ownerId', '=', userId)
-      .where('endedAt', 'is', null)
-      .executeTakeFirst();
-    if (count >= maxOpen) throw conflict('too_many_open_jobs', { params: { limit: maxOpen } });
+  async function afterMove(tx, job, before, by) {
+    await kind.moved?.(tx, job, before, by);
+    const about = `${JSON.parse(job.steps).length}:${job.updatedAt}`;
+    const notices = await kind.noticesOfMove(job, { tx, before, by });
+    await tell(
+      tx,
+      job,
+      notices.map((notice) => ({ ...notice, about })),
+    );
+    return announce(tx, job, before);
+  }
+
+  async function assertRoomForMore(tx, ownerId) {
+    if ((await countRows(tx, table, { ownerId, endedAt: null })) >= maxOpen) {
+      throw conflict('too_many_open_jobs', { params: { limit: maxOpen } });
+    }
   }
 
   const progress = (earlier, status, by) => {
@@ -57,7 +62,7 @@ export function jobWrites(app, kind) {
    */
   async function create(tx, userId, body, build) {
     const now = app.clock.now();
-    if ((await lockRow(tx, 'users', userId)).deletedAt) throw forbidden();
+    await lockLivingUser(tx, userId);
     const repeated = await findRepeatedCreate(tx, table, body.id, ['ownerId', userId]);
     if (repeated) return repeated;
 
@@ -81,8 +86,7 @@ export function jobWrites(app, kind) {
       })
       .returningAll()
       .executeTakeFirst();
-    await kind.moved?.(tx, job, undefined, 'owner');
-    return announce(tx, job);
+    return afterMove(tx, job, undefined, 'owner');
   }
 
   /** `{ job, provider }`, both locked, for timed work; undefined if there is no such job. */
@@ -117,8 +121,7 @@ export function jobWrites(app, kind) {
   async function force(tx, before, status, columns = {}, by = 'system') {
     const steps = JSON.parse(before.steps);
     const job = await save(tx, before, { ...columns, ...progress(steps, status, by) });
-    await kind.moved?.(tx, job, before, by);
-    return announce(tx, job, before);
+    return afterMove(tx, job, before, by);
   }
 
   /**
@@ -132,5 +135,5 @@ export function jobWrites(app, kind) {
     return force(tx, job, status, typeof columns === 'function' ? await columns() : columns, by);
   }
 
-  return { create, lock, lockAsSystem, update, move, force };
+  return { create, lock, lockAsSystem, update, move, force, tell };
 }

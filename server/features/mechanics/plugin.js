@@ -54,7 +54,8 @@ async function mechanics(app) {
         : { userId: mechanic.userId, type: 'mechanicRemoved' };
     const name = notice.link ? mechanic.displayName : garage.businessName;
     const params = name ? { name } : { context: 'unnamed' };
-    await app.notices.send(tx, [{ ...notice, key: `mechanic:${mechanic.id}:ended`, params }]);
+    const key = `mechanic:${mechanic.id}:ended`;
+    await app.notices.send(tx, [{ ...notice, key, params, fromUserId: byUserId }]);
   }
 
   app.invitations.register('mechanic', {

@@ -6,6 +6,7 @@
 //     type: 'bookingAccepted',                 // the text `notices.bookingAccepted` in the locales
 //     params: { garage, plate, slotStart },
 //     link: `bookings/${id}`,                  // the app path that a tap opens
+//     fromUserId,                              // whose name or words it holds: it goes with their account
 //     switch: 'updates',                       // or 'requests', 'reminders'; without it, in the app only
 //     expiresAt,                               // when an unsent SMS stops being useful; a day by default
 //   }]);
@@ -56,7 +57,11 @@ async function notices(app) {
   app.accountData.register('notices', {
     collect: async (db, userId) =>
       (await noticesOfUser(db, userId).orderBy('createdAt').execute()).map(describeNotice),
-    erase: (tx, userId) => tx.deleteFrom('notices').where('userId', '=', userId).execute(),
+    erase: (tx, userId) =>
+      tx
+        .deleteFrom('notices')
+        .where((eb) => eb.or({ userId, fromUserId: userId }))
+        .execute(),
   });
   app.timedWork.add('clearing notices', (now) => clearOldNotices(app.db, now), { everyMs: HOUR });
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { DAY, later } from '../../../domain/time.js';
+import { countRows } from '../../database/portable.js';
 
 const KEPT_FOR = 365 * DAY;
 const CLEARING_BATCH = 500;
@@ -12,15 +13,7 @@ export const noticesOfUser = (db, userId) =>
 
 export const describeNotice = (row) => ({ ...row, params: JSON.parse(row.params) });
 
-export async function countUnread(db, userId) {
-  const { count } = await db
-    .selectFrom('notices')
-    .select((eb) => eb.fn.countAll().as('count'))
-    .where('userId', '=', userId)
-    .where('readAt', 'is', null)
-    .executeTakeFirstOrThrow();
-  return Number(count);
-}
+export const countUnread = (db, userId) => countRows(db, 'notices', { userId, readAt: null });
 
 /** Marks the notices with these `ids`, or all those made up to the instant `upTo`. */
 export const markRead = (db, { userId, now }, { ids, upTo }) =>

@@ -24,13 +24,14 @@ async function loadRecipients(tx, notices) {
 /** Gives those of `notices` that their users had not had yet. */
 async function storeNew(tx, notices) {
   if (notices.length === 0) return [];
-  const rows = notices.map(({ userId, key, id, type, params, link, createdAt }) => ({
+  const rows = notices.map(({ userId, key, id, type, params, link, fromUserId, createdAt }) => ({
     userId,
     key,
     id,
     type,
     params: JSON.stringify(params),
     link,
+    fromUserId: fromUserId ?? null,
     createdAt,
   }));
   const stored = await tx

@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 import { occupancyOf } from '../../../domain/parking/charge.js';
 import { OPEN_STATUSES } from '../../../domain/parking/reservations.js';
+import { countRows } from '../../database/portable.js';
 
 /**
  * A reservation holds its space for its window. A vehicle inside holds it from its arrival, however
@@ -65,15 +66,6 @@ export const vehiclesInside = (db, yardId) =>
     .where((eb) => eb.and({ yardId, status: 'checked_in' }))
     .orderBy('checkedInAt')
     .execute();
-
-export async function countRows(db, table, columns) {
-  const { count } = await db
-    .selectFrom(table)
-    .select(({ fn }) => fn.countAll().as('count'))
-    .where((eb) => eb.and(columns))
-    .executeTakeFirstOrThrow();
-  return count;
-}
 
 export async function readOccupancy(db, yardId) {
   const counts = {

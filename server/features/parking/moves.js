@@ -1,11 +1,8 @@
 import { chargeFor } from '../../../domain/parking/charge.js';
-import { arrivalWindow, NO_SHOW_AFTER } from '../../../domain/parking/reservations.js';
+import { arrivalWindow } from '../../../domain/parking/reservations.js';
 import { conflict, invalid } from '../../../domain/refusal.js';
-import { later } from '../../../domain/time.js';
 import { recordPayment } from '../payments/payments.js';
 import { findFreeSpace } from './availability.js';
-
-const NO_SHOWS_AT_ONCE = 50;
 
 /** An early vehicle, or one whose space is still taken, goes to another space at its own rate. */
 async function checkIn({ tx, job, now }) {
@@ -43,27 +40,9 @@ const COLUMNS_AFTER = {
   cancelled: ({ body }) => ({ reason: body.reason ?? null }),
 };
 
-export async function moveReservation({ app, jobs }, tx, { userId, params, body }) {
-  const locked = await jobs.lock(tx, userId, params.id);
+export async function moveReservation({ app, jobs }, tx, locked, { userId, body }) {
   const { job } = locked;
   if (body.code && body.code !== job.code) throw invalid({ code: 'not_valid' });
   const move = { app, tx, job, now: app.clock.now(), userId, body };
   await jobs.move(tx, locked, body.status, () => COLUMNS_AFTER[body.status](move));
-}
-
-export async function markNoShows({ app, jobs }, now) {
-  const due = await app.db
-    .selectFrom('reservations')
-    .select('id')
-    .where('status', '=', 'reserved')
-    .where('start', '<=', later(now, -NO_SHOW_AFTER))
-    .limit(NO_SHOWS_AT_ONCE)
-    .execute();
-  for (const { id } of due) {
-    await app.transaction(async (tx) => {
-      const locked = await jobs.lockAsSystem(tx, id);
-      if (locked.job.status === 'reserved') await jobs.move(tx, locked, 'no_show');
-    });
-  }
-  return due.length === NO_SHOWS_AT_ONCE;
 }

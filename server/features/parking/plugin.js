@@ -2,17 +2,18 @@ import fp from 'fastify-plugin';
 import { z } from 'zod';
 import { choice, id, money, optional, text } from '../../../domain/fields.js';
 import { reservationCode } from '../../../domain/parking/code.js';
-import { reservationStatuses } from '../../../domain/parking/reservations.js';
+import { NO_SHOW_AFTER, reservationStatuses } from '../../../domain/parking/reservations.js';
 import { windowFields } from '../../../domain/parking/window.js';
 import { paymentMethod } from '../../../domain/providers/payments.js';
 import { forbidden, Refusal } from '../../../domain/refusal.js';
+import { later } from '../../../domain/time.js';
 import { lockRow } from '../../database/portable.js';
 import { serveJobs } from '../jobs/serveJobs.js';
 import { nearbyQuery } from '../providers/nearest.js';
 import { findOwnProvider, requireServingProvider } from '../providers/queries.js';
 import { vehiclesInside } from './availability.js';
-import { markNoShows, moveReservation } from './moves.js';
-import { reservationKind } from './reservationKind.js';
+import { reservationKind } from './kind.js';
+import { moveReservation } from './moves.js';
 import { findByCode, reserve } from './reserve.js';
 import spaceRoutes from './spaceRoutes.js';
 import { describeSpace, eraseSpaces, spacesOf } from './spaces.js';
@@ -43,7 +44,6 @@ const schemas = {
   },
   move: {
     summary: 'Cancel, check in, or check out and record the payment with its method',
-    params,
     body: z.object({
       status: choice(reservationStatuses.statuses),
       code: optional(reservationCode),
@@ -71,14 +71,8 @@ async function parking(app) {
     describeYard(app.db, request.params.id, request.query, app.clock.now()),
   );
 
-  app.post('/reservations', { schema: schemas.reserve }, async ({ userId, body }, reply) => {
-    const job = await app.transaction((tx) => reserve(context, tx, userId, body));
-    return reply.code(201).send(await jobs.load(userId, job.id));
-  });
-  app.patch('/reservations/:id', { schema: schemas.move }, async (request) => {
-    await app.transaction((tx) => moveReservation(context, tx, request));
-    return jobs.load(request.userId, request.params.id);
-  });
+  jobs.serveCreate(schemas.reserve, (tx, { userId, body }) => reserve(context, tx, userId, body));
+  jobs.serveChange(schemas.move, (...change) => moveReservation(context, ...change));
   app.get('/reservations/by-code', { schema: schemas.byCode }, async ({ userId, query }) => {
     const yard = await requireServingProvider(app.db, userId, 'yard');
     const found = await findByCode(app.db, yard.id, query.code);
@@ -92,7 +86,11 @@ async function parking(app) {
     return { items: await vehiclesInside(app.db, yard.id), nextCursor: null };
   });
 
-  app.timedWork.add('parking no-shows', (now) => markNoShows(context, now));
+  jobs.whenDue('parking no-shows', {
+    due: (all, now) =>
+      all.where('status', '=', 'reserved').where('start', '<=', later(now, -NO_SHOW_AFTER)),
+    handle: (tx, found) => found.job.status === 'reserved' && jobs.move(tx, found, 'no_show'),
+  });
 
   // With the yard's account gone, nobody is left to check its vehicles out.
   app.providers.onChange(async (tx, yard) => {
@@ -108,8 +106,7 @@ async function parking(app) {
       const yard = await findOwnProvider(db, userId, 'yard');
       return yard ? (await spacesOf(db, yard.id).execute()).map(describeSpace) : [];
     },
-    erase: async () => {},
   });
 }
 
-export default fp(parking, { name: 'parking', dependencies: ['providers', 'reviews'] });
+export default fp(parking, { name: 'parking', dependencies: ['providers', 'payments'] });

@@ -4,17 +4,32 @@ import { spaceFields } from '../../../domain/parking/spaces.js';
 import { pageQuery } from '../../database/paging.js';
 import {
   assertMayServeJobs,
+  findListedProvider,
+  findOwnProvider,
   lockOwnProvider,
   requireServingProvider,
 } from '../providers/queries.js';
 import { publishOccupancy, readOccupancy } from './availability.js';
-import { addSpace, changeSpace, listSpaces, loadSpace, removeSpace } from './spaces.js';
+import {
+  addSpace,
+  changeSpace,
+  listPublicSpaces,
+  listSpaces,
+  loadSpace,
+  removeSpace,
+} from './spaces.js';
 
 const params = z.object({ id });
 const schemas = {
-  list: { summary: "My yard's spaces, by label", querystring: pageQuery },
+  list: {
+    summary: "My yard's spaces by label or, with yardId, those that another yard has in use",
+    querystring: pageQuery.extend({ yardId: id.optional() }),
+  },
   one: { summary: 'A space of my yard', params },
-  add: { summary: 'Add a space to my yard', body: spaceFields.extend({ id: id.optional() }) },
+  add: {
+    summary: 'Add a space to my yard',
+    body: spaceFields.extend({ id: id.optional(), yardId: id.optional() }),
+  },
   change: {
     summary: 'Change a space; reservations already made keep their rate',
     params,
@@ -40,9 +55,13 @@ export default async function spaceRoutes(app) {
   app.get('/occupancy', { schema: schemas.occupancy }, async (request) =>
     readOccupancy(app.db, await myYardId(request)),
   );
-  app.get('/parking-spaces', { schema: schemas.list }, async (request) =>
-    listSpaces(app.db, await myYardId(request), request.query),
-  );
+  app.get('/parking-spaces', { schema: schemas.list }, async (request) => {
+    const { yardId, ...page } = request.query;
+    if (yardId && yardId !== (await findOwnProvider(app.db, request.userId, 'yard'))?.id) {
+      return listPublicSpaces(app.db, (await findListedProvider(app.db, yardId, 'yard')).id, page);
+    }
+    return listSpaces(app.db, await myYardId(request), page);
+  });
   app.get('/parking-spaces/:id', { schema: schemas.one }, async (request) =>
     loadSpace(app.db, await myYardId(request), request.params.id),
   );

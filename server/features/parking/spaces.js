@@ -3,8 +3,9 @@ import { OPEN_STATUSES } from '../../../domain/parking/reservations.js';
 import { labelKeyOf, MAX_SPACES } from '../../../domain/parking/spaces.js';
 import { conflict, notFound } from '../../../domain/refusal.js';
 import { readPage } from '../../database/paging.js';
+import { countRows } from '../../database/portable.js';
 import { findRepeatedCreate } from '../../database/repeatedCreate.js';
-import { countRows, isSpaceReserved } from './availability.js';
+import { isSpaceReserved } from './availability.js';
 
 export const describeSpace = ({ id, yardId, label, hourlyRateTzs, active, plate }) => ({
   id,
@@ -29,11 +30,23 @@ export const spacesOf = (db, yardId) =>
     .select('plate')
     .where('parkingSpaces.yardId', '=', yardId);
 
-export async function listSpaces(db, yardId, page) {
+async function listOf(spaces, page) {
   const order = { by: 'labelKey', id: 'parkingSpaces.id', direction: 'asc' };
-  const { items, nextCursor } = await readPage(spacesOf(db, yardId), page, order);
+  const { items, nextCursor } = await readPage(spaces, page, order);
   return { items: items.map(describeSpace), nextCursor };
 }
+
+export const listSpaces = (db, yardId, page) => listOf(spacesOf(db, yardId), page);
+
+/** For anyone but the yard: the spaces in use, and no plates. */
+export const listPublicSpaces = (db, yardId, page) =>
+  listOf(
+    db
+      .selectFrom('parkingSpaces')
+      .selectAll()
+      .where((eb) => eb.and({ yardId, active: 1 })),
+    page,
+  );
 
 export async function loadSpace(db, yardId, id) {
   const space = await spacesOf(db, yardId).where('parkingSpaces.id', '=', id).executeTakeFirst();
@@ -59,6 +72,7 @@ async function assertNotReserved(tx, { id }) {
 }
 
 export async function addSpace(tx, yardId, { id = randomUUID(), ...fields }) {
+  if ((fields.yardId ?? yardId) !== yardId) throw notFound();
   if (!(await findRepeatedCreate(tx, 'parkingSpaces', id, ['yardId', yardId]))) {
     if ((await countRows(tx, 'parkingSpaces', { yardId })) >= MAX_SPACES) {
       throw conflict('too_many_spaces', { params: { max: MAX_SPACES } });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_PARTS_PER_SUPPLIER, partSearchText } from '../../../domain/parts/catalogue.js';
 import { conflict, notFound } from '../../../domain/refusal.js';
-import { lockRow } from '../../database/portable.js';
+import { countRows, lockRow } from '../../database/portable.js';
 import { findRepeatedCreate } from '../../database/repeatedCreate.js';
 import { forgetWords, indexWords } from '../../database/wordSearch.js';
 import { assertApproved, findOwnProvider, requireApprovedProvider } from '../providers/queries.js';
@@ -19,12 +19,9 @@ export const partColumns = ({ name, category, compatibleMakes, priceTzs, stock }
 });
 
 async function assertRoom(tx, supplierId) {
-  const { count } = await tx
-    .selectFrom('parts')
-    .select((eb) => eb.fn.countAll().as('count'))
-    .where('supplierId', '=', supplierId)
-    .executeTakeFirst();
-  if (count >= MAX_PARTS_PER_SUPPLIER) throw conflict('too_many_parts');
+  if ((await countRows(tx, 'parts', { supplierId })) >= MAX_PARTS_PER_SUPPLIER) {
+    throw conflict('too_many_parts');
+  }
 }
 
 export async function addPart(app, userId, body) {

@@ -82,7 +82,7 @@ async function parts(app) {
   }
   app.providers.onChange(followSupplier);
   // Erasing the supplier's profile removes its parts.
-  app.accountData.register('parts', { collect: collectParts, erase: async () => {} });
+  app.accountData.register('parts', { collect: collectParts });
 }
 
 export default fp(parts, { name: 'parts', dependencies: ['files', 'providers'] });

@@ -13,7 +13,7 @@ export async function recordPayment(app, tx, payment) {
   const facts = { subjectType, subjectId, payerId, providerId, amountTzs, method, recordedBy };
   const added = await tx
     .insertInto('payments')
-    .values({ id: randomUUID(), ...facts, at: app.clock.now() })
+    .values({ id: payment.id ?? randomUUID(), ...facts, at: app.clock.now() })
     .onConflict((conflict) => conflict.columns(['subjectType', 'subjectId']).doNothing())
     .returningAll()
     .executeTakeFirst();

@@ -3,35 +3,47 @@
 //
 //   await recordPayment(app, tx, { subjectType, subjectId, payerId, providerId, amountTzs, method, recordedBy });
 //
-// To let the provider record one with `POST /payments` (plugin dependency: 'payments'):
-//
-//   app.payments.subject('order', async (tx, id) => ({ ownerId, providerId, amountTzs, payable }));
-//
-// Load the job with `lockRow` there, so that it cannot be cancelled while it is being paid.
+// The provider records one with `POST /payments` for a kind of job that has a `bill`.
 import fp from 'fastify-plugin';
 import { z } from 'zod';
-import { choice, id } from '../../../domain/fields.js';
+import { choice, id, money } from '../../../domain/fields.js';
+import { formatMoney } from '../../../domain/money.js';
 import { paymentMethod } from '../../../domain/providers/payments.js';
 import { PROVIDER_ROLES } from '../../../domain/providers/profile.js';
 import { subjectFields } from '../../../domain/providers/reviews.js';
-import { conflict, forbidden, notFound } from '../../../domain/refusal.js';
+import { conflict, forbidden, invalid, notFound } from '../../../domain/refusal.js';
 import { pageQuery } from '../../database/paging.js';
 import { assertMayServeJobs, providersOfUser } from '../providers/queries.js';
 import { createSubjects } from '../providers/subjects.js';
 import { collectPayments, listPayments, loadPayment, recordPayment } from './payments.js';
 
+const PAID_JOBS = ['reservation', 'order', 'hire'];
+
+/** A job is named by `reservationId`, `orderId` or `hireId`, or by `subjectType` and `subjectId`. */
+const jobFields = subjectFields
+  .extend(Object.fromEntries(PAID_JOBS.map((type) => [`${type}Id`, id])))
+  .partial();
+
+function withSubject(fields) {
+  const subjectType = PAID_JOBS.find((type) => fields[`${type}Id`]);
+  return subjectType ? { ...fields, subjectType, subjectId: fields[`${subjectType}Id`] } : fields;
+}
+
 const schemas = {
   list: {
     summary: 'Payments that I made or received, or only those of one of my roles',
-    querystring: pageQuery.extend({
+    querystring: pageQuery.merge(jobFields).extend({
       as: choice(['owner', ...PROVIDER_ROLES]).optional(),
-      subjectId: id.optional(),
     }),
   },
   one: { summary: 'A payment', params: z.object({ id }) },
   create: {
     summary: 'Record, as the provider, that a job was paid; the amount comes from the job',
-    body: subjectFields.extend({ method: paymentMethod }),
+    body: jobFields.extend({
+      id: id.optional(),
+      method: paymentMethod,
+      amountTzs: money.optional(),
+    }),
   },
 };
 
@@ -40,27 +52,33 @@ async function payments(app) {
   app.decorate('payments', { subject: subjects.register });
 
   async function recordAsProvider(tx, userId, body) {
+    if (!body.subjectId) throw invalid({ subjectId: 'required' });
     const { ownerId, providerId, amountTzs, payable } = await subjects.load(tx, body);
     const provider = (await providersOfUser(tx, userId)).find((own) => own.id === providerId);
     if (!provider) throw ownerId === userId ? forbidden() : notFound();
     assertMayServeJobs(provider);
     if (!payable) throw conflict('payment_not_due');
+    if ((body.amountTzs ?? amountTzs) !== amountTzs) {
+      throw conflict('payment_amount_differs', { params: { total: formatMoney(amountTzs) } });
+    }
     const parties = { payerId: ownerId, providerId, recordedBy: userId };
     return recordPayment(app, tx, { ...body, ...parties, amountTzs });
   }
 
   app.get('/payments', { schema: schemas.list }, ({ userId, query }) =>
-    listPayments(app.db, userId, query),
+    listPayments(app.db, userId, withSubject(query)),
   );
   app.get('/payments/:id', { schema: schemas.one }, ({ userId, params }) =>
     loadPayment(app.db, userId, params.id),
   );
   app.post('/payments', { schema: schemas.create }, async ({ userId, body }, reply) =>
-    reply.code(201).send(await app.transaction((tx) => recordAsProvider(tx, userId, body))),
+    reply
+      .code(201)
+      .send(await app.transaction((tx) => recordAsProvider(tx, userId, withSubject(body)))),
   );
 
   // A payment is the other party's record too, and holds no name of its own.
-  app.accountData.register('payments', { collect: collectPayments, erase: async () => {} });
+  app.accountData.register('payments', { collect: collectPayments });
 }
 
 export default fp(payments, { name: 'payments' });

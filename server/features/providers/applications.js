@@ -6,6 +6,7 @@ import { dateInTanzania } from '../../../domain/time.js';
 import { lockRow } from '../../database/portable.js';
 import { findRepeatedCreate } from '../../database/repeatedCreate.js';
 import { findOwnFile } from '../files/files.js';
+import { lockLivingUser } from '../sessions/users.js';
 import { positionColumns } from './nearest.js';
 import { findOwnProvider, lockOwnProvider, updateProvider } from './queries.js';
 import { applicationOf, positionToKeep } from './views.js';
@@ -43,7 +44,7 @@ async function columnsOf(tx, userId, profile) {
 export const apply = (app, userId, body) =>
   app.transaction(async (tx) => {
     const now = app.clock.now();
-    await lockRow(tx, 'users', userId);
+    const user = await lockLivingUser(tx, userId);
     const repeated = await findRepeatedCreate(tx, 'providers', body.id, ['userId', userId]);
     if (repeated && repeated.role !== body.role) throw conflict('id_taken');
     const earlier = await findOwnProvider(tx, userId, body.role);
@@ -53,7 +54,8 @@ export const apply = (app, userId, body) =>
       throw conflict('already_applied');
     }
     assertLicenceValid(body, now);
-    const columns = { ...(await columnsOf(tx, userId, body)), ...queuedAt(now) };
+    const profile = { ...body, phone: body.phone ?? user.phone };
+    const columns = { ...(await columnsOf(tx, userId, profile)), ...queuedAt(now) };
     const provider = before
       ? await updateProvider(tx, before.id, { ...columns, revision: before.revision + 1 })
       : await tx

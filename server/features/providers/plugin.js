@@ -6,8 +6,10 @@
 // erasure (`provider.deletedAt`, with name, address and phone null).
 import fp from 'fastify-plugin';
 import { z } from 'zod';
-import { id } from '../../../domain/fields.js';
+import { flag, id, latitude, longitude } from '../../../domain/fields.js';
+import { dutyChange } from '../../../domain/emergencies/emergency.js';
 import { application, profileFields } from '../../../domain/providers/profile.js';
+import { forbidden, notFound, parseOrRefuse } from '../../../domain/refusal.js';
 import adminRoutes from './adminRoutes.js';
 import { apply, editProfile, eraseProvider } from './applications.js';
 import { adminIds, mayReadLicence, providersOfUser } from './queries.js';
@@ -17,10 +19,16 @@ const applySchema = { summary: 'Apply for a provider role, or apply again', body
 const editSchema = {
   summary: 'Change my profile; a new name or licence needs approval again',
   params: z.object({ id }),
-  body: profileFields.partial(),
+  body: profileFields.extend({ onDuty: flag, lastLat: latitude, lastLng: longitude }).partial(),
 };
 
 const listOwn = async (db, userId) => (await providersOfUser(db, userId)).map(ownProvider);
+
+async function loadOwn(db, userId, providerId) {
+  const own = (await listOwn(db, userId)).find((provider) => provider.id === providerId);
+  if (!own) throw notFound();
+  return own;
+}
 
 async function providers(app) {
   const listeners = [];
@@ -41,9 +49,15 @@ async function providers(app) {
   app.post('/providers', { schema: applySchema }, async ({ userId, body }, reply) =>
     reply.code(201).send(ownProvider(await apply(app, userId, body))),
   );
-  app.patch('/providers/:id', { schema: editSchema }, async ({ userId, params, body }) =>
-    ownProvider(await editProfile(app, userId, params.id, body)),
-  );
+  app.patch('/providers/:id', { schema: editSchema }, async ({ userId, params, body }) => {
+    const { onDuty, lastLat: lat, lastLng: lng, ...changes } = body;
+    if ([onDuty, lat, lng].some((value) => value !== undefined)) {
+      if ((await loadOwn(app.db, userId, params.id)).role !== 'responder') throw forbidden();
+      await app.duty.change(userId, parseOrRefuse(dutyChange, { onDuty, lat, lng }));
+    }
+    if (Object.keys(changes).length > 0) await editProfile(app, userId, params.id, changes);
+    return loadOwn(app.db, userId, params.id);
+  });
   await app.register(adminRoutes);
 
   app.files.heldBy({

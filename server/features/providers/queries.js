@@ -14,6 +14,8 @@ const findWhere = (db, columns) =>
     .where((eb) => eb.and(columns))
     .executeTakeFirst();
 
+export const findProvider = (db, id) => findWhere(db, { id });
+
 /** This user's profile for a role, whatever its verification; undefined if there is none. */
 export const findOwnProvider = (db, userId, role) => findWhere(db, { userId, role });
 

@@ -1,11 +1,10 @@
 import fp from 'fastify-plugin';
 import { RESOURCE_NAMES } from '../../../domain/records/resources.js';
-import { HOUR } from '../../../domain/time.js';
 import { mayReadAsDriver } from './access.js';
 import { livingRecords } from './queries.js';
 import restRoutes from './restRoutes.js';
 import syncRoute from './syncRoute.js';
-import { purgeDeletedVehicles } from './vehicleRows.js';
+import { purgingVehicles } from './vehicleRows.js';
 
 async function collect(db, userId) {
   const rows = livingRecords(db).select(['resource', 'body']).where('ownerId', '=', userId);
@@ -33,7 +32,7 @@ async function records(app) {
     mayRead: (userId, fileId) => mayReadAsDriver(app.db, { userId, now: app.clock.now() }, fileId),
   });
   app.accountData.register('records', { collect, erase });
-  app.timedWork.add('purging vehicles', (now) => purgeDeletedVehicles(app, now), { everyMs: HOUR });
+  app.timedWork.addForRows('purging vehicles', purgingVehicles(app));
 }
 
 export default fp(records, { name: 'records', dependencies: ['files'] });

@@ -1,11 +1,10 @@
 import { RESTORE_DAYS } from '../../../domain/records/resources.js';
 import { conflict, Refusal } from '../../../domain/refusal.js';
-import { DAY, later } from '../../../domain/time.js';
+import { DAY, HOUR, later } from '../../../domain/time.js';
 import { findRows } from './queries.js';
 import { tombstoneFor, withRowWriter } from './rowWriter.js';
 
 const MAX_VEHICLES = 500;
-const PURGE_BATCH = 50;
 
 /** Call under the owner's lock. */
 export async function assertVehicleFits(tx, { id, ownerId, plate, deletedAt }) {
@@ -50,19 +49,16 @@ async function purge({ tx, lockOwner, write }, { id, ownerId }, cutoff) {
   await write(ownerId, [tombstoneFor(row)], -1 - removed.filter((r) => r.wasLiving).length);
 }
 
-/** Removes for good the vehicles whose time to be restored has passed. */
-export async function purgeDeletedVehicles(app, now) {
-  const cutoff = later(now, -RESTORE_DAYS * DAY);
-  const due = await app.db
-    .selectFrom('vehicles')
-    .select(['id', 'ownerId'])
-    .where('deletedAt', '<=', cutoff)
-    .limit(PURGE_BATCH)
-    .execute();
-  for (const vehicle of due) {
-    await app.transaction((tx) =>
-      withRowWriter(app, tx, (writer) => purge(writer, vehicle, cutoff)),
-    );
-  }
-  return due.length === PURGE_BATCH;
-}
+const purgeCutoff = (now) => later(now, -RESTORE_DAYS * DAY);
+
+/** Timed work that removes for good the vehicles whose time to be restored has passed. */
+export const purgingVehicles = (app) => ({
+  everyMs: HOUR,
+  due: (now) =>
+    app.db
+      .selectFrom('vehicles')
+      .select(['id', 'ownerId'])
+      .where('deletedAt', '<=', purgeCutoff(now)),
+  handle: (tx, vehicle, now) =>
+    withRowWriter(app, tx, (writer) => purge(writer, vehicle, purgeCutoff(now))),
+});

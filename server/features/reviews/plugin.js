@@ -9,6 +9,7 @@ import { id } from '../../../domain/fields.js';
 import { replyFields, reviewFields, subjectFields } from '../../../domain/providers/reviews.js';
 import { pageQuery } from '../../database/paging.js';
 import { createSubjects } from '../providers/subjects.js';
+import { lockLivingUser } from '../sessions/users.js';
 import { collectReviews, eraseWords, listReviews, loadReview } from './queries.js';
 import { createReview, editReview } from './writeReview.js';
 
@@ -41,9 +42,14 @@ async function reviews(app) {
     loadReview(app.db, request.userId, request.params.id),
   );
   app.post('/reviews', { schema: schemas.create }, async ({ userId, body }, reply) => {
-    const reviewId = await app.transaction(async (tx) =>
-      createReview(app, tx, { authorId: userId, subject: await subjects.load(tx, body), body }),
-    );
+    const reviewId = await app.transaction(async (tx) => {
+      await lockLivingUser(tx, userId);
+      return createReview(app, tx, {
+        authorId: userId,
+        subject: await subjects.load(tx, body),
+        body,
+      });
+    });
     return reply.code(201).send(await loadReview(app.db, userId, reviewId));
   });
   app.patch('/reviews/:id', { schema: schemas.edit }, async (request) => {

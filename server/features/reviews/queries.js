@@ -43,14 +43,20 @@ export async function listReviews(db, viewerId, { providerId, subjectType, subje
   return { items: items.map((row) => describe(row, viewerId)), nextCursor };
 }
 
+const providerIdsOf = (db, userId) =>
+  db.selectFrom('providers').select('id').where('userId', '=', userId);
+
+/** Those that the person wrote, and those of their businesses, which hold their replies. */
 export async function collectReviews(db, userId) {
-  const rows = await reviews(db).where('authorId', '=', userId).execute();
+  const rows = await reviews(db)
+    .where((eb) => eb('authorId', '=', userId).or('providerId', 'in', providerIdsOf(db, userId)))
+    .execute();
   return rows.map((row) => describe(row, userId));
 }
 
 /** The stars stay in the average; the person's words go. */
 export async function eraseWords(tx, userId) {
   await tx.updateTable('reviews').set({ comment: null }).where('authorId', '=', userId).execute();
-  const theirs = tx.selectFrom('providers').select('id').where('userId', '=', userId);
+  const theirs = providerIdsOf(tx, userId);
   await tx.updateTable('reviews').set({ reply: null }).where('providerId', 'in', theirs).execute();
 }

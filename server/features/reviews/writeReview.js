@@ -67,6 +67,7 @@ export async function editReview(app, tx, { userId, id, body: { reply, ...opinio
       userId: review.authorId,
       key: `review:${id}:reply`,
       type: 'reviewAnswered',
+      fromUserId: userId,
       params: { business: provider.businessName },
       link: `review/${review.subjectType}/${review.subjectId}`,
     };

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { forbidden } from '../../../domain/refusal.js';
+import { lockRow } from '../../database/portable.js';
 
 export const NOTIFICATION_SWITCHES = [
   'remindersOnDevice',
@@ -20,6 +22,13 @@ export async function loadUser(db, userId) {
   for (const name of NOTIFICATION_SWITCHES) user[name] = Boolean(user[name]);
   const others = await roles.orderBy('role').execute();
   return { ...user, roles: ['owner', ...others.map(({ role }) => role)] };
+}
+
+/** Call before storing a person's name or words, so that a deletion under way leaves none behind. */
+export async function lockLivingUser(tx, userId) {
+  const user = await lockRow(tx, 'users', userId);
+  if (user.deletedAt) throw forbidden();
+  return user;
 }
 
 export async function createUser(db, fields, now) {

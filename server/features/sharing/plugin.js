@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { id } from '../../../domain/fields.js';
 import { conflict, notFound } from '../../../domain/refusal.js';
 import { lockRow } from '../../database/portable.js';
-import { closeInvitations } from '../invitations/answer.js';
+import { closeInvitationsTo } from '../invitations/answer.js';
 import { requireOwnVehicle, requireVehicle } from '../records/access.js';
 import { loadUser } from '../sessions/users.js';
 import { addGrant, endGrants } from './grants.js';
@@ -62,14 +62,13 @@ async function sharing(app) {
     await endGrants(app, tx, { vehicleId, userId }, ownerId);
     if (!person) return;
     // An invitation that still waits would let them back in.
-    const { phone, email } = await loadUser(tx, userId);
-    for (const contact of [phone, email].filter(Boolean)) {
-      await closeInvitations(app, tx, { kind: 'vehicle', subjectId: vehicleId, contact });
-    }
+    const invitations = { kind: 'vehicle', subjectId: vehicleId };
+    await closeInvitationsTo(app, tx, await loadUser(tx, userId), invitations);
     const notice = isOwner
       ? { userId, type: 'accessEnded', params: { plate } }
       : { userId: ownerId, type: 'shareLeft', params: { plate, name: person.displayName } };
-    await app.notices.send(tx, [{ ...notice, key: `access:${vehicleId}:${userId}:${viewer.now}` }]);
+    const key = `access:${vehicleId}:${userId}:${viewer.now}`;
+    await app.notices.send(tx, [{ ...notice, key, fromUserId: viewer.userId }]);
   }
 
   app.delete('/vehicles/:id/access/:userId', { schema: schemas.end }, async (request, reply) => {
@@ -80,7 +79,6 @@ async function sharing(app) {
   // The grants themselves go with the vehicle record.
   app.accountData.register('sharing', {
     collect: (db, userId) => collectShares(db, app.clock.now(), userId),
-    erase: async () => {},
   });
 }
 

@@ -1,8 +1,11 @@
+// Reservations as a kind of job: see ../jobs/serveJobs.js.
 import { chargeFor } from '../../../domain/parking/charge.js';
 import {
   MAX_OPEN_RESERVATIONS,
   reservationStatuses,
 } from '../../../domain/parking/reservations.js';
+import { otherParty } from '../jobs/notices.js';
+import { findProvider } from '../providers/queries.js';
 import { publishOccupancy } from './availability.js';
 
 const NOTICES = {
@@ -18,19 +21,13 @@ function chargeOf({ status, checkedInAt, checkedOutAt, hourlyRateTzs }, now) {
   return until ? chargeFor(checkedInAt, until, hourlyRateTzs) : null;
 }
 
-/** Tells the party that did not make the move. */
-function noticeOf(job, yard, party) {
-  const { id, status, plate, start, reason } = job;
-  const amountTzs = chargeOf(job)?.amountTzs ?? null;
-  const recipient = ['owner', 'owner_gone'].includes(party)
-    ? { userId: yard.userId, link: `yard/reservations/${id}` }
-    : { userId: job.ownerId, link: `reservations/${id}`, switch: 'updates' };
-  return {
-    type: NOTICES[status],
-    ...recipient,
-    key: `reservation:${id}:${status}`,
-    params: { plate, start, reason, amountTzs, space: job.spaceLabel },
-  };
+function noticesOfMove(job, { by }) {
+  const { status, plate, start, reason, spaceLabel: space } = job;
+  if (!NOTICES[status]) return [];
+  const party = otherParty(by);
+  const params = { plate, start, reason, space, amountTzs: chargeOf(job)?.amountTzs ?? null };
+  // A yard has nothing to answer, so it gets no SMS.
+  return [{ to: [party], type: NOTICES[status], params, switch: party === 'owner' && 'updates' }];
 }
 
 export const reservationKind = (app) => ({
@@ -41,16 +38,16 @@ export const reservationKind = (app) => ({
   statuses: reservationStatuses,
   maxOpen: MAX_OPEN_RESERVATIONS,
   openOrder: 'start',
-  isPaid: true,
+  noticesOfMove,
+  paths: { provider: 'yard/reservations' },
+  // Check-out records the payment, so POST /payments can only repeat it.
+  bill: (job) => ({ amountTzs: chargeOf(job)?.amountTzs, payable: job.status === 'completed' }),
   // A vehicle that is inside has to leave and pay, whatever became of either party.
   abandonedStatus: ({ status }) => (status === 'reserved' ? 'cancelled' : undefined),
   outlivesApproval: ({ checkedInAt }) => Boolean(checkedInAt),
   describe: (db, views) =>
     views.map((view) => ({ ...view, charge: chargeOf(view, app.clock.now()) })),
-  async moved(tx, job, before, party) {
-    const providers = tx.selectFrom('providers').select(['id', 'userId']);
-    const yard = await providers.where('id', '=', job.yardId).executeTakeFirst();
-    if (job.checkedInAt) await publishOccupancy(app, tx, yard);
-    if (NOTICES[job.status]) await app.notices.send(tx, [noticeOf(job, yard, party)]);
+  async moved(tx, { checkedInAt, yardId }) {
+    if (checkedInAt) await publishOccupancy(app, tx, await findProvider(tx, yardId));
   },
 });

@@ -1,0 +1,27 @@
+const TYPE_FOR_OWNER = {
+  accepted: 'bookingAccepted',
+  declined: 'bookingDeclined',
+  in_progress: 'bookingStarted',
+  awaiting_parts: 'bookingAwaitingParts',
+  completed: 'bookingCompleted',
+  cancelled: 'bookingCancelled',
+};
+
+/** Who hears of a change of status, and in which words. */
+export function noticesOfMove({ status, slotStart, reason, costTzs }, { before, by }) {
+  if (!before) return [{ to: ['provider'], type: 'bookingRequested', expiresAt: slotStart }];
+  if (by.startsWith('owner')) return [{ to: ['provider', 'mechanic'], type: 'bookingWithdrawn' }];
+  if (by === 'provider_gone') return [{ to: ['owner'], type: 'bookingGarageGone' }];
+  if (by === 'system') {
+    return [
+      { to: ['owner'], type: 'bookingLapsed' },
+      { to: ['provider'], type: 'bookingMissed', switch: 'updates' },
+    ];
+  }
+  const isResumed = before.status === 'awaiting_parts' && status === 'in_progress';
+  const type = isResumed ? 'bookingResumed' : TYPE_FOR_OWNER[status];
+  return [
+    { to: ['owner'], type, params: { reason, costTzs } },
+    ...(status === 'cancelled' ? [{ to: ['mechanic'], type: 'bookingCalledOff' }] : []),
+  ];
+}

@@ -1,0 +1,41 @@
+// Emergencies as a kind of job: see ../jobs/serveJobs.js.
+import { emergencyStatuses } from '../../../domain/emergencies/emergency.js';
+import { endOffer } from './offers.js';
+import { deletePings, userIdOfResponder } from './queries.js';
+import { describeEmergencies } from './views.js';
+
+/** What a move tells the owner, unless they made it. Only news that changes what to do goes by SMS. */
+const SWITCH_OF_STATUS = {
+  assigned: 'updates',
+  searching: 'updates',
+  unassigned: 'updates',
+  on_site: undefined,
+  resolved: undefined,
+};
+
+function noticesOfMove({ status }, { by }) {
+  const notice = { type: 'emergencyMoved', params: { context: status } };
+  if (status === 'cancelled') return [{ ...notice, to: ['provider'] }];
+  if (by === 'owner' || !(status in SWITCH_OF_STATUS)) return [];
+  return [{ ...notice, to: ['owner'], switch: SWITCH_OF_STATUS[status] }];
+}
+
+export const emergencyKind = (app) => ({
+  type: 'emergency',
+  table: 'emergencies',
+  role: 'responder',
+  providerColumn: 'responderId',
+  statuses: emergencyStatuses,
+  abandonedStatus: (job, party) => (party === 'owner' ? 'cancelled' : undefined),
+  noticesOfMove,
+  personalColumns: ['lat', 'lng', 'landmark', 'placeName'],
+  reviewedAt: 'resolved',
+  describe: describeEmergencies,
+  async moved(tx, job, before) {
+    if (job.offeredId) await endOffer(app, tx, job);
+    if (before?.responderId && !job.responderId) {
+      const userId = await userIdOfResponder(tx, before.responderId);
+      await deletePings(tx, (eb) => eb.and({ requestId: job.id, userId }));
+    }
+  },
+});

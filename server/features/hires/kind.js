@@ -1,0 +1,41 @@
+// Hires as a kind of job: see ../jobs/serveJobs.js.
+import { AGREED, hireStatuses, isPayable } from '../../../domain/drivers/hire.js';
+import { otherParty } from '../jobs/notices.js';
+import { settle } from './settle.js';
+
+const mayCall = ({ status }) => AGREED.includes(status);
+
+const describe = ({ contactPhone, dueAt, ...hire }) => ({
+  ...hire,
+  sharePapers: Boolean(hire.sharePapers),
+  owner: { ...hire.owner, ...(mayCall(hire) && contactPhone && { phone: contactPhone }) },
+});
+
+function abandonedStatus({ status }, party) {
+  // The driver has worked, and can still record the payment.
+  if (status === 'active' && party === 'owner') return 'completed';
+  return status === 'requested' && party === 'provider' ? 'declined' : 'cancelled';
+}
+
+function noticesOfMove({ status, plate, start }, { by }) {
+  const context = by === 'system' && status !== 'completed' ? 'lapsed' : status;
+  const to = by === 'system' ? ['owner', 'provider'] : [otherParty(by)];
+  return [{ to, type: 'hire', params: { context, plate, start } }];
+}
+
+export const hireKind = (app) => ({
+  type: 'hire',
+  table: 'hires',
+  role: 'driver',
+  providerColumn: 'driverId',
+  statuses: hireStatuses,
+  abandonedStatus,
+  noticesOfMove,
+  openOrder: 'start',
+  personalColumns: ['pickup', 'contactPhone'],
+  reviewedAt: 'completed',
+  bill: (hire) => ({ amountTzs: hire.priceTzs, payable: isPayable(hire) }),
+  mayCall,
+  describe: (db, views) => views.map(describe),
+  moved: (tx, hire) => settle(app, tx, hire),
+});

@@ -1,0 +1,29 @@
+// Tells the parties of a job. A notice is as features/notices takes it, with these in place of a user:
+//
+//   { to: ['provider', 'mechanic'], type: 'quoteApproved', about: quoteId, params }
+//
+// `about` tells it from others of its type. The provider's name is among the params, under its role.
+import { peopleOf } from './parties.js';
+
+const SWITCH_OF_PARTY = { provider: 'requests' };
+
+/** The party that did not make a move; the owner, for a move by the system. */
+export const otherParty = (by) => (by.startsWith('owner') ? 'provider' : 'owner');
+
+export async function tellParties(app, tx, kind, job, notices) {
+  if (notices.length === 0) return;
+  const { provider, userIds } = await peopleOf(tx, kind, job);
+  const address = ({ to, about = '', params, ...notice }) =>
+    to.flatMap((party) =>
+      userIds[party].map((userId) => ({
+        userId,
+        fromUserId: party === 'provider' ? job.ownerId : provider?.userId,
+        key: `${kind.type}:${job.id}:${notice.type}:${about}`,
+        link: `${kind.paths?.[party] ?? kind.table}/${job.id}`,
+        switch: SWITCH_OF_PARTY[party] ?? 'updates',
+        ...notice,
+        params: { [kind.role]: provider?.businessName, ...kind.noticeParams?.(job), ...params },
+      })),
+    );
+  await app.notices.send(tx, notices.flatMap(address));
+}

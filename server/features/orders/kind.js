@@ -1,0 +1,39 @@
+// Orders as a kind of job: see ../jobs/serveJobs.js.
+import { holdsStock, orderStatuses } from '../../../domain/parts/orders.js';
+import { otherParty } from '../jobs/notices.js';
+import { findAbout } from '../providers/subjects.js';
+import { moveStock } from './stock.js';
+
+export const paymentOf = (db, order) =>
+  findAbout(db, 'payments', { subjectType: 'order', subjectId: order.id });
+
+// Only the supplier can give money back, so only the supplier cancels a paid order.
+const describe = (order) => ({
+  ...order,
+  items: JSON.parse(order.items),
+  moves: order.payment && !order.parties.includes('provider') ? [] : order.moves,
+});
+
+async function wordingOf(tx, order) {
+  if (order.status === 'ready') return `ready_${order.delivery}`;
+  return order.status === 'cancelled' && (await paymentOf(tx, order)) ? 'refund' : order.status;
+}
+
+async function noticesOfMove(order, { tx, by }) {
+  const params = { context: await wordingOf(tx, order), totalTzs: order.totalTzs };
+  return [{ to: [otherParty(by)], type: 'order', params }];
+}
+
+export const orderKind = {
+  type: 'order',
+  table: 'orders',
+  role: 'supplier',
+  providerColumn: 'supplierId',
+  statuses: orderStatuses,
+  abandonedStatus: () => 'cancelled',
+  noticesOfMove,
+  personalColumns: ['address', 'phone'],
+  bill: ({ totalTzs, status }) => ({ amountTzs: totalTzs, payable: holdsStock(status) }),
+  describe: (db, views) => views.map(describe),
+  moved: moveStock,
+};
