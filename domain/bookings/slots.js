@@ -4,9 +4,9 @@ import { addDays } from '../dates.js';
 import { slotStartsOn } from '../garages/hours.js';
 import { dateInTanzania, later, MINUTE } from '../time.js';
 
-export const DAYS_AHEAD = 60;
+const DAYS_AHEAD = 60;
 
-export const lastBookableDate = (now) => addDays(dateInTanzania(now), DAYS_AHEAD);
+const lastBookableDate = (now) => addDays(dateInTanzania(now), DAYS_AHEAD);
 
 export const slotAt = ({ slotMinutes }, start) => ({
   start,

@@ -18,8 +18,8 @@ export const STARTED_STATUSES = ['in_progress', 'awaiting_parts'];
 /** A booking holds a bay for its slot while it has one of these. */
 export const OPEN_STATUSES = ['requested', 'accepted', ...STARTED_STATUSES];
 
-export const CANCEL_NOTICE = 2 * HOUR;
-export const ANSWER_WAIT = HOUR;
+const CANCEL_NOTICE = 2 * HOUR;
+const ANSWER_WAIT = HOUR;
 
 export const isOpen = ({ status }) => OPEN_STATUSES.includes(status);
 

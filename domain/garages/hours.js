@@ -24,7 +24,7 @@ const closingMinute = ({ closes }) => minutesOf(closes) || MINUTES_IN_A_DAY;
 const minutesOpen = (day) => closingMinute(day) - minutesOf(day.opens);
 
 /** `{ opens, closes }` on this date, or null when closed. */
-export const hoursOn = ({ hours, closedDays }, date) =>
+const hoursOn = ({ hours, closedDays }, date) =>
   closedDays.includes(date) ? null : hours[weekdayOf(date) - 1];
 
 /** A test of whether a schedule is open at this instant. */

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { instant, wholeNumber } from '../fields.js';
 import { DAY, HOUR, later, millisOf, MINUTE, toInstant } from '../time.js';
 
-export const MIN_HOURS = 1;
-export const MAX_HOURS = 72;
+const MIN_HOURS = 1;
+const MAX_HOURS = 72;
 const USUAL_HOURS = 2;
 const MAX_AHEAD = 30 * DAY;
 // "Now" grows old while a form is open, and a phone's clock may be slow.

@@ -21,7 +21,7 @@ export const PART_CATEGORIES = [
 ];
 
 export const MAX_PARTS_PER_SUPPLIER = 5000;
-export const MAX_STOCK = 100_000;
+const MAX_STOCK = 100_000;
 const MAX_MAKES = 30;
 
 const squash = (text) => searchWords(text).join('');

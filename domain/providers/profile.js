@@ -41,7 +41,7 @@ export const profileFields = z.object({
   licenceExpiryDate: field.optional(field.date),
 });
 
-export const providerRole = field.choice(PROVIDER_ROLES);
+const providerRole = field.choice(PROVIDER_ROLES);
 export const application = profileFields.extend({
   id: field.id.optional(),
   role: providerRole,

@@ -19,7 +19,7 @@ export const currentOdometerKm = (vehicleRecord) =>
   readingsOf(vehicleRecord).at(-1)?.odometerKm ?? null;
 
 /** The reading that a new or edited one would run backwards against, for the form to question. */
-export function contradictedReading(readings, { id, date, odometerKm }) {
+function contradictedReading(readings, { id, date, odometerKm }) {
   const others = readings.filter((reading) => reading.id !== id);
   const before = others.findLast((reading) => reading.date <= date);
   if (before && before.odometerKm > odometerKm) return before;

@@ -8,7 +8,7 @@ const { choice, optional, text, wholeNumber } = field;
 
 export const FUELS = ['petrol', 'diesel', 'hybrid', 'electric', 'cng', 'petrol_cng'];
 export const VEHICLE_USES = ['private', 'commercial'];
-export const REMINDER_KINDS = ['service', 'insurance', 'inspection', 'registration', 'custom'];
+const REMINDER_KINDS = ['service', 'insurance', 'inspection', 'registration', 'custom'];
 export const RESTORE_DAYS = 30;
 
 /**

@@ -4,7 +4,7 @@ import fp from 'fastify-plugin';
 import { Refusal } from '../../domain/refusal.js';
 import { later, millisOf, MINUTE, SECOND } from '../../domain/time.js';
 
-export const ACCESS_TOKEN_LIFE = 15 * MINUTE;
+const ACCESS_TOKEN_LIFE = 15 * MINUTE;
 
 /** Every route needs a bearer token unless its config says `public: true`. Sets `request.userId`. */
 export default fp(async (app) => {

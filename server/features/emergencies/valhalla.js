@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { SECOND } from '../../../domain/time.js';
 
-export const VALHALLA_TIMEOUT_MS = 2 * SECOND;
+const VALHALLA_TIMEOUT_MS = 2 * SECOND;
 
 // A row for each source, with a cell for each target. `time` is null where no road leads there.
 const matrixOf = (sources) =>

@@ -18,7 +18,7 @@ import {
   postsOfUser,
 } from './queries.js';
 
-export const MAX_MECHANICS = 50;
+const MAX_MECHANICS = 50;
 
 const listSchema = {
   summary: "My garage's mechanics or, as a mechanic, the garages that I work at",

@@ -84,7 +84,7 @@ export async function listApplications(db, { verification, q, ...page }) {
   return { items: items.map(forAdmin), nextCursor };
 }
 
-export const decisionsAbout = (db, providerId) =>
+const decisionsAbout = (db, providerId) =>
   db
     .selectFrom('providerDecisions')
     .innerJoin('users', 'users.id', 'decidedBy')

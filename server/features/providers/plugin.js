@@ -6,7 +6,7 @@
 // erasure (`provider.deletedAt`, with name, address and phone null).
 import fp from 'fastify-plugin';
 import { z } from 'zod';
-import { flag, id, latitude, longitude } from '../../../domain/fields.js';
+import { flag, id, latitude, longitude, optional } from '../../../domain/fields.js';
 import { dutyChange } from '../../../domain/emergencies/emergency.js';
 import { application, profileFields } from '../../../domain/providers/profile.js';
 import { forbidden, notFound, parseOrRefuse } from '../../../domain/refusal.js';
@@ -19,7 +19,9 @@ const applySchema = { summary: 'Apply for a provider role, or apply again', body
 const editSchema = {
   summary: 'Change my profile; a new name or licence needs approval again',
   params: z.object({ id }),
-  body: profileFields.extend({ onDuty: flag, lastLat: latitude, lastLng: longitude }).partial(),
+  body: profileFields
+    .extend({ onDuty: flag, lastLat: optional(latitude), lastLng: optional(longitude) })
+    .partial(),
 };
 
 const listOwn = async (db, userId) => (await providersOfUser(db, userId)).map(ownProvider);
@@ -51,8 +53,10 @@ async function providers(app) {
   );
   app.patch('/providers/:id', { schema: editSchema }, async ({ userId, params, body }) => {
     const { onDuty, lastLat: lat, lastLng: lng, ...changes } = body;
-    if ([onDuty, lat, lng].some((value) => value !== undefined)) {
-      if ((await loadOwn(app.db, userId, params.id)).role !== 'responder') throw forbidden();
+    const own = await loadOwn(app.db, userId, params.id);
+    // A profile that is sent back as it was read, off duty, asks for nothing.
+    if (onDuty || lat != null || (onDuty === false && own.onDuty)) {
+      if (own.role !== 'responder') throw forbidden();
       await app.duty.change(userId, parseOrRefuse(dutyChange, { onDuty, lat, lng }));
     }
     if (Object.keys(changes).length > 0) await editProfile(app, userId, params.id, changes);

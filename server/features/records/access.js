@@ -89,17 +89,6 @@ export const maySee = (vehicle, row) => vehicle.isOwner || row.audience === AUDI
 /** `maySee` as a condition on one vehicle's rows; `isOwner` is 0 or 1. */
 export const seenBy = (isOwner) => sql`(${isOwner} = 1 or audience = ${AUDIENCE.drivers})`;
 
-/** The same over several vehicles. */
-export const visibleIn = (vehicles) => (eb) => {
-  const idsOf = (isOwner) => vehicles.filter((v) => v.isOwner === isOwner).map(({ id }) => id);
-  const [owned, driven] = [idsOf(true), idsOf(false)];
-  const ofDriven = () => eb('vehicleId', 'in', driven).and('audience', '=', AUDIENCE.drivers);
-  return eb.or([
-    ...(owned.length > 0 ? [eb('vehicleId', 'in', owned)] : []),
-    ...(driven.length > 0 ? [ofDriven()] : []),
-  ]);
-};
-
 /** A driver may add a reading and correct their own, and nothing else. */
 export function assertMayEdit(vehicle, userId, { resource, action }, row) {
   if (vehicle.isOwner) return;

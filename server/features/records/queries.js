@@ -1,6 +1,6 @@
 import { emptyVehicleRecord, RESOURCES } from '../../../domain/records/resources.js';
 import { precompiled } from '../../database/precompiled.js';
-import { visibleIn } from './access.js';
+import { seenBy } from './access.js';
 
 export const livingRecords = (db) => db.selectFrom('records').where('body', 'is not', null);
 
@@ -14,6 +14,14 @@ export async function findRows(db, ids) {
   for (const id of new Set(ids)) rows.push(...(await readRows(db, { id })));
   return rows;
 }
+
+const visibleIn = (vehicles) => (eb) =>
+  eb.or(
+    [true, false].flatMap((isOwner) => {
+      const ids = vehicles.filter((vehicle) => vehicle.isOwner === isOwner).map(({ id }) => id);
+      return ids.length > 0 ? [eb('vehicleId', 'in', ids).and(seenBy(Number(isOwner)))] : [];
+    }),
+  );
 
 /**
  * A VehicleRecord for each of `vehicles` (rows from access.js), in order, holding what its viewer

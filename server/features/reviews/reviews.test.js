@@ -55,7 +55,7 @@ test("only a completed job of someone else's business is reviewed, and each writ
 
 test('a payment is recorded once, by the provider, at the price of the job', async (t) => {
   const { owner, operator, job } = await setUp(t);
-  const body = { ...job(owner), method: 'mobile_money', amountTzs: 1 };
+  const body = { ...job(owner), method: 'mobile_money' };
   assert.equal((await owner.post('/payments', body)).status, 403);
   const early = { ...job(owner, { payable: false }), method: 'cash' };
   assert.equal((await operator.post('/payments', early)).body.reason, 'payment_not_due');
