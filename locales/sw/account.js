@@ -109,7 +109,7 @@ export default {
     switchHints: {
       remindersOnDevice: 'Huonekana kila wakati kwenye orodha ya programu.',
       remindersBySms: 'Hufika hata bila bando.',
-      remindersByEmail: 'Kabla waraka haujaisha au sevisi haijafika.',
+      remindersByEmail: 'Kabla hati haijaisha au sevisi haijafika.',
       updatesBySms: 'Miadi au oda yako inapopiga hatua.',
       requestsBySms: 'Mteja anapoomba huduma zako.',
     },
