@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../context/dialogs';
-import { rejection } from '../../domain/providers/profile.js';
+import { mayServeJobs, rejection } from '../../domain/providers/profile.js';
 import { useDecide } from '../../hooks/admin/useApplications';
 import { useZodForm } from '../../hooks/useZodForm';
 import { Button } from '../ui/Button';
 import { Form } from '../ui/Form';
+import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { SubmitButton } from '../ui/SubmitButton';
@@ -49,6 +50,7 @@ export function DecisionButtons({ provider, onDecided }) {
         subtitle={businessName}
         footer={<SubmitButton form={form} variant="dark" label={t('common.confirm')} />}
       >
+        {mayServeJobs(provider) ? <Notice tone="warning" message={t('admin.endsJobs')} /> : null}
         <Form form={form}>
           <TextField
             name="reason"

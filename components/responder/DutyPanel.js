@@ -54,8 +54,9 @@ export function DutyPanel() {
     <QueryState query={query}>
       {(duty) => (
         <>
-          {!duty.requestId && <DutySwitch onDuty={duty.onDuty} />}
-          <SharingNotice />
+          {/* An offer lasts 30 seconds, so nothing may push its buttons off a small screen. */}
+          {!duty.requestId && !duty.offer && <DutySwitch onDuty={duty.onDuty} />}
+          {!duty.offer && <SharingNotice />}
           {duty.onDuty ? (
             <OnDuty duty={duty} receivedAt={query.dataUpdatedAt} />
           ) : (

@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { useOccupancy } from '../../hooks/yard/useYard';
+import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { Stat } from '../ui/Stat';
 
 const UNKNOWN = '–';
 
-export function Occupancy() {
+export function Occupancy({ showSpaces }) {
   const { t } = useTranslation();
   const { data } = useOccupancy();
+  if (data?.activeSpaces === 0) {
+    return <Notice tone="warning" message={t('yard.noSpacesHelp')} action={showSpaces} />;
+  }
   return (
     <Row>
       <Stat

@@ -93,6 +93,7 @@ export default {
     approve: 'Approve',
     reject: 'Reject',
     withdraw: 'Withdraw approval',
+    endsJobs: 'Their open jobs will be cancelled, and the owners told.',
     reasonHint: 'The applicant reads this.',
     reasons: {
       unreadable: 'The photo is unreadable',
@@ -157,7 +158,8 @@ export default {
     },
   },
   notices: {
-    providerDecided_approved: '{{roleKey}}: your application is approved. Owners can now find you.',
+    providerDecided_approved:
+      '{{roleKey}}: your application is approved. Open the role to get started.',
     providerDecided_rejected: '{{roleKey}}: your application was not approved. {{reason}}',
     providerDecided_withdrawn: '{{roleKey}}: your approval was withdrawn. {{reason}}',
     reviewReceived: 'A customer rated you {{stars}} out of 5.',

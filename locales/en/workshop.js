@@ -9,6 +9,7 @@ export default {
       upcoming: 'Nothing booked for later days',
       done: 'No jobs have ended yet',
     },
+    checkServices: 'Check my services and hours',
     emptyHelp: {
       new: 'A request appears here as soon as an owner books.',
       today: 'Jobs accepted for today, and all that have started, appear here.',

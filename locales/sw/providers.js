@@ -94,6 +94,7 @@ export default {
     approve: 'Kubali',
     reject: 'Kataa',
     withdraw: 'Ondoa idhini',
+    endsJobs: 'Kazi zake zinazoendelea zitaghairiwa, na wamiliki watajulishwa.',
     reasonHint: 'Mwombaji atasoma sababu hii.',
     reasons: {
       unreadable: 'Picha haisomeki',
@@ -158,8 +159,7 @@ export default {
     },
   },
   notices: {
-    providerDecided_approved:
-      '{{roleKey}}: ombi lako limekubaliwa. Sasa wamiliki wanaweza kukupata.',
+    providerDecided_approved: '{{roleKey}}: ombi lako limekubaliwa. Fungua jukumu hili uanze kazi.',
     providerDecided_rejected: '{{roleKey}}: ombi lako halikukubaliwa. {{reason}}',
     providerDecided_withdrawn: '{{roleKey}}: uthibitisho wako umeondolewa. {{reason}}',
     reviewReceived: 'Mteja amekupa nyota {{stars}} kati ya 5.',

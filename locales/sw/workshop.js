@@ -9,6 +9,7 @@ export default {
       upcoming: 'Hakuna miadi ya siku zijazo',
       done: 'Bado hakuna kazi iliyoisha',
     },
+    checkServices: 'Kagua huduma na saa zangu',
     emptyHelp: {
       new: 'Ombi huonekana hapa mara mmiliki anapoweka miadi.',
       today: 'Kazi za leo ulizokubali, na zote zilizoanza, huonekana hapa.',

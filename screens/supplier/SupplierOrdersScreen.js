@@ -4,6 +4,7 @@ import { NoticeBell } from '../../components/owner/reminders/NoticeBell';
 import { OrderCard } from '../../components/parts/OrderCard';
 import { ProviderGate } from '../../components/providers/ProviderGate';
 import { RecheckNotice } from '../../components/providers/Standing';
+import { FirstPartNotice } from '../../components/supplier/FirstPartNotice';
 import { Screen } from '../../components/ui/Screen';
 import { ORDERS } from '../../constants/orders';
 
@@ -26,7 +27,13 @@ export default function SupplierOrdersScreen() {
           <JobList
             kind={ORDERS}
             as="supplier"
-            header={<RecheckNotice provider={supplier} />}
+            header={
+              supplier.verification === 'approved' ? (
+                <FirstPartNotice />
+              ) : (
+                <RecheckNotice provider={supplier} />
+              )
+            }
             renderJob={(order) => <OrderCard order={order} />}
             empty={none}
           />

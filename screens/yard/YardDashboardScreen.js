@@ -32,7 +32,7 @@ export default function YardDashboardScreen({ navigation }) {
             header={
               <>
                 <RecheckNotice provider={yard} />
-                <Occupancy />
+                <Occupancy showSpaces={showSpaces} />
                 <CodeFinder onFound={open} />
               </>
             }
@@ -47,7 +47,6 @@ export default function YardDashboardScreen({ navigation }) {
               icon: 'car-outline',
               title: t('parking.none'),
               message: t('yard.noneHelp'),
-              action: showSpaces,
             }}
           />
         </Screen>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ROLE_ICONS } from '../../../constants/roles';
-import { standingOf } from '../../../domain/providers/profile.js';
+import { mayServeJobs, standingOf } from '../../../domain/providers/profile.js';
 import { useActiveRole } from '../../../hooks/account/useProfile';
 import { StandingNotice, StandingPill } from '../../providers/Standing';
 import { Button } from '../../ui/Button';
@@ -32,7 +32,7 @@ export function ApplicationCard({ provider }) {
             label={t('common.edit')}
             onPress={() => navigation.navigate('ProviderForm', { role })}
           />
-          {verification === 'approved' ? (
+          {mayServeJobs(provider) ? (
             <Button
               grow
               label={t('providers.open')}

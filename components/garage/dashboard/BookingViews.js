@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGarageBookings } from '../../../hooks/garage/useWorkshop';
@@ -17,6 +18,12 @@ const EMPTY_ICONS = {
 export function BookingViews({ garageId, views, counts, header }) {
   const { t } = useTranslation();
   const [view, setView] = useState(views[0]);
+  const navigation = useNavigation();
+  const neverBooked = counts && Object.keys(EMPTY_ICONS).every((name) => !counts[name]);
+  const setUp = {
+    label: t('workshop.checkServices'),
+    onPress: () => navigation.navigate('GarageSettings'),
+  };
   const options = views.map((value) => ({
     value,
     label: t(`workshop.view.${value}`),
@@ -40,6 +47,7 @@ export function BookingViews({ garageId, views, counts, header }) {
         icon: EMPTY_ICONS[view],
         title: t(`workshop.empty.${view}`),
         message: t(`workshop.emptyHelp.${view}`),
+        action: neverBooked && view === 'new' ? setUp : undefined,
       }}
     />
   );
