@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { RESERVATIONS } from '../../constants/reservations';
+import { RESERVATION } from '../../constants/jobKinds';
 import { chargeFor } from '../../domain/parking/charge.js';
 import { isOverstaying } from '../../domain/parking/reservations.js';
 import { useFormat } from '../../hooks/useFormat';
@@ -45,7 +45,7 @@ export function ReservationFacts({ reservation }) {
   };
   return (
     <>
-      <JobSteps kind={RESERVATIONS} job={reservation} path={USUAL_PATH} />
+      <JobSteps kind={RESERVATION} job={reservation} path={USUAL_PATH} />
       {status === 'no_show' ? <Text color="secondary">{t('parking.noShowHelp')}</Text> : null}
       {isOverstaying(reservation, now) ? (
         <Notice tone="warning" title={t('parking.overstay')} message={t('parking.overstayHelp')} />

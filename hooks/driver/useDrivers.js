@@ -2,8 +2,6 @@ import { HIRE } from '../../constants/jobKinds';
 import { useServerCreate, useServerMutation } from '../useServerMutation';
 import { useServerList, useServerQuery } from '../useServerQuery';
 
-export { HIRE as HIRES };
-
 export const useDriversNear = (position) =>
   useServerList('/drivers', { params: position, enabled: Boolean(position) });
 

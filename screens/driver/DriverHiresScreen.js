@@ -6,7 +6,7 @@ import { NoticeBell } from '../../components/owner/reminders/NoticeBell';
 import { ProviderGate } from '../../components/providers/ProviderGate';
 import { RecheckNotice } from '../../components/providers/Standing';
 import { Screen } from '../../components/ui/Screen';
-import { HIRES } from '../../hooks/driver/useDrivers';
+import { HIRE } from '../../constants/jobKinds';
 
 export default function DriverHiresScreen() {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export default function DriverHiresScreen() {
         >
           <JobList
             keepOffline
-            kind={HIRES}
+            kind={HIRE}
             as="driver"
             header={
               <>

@@ -6,7 +6,7 @@ import { ProviderGate } from '../../components/providers/ProviderGate';
 import { RecheckNotice } from '../../components/providers/Standing';
 import { FirstPartNotice } from '../../components/supplier/FirstPartNotice';
 import { Screen } from '../../components/ui/Screen';
-import { ORDERS } from '../../constants/orders';
+import { ORDER } from '../../constants/jobKinds';
 
 export default function SupplierOrdersScreen() {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export default function SupplierOrdersScreen() {
           actions={[<NoticeBell key="notices" />]}
         >
           <JobList
-            kind={ORDERS}
+            kind={ORDER}
             as="supplier"
             header={
               supplier.verification === 'approved' ? (

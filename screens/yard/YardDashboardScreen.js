@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { JobList } from '../../components/jobs/JobList';
+import { customerName } from '../../components/jobs/parties';
 import { NoticeBell } from '../../components/owner/reminders/NoticeBell';
 import { ReservationCard } from '../../components/parking/ReservationCard';
 import { ProviderGate } from '../../components/providers/ProviderGate';
@@ -8,7 +9,7 @@ import { Screen } from '../../components/ui/Screen';
 import { CodeFinder } from '../../components/yard/CodeFinder';
 import { Occupancy } from '../../components/yard/Occupancy';
 import { VehiclesInside } from '../../components/yard/VehiclesInside';
-import { RESERVATIONS } from '../../constants/reservations';
+import { RESERVATION } from '../../constants/jobKinds';
 
 export default function YardDashboardScreen({ navigation }) {
   const { t } = useTranslation();
@@ -27,7 +28,7 @@ export default function YardDashboardScreen({ navigation }) {
           actions={[<NoticeBell key="notices" />]}
         >
           <JobList
-            kind={RESERVATIONS}
+            kind={RESERVATION}
             as="yard"
             header={
               <>
@@ -39,7 +40,7 @@ export default function YardDashboardScreen({ navigation }) {
             renderJob={(reservation) => (
               <ReservationCard
                 reservation={reservation}
-                title={reservation.owner.displayName ?? t('jobs.formerCustomer')}
+                title={customerName(reservation.owner, t)}
                 onPress={() => open(reservation)}
               />
             )}

@@ -1,1 +1,0 @@
-export const ORDERS = { path: '/orders', event: 'order.updated', texts: 'orders' };

@@ -1,5 +1,0 @@
-export const RESERVATIONS = {
-  path: '/reservations',
-  event: 'reservation.updated',
-  texts: 'parking',
-};
