@@ -3,8 +3,8 @@ import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
 import { errorText } from '../utils/i18n';
 
-/** `question` is the open dialog; `sheets` are the ids of the open sheets, topmost last. */
-export const useDialogs = create(() => ({ question: null, sheets: [] }));
+/** The open dialog, the ids of the open sheets (topmost last), and the toast that is showing. */
+export const useDialogs = create(() => ({ question: null, sheets: [], toast: null }));
 
 let lastId = 0;
 
@@ -28,14 +28,24 @@ export const confirm = (options) => ask(options, false);
 /** Resolves to the trimmed text, or to null when the user backs out. */
 export const prompt = (options) => ask({ required: true, ...options, wantsText: true }, null);
 
-export function toast(message, { title, tone = 'good', icon, action, onPress } = {}) {
-  const needsTime = tone === 'bad' || action || onPress;
-  AccessibilityInfo.announceForAccessibility(title ? `${title}. ${message}` : message);
+/** Gives the current toast to the topmost `ToastHost`. */
+export function raiseToast() {
+  const { toast: current } = useDialogs.getState();
+  if (!current) return;
+  const needsTime = current.tone === 'bad' || current.action || current.onPress;
   Toast.show({
     type: 'message',
     visibilityTime: needsTime ? 7000 : 3500,
-    props: { message, title, tone, icon, action, onPress },
+    props: current,
+    onHide: () =>
+      useDialogs.setState((state) => (state.toast === current ? { toast: null } : state)),
   });
+}
+
+export function toast(message, { title, tone = 'good', icon, action, onPress } = {}) {
+  AccessibilityInfo.announceForAccessibility(title ? `${title}. ${message}` : message);
+  useDialogs.setState({ toast: { id: ++lastId, message, title, tone, icon, action, onPress } });
+  raiseToast();
 }
 
 export const showError = (error) => toast(errorText(error), { tone: 'bad' });

@@ -3,9 +3,10 @@ import { useDialogs } from '../../context/dialogs';
 import { ModalParent, useModalTurn } from '../../hooks/useModalTurn';
 import { BottomModal } from './BottomModal';
 import { DialogHost } from './DialogHost';
+import { ToastHost } from './ToastHost';
 
-/** iOS shows a second modal only from inside the first, so an open sheet hosts the dialogs. */
-export function Sheet({ visible, onClose, form, ...rest }) {
+/** iOS shows a second modal only from inside the first, so an open sheet hosts dialogs and toasts. */
+export function Sheet({ visible, onClose, onHidden, form, ...rest }) {
   const id = useId();
   const [onScreen, setOnScreen] = useState(false);
   const hasTurn = useModalTurn(Boolean(visible) || onScreen);
@@ -25,13 +26,24 @@ export function Sheet({ visible, onClose, form, ...rest }) {
     onClose();
   }
 
+  function finishHiding() {
+    setOnScreen(false);
+    onHidden?.();
+  }
+
+  const hosts = (
+    <>
+      <DialogHost sheetId={id} />
+      <ToastHost />
+    </>
+  );
   return (
     <ModalParent value={id}>
       <BottomModal
         visible={isShown}
         onClose={form ? closeForm : onClose}
-        onHidden={() => setOnScreen(false)}
-        overlay={isShown ? <DialogHost sheetId={id} /> : null}
+        onHidden={finishHiding}
+        overlay={isShown ? hosts : null}
         {...rest}
       />
     </ModalParent>

@@ -1,14 +1,20 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { colors, radii, shadows, sizes, space, tones } from '../../constants/theme';
+import { raiseToast, useDialogs } from '../../context/dialogs';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { TONE_ICONS } from './Notice';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-function Message({ message, title, tone, icon, action, onPress, hide }) {
+function Message({ id, message, title, tone, icon, action, onPress, hide }) {
+  // A host under a sheet may still hold an older toast.
+  const isCurrent = useDialogs((state) => state.toast?.id === id);
+  if (!isCurrent) return null;
+
   const Box = onPress ? Touchable : View;
   const hideThen = (act) => () => {
     hide();
@@ -39,8 +45,10 @@ const config = {
   message: ({ isVisible, props, hide }) => (isVisible ? <Message {...props} hide={hide} /> : null),
 };
 
+/** The app has one, and so has each open sheet, whose toast passes down as it closes. */
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
+  useEffect(() => raiseToast, []);
   return <Toast config={config} type="message" topOffset={top + space.md} />;
 }
 
