@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/ui/Icon';
-import { BottomClearance } from '../components/ui/layout';
+import { BottomClearance, useNarrow } from '../components/ui/layout';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { colors, fonts, radii, shadows, sizes, space } from '../constants/theme';
@@ -22,7 +22,7 @@ function Label({ selected, children }) {
       variant="small"
       color={selected ? 'accentText' : 'secondary'}
       numberOfLines={1}
-      maxFontSizeMultiplier={1.15}
+      maxFontSizeMultiplier={useNarrow() ? 1 : 1.15}
       style={[styles.label, !selected && styles.resting]}
     >
       {children}
@@ -109,7 +109,9 @@ const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center', flexDirection: 'row' },
   group: { flex: 1, flexDirection: 'row' },
   item: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touch,
     height: 66,
     alignItems: 'center',
     justifyContent: 'flex-end',
@@ -119,7 +121,7 @@ const styles = StyleSheet.create({
   label: { letterSpacing: -0.3 },
   resting: { fontFamily: fonts.medium },
   emergency: {
-    minWidth: 68,
+    minWidth: 62,
     marginTop: -RISE,
     alignItems: 'center',
     justifyContent: 'space-between',

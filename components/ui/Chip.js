@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
     paddingHorizontal: 14,
+    paddingVertical: 6,
     borderRadius: radii.control,
   },
   label: { flexShrink: 1 },

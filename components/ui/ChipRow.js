@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { Row } from './Row';
 
 /** Chips that wrap, or with `scroll` stay on one line. */
@@ -7,7 +7,8 @@ export function ChipRow({ scroll, ...rest }) {
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      // A mouse with only a wheel needs the bar.
+      showsHorizontalScrollIndicator={Platform.OS === 'web'}
       keyboardShouldPersistTaps="handled"
       style={styles.line}
     >

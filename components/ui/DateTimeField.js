@@ -9,6 +9,7 @@ import { CalendarButton, dayFirst } from './CalendarButton';
 import { FieldFrame } from './FieldFrame';
 import { useField } from './Form';
 import { Input } from './Input';
+import { useNarrow } from './layout';
 import { PickerButton } from './PickerButton';
 import { Row } from './Row';
 
@@ -25,6 +26,7 @@ function valueOf(texts) {
 
 export function DateTimeField({ name, label, hint, min, max }) {
   const { t } = useTranslation();
+  const narrow = useNarrow();
   const format = useFormat();
   const { value, onChange, attach, error } = useField(name);
   const [typed, setTyped] = useState(null);
@@ -51,7 +53,7 @@ export function DateTimeField({ name, label, hint, min, max }) {
         <Input
           ref={attach}
           hideLabel
-          basis={160}
+          basis={narrow ? '100%' : 160}
           label={t('common.dateOf', { label })}
           placeholder={t('common.datePattern')}
           keyboardType="numbers-and-punctuation"

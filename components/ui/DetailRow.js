@@ -1,10 +1,12 @@
 import { StyleSheet } from 'react-native';
+import { space } from '../../constants/theme';
 import { Row } from './Row';
 import { Text } from './Text';
 
+/** A value that has no room beside its label goes under it, so that an amount stays whole. */
 export function DetailRow({ label, value, total, children }) {
   return (
-    <Row between gap="md">
+    <Row between wrap style={styles.row}>
       <Text variant={total ? 'overline' : 'body'} color="secondary" style={styles.label}>
         {label}
       </Text>
@@ -17,4 +19,8 @@ export function DetailRow({ label, value, total, children }) {
   );
 }
 
-const styles = StyleSheet.create({ label: { maxWidth: '55%' }, value: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { columnGap: space.md, rowGap: 0 },
+  label: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1 },
+});

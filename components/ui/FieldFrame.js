@@ -5,7 +5,7 @@ import { Row } from './Row';
 import { Text } from './Text';
 
 /** A control's label above it, and its error or hint below. */
-export function FieldFrame({ label, hint, error, grow, basis, children }) {
+export function FieldFrame({ label, hint, error, grow, basis, below, children }) {
   return (
     <View style={[styles.field, grow && styles.grow, basis && { flexGrow: 1, flexBasis: basis }]}>
       {label ? <Text variant="strong">{label}</Text> : null}
@@ -18,6 +18,7 @@ export function FieldFrame({ label, hint, error, grow, basis, children }) {
           </Text>
         </Row>
       ) : null}
+      {below}
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
     </View>
   );

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
+import { space } from '../../constants/theme';
 import { errorText } from '../../utils/i18n';
 import { pickFile, takeInterruptedPhoto } from '../../utils/pickFile';
 import { Button } from './Button';
@@ -55,14 +56,14 @@ export function FileField({ name, label, hint, multiple, max = 10, pdf = true })
       error={refusal ? errorText(refusal) : error}
     >
       <FileThumbnails files={files} title={label} onRemove={remove} />
-      <Row>
+      <Row wrap>
         {SOURCES.filter(({ source }) => pdf || source !== 'pdf').map((option) => (
           <Button
             key={option.source}
-            grow
             variant="quiet"
             icon={option.icon}
             label={t(option.label)}
+            style={styles.source}
             disabled={isFull}
             onPress={() => waitFor(pick(option.source))}
           />
@@ -78,3 +79,5 @@ export function FileField({ name, label, hint, multiple, max = 10, pdf = true })
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({ source: { flexGrow: 1, paddingHorizontal: space.sm } });

@@ -45,6 +45,7 @@ export function Input({
       error={error}
       grow={grow}
       basis={basis}
+      below={below}
     >
       <View style={[styles.box, focused && styles.focused, error && styles.invalid]}>
         {icon ? <Icon name={icon} color="secondary" style={styles.before} /> : null}
@@ -79,7 +80,6 @@ export function Input({
         ) : null}
         <Surface value="card">{right}</Surface>
       </View>
-      {below}
     </FieldFrame>
   );
 }

@@ -46,5 +46,5 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flex: 1, minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: 10 },
   texts: { flex: 1, gap: 2 },
-  right: { maxWidth: '45%', alignItems: 'flex-end', gap: space.xs },
+  right: { maxWidth: '55%', alignItems: 'flex-end', gap: space.xs },
 });

@@ -1,13 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, space } from '../../constants/theme';
 import { formatPlate } from '../../domain/plate.js';
+import { useNarrow } from './layout';
 import { Text } from './Text';
 
 export function Plate({ plate, large, style }) {
+  const largeVariant = useNarrow() ? 'title' : 'display';
   return (
     <View style={[styles.holder, style]}>
       <View style={[styles.plate, large && styles.large]}>
-        <Text variant={large ? 'display' : 'strong'} align="center" maxFontSizeMultiplier={1.3}>
+        <Text variant={large ? largeVariant : 'strong'} align="center" maxFontSizeMultiplier={1.3}>
           {formatPlate(plate)}
         </Text>
       </View>

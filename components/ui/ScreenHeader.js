@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, space } from '../../constants/theme';
 import { IconButton } from './IconButton';
-import { Surface, useColumn } from './layout';
+import { Surface, useColumn, useNarrow } from './layout';
 import { Row } from './Row';
 import { Text } from './Text';
+
+const LONG_TITLE = 24;
 
 /** The way back, for a screen that lies on another in the stack. */
 function useGoBack() {
@@ -30,6 +32,7 @@ export function ScreenHeader({
 }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const compact = useNarrow() || title?.length > LONG_TITLE;
   const onBack = typeof back === 'function' ? back : back !== false && goBack;
   const buttons = actions
     .filter(Boolean)
@@ -61,7 +64,13 @@ export function ScreenHeader({
                 </Text>
               ) : null}
               {title ? (
-                <Text role="heading" aria-level={1} variant="title" color="onInk" numberOfLines={3}>
+                <Text
+                  role="heading"
+                  aria-level={1}
+                  variant={compact ? 'heading' : 'title'}
+                  color="onInk"
+                  numberOfLines={3}
+                >
                   {title}
                 </Text>
               ) : null}

@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, space } from '../../constants/theme';
 
@@ -11,6 +12,12 @@ export const ColumnWidth = createContext(sizes.column);
 /** The style that centres content in the screen's column. */
 export function useColumn() {
   return { width: '100%', maxWidth: useContext(ColumnWidth), alignSelf: 'center' };
+}
+
+/** Whether the window is narrow for its text: a small phone, or a usual one with large text. */
+export function useNarrow() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < sizes.narrow;
 }
 
 /** Set by whatever sits between the content and the home bar: a tab bar or a footer. */

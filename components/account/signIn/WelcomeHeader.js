@@ -5,6 +5,7 @@ import { useLanguage } from '../../../hooks/account/useLanguage';
 import { useKeyboardOpen } from '../../../hooks/useKeyboardOpen';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Column';
+import { useNarrow } from '../../ui/layout';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Text } from '../../ui/Text';
 
@@ -14,6 +15,7 @@ export function WelcomeHeader() {
   const [language, choose] = useLanguage();
   const other = language === 'sw' ? 'en' : 'sw';
   const keyboardOpen = useKeyboardOpen();
+  const narrow = useNarrow();
   return (
     <ScreenHeader
       back={false}
@@ -37,10 +39,10 @@ export function WelcomeHeader() {
     >
       {keyboardOpen ? null : (
         <Column gap="sm" style={styles.pitch}>
-          <Text variant="display" color="onInk">
+          <Text variant={narrow ? 'title' : 'display'} color="onInk">
             {t('account.signIn.headline')}
           </Text>
-          <Text variant="paragraph" color="onInkSecondary">
+          <Text variant={narrow ? 'caption' : 'paragraph'} color="onInkSecondary">
             {t('account.signIn.pitch')}
           </Text>
         </Column>
