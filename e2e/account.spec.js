@@ -2,7 +2,7 @@ import { addRole } from '../server/features/sessions/users.js';
 import { catchPrintedCodes, otherThan } from '../server/testing/codes.js';
 import { addVehicle } from '../server/testing/samples.js';
 import { button, dialog, download, field, heading, press, radio, tab } from './support/page.js';
-import { expect, expectAccessible, test } from './support/test.js';
+import { expect, test } from './support/test.js';
 
 const me = async (account) => (await account.get('/me')).body;
 
@@ -13,7 +13,6 @@ test.afterEach(() => codes.stop());
 test('a new owner signs in with a phone, a code and a name', async ({ openAs }) => {
   const page = await openAs(null, '/');
   await field(page, 'Phone number').fill('0754 123 456');
-  await expectAccessible(page);
   await press(page, 'Send code');
   await expect(page.getByText('printed in the server’s terminal')).toBeVisible();
   const code = codes.last('+255754123456');
@@ -60,7 +59,6 @@ test('settings reach the account, a language chosen offline too', async ({ serve
   await expect
     .poll(() => me(account))
     .toMatchObject({ reminderLeadDays: 30, remindersOnDevice: false });
-  await expectAccessible(page);
 
   await radio(page, 'Kiswahili').click();
   await expect.poll(() => me(account)).toMatchObject({ language: 'sw' });
@@ -79,7 +77,6 @@ test('after a lost SIM the number changes and the lost phone is signed out', asy
   await addRole(server.app.db, account.user.id, 'garage');
   const lostPhone = await openAs(await server.signIn(account), '/account');
   await expect(lostPhone.getByText('0754 000 001')).toBeVisible();
-  await expectAccessible(lostPhone);
 
   const page = await openAs(account, '/account');
   await press(page, /Phone number/);

@@ -19,7 +19,6 @@ test('losing the last bay keeps the form and shows fresh slots', async ({ server
   await radio(page, 'Thursday 7 January').click();
   await radio(page, '08:00').click();
   await page.getByLabel('Notes (optional)').fill('Noise when braking');
-  await expectAccessible(page);
 
   const rival = await server.signUp();
   await rival.create('/bookings', { ...request, vehicleId: (await addVehicle(rival)).id });

@@ -54,7 +54,6 @@ test('a hire from request to review', async ({ server, openAs }) => {
   await field(page, 'Your phone').fill('0713 000 111');
   await page.getByRole('switch', { name: /Share the vehicle’s papers/ }).click();
   await expect(page.getByText('TSh 80,000')).toBeVisible();
-  await expectAccessible(page);
   await press(page, 'Send request');
   await expect(button(page, 'Cancel hire')).toBeVisible();
   await expect(button(page, 'Call')).toBeHidden();
@@ -95,7 +94,6 @@ test('a shared driver shows papers offline, then loses access', async ({ server,
   await press(first, 'Kubali');
   await expect(button(page, 'Remove: Sample Driver')).toBeVisible();
   await expect(dialog(page)).toBeHidden();
-  await expectAccessible(page);
   // The insurance and the driver's own licence, but not the owner's.
   await waitUntilStoredOffline(first, { files: 2 });
   await expect.poll(() => first.evaluate(holdsOwnLicence)).toBe(true);

@@ -60,7 +60,6 @@ test('acceptance check 7: with no responder, the request is unassigned', async (
   expect(await requestsOf(owner)).toMatchObject([
     { status: 'unassigned', type: 'other', ...kmNorth(0) },
   ]);
-  await expectAccessible(page);
 
   await page.goto('/app/');
   await addResponder(server, 1);

@@ -25,7 +25,6 @@ test('acceptance check 4: an unapproved provider is hidden', async ({ server, op
   await decideAsAdmin(app, pending);
   await page.reload();
   await expect(button(page, /Verified/)).toHaveText([/Sample New Garage/, /Sample Tyre Centre/]);
-  await expectAccessible(page);
 
   await press(page, 'Show map');
   await press(page, 'Sample Tyre Centre');
@@ -58,7 +57,6 @@ test('with location denied, a typed place and a service find a garage', async ({
 
   await press(page, /Imethibitishwa/);
   await expect(page.getByText('saa 2:00 asubuhi (08:00)')).toBeVisible();
-  await expectAccessible(page);
 
   await page.goto('/app/garages');
   await expect(button(page, /Karibu na Arusha/)).toBeVisible();

@@ -84,7 +84,6 @@ test('an oil change is entered, questioned, found and deleted', async ({ server,
   await press(page, 'Search and filter');
   await page.getByRole('searchbox').fill('motors');
   await expect(shown(page, '1 record · TSh 95,000')).toBeVisible();
-  await expectAccessible(page);
   await press(page, /^Oil change/);
   await expect(button(page, 'Book this garage again')).toBeVisible();
   await press(page, 'Delete record');

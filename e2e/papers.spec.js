@@ -167,7 +167,6 @@ test('papers from another device show after a cold start with no network and an 
   await press(page, 'Onyesha nyaraka');
   const front = picture(page, 'Bima, ukurasa wa 1 kati ya 2');
   await expect(front).toHaveJSProperty('naturalWidth', 1408);
-  await expectAccessible(page);
 
   const whole = await widthOf(front);
   await page.mouse.dblclick(100, 220);

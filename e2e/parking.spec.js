@@ -5,7 +5,7 @@ import { addVehicle } from '../server/testing/samples.js';
 import { IN_DAR } from './support/devices.js';
 import { waitUntilStoredOffline } from './support/offline.js';
 import { button, dialog, field, press, radio, shown } from './support/page.js';
-import { expect, expectAccessible, test } from './support/test.js';
+import { expect, test } from './support/test.js';
 
 /** A yard whose one space, at TSh 1,000 an hour, is reserved from 10:00 (now) to 12:00. */
 async function reservedYard(server) {
@@ -31,7 +31,6 @@ test('acceptance check 5: an overlap is refused; the next hour gives a code that
   await field(page, 'From: time').fill('11:00');
   await press(page, 'Show yards');
   await expect(dialog(page)).toHaveCount(0);
-  await expectAccessible(page);
   await press(page, /Sample Parking Yard.*Full at that time/);
 
   await expect(page.getByText(/Until .*13:00/)).toBeVisible();
@@ -41,7 +40,6 @@ test('acceptance check 5: an overlap is refused; the next hour gives a code that
   await field(page, 'From: time').fill('12:00');
   await expect(shown(page, 'TSh 2,000')).toBeVisible();
   await expect(page.getByText(/not available/)).toHaveCount(0);
-  await expectAccessible(page);
   await waitUntilStoredOffline(page, { files: 0 });
   // The network goes as soon as the reservation is made.
   await page
@@ -75,7 +73,6 @@ test('acceptance check 6: 2 h 10 min at TSh 1,000 records TSh 3,000, and occupan
   const { operator, owner, reservation } = await reservedYard(server);
   const phone = await openAs(owner, `/reservations/${reservation.id}`, { language: 'sw' });
   await expect(shown(phone, reservation.code)).toBeVisible();
-  await expectAccessible(phone);
   const page = await openAs(operator, '/yard');
   async function enterCode(code) {
     await field(page, 'Reservation code').fill(code);
@@ -89,7 +86,6 @@ test('acceptance check 6: 2 h 10 min at TSh 1,000 records TSh 3,000, and occupan
   await expect(button(page, 'Check out')).toBeVisible();
   await press(page, 'Back');
   await expect(page.getByRole('group', { name: 'Occupied: 1 / 1' })).toBeVisible();
-  await expectAccessible(page);
 
   await server.clock.advance(2 * HOUR + 10 * MINUTE);
   await enterCode(reservation.code);
@@ -129,7 +125,6 @@ test('a yard manages its spaces, and once withdrawn still checks out', async ({
   await press(page, 'Save');
   await expect(button(page, /^B1.*TSh 1,500/)).toBeVisible();
   await expect(dialog(page)).toHaveCount(0);
-  await expectAccessible(page);
   await remove('B1');
   await expect(button(page, /^B1/)).toHaveCount(0);
   await remove('A1');

@@ -40,7 +40,6 @@ test('a driver applies, is rejected, applies again and is approved', async ({ se
   await press(page, 'Send for approval');
   await press(queue, /Sample Driver.*Applied/);
   await expect(queue.getByText('Sample user · 6 Jan 2027, 10:00')).toBeVisible();
-  await expectAccessible(queue);
   await press(queue, 'Approve');
   await expect(button(page, 'Open')).toBeVisible();
   expect((await applicant.must('GET', '/me')).roles).toEqual(['owner', 'driver']);

@@ -80,7 +80,6 @@ test('a repeating reminder is added, done, undone, stopped and reopened', async 
   await expect(page.getByText('Enter 1 to 90 days.')).toBeVisible();
   await field(page, /^Days before/).fill('3');
   await press(page, 'Loan instalment');
-  await expectAccessible(page);
   await press(page, 'Save');
 
   const nextOn = (date) => page.getByText(`Next reminder: ${date}`).filter({ visible: true });
@@ -116,7 +115,6 @@ test('the service interval moves the reminder, which leads to a calendar file', 
     page.getByText('131,000 km, around 30 Jan 2027').filter({ visible: true }),
   ).toHaveCount(1);
   await expect.poll(() => remindersOf(owner)).toMatchObject([{ dueDate: '2027-01-30' }]);
-  await expectAccessible(page);
 
   const calendar = await download(page, 'Add to calendar');
   expect(calendar.name).toBe('T123ABC.ics');

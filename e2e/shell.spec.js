@@ -1,5 +1,5 @@
 import { button, heading, tab } from './support/page.js';
-import { expect, expectAccessible, test } from './support/test.js';
+import { expect, test } from './support/test.js';
 
 test('tabs have addresses that survive a reload and the back button', async ({
   server,
@@ -8,7 +8,6 @@ test('tabs have addresses that survive a reload and the back button', async ({
   const page = await openAs(await server.signUp(), '/services');
   await expect(heading(page, 'Services')).toBeVisible();
   await expect(page).toHaveURL(/\/app\/services$/);
-  await expectAccessible(page);
 
   await tab(page, 'Activity').click();
   await expect(page).toHaveURL(/\/app\/activity$/);

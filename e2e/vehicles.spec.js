@@ -15,7 +15,6 @@ test('acceptance check 1: add a vehicle', async ({ server, openAs }) => {
 
   await press(page, 'Add vehicle');
   await fillVehicle(page, 't 123 abc');
-  await expectAccessible(page);
   await press(page, 'Save');
   await expect(page.getByText('2012 · Petrol · 128,400 km')).toBeVisible();
   await expect

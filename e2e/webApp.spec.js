@@ -58,7 +58,6 @@ test('the web app can be installed, and opens offline on any link', async ({ ser
   await devTools.send('Network.clearBrowserCache');
   expect((await page.reload()).fromServiceWorker()).toBe(true);
   await expect(page.getByRole('tab', { name: 'Activity', selected: true })).toBeVisible();
-  await expectAccessible(page);
 });
 
 test('an untouched page takes a new version by itself', async ({ openAs, server }) => {

@@ -143,7 +143,6 @@ test('a mechanic is invited, assigned and removed', async ({ server, openAs }) =
   await press(phone, 'Start work');
   await expect(button(desk, 'Wait for parts')).toBeVisible();
   await expect(phone.getByText('Routine service')).toHaveCount(0);
-  await expectAccessible(phone);
   await press(phone, /Other repairs/);
   await expect(shown(phone, '128,000 km')).toBeVisible();
   await expect(button(phone, /quote|Cancel/)).toHaveCount(0);

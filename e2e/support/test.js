@@ -1,6 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
-import { inRoot } from '../../scripts/lib/project.js';
 import { startTestServer } from '../../server/testing/server.js';
 import { newPhoneContext } from './newPhoneContext.js';
 import { onClockMove } from './onClockMove.js';
@@ -68,9 +67,4 @@ export async function expectAccessible(page) {
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
   expect(problems, 'accessibility problems').toEqual([]);
-}
-
-export async function shot(page, name) {
-  await settle(page);
-  await page.screenshot({ path: inRoot('test-results/screens', `${name}.png`) });
 }

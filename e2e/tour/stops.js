@@ -55,7 +55,6 @@ const TOUR = {
     Hire: '/hires/:hire',
     MyEmergencies: '/emergencies',
     EmergencyRequest: '/emergencies/:emergency',
-    Emergency: '/emergency',
   },
   garage: {
     GarageDashboard: '/garage',
@@ -75,6 +74,8 @@ const TOUR = {
     MechanicJobs: '/mechanic',
     MechanicGarages: '/mechanic/garages',
     MechanicJob: '/mechanic/jobs/:startedBooking',
+    // The owner would be led on to the request that is open.
+    Emergency: '/emergency',
   },
   driver: {
     DriverHires: '/driver',

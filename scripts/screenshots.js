@@ -1,0 +1,52 @@
+// Remakes docs/images from the demo's data.
+import { chromium } from '@playwright/test';
+import { newPhoneContext } from '../e2e/support/newPhoneContext.js';
+import { prepareTour } from '../e2e/tour/prepareTour.js';
+import { STOPS } from '../e2e/tour/stops.js';
+import { visitorOf } from '../e2e/tour/visit.js';
+import { startTestServer } from '../server/testing/server.js';
+import { buildWeb } from './lib/buildWeb.js';
+import { installChromium, launchOptions } from './lib/chromium.js';
+import { inRoot } from './lib/project.js';
+import { writeStrip } from './lib/writeStrip.js';
+
+const STRIPS = {
+  screens: ['Home', 'ShowPapers', 'VehicleDetail/History', 'Booking'],
+  providers: ['GarageDashboard', 'DriverHires', 'YardDashboard', 'SupplierParts'],
+};
+const SETTLE_MS = 1000;
+
+async function photograph(screen, { browser, server, tour }) {
+  const stop = STOPS.find((other) => other.screen === screen);
+  const account = await tour.accountOf(stop.visitor);
+  const context = await newPhoneContext(browser, server, account, { deviceScaleFactor: 1.5 });
+  await context.clock.setSystemTime(server.clock.now());
+  // Leaves out the demo's strip, which is no part of the screens.
+  await context.route('**/health', (route) => route.fulfill({ json: { status: 'ok' } }));
+  const page = await context.newPage();
+  const visit = visitorOf(page);
+  await page.goto('/app/');
+  await visit(tour.pathOf(stop));
+  // Pictures fade in and sheets slide.
+  await page.waitForTimeout(SETTLE_MS);
+  const picture = await page.screenshot();
+  await context.close();
+  return picture;
+}
+
+installChromium();
+await buildWeb({ quick: true });
+const server = await startTestServer({ demo: true, listen: true });
+const browser = await chromium.launch(launchOptions());
+try {
+  const stage = { browser, server, tour: await prepareTour(server) };
+  for (const [name, screens] of Object.entries(STRIPS)) {
+    const pictures = [];
+    for (const screen of screens) pictures.push(await photograph(screen, stage));
+    const { size } = await writeStrip(pictures, inRoot('docs/images', `${name}.png`));
+    console.log(`docs/images/${name}.png: ${Math.round(size / 1000)} KB`);
+  }
+} finally {
+  await browser.close();
+  await server.close();
+}
