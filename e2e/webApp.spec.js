@@ -5,7 +5,7 @@ import { webFolder } from '../scripts/lib/buildWeb.js';
 import { finishWebExport } from '../scripts/lib/finishWebExport.js';
 import { listFiles } from '../scripts/lib/project.js';
 import { tab } from './support/page.js';
-import { test as base, expect, expectAccessible } from './support/test.js';
+import { test as base, expect } from './support/test.js';
 
 const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
