@@ -1,9 +1,11 @@
 const locales = { en: 'en-GB', sw: 'sw-TZ' };
 
-function storedSession(server, { user, accessToken, refreshToken }) {
-  const value = JSON.stringify({ userId: user.id, accessToken, refreshToken });
-  const localStorage = [{ name: 'session', value }];
-  return { cookies: [], origins: [{ origin: new URL(server.url).origin, localStorage }] };
+// Runs in the page, on the first load only, so that signing out lasts. Playwright's `storageState`
+// would open a page of its own for this.
+function storeSessionOnce({ origin, session }) {
+  if (location.origin !== origin || localStorage.getItem('wasSignedIn')) return;
+  localStorage.setItem('wasSignedIn', 'true');
+  localStorage.setItem('session', JSON.stringify(session));
 }
 
 /**
@@ -12,7 +14,7 @@ function storedSession(server, { user, accessToken, refreshToken }) {
  */
 export async function newPhoneContext(browser, server, account, { language, ...options } = {}) {
   if (account && language) await account.patch('/me', { language });
-  return browser.newContext({
+  const context = await browser.newContext({
     baseURL: server.url,
     viewport: { width: 360, height: 740 },
     hasTouch: true,
@@ -20,7 +22,12 @@ export async function newPhoneContext(browser, server, account, { language, ...o
     timezoneId: 'Africa/Dar_es_Salaam',
     serviceWorkers: 'block',
     permissions: options.geolocation ? ['geolocation'] : [],
-    storageState: account ? storedSession(server, account) : undefined,
     ...options,
   });
+  if (account) {
+    const { user, accessToken, refreshToken } = account;
+    const session = { userId: user.id, accessToken, refreshToken };
+    await context.addInitScript(storeSessionOnce, { origin: new URL(server.url).origin, session });
+  }
+  return context;
 }
