@@ -5,7 +5,8 @@ import { prepareTour } from './tour/prepareTour.js';
 import { STOPS } from './tour/stops.js';
 import { visitorOf } from './tour/visit.js';
 
-const LEADS_ON = ['BookService'];
+// These go to another screen by themselves.
+const LEADS_ON = ['BookService', 'Emergency'];
 const TOURS = {
   "the owner's": STOPS.filter(({ visitor }) => visitor === 'owner'),
   "the other roles'": STOPS.filter(({ visitor }) => visitor !== 'owner'),

@@ -40,7 +40,7 @@ export function StepTracker({ steps, current }) {
               </Text>
               {time ? (
                 <Text variant="caption" style={layout.words}>
-                  {time}
+                  {stacked ? time.replaceAll('\n', ' ') : time}
                 </Text>
               ) : null}
             </View>
