@@ -86,6 +86,8 @@ test('a repeating reminder is added, done, undone, stopped and reopened', async 
   await expect(nextOn('28 Jan 2027')).toBeVisible();
   await press(page, 'Mark done');
   await expect(nextOn('25 Feb 2027')).toBeVisible();
+  // On the web a button that was busy looks enabled a moment before it takes a press.
+  await button(page, 'Mark done').click({ trial: true });
   await press(page, 'Mark done');
   await expect(nextOn('28 Mar 2027')).toBeVisible();
   await press(page, 'Undo');
