@@ -22,7 +22,6 @@ test('a shared driver shows papers and their own licence offline, then loses acc
   await press('Accept');
   await waitFor(() => expect(storedFiles()).toHaveLength(2));
   await phone.setOnline(false);
-  await press('Back');
   await press('Show papers');
   await screen.findByLabelText('Insurance, page 1 of 1');
   fireEvent.press(await screen.findByRole('radio', { name: 'My licence' }));

@@ -35,6 +35,7 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     const { startTestServer } = await import('../../../server/testing/server.js');
+    const { prepareTour } = await import('../../tour/prepareTour.js');
     this.line = createLine();
     await once(this.line.relay.listen(0, '127.0.0.1'), 'listening');
 
@@ -45,6 +46,7 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     this.global.outside = {
       serverConsole: console,
       startTestServer,
+      prepareTour,
       importServer: (file) => import(`../../../server/${file}`),
       line: this.line,
       sharp: require('sharp'),
