@@ -14,5 +14,5 @@ export const forgetAccount = (userId, { discardUnsent }) =>
     for (const name of await files.names()) {
       if (discardUnsent || !isQueuedFile(name)) await files.remove(name);
     }
-    await files.clearExports();
+    await files.clearCopies();
   });

@@ -55,7 +55,7 @@ export function openFileStore(accountId) {
     copy: (from, to) => place(to, (draft) => fileAt(from).copy(draft)),
     remove: async (name) => removeIfThere(fileAt(name)),
     formPart: (name, type) => pickedFormPart({ uri: fileAt(name).uri, name, type }),
-    async clearExports() {
+    async clearCopies() {
       for (const name of FOLDERS_OF_COPIES) removeIfThere(new Directory(Paths.cache, name));
     },
   };

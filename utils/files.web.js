@@ -48,7 +48,7 @@ export function openFileStore(accountId) {
       objectUrls.delete(prefix + name);
     },
     formPart: async (name, type) => new File([await read(name)], name, { type }),
-    clearExports: async () => {},
+    clearCopies: async () => {},
   };
 }
 
