@@ -23,6 +23,7 @@ test('acceptance check 4: an unapproved provider is hidden', async ({ server, op
   await expect(page.getByText('Sample New Garage')).toHaveCount(0);
 
   await decideAsAdmin(app, pending);
+  await page.waitForURL('/app/garages');
   await page.reload();
   await expect(button(page, /Verified/)).toHaveText([/Sample New Garage/, /Sample Tyre Centre/]);
 
