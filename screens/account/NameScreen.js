@@ -15,7 +15,7 @@ const schema = z.object({ displayName });
 
 /** The last step of registering, and later the way to change the name. */
 export default function NameScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const isNew = route.name === 'Welcome';
   const user = useUser();
   const { mutateAsync } = useUpdateProfile();
@@ -25,7 +25,8 @@ export default function NameScreen({ navigation, route }) {
     defaults: { displayName: user.displayName ?? '' },
     guard: !isNew,
     async onSubmit(values) {
-      await mutateAsync(values);
+      // An account that add-admin made has not been given its holder's language yet.
+      await mutateAsync(isNew ? { ...values, language: i18n.language } : values);
       if (!isNew) navigation.goBack();
     },
   });
