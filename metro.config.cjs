@@ -19,6 +19,7 @@ function hashOfInlinedSettings() {
 module.exports = async () => {
   const { subsetFonts } = await import('./scripts/lib/subsetFonts.js');
   const { findReplacement } = await import('./scripts/lib/replacements.js');
+  const { moduleIdOf } = await import('./scripts/lib/moduleIds.js');
   await subsetFonts();
 
   const config = getDefaultConfig(__dirname);
@@ -29,6 +30,7 @@ module.exports = async () => {
     const filePath = findReplacement({ name, platform, dev: context.dev });
     return context.resolveRequest(context, filePath ?? name, platform);
   };
+  config.serializer.createModuleIdFactory = () => moduleIdOf;
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
