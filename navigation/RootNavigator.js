@@ -8,6 +8,7 @@ import { followLinksWith, navigationRef } from '../utils/links';
 import { AppFrame } from './AppFrame';
 import { lazyComponent } from './lazyComponent';
 import { followLink, linking, openTab } from './linking';
+import { loadAhead } from './loadAhead';
 import { overlays, roleOfTabsScreen, ROLES, screens, tabsScreenOf } from './registry';
 import { RoleTabs } from './RoleTabs';
 import { screenComponents } from './screenComponents';
@@ -63,6 +64,11 @@ export function RootNavigator({ onReady }) {
     const stops = [useSession.subscribe(showActiveRole), followLinksWith(followLink)];
     return () => stops.forEach((stop) => stop());
   }, [ready, signedIn]);
+
+  useEffect(
+    () => (ready && signedIn ? loadAhead(activeRole) : undefined),
+    [ready, signedIn, activeRole],
+  );
 
   function start() {
     adoptShownRole();

@@ -40,7 +40,7 @@ export function lazyComponent(load, { bare, silent } = {}) {
   const cache = new Map();
   const fetchModule = async () => cache.set('module', await load()).get('module');
 
-  return function Lazy(props) {
+  function Lazy(props) {
     const [module, setModule] = useState(() => cache.get('module'));
     const [failed, setFailed] = useState(false);
     const [attempt, setAttempt] = useState(0);
@@ -61,5 +61,7 @@ export function lazyComponent(load, { bare, silent } = {}) {
 
     if (module) return <module.default {...props} />;
     return silent ? null : <Waiting bare={bare} failed={failed} onRetry={retry} />;
-  };
+  }
+
+  return Object.assign(Lazy, { preload: fetchModule });
 }

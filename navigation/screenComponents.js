@@ -7,14 +7,16 @@ function componentFor({ component, load, hub, withTabBar }) {
   const Content = component ?? lazyComponent(load);
   const hubProps = hub && { links: hubLinks(hub) };
 
-  return function RegisteredScreen(props) {
+  function RegisteredScreen(props) {
     const content = (
       <ErrorBoundary>
         <Content {...props} {...hubProps} />
       </ErrorBoundary>
     );
     return withTabBar ? <WithTabBar>{content}</WithTabBar> : content;
-  };
+  }
+
+  return Object.assign(RegisteredScreen, { preload: Content.preload });
 }
 
 export const screenComponents = Object.fromEntries(

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -30,6 +31,11 @@ export function BottomModal({
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
+  // Most sheets are never opened, and setting one up would slow the screen that holds it.
+  const [wasOpened, setWasOpened] = useState(false);
+  if (visible && !wasOpened) setWasOpened(true);
+  if (!wasOpened) return null;
+
   return (
     <Modal
       isVisible={Boolean(visible)}

@@ -3,6 +3,7 @@ export const garagesRoutes = [
     name: 'GarageSearch',
     path: 'garages',
     load: () => import('../../screens/owner/GarageSearchScreen'),
+    ahead: 'owner',
     service: { label: 'garages.find', hint: 'garages.findHint', icon: 'construct-outline' },
   },
   {

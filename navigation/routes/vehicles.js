@@ -23,5 +23,6 @@ export const vehiclesRoutes = [
     screens: { Documents: '', History: 'history', Reminders: 'reminders' },
     load: () => import('../VehicleTabs'),
     withTabBar: true,
+    ahead: 'owner',
   },
 ];
