@@ -10,7 +10,8 @@ export function statusTable(moves) {
   const moverOf = (from, to, parties) => moves[from][to].find((party) => parties.includes(party));
   return {
     statuses: [...new Set([...Object.keys(moves), ...targets])],
-    isOpen: (status) => Object.keys(moves[status] ?? {}).length > 0,
+    openStatuses: Object.keys(moves),
+    isOpen: (status) => Boolean(moves[status]),
     movesFor: (from, parties) =>
       Object.keys(moves[from] ?? {}).filter((to) => moverOf(from, to, parties)),
     /** Gives the party that makes the move. */

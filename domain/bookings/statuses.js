@@ -15,13 +15,11 @@ export const bookingStatuses = statusTable({
 
 export const STARTED_STATUSES = ['in_progress', 'awaiting_parts'];
 
-/** A booking holds a bay for its slot while it has one of these. */
-export const OPEN_STATUSES = ['requested', 'accepted', ...STARTED_STATUSES];
-
 const CANCEL_NOTICE = 2 * HOUR;
 const ANSWER_WAIT = HOUR;
 
-export const isOpen = ({ status }) => OPEN_STATUSES.includes(status);
+/** An open booking holds a bay for its slot. */
+export const isOpen = ({ status }) => bookingStatuses.isOpen(status);
 
 /** Unanswered at its slot's start. */
 export const hasLapsed = ({ status, slotStart }, now) =>

@@ -6,12 +6,12 @@ export const NO_SHOW_AFTER = 30 * MINUTE;
 // Short of a day, so that tomorrow's code cannot be used today by mistake.
 const MAX_EARLY = 12 * HOUR;
 
-export const OPEN_STATUSES = ['reserved', 'checked_in'];
-
 export const reservationStatuses = statusTable({
   reserved: { checked_in: ['provider'], cancelled: ['owner', 'provider'], no_show: ['system'] },
   checked_in: { completed: ['provider'] },
 });
+
+export const OPEN_STATUSES = reservationStatuses.openStatuses;
 
 /** Half open, like a reservation's window: at `until` it is a no-show. */
 export const arrivalWindow = ({ start }) => ({

@@ -53,6 +53,9 @@ export async function readPage(source, { limit, cursor }, options = {}) {
   return { items: rows.slice(0, limit), nextCursor: last ? encodeCursor(positionOf(last)) : null };
 }
 
+/** The same shape for a list that is always short. */
+export const wholeList = (items) => ({ items, nextCursor: null });
+
 /** The same shape for a list that is worked out in memory. */
 export function slicePage(items, { limit, cursor }) {
   const start = cursor ? decodeCursor(cursor, wholeNumber(0, 1e9)) : 0;

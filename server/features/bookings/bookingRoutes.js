@@ -3,6 +3,7 @@ import { bookingFields, completionFields, reasonField } from '../../../domain/bo
 import { quoteFields } from '../../../domain/bookings/quotes.js';
 import { bookingStatuses } from '../../../domain/bookings/statuses.js';
 import { choice, id, instant, optional } from '../../../domain/fields.js';
+import { wholeList } from '../../database/paging.js';
 import { bookingChanges } from './changes.js';
 import { listPastWork } from './dashboard.js';
 
@@ -65,8 +66,7 @@ export default async function bookingRoutes(app, { jobs }) {
       changes.answer(tx, found, { id: request.params.quoteId, ...request.body }),
     { path: '/quotes/:quoteId' },
   );
-  app.get('/bookings/:id/past-work', { schema: schemas.pastWork }, async ({ userId, params }) => ({
-    items: await listPastWork(app.db, await jobs.load(userId, params.id)),
-    nextCursor: null,
-  }));
+  app.get('/bookings/:id/past-work', { schema: schemas.pastWork }, async ({ userId, params }) =>
+    wholeList(await listPastWork(app.db, await jobs.load(userId, params.id))),
+  );
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { blockFields } from '../../../domain/bookings/fields.js';
 import { choice, date, id } from '../../../domain/fields.js';
 import { notFound } from '../../../domain/refusal.js';
-import { pageQuery } from '../../database/paging.js';
+import { pageQuery, wholeList } from '../../database/paging.js';
 import { lockRow } from '../../database/portable.js';
 import { assertMayServeJobs, findListedProvider, findOwnProvider } from '../providers/queries.js';
 import { addBlock, listBlocks, listSlots, removeBlock } from './bays.js';
@@ -30,8 +30,6 @@ const schemas = {
   unblock: { summary: 'Free a blocked bay', params: params.extend({ blockId: id }) },
 };
 
-const whole = (items) => ({ items, nextCursor: null });
-
 async function ownGarageId(db, { userId, params }) {
   const garage = await findOwnProvider(db, userId, 'garage');
   if (garage?.id !== params.id) throw notFound();
@@ -49,7 +47,7 @@ export default async function garageRoutes(app, { listBookings }) {
 
   app.get('/garages/:id/slots', { schema: schemas.slots }, async ({ params, query }) => {
     const garage = await findListedProvider(app.db, params.id, 'garage');
-    return whole(await listSlots(app.db, garage.id, query.date, app.clock.now()));
+    return wholeList(await listSlots(app.db, garage.id, query.date, app.clock.now()));
   });
   app.get('/garages/:id/bookings', { schema: schemas.bookings }, async (request) => {
     await ownGarageId(app.db, request);
@@ -60,7 +58,7 @@ export default async function garageRoutes(app, { listBookings }) {
     countBookings(app.db, await ownGarageId(app.db, request), app.clock.now()),
   );
   app.get('/garages/:id/blocks', { schema: schemas.blocks }, async (request) =>
-    whole(await listBlocks(app.db, await ownGarageId(app.db, request), app.clock.now())),
+    wholeList(await listBlocks(app.db, await ownGarageId(app.db, request), app.clock.now())),
   );
   app.post('/garages/:id/blocks', { schema: schemas.block }, async (request, reply) => {
     const add = (tx, garageId) => addBlock(tx, garageId, request.body, app.clock.now());

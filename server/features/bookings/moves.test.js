@@ -99,6 +99,7 @@ test('a mechanic sees and moves only assigned jobs, until removed', async (t) =>
 
   assert.equal((await load(owner, job)).mechanic.displayName, 'Sample fundi');
   assert.deepEqual(await idsAt(fundi, '/bookings?as=mechanic'), [job.id]);
+  assert.deepEqual(await idsAt(fundi, '/bookings'), [job.id]);
   await assertRefused(patch(fundi, other, { status: 'in_progress' }), 404, 'not_found');
   await assertRefused(patch(fundi, job, { ...cancel, reason: 'No' }), 403, 'forbidden');
   const quote = { items: [{ description: 'Pads', amountTzs: 1 }] };

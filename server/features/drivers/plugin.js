@@ -2,9 +2,8 @@ import fp from 'fastify-plugin';
 import { z } from 'zod';
 import { driverProfileFields } from '../../../domain/drivers/profile.js';
 import { id } from '../../../domain/fields.js';
-import { notFound } from '../../../domain/refusal.js';
 import { nearbyQuery } from '../providers/nearest.js';
-import { assertApproved, lockOwnProvider } from '../providers/queries.js';
+import { lockApprovedProvider } from '../providers/queries.js';
 import { followLicence, tellingOfLicences } from './licenceNotices.js';
 import * as queries from './queries.js';
 
@@ -25,9 +24,7 @@ async function drivers(app) {
   const { db } = app;
 
   async function publish(tx, { userId, params: { id: driverId }, body }) {
-    const provider = await lockOwnProvider(tx, userId, driverId);
-    if (provider.role !== 'driver') throw notFound();
-    assertApproved(provider);
+    await lockApprovedProvider(tx, userId, driverId, 'driver');
     await queries.updateDriver(tx, driverId, { ...body, languages: body.languages.join(' ') });
     app.events.publish(tx, [userId], 'driver.updated', { id: driverId });
     return queries.describeDriver(await queries.findOwnDriver(tx, userId));

@@ -3,15 +3,9 @@ import { z } from 'zod';
 import { id, optional, text } from '../../../domain/fields.js';
 import { scheduleFields } from '../../../domain/garages/hours.js';
 import { serviceFields } from '../../../domain/garages/services.js';
-import { notFound } from '../../../domain/refusal.js';
 import { dateInTanzania } from '../../../domain/time.js';
 import { nearbyQuery } from '../providers/nearest.js';
-import {
-  assertApproved,
-  findListedProvider,
-  findOwnProvider,
-  lockOwnProvider,
-} from '../providers/queries.js';
+import { findListedProvider, findOwnProvider, lockApprovedProvider } from '../providers/queries.js';
 import { describeGarage, eraseGarage, searchGarages, setUpGarage } from './queries.js';
 import { changeSchedule } from './schedule.js';
 import { indexGarage, removeService, saveService } from './services.js';
@@ -36,9 +30,7 @@ async function garages(app) {
   /** Runs a change by the garage's operator, holding the lock on its `providers` row. */
   const asOperator = (request, change) =>
     app.transaction(async (tx) => {
-      const garage = await lockOwnProvider(tx, request.userId, request.params.id);
-      if (garage.role !== 'garage') throw notFound();
-      assertApproved(garage);
+      const garage = await lockApprovedProvider(tx, request.userId, request.params.id, 'garage');
       app.events.publish(tx, [garage.userId], 'garage.updated', { id: garage.id });
       return change(tx, garage);
     });

@@ -5,6 +5,7 @@ import { inChunks } from '../../database/portable.js';
 import { paymentsFor } from '../payments/payments.js';
 import { findOwnProvider, requireServingProvider } from '../providers/queries.js';
 import { publicProvider } from '../providers/views.js';
+import { hasRole } from '../sessions/users.js';
 import { partiesOf, requireParties } from './parties.js';
 
 async function rowsById(query, ids) {
@@ -63,7 +64,12 @@ export function jobReads(kind) {
     if (party === role) return [asProvider(await requireServingProvider(db, userId, role))];
     if (party) return [await staff.where(db, userId)];
     const provider = await findOwnProvider(db, userId, role);
-    return mayServeJobs(provider) ? [asOwner, asProvider(provider)] : [asOwner];
+    const isStaff = staff && (await hasRole(db, userId, staff.party));
+    return [
+      asOwner,
+      ...(mayServeJobs(provider) ? [asProvider(provider)] : []),
+      ...(isStaff ? [await staff.where(db, userId)] : []),
+    ];
   }
 
   const ORDERS = {

@@ -45,7 +45,7 @@ export function serveJobs(app, kind) {
   const load = (userId, jobId) => reads.load(app.db, userId, jobId);
 
   const listSchema = {
-    summary: `My ${table}, as owner or provider`,
+    summary: `My ${table}, in any of my roles`,
     querystring: pageQuery.extend({
       as: choice(['owner', role, ...(staff ? [staff.party] : [])]).optional(),
       state: choice(['open', 'ended']).optional(),

@@ -7,8 +7,13 @@ import fp from 'fastify-plugin';
 import { z } from 'zod';
 import { choice, id } from '../../../domain/fields.js';
 import { conflict, notFound } from '../../../domain/refusal.js';
+import { wholeList } from '../../database/paging.js';
 import { lockRow } from '../../database/portable.js';
-import { assertApproved, lockOwnProvider, requireServingProvider } from '../providers/queries.js';
+import {
+  lockApprovedProvider,
+  lockOwnProvider,
+  requireServingProvider,
+} from '../providers/queries.js';
 import { addRole, removeRole } from '../sessions/users.js';
 import {
   deleteMechanic,
@@ -63,9 +68,7 @@ async function mechanics(app) {
     mayInviteSelf: true,
     linkOf: () => 'garage/mechanics',
     async open(tx, { userId, subjectId }) {
-      const garage = await lockOwnProvider(tx, userId, subjectId);
-      if (garage.role !== 'garage') throw notFound();
-      assertApproved(garage);
+      const garage = await lockApprovedProvider(tx, userId, subjectId, 'garage');
       if ((await mechanicsOfGarage(tx, garage.id)).length >= MAX_MECHANICS) {
         throw conflict('mechanics_full', { params: { max: MAX_MECHANICS } });
       }
@@ -80,10 +83,9 @@ async function mechanics(app) {
   app.get('/mechanics', { schema: listSchema }, async ({ userId, query }) => {
     const garage =
       query.as === 'garage' && (await requireServingProvider(app.db, userId, 'garage'));
-    const items = await (garage
-      ? mechanicsOfGarage(app.db, garage.id)
-      : postsOfUser(app.db, userId));
-    return { items, nextCursor: null };
+    return wholeList(
+      await (garage ? mechanicsOfGarage(app.db, garage.id) : postsOfUser(app.db, userId)),
+    );
   });
   app.delete('/mechanics/:id', { schema: removeSchema }, async ({ userId, params }, reply) => {
     await app.transaction(async (tx) => {

@@ -1,7 +1,7 @@
 // Orders as a kind of job: see ../jobs/serveJobs.js.
 import { holdsStock, orderStatuses } from '../../../domain/parts/orders.js';
 import { otherParty } from '../jobs/notices.js';
-import { findAbout } from '../providers/subjects.js';
+import { findAbout } from '../jobs/subjects.js';
 import { moveStock } from './stock.js';
 
 export const paymentOf = (db, order) =>

@@ -7,6 +7,7 @@ import { windowFields } from '../../../domain/parking/window.js';
 import { paymentMethod } from '../../../domain/providers/payments.js';
 import { forbidden, Refusal } from '../../../domain/refusal.js';
 import { later } from '../../../domain/time.js';
+import { wholeList } from '../../database/paging.js';
 import { lockRow } from '../../database/portable.js';
 import { serveJobs } from '../jobs/serveJobs.js';
 import { nearbyQuery } from '../providers/nearest.js';
@@ -83,7 +84,7 @@ async function parking(app) {
   app.get('/reservations/inside', { schema: schemas.inside }, async ({ userId }) => {
     const yard = await findOwnProvider(app.db, userId, 'yard');
     if (!yard) throw forbidden('provider_not_approved');
-    return { items: await vehiclesInside(app.db, yard.id), nextCursor: null };
+    return wholeList(await vehiclesInside(app.db, yard.id));
   });
 
   jobs.whenDue('parking no-shows', {

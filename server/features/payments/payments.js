@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { notFound } from '../../../domain/refusal.js';
 import { readPage } from '../../database/paging.js';
 import { providersOfUser, requireServingProvider } from '../providers/queries.js';
-import { findAbout } from '../providers/subjects.js';
+import { findAbout } from '../jobs/subjects.js';
 
 /** Names the job as the data model does: `reservationId`, `orderId` or `hireId`. */
 const describe = (row) => ({ ...row, [`${row.subjectType}Id`]: row.subjectId });

@@ -14,7 +14,7 @@ import { subjectFields } from '../../../domain/providers/reviews.js';
 import { conflict, forbidden, invalid, notFound } from '../../../domain/refusal.js';
 import { pageQuery } from '../../database/paging.js';
 import { assertMayServeJobs, providersOfUser } from '../providers/queries.js';
-import { createSubjects } from '../providers/subjects.js';
+import { createSubjects } from '../jobs/subjects.js';
 import { collectPayments, listPayments, loadPayment, recordPayment } from './payments.js';
 
 const PAID_JOBS = ['reservation', 'order', 'hire'];

@@ -10,6 +10,7 @@ import { flag, id, latitude, longitude, optional } from '../../../domain/fields.
 import { dutyChange } from '../../../domain/emergencies/emergency.js';
 import { application, profileFields } from '../../../domain/providers/profile.js';
 import { forbidden, notFound, parseOrRefuse } from '../../../domain/refusal.js';
+import { wholeList } from '../../database/paging.js';
 import adminRoutes from './adminRoutes.js';
 import { apply, editProfile, eraseProvider } from './applications.js';
 import { adminIds, mayReadLicence, providersOfUser } from './queries.js';
@@ -44,10 +45,9 @@ async function providers(app) {
     },
   });
 
-  app.get('/providers', { schema: { summary: 'My provider profiles' } }, async ({ userId }) => ({
-    items: await listOwn(app.db, userId),
-    nextCursor: null,
-  }));
+  app.get('/providers', { schema: { summary: 'My provider profiles' } }, async ({ userId }) =>
+    wholeList(await listOwn(app.db, userId)),
+  );
   app.post('/providers', { schema: applySchema }, async ({ userId, body }, reply) =>
     reply.code(201).send(ownProvider(await apply(app, userId, body))),
   );

@@ -48,6 +48,13 @@ export async function lockOwnProvider(tx, userId, id) {
   return provider;
 }
 
+/** This user's own profile of this role, locked; 403 unless it is approved. */
+export async function lockApprovedProvider(tx, userId, id, role) {
+  const provider = await lockOwnProvider(tx, userId, id);
+  if (provider.role !== role) throw notFound();
+  return assertApproved(provider);
+}
+
 export const providersOfUser = (db, userId) =>
   db.selectFrom('providers').selectAll().where('userId', '=', userId).orderBy('role').execute();
 

@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { id } from '../../../domain/fields.js';
 import { replyFields, reviewFields, subjectFields } from '../../../domain/providers/reviews.js';
 import { pageQuery } from '../../database/paging.js';
-import { createSubjects } from '../providers/subjects.js';
+import { createSubjects } from '../jobs/subjects.js';
 import { lockLivingUser } from '../sessions/users.js';
 import { collectReviews, eraseWords, listReviews, loadReview } from './queries.js';
 import { createReview, editReview } from './writeReview.js';

@@ -3,7 +3,7 @@ import { conflict, forbidden, notFound } from '../../../domain/refusal.js';
 import { lockRow } from '../../database/portable.js';
 import { findRepeatedCreate } from '../../database/repeatedCreate.js';
 import { assertApproved, updateProvider } from '../providers/queries.js';
-import { findAbout } from '../providers/subjects.js';
+import { findAbout } from '../jobs/subjects.js';
 
 // Totals are whole numbers changed under the provider's lock, so the average cannot drift.
 async function addToRating(app, tx, provider, { stars, count }) {
