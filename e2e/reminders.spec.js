@@ -1,4 +1,4 @@
-import { instantInTanzania, MINUTE } from '../domain/time.js';
+import { instantInTanzania, MINUTE, SECOND } from '../domain/time.js';
 import { addVehicle } from '../server/testing/samples.js';
 import { SMALL_IN_SWAHILI } from './support/devices.js';
 import { button, download, field, press, radio, shown, tab } from './support/page.js';
@@ -35,6 +35,9 @@ test('acceptance check 2: expiry reminder', async ({ server, openAs }) => {
 
   await server.clock.set(instantInTanzania('2027-01-12', '08:00'));
   const text = /insurance expires in 14 days, on 26 Jan 2027/i;
+  await expect(banner(page, text)).toBeVisible();
+  // The banner lies over the bell until its time is up.
+  await page.clock.fastForward(10 * SECOND);
   await tab(page, 'Home').click();
   await press(page, 'Notifications, 1 new');
   await page.getByRole('main').getByText(text).click();

@@ -37,7 +37,7 @@ async function rememberProfile() {
 }
 
 /** Takes the session from the device's storage, with no request: it must work offline. */
-export async function restoreSession() {
+async function restoreSession() {
   const stored = await credentials.load().catch(() => null);
   if (!stored) return useSession.setState(SIGNED_OUT);
   if (stored.userId === currentAccountId()) return;

@@ -3,8 +3,6 @@ import { createApiClient } from './createApiClient.js';
 import { secrets } from './secrets';
 import { tabs } from './tabs';
 
-export { ApiError } from './ApiError.js';
-
 const client = createApiClient({ baseURL: API_URL, secrets, withLock: tabs.withLock });
 
 export const api = client.api;

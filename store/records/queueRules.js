@@ -1,7 +1,7 @@
 // What becomes of queued edits. Each function takes the queue in order and returns the next one.
 import { referencedIds } from '../../domain/records/applyEdit.js';
 
-export const isSameRecord = (a, b) => a.resource === b.resource && a.recordId === b.recordId;
+const isSameRecord = (a, b) => a.resource === b.resource && a.recordId === b.recordId;
 const bringsRecord = ({ action }) => action === 'create' || action === 'restore';
 
 /** For each edit that must wait, by key: the stopped edit that would have brought its record. */
@@ -20,22 +20,22 @@ export function findBlockers(edits, isStopped = (edit) => edit.refusal) {
   return blockers;
 }
 
-export function dependantsOf(edits, key) {
+function dependantsOf(edits, key) {
   const blockers = findBlockers(edits, (edit) => edit.key === key);
   return edits.filter((edit) => blockers.has(edit.key));
 }
 
 /** The server answers an id that it knows from memory, so another attempt needs another id. */
-export function reissued({ refusal: _refusal, ...edit }, newId) {
+function reissued({ refusal: _refusal, ...edit }, newId) {
   return { ...edit, id: newId() };
 }
 
-export const withoutUpload = ({ file: { uploaded: _uploaded, ...file }, ...edit }) => ({
+const withoutUpload = ({ file: { uploaded: _uploaded, ...file }, ...edit }) => ({
   ...edit,
   file,
 });
 
-export function withoutFields(edit, names) {
+function withoutFields(edit, names) {
   const fields = Object.entries(edit.fields).filter(([name]) => !names.includes(name));
   const file = names.includes('fileUrl') ? undefined : edit.file;
   return { ...edit, fields: Object.fromEntries(fields), file };
