@@ -91,9 +91,11 @@ export function jobWrites(app, kind) {
 
   /** `{ job, provider }`, both locked, for timed work; undefined if there is no such job. */
   async function lockAsSystem(tx, id) {
-    const named = tx.selectFrom(table).select(providerColumn).where('id', '=', id);
+    const named = tx.selectFrom(table).select(['ownerId', providerColumn]).where('id', '=', id);
     const row = await named.executeTakeFirst();
     if (!row) return undefined;
+    // Owner, provider, job: in any other order than `create`'s, PostgreSQL would meet deadlocks.
+    await lockRow(tx, 'users', row.ownerId);
     const lockProviderOf = async (job) =>
       job[providerColumn] ? lockRow(tx, 'providers', job[providerColumn]) : undefined;
     const first = await lockProviderOf(row);

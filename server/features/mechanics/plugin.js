@@ -91,6 +91,8 @@ async function mechanics(app) {
     await app.transaction(async (tx) => {
       const mechanic = await findPost(tx, params.id);
       if (!mechanic) throw notFound();
+      // An account is locked before a provider, as for a job.
+      await lockRow(tx, 'users', mechanic.userId);
       if (mechanic.userId !== userId) await lockOwnProvider(tx, userId, mechanic.garageId);
       await remove(tx, mechanic, userId);
     });
