@@ -94,7 +94,10 @@ module.exports = defineConfig([
     files: ['**/*.test.js', '**/testing/**'],
     languageOptions: { globals: globals.node },
     rules: {
-      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: zones(['testing']) }],
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: zones(['samples', 'testing']) },
+      ],
     },
   },
   { files: ['e2e/native/**'], languageOptions: { globals: globals.jest } },

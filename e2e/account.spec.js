@@ -1,6 +1,6 @@
 import { addRole } from '../server/features/sessions/users.js';
+import { addVehicle } from '../server/samples/vehicles.js';
 import { catchPrintedCodes, otherThan } from '../server/testing/codes.js';
-import { addVehicle } from '../server/testing/samples.js';
 import { button, dialog, download, field, heading, press, radio, tab } from './support/page.js';
 import { expect, test } from './support/test.js';
 

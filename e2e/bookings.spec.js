@@ -1,6 +1,6 @@
 import { HOUR, instantInTanzania } from '../domain/time.js';
-import { createBookingWorld, moveBooking } from '../server/features/bookings/samples.js';
-import { addVehicle } from '../server/testing/samples.js';
+import { createBookingWorld, moveBooking } from '../server/samples/bookings.js';
+import { addVehicle } from '../server/samples/vehicles.js';
 import { SMALL_IN_SWAHILI } from './support/devices.js';
 import { button, dialog, press, radio } from './support/page.js';
 import { expect, expectAccessible, test } from './support/test.js';

@@ -1,9 +1,9 @@
 import { HOUR } from '../domain/time.js';
-import { addDriver } from '../server/features/drivers/samples.js';
-import { moveHire, sampleHire } from '../server/features/hires/samples.js';
-import { addProvider, SINZA } from '../server/features/providers/samples.js';
-import { shareVehicle } from '../server/features/sharing/samples.js';
-import { addVehicle, uploadPhoto } from '../server/testing/samples.js';
+import { addDriver } from '../server/samples/drivers.js';
+import { moveHire, sampleHire } from '../server/samples/hires.js';
+import { addProvider, SINZA } from '../server/samples/providers.js';
+import { shareVehicle } from '../server/samples/sharing.js';
+import { addVehicle, uploadPhoto } from '../server/samples/vehicles.js';
 import { waitUntilStoredOffline } from './support/offline.js';
 import { button, checkbox, dialog, field, picture, press, radio } from './support/page.js';
 import { expect, expectAccessible, test } from './support/test.js';

@@ -1,7 +1,7 @@
 import { COUNTDOWN_SECONDS } from '../domain/emergencies/emergency.js';
 import { SECOND } from '../domain/time.js';
-import { addResponder, askForHelp, kmNorth } from '../server/features/emergencies/samples.js';
-import { addVehicle } from '../server/testing/samples.js';
+import { addResponder, askForHelp, kmNorth } from '../server/samples/emergencies.js';
+import { addVehicle } from '../server/samples/vehicles.js';
 import { SMALL_IN_SWAHILI } from './support/devices.js';
 import { button, dialog, press, radio } from './support/page.js';
 import { expect, expectAccessible, test } from './support/test.js';

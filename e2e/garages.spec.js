@@ -1,9 +1,5 @@
-import {
-  addApplication,
-  addProvider,
-  decideAsAdmin,
-} from '../server/features/providers/samples.js';
-import { addSampleJob } from '../server/features/reviews/samples.js';
+import { addApplication, addProvider, decideAsAdmin } from '../server/samples/providers.js';
+import { addSampleJob } from '../server/testing/sampleJob.js';
 import { IN_DAR, LAPTOP, SMALL_IN_SWAHILI } from './support/devices.js';
 import { button, press, radio } from './support/page.js';
 import { expect, expectAccessible, test } from './support/test.js';

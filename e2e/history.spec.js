@@ -1,5 +1,5 @@
-import { addProvider } from '../server/features/providers/samples.js';
-import { addVehicle, samplePhoto } from '../server/testing/samples.js';
+import { addProvider } from '../server/samples/providers.js';
+import { addVehicle, samplePhoto } from '../server/samples/vehicles.js';
 import { SMALL_IN_SWAHILI } from './support/devices.js';
 import {
   button,

@@ -1,8 +1,8 @@
 import { DAY, HOUR, later } from '../domain/time.js';
-import { createBookingWorld } from '../server/features/bookings/samples.js';
-import { addResponder, askForHelp } from '../server/features/emergencies/samples.js';
-import { inviteAccount } from '../server/features/invitations/samples.js';
-import { addSampleYard } from '../server/features/parking/samples.js';
+import { createBookingWorld } from '../server/samples/bookings.js';
+import { addResponder, askForHelp } from '../server/samples/emergencies.js';
+import { inviteAccount } from '../server/samples/invitations.js';
+import { addSampleYard } from '../server/samples/parking.js';
 import { button, field, heading, press, radio, shown, tab } from './support/page.js';
 import { expect, test } from './support/test.js';
 

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 import { DAY } from '../domain/time.js';
 import { fileForm } from '../server/localClient.js';
+import { addVehicle, samplePhoto, uploadPhoto } from '../server/samples/vehicles.js';
 import { SAMPLE_HEIC, samplePdf, sidewaysPhoto } from '../server/testing/paperSamples.js';
-import { addVehicle, samplePhoto, uploadPhoto } from '../server/testing/samples.js';
 import { waitUntilStoredOffline } from './support/offline.js';
 import {
   button,

@@ -1,7 +1,7 @@
 import { HOUR, later, MINUTE } from '../domain/time.js';
-import { addSampleYard } from '../server/features/parking/samples.js';
-import { decideAsAdmin } from '../server/features/providers/samples.js';
-import { addVehicle } from '../server/testing/samples.js';
+import { addSampleYard } from '../server/samples/parking.js';
+import { decideAsAdmin } from '../server/samples/providers.js';
+import { addVehicle } from '../server/samples/vehicles.js';
 import { IN_DAR } from './support/devices.js';
 import { waitUntilStoredOffline } from './support/offline.js';
 import { button, dialog, field, press, radio, shown } from './support/page.js';

@@ -1,6 +1,6 @@
 import { drawPart } from '../server/demo/drawPart.js';
-import { addSupplier, orderOf } from '../server/features/parts/samples.js';
-import { addVehicle } from '../server/testing/samples.js';
+import { addSupplier, orderOf } from '../server/samples/parts.js';
+import { addVehicle } from '../server/samples/vehicles.js';
 import { button, checkbox, dialog, pickPhoto, press, radio, shown } from './support/page.js';
 import { expect, expectAccessible, test } from './support/test.js';
 

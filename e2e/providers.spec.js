@@ -1,6 +1,6 @@
 import { addAdmin } from '../server/features/providers/addAdmin.js';
-import { addProvider, decideAsAdmin } from '../server/features/providers/samples.js';
-import { samplePhoto } from '../server/testing/samples.js';
+import { addProvider, decideAsAdmin } from '../server/samples/providers.js';
+import { samplePhoto } from '../server/samples/vehicles.js';
 import { button, checkbox, pickPhoto, press, tab } from './support/page.js';
 import { expect, expectAccessible, test } from './support/test.js';
 

@@ -1,5 +1,5 @@
 import { instantInTanzania, MINUTE, SECOND } from '../domain/time.js';
-import { addVehicle } from '../server/testing/samples.js';
+import { addVehicle } from '../server/samples/vehicles.js';
 import { SMALL_IN_SWAHILI } from './support/devices.js';
 import { button, download, field, press, radio, shown, tab } from './support/page.js';
 import { expect, expectAccessible, test } from './support/test.js';

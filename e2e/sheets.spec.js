@@ -1,4 +1,4 @@
-import { moveBooking, createBookingWorld } from '../server/features/bookings/samples.js';
+import { moveBooking, createBookingWorld } from '../server/samples/bookings.js';
 import { LAPTOP } from './support/devices.js';
 import { button, dialog, press } from './support/page.js';
 import { expect, test } from './support/test.js';

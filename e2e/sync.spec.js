@@ -1,4 +1,4 @@
-import { addVehicle, samplePhoto } from '../server/testing/samples.js';
+import { addVehicle, samplePhoto } from '../server/samples/vehicles.js';
 import { fillVehicle } from './support/fillVehicle.js';
 import { button, heading, pickPhoto, press, shown } from './support/page.js';
 import { expect, expectAccessible, test } from './support/test.js';

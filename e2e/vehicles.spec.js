@@ -1,5 +1,5 @@
-import { shareVehicle } from '../server/features/sharing/samples.js';
-import { addVehicle } from '../server/testing/samples.js';
+import { shareVehicle } from '../server/samples/sharing.js';
+import { addVehicle } from '../server/samples/vehicles.js';
 import { fillVehicle } from './support/fillVehicle.js';
 import { button, heading, press, tab } from './support/page.js';
 import { expect, expectAccessible, test } from './support/test.js';

@@ -1,4 +1,4 @@
-import { createBookingWorld } from '../server/features/bookings/samples.js';
+import { createBookingWorld } from '../server/samples/bookings.js';
 import { LAPTOP } from './support/devices.js';
 import { button, dialog, field, press, radio, shown, tab } from './support/page.js';
 import { expect, expectAccessible, test } from './support/test.js';

@@ -34,12 +34,10 @@ test('the package holds its command, all that the server loads, and no tests', (
   assert.deepEqual(
     needed.filter((file) => !packed.includes(file)),
     [],
-    'A helper that only tests use belongs in server/testing/, or in a file named testing.js.',
+    'A helper that only tests use belongs in server/testing/.',
   );
   assert.deepEqual(
-    packed.filter((file) =>
-      /\.test\.js$|\/testing\/(?!samples)|\/cases\/|accessCases|^data\//.test(file),
-    ),
+    packed.filter((file) => /\.test\.js$|\/testing\/|\/cases\/|accessCases|^data\//.test(file)),
     [],
   );
 });

@@ -3,11 +3,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { HOUR, later } from '../domain/time.js';
-import { addDriver } from './features/drivers/samples.js';
-import { addResponder } from './features/emergencies/samples.js';
-import { addSupplier } from './features/parts/samples.js';
-import { addProvider, decideAsAdmin, SINZA } from './features/providers/samples.js';
-import { addVehicle, uploadPhoto } from './testing/samples.js';
+import { addDriver } from './samples/drivers.js';
+import { addResponder } from './samples/emergencies.js';
+import { addSupplier } from './samples/parts.js';
+import { addProvider, decideAsAdmin, SINZA } from './samples/providers.js';
+import { addVehicle, uploadPhoto } from './samples/vehicles.js';
 import { serverFor } from './testing/server.js';
 import { openSocket } from './testing/socket.js';
 

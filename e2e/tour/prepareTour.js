@@ -1,7 +1,7 @@
 import { usualStay, windowOf } from '../../domain/parking/window.js';
-import { firstFreeSlot } from '../../server/features/bookings/samples.js';
-import { orderOf } from '../../server/features/parts/samples.js';
-import { SINZA } from '../../server/features/providers/samples.js';
+import { firstFreeSlot } from '../../server/samples/bookings.js';
+import { orderOf } from '../../server/samples/parts.js';
+import { SINZA } from '../../server/samples/providers.js';
 
 const itemsOf = async (account, url) => (await account.must('GET', url)).items;
 

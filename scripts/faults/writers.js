@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { openDatabase } from '../../server/database/open.js';
 import { filePath } from '../../server/features/files/fileStore.js';
 import { fileForm } from '../../server/localClient.js';
-import { addVehicle } from '../../server/testing/samples.js';
+import { addVehicle } from '../../server/samples/vehicles.js';
 import { until } from './scratch.js';
 
 const noise = { type: 'gaussian', mean: 128, sigma: 30 };

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { searchWords } from '../../domain/searchWords.js';
-import { addSampleCatalogue } from '../features/parts/sampleCatalogue.js';
-import { addProvider } from '../features/providers/samples.js';
+import { addProvider } from '../samples/providers.js';
+import { addSampleCatalogue } from '../testing/sampleCatalogue.js';
 import { serverFor } from '../testing/server.js';
 import { readPage } from './paging.js';
 

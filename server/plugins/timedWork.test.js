@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR } from '../../domain/time.js';
-import { createBookingWorld } from '../features/bookings/samples.js';
+import { createBookingWorld } from '../samples/bookings.js';
 import { serverFor } from '../testing/server.js';
 
 test('a row that fails holds up no other, and is tried again later', async (t) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
-import { addVehicle, uploadPhoto } from './samples.js';
+import { addVehicle, uploadPhoto } from '../samples/vehicles.js';
 
 /** Put this in each private text: no reply to an outsider may hold it. */
 export const SECRET = 'private-7f3a';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR, later, millisOf } from '../../domain/time.js';
-import { samplePhoto } from '../../server/testing/samples.js';
+import { samplePhoto } from '../../server/samples/vehicles.js';
 import { picked, startDevice } from '../testing/device.js';
 import { addFleet } from '../testing/fleet.js';
 import { photo, shareOneServer } from '../testing/household.js';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { millisOf } from '../../domain/time.js';
-import { SAMPLE_VEHICLE } from '../../server/testing/samples.js';
+import { SAMPLE_VEHICLE } from '../../server/samples/vehicles.js';
 import { ApiError } from '../../utils/ApiError.js';
 import { createApiClient } from '../../utils/createApiClient.js';
 import { createLocks } from '../../utils/createLocks.js';

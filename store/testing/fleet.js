@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '../../domain/dates.js';
 import { MAX_EDITS_PER_SYNC } from '../../domain/records/applyEdit.js';
-import { addVehicle } from '../../server/testing/samples.js';
+import { addVehicle } from '../../server/samples/vehicles.js';
 
 const serviceEdit = (vehicleId, index) => ({
   id: randomUUID(),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { after } from 'node:test';
-import { samplePhoto } from '../../server/testing/samples.js';
+import { samplePhoto } from '../../server/samples/vehicles.js';
 import { startTestServer } from '../../server/testing/server.js';
 import { onServer, picked, startDevice } from './device.js';
 

@@ -8,7 +8,7 @@ import { press, type } from '../support/user';
 const { importServer } = globalThis.outside;
 
 test('an owner books, approves a quote, reviews and finds the confirmed record', async () => {
-  const { createBookingWorld, moveBooking } = await importServer('features/bookings/samples.js');
+  const { createBookingWorld, moveBooking } = await importServer('samples/bookings.js');
   const { owner, operator, garage } = await createBookingWorld(server);
   await renderApp({ account: owner, path: `/garages/${garage.id}/book?service=service` });
   await press('14:00', 'radio');
@@ -32,7 +32,7 @@ test('an owner books, approves a quote, reviews and finds the confirmed record',
 });
 
 test('a garage accepts a request, starts the work and completes it', async () => {
-  const { createBookingWorld } = await importServer('features/bookings/samples.js');
+  const { createBookingWorld } = await importServer('samples/bookings.js');
   const { owner, operator, garage, book } = await createBookingWorld(server);
   const { id } = await book();
   operator.user = await operator.must('GET', '/me');
@@ -54,7 +54,7 @@ test('a garage accepts a request, starts the work and completes it', async () =>
 });
 
 test('a quote that comes while a dialog is open loses neither', async () => {
-  const { createBookingWorld } = await importServer('features/bookings/samples.js');
+  const { createBookingWorld } = await importServer('samples/bookings.js');
   const { owner, operator, book } = await createBookingWorld(server);
   const { id } = await book({}, 'accepted', 'in_progress');
   await renderApp({ account: owner, path: `/bookings/${id}` });

@@ -22,7 +22,7 @@ test('with location denied, the request warns and goes with a landmark', async (
 });
 
 test("a responder's location stops in the background, and the console says so", async () => {
-  const { addResponder } = await importServer('features/emergencies/samples.js');
+  const { addResponder } = await importServer('samples/emergencies.js');
   const responder = await addResponder(server);
   const lastLat = async () => (await responder.must('GET', '/providers')).items[0].lastLat;
   responder.user = await responder.must('GET', '/me');

@@ -1,18 +1,18 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { after, test } from 'node:test';
+import { addProvider } from '../../samples/providers.js';
+import { addVehicle, uploadPhoto } from '../../samples/vehicles.js';
 import { createAccessWorld } from '../../testing/accessWorld.js';
 import { catchPrintedCodes } from '../../testing/codes.js';
-import { addVehicle, uploadPhoto } from '../../testing/samples.js';
 import { freePort } from '../../testing/messages.js';
 import { serverFor } from '../../testing/server.js';
 import { openSocket } from '../../testing/socket.js';
 import { unzip } from '../../testing/unzip.js';
 import { textsIn } from '../../texts.js';
-import { filePath } from '../files/fileStore.js';
 import { fileIdOf } from '../files/files.js';
+import { filePath } from '../files/fileStore.js';
 import { fitOneSms } from '../messages/smsText.js';
-import { addProvider } from '../providers/samples.js';
 
 const [lost, phone] = ['+255754000001', '+255754000002'];
 const codes = catchPrintedCodes();

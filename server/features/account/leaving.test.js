@@ -2,18 +2,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR, later } from '../../../domain/time.js';
-import { addVehicle } from '../../testing/samples.js';
+import { firstFreeSlot, SAMPLE_WORK } from '../../samples/bookings.js';
+import { addDriver } from '../../samples/drivers.js';
+import { sampleHire } from '../../samples/hires.js';
+import { inviteAccount } from '../../samples/invitations.js';
+import { addMechanic } from '../../samples/mechanics.js';
+import { addSampleYard } from '../../samples/parking.js';
+import { addSupplier, orderOf } from '../../samples/parts.js';
+import { addProvider, SINZA } from '../../samples/providers.js';
+import { shareVehicle } from '../../samples/sharing.js';
+import { addVehicle } from '../../samples/vehicles.js';
 import { serverFor } from '../../testing/server.js';
 import { unzip } from '../../testing/unzip.js';
-import { firstFreeSlot, SAMPLE_WORK } from '../bookings/samples.js';
-import { addDriver } from '../drivers/samples.js';
-import { sampleHire } from '../hires/samples.js';
-import { inviteAccount } from '../invitations/samples.js';
-import { addMechanic } from '../mechanics/samples.js';
-import { addSampleYard } from '../parking/samples.js';
-import { addSupplier, orderOf } from '../parts/samples.js';
-import { addProvider, SINZA } from '../providers/samples.js';
-import { shareVehicle } from '../sharing/samples.js';
 
 const FINISHED_BY = {
   bookings: ['accepted', 'in_progress', 'completed'],

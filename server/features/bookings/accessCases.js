@@ -1,6 +1,6 @@
 import { DAY, later } from '../../../domain/time.js';
+import { createBookingWorld } from '../../samples/bookings.js';
 import { SECRET } from '../../testing/accessWorld.js';
-import { createBookingWorld } from './samples.js';
 
 export default async ({ server }) => {
   const { operator, garage, request, book } = await createBookingWorld(server);

@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { isConfirmed } from '../../../domain/history/timeline.js';
 import { DAY } from '../../../domain/time.js';
-import { addVehicle } from '../../testing/samples.js';
-import { addMechanic } from '../mechanics/samples.js';
-import { addProvider } from '../providers/samples.js';
-import { moveBooking, SAMPLE_WORK } from './samples.js';
-import { assertRefused, idsAt, worldFor } from './testing.js';
+import { moveBooking, SAMPLE_WORK } from '../../samples/bookings.js';
+import { addMechanic } from '../../samples/mechanics.js';
+import { addProvider } from '../../samples/providers.js';
+import { addVehicle } from '../../samples/vehicles.js';
+import { assertRefused, idsAt, worldFor } from '../../testing/bookings.js';
 
 const WHOLE_WAY = ['accepted', 'in_progress', 'completed'];
 

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR, instantInTanzania, later } from '../../../domain/time.js';
+import { moveBooking } from '../../samples/bookings.js';
+import { addMechanic } from '../../samples/mechanics.js';
+import { decideAsAdmin } from '../../samples/providers.js';
+import { assertRefused, idsAt, noticeTypes, worldFor } from '../../testing/bookings.js';
 import { openSocket } from '../../testing/socket.js';
 import { fitOneSms } from '../messages/smsText.js';
-import { addMechanic } from '../mechanics/samples.js';
-import { decideAsAdmin } from '../providers/samples.js';
-import { moveBooking } from './samples.js';
-import { assertRefused, idsAt, noticeTypes, worldFor } from './testing.js';
 
 const patch = (account, { id }, body) => account.patch(`/bookings/${id}`, body);
 const load = (account, { id }) => account.must('GET', `/bookings/${id}`);

@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { MAX_OPEN_BOOKINGS } from '../../../domain/bookings/fields.js';
 import { instantInTanzania } from '../../../domain/time.js';
-import { addVehicle } from '../../testing/samples.js';
-import { decideAsAdmin } from '../providers/samples.js';
-import { assertRefused, idsAt, noticeTypes, worldFor } from './testing.js';
+import { decideAsAdmin } from '../../samples/providers.js';
+import { addVehicle } from '../../samples/vehicles.js';
+import { assertRefused, idsAt, noticeTypes, worldFor } from '../../testing/bookings.js';
 
 const thursday = (time) => instantInTanzania('2027-01-07', time);
 

@@ -1,6 +1,6 @@
+import { addDriver, SAMPLE_PROFILE } from '../../samples/drivers.js';
+import { decideAsAdmin } from '../../samples/providers.js';
 import { SECRET } from '../../testing/accessWorld.js';
-import { decideAsAdmin } from '../providers/samples.js';
-import { addDriver, SAMPLE_PROFILE } from './samples.js';
 
 export default async ({ server }) => {
   const add = async (fields) => addDriver(server.app, await server.signUp(), fields);

@@ -1,6 +1,6 @@
+import { askForHelp } from '../../samples/emergencies.js';
+import { SINZA } from '../../samples/providers.js';
 import { SECRET } from '../../testing/accessWorld.js';
-import { SINZA } from '../providers/samples.js';
-import { askForHelp } from './samples.js';
 
 export default async ({ server, vehicle }) => {
   const { url } = await askForHelp(server, { ...SINZA, landmark: SECRET });

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { HOUR, MINUTE, SECOND } from '../../../domain/time.js';
+import { addResponder, askForHelp } from '../../samples/emergencies.js';
+import { decideAsAdmin, SINZA } from '../../samples/providers.js';
 import { serverFor } from '../../testing/server.js';
-import { decideAsAdmin, SINZA } from '../providers/samples.js';
-import { addResponder, askForHelp } from './samples.js';
 
 const refusalOf = ({ status, body }) => `${status} ${body.reason}`;
 const statusOf = async (request) => (await request.read()).status;

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR, MINUTE } from '../../../domain/time.js';
+import { addResponder, askForHelp, kmNorth } from '../../samples/emergencies.js';
 import { serverFor } from '../../testing/server.js';
 import { openSocket } from '../../testing/socket.js';
-import { addResponder, askForHelp, kmNorth } from './samples.js';
 
 const storedPings = ({ app }) => app.db.selectFrom('locationPings').selectAll().execute();
 

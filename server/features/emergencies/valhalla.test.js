@@ -5,8 +5,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
+import { addResponder, askForHelp, kmNorth } from '../../samples/emergencies.js';
 import { serverFor } from '../../testing/server.js';
-import { addResponder, askForHelp, kmNorth } from './samples.js';
 
 const cell = (time, index) => [{ from_index: index, to_index: 0, time, distance: time && 2.212 }];
 const matrix = (...times) => [200, { sources_to_targets: times.map(cell), units: 'kilometers' }];

@@ -1,5 +1,5 @@
 import { fileForm } from '../../localClient.js';
-import { samplePhoto, uploadPhoto } from '../../testing/samples.js';
+import { samplePhoto, uploadPhoto } from '../../samples/vehicles.js';
 
 export default async ({ owner, document }) => [
   { route: 'POST /files', body: fileForm(await samplePhoto(), 'a.jpg'), stranger: 201 },

@@ -4,8 +4,8 @@ import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { MAX_FILE_BYTES } from '../../../domain/files.js';
 import { fileForm } from '../../localClient.js';
+import { samplePhoto } from '../../samples/vehicles.js';
 import { samplePdf, sidewaysPhoto, SAMPLE_HEIC } from '../../testing/paperSamples.js';
-import { samplePhoto } from '../../testing/samples.js';
 import { serverFor, startTestServer } from '../../testing/server.js';
 
 let server;

@@ -1,5 +1,5 @@
+import { addApplication, addProvider, SINZA } from '../../samples/providers.js';
 import { SECRET } from '../../testing/accessWorld.js';
-import { addApplication, addProvider, SINZA } from '../providers/samples.js';
 
 export default async ({ server }) => {
   const operator = await server.signUp();

@@ -1,9 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { addApplication, addProvider, SINZA } from '../../samples/providers.js';
+import {
+  addSampleCountry,
+  byBruteForce,
+  CITY_CENTRE,
+  REMOTE_VILLAGE,
+} from '../../testing/sampleCountry.js';
 import { serverFor } from '../../testing/server.js';
-import { addApplication, addProvider, SINZA } from '../providers/samples.js';
-import { addSampleCountry, byBruteForce, CITY_CENTRE, REMOTE_VILLAGE } from './sampleCountry.js';
 
 const search = (account, query) => account.must('GET', `/garages?${new URLSearchParams(query)}`);
 const idsOf = ({ items }) => items.map(({ id }) => id);

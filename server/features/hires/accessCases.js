@@ -1,6 +1,6 @@
+import { addDriver } from '../../samples/drivers.js';
+import { sampleHire } from '../../samples/hires.js';
 import { SECRET } from '../../testing/accessWorld.js';
-import { addDriver } from '../drivers/samples.js';
-import { sampleHire } from './samples.js';
 
 export default async ({ server, owner, vehicle }) => {
   const driver = await addDriver(server.app, await server.signUp());

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR } from '../../../domain/time.js';
-import { addVehicle } from '../../testing/samples.js';
+import { addDriver, SAMPLE_PROFILE } from '../../samples/drivers.js';
+import { moveHire, sampleHire } from '../../samples/hires.js';
+import { addApplication, addProvider, decideAsAdmin } from '../../samples/providers.js';
+import { addVehicle } from '../../samples/vehicles.js';
 import { serverFor } from '../../testing/server.js';
-import { addDriver, SAMPLE_PROFILE } from '../drivers/samples.js';
-import { addApplication, addProvider, decideAsAdmin } from '../providers/samples.js';
-import { moveHire, sampleHire } from './samples.js';
 
 async function setUp(t, application) {
   const server = await serverFor(t);

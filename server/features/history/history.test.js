@@ -6,7 +6,7 @@ import { extractText } from 'unpdf';
 import writeExcelFile from 'write-excel-file/node';
 import { WORK_KINDS } from '../../../domain/workKinds.js';
 import { fileForm } from '../../localClient.js';
-import { addVehicle } from '../../testing/samples.js';
+import { addVehicle } from '../../samples/vehicles.js';
 import { startTestServer } from '../../testing/server.js';
 
 const server = await startTestServer();

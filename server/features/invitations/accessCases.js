@@ -1,5 +1,5 @@
+import { addProvider } from '../../samples/providers.js';
 import { SECRET } from '../../testing/accessWorld.js';
-import { addProvider } from '../providers/samples.js';
 
 export default async ({ server }) => {
   const operator = await server.signUp();

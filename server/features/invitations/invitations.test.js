@@ -7,11 +7,11 @@ import {
   MAX_WAITING_INVITATIONS,
 } from '../../../domain/invitations.js';
 import { DAY } from '../../../domain/time.js';
+import { inviteAccount } from '../../samples/invitations.js';
+import { addProvider, decideAsAdmin } from '../../samples/providers.js';
 import { catchPrintedCodes } from '../../testing/codes.js';
 import { serverFor } from '../../testing/server.js';
 import { deleteAccount } from '../account/deletion.js';
-import { addProvider, decideAsAdmin } from '../providers/samples.js';
-import { inviteAccount } from './samples.js';
 
 async function setUp(t) {
   const server = await serverFor(t);

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR, later } from '../../../domain/time.js';
-import { addVehicle } from '../../testing/samples.js';
+import { createBookingWorld, moveBooking } from '../../samples/bookings.js';
+import { addMechanic } from '../../samples/mechanics.js';
+import { addSampleYard } from '../../samples/parking.js';
+import { addSupplier, orderOf } from '../../samples/parts.js';
+import { addApplication, decideAsAdmin } from '../../samples/providers.js';
+import { addVehicle } from '../../samples/vehicles.js';
 import { serverFor } from '../../testing/server.js';
-import { createBookingWorld, moveBooking } from '../bookings/samples.js';
-import { addMechanic } from '../mechanics/samples.js';
-import { addSampleYard } from '../parking/samples.js';
-import { addSupplier, orderOf } from '../parts/samples.js';
-import { addApplication, decideAsAdmin } from '../providers/samples.js';
 
 const rename = (account, { id }) =>
   account.must('PATCH', `/providers/${id}`, { businessName: 'Sample new name' });

@@ -1,6 +1,6 @@
+import { addMechanic } from '../../samples/mechanics.js';
+import { addProvider } from '../../samples/providers.js';
 import { SECRET } from '../../testing/accessWorld.js';
-import { addProvider } from '../providers/samples.js';
-import { addMechanic } from './samples.js';
 
 export default async ({ server }) => {
   const operator = await server.signUp();

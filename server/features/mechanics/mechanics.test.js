@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { addMechanic } from '../../samples/mechanics.js';
+import { addProvider } from '../../samples/providers.js';
 import { serverFor } from '../../testing/server.js';
 import { deleteAccount } from '../account/deletion.js';
-import { addProvider } from '../providers/samples.js';
-import { addMechanic } from './samples.js';
 
 async function garageWith(server, account) {
   const operator = await server.signUp();

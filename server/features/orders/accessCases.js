@@ -1,5 +1,5 @@
+import { addSupplier, orderOf } from '../../samples/parts.js';
 import { SECRET } from '../../testing/accessWorld.js';
-import { addSupplier, orderOf } from '../parts/samples.js';
 
 export default async ({ server, owner }) => {
   const supplier = await addSupplier(server.app, await server.signUp());

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { holdsStock } from '../../../domain/parts/orders.js';
+import { addSupplier, orderOf } from '../../samples/parts.js';
+import { decideAsAdmin } from '../../samples/providers.js';
 import { serverFor } from '../../testing/server.js';
 import { deleteAccount } from '../account/deletion.js';
-import { addSupplier, orderOf } from '../parts/samples.js';
-import { decideAsAdmin } from '../providers/samples.js';
 
 const move = (account, { id }, status) => account.patch(`/orders/${id}`, { status });
 const refusalOf = ({ status, body }) => `${status} ${body.reason}`;

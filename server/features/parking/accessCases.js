@@ -1,8 +1,8 @@
 import { usualStay, windowOf } from '../../../domain/parking/window.js';
+import { addSampleYard } from '../../samples/parking.js';
+import { SINZA } from '../../samples/providers.js';
+import { addVehicle } from '../../samples/vehicles.js';
 import { SECRET } from '../../testing/accessWorld.js';
-import { addVehicle } from '../../testing/samples.js';
-import { SINZA } from '../providers/samples.js';
-import { addSampleYard } from './samples.js';
 
 export default async ({ server, vehicle }) => {
   const [operator, owner] = [await server.signUp(), await server.signUp({ displayName: SECRET })];

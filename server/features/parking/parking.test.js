@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { DAY, HOUR, later, MINUTE } from '../../../domain/time.js';
-import { addVehicle } from '../../testing/samples.js';
+import { addSampleYard } from '../../samples/parking.js';
+import { decideAsAdmin, SINZA } from '../../samples/providers.js';
+import { addVehicle } from '../../samples/vehicles.js';
 import { serverFor, TEST_START } from '../../testing/server.js';
 import { openSocket } from '../../testing/socket.js';
-import { decideAsAdmin, SINZA } from '../providers/samples.js';
-import { addSampleYard } from './samples.js';
 
 /** The clock starts at 10:00. */
 const at = (hour) => later(TEST_START, (hour - 10) * HOUR);

@@ -1,7 +1,7 @@
+import { addSupplier, SAMPLE_PART } from '../../samples/parts.js';
+import { decideAsAdmin } from '../../samples/providers.js';
+import { uploadPhoto } from '../../samples/vehicles.js';
 import { SECRET } from '../../testing/accessWorld.js';
-import { uploadPhoto } from '../../testing/samples.js';
-import { decideAsAdmin } from '../providers/samples.js';
-import { addSupplier, SAMPLE_PART } from './samples.js';
 
 export default async ({ server }) => {
   const supplier = await addSupplier(server.app, await server.signUp());

@@ -4,11 +4,11 @@ import { test } from 'node:test';
 import sharp from 'sharp';
 import { MAX_PARTS_PER_SUPPLIER } from '../../../domain/parts/catalogue.js';
 import { DAY } from '../../../domain/time.js';
-import { uploadPhoto } from '../../testing/samples.js';
+import { addSupplier, SAMPLE_PART } from '../../samples/parts.js';
+import { decideAsAdmin } from '../../samples/providers.js';
+import { uploadPhoto } from '../../samples/vehicles.js';
+import { addSampleCatalogue } from '../../testing/sampleCatalogue.js';
 import { serverFor } from '../../testing/server.js';
-import { decideAsAdmin } from '../providers/samples.js';
-import { addSampleCatalogue } from './sampleCatalogue.js';
-import { addSupplier, SAMPLE_PART } from './samples.js';
 
 async function openShop(t) {
   const server = await serverFor(t);

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
+import { addApplication, decideAsAdmin } from '../../samples/providers.js';
 import { serverFor } from '../../testing/server.js';
-import { addApplication, decideAsAdmin } from '../providers/samples.js';
 import { importPlaces } from './importPlaces.js';
 import { readPlacesCsv } from './readPlacesCsv.js';
 import { loadTowns } from './towns.js';

@@ -1,5 +1,5 @@
+import { addApplication, sampleApplication } from '../../samples/providers.js';
 import { SECRET } from '../../testing/accessWorld.js';
-import { addApplication, sampleApplication } from './samples.js';
 
 export default async ({ server }) => {
   const applicant = await server.signUp();

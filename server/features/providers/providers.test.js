@@ -1,11 +1,16 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { uploadPhoto } from '../../testing/samples.js';
+import {
+  addApplication,
+  addProvider,
+  decideAsAdmin,
+  sampleApplication,
+} from '../../samples/providers.js';
+import { uploadPhoto } from '../../samples/vehicles.js';
 import { serverFor } from '../../testing/server.js';
 import { addAdmin } from './addAdmin.js';
 import { requireApprovedProvider } from './queries.js';
-import { addApplication, addProvider, decideAsAdmin, sampleApplication } from './samples.js';
 
 async function setUp(t) {
   const server = await serverFor(t);

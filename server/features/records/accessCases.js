@@ -1,6 +1,6 @@
 import { RESOURCE_NAMES } from '../../../domain/records/resources.js';
+import { SAMPLE_VEHICLE, uploadPhoto } from '../../samples/vehicles.js';
 import { SECRET } from '../../testing/accessWorld.js';
-import { SAMPLE_VEHICLE, uploadPhoto } from '../../testing/samples.js';
 
 /** One record of each kind that drivers must not see, each with the fields that made it. */
 async function addPrivateRecords(owner, vehicleId) {

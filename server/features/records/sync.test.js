@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { HOUR, later } from '../../../domain/time.js';
-import { addVehicle, SAMPLE_VEHICLE, uploadPhoto } from '../../testing/samples.js';
+import { addVehicle, SAMPLE_VEHICLE, uploadPhoto } from '../../samples/vehicles.js';
 import { serverFor } from '../../testing/server.js';
 import { openSocket } from '../../testing/socket.js';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addVehicle } from '../../testing/samples.js';
+import { addVehicle } from '../../samples/vehicles.js';
 import { serverFor } from '../../testing/server.js';
 
 async function setUp(t, user) {

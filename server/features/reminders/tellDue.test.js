@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { addDays } from '../../../domain/dates.js';
 import { noticeText } from '../../../domain/noticeText.js';
 import { instantInTanzania } from '../../../domain/time.js';
-import { addVehicle } from '../../testing/samples.js';
+import { addVehicle } from '../../samples/vehicles.js';
 import { serverFor } from '../../testing/server.js';
 import { openSocket } from '../../testing/socket.js';
 import { textsIn } from '../../texts.js';

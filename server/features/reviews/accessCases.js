@@ -1,6 +1,6 @@
+import { addProvider, decideAsAdmin } from '../../samples/providers.js';
 import { SECRET } from '../../testing/accessWorld.js';
-import { addProvider, decideAsAdmin } from '../providers/samples.js';
-import { addSampleJob } from './samples.js';
+import { addSampleJob } from '../../testing/sampleJob.js';
 
 export default async ({ server, owner }) => {
   const { app } = server;

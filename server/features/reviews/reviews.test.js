@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { addProvider } from '../../samples/providers.js';
+import { addSampleJob } from '../../testing/sampleJob.js';
 import { serverFor } from '../../testing/server.js';
-import { addProvider } from '../providers/samples.js';
-import { addSampleJob } from './samples.js';
 
 async function setUp(t) {
   const server = await serverFor(t);

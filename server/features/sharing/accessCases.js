@@ -1,5 +1,5 @@
+import { shareVehicle } from '../../samples/sharing.js';
 import { SECRET } from '../../testing/accessWorld.js';
-import { shareVehicle } from './samples.js';
 
 export default async ({ server, owner, vehicle }) => {
   const relative = await server.signUp({ displayName: SECRET });

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { addDriver } from '../../samples/drivers.js';
+import { moveHire, sampleHire } from '../../samples/hires.js';
+import { inviteAccount } from '../../samples/invitations.js';
+import { shareVehicle } from '../../samples/sharing.js';
+import { addVehicle, uploadPhoto } from '../../samples/vehicles.js';
 import { SECRET } from '../../testing/accessWorld.js';
-import { addVehicle, uploadPhoto } from '../../testing/samples.js';
 import { serverFor } from '../../testing/server.js';
 import { openSocket } from '../../testing/socket.js';
-import { addDriver } from '../drivers/samples.js';
-import { moveHire, sampleHire } from '../hires/samples.js';
-import { inviteAccount } from '../invitations/samples.js';
-import { shareVehicle } from './samples.js';
 
 async function setUp(t, options) {
   const server = await serverFor(t, options);

@@ -1,13 +1,13 @@
 // Many garages at once, for the search's tests and benchmark: most in the cities, the rest anywhere.
 import { randomUUID } from 'node:crypto';
-import { DEFAULT_SCHEDULE } from '../../../domain/garages/hours.js';
-import { distanceKm } from '../../../domain/geo.js';
-import { WORK_KINDS } from '../../../domain/workKinds.js';
-import { inChunks } from '../../database/portable.js';
-import { indexWords } from '../../database/wordSearch.js';
-import { positionColumns } from '../providers/nearest.js';
-import { scheduleColumns } from './schedule.js';
-import { summaryColumns } from './services.js';
+import { DEFAULT_SCHEDULE } from '../../domain/garages/hours.js';
+import { distanceKm } from '../../domain/geo.js';
+import { WORK_KINDS } from '../../domain/workKinds.js';
+import { inChunks } from '../database/portable.js';
+import { indexWords } from '../database/wordSearch.js';
+import { scheduleColumns } from '../features/garages/schedule.js';
+import { summaryColumns } from '../features/garages/services.js';
+import { positionColumns } from '../features/providers/nearest.js';
 
 export const CITY_CENTRE = { lat: -6.8161, lng: 39.2804 };
 export const REMOTE_VILLAGE = { lat: -7.9, lng: 33.2 };

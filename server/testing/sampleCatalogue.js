@@ -1,12 +1,12 @@
 // Many parts at once, for tests of the limits and for the benchmark.
 import { randomUUID } from 'node:crypto';
-import { MAKES, modelsOf } from '../../../domain/makes.js';
-import { PART_CATEGORIES } from '../../../domain/parts/catalogue.js';
-import { later } from '../../../domain/time.js';
-import { inChunks } from '../../database/portable.js';
-import { indexWords } from '../../database/wordSearch.js';
-import { seededRandom } from '../garages/sampleCountry.js';
-import { partColumns } from './editParts.js';
+import { MAKES, modelsOf } from '../../domain/makes.js';
+import { PART_CATEGORIES } from '../../domain/parts/catalogue.js';
+import { later } from '../../domain/time.js';
+import { inChunks } from '../database/portable.js';
+import { indexWords } from '../database/wordSearch.js';
+import { partColumns } from '../features/parts/editParts.js';
+import { seededRandom } from './sampleCountry.js';
 
 const PLACES = ['Front', 'Rear', 'Left', 'Right', 'Upper', 'Lower'];
 const THINGS = ['pad set', 'bearing', 'gasket', 'hose', 'sensor', 'bush', 'pump', 'mounting'];

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { serverFor } from '../../testing/server.js';
-import { createBookingWorld } from './samples.js';
+import { createBookingWorld } from '../samples/bookings.js';
+import { serverFor } from './server.js';
 
 export const worldFor = async (t, options, fields) =>
   createBookingWorld(await serverFor(t, options), fields);

@@ -1,4 +1,4 @@
-import { addProvider } from '../providers/samples.js';
+import { addProvider } from './providers.js';
 
 export const SAMPLE_PROFILE = {
   area: 'Dar es Salaam and Pwani',

@@ -1,12 +1,12 @@
 // For tests and the demo. `account` is a client from `server.signUp()` or the demo's `as(…)`:
 //
 //   const yard = await addProvider(server.app, account, 'yard', { businessName, lat, lng });
-import { addDays } from '../../../domain/dates.js';
-import { dateInTanzania } from '../../../domain/time.js';
-import { uploadPhoto } from '../../testing/samples.js';
-import { addAdmin } from './addAdmin.js';
-import { decide } from './decisions.js';
-import { ownProvider } from './views.js';
+import { addDays } from '../../domain/dates.js';
+import { dateInTanzania } from '../../domain/time.js';
+import { addAdmin } from '../features/providers/addAdmin.js';
+import { decide } from '../features/providers/decisions.js';
+import { ownProvider } from '../features/providers/views.js';
+import { uploadPhoto } from './vehicles.js';
 
 export const SINZA = { lat: -6.7831, lng: 39.2236 };
 export const SAMPLE_ADMIN = 'admin@example.com';

@@ -1,6 +1,6 @@
 // For tests. Positions are given as kilometres north of the owner, who is in Sinza.
-import { EARTH_RADIUS_KM, toDegrees } from '../../../domain/geo.js';
-import { addProvider, SINZA } from '../providers/samples.js';
+import { EARTH_RADIUS_KM, toDegrees } from '../../domain/geo.js';
+import { addProvider, SINZA } from './providers.js';
 
 export const kmNorth = (km) => ({ ...SINZA, lat: SINZA.lat + toDegrees(km / EARTH_RADIUS_KM) });
 

@@ -1,5 +1,5 @@
 // For tests, the benchmark and the demo.
-import { addProvider } from '../providers/samples.js';
+import { addProvider } from './providers.js';
 
 export const SAMPLE_PART = {
   name: 'Front brake pads',

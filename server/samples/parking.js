@@ -1,5 +1,5 @@
 // For tests and the demo.
-import { addProvider } from '../providers/samples.js';
+import { addProvider } from './providers.js';
 
 /** An approved yard with a space A1, A2, … for each of `rates`. */
 export async function addSampleYard(app, operator, { rates = [1000], ...fields } = {}) {

@@ -1,4 +1,4 @@
-import { inviteAndAccept } from '../invitations/samples.js';
+import { inviteAndAccept } from './invitations.js';
 
 /** For tests and the demo: `account` joins the garage of `operator`. Gives the mechanic. */
 export async function addMechanic(operator, garageId, account) {

@@ -1,4 +1,4 @@
-import { HOUR, later } from '../../../domain/time.js';
+import { HOUR, later } from '../../domain/time.js';
 
 /** For tests and the demo: a request's body, with `from` and `to` in hours from now. */
 export const sampleHire = (app, driver, vehicle, { from = 1, to = 9, ...fields } = {}) => ({

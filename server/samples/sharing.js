@@ -1,4 +1,4 @@
-import { inviteAndAccept } from '../invitations/samples.js';
+import { inviteAndAccept } from './invitations.js';
 
 /** For tests and the demo: `driver` accepts `owner`'s invitation to a vehicle. */
 export const shareVehicle = (owner, driver, { id }) =>

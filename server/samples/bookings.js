@@ -1,8 +1,8 @@
 // For tests and the demo. Accounts are clients from `server.signUp()` or the demo's `as(…)`.
-import { addDays } from '../../../domain/dates.js';
-import { dateInTanzania } from '../../../domain/time.js';
-import { addVehicle } from '../../testing/samples.js';
-import { addProvider } from '../providers/samples.js';
+import { addDays } from '../../domain/dates.js';
+import { dateInTanzania } from '../../domain/time.js';
+import { addProvider } from './providers.js';
+import { addVehicle } from './vehicles.js';
 
 export const SAMPLE_WORK = { costTzs: 95_000, odometerKm: 128_500, description: 'Oil and filter' };
 
