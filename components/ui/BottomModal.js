@@ -11,7 +11,7 @@ import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, space } from '../../constants/theme';
 import { IconButton } from './IconButton';
-import { Surface } from './layout';
+import { Surface, useNarrow } from './layout';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -30,6 +30,7 @@ export function BottomModal({
 }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
+  const narrow = useNarrow();
   const { bottom } = useSafeAreaInsets();
   // Most sheets are never opened, and setting one up would slow the screen that holds it.
   const [wasOpened, setWasOpened] = useState(false);
@@ -60,7 +61,7 @@ export function BottomModal({
             <View style={styles.grabber} />
             <Row style={styles.gutter}>
               <View style={styles.titles}>
-                <Text role="heading" aria-level={2} variant="title">
+                <Text role="heading" aria-level={2} variant={narrow ? 'heading' : 'title'}>
                   {title}
                 </Text>
                 {subtitle ? <Text variant="caption">{subtitle}</Text> : null}

@@ -1,4 +1,11 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
+
+// A browser gives the space bar to buttons alone, but chips, tabs and switches need it too.
+function pressOnSpace(event) {
+  if (event.key !== ' ' || event.target !== event.currentTarget) return;
+  event.preventDefault();
+  if (!event.repeat) event.currentTarget.click();
+}
 
 /** The base of everything that is tapped: it has a role and shows that it is pressed. */
 export function Touchable({ role = 'button', label, disabled, style, ...rest }) {
@@ -8,6 +15,7 @@ export function Touchable({ role = 'button', label, disabled, style, ...rest }) 
       aria-label={label}
       disabled={Boolean(disabled)}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown: pressOnSpace })}
       {...rest}
     />
   );

@@ -2,9 +2,13 @@ import { expect } from '@playwright/test';
 
 // Runs in the page.
 async function isStill() {
-  for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
-  const spinners = [...document.querySelectorAll('[role=progressbar]:not([aria-valuenow])')];
-  return spinners.every((spinner) => spinner.closest('[aria-hidden=true]'));
+  const isShown = (element) => !element.closest('[aria-hidden=true]');
+  for (let frame = 0; frame < 4; frame++) {
+    await new Promise(requestAnimationFrame);
+    const spinners = document.querySelectorAll('[role=progressbar]:not([aria-valuenow])');
+    if ([...spinners].some(isShown)) return false;
+  }
+  return true;
 }
 
 /** Gives `visit(path)`, which opens a screen without a reload and waits until it has loaded. */
@@ -13,7 +17,8 @@ export function visitorOf(page) {
   page.on('request', (request) => pending.add(request));
   page.on('requestfinished', (request) => pending.delete(request));
   page.on('requestfailed', (request) => pending.delete(request));
-  const hasLoaded = async () => (await page.evaluate(isStill)) && pending.size === 0;
+  const hasLoaded = async () =>
+    pending.size === 0 && (await page.evaluate(isStill)) && pending.size === 0;
 
   return async function visit(path) {
     await page.getByRole('heading').first().waitFor();

@@ -1,6 +1,6 @@
 import { moveBooking, createBookingWorld } from '../server/samples/bookings.js';
 import { LAPTOP } from './support/devices.js';
-import { button, dialog, press } from './support/page.js';
+import { button, dialog, press, tab } from './support/page.js';
 import { expect, test } from './support/test.js';
 
 test('a sheet keeps the focus and shows its error, which outlasts it', async ({
@@ -26,4 +26,10 @@ test('a sheet keeps the focus and shows its error, which outlasts it', async ({
   await page.keyboard.press('Escape');
   await expect(dialog(page)).toHaveCount(0);
   await expect(page.getByRole('alert')).toBeVisible();
+});
+
+test('the space bar works a control that is not a button', async ({ server, openAs }) => {
+  const page = await openAs(await server.signUp(), '/services', LAPTOP);
+  await tab(page, 'Activity').press('Space');
+  await expect(page).toHaveURL(/\/app\/activity$/);
 });
