@@ -3,7 +3,10 @@ import { useServerList } from '../useServerQuery';
 
 /** As `garage`, my mechanics; as `mechanic`, the garages that I work at. */
 export const useMechanics = (as) =>
-  useServerList('/mechanics', { params: { as }, refreshOn: ['mechanic.updated'] });
+  useServerList('/mechanics', {
+    params: { as },
+    refreshOn: ['mechanic.updated', 'review.updated'],
+  });
 
 export const useRemoveMechanic = () =>
   useServerMutation(({ id }) => ({ method: 'delete', path: `/mechanics/${id}` }), {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { confirm, showError } from '../../../context/dialogs';
 import { useMechanics, useRemoveMechanic } from '../../../hooks/garage/useMechanics';
 import { useFormat } from '../../../hooks/useFormat';
+import { Rating } from '../../providers/Rating';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
@@ -62,7 +63,9 @@ export function MechanicRows({ as }) {
                   onPress={() => end(row)}
                 />
               }
-            />
+            >
+              <Rating provider={row} />
+            </ListRow>
           ))}
         </Card>
       )}

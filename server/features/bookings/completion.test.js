@@ -155,3 +155,17 @@ test("a garage sees the vehicle's basics and its own past work, and nothing else
     await assertRefused(operator.get(`/${path}?vehicleId=${vehicle.id}`), 404, 'not_found');
   }
 });
+
+test('a mechanic is rated by the reviews of their own jobs', async (t) => {
+  const { server, owner, operator, garage, book } = await worldFor(t);
+  const account = await server.signUp();
+  const { id: mechanicId } = await addMechanic(operator, garage.id, account);
+  for (const stars of [5, 4, 1]) {
+    const booking = await book({}, 'accepted');
+    if (stars > 1) await operator.must('PATCH', `/bookings/${booking.id}`, { mechanicId });
+    await moveBooking(operator, booking, 'in_progress', 'completed');
+    await owner.create('/reviews', { subjectType: 'booking', subjectId: booking.id, stars });
+  }
+  const [{ ratingAvg, ratingCount }] = (await account.must('GET', '/mechanics?as=mechanic')).items;
+  assert.deepEqual({ ratingAvg, ratingCount }, { ratingAvg: 4.5, ratingCount: 2 });
+});

@@ -21,6 +21,7 @@ import {
   insertMechanic,
   mechanicsOfGarage,
   postsOfUser,
+  withRatings,
 } from './queries.js';
 
 const MAX_MECHANICS = 50;
@@ -83,9 +84,10 @@ async function mechanics(app) {
   app.get('/mechanics', { schema: listSchema }, async ({ userId, query }) => {
     const garage =
       query.as === 'garage' && (await requireServingProvider(app.db, userId, 'garage'));
-    return wholeList(
-      await (garage ? mechanicsOfGarage(app.db, garage.id) : postsOfUser(app.db, userId)),
-    );
+    const rows = await (garage
+      ? mechanicsOfGarage(app.db, garage.id)
+      : postsOfUser(app.db, userId));
+    return wholeList(await withRatings(app.db, rows));
   });
   app.delete('/mechanics/:id', { schema: removeSchema }, async ({ userId, params }, reply) => {
     await app.transaction(async (tx) => {

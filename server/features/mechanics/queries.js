@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { averageRating } from '../providers/views.js';
 
 const mechanicsWhere = (db, columns) =>
   db
@@ -21,6 +22,25 @@ export const findPost = (db, id) => mechanicsWhere(db, { 'mechanics.id': id }).e
 
 export const findMechanic = (db, garageId, id) =>
   mechanicsWhere(db, { garageId, 'mechanics.id': id }).executeTakeFirst();
+
+/** A mechanic's rating is that of the reviews of the jobs that they were assigned. */
+export async function withRatings(db, mechanics) {
+  if (mechanics.length === 0) return [];
+  const ids = mechanics.map(({ id }) => id);
+  const totals = await db
+    .selectFrom('bookings')
+    .innerJoin('reviews', 'reviews.subjectId', 'bookings.id')
+    .select('mechanicId')
+    .select(({ fn }) => [fn.sum('stars').as('starsTotal'), fn.countAll().as('ratingCount')])
+    .where('subjectType', '=', 'booking')
+    .where('mechanicId', 'in', ids)
+    .groupBy('mechanicId')
+    .execute();
+  return mechanics.map((mechanic) => {
+    const total = totals.find(({ mechanicId }) => mechanicId === mechanic.id) ?? { ratingCount: 0 };
+    return { ...mechanic, ratingAvg: averageRating(total), ratingCount: total.ratingCount };
+  });
+}
 
 export const insertMechanic = (tx, row) =>
   tx

@@ -17,6 +17,9 @@ export const PUBLIC_COLUMNS = [
 
 export const licenceClassesOf = ({ licenceClasses }) => licenceClasses?.split(' ') ?? [];
 
+export const averageRating = ({ starsTotal, ratingCount }) =>
+  ratingCount && Math.round((100 * starsTotal) / ratingCount) / 100;
+
 /** A provider as any signed-in person may see it. Only a business with premises shows its phone. */
 export const publicProvider = (row) => ({
   id: row.id,
@@ -26,7 +29,7 @@ export const publicProvider = (row) => ({
   phone: hasPremises(row.role) ? row.phone : undefined,
   lat: row.lat,
   lng: row.lng,
-  ratingAvg: row.ratingCount && Math.round((100 * row.starsTotal) / row.ratingCount) / 100,
+  ratingAvg: averageRating(row),
   ratingCount: row.ratingCount,
   distanceKm: row.distanceKm,
 });
