@@ -27,12 +27,16 @@ export const findMechanic = (db, garageId, id) =>
 export async function withRatings(db, mechanics) {
   if (mechanics.length === 0) return [];
   const ids = mechanics.map(({ id }) => id);
+  // Not a join, which SQLite would start from every review.
+  const stars = db
+    .selectFrom('reviews')
+    .select('stars')
+    .where('subjectType', '=', 'booking')
+    .whereRef('subjectId', '=', 'bookings.id');
   const totals = await db
     .selectFrom('bookings')
-    .innerJoin('reviews', 'reviews.subjectId', 'bookings.id')
     .select('mechanicId')
-    .select(({ fn }) => [fn.sum('stars').as('starsTotal'), fn.countAll().as('ratingCount')])
-    .where('subjectType', '=', 'booking')
+    .select(({ fn }) => [fn.sum(stars).as('starsTotal'), fn.count(stars).as('ratingCount')])
     .where('mechanicId', 'in', ids)
     .groupBy('mechanicId')
     .execute();
