@@ -78,7 +78,7 @@ export function PartForm({ part, onDone }) {
         <ChoiceField
           name="category"
           label={t('parts.categoryLabel')}
-          options={categoryOptions(t)}
+          options={categoryOptions(t, part?.category)}
         />
         <FileField
           name="photo"

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ORDER } from '../../constants/jobKinds';
 import { usePartSearch } from '../../hooks/owner/useParts';
+import { categoryName } from '../parts/categoryOptions';
 import { PartCard } from '../parts/PartCard';
 import { Button } from '../ui/Button';
 import { QueryList } from '../ui/QueryList';
@@ -30,7 +31,7 @@ export function PartsOnOffer({ supplier }) {
         renderItem={(part) => (
           <PartCard
             part={part}
-            note={t(`parts.category.${part.category}`)}
+            note={categoryName(t, part.category)}
             onPress={() => openForm({ partId: part.id })}
           />
         )}

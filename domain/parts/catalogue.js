@@ -20,6 +20,9 @@ export const PART_CATEGORIES = [
   'other',
 ];
 
+/** One of the shop's own categories, or any other words. */
+export const partCategory = field.text(40);
+
 export const MAX_PARTS_PER_SUPPLIER = 5000;
 const MAX_STOCK = 100_000;
 const MAX_MAKES = 30;
@@ -45,9 +48,10 @@ export function distinctMakes(makes) {
 }
 
 /** A part number such as 04465-52260 is also kept in one piece, since people type it both ways. */
-export function partSearchText({ name, compatibleMakes }) {
+export function partSearchText({ name, category, compatibleMakes }) {
   const joined = name.split(/\s+/).filter((token) => searchWords(token).length > 1);
-  return searchTextOf(name, ...joined.map(squash), ...compatibleMakes);
+  const ownCategory = PART_CATEGORIES.includes(category) ? '' : category;
+  return searchTextOf(name, ownCategory, ...joined.map(squash), ...compatibleMakes);
 }
 
 function readStock(typed) {
@@ -70,7 +74,7 @@ export const typedMakes = z
 
 export const partFields = z.object({
   name: words(100),
-  category: field.choice(PART_CATEGORIES),
+  category: partCategory,
   compatibleMakes: makes.transform(distinctMakes).default([]),
   priceTzs: field.money.refine((price) => price !== 0, 'part_price_zero'),
   stock,

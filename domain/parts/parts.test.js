@@ -79,7 +79,7 @@ test('a part is read as suppliers type it', () => {
   const compatibleMakes = typedMakes.parse('TOYOTA, toyota; vw / Hino,');
   assert.deepEqual(partFields.parse({ ...typed, compatibleMakes }), {
     name: 'Pads',
-    category: 'brakes',
+    category: 'Brakes',
     priceTzs: 85000,
     stock: 1200,
     compatibleMakes: ['Toyota', 'Volkswagen', 'Hino'],

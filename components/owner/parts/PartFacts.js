@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { fitsMake } from '../../../domain/parts/catalogue.js';
 import { useMyMakes } from '../../../hooks/owner/useParts';
 import { useFormat } from '../../../hooks/useFormat';
+import { categoryName } from '../../parts/categoryOptions';
 import { makesText, StockPill } from '../../parts/PartCard';
 import { PartThumbnail } from '../../parts/PartThumbnail';
 import { VerifiedPill } from '../../providers/ProviderCard';
@@ -53,7 +54,7 @@ export function PartFacts({ part }) {
             <StockPill stock={part.stock} />
           </Column>
         </Row>
-        <DetailRow label={t('parts.categoryLabel')} value={t(`parts.category.${part.category}`)} />
+        <DetailRow label={t('parts.categoryLabel')} value={categoryName(t, part.category)} />
         <DetailRow label={t('parts.fits')} value={makesText(part, t)} />
       </Card>
       {fitsNone && (

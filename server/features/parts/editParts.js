@@ -6,15 +6,15 @@ import { findRepeatedCreate } from '../../database/repeatedCreate.js';
 import { forgetWords, indexWords } from '../../database/wordSearch.js';
 import { assertApproved, findOwnProvider, requireApprovedProvider } from '../providers/queries.js';
 import { storePhoto } from './photos.js';
-import { describePart, makeKeysOf, parts } from './queries.js';
+import { categoryOf, describePart, makeKeysOf, parts } from './queries.js';
 
 export const partColumns = ({ name, category, compatibleMakes, priceTzs, stock }) => ({
   name,
-  category,
+  category: categoryOf(category),
   compatibleMakes: JSON.stringify(compatibleMakes),
   priceTzs,
   stock,
-  searchText: partSearchText({ name, compatibleMakes }),
+  searchText: partSearchText({ name, category: categoryOf(category), compatibleMakes }),
   makeKeys: makeKeysOf(compatibleMakes),
 });
 

@@ -19,6 +19,15 @@ async function openShop(t) {
   return { server, owner, supplier, search, namesFor };
 }
 
+test('a category may be named in either language, or be the supplier’s own', async (t) => {
+  const { supplier, namesFor } = await openShop(t);
+  assert.equal((await supplier.addPart({ name: 'Disc', category: 'BREKI' })).category, 'brakes');
+  assert.equal((await supplier.addPart({ name: 'Blade', category: 'Wipers' })).category, 'Wipers');
+  assert.deepEqual(await namesFor({ category: 'Brakes' }), ['Disc']);
+  assert.deepEqual(await namesFor({ category: 'wipers' }), ['Blade']);
+  assert.deepEqual(await namesFor({ q: 'wiper' }), ['Blade']);
+});
+
 test('a part is found by name, number, make, and its category in either language', async (t) => {
   const { supplier, namesFor } = await openShop(t);
   const [PAD, PLUG, N50] = ['Front pad 04465-52260', 'Glow plug', 'N50 12 V'];

@@ -1,7 +1,7 @@
 import fp from 'fastify-plugin';
 import { z } from 'zod';
 import { choice, id, optional, text, wholeNumber } from '../../../domain/fields.js';
-import { PART_CATEGORIES, partChanges, partFields } from '../../../domain/parts/catalogue.js';
+import { partCategory, partChanges, partFields } from '../../../domain/parts/catalogue.js';
 import { MAX_ORDER_LINES } from '../../../domain/parts/orders.js';
 import { notFound } from '../../../domain/refusal.js';
 import { pageQuery } from '../../database/paging.js';
@@ -29,7 +29,7 @@ const schemas = {
       limit: wholeNumber(1, 100).default(MAX_ORDER_LINES),
       as: choice(['supplier']).optional(),
       q: optional(text(100)),
-      category: optional(choice(PART_CATEGORIES)),
+      category: optional(partCategory),
       make: optional(text(100)),
       supplierId: optional(id),
       ids: idList.describe('Only these parts, separated by commas').optional(),

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { makeKey, PART_CATEGORIES } from '../../../domain/parts/catalogue.js';
-import { searchWords } from '../../../domain/searchWords.js';
+import { searchTextOf, searchWords } from '../../../domain/searchWords.js';
 import { readPage } from '../../database/paging.js';
 import { fewCandidates, hasWord, typedWords } from '../../database/wordSearch.js';
 import { textsIn } from '../../texts.js';
@@ -35,8 +35,13 @@ export async function withSuppliers(db, rows) {
 
 const CATEGORY_WORDS = PART_CATEGORIES.map((category) => {
   const names = ['en', 'sw'].map((language) => textsIn(language)(`parts.category.${category}`));
-  return { category, words: searchWords(names.join(' ')) };
+  const keys = [category, ...names].map((name) => searchTextOf(name));
+  return { category, keys, words: searchWords(names.join(' ')) };
 });
+
+/** The code of a category that the shop has, in either language; any other stays as it was typed. */
+export const categoryOf = (typed) =>
+  CATEGORY_WORDS.find(({ keys }) => keys.includes(searchTextOf(typed)))?.category ?? typed;
 
 const categoriesNamed = (typed) =>
   CATEGORY_WORDS.filter(({ words }) => words.some((word) => word.startsWith(typed))).map(
@@ -58,7 +63,9 @@ const fits = (eb, make) =>
 
 function matches(eb, { stems, category, make }) {
   return eb.and([
-    ...(category ? [eb('category', '=', category)] : []),
+    ...(category
+      ? [eb(eb.fn('lower', ['category']), '=', eb.fn('lower', [eb.val(categoryOf(category))]))]
+      : []),
     ...stems.map((stem) => mentions(eb, stem)),
     ...(make ? [fits(eb, make)] : []),
   ]);
