@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ForOwnVehicle } from '../../components/owner/history/ForOwnVehicle';
 import { MissingRecord } from '../../components/owner/history/MissingRecord';
@@ -7,7 +8,10 @@ import { useServiceRecord } from '../../hooks/owner/useHistory';
 export default function ServiceRecordFormScreen({ route }) {
   const { t } = useTranslation();
   const { vehicleId, recordId } = route.params ?? {};
-  const { query, record, vehicleRecord, receipts } = useServiceRecord(recordId);
+  const found = useServiceRecord(recordId);
+  // Once open, the form stays, so that a deletion on another phone cannot take what was typed.
+  const [opened, setOpened] = useState(null);
+  if (found.record && found.record !== opened?.record) setOpened(found);
   if (!recordId) {
     return (
       <ForOwnVehicle vehicleId={vehicleId} title={t('history.add')}>
@@ -15,6 +19,7 @@ export default function ServiceRecordFormScreen({ route }) {
       </ForOwnVehicle>
     );
   }
-  if (!record) return <MissingRecord query={query} />;
+  if (opened?.record.id !== recordId) return <MissingRecord query={found.query} />;
+  const { record, vehicleRecord, receipts } = opened;
   return <ServiceRecordForm vehicle={vehicleRecord.vehicle} record={record} receipts={receipts} />;
 }
