@@ -1,5 +1,8 @@
 // node scripts/test.js [lint|node|native|browser] [files and flags for that stage's tool]
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync, readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { buildWeb } from './lib/buildWeb.js';
 import { installLibraries } from './lib/install.js';
 import { isTestFile, listFiles, root } from './lib/project.js';
@@ -22,7 +25,9 @@ const stages = {
     if (missing) throw new Error(`No such file or folder: ${missing}`);
     const files = listFiles(paths.length > 0 ? paths : sourceFolders()).filter(isTestFile);
     if (files.length === 0) throw new Error('No *.test.js file found.');
-    run(process.execPath, ['--test', '--test-reporter=spec', ...flags, ...files]);
+    // Node would leave one core idle, which is half of a small machine.
+    const options = ['--test-reporter=spec', `--test-concurrency=${availableParallelism()}`];
+    run(process.execPath, ['--test', ...options, ...flags, ...files]);
   },
 
   native: (args) => runTool('jest', args),
@@ -42,8 +47,19 @@ if (stage && !Object.hasOwn(stages, stage)) {
   process.exit(2);
 }
 
-installLibraries();
-for (const name of stage ? [stage] : Object.keys(stages)) {
+async function runStage(name) {
   console.log(`\n== ${name} ==`);
   await stages[name](args);
 }
+
+async function runAll() {
+  // Lint and the web build each keep about one core busy, so they run side by side.
+  const building = once(fork(new URL('build.js', import.meta.url)), 'exit');
+  await runStage('lint');
+  const [status] = await building;
+  if (status !== 0) process.exit(1);
+  for (const name of ['node', 'native', 'browser']) await runStage(name);
+}
+
+installLibraries();
+await (stage ? runStage(stage) : runAll());
