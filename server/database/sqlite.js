@@ -1,5 +1,11 @@
 import Database from 'better-sqlite3';
-import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import {
+  CompiledQuery,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  SqliteQueryCompiler,
+} from 'kysely';
 
 const MAX_CACHED_STATEMENTS = 500;
 
@@ -43,6 +49,14 @@ class Adapter extends SqliteAdapter {
   }
 }
 
+// SQLite plans a statement anew each time that a bare parameter is bound as its limit.
+class Compiler extends SqliteQueryCompiler {
+  visitLimit({ limit }) {
+    this.append('limit +');
+    this.visitNode(limit);
+  }
+}
+
 export function sqliteDialect(file) {
   const database = new Database(file);
   database.pragma('journal_mode = WAL');
@@ -50,6 +64,7 @@ export function sqliteDialect(file) {
   database.pragma('foreign_keys = ON');
   return Object.assign(new SqliteDialect({ database }), {
     createDriver: () => new Driver(database),
+    createQueryCompiler: () => new Compiler(),
     createAdapter: () => new Adapter(),
   });
 }
