@@ -5,11 +5,16 @@ import pg from 'pg';
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-const CONNECT_TIMEOUT_MS = 5000;
+// Keep-alive ends a connection whose host has gone, which would otherwise wait for ever.
+const CONNECTION = {
+  connectionTimeoutMillis: 5000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 const RELISTEN_MS = 1000;
 
 export function postgresDialect(connectionString) {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  const pool = new pg.Pool({ connectionString, ...CONNECTION });
   // A dropped connection fails the query that was using it, and the pool opens another.
   const ignore = () => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
@@ -26,12 +31,7 @@ export async function listen(connectionString, channel, { onPayload, onResume, o
   let stopped = false;
 
   async function connect() {
-    client = new pg.Client({
-      connectionString,
-      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: 10_000,
-    });
+    client = new pg.Client({ connectionString, ...CONNECTION });
     client.on('notification', ({ payload }) => onPayload(payload)).on('error', onError);
     client.once('end', () => {
       if (!stopped) retry = setTimeout(resume, RELISTEN_MS);
