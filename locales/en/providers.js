@@ -158,6 +158,7 @@ export default {
     },
   },
   notices: {
+    providerApplied: '{{roleKey}}: an application is waiting for a decision.',
     providerDecided_approved:
       '{{roleKey}}: your application is approved. Open the role to get started.',
     providerDecided_rejected: '{{roleKey}}: your application was not approved. {{reason}}',

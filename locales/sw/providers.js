@@ -159,6 +159,7 @@ export default {
     },
   },
   notices: {
+    providerApplied: '{{roleKey}}: kuna ombi linalosubiri uamuzi.',
     providerDecided_approved: '{{roleKey}}: ombi lako limekubaliwa. Fungua jukumu hili uanze kazi.',
     providerDecided_rejected: '{{roleKey}}: ombi lako halikukubaliwa. {{reason}}',
     providerDecided_withdrawn: '{{roleKey}}: uthibitisho wako umeondolewa. {{reason}}',

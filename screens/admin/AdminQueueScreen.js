@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NoticeBell } from '../../components/owner/reminders/NoticeBell';
 import { StandingPill } from '../../components/providers/Standing';
 import { Card } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
@@ -44,6 +45,7 @@ export default function AdminQueueScreen({ navigation }) {
     <Screen
       title={t('admin.title')}
       subtitle={t('admin.subtitle')}
+      actions={[<NoticeBell key="bell" />]}
       scroll={false}
       top={<SegmentedControl options={options} value={list} onChange={setList} />}
     >

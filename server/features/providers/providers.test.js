@@ -42,6 +42,23 @@ test('each decision is recorded, told to the applicant, and takes effect', async
   assert.equal((await applicant.must('GET', '/notices')).items.length, 3);
 });
 
+test('admins are told each time that an application joins the queue', async (t) => {
+  const { app, applicant, admin, decide } = await setUp(t);
+  const links = async () => (await admin.must('GET', '/notices')).items.map(({ link }) => link);
+  const yard = await addApplication(app, applicant, 'yard');
+  const edit = (body) => applicant.must('PATCH', `/providers/${yard.id}`, body);
+  await edit({ businessName: 'Renamed while waiting' });
+  await addApplication(app, admin, 'yard');
+  assert.deepEqual(await links(), [`admin/applications/${yard.id}`]);
+
+  await decide(yard, 'approve');
+  await edit({ address: 'Mwenge' });
+  await edit({ businessName: 'Renamed once approved' });
+  assert.equal((await links()).length, 2);
+  await applicant.must('DELETE', '/me');
+  assert.deepEqual(await links(), []);
+});
+
 test('an admin approves neither their own application nor one that has changed', async (t) => {
   const { app, applicant, admin, decide } = await setUp(t);
   assert.equal((await decide(await addApplication(app, admin, 'yard'), 'approve')).status, 403);
