@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { text, wholeNumber } from '../../domain/fields.js';
 import { Refusal } from '../../domain/refusal.js';
 
-export const pageQuery = z.object({
-  limit: wholeNumber(1, 200).default(50),
-  cursor: text(400).optional(),
-});
+export const pageQueryOf = (usualSize) =>
+  z.object({ limit: wholeNumber(1, 200).default(usualSize), cursor: text(400).optional() });
+
+export const pageQuery = pageQueryOf(50);
 
 export const encodeCursor = (value) => Buffer.from(JSON.stringify(value)).toString('base64url');
 

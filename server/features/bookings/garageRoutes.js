@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { blockFields } from '../../../domain/bookings/fields.js';
 import { choice, date, id } from '../../../domain/fields.js';
 import { notFound } from '../../../domain/refusal.js';
-import { pageQuery, wholeList } from '../../database/paging.js';
+import { wholeList } from '../../database/paging.js';
 import { lockRow } from '../../database/portable.js';
+import { jobPageQuery } from '../jobs/reads.js';
 import { assertMayServeJobs, findListedProvider, findOwnProvider } from '../providers/queries.js';
 import { addBlock, listBlocks, listSlots, removeBlock } from './bays.js';
 import { countBookings, VIEWS } from './dashboard.js';
@@ -18,7 +19,7 @@ const schemas = {
   bookings: {
     summary: "My garage's new, today's, upcoming or ended bookings",
     params,
-    querystring: pageQuery.extend({ view: choice(VIEWS) }),
+    querystring: jobPageQuery.extend({ view: choice(VIEWS) }),
   },
   counts: { summary: 'How many bookings each list has, and how many bays are busy', params },
   blocks: { summary: "My garage's blocked bays", params },

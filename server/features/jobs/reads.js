@@ -1,12 +1,16 @@
 import { mayServeJobs } from '../../../domain/providers/profile.js';
 import { notFound } from '../../../domain/refusal.js';
-import { readPage } from '../../database/paging.js';
+import { pageQueryOf, readPage } from '../../database/paging.js';
 import { inChunks } from '../../database/portable.js';
 import { paymentsFor } from '../payments/payments.js';
 import { findOwnProvider, requireServingProvider } from '../providers/queries.js';
 import { publicProvider } from '../providers/views.js';
 import { hasRole } from '../sessions/users.js';
 import { partiesOf, requireParties } from './parties.js';
+import { MAX_OPEN } from './writes.js';
+
+// A job is over a kilobyte of JSON, so a page is short; it still holds all that an owner has open.
+export const jobPageQuery = pageQueryOf(MAX_OPEN);
 
 async function rowsById(query, ids) {
   const wanted = [...new Set(ids)].filter(Boolean);

@@ -33,9 +33,8 @@
 //   jobs.serveChange(schema, (tx, found, { body }) => jobs.move(tx, found, body.status, { reason }));
 import { z } from 'zod';
 import { choice, id } from '../../../domain/fields.js';
-import { pageQuery } from '../../database/paging.js';
 import { inChunks, lockRow } from '../../database/portable.js';
-import { jobReads } from './reads.js';
+import { jobPageQuery, jobReads } from './reads.js';
 import { jobWrites } from './writes.js';
 
 export function serveJobs(app, kind) {
@@ -46,7 +45,7 @@ export function serveJobs(app, kind) {
 
   const listSchema = {
     summary: `My ${table}, in any of my roles`,
-    querystring: pageQuery.extend({
+    querystring: jobPageQuery.extend({
       as: choice(['owner', role, ...(staff ? [staff.party] : [])]).optional(),
       state: choice(['open', 'ended']).optional(),
       ...listFilter?.shape,

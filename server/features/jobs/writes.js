@@ -8,7 +8,7 @@ import { lockLivingUser } from '../sessions/users.js';
 import { tellParties } from './notices.js';
 import { peopleOf, requireParties } from './parties.js';
 
-const MAX_OPEN = 20;
+export const MAX_OPEN = 20;
 // A job can go back and forth, so only its latest steps are kept.
 const MAX_STEPS = 100;
 
