@@ -38,8 +38,10 @@ test('a sideways photo is stored upright', async () => {
   const image = sharp(await stored(await sidewaysPhoto({ width: 600, height: 800 })));
   const { width, height, orientation, exif } = await image.metadata();
   assert.deepEqual([width, height, orientation, exif], [600, 800, undefined, undefined]);
+  // The photo's grain is random, so a whole strip is averaged.
   const [red, green] = await image
-    .extract({ left: 300, top: 10, width: 1, height: 1 })
+    .extract({ left: 0, top: 0, width, height: 20 })
+    .resize(1, 1, { fit: 'fill' })
     .raw()
     .toBuffer();
   assert.ok(red < 60 && green > 80, 'the green heading is at the top');
