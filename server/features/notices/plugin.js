@@ -38,7 +38,19 @@ const readSchema = {
 };
 
 async function notices(app) {
-  app.decorate('notices', { send: (tx, list) => sendNotices(app, tx, list) });
+  app.decorate('notices', {
+    send: (tx, list) => sendNotices(app, tx, list),
+    /** Takes back a notice that is no longer true. Its key can then be sent again. */
+    async retract(tx, userIds, key) {
+      if (userIds.length === 0) return;
+      await tx
+        .deleteFrom('notices')
+        .where('userId', 'in', userIds)
+        .where('key', '=', key)
+        .execute();
+      app.events.publish(tx, userIds, 'notice.read');
+    },
+  });
 
   app.get('/notices', { schema: listSchema }, async ({ userId, query }) => {
     const { items, nextCursor } = await readPage(noticesOfUser(app.db, userId), query);

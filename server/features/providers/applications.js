@@ -8,7 +8,7 @@ import { findRepeatedCreate } from '../../database/repeatedCreate.js';
 import { findOwnFile } from '../files/files.js';
 import { lockLivingUser } from '../sessions/users.js';
 import { positionColumns } from './nearest.js';
-import { adminIds, findOwnProvider, lockOwnProvider, updateProvider } from './queries.js';
+import { findOwnProvider, lockOwnProvider, updateProvider } from './queries.js';
 import { applicationOf, positionToKeep } from './views.js';
 
 const queuedAt = (appliedAt) => ({
@@ -40,21 +40,6 @@ async function columnsOf(tx, userId, profile) {
   };
 }
 
-async function tellAdmins(app, tx, { id, userId, role, revision }) {
-  const notice = {
-    key: `application:${id}:${revision}`,
-    type: 'providerApplied',
-    params: { roleKey: `providers.role.${role}` },
-    link: `admin/applications/${id}`,
-    fromUserId: userId,
-  };
-  const others = (await adminIds(tx)).filter((adminId) => adminId !== userId);
-  await app.notices.send(
-    tx,
-    others.map((adminId) => ({ ...notice, userId: adminId })),
-  );
-}
-
 /** A first application for a role, or a new one after a rejection. */
 export const apply = (app, userId, body) =>
   app.transaction(async (tx) => {
@@ -84,7 +69,6 @@ export const apply = (app, userId, body) =>
           })
           .returningAll()
           .executeTakeFirst();
-    await tellAdmins(app, tx, provider);
     return app.providers.changed(tx, provider, before);
   });
 
@@ -95,13 +79,11 @@ export const editProfile = (app, userId, id, changes) =>
     const profile = { ...applicationOf(before), ...changes };
     const backToQueue = needsApprovalAgain(applicationOf(before), changes);
     if (backToQueue) assertLicenceValid(profile, now);
-    const joinsQueue = backToQueue && before.verification !== 'pending';
     const provider = await updateProvider(tx, id, {
       ...(await columnsOf(tx, userId, profile)),
-      ...(joinsQueue && queuedAt(now)),
+      ...(backToQueue && before.verification !== 'pending' && queuedAt(now)),
       revision: before.revision + 1,
     });
-    if (joinsQueue) await tellAdmins(app, tx, provider);
     return app.providers.changed(tx, provider, before);
   });
 

@@ -14,6 +14,7 @@ import { wholeList } from '../../database/paging.js';
 import adminRoutes from './adminRoutes.js';
 import { apply, editProfile, eraseProvider } from './applications.js';
 import { adminIds, mayReadLicence, providersOfUser } from './queries.js';
+import { tellAdmins } from './tellAdmins.js';
 import { ownProvider } from './views.js';
 
 const applySchema = { summary: 'Apply for a provider role, or apply again', body: application };
@@ -39,6 +40,7 @@ async function providers(app) {
     onChange: (listener) => listeners.push(listener),
     async changed(tx, provider, before) {
       for (const listener of listeners) await listener(tx, provider, before);
+      await tellAdmins(app, tx, provider, before);
       const concerned = [provider.userId, ...(await adminIds(tx))];
       app.events.publish(tx, concerned, 'provider.updated', { id: provider.id });
       return provider;

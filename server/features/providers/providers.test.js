@@ -42,7 +42,7 @@ test('each decision is recorded, told to the applicant, and takes effect', async
   assert.equal((await applicant.must('GET', '/notices')).items.length, 3);
 });
 
-test('admins are told each time that an application joins the queue', async (t) => {
+test('admins have a notice of an application while it waits', async (t) => {
   const { app, applicant, admin, decide } = await setUp(t);
   const links = async () => (await admin.must('GET', '/notices')).items.map(({ link }) => link);
   const yard = await addApplication(app, applicant, 'yard');
@@ -53,8 +53,9 @@ test('admins are told each time that an application joins the queue', async (t) 
 
   await decide(yard, 'approve');
   await edit({ address: 'Mwenge' });
+  assert.deepEqual(await links(), []);
   await edit({ businessName: 'Renamed once approved' });
-  assert.equal((await links()).length, 2);
+  assert.equal((await links()).length, 1);
   await applicant.must('DELETE', '/me');
   assert.deepEqual(await links(), []);
 });
