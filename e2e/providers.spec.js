@@ -5,7 +5,8 @@ import { button, checkbox, pickPhoto, press, tab } from './support/page.js';
 import { expect, expectAccessible, test } from './support/test.js';
 
 test('a driver applies, is rejected, applies again and is approved', async ({ server, openAs }) => {
-  const [applicant, admin] = [await server.signUp(), await server.signUp()];
+  const applicant = await server.signUp({ phone: '+255754123456' });
+  const admin = await server.signUp();
   await addAdmin(server.app, admin.user.email);
   const queue = await openAs(admin, '/admin');
   await expect(queue.getByText('Nobody is waiting')).toBeVisible();
@@ -15,7 +16,7 @@ test('a driver applies, is rejected, applies again and is approved', async ({ se
   await press(page, 'Send for approval');
   await expect(page.getByText('Add a photo of the licence.')).toBeVisible();
   await page.getByLabel('Name on your licence').fill('Sample Driver');
-  await page.getByLabel('Phone').fill('0754123456');
+  await expect(page.getByLabel('Phone')).toHaveValue('0754 123 456');
   await page.getByRole('searchbox').fill('moshi');
   await button(page, /Moshi.*Kilimanjaro/)
     .first()

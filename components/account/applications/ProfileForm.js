@@ -8,6 +8,7 @@ import {
   needsApprovalAgain,
   profileFields,
 } from '../../../domain/providers/profile.js';
+import { useUser } from '../../../hooks/account/useProfile';
 import { useSaveProfile } from '../../../hooks/providers/useMyProvider';
 import { useToday } from '../../../hooks/useToday';
 import { useZodForm } from '../../../hooks/useZodForm';
@@ -35,10 +36,10 @@ const schemaFor = (role, today) =>
       }
     });
 
-const defaultsOf = (provider) => ({
+const defaultsOf = (provider, ownPhone) => ({
   businessName: provider?.businessName ?? '',
   address: provider?.address ?? '',
-  phone: provider?.phone ?? '',
+  phone: provider?.phone ?? ownPhone ?? '',
   position: provider ? { lat: provider.lat, lng: provider.lng } : null,
   licence: provider ? { fileUrl: provider.licencePhotoUrl } : null,
   licenceClasses: provider?.licenceClasses ?? [],
@@ -49,6 +50,7 @@ const defaultsOf = (provider) => ({
 export function ProfileForm({ role, provider, onSaved }) {
   const { t } = useTranslation();
   const today = useToday();
+  const { phone: ownPhone } = useUser();
   const save = useSaveProfile(role, provider);
   const isEdit = Boolean(provider) && provider.verification !== 'rejected';
   const kind = hasPremises(role) ? 'business' : 'person';
@@ -66,7 +68,7 @@ export function ProfileForm({ role, provider, onSaved }) {
 
   const form = useZodForm({
     schema: schemaFor(role, today),
-    defaults: defaultsOf(provider),
+    defaults: defaultsOf(provider, ownPhone),
     async onSubmit(values) {
       if (!(await agreesToWait(values))) return false;
       return onSaved(await save(values));
