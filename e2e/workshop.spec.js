@@ -132,8 +132,6 @@ test('a mechanic is invited, assigned and removed', async ({ server, openAs }) =
   await expect(button(desk, 'Withdraw the invitation to 0700 000 202')).toBeVisible();
   await press(phone, 'Accept');
   await expect(button(desk, 'Remove Sample mechanic')).toBeVisible();
-  await press(phone, 'Back');
-  await radio(phone, 'Mechanic').click();
   await expect(phone.getByText('No jobs are assigned to you')).toBeVisible();
 
   await tab(desk, 'Bookings').click();

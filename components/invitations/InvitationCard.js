@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { confirm, toast } from '../../context/dialogs';
 import { noticeText } from '../../domain/noticeText.js';
+import { openNewRole } from '../../hooks/account/useProfile';
 import { useFormat } from '../../hooks/useFormat';
 import { useAnswerInvitation } from '../../hooks/useInvitations';
 import { Button } from '../ui/Button';
@@ -23,7 +24,8 @@ export function InvitationCard({ invitation: { id, kind, params, expiresAt } }) 
   async function accept() {
     await answer({ id, status: 'accepted' });
     toast(t(`invitations.accepted.${kind}`));
-    if (kind === 'vehicle') navigation.popToTop();
+    navigation.popToTop();
+    if (kind === 'mechanic') await openNewRole('mechanic');
   }
 
   async function decline() {

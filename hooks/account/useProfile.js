@@ -1,4 +1,4 @@
-import { useSession } from '../../store/session';
+import { refreshUser, useSession } from '../../store/session';
 import { useServerMutation } from '../useServerMutation';
 import { useServerQuery } from '../useServerQuery';
 
@@ -11,6 +11,13 @@ export const useActiveRole = () => [
   useSession((session) => session.activeRole),
   useSession((session) => session.setActiveRole),
 ];
+
+/** Switches to a role that the account has only just gained. */
+export async function openNewRole(role) {
+  await refreshUser();
+  const { user, setActiveRole } = useSession.getState();
+  if (user?.roles.includes(role)) setActiveRole(role);
+}
 
 const useUserMutation = (toRequest) =>
   useServerMutation(toRequest, {

@@ -14,7 +14,7 @@ export default {
     withdraw: 'Withdraw the invitation to {{contact}}',
     withdrawn: 'Invitation withdrawn',
     declineTitle: 'Decline this invitation?',
-    accepted: { mechanic: 'You have joined. Choose Mechanic under Account to see your jobs.' },
+    accepted: { mechanic: 'You have joined. Switch between your roles under Account.' },
   },
   notices: {
     invited_mechanic: '{{garage}} invites you to work as its mechanic.',

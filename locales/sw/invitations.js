@@ -14,7 +14,7 @@ export default {
     withdraw: 'Ondoa mwaliko wa {{contact}}',
     withdrawn: 'Mwaliko umeondolewa',
     declineTitle: 'Ukatae mwaliko huu?',
-    accepted: { mechanic: 'Umejiunga. Chagua Fundi kwenye Akaunti uone kazi zako.' },
+    accepted: { mechanic: 'Umejiunga. Badilisha jukumu lako kwenye Akaunti.' },
   },
   notices: {
     invited_mechanic: '{{garage}} inakualika uwe fundi wake.',
