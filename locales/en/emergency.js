@@ -62,6 +62,7 @@ export default {
     tab: 'Duty',
     jobs: 'Jobs',
     noJobs: 'No job in hand',
+    noJobsHelp: 'A request that you accept under Duty appears here.',
     onDuty: 'On duty',
     onDutyHelp:
       'Keep the app open. Location stops in the background, and after 5 minutes you get no offers.',

@@ -62,6 +62,7 @@ export default {
     tab: 'Zamu',
     jobs: 'Kazi',
     noJobs: 'Huna kazi kwa sasa',
+    noJobsHelp: 'Ombi unalolikubali kwenye Zamu huonekana hapa.',
     onDuty: 'Niko kazini',
     onDutyHelp:
       'Acha programu wazi. Ukitoka, mahali ulipo hapatumwi, na baada ya dakika 5 hupati maombi.',

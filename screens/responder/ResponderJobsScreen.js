@@ -5,7 +5,7 @@ import { Screen } from '../../components/ui/Screen';
 
 export default function ResponderJobsScreen({ navigation }) {
   const { t } = useTranslation();
-  const empty = { title: t('emergency.noJobs'), message: t('emergency.offDutyHelp') };
+  const empty = { title: t('emergency.noJobs'), message: t('emergency.noJobsHelp') };
   const reviewsOf = (providerId) => ({
     icon: 'star-outline',
     label: t('reviews.title'),
