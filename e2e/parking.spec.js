@@ -4,7 +4,7 @@ import { decideAsAdmin } from '../server/samples/providers.js';
 import { addVehicle } from '../server/samples/vehicles.js';
 import { IN_DAR } from './support/devices.js';
 import { waitUntilStoredOffline } from './support/offline.js';
-import { button, dialog, field, press, radio, shown } from './support/page.js';
+import { button, dialog, field, press, radio, shown, tab } from './support/page.js';
 import { expect, test } from './support/test.js';
 
 /** A yard whose one space, at TSh 1,000 an hour, is reserved from 10:00 (now) to 12:00. */
@@ -102,6 +102,15 @@ test('acceptance check 6: 2 h 10 min at TSh 1,000 records TSh 3,000, and occupan
   for (const text of ['Risiti', 'TSh 3,000', 'Pesa kwa simu']) {
     await expect(shown(phone, text)).toBeVisible();
   }
+
+  await tab(page, 'Payments').click();
+  const takings = page.getByRole('group', { name: 'Takings for the day' });
+  await expect(takings).toContainText(/Cash\s*TSh 0\s*Mobile money\s*TSh 3,000/);
+  await press(page, 'The day before');
+  await expect(shown(page, 'No payments on this day')).toBeVisible();
+  await press(page, 'The day after');
+  await press(page, /TSh 3,000/);
+  await expect(shown(page, 'Paid')).toBeVisible();
 });
 
 test('a yard manages its spaces, and once withdrawn still checks out', async ({

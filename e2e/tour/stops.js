@@ -86,6 +86,7 @@ const TOUR = {
   yard: {
     YardDashboard: '/yard',
     YardSpaces: '/yard/spaces',
+    YardPayments: '/yard/payments',
     YardReservation: '/yard/reservations/:reservation',
   },
   supplier: {

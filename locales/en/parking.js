@@ -58,6 +58,12 @@ export default {
   yard: {
     reservations: 'Reservations',
     spaces: 'Spaces',
+    payments: 'Payments',
+    takings: 'Takings for the day',
+    dayBefore: 'The day before',
+    dayAfter: 'The day after',
+    noPayments: 'No payments on this day',
+    noPaymentsHelp: 'Checking a vehicle out records its payment here.',
     occupied: 'Occupied',
     occupancy: 'Occupancy',
     findCode: 'Find to check in or out',

@@ -58,6 +58,12 @@ export default {
   yard: {
     reservations: 'Zilizowekwa',
     spaces: 'Nafasi',
+    payments: 'Malipo',
+    takings: 'Makusanyo ya siku',
+    dayBefore: 'Siku iliyotangulia',
+    dayAfter: 'Siku inayofuata',
+    noPayments: 'Hakuna malipo siku hii',
+    noPaymentsHelp: 'Ukitoa gari, malipo yake hurekodiwa hapa.',
     occupied: 'Zenye magari',
     occupancy: 'Kiwango cha kujaa',
     findCode: 'Tafuta gari',

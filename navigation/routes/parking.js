@@ -34,6 +34,12 @@ export const parkingRoutes = [
     tab: { role: 'yard', order: 2, icon: 'grid-outline', label: 'yard.spaces' },
   },
   {
+    name: 'YardPayments',
+    path: 'yard/payments',
+    load: () => import('../../screens/yard/YardPaymentsScreen'),
+    tab: { role: 'yard', order: 3, icon: 'cash-outline', label: 'yard.payments' },
+  },
+  {
     name: 'YardReservation',
     path: 'yard/reservations/:id',
     load: () => import('../../screens/yard/YardReservationScreen'),

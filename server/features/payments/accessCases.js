@@ -11,6 +11,11 @@ export default async ({ server, owner }) => {
   return [
     { route: 'GET /payments', stranger: 200 },
     { route: 'GET /payments', url: '/payments?as=supplier', stranger: 403 },
+    {
+      route: 'GET /payments/takings',
+      url: '/payments/takings?as=yard&date=2027-01-06',
+      stranger: 403,
+    },
     { route: 'GET /payments/:id', url: `/payments/${id}`, stranger: 404 },
     { route: 'POST /payments', body, stranger: 404 },
   ];

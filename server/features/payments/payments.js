@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { PAYMENT_METHODS } from '../../../domain/providers/payments.js';
 import { notFound } from '../../../domain/refusal.js';
+import { DAY, instantInTanzania, later } from '../../../domain/time.js';
 import { readPage } from '../../database/paging.js';
 import { providersOfUser, requireServingProvider } from '../providers/queries.js';
 import { findAbout } from '../jobs/subjects.js';
@@ -63,9 +65,27 @@ async function sidesOf(db, userId, role) {
   return [asOwner, ...(await providersOfUser(db, userId)).map(({ id }) => ({ providerId: id }))];
 }
 
-export async function listPayments(db, userId, { as: role, subjectId, ...page }) {
+function onDate(query, date) {
+  const start = instantInTanzania(date, '00:00');
+  return query.where('at', '>=', start).where('at', '<', later(start, DAY));
+}
+
+/** What a provider took on a day in Tanzania, by method. */
+export async function takingsOn(db, userId, { as: role, date }) {
+  const { id } = await requireServingProvider(db, userId, role);
+  const sums = await onDate(db.selectFrom('payments').where('providerId', '=', id), date)
+    .select((eb) => ['method', eb.fn.sum('amountTzs').as('amountTzs')])
+    .groupBy('method')
+    .execute();
+  const byMethod = Object.fromEntries(PAYMENT_METHODS.map((method) => [method, 0]));
+  for (const { method, amountTzs } of sums) byMethod[method] = amountTzs;
+  return { totalTzs: sums.reduce((total, { amountTzs }) => total + amountTzs, 0), byMethod };
+}
+
+export async function listPayments(db, userId, { as: role, subjectId, date, ...page }) {
+  const all = date ? onDate(payments(db), date) : payments(db);
   const sides = (await sidesOf(db, userId, role)).map((side) =>
-    payments(db).where((eb) => eb.and({ ...side, ...(subjectId && { subjectId }) })),
+    all.where((eb) => eb.and({ ...side, ...(subjectId && { subjectId }) })),
   );
   const { items, nextCursor } = await readPage(sides, page, { by: 'at', id: 'payments.id' });
   return { items: items.map(describe), nextCursor };

@@ -6,7 +6,7 @@
 // The provider records one with `POST /payments` for a kind of job that has a `bill`.
 import fp from 'fastify-plugin';
 import { z } from 'zod';
-import { choice, id, money } from '../../../domain/fields.js';
+import { choice, date, id, money } from '../../../domain/fields.js';
 import { formatMoney } from '../../../domain/money.js';
 import { paymentMethod } from '../../../domain/providers/payments.js';
 import { PROVIDER_ROLES } from '../../../domain/providers/profile.js';
@@ -15,7 +15,13 @@ import { conflict, forbidden, invalid, notFound } from '../../../domain/refusal.
 import { pageQuery } from '../../database/paging.js';
 import { assertMayServeJobs, providersOfUser } from '../providers/queries.js';
 import { createSubjects } from '../jobs/subjects.js';
-import { collectPayments, listPayments, loadPayment, recordPayment } from './payments.js';
+import {
+  collectPayments,
+  listPayments,
+  loadPayment,
+  recordPayment,
+  takingsOn,
+} from './payments.js';
 
 const PAID_JOBS = ['reservation', 'order', 'hire'];
 
@@ -34,7 +40,12 @@ const schemas = {
     summary: 'Payments that I made or received, or only those of one of my roles',
     querystring: pageQuery.merge(jobFields).extend({
       as: choice(['owner', ...PROVIDER_ROLES]).optional(),
+      date: date.optional(),
     }),
+  },
+  takings: {
+    summary: 'What one of my provider roles took on a day, by method',
+    querystring: z.object({ as: choice(PROVIDER_ROLES), date }),
   },
   one: { summary: 'A payment', params: z.object({ id }) },
   create: {
@@ -67,6 +78,9 @@ async function payments(app) {
 
   app.get('/payments', { schema: schemas.list }, ({ userId, query }) =>
     listPayments(app.db, userId, withSubject(query)),
+  );
+  app.get('/payments/takings', { schema: schemas.takings }, ({ userId, query }) =>
+    takingsOn(app.db, userId, query),
   );
   app.get('/payments/:id', { schema: schemas.one }, ({ userId, params }) =>
     loadPayment(app.db, userId, params.id),

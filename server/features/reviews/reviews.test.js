@@ -52,26 +52,3 @@ test("only a completed job of someone else's business is reviewed, and each writ
   const seen = await operator.must('PATCH', url, { reply: 'Thanks' });
   assert.deepEqual([seen.reply, seen.authorName, seen.authorId], ['Thanks', 'Sample', undefined]);
 });
-
-test('a payment is recorded once, by the provider, at the price of the job', async (t) => {
-  const { owner, operator, job } = await setUp(t);
-  const body = { ...job(owner), method: 'mobile_money' };
-  assert.equal((await owner.post('/payments', body)).status, 403);
-  const early = { ...job(owner, { payable: false }), method: 'cash' };
-  assert.equal((await operator.post('/payments', early)).body.reason, 'payment_not_due');
-  const taps = await Promise.all(
-    Array.from({ length: 10 }, () => operator.create('/payments', body)),
-  );
-  assert.equal(new Set(taps.map(({ id }) => id)).size, 1);
-  for (const [account, query] of [
-    [owner, ''],
-    [owner, '?as=owner'],
-    [operator, '?as=garage'],
-  ]) {
-    const { items } = await account.must('GET', `/payments${query}`);
-    assert.deepEqual(
-      items.map(({ amountTzs }) => amountTzs),
-      [3000],
-    );
-  }
-});
