@@ -31,6 +31,10 @@ module.exports = async () => {
     return context.resolveRequest(context, filePath ?? name, platform);
   };
   config.serializer.createModuleIdFactory = () => moduleIdOf;
+  if (process.env.EXPORT_PLATFORM === 'web') {
+    // To give a stack trace that includes the bundle's top level, V8 parses all of the bundle again.
+    config.serializer.getRunModuleStatement = (id) => `queueMicrotask(() => __r(${id}));`;
+  }
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });

@@ -34,6 +34,7 @@ export const accountRoutes = [
     name: 'Settings',
     path: 'settings',
     load: () => import('../../screens/account/SettingsScreen'),
+    ahead: 'owner',
   },
   {
     name: 'DeleteAccount',

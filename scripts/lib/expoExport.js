@@ -6,7 +6,7 @@ const treeShaking = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TRE
 
 export function expoExport({ platform, folder, shake, flags = [] }) {
   runTool('expo', ['export', '--platform', platform, '--output-dir', folder, ...flags], {
-    env: { ...expoEnv, ...(shake && treeShaking) },
+    env: { ...expoEnv, EXPORT_PLATFORM: platform, ...(shake && treeShaking) },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }
