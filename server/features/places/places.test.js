@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { addApplication, decideAsAdmin } from '../../samples/providers.js';
 import { serverFor } from '../../testing/server.js';
+import { createGazetteer } from './gazetteer.js';
 import { importPlaces } from './importPlaces.js';
 import { readPlacesCsv } from './readPlacesCsv.js';
 import { loadTowns } from './towns.js';
@@ -56,6 +57,22 @@ test('places are found as people type them, and addresses only while approved', 
   );
   assert.equal(districts[0], 'Mbuyuni Kilolo');
   assert.ok(districts.includes('Mbuyuni Moshi'));
+});
+
+test('a town and a rare address are found among a crowd of addresses that name the town', async () => {
+  const address = (name, index) => ({ kind: 'address', name, lat: -6.8, lng: 39 + index / 1e4 });
+  const crowd = Array.from({ length: 1000 }, (_, at) => address('Sinza, Dar es Salaam', at));
+  const rare = address('Tandale, Dar es Salaam', 0);
+  const towns = await loadTowns();
+  const gazetteer = createGazetteer();
+  const best = (text) => gazetteer.search(text, 1)[0]?.name;
+
+  await gazetteer.update([...crowd, rare, ...towns]);
+  assert.equal(best('dar es salaam'), 'Dar es Salaam');
+  assert.equal(best('dar es salaam tandale'), rare.name);
+  await gazetteer.update([crowd[0], ...towns]);
+  assert.notEqual(best('dar es salaam tandale'), rare.name);
+  assert.deepEqual(gazetteer.search('sinza', 1), [crowd[0]]);
 });
 
 test('a file as spreadsheets save it reads like a clean one', () => {

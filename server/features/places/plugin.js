@@ -29,17 +29,23 @@ const listedAddress = (provider) =>
     : '';
 
 async function places(app) {
-  let latest;
-  const build = async () =>
-    createGazetteer([...(await storedPlaces(app.db)), ...(await loadTowns())]);
+  const known = createGazetteer();
+  let knownVersion;
+  let updates = Promise.resolve();
+
+  async function update(version) {
+    if (version === knownVersion) return;
+    await known.update([...(await storedPlaces(app.db)), ...(await loadTowns())]);
+    knownVersion = version;
+  }
 
   async function gazetteer() {
     const version = await placesVersion(app.db);
-    if (latest?.version !== version) latest = { version, built: build() };
-    return latest.built.catch((error) => {
-      latest = undefined;
-      throw error;
-    });
+    // One at a time, and a failed one is tried again by the next search.
+    const updated = updates.then(() => update(version));
+    updates = updated.catch(() => {});
+    await updated;
+    return known;
   }
 
   app.decorate('places', {
