@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { DAY } from '../domain/time.js';
-import { fileForm } from '../server/localClient.js';
+import { fileForm } from '../server/samples/localClient.js';
 import { addVehicle, samplePhoto, uploadPhoto } from '../server/samples/vehicles.js';
 import { SAMPLE_HEIC, samplePdf, sidewaysPhoto } from '../server/testing/paperSamples.js';
 import { waitUntilStoredOffline } from './support/offline.js';

@@ -86,7 +86,7 @@ export function RootNavigator({ onReady }) {
       onStateChange={adoptShownRole}
       onUnhandledAction={openTab}
     >
-      <AppFrame signedIn={signedIn}>
+      <AppFrame>
         <Stack.Navigator
           initialRouteName={signedIn ? tabsScreenOf(activeRole) : undefined}
           screenOptions={screenOptions}

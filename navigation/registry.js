@@ -48,7 +48,6 @@ const entries = [
 export const screens = entries.filter((entry) => entry.name);
 // Those of every account are `require`d: as chunks they would bring the shared one along with Home.
 export const overlays = entries.filter((entry) => entry.overlay);
-export const demoControls = entries.filter((entry) => entry.demoControl);
 
 export const screenNamed = (name) => screens.find((screen) => screen.name === name);
 

@@ -19,25 +19,25 @@ const found = (pattern) =>
     [...readFileSync(inRoot(file), 'utf8').matchAll(pattern)].map(([, name]) => ({ file, name })),
   );
 
-test('the package holds its command, all that the server loads, and no tests', () => {
+test('the package holds its command, all that the server loads, and no tests or demo', () => {
   const imported = found(RELATIVE_SCRIPT).map(({ file, name }) =>
     path.posix.join(file, '..', name),
   );
   const loadedByName = listFiles(['server', 'locales'])
     .map((file) => path.relative(root, file).replaceAll(path.sep, '/'))
-    .filter((file) =>
-      /^server\/(migrations|demo)\/\d|\/plugin\.js$|^locales\/(en|sw)\//.test(file),
-    );
+    .filter((file) => /^server\/migrations\/\d|\/plugin\.js$|^locales\/(en|sw)\//.test(file));
   const needed = [...Object.values(manifest.bin), ...imported, ...loadedByName];
 
   assert.ok(imported.includes('server/runJob.js'));
   assert.deepEqual(
     needed.filter((file) => !packed.includes(file)),
-    [],
+    ['server/demo/buildDemo.js'],
     'A helper that only tests use belongs in server/testing/.',
   );
   assert.deepEqual(
-    packed.filter((file) => /\.test\.js$|\/testing\/|\/cases\/|accessCases|^data\//.test(file)),
+    packed.filter((file) =>
+      /\.test\.js$|\/(testing|cases|demo|samples)\/|accessCases|^data\//.test(file),
+    ),
     [],
   );
 });

@@ -3,6 +3,7 @@ import autoload from '@fastify/autoload';
 import compress from '@fastify/compress';
 import Fastify from 'fastify';
 import { openDatabase } from './database/open.js';
+import { randomCode } from './features/signIn/codes.js';
 import accountData from './plugins/accountData.js';
 import authentication from './plugins/authentication.js';
 import errors, { sendError } from './plugins/errors.js';
@@ -23,8 +24,12 @@ const logSerializers = {
   err: ({ name, code, message, stack }) => ({ type: name, code, message, stack }),
 };
 
-/** The whole server, ready to listen. `millis` is its clock; `prepare(app)` runs before any plugin. */
-export async function buildApp(config, { millis = Date.now, logStream, prepare } = {}) {
+/**
+ * The whole server, ready to listen. `millis` is its clock and `makeCode` its source of one-time
+ * codes. `prepare(app)` runs before any plugin, and `extend` is a plugin that comes after them all.
+ */
+export async function buildApp(config, options = {}) {
+  const { millis = Date.now, makeCode = randomCode, logStream, prepare, extend } = options;
   const db = await openDatabase(config);
   const app = Fastify({
     logger: { level: config.logLevel, serializers: logSerializers, stream: logStream },
@@ -43,6 +48,8 @@ export async function buildApp(config, { millis = Date.now, logStream, prepare }
   app.decorate('db', db);
   app.decorate('settings', Object.fromEntries(settings.map(({ id, value }) => [id, value])));
   app.decorate('clock', { millis, now: () => new Date(millis()).toISOString() });
+  app.decorate('makeCode', makeCode);
+  app.decorate('health', { status: 'ok' });
 
   app.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
@@ -53,7 +60,7 @@ export async function buildApp(config, { millis = Date.now, logStream, prepare }
   for (const plugin of [...shared, openapi, sockets, webApp]) await app.register(plugin);
 
   const health = { config: { public: true }, schema: { summary: 'Whether the server is up' } };
-  app.get('/health', health, () => ({ status: 'ok', demo: config.demo }));
+  app.get('/health', health, () => app.health);
 
   await app.register(autoload, {
     dir: fileURLToPath(new URL('features', import.meta.url)),
@@ -61,5 +68,6 @@ export async function buildApp(config, { millis = Date.now, logStream, prepare }
     dirNameRoutePrefix: false,
     forceESM: true,
   });
+  if (extend) await app.register(extend);
   return app.ready();
 }

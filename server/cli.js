@@ -2,7 +2,6 @@
 // The installed command: the server, and the operator's tasks, which read the same settings.
 import { readFile } from 'node:fs/promises';
 import { program } from 'commander';
-import { buildApp } from './buildApp.js';
 import { readConfig } from './config.js';
 import { importPlaces } from './features/places/importPlaces.js';
 import { addAdmin } from './features/providers/addAdmin.js';
@@ -11,8 +10,8 @@ import { explain } from './operations/explain.js';
 import { moveToPostgres } from './operations/moveToPostgres.js';
 import { progressOn } from './operations/progress.js';
 import { restore } from './operations/restore.js';
-import { checkStoredData, whereDataIs } from './operations/storedData.js';
-import { serve } from './serve.js';
+import { whereDataIs } from './operations/storedData.js';
+import { buildOnStoredData, serve } from './serve.js';
 import { version } from './version.js';
 
 const MAX_PROBLEMS_SHOWN = 20;
@@ -20,8 +19,7 @@ const progress = progressOn(process.stderr);
 const config = () => readConfig(process.env);
 
 async function withApp(task) {
-  console.log(await checkStoredData(config()));
-  const app = await buildApp(config());
+  const app = await buildOnStoredData(config());
   return task(app).finally(() => app.close());
 }
 
@@ -35,12 +33,12 @@ program
   .name('gari-langu')
   .description('The Gari Langu server. With no command, it serves the API and the web app.')
   .version(version)
-  .option('--demo', 'serve sample data from memory; the sign-in code is 123456')
   .helpCommand(true)
   .allowExcessArguments()
-  .action((options, { args: [word] }) =>
-    word ? program.error(`Unknown command "${word}". See --help.`) : serve(options),
-  )
+  .action(async (options, { args: [word] }) => {
+    if (word) program.error(`Unknown command "${word}". See --help.`);
+    await serve(await buildOnStoredData(config()));
+  })
   .addHelpText(
     'after',
     `
@@ -50,13 +48,8 @@ Settings are environment variables. docs/operating.md has them all.
   DATABASE_URL  a PostgreSQL database to use instead of SQLite`,
   );
 
-function task(name, description) {
-  return program
-    .command(name)
-    .description(description)
-    .allowExcessArguments(false)
-    .hook('preAction', () => program.opts().demo && program.error(`${name} has no --demo.`));
-}
+const task = (name, description) =>
+  program.command(name).description(description).allowExcessArguments(false);
 
 task('add-admin', 'let someone verify providers')
   .argument('<contact...>', 'their phone number or e-mail')

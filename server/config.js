@@ -45,17 +45,14 @@ const settings = z.object({
 });
 
 const WEB_DIR = fileURLToPath(new URL('../dist/web', import.meta.url));
-const NOT_IN_THE_DEMO = ['DATA_DIR', 'DATABASE_URL', 'KANNEL_URL', 'SMTP_URL'];
 
 export class ConfigError extends Error {}
 
 const camelCase = (name) => name.toLowerCase().replace(/_(.)/g, (_, first) => first.toUpperCase());
 
 /** The environment's settings under camel-case names, or a ConfigError that names each bad one. */
-export function readConfig(environment, { demo = false } = {}) {
-  const given = Object.entries(environment).filter(
-    ([name, value]) => value !== '' && !(demo && NOT_IN_THE_DEMO.includes(name)),
-  );
+export function readConfig(environment) {
+  const given = Object.entries(environment).filter(([, value]) => value !== '');
   const { data, error } = settings.safeParse(Object.fromEntries(given));
   const problems = (error?.issues ?? []).map(({ path: [name], message, options }) =>
     options
@@ -69,6 +66,5 @@ export function readConfig(environment, { demo = false } = {}) {
     ...Object.fromEntries(named),
     dataDir: path.resolve(data.DATA_DIR),
     webDir: WEB_DIR,
-    demo,
   };
 }

@@ -3,10 +3,10 @@ import { test } from 'node:test';
 import { readConfig } from './config.js';
 
 test('the defaults are safe', () => {
-  const { host, databaseUrl, trustedProxies, smsCountries, demo } = readConfig({ HOST: '' });
+  const { host, databaseUrl, trustedProxies, smsCountries } = readConfig({ HOST: '' });
   assert.deepEqual(
-    [host, databaseUrl, trustedProxies, smsCountries, demo],
-    ['127.0.0.1', undefined, undefined, ['TZ'], false],
+    [host, databaseUrl, trustedProxies, smsCountries],
+    ['127.0.0.1', undefined, undefined, ['TZ']],
   );
 });
 
@@ -22,14 +22,4 @@ test('each bad setting is named, and its value is not repeated', () => {
   for (const TRUSTED_PROXIES of ['true', 'dead', '300.1.1.1', '0.0.0.0/0', '10.0.0.0/33', '::1,']) {
     assert.throws(() => readConfig({ TRUSTED_PROXIES }), /TRUSTED_PROXIES/);
   }
-});
-
-test('the demo opens no stored data and no real sender', () => {
-  const environment = {
-    DATABASE_URL: 'postgres://127.0.0.1/x',
-    KANNEL_URL: 'http://127.0.0.1',
-    SMTP_URL: 'smtp://127.0.0.1',
-  };
-  const { databaseUrl, kannelUrl, smtpUrl } = readConfig(environment, { demo: true });
-  assert.deepEqual([databaseUrl, kannelUrl, smtpUrl], [undefined, undefined, undefined]);
 });

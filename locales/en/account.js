@@ -27,7 +27,6 @@ export default {
         phone: 'Phone',
         email: 'E-mail',
       },
-      demo: 'Try a sample account',
     },
     code: {
       title: 'Enter your code',
@@ -45,7 +44,6 @@ export default {
         email: 'We sent a code to {{to}}. Look in the spam folder too.',
         terminal:
           'This server cannot send to {{to}}, so the code is printed in the server’s terminal.',
-        demo: 'This is a demo, so nothing is sent to {{to}}. The code is {{code}}.',
         earlier: 'Enter the code that you got for {{to}}.',
       },
     },

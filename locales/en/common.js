@@ -32,7 +32,6 @@ export default {
     activityHelp: 'What you have booked, ordered and asked for',
     account: 'Account',
     emergency: 'Emergency',
-    demo: 'Demo with sample data',
     offline: 'Offline',
     offlineTitle: 'You are offline',
     offlineHelp: 'Check your connection, then try again.',

@@ -76,8 +76,6 @@ export default {
     you: 'You',
     dropOut: 'I cannot come',
     dropOutHelp: 'The request goes to another responder.',
-    scriptedOn: 'Responder: on',
-    scriptedOff: 'Responder: off',
   },
   notices: {
     emergencyMoved_assigned: 'A responder has accepted your emergency request.',

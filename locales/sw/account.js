@@ -27,7 +27,6 @@ export default {
         phone: 'Simu',
         email: 'Barua pepe',
       },
-      demo: 'Jaribu akaunti ya mfano',
     },
     code: {
       title: 'Weka msimbo wako',
@@ -45,7 +44,6 @@ export default {
         email: 'Tumetuma msimbo kwenda {{to}}. Angalia pia folda ya taka.',
         terminal:
           'Seva hii haiwezi kutuma kwenda {{to}}, kwa hiyo msimbo umeandikwa kwenye terminali ya seva.',
-        demo: 'Hii ni demo, kwa hiyo hakuna kinachotumwa kwenda {{to}}. Msimbo ni {{code}}.',
         earlier: 'Weka msimbo uliopokea kwa ajili ya {{to}}.',
       },
     },

@@ -32,7 +32,6 @@ export default {
     activityHelp: 'Miadi, oda na maombi yako',
     account: 'Akaunti',
     emergency: 'Dharura',
-    demo: 'Onyesho lenye data za mfano',
     offline: 'Bila mtandao',
     offlineTitle: 'Huna mtandao',
     offlineHelp: 'Angalia mtandao wako, kisha jaribu tena.',

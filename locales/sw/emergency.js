@@ -76,8 +76,6 @@ export default {
     you: 'Wewe',
     dropOut: 'Siwezi kufika',
     dropOutHelp: 'Ombi litaenda kwa mtoa msaada mwingine.',
-    scriptedOn: 'Msaada: upo',
-    scriptedOff: 'Msaada: haupo',
   },
   notices: {
     emergencyMoved_assigned: 'Mtoa msaada amekubali ombi lako la dharura.',

@@ -36,5 +36,4 @@ export const emergencyRoutes = [
     tab: { role: 'responder', order: 2, icon: 'list-outline', label: 'emergency.jobs' },
   },
   { overlay: () => require('../../context/EmergencyWatch') },
-  { demoControl: () => import('../../components/emergency/ScriptedResponderSwitch') },
 ];

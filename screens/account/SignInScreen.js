@@ -1,20 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContactForm } from '../../components/account/signIn/ContactForm';
-import { DemoAccounts } from '../../components/account/signIn/DemoAccounts';
 import { WelcomeHeader } from '../../components/account/signIn/WelcomeHeader';
+import { DemoAccounts } from '../../components/optionalDemo';
 import { Card } from '../../components/ui/Card';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Text } from '../../components/ui/Text';
 import { CONTACT_KINDS } from '../../domain/account.js';
 import { useSignIn } from '../../hooks/account/useSignIn';
-import { useServerInfo } from '../../hooks/useServerInfo';
 
 export default function SignInScreen({ navigation }) {
   const { t } = useTranslation();
-  const { demo } = useServerInfo();
-  const { requestCode, signInToDemo } = useSignIn();
+  const { requestCode } = useSignIn();
   const [kind, setKind] = useState('phone');
   const kinds = CONTACT_KINDS.map((value) => ({ value, label: t(`account.signIn.by.${value}`) }));
   const askForCode = (contact, delivery) =>
@@ -22,7 +20,7 @@ export default function SignInScreen({ navigation }) {
 
   return (
     <Screen header={<WelcomeHeader />}>
-      {demo ? <DemoAccounts onPick={signInToDemo} /> : null}
+      <DemoAccounts />
       <Card>
         <Text variant="heading">{t('account.signIn.title')}</Text>
         <SegmentedControl options={kinds} value={kind} onChange={setKind} />

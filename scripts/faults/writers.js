@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { openDatabase } from '../../server/database/open.js';
 import { filePath } from '../../server/features/files/fileStore.js';
-import { fileForm } from '../../server/localClient.js';
+import { fileForm } from '../../server/samples/localClient.js';
 import { addVehicle } from '../../server/samples/vehicles.js';
 import { until } from './scratch.js';
 

@@ -9,9 +9,9 @@ const MIGRATIONS = new URL('../migrations/', import.meta.url);
 
 export const sqliteFileIn = (dataDir) => path.join(dataDir, 'database.sqlite');
 
-async function dialectFor({ demo, databaseUrl, dataDir }) {
+async function dialectFor({ inMemory, databaseUrl, dataDir }) {
   if (databaseUrl) return (await import('./postgres.js')).postgresDialect(databaseUrl);
-  if (demo) return sqliteDialect(':memory:');
+  if (inMemory) return sqliteDialect(':memory:');
   const file = sqliteFileIn(dataDir);
   // It holds the signing secret, and SQLite would make it readable by everyone.
   if (!existsSync(file)) appendFileSync(file, '', { mode: 0o600 });

@@ -7,7 +7,7 @@ import { DAY } from '../../domain/time.js';
 import { withConnection } from '../database/open.js';
 import { fileIdOf } from '../features/files/files.js';
 import { filePath } from '../features/files/fileStore.js';
-import { fileForm } from '../localClient.js';
+import { fileForm } from '../samples/localClient.js';
 import { addVehicle, uploadPhoto } from '../samples/vehicles.js';
 import { contentsOf, emptyPlace, freePath } from '../testing/operations.js';
 import { samplePdf } from '../testing/paperSamples.js';

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { fileForm } from '../localClient.js';
+import { fileForm } from './localClient.js';
 
 export const SAMPLE_VEHICLE = {
   plate: 'T123ABC',

@@ -1,5 +1,5 @@
 import { buildApp } from '../buildApp.js';
-import { localClient } from '../localClient.js';
+import { localClient } from '../samples/localClient.js';
 
 /** node:test options for a test of several processes. */
 export const needsPostgres = {

@@ -5,9 +5,9 @@ import path from 'node:path';
 import { millisOf } from '../../domain/time.js';
 import { buildApp } from '../buildApp.js';
 import { readConfig } from '../config.js';
-import { fillDemo } from '../demo/fillDemo.js';
+import { buildDemo } from '../demo/buildDemo.js';
 import { createUser } from '../features/sessions/users.js';
-import { clientFor, localClient } from '../localClient.js';
+import { clientFor, localClient } from '../samples/localClient.js';
 import { createTestDatabase } from './database.js';
 
 /** A Wednesday, 10:00 in Tanzania. */
@@ -23,7 +23,7 @@ export async function startTestServer(options = {}) {
   const database = demo ? null : await createTestDatabase();
   const environment = { LOG_LEVEL: 'error', RATE_LIMIT_PER_MINUTE: '1000000', ...env };
   if (database) environment.DATABASE_URL = database.url;
-  const config = { ...readConfig(environment, { demo }), dataDir, ...(webDir && { webDir }) };
+  const config = { ...readConfig(environment), dataDir, ...(webDir && { webDir }) };
   let millis = millisOf(now);
   let port = 0;
 
@@ -64,8 +64,7 @@ export async function startTestServer(options = {}) {
   server.anonymous = localClient(current);
 
   async function start() {
-    server.app = await buildApp(config, { millis: () => millis, ...hooks });
-    if (demo) await fillDemo(server.app);
+    server.app = await (demo ? buildDemo : buildApp)(config, { millis: () => millis, ...hooks });
     if (!listen) return;
     server.url = await server.app.listen({ port, host: '127.0.0.1' });
     port = server.app.server.address().port;

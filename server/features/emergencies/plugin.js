@@ -35,11 +35,6 @@ async function emergencies(app) {
     collect: pingsOfUser,
     erase: (tx, userId) => deletePings(tx, (eb) => eb('userId', '=', userId)),
   });
-
-  if (app.config.demo) {
-    const { scriptResponder } = await import('../../demo/scriptedResponder.js');
-    scriptResponder(app, { jobs, requests, duty });
-  }
 }
 
 export default fp(emergencies, { name: 'emergencies', dependencies: ['providers', 'reviews'] });

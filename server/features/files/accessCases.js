@@ -1,4 +1,4 @@
-import { fileForm } from '../../localClient.js';
+import { fileForm } from '../../samples/localClient.js';
 import { samplePhoto, uploadPhoto } from '../../samples/vehicles.js';
 
 export default async ({ owner, document }) => [

@@ -3,7 +3,7 @@ import { after, before, test } from 'node:test';
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { MAX_FILE_BYTES } from '../../../domain/files.js';
-import { fileForm } from '../../localClient.js';
+import { fileForm } from '../../samples/localClient.js';
 import { samplePhoto } from '../../samples/vehicles.js';
 import { samplePdf, sidewaysPhoto, SAMPLE_HEIC } from '../../testing/paperSamples.js';
 import { serverFor, startTestServer } from '../../testing/server.js';

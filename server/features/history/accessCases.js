@@ -1,4 +1,4 @@
-import { fileForm } from '../../localClient.js';
+import { fileForm } from '../../samples/localClient.js';
 
 export default function accessCases({ vehicle }) {
   const ownerOnly = (method, path, body) => ({

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { extractText } from 'unpdf';
 import writeExcelFile from 'write-excel-file/node';
 import { WORK_KINDS } from '../../../domain/workKinds.js';
-import { fileForm } from '../../localClient.js';
+import { fileForm } from '../../samples/localClient.js';
 import { addVehicle } from '../../samples/vehicles.js';
 import { startTestServer } from '../../testing/server.js';
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
 import { DAY } from '../../../domain/time.js';
-import { localClient } from '../../localClient.js';
+import { localClient } from '../../samples/localClient.js';
 import { serverFor } from '../../testing/server.js';
 import { openSocket } from '../../testing/socket.js';
 

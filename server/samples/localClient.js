@@ -1,4 +1,4 @@
-import { startSession } from './features/sessions/sessions.js';
+import { startSession } from '../features/sessions/sessions.js';
 
 /**
  * Calls the API in this process, for the demo's sample data and for tests.
