@@ -68,7 +68,7 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         { name: 'date-fns', message: 'Import by subpath, or the whole library is bundled.' },
-        { name: '@expo/vector-icons', message: 'Import @expo/vector-icons/Ionicons.' },
+        { name: '@expo/vector-icons', message: 'Use components/ui/Icon.' },
       ],
     },
   },

@@ -25,8 +25,6 @@ function project(platform) {
       ...preset.moduleNameMapper,
       // The phone's build of axios needs XMLHttpRequest, which has no network here.
       '^axios$': require.resolve('axios'),
-      'assets/fonts/.*\\.ttf$':
-        '@expo-google-fonts/montserrat/400Regular/Montserrat_400Regular.ttf',
     },
     transform: {
       ...preset.transform,

@@ -21,8 +21,8 @@ test('a screen that could not be downloaded comes with the network, in Swahili',
   server,
   openAs,
 }) => {
-  const page = await openAs(await server.signUp(), '/services', { language: 'sw' });
-  await expect(heading(page, 'Huduma')).toBeVisible();
+  const page = await openAs(await server.signUp(), '/home', { language: 'sw' });
+  await expect(tab(page, 'Shughuli')).toBeVisible();
   await page.context().setOffline(true);
   await expect(page.getByText('Bila mtandao')).toBeVisible();
 

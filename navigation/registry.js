@@ -46,7 +46,7 @@ const entries = [
 ];
 
 export const screens = entries.filter((entry) => entry.name);
-// Those of every account are `require`d: as chunks they would bring the shared one along with Home.
+// Those of every account are `require`d, or Home would have to fetch the owner's chunk.
 export const overlays = entries.filter((entry) => entry.overlay);
 
 export const screenNamed = (name) => screens.find((screen) => screen.name === name);

@@ -1,10 +1,11 @@
 import { ErrorBoundary } from '../components/ui/ErrorBoundary';
 import { lazyComponent } from './lazyComponent';
+import { loadFromChunk } from './loadFromChunk';
 import { hubLinks, screens } from './registry';
 import { WithTabBar } from './TabBar';
 
-function componentFor({ component, load, hub, withTabBar }) {
-  const Content = component ?? lazyComponent(load);
+function componentFor({ name, component, chunk, hub, withTabBar }) {
+  const Content = component ?? lazyComponent(() => loadFromChunk(chunk, name));
   const hubProps = hub && { links: hubLinks(hub) };
 
   function RegisteredScreen(props) {

@@ -30,7 +30,11 @@ const stages = {
     run(process.execPath, ['--test', ...options, ...flags, ...files]);
   },
 
-  native: (args) => runTool('jest', args),
+  async native(args) {
+    const { subsetFonts } = await import('./lib/subsetFonts.js');
+    await subsetFonts();
+    runTool('jest', args);
+  },
 
   async browser(args) {
     const { installChromium } = await import('./lib/chromium.js');

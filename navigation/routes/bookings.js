@@ -1,28 +1,12 @@
 export const bookingsRoutes = [
-  {
-    name: 'BookingForm',
-    path: 'garages/:garageId/book',
-    load: () => import('../../screens/owner/BookingFormScreen'),
-  },
-  {
-    name: 'BookService',
-    path: 'book-service/:vehicleId',
-    load: () => import('../../screens/owner/BookServiceScreen'),
-  },
+  { name: 'BookingForm', path: 'garages/:garageId/book', chunk: 'owner' },
+  { name: 'BookService', path: 'book-service/:vehicleId', chunk: 'owner' },
   {
     name: 'Bookings',
     path: 'bookings',
-    load: () => import('../../screens/owner/BookingsScreen'),
+    chunk: 'owner',
     activity: { label: 'bookings.title', icon: 'construct-outline' },
   },
-  {
-    name: 'Booking',
-    path: 'bookings/:id',
-    load: () => import('../../screens/owner/BookingScreen'),
-  },
-  {
-    name: 'BookingTime',
-    path: 'bookings/:id/time',
-    load: () => import('../../screens/owner/BookingTimeScreen'),
-  },
+  { name: 'Booking', path: 'bookings/:id', chunk: 'owner' },
+  { name: 'BookingTime', path: 'bookings/:id/time', chunk: 'owner' },
 ];

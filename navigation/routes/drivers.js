@@ -1,54 +1,40 @@
+import { loadFromChunk } from '../loadFromChunk';
+
 export const driversRoutes = [
   {
     name: 'DriverSearch',
     path: 'drivers',
-    load: () => import('../../screens/owner/DriverSearchScreen'),
+    chunk: 'owner',
     service: { label: 'drivers.hire', hint: 'drivers.hireHint', icon: 'person-outline' },
   },
-  {
-    name: 'DriverProfile',
-    path: 'drivers/:driverId',
-    load: () => import('../../screens/owner/DriverProfileScreen'),
-  },
-  {
-    name: 'HireRequest',
-    path: 'drivers/:driverId/hire',
-    load: () => import('../../screens/owner/HireRequestScreen'),
-  },
+  { name: 'DriverProfile', path: 'drivers/:driverId', chunk: 'owner' },
+  { name: 'HireRequest', path: 'drivers/:driverId/hire', chunk: 'owner' },
   {
     name: 'MyHires',
     path: 'hires',
-    load: () => import('../../screens/owner/MyHiresScreen'),
+    chunk: 'owner',
     activity: { label: 'hires.mine', icon: 'person-outline' },
   },
-  { name: 'Hire', path: 'hires/:id', load: () => import('../../screens/owner/HireScreen') },
-  {
-    name: 'VehicleSharing',
-    path: 'sharing/:vehicleId',
-    load: () => import('../../screens/owner/VehicleSharingScreen'),
-  },
+  { name: 'Hire', path: 'hires/:id', chunk: 'owner' },
+  { name: 'VehicleSharing', path: 'sharing/:vehicleId', chunk: 'owner' },
   {
     name: 'DriverHires',
     path: 'driver',
-    load: () => import('../../screens/driver/DriverHiresScreen'),
+    chunk: 'driver',
     tab: { role: 'driver', order: 1, icon: 'calendar-outline', label: 'hires.title' },
   },
   {
     name: 'DriverPapers',
     path: 'driver/papers',
-    load: () => import('../../screens/driver/DriverPapersScreen'),
+    chunk: 'driver',
     tab: { role: 'driver', order: 2, icon: 'id-card-outline', label: 'sharing.tab' },
   },
   {
     name: 'MyDriverProfile',
     path: 'driver/profile',
-    load: () => import('../../screens/driver/MyDriverProfileScreen'),
+    chunk: 'driver',
     tab: { role: 'driver', order: 3, icon: 'ribbon-outline', label: 'drivers.profile' },
   },
-  {
-    name: 'DriverProfileForm',
-    path: 'driver/profile/edit',
-    load: () => import('../../screens/driver/DriverProfileFormScreen'),
-  },
-  { overlay: () => import('../../components/driver/OwnLicenceKeeper'), role: 'driver' },
+  { name: 'DriverProfileForm', path: 'driver/profile/edit', chunk: 'driver' },
+  { overlay: () => loadFromChunk('driver', 'OwnLicenceKeeper'), role: 'driver' },
 ];

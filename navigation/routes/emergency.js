@@ -1,7 +1,8 @@
 import EmergencyScreen from '../../screens/owner/EmergencyScreen';
 import { lazyComponent } from '../lazyComponent';
+import { loadFromChunk } from '../loadFromChunk';
 
-const AskForHelp = lazyComponent(() => import('../../components/owner/emergency/AskForHelp'), {
+const AskForHelp = lazyComponent(() => loadFromChunk('owner', 'AskForHelp'), {
   silent: true,
 });
 
@@ -12,27 +13,23 @@ export const emergencyRoutes = [
     // Not lazy: the calls have to open with no network.
     component: () => <EmergencyScreen AskForHelp={AskForHelp} />,
   },
-  {
-    name: 'EmergencyRequest',
-    path: 'emergencies/:id',
-    load: () => import('../../screens/owner/EmergencyRequestScreen'),
-  },
+  { name: 'EmergencyRequest', path: 'emergencies/:id', chunk: 'owner' },
   {
     name: 'MyEmergencies',
     path: 'emergencies',
-    load: () => import('../../screens/owner/MyEmergenciesScreen'),
+    chunk: 'owner',
     activity: { label: 'emergency.requests', icon: 'warning-outline' },
   },
   {
     name: 'ResponderConsole',
     path: 'responder',
-    load: () => import('../../screens/responder/ResponderConsoleScreen'),
+    chunk: 'responder',
     tab: { role: 'responder', order: 1, icon: 'radio-outline', label: 'emergency.tab' },
   },
   {
     name: 'ResponderJobs',
     path: 'responder/jobs',
-    load: () => import('../../screens/responder/ResponderJobsScreen'),
+    chunk: 'responder',
     tab: { role: 'responder', order: 2, icon: 'list-outline', label: 'emergency.jobs' },
   },
   { overlay: () => require('../../context/EmergencyWatch') },

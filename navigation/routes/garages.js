@@ -2,30 +2,22 @@ export const garagesRoutes = [
   {
     name: 'GarageSearch',
     path: 'garages',
-    load: () => import('../../screens/owner/GarageSearchScreen'),
+    chunk: 'owner',
     ahead: 'owner',
     service: { label: 'garages.find', hint: 'garages.findHint', icon: 'construct-outline' },
   },
-  {
-    name: 'GarageProfile',
-    path: 'garages/:garageId',
-    load: () => import('../../screens/owner/GarageProfileScreen'),
-  },
+  { name: 'GarageProfile', path: 'garages/:garageId', chunk: 'owner' },
   {
     name: 'GarageReviews',
     path: 'garage/reviews',
-    load: () => import('../../screens/garage/GarageReviewsScreen'),
+    chunk: 'workshop',
     tab: { role: 'garage', order: 3, icon: 'star-outline', label: 'reviews.title' },
   },
   {
     name: 'GarageSettings',
     path: 'garage/profile',
-    load: () => import('../../screens/garage/GarageSettingsScreen'),
+    chunk: 'workshop',
     tab: { role: 'garage', order: 4, icon: 'storefront-outline', label: 'providers.role.garage' },
   },
-  {
-    name: 'GarageHours',
-    path: 'garage/hours',
-    load: () => import('../../screens/garage/GarageHoursScreen'),
-  },
+  { name: 'GarageHours', path: 'garage/hours', chunk: 'workshop' },
 ];

@@ -2,32 +2,12 @@ export const historyRoutes = [
   {
     name: 'AllHistory',
     path: 'history',
-    load: () => import('../../screens/owner/AllHistoryScreen'),
+    chunk: 'owner',
     service: { label: 'history.title', icon: 'time-outline', hint: 'history.hint' },
   },
-  {
-    name: 'HistoryCosts',
-    path: 'history/costs',
-    load: () => import('../../screens/owner/HistoryCostsScreen'),
-  },
-  {
-    name: 'HistoryExport',
-    path: 'history/export',
-    load: () => import('../../screens/owner/HistoryExportScreen'),
-  },
-  {
-    name: 'HistoryImport',
-    path: 'history/import',
-    load: () => import('../../screens/owner/HistoryImportScreen'),
-  },
-  {
-    name: 'ServiceRecordForm',
-    path: 'history/form',
-    load: () => import('../../screens/owner/ServiceRecordFormScreen'),
-  },
-  {
-    name: 'ServiceRecord',
-    path: 'service-records/:id',
-    load: () => import('../../screens/owner/ServiceRecordScreen'),
-  },
+  { name: 'HistoryCosts', path: 'history/costs', chunk: 'owner' },
+  { name: 'HistoryExport', path: 'history/export', chunk: 'owner' },
+  { name: 'HistoryImport', path: 'history/import', chunk: 'owner' },
+  { name: 'ServiceRecordForm', path: 'history/form', chunk: 'owner' },
+  { name: 'ServiceRecord', path: 'service-records/:id', chunk: 'owner' },
 ];

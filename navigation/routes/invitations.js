@@ -1,7 +1,1 @@
-export const invitationsRoutes = [
-  {
-    name: 'Invitations',
-    path: 'invitations',
-    load: () => import('../../screens/account/InvitationsScreen'),
-  },
-];
+export const invitationsRoutes = [{ name: 'Invitations', path: 'invitations', chunk: 'owner' }];

@@ -7,14 +7,6 @@ export const papersRoutes = [
     component: ShowPapersScreen,
     options: { animation: 'none', gestureEnabled: false },
   },
-  {
-    name: 'DocumentForm',
-    path: 'documents/form',
-    load: () => import('../../screens/owner/DocumentFormScreen'),
-  },
-  {
-    name: 'DocumentDetail',
-    path: 'documents/:documentId',
-    load: () => import('../../screens/owner/DocumentDetailScreen'),
-  },
+  { name: 'DocumentForm', path: 'documents/form', chunk: 'owner' },
+  { name: 'DocumentDetail', path: 'documents/:documentId', chunk: 'owner' },
 ];

@@ -1,9 +1,5 @@
 export const remindersRoutes = [
-  { name: 'Notices', path: 'notices', load: () => import('../../screens/account/NoticesScreen') },
-  {
-    name: 'ReminderForm',
-    path: 'reminders/:reminderId?',
-    load: () => import('../../screens/owner/ReminderFormScreen'),
-  },
+  { name: 'Notices', path: 'notices', chunk: 'owner' },
+  { name: 'ReminderForm', path: 'reminders/:reminderId?', chunk: 'owner' },
   { overlay: () => require('../../context/Notifiers') },
 ];

@@ -1,3 +1,1 @@
-export const syncRoutes = [
-  { name: 'SyncStatus', path: 'sync', load: () => import('../../screens/owner/SyncStatusScreen') },
-];
+export const syncRoutes = [{ name: 'SyncStatus', path: 'sync', chunk: 'owner' }];

@@ -4,7 +4,6 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import appConfig from '../../app.config.js';
-import { deferSharedChunk } from './deferSharedChunk.js';
 import { inRoot, listFiles } from './project.js';
 
 const base = appConfig.experiments.baseUrl;
@@ -18,7 +17,7 @@ async function completePage(folder) {
   const html = (await readFile(page, 'utf8'))
     .replace('</head>', `${preloads.join('')}</head>`)
     .replace('<!-- mark -->', await readFile(inRoot('assets/mark.svg'), 'utf8'));
-  await writeFile(page, deferSharedChunk(html, folder));
+  await writeFile(page, html);
 }
 
 async function writeServiceWorker(folder, { quick }) {

@@ -3,7 +3,6 @@ import { fileURLToPath } from 'node:url';
 import subsetFont from 'subset-font';
 import { hashFiles, inRoot, listAppFiles, readIfThere } from './project.js';
 
-const iconPackage = 'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons';
 const montserratCuts = { 400: '400Regular', 600: '600SemiBold', 800: '800ExtraBold' };
 
 const charactersFrom = (first, last) =>
@@ -11,6 +10,10 @@ const charactersFrom = (first, last) =>
 
 // Anything else that people type is drawn in the system's font.
 const latin = `${charactersFrom(0x20, 0x7e)}${charactersFrom(0xa0, 0xff)}ĨĩŨũ–—‘’“”•…€−→≈`;
+
+const inPackage = (name) => fileURLToPath(import.meta.resolve(name));
+const iconFont = inPackage('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
+const iconNames = inPackage('@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json');
 
 const output = (name) => inRoot('assets/fonts', name);
 
@@ -22,7 +25,7 @@ function findUsedIcons() {
       .flatMap((file) => readFileSync(file, 'utf8').match(/(?<=['"`])[a-z\d-]+(?=['"`])/g) ?? [])
       .map(plain),
   );
-  const icons = JSON.parse(readFileSync(inRoot(iconPackage, 'glyphmaps/Ionicons.json'), 'utf8'));
+  const icons = JSON.parse(readFileSync(iconNames, 'utf8'));
   return Object.fromEntries(Object.entries(icons).filter(([name]) => literals.has(plain(name))));
 }
 
@@ -43,15 +46,11 @@ async function writeSubset(name, source, characters) {
 export async function subsetFonts() {
   mkdirSync(output(''), { recursive: true });
   for (const [weight, cut] of Object.entries(montserratCuts)) {
-    const source = inRoot(
-      'node_modules/@expo-google-fonts/montserrat',
-      cut,
-      `Montserrat_${cut}.ttf`,
-    );
+    const source = inPackage(`@expo-google-fonts/montserrat/${cut}/Montserrat_${cut}.ttf`);
     await writeSubset(`Montserrat${weight}`, source, latin);
   }
   const icons = findUsedIcons();
   const glyphs = String.fromCodePoint(...Object.values(icons));
-  await writeSubset('Ionicons', inRoot(iconPackage, 'Fonts/Ionicons.ttf'), glyphs);
+  await writeSubset('Ionicons', iconFont, glyphs);
   writeFileSync(output('Ionicons.json'), JSON.stringify(icons));
 }

@@ -1,0 +1,4 @@
+export default {
+  AdminApplication: () => require('../../screens/admin/AdminApplicationScreen'),
+  AdminQueue: () => require('../../screens/admin/AdminQueueScreen'),
+};

@@ -1,0 +1,4 @@
+export default {
+  ResponderConsole: () => require('../../screens/responder/ResponderConsoleScreen'),
+  ResponderJobs: () => require('../../screens/responder/ResponderJobsScreen'),
+};
