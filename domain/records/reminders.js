@@ -1,7 +1,7 @@
 // Reminders are derived from a VehicleRecord, so they appear offline at once and device and server agree.
 // One that follows a document has the document's id, and the service reminder has the vehicle's.
 import { addDays, addMonths, daysBetween } from '../dates.js';
-import { dateInTanzania, instantInTanzania, toInstant } from '../time.js';
+import { dateInTanzania, HOUR, instantInTanzania, millisOf } from '../time.js';
 import { nextService } from './nextService.js';
 
 export const DEFAULT_LEAD_DAYS = 14;
@@ -19,18 +19,25 @@ export function dueDatesOf({ dueDate, firstDate, occurrence, repeatMonths }, mor
 }
 
 /** Two notices for each due date, in order: the lead days before it, then on the day. */
-export function noticesOf(reminder, more = 1) {
+function noticeDaysOf(reminder, more = 1) {
   return dueDatesOf(reminder, more).flatMap((dueDate, index, dates) => {
     const leadDate = addDays(dueDate, -reminder.leadDays);
     // A long lead waits until the time before has passed.
     const waits = index > 0 && leadDate <= dates[index - 1];
     const first = waits ? addDays(dates[index - 1], 1) : leadDate;
     return [
-      { stage: 'lead', dueDate, at: instantInTanzania(first, NOTICE_TIME) },
-      { stage: 'due', dueDate, at: instantInTanzania(dueDate, NOTICE_TIME) },
+      { stage: 'lead', dueDate, day: first },
+      { stage: 'due', dueDate, day: dueDate },
     ];
   });
 }
+
+export const noticesOf = (reminder, more) =>
+  noticeDaysOf(reminder, more).map(({ stage, dueDate, day }) => ({
+    stage,
+    dueDate,
+    at: instantInTanzania(day, NOTICE_TIME),
+  }));
 
 /** What to call a reminder: the owner's own `name`, or the key of a text. */
 export function nameOf({ source, title, preset, documentType }) {
@@ -109,7 +116,7 @@ export const bySoonest = (a, b) => daysBetween(b.dueDate, a.dueDate) || (a.id < 
 export function remindersOf(vehicleRecord, { leadDays = DEFAULT_LEAD_DAYS, now }) {
   const { vehicle, documents, reminders } = vehicleRecord;
   if (vehicle.deletedAt) return [];
-  const instant = toInstant(now);
+  const lastNoticeDay = dateInTanzania(millisOf(now) - NOTICE_HOUR * HOUR);
   const storedById = new Map(reminders.map((stored) => [stored.id, stored]));
   const service = nextService(vehicleRecord);
   const deadlines = [
@@ -133,12 +140,12 @@ export function remindersOf(vehicleRecord, { leadDays = DEFAULT_LEAD_DAYS, now }
       };
       const closed = closedStatus(deadline, stored);
       if (closed) return { ...reminder, status: closed, notifyOn: null };
-      const notices = noticesOf(reminder);
-      const next = notices.find(({ at }) => at > instant);
+      const notices = noticeDaysOf(reminder);
+      const next = notices.find(({ day }) => day > lastNoticeDay);
       return {
         ...reminder,
         status: next === notices[0] ? 'scheduled' : 'sent',
-        notifyOn: next ? dateInTanzania(next.at) : null,
+        notifyOn: next?.day ?? null,
       };
     })
     .sort(bySoonest);

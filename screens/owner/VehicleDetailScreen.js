@@ -12,7 +12,8 @@ export default function VehicleDetailScreen({ standing, children }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const [updating, setUpdating] = useState(false);
+  // Null until first asked for, so that the sheet's form does not slow the screen's opening.
+  const [updating, setUpdating] = useState(null);
   const { vehicle, isOwner } = standing;
   const facts = [vehicle.year, t(`fuel.${vehicle.fuel}`), format.km(currentOdometerKm(standing))];
   const link = (icon, label, screen) => ({
@@ -38,11 +39,13 @@ export default function VehicleDetailScreen({ standing, children }) {
       ]}
     >
       {children}
-      <UpdateOdometerSheet
-        vehicleId={vehicle.id}
-        visible={updating}
-        onClose={() => setUpdating(false)}
-      />
+      {updating !== null && (
+        <UpdateOdometerSheet
+          vehicleId={vehicle.id}
+          visible={updating}
+          onClose={() => setUpdating(false)}
+        />
+      )}
     </Screen>
   );
 }
