@@ -1,7 +1,6 @@
 import closeWithGrace from 'close-with-grace';
 import { buildApp } from './buildApp.js';
 import { ConfigError } from './config.js';
-import { keepHeapSmall } from './frugalHeap.js';
 import { checkStoredData } from './operations/storedData.js';
 import { hasWebApp } from './plugins/webApp.js';
 
@@ -12,7 +11,6 @@ export async function buildOnStoredData(config) {
 
 /** Serves until a signal ends the process. */
 export async function serve(app) {
-  keepHeapSmall();
   const { port, host } = app.config;
   closeWithGrace({ delay: 10_000, logger: false }, async ({ err }) => {
     if (err) app.log.error({ err }, 'stopping after an unexpected error');
