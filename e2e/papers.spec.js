@@ -217,3 +217,22 @@ test('the screen stays awake, and a paper not yet downloaded says so', async ({
   await press(page, 'Close');
   await expect.poll(() => page.evaluate(() => window.isAwake)).toBe(false);
 });
+
+for (const language of ['en', 'sw']) {
+  test(`the four usual papers are each one tap away, in ${language}`, async ({
+    server,
+    openAs,
+  }) => {
+    const { owner, vehicleId, addPaper } = await ownerWithVehicle(server);
+    const kinds = [
+      { type: 'insurance' },
+      { type: 'inspection' },
+      { type: 'registration' },
+      { type: 'other', preset: 'fire_extinguisher' },
+    ];
+    for (const kind of kinds) await addPaper({ ...kind, expiryDate: '2027-06-01' });
+    const choices = (await openAs(owner, `/papers/${vehicleId}`, { language })).getByRole('radio');
+    await expect(choices).toHaveCount(4);
+    for (const choice of await choices.all()) await expect(choice).toBeInViewport({ ratio: 0.99 });
+  });
+}

@@ -47,7 +47,7 @@ export default {
       dueDate: 'Due date',
       repeat: 'Repeat',
       once: 'Once',
-      leadDays: 'Days before to remind me',
+      leadDays: 'Days of warning',
       leadDaysHint: 'Leave empty to follow Settings ({{days}}). You are also reminded on the day.',
       months: 'Months between services',
       km: 'Kilometres between services',

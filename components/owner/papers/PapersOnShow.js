@@ -7,7 +7,6 @@ import { sizes, space } from '../../../constants/theme';
 import { filesOf, isInForce } from '../../../domain/records/papers.js';
 import { usePaperWords } from '../../../hooks/owner/usePaperWords';
 import { useConnection } from '../../../store/connection';
-import { ChipGroup } from '../../ui/ChipGroup';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { useBottomClearance, useColumn } from '../../ui/layout';
@@ -17,6 +16,7 @@ import { Plate } from '../../ui/Plate';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { PaperChooser } from './PaperChooser';
 
 // On a phone turned sideways the paper gets the room.
 const LOW_WINDOW = 480;
@@ -81,7 +81,6 @@ function Page({ paper, standing }) {
 export function PapersOnShow({ standing, extraPapers = [] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const words = usePaperWords();
   const isFocused = useIsFocused();
   // A browser drops the wake lock when its tab is hidden, so it is taken anew on each return.
   const isInFront = useConnection(({ foreground }) => foreground);
@@ -114,13 +113,9 @@ export function PapersOnShow({ standing, extraPapers = [] }) {
         <Page paper={paper} standing={standing} />
         {paper && <Caption paper={paper} />}
         {papers.length > 1 && (
-          <ChipGroup
-            scroll
-            label={t('vehicles.tabs.documents')}
-            options={papers.map(({ series }) => ({
-              value: series.id,
-              label: words.shortName(series.shown),
-            }))}
+          <PaperChooser
+            series={papers.map(({ series }) => series)}
+            withIcons={!isLow}
             value={paper.series.id}
             onChange={setChosenId}
           />
