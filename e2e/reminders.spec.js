@@ -78,10 +78,10 @@ test('a repeating reminder is added, done, undone, stopped and reopened', async 
   await press(page, 'Add reminder');
   await field(page, 'Due date').fill('31/1/27');
   await radio(page, 'Every month').click();
-  await field(page, /^Days before/).fill('91');
+  await field(page, 'Days of warning').fill('91');
   await press(page, 'Save');
   await expect(page.getByText('Enter 1 to 90 days.')).toBeVisible();
-  await field(page, /^Days before/).fill('3');
+  await field(page, 'Days of warning').fill('3');
   await press(page, 'Loan instalment');
   await press(page, 'Save');
 
