@@ -51,6 +51,16 @@ const MODELS = {
 
 export const MAKES = Object.keys(MODELS);
 
-const listed = (make) => MAKES.find((name) => name.toLowerCase() === make?.trim().toLowerCase());
+const SPELLINGS = new Map(
+  Object.entries(MODELS)
+    .flat(2)
+    .map((name) => [name.toLowerCase(), name]),
+);
 
-export const modelsOf = (make) => MODELS[listed(make)] ?? [];
+/** A known make or model in its usual letter case; any other stays as it was typed. */
+export const usualSpelling = (name) => SPELLINGS.get(name.toLowerCase()) ?? name;
+
+export const modelsOf = (make = '') => {
+  const name = usualSpelling(make.trim());
+  return MAKES.includes(name) ? MODELS[name] : [];
+};

@@ -1,6 +1,7 @@
 // What a vehicle's record is made of. `fields` are all that a client may set.
 import { z } from 'zod';
 import * as field from '../fields.js';
+import { usualSpelling } from '../makes.js';
 import { WORK_KINDS } from '../workKinds.js';
 import { DOCUMENT_TYPES, PAPER_PRESETS } from './paperPresets.js';
 
@@ -36,8 +37,8 @@ export const RESOURCES = {
   vehicles: defineResource({
     fields: {
       plate: field.plate,
-      make: text(40),
-      model: text(40),
+      make: text(40).transform(usualSpelling),
+      model: text(40).transform(usualSpelling),
       year: wholeNumber(1900, 2100, 'year_range'),
       fuel: choice(FUELS),
       use: choice(VEHICLE_USES).optional(),
