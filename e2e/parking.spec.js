@@ -147,3 +147,16 @@ test('a yard manages its spaces, and once withdrawn still checks out', async ({
   await press(page, 'Check out and record payment');
   await expect(shown(page, 'Paid')).toBeVisible();
 });
+
+test('with no network and no position, the search says so before a place is typed', async ({
+  server,
+  openAs,
+}) => {
+  const page = await openAs(await server.signUp(), '/services');
+  await button(page, /Find parking/).waitFor();
+  await page.context().setOffline(true);
+  await press(page, /Find parking/);
+  await expect(shown(page, 'You are offline')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(shown(page, 'You are offline')).toHaveCount(0);
+});

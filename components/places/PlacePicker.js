@@ -5,8 +5,10 @@
 //     <NeedsPlace search={search}>…a list queried with search.params…</NeedsPlace>
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConnection } from '../../store/connection';
 import { Chip } from '../ui/Chip';
 import { Notice } from '../ui/Notice';
+import { OfflineState } from '../ui/QueryState';
 import { Row } from '../ui/Row';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Sheet } from '../ui/Sheet';
@@ -39,9 +41,11 @@ export function PlacePicker({ search: { place, choose } }) {
 /** Its children once there is a place. Until then a place can be typed, with no wait for the phone. */
 export function NeedsPlace({ search: { place, problem, choose }, children }) {
   const { t } = useTranslation();
+  const online = useConnection((state) => state.online);
   if (place) return children;
   return (
     <ScrollBody>
+      {online ? null : <OfflineState />}
       {problem ? null : <Notice icon="locate" message={t('places.locating')} />}
       <PlaceFinder problem={problem} onChoose={choose} />
     </ScrollBody>

@@ -5,22 +5,25 @@ import { EmptyState } from './EmptyState';
 import { Loading } from './Loading';
 import { Notice } from './Notice';
 
+export function OfflineState({ action }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title={t('common.offlineTitle')}
+      message={t('common.offlineHelp')}
+      action={action}
+    />
+  );
+}
+
 /** What stands in for data that has not come: a spinner, or the cause and a way to try again. */
 export function QueryFallback({ query }) {
   const { t } = useTranslation();
   const online = useConnection((state) => state.online);
   const retry = { label: t('common.retry'), variant: 'dark', onPress: () => query.refetch() };
 
-  if (!online || query.error?.reason === 'offline') {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        title={t('common.offlineTitle')}
-        message={t('common.offlineHelp')}
-        action={retry}
-      />
-    );
-  }
+  if (!online || query.error?.reason === 'offline') return <OfflineState action={retry} />;
   if (!query.error) return <Loading />;
   return (
     <EmptyState
