@@ -15,8 +15,11 @@ export const typedWords = (typed) =>
     .slice(0, MAX_TYPED_WORDS)
     .sort((a, b) => b.length - a.length);
 
-/** A condition on a column that holds a `searchTextOf` text. */
-export const hasWord = (column, word) => sql`(' ' || ${sql.ref(column)}) like ${`% ${word}%`}`;
+/** A condition on a column that holds a `searchTextOf` text. Its first half spares most rows the copy. */
+export function hasWord(column, word) {
+  const text = sql.ref(column);
+  return sql`(${text} like ${`%${word}%`} and (' ' || ${text}) like ${`% ${word}%`})`;
+}
 
 export const hasWords = (columns, words) => (eb) =>
   eb.and(words.map((word) => eb.or(columns.map((column) => hasWord(column, word)))));
@@ -35,21 +38,23 @@ export async function indexWords(tx, scope, rows) {
     await tx.insertInto('indexedWords').values(chunk).execute();
 }
 
-const readIds = precompiled((db, { scope, word, end }) =>
+const idsWith = (db, { scope, word, end }) =>
   db
     .selectFrom('indexedWords')
     .select('id')
     .where('scope', '=', scope)
     .where('word', '>=', word)
-    .where('word', '<', end)
-    .limit(FEW + 1),
-);
+    .where('word', '<', end);
+
+const readIds = precompiled(idsWith);
+const readOnePastFew = precompiled((db, range) => idsWith(db, range).limit(1).offset(sql.lit(FEW)));
 
 /** The ids of all rows that can match, if one of `words` is rare; otherwise undefined. */
 export async function fewCandidates(db, scope, words) {
   for (const word of words) {
-    const rows = await readIds(db, { scope, word, end: word + LAST_CHARACTER });
-    if (rows.length <= FEW) return rows.map(({ id }) => id);
+    const range = { scope, word, end: word + LAST_CHARACTER };
+    const isRare = (await readOnePastFew(db, range)).length === 0;
+    if (isRare) return (await readIds(db, range)).map(({ id }) => id);
   }
   return undefined;
 }
