@@ -17,7 +17,20 @@ export const dialog = (page) => page.getByRole('dialog');
 export const shown = (scope, text) =>
   scope.getByText(text, { exact: typeof text === 'string' }).filter({ visible: true });
 
-export const press = (scope, name) => button(scope, name).click();
+// Runs in the page. On a busy machine a sliding sheet can look still, then move in mid-click.
+async function untilItsSheetRests(control) {
+  const isShifted = (element) =>
+    Boolean(element?.isConnected) &&
+    (new DOMMatrix(getComputedStyle(element).transform).f !== 0 ||
+      isShifted(element.parentElement));
+  const title = control.closest('[role=dialog], [aria-modal=true]')?.querySelector('h2');
+  while (isShifted(title)) await new Promise(requestAnimationFrame);
+}
+
+export async function press(scope, name) {
+  await button(scope, name).evaluate(untilItsSheetRests);
+  await button(scope, name).click();
+}
 
 /** Answers the file chooser that a button opens, with a path or `{ name, mimeType, buffer }`. */
 export async function pickFile(page, name, file) {
