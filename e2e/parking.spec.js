@@ -159,4 +159,11 @@ test('with no network and no position, the search says so before a place is type
   await expect(shown(page, 'You are offline')).toBeVisible();
   await page.context().setOffline(false);
   await expect(shown(page, 'You are offline')).toHaveCount(0);
+
+  await page.getByRole('searchbox').fill('Moshi');
+  await page.context().setOffline(true);
+  await expect(page.getByRole('searchbox')).toBeHidden();
+  await expect(shown(page, 'You are offline')).toHaveCount(1);
+  await page.context().setOffline(false);
+  await expect(page.getByRole('searchbox')).toHaveValue('Moshi');
 });

@@ -5,8 +5,10 @@
 //     <NeedsPlace search={search}>…a list queried with search.params…</NeedsPlace>
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useConnection } from '../../store/connection';
 import { Chip } from '../ui/Chip';
+import { Column } from '../ui/Column';
 import { Notice } from '../ui/Notice';
 import { OfflineState } from '../ui/QueryState';
 import { Row } from '../ui/Row';
@@ -46,8 +48,13 @@ export function NeedsPlace({ search: { place, problem, choose }, children }) {
   return (
     <ScrollBody>
       {online ? null : <OfflineState />}
-      {problem ? null : <Notice icon="locate" message={t('places.locating')} />}
-      <PlaceFinder problem={problem} onChoose={choose} />
+      {/* Hidden, not removed, so that typed text outlives a gap in the signal. */}
+      <Column style={!online && styles.hidden}>
+        {problem ? null : <Notice icon="locate" message={t('places.locating')} />}
+        <PlaceFinder problem={problem} onChoose={choose} />
+      </Column>
     </ScrollBody>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });
