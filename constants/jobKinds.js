@@ -1,7 +1,7 @@
 // What hooks/jobs and components/jobs know of each kind of job: its routes, its socket event, and
 // where the locales hold its `status.<status>` and `move.<status>` texts.
 export const BOOKING = { path: '/bookings', event: 'booking.updated', texts: 'bookings' };
-export const EMERGENCY = { path: '/emergencies', event: 'emergency.updated', texts: 'emergency' };
+export const EMERGENCY = { path: '/emergencies', event: 'emergency.updated', texts: 'emergencies' };
 export const HIRE = { path: '/hires', event: 'hire.updated', texts: 'hires' };
 export const ORDER = { path: '/orders', event: 'order.updated', texts: 'orders' };
 export const RESERVATION = {

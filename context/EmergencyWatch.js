@@ -42,7 +42,7 @@ function useResponding() {
     if (mayVibrate()) Vibration.vibrate();
     if (isShowing('ResponderConsole')) return;
     const onPress = () => openLink('responder');
-    toast(t('emergency.offer'), { tone: 'bad', icon: 'warning', onPress });
+    toast(t('emergencies.offer'), { tone: 'bad', icon: 'warning', onPress });
   });
   const offerEndsAt = duty?.offer?.expiresAt;
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { accountRoutes } from './routes/account';
 import { bookingsRoutes } from './routes/bookings';
 import { driversRoutes } from './routes/drivers';
-import { emergencyRoutes } from './routes/emergency';
+import { emergenciesRoutes } from './routes/emergencies';
 import { garagesRoutes } from './routes/garages';
 import { historyRoutes } from './routes/history';
 import { invitationsRoutes } from './routes/invitations';
@@ -39,7 +39,7 @@ const entries = [
   ...partsRoutes,
   ...driversRoutes,
   ...historyRoutes,
-  ...emergencyRoutes,
+  ...emergenciesRoutes,
   ...providersRoutes,
   ...syncRoutes,
   ...shellRoutes,

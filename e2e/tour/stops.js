@@ -94,7 +94,7 @@ const TOUR = {
     SupplierParts: '/supplier/parts',
     PartForm: '/supplier/part?partId=:part',
   },
-  responder: { ResponderConsole: '/responder', ResponderJobs: '/responder/jobs' },
+  responder: { ResponderConsole: '/responder', ResponderEmergencies: '/responder/jobs' },
   admin: { AdminQueue: '/admin', AdminApplication: '/admin/applications/:application' },
 };
 

@@ -2,7 +2,7 @@ import account from './account.js';
 import bookings from './bookings.js';
 import common from './common.js';
 import drivers from './drivers.js';
-import emergency from './emergency.js';
+import emergencies from './emergencies.js';
 import fields from './fields.js';
 import garages from './garages.js';
 import history from './history.js';
@@ -23,7 +23,7 @@ export default [
   bookings,
   common,
   drivers,
-  emergency,
+  emergencies,
   fields,
   garages,
   history,

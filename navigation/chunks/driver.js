@@ -3,5 +3,5 @@ export default {
   DriverPapers: () => require('../../screens/driver/DriverPapersScreen'),
   DriverProfileForm: () => require('../../screens/driver/DriverProfileFormScreen'),
   MyDriverProfile: () => require('../../screens/driver/MyDriverProfileScreen'),
-  OwnLicenceKeeper: () => require('../../components/driver/OwnLicenceKeeper'),
+  OwnLicenceKeeper: () => require('../../components/driver/sharing/OwnLicenceKeeper'),
 };

@@ -2,7 +2,7 @@ export default {
   Account: () => require('../../screens/account/AccountScreen'),
   Activity: () => require('../../screens/owner/ActivityScreen'),
   AllHistory: () => require('../../screens/owner/AllHistoryScreen'),
-  AskForHelp: () => require('../../components/owner/emergency/AskForHelp'),
+  AskForHelp: () => require('../../components/owner/emergencies/AskForHelp'),
   BookService: () => require('../../screens/owner/BookServiceScreen'),
   Booking: () => require('../../screens/owner/BookingScreen'),
   BookingForm: () => require('../../screens/owner/BookingFormScreen'),

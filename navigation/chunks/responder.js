@@ -1,4 +1,4 @@
 export default {
   ResponderConsole: () => require('../../screens/responder/ResponderConsoleScreen'),
-  ResponderJobs: () => require('../../screens/responder/ResponderJobsScreen'),
+  ResponderEmergencies: () => require('../../screens/responder/ResponderEmergenciesScreen'),
 };

@@ -17,19 +17,19 @@ export const parkingRoutes = [
     name: 'YardDashboard',
     path: 'yard',
     chunk: 'yard',
-    tab: { role: 'yard', order: 1, icon: 'car-outline', label: 'yard.reservations' },
+    tab: { role: 'yard', order: 1, icon: 'car-outline', label: 'parking.yard.reservations' },
   },
   {
     name: 'YardSpaces',
     path: 'yard/spaces',
     chunk: 'yard',
-    tab: { role: 'yard', order: 2, icon: 'grid-outline', label: 'yard.spaces' },
+    tab: { role: 'yard', order: 2, icon: 'grid-outline', label: 'parking.yard.spaces' },
   },
   {
     name: 'YardPayments',
     path: 'yard/payments',
     chunk: 'yard',
-    tab: { role: 'yard', order: 3, icon: 'cash-outline', label: 'yard.payments' },
+    tab: { role: 'yard', order: 3, icon: 'cash-outline', label: 'parking.yard.payments' },
   },
   { name: 'YardReservation', path: 'yard/reservations/:id', chunk: 'yard' },
 ];

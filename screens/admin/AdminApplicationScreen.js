@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ApplicationFacts, DecisionHistory } from '../../components/admin/ApplicationFacts';
-import { DecisionButtons } from '../../components/admin/DecisionButtons';
+import {
+  ApplicationFacts,
+  DecisionHistory,
+} from '../../components/admin/providers/ApplicationFacts';
+import { DecisionButtons } from '../../components/admin/providers/DecisionButtons';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { useApplication } from '../../hooks/admin/useApplications';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ListingNotices } from '../../components/driver/ListingNotices';
-import { HireCard } from '../../components/hires/HireCard';
+import { ListingNotices } from '../../components/driver/drivers/ListingNotices';
+import { HireCard } from '../../components/drivers/HireCard';
 import { JobList } from '../../components/jobs/JobList';
 import { NoticeBell } from '../../components/owner/reminders/NoticeBell';
 import { ProviderGate } from '../../components/providers/ProviderGate';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ListingNotices } from '../../components/driver/ListingNotices';
+import { ListingNotices } from '../../components/driver/drivers/ListingNotices';
 import { DriverFacts } from '../../components/owner/drivers/DriverCard';
 import { ProviderGate } from '../../components/providers/ProviderGate';
 import { Card } from '../../components/ui/Card';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScheduleForm } from '../../components/garage/settings/ScheduleForm';
+import { ScheduleForm } from '../../components/garage/garages/ScheduleForm';
 import { ProviderGate } from '../../components/providers/ProviderGate';
 import { FreshRecord } from '../../components/ui/FreshRecord';
 import { toast } from '../../context/dialogs';

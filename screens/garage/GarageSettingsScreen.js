@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ServiceEditor } from '../../components/garage/settings/ServiceEditor';
+import { ServiceEditor } from '../../components/garage/garages/ServiceEditor';
 import { OpeningHours } from '../../components/owner/garages/OpeningHours';
 import { ProviderCard } from '../../components/providers/ProviderCard';
 import { ProviderGate } from '../../components/providers/ProviderGate';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { PoliceCall } from '../../components/emergency/PoliceCall';
-import { OwnRequest } from '../../components/owner/emergency/OwnRequest';
-import { ResponderJob } from '../../components/responder/ResponderJob';
+import { PoliceCall } from '../../components/emergencies/PoliceCall';
+import { OwnRequest } from '../../components/owner/emergencies/OwnRequest';
+import { ResponderEmergency } from '../../components/responder/emergencies/ResponderEmergency';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { useEmergency } from '../../hooks/useEmergency';
@@ -12,7 +12,7 @@ export default function EmergencyRequestScreen({ navigation, route }) {
   const format = useFormat();
   const query = useEmergency(route.params.id);
   const { type, plate, landmark } = query.data ?? {};
-  const incident = type && type !== 'other' && t(`emergency.type.${type}`);
+  const incident = type && type !== 'other' && t(`emergencies.type.${type}`);
   const facts = [incident, format.plate(plate), landmark];
   return (
     <Screen
@@ -25,7 +25,7 @@ export default function EmergencyRequestScreen({ navigation, route }) {
           request.parties.includes('owner') ? (
             <OwnRequest request={request} />
           ) : (
-            <ResponderJob request={request} onDropped={navigation.goBack} />
+            <ResponderEmergency request={request} onDropped={navigation.goBack} />
           )
         }
       </QueryState>

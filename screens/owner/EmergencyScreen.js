@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { PoliceCall } from '../../components/emergency/PoliceCall';
-import { HelpOrCall } from '../../components/owner/emergency/HelpOrCall';
+import { PoliceCall } from '../../components/emergencies/PoliceCall';
+import { HelpOrCall } from '../../components/owner/emergencies/HelpOrCall';
 import { Screen } from '../../components/ui/Screen';
 
 export default function EmergencyScreen({ AskForHelp }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { HireAftermath, HireMoves } from '../../components/hires/HireActions';
-import { HirePapers } from '../../components/hires/HirePapers';
-import { HirePrice } from '../../components/hires/HirePrice';
+import { HireAftermath, HireMoves } from '../../components/drivers/HireActions';
+import { HirePapers } from '../../components/drivers/HirePapers';
+import { HirePrice } from '../../components/drivers/HirePrice';
 import { JobSteps } from '../../components/jobs/JobSteps';
 import { isProvider, otherPartyName } from '../../components/jobs/parties';
 import { CallButton } from '../../components/ui/CallButton';

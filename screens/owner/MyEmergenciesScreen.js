@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { EmergencyList } from '../../components/emergency/EmergencyList';
+import { EmergencyList } from '../../components/emergencies/EmergencyList';
 import { Screen } from '../../components/ui/Screen';
 
 export default function MyEmergenciesScreen() {
   const { t } = useTranslation();
-  const empty = { title: t('emergency.noRequests'), message: t('emergency.noRequestsHelp') };
+  const empty = { title: t('emergencies.noRequests'), message: t('emergencies.noRequestsHelp') };
   return (
-    <Screen title={t('emergency.requests')} scroll={false}>
+    <Screen title={t('emergencies.requests')} scroll={false}>
       <EmergencyList as="owner" empty={empty} />
     </Screen>
   );

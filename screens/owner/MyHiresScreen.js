@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { HireCard } from '../../components/hires/HireCard';
+import { HireCard } from '../../components/drivers/HireCard';
 import { JobList } from '../../components/jobs/JobList';
 import { Screen } from '../../components/ui/Screen';
 import { HIRE } from '../../constants/jobKinds';

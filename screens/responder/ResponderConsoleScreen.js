@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { NoticeBell } from '../../components/owner/reminders/NoticeBell';
 import { ProviderGate } from '../../components/providers/ProviderGate';
-import { DutyPanel } from '../../components/responder/DutyPanel';
+import { DutyPanel } from '../../components/responder/emergencies/DutyPanel';
 import { Screen } from '../../components/ui/Screen';
 
 export default function ResponderConsoleScreen() {
@@ -10,7 +10,7 @@ export default function ResponderConsoleScreen() {
     <ProviderGate role="responder">
       {({ businessName }) => (
         <Screen
-          title={t('emergency.console')}
+          title={t('emergencies.console')}
           subtitle={businessName}
           actions={[<NoticeBell key="notices" />]}
         >

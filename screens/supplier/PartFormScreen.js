@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ProviderGate } from '../../components/providers/ProviderGate';
-import { PartForm } from '../../components/supplier/PartForm';
+import { PartForm } from '../../components/supplier/parts/PartForm';
 import { FreshRecord } from '../../components/ui/FreshRecord';
 import { usePart } from '../../hooks/owner/useParts';
 

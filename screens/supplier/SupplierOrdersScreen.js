@@ -4,7 +4,7 @@ import { NoticeBell } from '../../components/owner/reminders/NoticeBell';
 import { OrderCard } from '../../components/parts/OrderCard';
 import { ProviderGate } from '../../components/providers/ProviderGate';
 import { RecheckNotice } from '../../components/providers/Standing';
-import { FirstPartNotice } from '../../components/supplier/FirstPartNotice';
+import { FirstPartNotice } from '../../components/supplier/parts/FirstPartNotice';
 import { Screen } from '../../components/ui/Screen';
 import { ORDER } from '../../constants/jobKinds';
 

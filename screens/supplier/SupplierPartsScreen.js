@@ -1,5 +1,5 @@
 import { ProviderGate } from '../../components/providers/ProviderGate';
-import { PartsOnOffer } from '../../components/supplier/PartsOnOffer';
+import { PartsOnOffer } from '../../components/supplier/parts/PartsOnOffer';
 
 export default function SupplierPartsScreen() {
   return (

@@ -6,16 +6,16 @@ import { ReservationCard } from '../../components/parking/ReservationCard';
 import { ProviderGate } from '../../components/providers/ProviderGate';
 import { RecheckNotice } from '../../components/providers/Standing';
 import { Screen } from '../../components/ui/Screen';
-import { CodeFinder } from '../../components/yard/CodeFinder';
-import { Occupancy } from '../../components/yard/Occupancy';
-import { VehiclesInside } from '../../components/yard/VehiclesInside';
+import { CodeFinder } from '../../components/yard/parking/CodeFinder';
+import { Occupancy } from '../../components/yard/parking/Occupancy';
+import { VehiclesInside } from '../../components/yard/parking/VehiclesInside';
 import { RESERVATION } from '../../constants/jobKinds';
 
 export default function YardDashboardScreen({ navigation }) {
   const { t } = useTranslation();
   const open = ({ id }) => navigation.navigate('YardReservation', { id });
   const showSpaces = {
-    label: t('yard.showSpaces'),
+    label: t('parking.yard.showSpaces'),
     onPress: () => navigation.navigate('YardSpaces'),
   };
   return (
@@ -47,7 +47,7 @@ export default function YardDashboardScreen({ navigation }) {
             empty={{
               icon: 'car-outline',
               title: t('parking.none'),
-              message: t('yard.noneHelp'),
+              message: t('parking.yard.noneHelp'),
             }}
           />
         </Screen>

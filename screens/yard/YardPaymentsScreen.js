@@ -8,11 +8,11 @@ import { QueryList } from '../../components/ui/QueryList';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
-import { Takings } from '../../components/yard/Takings';
+import { Takings } from '../../components/yard/parking/Takings';
 import { addDays } from '../../domain/dates.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
-import { usePayments } from '../../hooks/yard/useYard';
+import { usePayments } from '../../hooks/yard/useParking';
 
 function Payments({ yard, onOpen }) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ function Payments({ yard, onOpen }) {
       <IconButton
         filled
         icon="chevron-back"
-        label={t('yard.dayBefore')}
+        label={t('parking.yard.dayBefore')}
         onPress={() => setDaysAgo(daysAgo + 1)}
       />
       <Text variant="strong" aria-live="polite">
@@ -35,7 +35,7 @@ function Payments({ yard, onOpen }) {
       <IconButton
         filled
         icon="chevron-forward"
-        label={t('yard.dayAfter')}
+        label={t('parking.yard.dayAfter')}
         disabled={daysAgo === 0}
         onPress={() => setDaysAgo(daysAgo - 1)}
       />
@@ -43,7 +43,12 @@ function Payments({ yard, onOpen }) {
   );
 
   return (
-    <Screen title={t('yard.payments')} subtitle={yard.businessName} scroll={false} top={dayChooser}>
+    <Screen
+      title={t('parking.yard.payments')}
+      subtitle={yard.businessName}
+      scroll={false}
+      top={dayChooser}
+    >
       <QueryList
         query={query}
         header={query.items.length > 0 && <Takings date={date} />}
@@ -58,8 +63,8 @@ function Payments({ yard, onOpen }) {
         )}
         empty={{
           icon: 'cash-outline',
-          title: t('yard.noPayments'),
-          message: t('yard.noPaymentsHelp'),
+          title: t('parking.yard.noPayments'),
+          message: t('parking.yard.noPaymentsHelp'),
         }}
       />
     </Screen>

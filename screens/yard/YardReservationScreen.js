@@ -4,7 +4,7 @@ import { ReservationFacts } from '../../components/parking/ReservationFacts';
 import { CallButton } from '../../components/ui/CallButton';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
-import { GateButtons } from '../../components/yard/GateButtons';
+import { GateButtons } from '../../components/yard/parking/GateButtons';
 import { RESERVATION } from '../../constants/jobKinds';
 import { useJob } from '../../hooks/jobs/useJobs';
 

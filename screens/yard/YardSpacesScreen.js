@@ -10,10 +10,10 @@ import { Sheet } from '../../components/ui/Sheet';
 import { SubmitButton } from '../../components/ui/SubmitButton';
 import { SwitchField } from '../../components/ui/SwitchField';
 import { TextField } from '../../components/ui/TextField';
-import { SpaceRow } from '../../components/yard/SpaceRow';
+import { SpaceRow } from '../../components/yard/parking/SpaceRow';
 import { spaceFields } from '../../domain/parking/spaces.js';
 import { useZodForm } from '../../hooks/useZodForm';
-import { useSpaceEdits, useSpaces } from '../../hooks/yard/useYard';
+import { useSpaceEdits, useSpaces } from '../../hooks/yard/useParking';
 
 const BLANK = { label: '', hourlyRateTzs: '', active: true };
 
@@ -39,29 +39,41 @@ function Spaces({ yard }) {
 
   return (
     <Screen
-      title={t('yard.spaces')}
+      title={t('parking.yard.spaces')}
       subtitle={yard.businessName}
       scroll={false}
-      footer={<Button icon="add" label={t('yard.addSpace')} onPress={add} />}
+      footer={<Button icon="add" label={t('parking.yard.addSpace')} onPress={add} />}
     >
       <QueryList
         query={query}
         renderItem={(space) => (
           <SpaceRow space={space} onEdit={() => edit(space)} onRemove={() => remove(space.id)} />
         )}
-        empty={{ icon: 'grid-outline', title: t('yard.noSpaces'), message: t('yard.noSpacesHelp') }}
+        empty={{
+          icon: 'grid-outline',
+          title: t('parking.yard.noSpaces'),
+          message: t('parking.yard.noSpacesHelp'),
+        }}
       />
       <Sheet
         visible={visible}
         form={form}
         onClose={close}
-        title={editedId ? t('yard.editSpace') : t('yard.addSpace')}
+        title={editedId ? t('parking.yard.editSpace') : t('parking.yard.addSpace')}
         footer={<SubmitButton form={form} />}
       >
         <Form form={form}>
-          <TextField name="label" label={t('yard.label')} hint={t('yard.labelHint')} />
-          <MoneyField name="hourlyRateTzs" label={t('yard.rate')} hint={t('yard.rateHint')} />
-          <SwitchField name="active" label={t('yard.active')} />
+          <TextField
+            name="label"
+            label={t('parking.yard.label')}
+            hint={t('parking.yard.labelHint')}
+          />
+          <MoneyField
+            name="hourlyRateTzs"
+            label={t('parking.yard.rate')}
+            hint={t('parking.yard.rateHint')}
+          />
+          <SwitchField name="active" label={t('parking.yard.active')} />
         </Form>
       </Sheet>
     </Screen>

@@ -1,8 +1,8 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenJobs } from '../../../hooks/owner/useOpenJobs';
-import { EmergencyCard } from '../../emergency/EmergencyCard';
-import { HireCard } from '../../hires/HireCard';
+import { EmergencyCard } from '../../emergencies/EmergencyCard';
+import { HireCard } from '../../drivers/HireCard';
 import { OrderCard } from '../../parts/OrderCard';
 import { Loading } from '../../ui/Loading';
 import { Notice } from '../../ui/Notice';

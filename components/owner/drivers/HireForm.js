@@ -10,7 +10,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useToday } from '../../../hooks/useToday';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { useSession } from '../../../store/session';
-import { HirePrice } from '../../hires/HirePrice';
+import { HirePrice } from '../../drivers/HirePrice';
 import { VehicleField } from '../../jobs/VehicleField';
 import { Card } from '../../ui/Card';
 import { DateTimeField } from '../../ui/DateTimeField';

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DEFAULT_INCIDENT } from '../../../domain/emergencies/emergency.js';
+import { useAskForHelp } from '../../../hooks/owner/useAskForHelp';
+import { useFollowedEmergencyId } from '../../../hooks/useEmergency';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { CountdownSheet } from './CountdownSheet';
+import { SendRequest } from './SendRequest';
+
+/** From the countdown to the request's own screen. An open request is shown in place of a new one. */
+export default function AskForHelp({ startsAtOnce, online }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { draft, reading, send, openId: knownId } = useAskForHelp(DEFAULT_INCIDENT);
+  const [followedId] = useFollowedEmergencyId();
+  const [stage, setStage] = useState(startsAtOnce && online ? 'countdown' : 'idle');
+  const openId = knownId ?? followedId;
+  const isCounting = stage === 'countdown' && !openId;
+
+  const { mutate: locate } = reading;
+  useEffect(() => {
+    if (isCounting) locate();
+  }, [isCounting, locate]);
+
+  useEffect(() => {
+    if (openId) navigation.replace('EmergencyRequest', { id: openId });
+  }, [openId, navigation]);
+
+  function cancel() {
+    setStage('idle');
+    navigation.goBack();
+  }
+
+  if (stage === 'confirmed') return <SendRequest reading={reading} send={send} />;
+  if (isCounting) {
+    return <CountdownSheet draft={draft} onCancel={cancel} onDone={() => setStage('confirmed')} />;
+  }
+  if (!online || openId) return null;
+  return (
+    <Card>
+      <Text>{t('emergencies.askHelp')}</Text>
+      <Button icon="warning" label={t('emergencies.ask')} onPress={() => setStage('countdown')} />
+    </Card>
+  );
+}
