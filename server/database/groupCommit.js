@@ -10,17 +10,17 @@ const [SAVEPOINT, ROLLBACK, RELEASE] = ['savepoint', 'rollback to', 'release'].m
 /** Runs one member under a savepoint, and gives the function that will tell its caller. */
 async function runMember(tx, { work, resolve, reject }) {
   await tx.executeQuery(SAVEPOINT);
-  let settle;
+  let tellCaller;
   try {
     const value = await work(tx);
-    settle = () => resolve(value);
+    tellCaller = () => resolve(value);
   } catch (error) {
     // With no savepoint left, SQLite has dropped the whole transaction, and the group fails.
     await tx.executeQuery(ROLLBACK).catch(() => Promise.reject(error));
-    settle = () => reject(error);
+    tellCaller = () => reject(error);
   }
   await tx.executeQuery(RELEASE);
-  return settle;
+  return tellCaller;
 }
 
 /**
@@ -34,16 +34,16 @@ export function groupCommit(db) {
   async function commitGroup() {
     const members = [waiting.shift()];
     try {
-      const outcomes = await db.transaction().execute(async (tx) => {
+      const tellers = await db.transaction().execute(async (tx) => {
         const deadline = performance.now() + MAX_GROUP_MS;
-        const settled = [];
+        const done = [];
         for (const member of members) {
-          settled.push(await runMember(tx, member));
+          done.push(await runMember(tx, member));
           if (waiting.length > 0 && performance.now() < deadline) members.push(waiting.shift());
         }
-        return settled;
+        return done;
       });
-      for (const settle of outcomes) settle();
+      for (const tellCaller of tellers) tellCaller();
     } catch (error) {
       for (const { reject } of members) reject(error);
     }

@@ -24,8 +24,8 @@ export default fp(async (app) => {
   }
 
   function runInTurn(task) {
-    const run = task.settled.then(() => drain(task));
-    task.settled = run.catch((error) => app.log.error({ err: error }, `${task.name} failed`));
+    const run = task.lastRun.then(() => drain(task));
+    task.lastRun = run.catch((error) => app.log.error({ err: error }, `${task.name} failed`));
     return run;
   }
 
@@ -37,7 +37,7 @@ export default fp(async (app) => {
   }
 
   function add(name, run, { everyMs = SECOND } = {}) {
-    tasks.push({ name, run, everyMs, settled: Promise.resolve() });
+    tasks.push({ name, run, everyMs, lastRun: Promise.resolve() });
   }
 
   /**
@@ -76,6 +76,6 @@ export default fp(async (app) => {
   app.addHook('onListen', async () => tasks.forEach(repeat));
   app.addHook('onClose', async () => {
     closing.abort();
-    await Promise.all(tasks.map(({ settled }) => settled));
+    await Promise.all(tasks.map(({ lastRun }) => lastRun));
   });
 });

@@ -2,13 +2,20 @@ import { z } from 'zod';
 import { bookingFields, completionFields, reasonField } from '../../../domain/bookings/fields.js';
 import { quoteFields } from '../../../domain/bookings/quotes.js';
 import { bookingStatuses } from '../../../domain/bookings/statuses.js';
-import { choice, id, instant, optional } from '../../../domain/fields.js';
+import { choice, date, id, instant, optional } from '../../../domain/fields.js';
 import { wholeList } from '../../database/paging.js';
+import { findListedProvider } from '../providers/queries.js';
+import { listSlots } from './bays.js';
 import { bookingChanges } from './changes.js';
 import { listPastWork } from './dashboard.js';
 
 const params = z.object({ id });
 const schemas = {
+  slots: {
+    summary: "A day's slots that have not begun, with the bays left in each",
+    params,
+    querystring: z.object({ date }),
+  },
   request: {
     summary: 'Ask a garage for a slot',
     body: bookingFields.extend({ id: id.optional(), garageId: id }),
@@ -33,7 +40,7 @@ const schemas = {
     body: z.object({ reason: reasonField }),
   },
   quote: {
-    summary: 'Send a quote for the whole job, in place of an unanswered one',
+    summary: 'Send a quote for the whole booking, in place of an unanswered one',
     body: quoteFields.extend({ id: id.optional() }),
   },
   answer: {
@@ -48,6 +55,11 @@ export default async function bookingRoutes(app, { jobs }) {
   const changes = bookingChanges(app, jobs);
 
   const withBody = (change) => (tx, found, request) => change(tx, found, request.body);
+
+  app.get('/garages/:id/slots', { schema: schemas.slots }, async ({ params, query }) => {
+    const garage = await findListedProvider(app.db, params.id, 'garage');
+    return wholeList(await listSlots(app.db, garage.id, query.date, app.clock.now()));
+  });
 
   jobs.serveCreate(schemas.request, (tx, { userId, body }) => changes.request(tx, userId, body));
   jobs.serveChange(schemas.change, withBody(changes.change));

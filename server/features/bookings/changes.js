@@ -14,8 +14,8 @@ function assertParty({ parties }, party) {
   if (!parties.includes(party)) throw forbidden();
 }
 
-function assertOpen(job) {
-  if (!rules.isOpen(job)) throw conflict('move_not_allowed');
+function assertOpen(booking) {
+  if (!rules.isOpen(booking)) throw conflict('move_not_allowed');
 }
 
 export function bookingChanges(app, jobs) {
@@ -56,14 +56,14 @@ export function bookingChanges(app, jobs) {
     if (slotStart === found.job.slotStart) return found.job;
     if (!rules.mayChangeSlot(found.job, now())) throw conflict('too_late_to_move');
     const slot = await takeSlot(tx, found.job, slotStart, now());
-    const job = await jobs.update(tx, found.job, {
+    const booking = await jobs.update(tx, found.job, {
       ...slot,
       cancelAskedAt: null,
       cancelAskReason: null,
     });
     const notice = { type: 'bookingMoved', about: slotStart + now(), expiresAt: slotStart };
-    await jobs.tell(tx, job, [{ to: ['provider'], ...notice }]);
-    return job;
+    await jobs.tell(tx, booking, [{ to: ['provider'], ...notice }]);
+    return booking;
   }
 
   async function assign(tx, found, mechanicId) {
@@ -73,30 +73,35 @@ export function bookingChanges(app, jobs) {
     if (mechanicId && !(await findMechanic(tx, found.job.garageId, mechanicId))) {
       throw invalid({ mechanicId: 'mechanic_not_yours' });
     }
-    const job = await jobs.update(tx, found.job, { mechanicId });
-    await jobs.tell(tx, job, [{ to: ['mechanic'], type: 'bookingAssigned', about: now() }]);
-    return job;
+    const booking = await jobs.update(tx, found.job, { mechanicId });
+    await jobs.tell(tx, booking, [{ to: ['mechanic'], type: 'bookingAssigned', about: now() }]);
+    return booking;
   }
 
   /** A PATCH: any of a new slot, a move and a mechanic, all or none. */
   async function change(tx, found, { slotStart, mechanicId, ...asked }) {
-    let { job } = found;
+    let booking = found.job;
     // With a status, the slot is the one that the garage saw: it must not accept another unawares.
-    if (slotStart && asked.status && slotStart !== job.slotStart) throw conflict('slot_changed');
-    if (slotStart && !asked.status) job = await changeSlot(tx, found, slotStart);
-    if (asked.status) job = await move(tx, { ...found, job }, asked);
-    if (mechanicId !== undefined) await assign(tx, { ...found, job }, mechanicId);
+    if (slotStart && asked.status && slotStart !== booking.slotStart)
+      throw conflict('slot_changed');
+    if (slotStart && !asked.status) booking = await changeSlot(tx, found, slotStart);
+    if (asked.status) booking = await move(tx, { ...found, job: booking }, asked);
+    if (mechanicId !== undefined) await assign(tx, { ...found, job: booking }, mechanicId);
   }
 
   async function askToCancel(tx, found, { reason }) {
     assertParty(found, 'owner');
     assertOpen(found.job);
     if (found.job.cancelAskedAt) return;
-    const job = await jobs.update(tx, found.job, { cancelAskedAt: now(), cancelAskReason: reason });
-    await jobs.tell(tx, job, [{ to: ['provider'], type: 'bookingCancelAsked', about: now() }]);
+    const booking = await jobs.update(tx, found.job, {
+      cancelAskedAt: now(),
+      cancelAskReason: reason,
+    });
+    await jobs.tell(tx, booking, [{ to: ['provider'], type: 'bookingCancelAsked', about: now() }]);
   }
 
-  const saveQuotes = (tx, job, quotes) => jobs.update(tx, job, { quotes: JSON.stringify(quotes) });
+  const saveQuotes = (tx, booking, quotes) =>
+    jobs.update(tx, booking, { quotes: JSON.stringify(quotes) });
 
   async function sendQuote(tx, found, { id = randomUUID(), ...quote }) {
     assertParty(found, 'provider');
@@ -104,10 +109,10 @@ export function bookingChanges(app, jobs) {
     if (earlier.some((sent) => sent.id === id)) return;
     if (!mayQuote(found.job.status)) throw conflict('move_not_allowed');
     const quotes = addQuote(earlier, { id, ...quote }, now());
-    const job = await saveQuotes(tx, found.job, quotes);
+    const booking = await saveQuotes(tx, found.job, quotes);
     const type = earlier.length > 0 ? 'quoteRevised' : 'quoteSent';
     const params = { totalTzs: quotes.at(-1).totalTzs };
-    await jobs.tell(tx, job, [{ to: ['owner'], type, about: id, params }]);
+    await jobs.tell(tx, booking, [{ to: ['owner'], type, about: id, params }]);
   }
 
   async function answer(tx, found, { id, status }) {
@@ -116,10 +121,10 @@ export function bookingChanges(app, jobs) {
     const quote = earlier.find((sent) => sent.id === id);
     if (quote?.status === status) return;
     assertOpen(found.job);
-    const job = await saveQuotes(tx, found.job, answerQuote(earlier, { id, status }, now()));
+    const booking = await saveQuotes(tx, found.job, answerQuote(earlier, { id, status }, now()));
     const type = status === 'approved' ? 'quoteApproved' : 'quoteDeclined';
     const params = { totalTzs: quote.totalTzs };
-    await jobs.tell(tx, job, [{ to: ['provider', 'mechanic'], type, about: id, params }]);
+    await jobs.tell(tx, booking, [{ to: ['provider', 'mechanic'], type, about: id, params }]);
   }
 
   return { request, change, askToCancel, sendQuote, answer };

@@ -40,7 +40,7 @@ export async function countBookings(db, garageId, now) {
   };
 }
 
-/** This garage's other finished jobs on the vehicle, as it wrote them. A mechanic sees their own. */
+/** This garage's other completed bookings on the vehicle, as it wrote them. A mechanic sees their own. */
 export async function listPastWork(db, { id, garageId, vehicleId, mechanicId, parties }) {
   if (!vehicleId) return [];
   const isMechanicOnly = parties.every((party) => party === 'mechanic');

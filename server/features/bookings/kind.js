@@ -7,7 +7,7 @@ import { inView, VIEWS } from './dashboard.js';
 import { noticesOfMove } from './notices.js';
 import { mechanicsOf, mechanicStaff, ownerWorksAtGarage } from './staff.js';
 
-async function describe(db, views, now) {
+async function describeBookings(db, views, now) {
   const mechanics = await mechanicsOf(db, views);
   return views.map((booking) => {
     const quotes = JSON.parse(booking.quotes);
@@ -33,11 +33,12 @@ export const bookingKind = (app) => ({
   personalColumns: ['notes', 'cancelAskReason'],
   reviewedAt: 'completed',
   staff: mechanicStaff,
-  isOwnBusiness: async (db, job) => Boolean(job.ownBusiness) || ownerWorksAtGarage(db, job),
+  isOwnBusiness: async (db, booking) =>
+    Boolean(booking.ownBusiness) || ownerWorksAtGarage(db, booking),
   noticesOfMove,
   noticeParams: ({ plate, slotStart }) => ({ plate, slotStart }),
   paths: { provider: 'garage/bookings', mechanic: 'mechanic/jobs' },
-  describe: (db, views) => describe(db, views, app.clock.now()),
+  finishViews: (db, views) => describeBookings(db, views, app.clock.now()),
   listFilter: {
     shape: { view: choice(VIEWS).optional() },
     where: (eb, { view }) => inView(eb, view, app.clock.now()),

@@ -86,30 +86,30 @@ test('an unanswered request lapses at its start, also across a restart', async (
   assert.deepEqual(await noticeTypes(owner), ['bookingLapsed', 'bookingAccepted']);
 });
 
-test('a mechanic sees and moves only assigned jobs, until removed', async (t) => {
+test('a mechanic sees and moves only assigned bookings, until removed', async (t) => {
   const { server, owner, operator, garage, book } = await worldFor(t);
   const fundi = await server.signUp({ displayName: 'Sample fundi' });
   const { id: mechanicId } = await addMechanic(operator, garage.id, fundi);
-  const [job, other] = [await book(), await book({}, 'accepted')];
-  await assertRefused(patch(owner, job, { mechanicId }), 403, 'forbidden');
+  const [booking, other] = [await book(), await book({}, 'accepted')];
+  await assertRefused(patch(owner, booking, { mechanicId }), 403, 'forbidden');
   const outsider = { status: 'accepted', mechanicId: owner.user.id };
-  await assertRefused(patch(operator, job, outsider), 400, 'mechanic_not_yours');
-  assert.equal((await load(owner, job)).status, 'requested');
-  await patch(operator, job, { status: 'accepted', mechanicId });
+  await assertRefused(patch(operator, booking, outsider), 400, 'mechanic_not_yours');
+  assert.equal((await load(owner, booking)).status, 'requested');
+  await patch(operator, booking, { status: 'accepted', mechanicId });
 
-  assert.equal((await load(owner, job)).mechanic.displayName, 'Sample fundi');
-  assert.deepEqual(await idsAt(fundi, '/bookings?as=mechanic'), [job.id]);
-  assert.deepEqual(await idsAt(fundi, '/bookings'), [job.id]);
+  assert.equal((await load(owner, booking)).mechanic.displayName, 'Sample fundi');
+  assert.deepEqual(await idsAt(fundi, '/bookings?as=mechanic'), [booking.id]);
+  assert.deepEqual(await idsAt(fundi, '/bookings'), [booking.id]);
   await assertRefused(patch(fundi, other, { status: 'in_progress' }), 404, 'not_found');
-  await assertRefused(patch(fundi, job, { ...cancel, reason: 'No' }), 403, 'forbidden');
+  await assertRefused(patch(fundi, booking, { ...cancel, reason: 'No' }), 403, 'forbidden');
   const quote = { items: [{ description: 'Pads', amountTzs: 1 }] };
-  await assertRefused(fundi.post(`/bookings/${job.id}/quotes`, quote), 403, 'forbidden');
-  await moveBooking(fundi, job, 'in_progress');
+  await assertRefused(fundi.post(`/bookings/${booking.id}/quotes`, quote), 403, 'forbidden');
+  await moveBooking(fundi, booking, 'in_progress');
 
   await operator.must('DELETE', `/mechanics/${mechanicId}`);
-  await assertRefused(fundi.get(`/bookings/${job.id}`), 404, 'not_found');
+  await assertRefused(fundi.get(`/bookings/${booking.id}`), 404, 'not_found');
   assert.deepEqual(await idsAt(fundi, '/bookings?as=mechanic'), []);
-  assert.equal((await load(operator, job)).mechanicId, null);
+  assert.equal((await load(operator, booking)).mechanicId, null);
 });
 
 test("a garage's lists hold each booking once, by East Africa's day", async (t) => {

@@ -4,13 +4,13 @@ import { serveJobs } from '../jobs/serveJobs.js';
 import { findOwnProvider } from '../providers/queries.js';
 import { eraseBlocks, listBlocks, openBookingsOf } from './bays.js';
 import bookingRoutes from './bookingRoutes.js';
-import garageRoutes from './garageRoutes.js';
+import dashboardRoutes from './dashboardRoutes.js';
 import { bookingKind } from './kind.js';
 
 async function bookings(app) {
   const jobs = serveJobs(app, bookingKind(app));
   await app.register(bookingRoutes, { jobs });
-  await app.register(garageRoutes, { listBookings: jobs.list });
+  await app.register(dashboardRoutes, { listBookings: jobs.list });
 
   jobs.whenDue('lapsing bookings', {
     due: (all, now) => all.where('status', '=', 'requested').where('slotStart', '<=', now),
@@ -19,7 +19,9 @@ async function bookings(app) {
 
   app.mechanics.onRemove(async (tx, { id, garageId, userId }) => {
     const assigned = openBookingsOf(tx, garageId).selectAll().where('mechanicId', '=', id);
-    for (const job of await assigned.execute()) await jobs.update(tx, job, { mechanicId: null });
+    for (const booking of await assigned.execute()) {
+      await jobs.update(tx, booking, { mechanicId: null });
+    }
     app.events.publish(tx, [userId], 'booking.updated');
   });
 

@@ -30,7 +30,7 @@ export const emergencyKind = (app) => ({
   noticesOfMove,
   personalColumns: ['lat', 'lng', 'landmark', 'placeName'],
   reviewedAt: 'resolved',
-  describe: describeEmergencies,
+  finishViews: describeEmergencies,
   async moved(tx, job, before) {
     if (job.offeredId) await endOffer(app, tx, job);
     if (before?.responderId && !job.responderId) {

@@ -64,10 +64,10 @@ export async function searchGarages(db, { service, q, ...page }, now) {
   const options = { refine, filterName, among };
   const { items, nextCursor } = await nearestProviders(db, 'garage', page, options);
   const isOpen = storedScheduleOpenAt(now);
-  const describe = (row) =>
+  const describeFoundGarage = (row) =>
     Object.assign(publicProvider(row), {
       openNow: isOpen(row),
       services: JSON.parse(row.serviceSummary),
     });
-  return { items: items.map(describe), nextCursor };
+  return { items: items.map(describeFoundGarage), nextCursor };
 }

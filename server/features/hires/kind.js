@@ -1,11 +1,11 @@
 // Hires as a kind of job: see ../jobs/serveJobs.js.
 import { AGREED, hireStatuses, isPayable } from '../../../domain/drivers/hire.js';
 import { otherParty } from '../jobs/notices.js';
-import { settle } from './settle.js';
+import { updateGrantAndDeadline } from './grantAndDeadline.js';
 
 const mayCall = ({ status }) => AGREED.includes(status);
 
-const describe = ({ contactPhone, dueAt, ...hire }) => ({
+const describeHire = ({ contactPhone, dueAt, ...hire }) => ({
   ...hire,
   sharePapers: Boolean(hire.sharePapers),
   owner: { ...hire.owner, ...(mayCall(hire) && contactPhone && { phone: contactPhone }) },
@@ -36,6 +36,6 @@ export const hireKind = (app) => ({
   reviewedAt: 'completed',
   bill: (hire) => ({ amountTzs: hire.priceTzs, payable: isPayable(hire) }),
   mayCall,
-  describe: (db, views) => views.map(describe),
-  moved: (tx, hire) => settle(app, tx, hire),
+  finishViews: (db, views) => views.map(describeHire),
+  moved: (tx, hire) => updateGrantAndDeadline(app, tx, hire),
 });

@@ -7,7 +7,7 @@ import { SECOND } from '../../../domain/time.js';
 import { serveJobs } from '../jobs/serveJobs.js';
 import { hireKind } from './kind.js';
 import { assertDriverFree, newRequest } from './requests.js';
-import { settle } from './settle.js';
+import { updateGrantAndDeadline } from './grantAndDeadline.js';
 
 const schemas = {
   create: {
@@ -34,7 +34,7 @@ async function hires(app) {
 
   async function setSharePapers(tx, hire, share) {
     const changed = await jobs.update(tx, hire, { sharePapers: Number(share) });
-    await settle(app, tx, changed);
+    await updateGrantAndDeadline(app, tx, changed);
     return changed;
   }
 
@@ -63,7 +63,7 @@ async function hires(app) {
       const deadline = rules.nextDeadline(found.job, now);
       return deadline?.at <= now
         ? jobs.move(tx, found, deadline.status)
-        : settle(app, tx, found.job);
+        : updateGrantAndDeadline(app, tx, found.job);
     },
   });
 

@@ -26,7 +26,7 @@ export function jobReads(kind) {
   const find = (db, id) => jobs(db).where('id', '=', id).executeTakeFirst();
 
   /** Each job with `owner`, `provider`, the viewer's `parties` and the `moves` open to them. */
-  async function describe(db, rows, userId, findParties = partiesOf) {
+  async function describeJobs(db, rows, userId, findParties = partiesOf) {
     const column = (name) => rows.map((row) => row[name]);
     const people = db.selectFrom('users').select(['id', 'displayName', 'phone']);
     const owners = await rowsById(people, column('ownerId'));
@@ -54,7 +54,7 @@ export function jobReads(kind) {
         ...(payments && { payment: payments.get(job.id) ?? null }),
       });
     }
-    return kind.describe ? kind.describe(db, views, userId) : views;
+    return kind.finishViews ? kind.finishViews(db, views, userId) : views;
   }
 
   /** A condition for each side that the viewer may be on. */
@@ -86,7 +86,7 @@ export function jobReads(kind) {
     async load(db, userId, id) {
       const job = await find(db, id);
       if (!job) throw notFound();
-      return (await describe(db, [job], userId, requireParties))[0];
+      return (await describeJobs(db, [job], userId, requireParties))[0];
     },
     async list(db, userId, params) {
       const { as: party, state } = params;
@@ -95,7 +95,7 @@ export function jobReads(kind) {
       query = query.where((eb) => kind.listFilter?.where(eb, params) ?? eb.and([]));
       const sides = (await sidesOf(db, userId, party)).map((side) => query.where(side));
       const { items, nextCursor } = await readPage(sides, params, ORDERS[state]);
-      return { items: await describe(db, items, userId), nextCursor };
+      return { items: await describeJobs(db, items, userId), nextCursor };
     },
     async collect(db, userId) {
       const sides = await sidesOf(db, userId);
@@ -103,7 +103,7 @@ export function jobReads(kind) {
         .where((eb) => eb.or(sides.map((side) => side(eb))))
         .execute();
       const views = [];
-      for (const chunk of inChunks(rows)) views.push(...(await describe(db, chunk, userId)));
+      for (const chunk of inChunks(rows)) views.push(...(await describeJobs(db, chunk, userId)));
       return views;
     },
   };

@@ -2,7 +2,7 @@
 //
 //   const jobs = serveJobs(app, {           // plugin dependencies: 'providers', 'reviews', 'payments'
 //     type: 'booking',                      // the subject type, and the event `booking.updated`
-//     table: 'bookings',                    // made by createJobTable; also the path
+//     table: 'bookings',                    // see migrations/frozen/jobTable.js; also the path
 //     role: 'garage',
 //     providerColumn: 'garageId',
 //     statuses,                             // a statusTable of the parties owner, provider and system
@@ -19,7 +19,7 @@
 //     bill: (job) => ({ amountTzs, payable }),             // adds `payment`, and lets POST /payments record it
 //     mayCall: (job) => …,                  // whether the two see each other's phones; default: while open
 //     moved: async (tx, job, before, party) => …,          // after each change of status, whoever made it
-//     describe: async (db, views, userId) => views,        // adds or removes fields, a page at a time
+//     finishViews: async (db, views, userId) => views,     // adds or removes fields, a page at a time
 //     listFilter: { shape, where: (eb, params) => … },     // more of the list's query; `where` may give undefined
 //     staff: { party: 'mechanic', where: async (db, userId) => (eb) => …, userIds: async (db, job) => […] },
 //     outlivesApproval: (job) => …,         // its provider may finish it even when no longer approved

@@ -40,7 +40,7 @@ async function mechanics(app) {
   app.decorate('mechanics', { onRemove: (listener) => listeners.push(listener) });
 
   /** The role lasts while its holder works at any garage. */
-  async function settleRole(tx, userId, garage) {
+  async function updateMechanicRole(tx, userId, garage) {
     await lockRow(tx, 'users', userId);
     const works = (await postsOfUser(tx, userId)).length > 0;
     await (works ? addRole : removeRole)(tx, userId, 'mechanic');
@@ -52,7 +52,7 @@ async function mechanics(app) {
     const garage = await lockRow(tx, 'providers', mechanic.garageId);
     if (!(await deleteMechanic(tx, mechanic.id))) return;
     for (const listener of listeners) await listener(tx, mechanic);
-    await settleRole(tx, mechanic.userId, garage);
+    await updateMechanicRole(tx, mechanic.userId, garage);
     if (mechanic.userId === garage.userId) return;
     const notice =
       byUserId === mechanic.userId
@@ -77,7 +77,7 @@ async function mechanics(app) {
     },
     async accept(tx, { subjectId, inviterId }, userId) {
       await insertMechanic(tx, { garageId: subjectId, userId, createdAt: app.clock.now() });
-      await settleRole(tx, userId, { userId: inviterId });
+      await updateMechanicRole(tx, userId, { userId: inviterId });
     },
   });
 

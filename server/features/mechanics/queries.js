@@ -23,7 +23,7 @@ export const findPost = (db, id) => mechanicsWhere(db, { 'mechanics.id': id }).e
 export const findMechanic = (db, garageId, id) =>
   mechanicsWhere(db, { garageId, 'mechanics.id': id }).executeTakeFirst();
 
-/** A mechanic's rating is that of the reviews of the jobs that they were assigned. */
+/** A mechanic's rating is that of the reviews of the bookings that they were assigned. */
 export async function withRatings(db, mechanics) {
   if (mechanics.length === 0) return [];
   const ids = mechanics.map(({ id }) => id);

@@ -8,7 +8,7 @@ export const paymentOf = (db, order) =>
   findAbout(db, 'payments', { subjectType: 'order', subjectId: order.id });
 
 // Only the supplier can give money back, so only the supplier cancels a paid order.
-const describe = (order) => ({
+const describeOrder = (order) => ({
   ...order,
   items: JSON.parse(order.items),
   moves: order.payment && !order.parties.includes('provider') ? [] : order.moves,
@@ -34,6 +34,6 @@ export const orderKind = {
   noticesOfMove,
   personalColumns: ['address', 'phone'],
   bill: ({ totalTzs, status }) => ({ amountTzs: totalTzs, payable: holdsStock(status) }),
-  describe: (db, views) => views.map(describe),
+  finishViews: (db, views) => views.map(describeOrder),
   moved: moveStock,
 };

@@ -30,7 +30,7 @@ function noticesOfMove(job, { by }) {
   return [{ to: [party], type: NOTICES[status], params, switch: party === 'owner' && 'updates' }];
 }
 
-export const reservationKind = (app) => ({
+export const parkingKind = (app) => ({
   type: 'reservation',
   table: 'reservations',
   role: 'yard',
@@ -45,7 +45,7 @@ export const reservationKind = (app) => ({
   // A vehicle that is inside has to leave and pay, whatever became of either party.
   abandonedStatus: ({ status }) => (status === 'reserved' ? 'cancelled' : undefined),
   outlivesApproval: ({ checkedInAt }) => Boolean(checkedInAt),
-  describe: (db, views) =>
+  finishViews: (db, views) =>
     views.map((view) => ({ ...view, charge: chargeOf(view, app.clock.now()) })),
   async moved(tx, { checkedInAt, yardId }) {
     if (checkedInAt) await publishOccupancy(app, tx, await findProvider(tx, yardId));

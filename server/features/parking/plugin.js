@@ -13,7 +13,7 @@ import { serveJobs } from '../jobs/serveJobs.js';
 import { nearbyQuery } from '../providers/nearest.js';
 import { findOwnProvider, requireServingProvider } from '../providers/queries.js';
 import { vehiclesInside } from './availability.js';
-import { reservationKind } from './kind.js';
+import { parkingKind } from './kind.js';
 import { moveReservation } from './moves.js';
 import { findByCode, reserve } from './reserve.js';
 import spaceRoutes from './spaceRoutes.js';
@@ -61,7 +61,7 @@ const schemas = {
 };
 
 async function parking(app) {
-  const jobs = serveJobs(app, reservationKind(app));
+  const jobs = serveJobs(app, parkingKind(app));
   const context = { app, jobs };
 
   await app.register(spaceRoutes);

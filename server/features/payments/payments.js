@@ -7,7 +7,7 @@ import { providersOfUser, requireServingProvider } from '../providers/queries.js
 import { findAbout } from '../jobs/subjects.js';
 
 /** Names the job as the data model does: `reservationId`, `orderId` or `hireId`. */
-const describe = (row) => ({ ...row, [`${row.subjectType}Id`]: row.subjectId });
+const describePayment = (row) => ({ ...row, [`${row.subjectType}Id`]: row.subjectId });
 
 /** Records a job's one payment. A repeat changes nothing and gives the first. */
 export async function recordPayment(app, tx, payment) {
@@ -19,9 +19,9 @@ export async function recordPayment(app, tx, payment) {
     .onConflict((conflict) => conflict.columns(['subjectType', 'subjectId']).doNothing())
     .returningAll()
     .executeTakeFirst();
-  if (!added) return describe(await findAbout(tx, 'payments', facts));
-  app.events.publish(tx, [payerId, recordedBy], 'payment.recorded', describe(added));
-  return describe(added);
+  if (!added) return describePayment(await findAbout(tx, 'payments', facts));
+  app.events.publish(tx, [payerId, recordedBy], 'payment.recorded', describePayment(added));
+  return describePayment(added);
 }
 
 /** The payments of a page of jobs, by the job's id. */
@@ -33,7 +33,7 @@ export async function paymentsFor(db, subjectType, subjectIds) {
     .where('subjectType', '=', subjectType)
     .where('subjectId', 'in', subjectIds)
     .execute();
-  return new Map(rows.map((row) => [row.subjectId, describe(row)]));
+  return new Map(rows.map((row) => [row.subjectId, describePayment(row)]));
 }
 
 const payments = (db) =>
@@ -54,7 +54,7 @@ const involving = (db, userId) =>
 export async function loadPayment(db, userId, id) {
   const row = await involving(db, userId).where('payments.id', '=', id).executeTakeFirst();
   if (!row) throw notFound();
-  return describe(row);
+  return describePayment(row);
 }
 
 /** A condition for each of the viewer's roles, or for the one that is asked for. */
@@ -88,8 +88,8 @@ export async function listPayments(db, userId, { as: role, subjectId, date, ...p
     all.where((eb) => eb.and({ ...side, ...(subjectId && { subjectId }) })),
   );
   const { items, nextCursor } = await readPage(sides, page, { by: 'at', id: 'payments.id' });
-  return { items: items.map(describe), nextCursor };
+  return { items: items.map(describePayment), nextCursor };
 }
 
 export const collectPayments = async (db, userId) =>
-  (await involving(db, userId).execute()).map(describe);
+  (await involving(db, userId).execute()).map(describePayment);

@@ -14,7 +14,7 @@ const schema = {
   querystring: z.object({ q: text(200) }),
 };
 
-const describe = ({ name, kind, district = null, region = null, lat, lng }) => ({
+const describePlace = ({ name, kind, district = null, region = null, lat, lng }) => ({
   name,
   kind,
   district,
@@ -51,12 +51,12 @@ async function places(app) {
   app.decorate('places', {
     async findLandmark(description) {
       const place = (await gazetteer()).findIn(description);
-      return place && describe(place);
+      return place && describePlace(place);
     },
   });
 
   app.get('/geo/resolve', { schema }, async ({ query }) => ({
-    items: (await gazetteer()).search(query.q, MAX_RESULTS).map(describe),
+    items: (await gazetteer()).search(query.q, MAX_RESULTS).map(describePlace),
     nextCursor: null,
   }));
 

@@ -16,7 +16,7 @@ const visibleTo = (db, userId) =>
   );
 
 /** Others see only the author's first name, and nothing of the job. */
-function describe({ displayName, authorId, subjectType, subjectId, ...review }, viewerId) {
+function describeReview({ displayName, authorId, subjectType, subjectId, ...review }, viewerId) {
   const authorName = displayName?.split(/\s/)[0] ?? null;
   return {
     ...review,
@@ -28,7 +28,7 @@ function describe({ displayName, authorId, subjectType, subjectId, ...review }, 
 export async function loadReview(db, viewerId, id) {
   const row = await visibleTo(db, viewerId).where('reviews.id', '=', id).executeTakeFirst();
   if (!row) throw notFound();
-  return describe(row, viewerId);
+  return describeReview(row, viewerId);
 }
 
 export async function listReviews(db, viewerId, { providerId, subjectType, subjectId, ...page }) {
@@ -40,7 +40,7 @@ export async function listReviews(db, viewerId, { providerId, subjectType, subje
   const query = visibleTo(db, viewerId).where((eb) => eb.and(providerId ? { providerId } : mine));
   const order = { by: 'reviews.createdAt', id: 'reviews.id' };
   const { items, nextCursor } = await readPage(query, page, order);
-  return { items: items.map((row) => describe(row, viewerId)), nextCursor };
+  return { items: items.map((row) => describeReview(row, viewerId)), nextCursor };
 }
 
 const providerIdsOf = (db, userId) =>
@@ -51,7 +51,7 @@ export async function collectReviews(db, userId) {
   const rows = await reviews(db)
     .where((eb) => eb('authorId', '=', userId).or('providerId', 'in', providerIdsOf(db, userId)))
     .execute();
-  return rows.map((row) => describe(row, userId));
+  return rows.map((row) => describeReview(row, userId));
 }
 
 /** The stars stay in the average; the person's words go. */

@@ -3,7 +3,7 @@ import { givesPapers, nextDeadline } from '../../../domain/drivers/hire.js';
 import { findProvider } from '../providers/queries.js';
 import { addGrant, endGrants } from '../sharing/grants.js';
 
-export async function settle(app, tx, hire) {
+export async function updateGrantAndDeadline(app, tx, hire) {
   const now = app.clock.now();
   const { id, vehicleId, ownerId, end } = hire;
   if (givesPapers(hire, now)) {

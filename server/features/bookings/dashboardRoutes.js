@@ -1,21 +1,16 @@
 import { z } from 'zod';
 import { blockFields } from '../../../domain/bookings/fields.js';
-import { choice, date, id } from '../../../domain/fields.js';
+import { choice, id } from '../../../domain/fields.js';
 import { notFound } from '../../../domain/refusal.js';
 import { wholeList } from '../../database/paging.js';
 import { lockRow } from '../../database/portable.js';
 import { jobPageQuery } from '../jobs/reads.js';
-import { assertMayServeJobs, findListedProvider, findOwnProvider } from '../providers/queries.js';
-import { addBlock, listBlocks, listSlots, removeBlock } from './bays.js';
+import { assertMayServeJobs, findOwnProvider } from '../providers/queries.js';
+import { addBlock, listBlocks, removeBlock } from './bays.js';
 import { countBookings, VIEWS } from './dashboard.js';
 
 const params = z.object({ id });
 const schemas = {
-  slots: {
-    summary: "A day's slots that have not begun, with the bays left in each",
-    params,
-    querystring: z.object({ date }),
-  },
   bookings: {
     summary: "My garage's new, today's, upcoming or ended bookings",
     params,
@@ -37,7 +32,7 @@ async function ownGarageId(db, { userId, params }) {
   return assertMayServeJobs(garage).id;
 }
 
-export default async function garageRoutes(app, { listBookings }) {
+export default async function dashboardRoutes(app, { listBookings }) {
   const changeBlocks = (request, change) =>
     app.transaction(async (tx) => {
       const garageId = await ownGarageId(tx, request);
@@ -46,10 +41,6 @@ export default async function garageRoutes(app, { listBookings }) {
       return change(tx, garageId);
     });
 
-  app.get('/garages/:id/slots', { schema: schemas.slots }, async ({ params, query }) => {
-    const garage = await findListedProvider(app.db, params.id, 'garage');
-    return wholeList(await listSlots(app.db, garage.id, query.date, app.clock.now()));
-  });
   app.get('/garages/:id/bookings', { schema: schemas.bookings }, async (request) => {
     await ownGarageId(app.db, request);
     const state = request.query.view === 'done' ? 'ended' : 'open';
