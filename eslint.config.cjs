@@ -31,6 +31,8 @@ const zones = (serverExceptions) => [
   { target: 'screens', from: ['store', 'utils/api.js'], message: 'Reach data through a hook.' },
 ];
 
+const frozenMessage = 'A migration must do the same for ever: copy what it needs into ./frozen/.';
+
 // Node and Chromium have these, so no test would notice that a phone does not: see docs/phones.md.
 const notInHermes = (what) => ({ ...what, message: 'Hermes, the engine on phones, lacks this.' });
 const missingGlobals = ['Intl', 'crypto', 'Iterator', 'FinalizationRegistry', 'BroadcastChannel'];
@@ -98,6 +100,16 @@ module.exports = defineConfig([
         'error',
         { basePath: __dirname, zones: zones(['samples', 'testing']) },
       ],
+    },
+  },
+  {
+    files: ['server/migrations/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(?!kysely$|node:|\\./)|\\.\\./', message: frozenMessage }] },
+      ],
+      'no-restricted-syntax': ['error', { selector: 'ImportExpression', message: frozenMessage }],
     },
   },
   { files: ['e2e/native/**'], languageOptions: { globals: globals.jest } },

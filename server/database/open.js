@@ -32,7 +32,10 @@ export async function withConnection(config, work) {
 }
 
 export const migrationNames = async () =>
-  (await readdir(MIGRATIONS)).map((file) => path.parse(file).name).sort();
+  (await readdir(MIGRATIONS))
+    .filter((file) => file.endsWith('.js'))
+    .map((file) => path.parse(file).name)
+    .sort();
 
 /** Runs the migrations that `db` lacks: all of them, or those among `names`. */
 export async function migrate(db, dialect, { names, disableTransactions } = {}) {

@@ -8,24 +8,6 @@ import {
 } from 'kysely';
 
 const MAX_CACHED_STATEMENTS = 500;
-const CHANGES_COLUMNS = /^\s*(?:alter|drop)\b/i;
-
-/** The native module makes arrays much faster than objects, so rows get their names here. */
-function withQuickRows(statement) {
-  if (!statement.reader) return statement;
-  const names = statement.columns().map(({ name }) => name);
-  const blank = Object.fromEntries(names.map((name) => [name, null]));
-  function toRow(values) {
-    const row = { ...blank };
-    for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
-    return row;
-  }
-  return {
-    reader: true,
-    all: (parameters) => statement.raw(true).all(parameters).map(toRow),
-    iterate: (parameters) => statement.raw(false).iterate(parameters),
-  };
-}
 
 /** Kysely prepares each query anew, which costs more than running most of them. */
 function withStatementCache(database) {
@@ -33,10 +15,9 @@ function withStatementCache(database) {
   return {
     close: () => database.close(),
     prepare(sql) {
-      if (CHANGES_COLUMNS.test(sql)) statements.clear();
       if (!statements.has(sql)) {
         if (statements.size === MAX_CACHED_STATEMENTS) statements.clear();
-        statements.set(sql, withQuickRows(database.prepare(sql)));
+        statements.set(sql, database.prepare(sql));
       }
       return statements.get(sql);
     },

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { addIndex, key, refersTo, required, withDefault } from '../database/columns.js';
+import { addIndex, key, refersTo, required, withDefault } from './frozen/columns.js';
 
 export async function up(db) {
   await db.schema

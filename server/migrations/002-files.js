@@ -1,4 +1,4 @@
-import { addIndex, key, refersTo, required, withDefault } from '../database/columns.js';
+import { addIndex, key, refersTo, required, withDefault } from './frozen/columns.js';
 
 export async function up(db) {
   await db.schema

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { addIndex, key, mayReferTo, refersTo, required, withDefault } from '../database/columns.js';
+import { addIndex, key, mayReferTo, refersTo, required, withDefault } from './frozen/columns.js';
 
 export async function up(db, { dialect }) {
   // What the server itself asks of a vehicle. Its fields are in `records`, like all the rest.

@@ -1,4 +1,4 @@
-import { addIndex, key, required, withDefault } from '../database/columns.js';
+import { addIndex, key, required, withDefault } from './frozen/columns.js';
 
 export async function up(db) {
   // Counts that start again at `lapsesAt`: guesses, codes asked for, and the daily SMS caps.

@@ -1,4 +1,4 @@
-import { addIndex, mayReferTo, refersTo, required } from '../database/columns.js';
+import { addIndex, mayReferTo, refersTo, required } from './frozen/columns.js';
 
 export async function up(db) {
   await db.schema

@@ -1,4 +1,4 @@
-import { required } from '../database/columns.js';
+import { required } from './frozen/columns.js';
 
 export async function up(db) {
   await db.schema

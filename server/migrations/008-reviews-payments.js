@@ -1,4 +1,4 @@
-import { addIndex, key, refersTo, required } from '../database/columns.js';
+import { addIndex, key, refersTo, required } from './frozen/columns.js';
 
 const aboutSubject = (db, table) =>
   db.schema

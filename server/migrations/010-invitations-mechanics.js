@@ -1,4 +1,4 @@
-import { addIndex, key, refersTo, required } from '../database/columns.js';
+import { addIndex, key, refersTo, required } from './frozen/columns.js';
 
 export async function up(db) {
   // Only those that wait for an answer.

@@ -1,5 +1,5 @@
-import { addIndex, key, refersTo, required, withDefault } from '../database/columns.js';
-import { createJobTable } from '../database/jobTable.js';
+import { addIndex, key, refersTo, required, withDefault } from './frozen/columns.js';
+import { createJobTable } from './frozen/jobTable.js';
 
 export async function up(db) {
   await createJobTable(db, 'bookings', 'garageId', (table) =>

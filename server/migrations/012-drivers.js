@@ -1,5 +1,5 @@
-import { addIndex, key, required } from '../database/columns.js';
-import { createJobTable } from '../database/jobTable.js';
+import { addIndex, key, required } from './frozen/columns.js';
+import { createJobTable } from './frozen/jobTable.js';
 
 export async function up(db) {
   // The profile's columns are null until it is published. `noticeAt` is the next word on the licence.

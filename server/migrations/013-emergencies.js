@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { addIndex, mayReferTo, refersTo, required, withDefault } from '../database/columns.js';
-import { createJobTable } from '../database/jobTable.js';
+import { addIndex, mayReferTo, refersTo, required, withDefault } from './frozen/columns.js';
+import { createJobTable } from './frozen/jobTable.js';
 
 export async function up(db) {
   // `offeredId` holds the offer until `dueAt`. `offeredTo` is everyone who ever had one; `missedBy`

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { addIndex, key, refersTo, required } from '../database/columns.js';
-import { createJobTable } from '../database/jobTable.js';
+import { addIndex, key, refersTo, required } from './frozen/columns.js';
+import { createJobTable } from './frozen/jobTable.js';
 
 export async function up(db) {
   await db.schema

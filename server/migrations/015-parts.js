@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { addIndex, key, mayReferTo, refersTo, required } from '../database/columns.js';
-import { createJobTable } from '../database/jobTable.js';
+import { addIndex, key, mayReferTo, refersTo, required } from './frozen/columns.js';
+import { createJobTable } from './frozen/jobTable.js';
 
 const SEARCHED = ['createdAt', 'id', 'category', 'makeKeys', 'searchText', 'listed'];
 

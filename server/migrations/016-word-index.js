@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { addIndex, required } from '../database/columns.js';
+import { addIndex, required } from './frozen/columns.js';
 
 export async function up(db, { dialect }) {
   // A prefix is a range only in byte order.

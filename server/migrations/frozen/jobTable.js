@@ -1,7 +1,7 @@
 import { addIndex, key, mayReferTo, refersTo, required } from './columns.js';
 
 /**
- * For migrations: a table that features/jobs can serve. The vehicle is copied, since the provider's
+ * A table that features/jobs can serve. The vehicle is copied, since the provider's
  * record outlives it. `steps` is JSON of `{ status, at }`, and `endedAt` is null while a job is open.
  */
 export async function createJobTable(db, name, providerColumn, addOwnColumns) {

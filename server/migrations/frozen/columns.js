@@ -1,4 +1,4 @@
-// Column modifiers for migrations.
+// Column modifiers. Released migrations run these, so add to this folder but never change it.
 export const key = (column) => column.primaryKey().notNull();
 export const required = (column) => column.notNull();
 export const withDefault = (value) => (column) => column.notNull().defaultTo(value);
