@@ -1,7 +1,6 @@
 // What the document form starts from, and the edits that saving it makes.
 import { addDays } from '../dates.js';
-import { PAPER_PRESETS } from './paperPresets.js';
-import { isOnePerVehicle, kindOf } from './papers.js';
+import { isOnePerVehicle, kindOf, PAPER_PRESETS } from './paperPresets.js';
 
 export const presetsOf = (type) =>
   Object.keys(PAPER_PRESETS).filter((preset) => PAPER_PRESETS[preset].type === type);

@@ -1,94 +1,75 @@
-// How a vehicle's papers stand on a given day. A series is one paper and its renewals.
+// How a vehicle's papers stand on a given day. A series is the papers that run together.
 import { addDays, addMonths, dateParts, daysBetween } from '../dates.js';
-import { PAPER_PRESETS } from './paperPresets.js';
-import { DEFAULT_LEAD_DAYS, seriesOf } from './reminders.js';
+import { byEntry, compare, coverOf, NEVER, papersBySeries } from './cover.js';
+import { DOCUMENT_TYPES, kindOf, PAPER_PRESETS, shouldExpire } from './paperPresets.js';
+import { DEFAULT_LEAD_DAYS } from './reminders.js';
 
-const NEVER = '9999-12-31';
-const ONE_PER_VEHICLE = ['insurance', 'inspection', 'registration'];
-const TYPE_ORDER = [...ONE_PER_VEHICLE, 'licence', 'other'];
-
-const compare = (a, b) => (a < b ? -1 : Number(a > b));
-const endOf = ({ expiryDate }) => expiryDate ?? NEVER;
 const oldestFirst = (a, b) =>
-  compare(endOf(a), endOf(b)) || compare(a.createdAt, b.createdAt) || compare(a.id, b.id);
+  compare(a.expiryDate ?? NEVER, b.expiryDate ?? NEVER) || byEntry(a, b);
+const papersOf = (periods) => periods.map(({ paper }) => paper);
 
-export const isOnePerVehicle = ({ type }) => ONE_PER_VEHICLE.includes(type);
-
-/** Papers of one kind can renew each other: third party cover can follow comprehensive. */
-export const kindOf = ({ type, preset, title }) =>
-  isOnePerVehicle({ type }) ? type : (preset ?? `${type}/${title?.trim().toLowerCase() ?? ''}`);
-
-/** A renewal with no issue date is taken to start when the paper before it ends. */
-function startOf(paper, papers) {
-  if (paper.issueDate) return paper.issueDate;
-  const before = papers.findLast((other) => endOf(other) < endOf(paper));
-  return before ? addDays(before.expiryDate, 1) : '';
-}
-
-/** The unbroken stretches of days that the papers cover, in order. */
-function coverOf(periods) {
-  const stretches = [];
-  for (const { from, to } of [...periods].sort((a, b) => compare(a.from, b.from))) {
-    const last = stretches.at(-1);
-    const joins = last && (from <= last.to || daysBetween(last.to, from) === 1);
-    if (!joins) stretches.push({ from, to });
-    else if (to > last.to) last.to = to;
+function stateOf({ stretches, paper, today, leadDays }) {
+  if (stretches.length === 0) {
+    return { state: shouldExpire(paper) ? 'undated' : 'stored', daysLeft: null };
   }
-  return stretches;
-}
-
-function stateOf({ stretch, shown, today, leadDays }) {
-  if (!stretch && endOf(shown) >= today) return { state: 'upcoming', daysLeft: null };
-  const end = stretch?.to ?? shown.expiryDate;
-  const daysLeft = end === NEVER ? null : daysBetween(today, end);
-  if (!stretch) return { state: 'expired', daysLeft };
-  return { state: daysLeft !== null && daysLeft <= leadDays ? 'expiring' : 'current', daysLeft };
+  const stretch = stretches.findLast(({ from }) => from <= today);
+  if (!stretch) return { state: 'upcoming', daysLeft: null };
+  if (stretch.to === NEVER) return { state: 'current', daysLeft: null };
+  const daysLeft = daysBetween(today, stretch.to);
+  if (daysLeft < 0) return { state: 'expired', daysLeft };
+  return { state: daysLeft <= leadDays ? 'expiring' : 'current', daysLeft };
 }
 
 function describeSeries(id, documents, today, leadDays) {
   const papers = documents.sort(oldestFirst);
-  const periods = papers.map((paper) => ({
-    paper,
-    from: startOf(paper, papers),
-    to: endOf(paper),
-  }));
+  const { periods, stretches, undated, replaced } = coverOf(papers);
   const started = periods.filter(({ from }) => from <= today);
   const ahead = periods.filter(({ from }) => from > today).sort((a, b) => compare(a.from, b.from));
-  const shown = (started.at(-1) ?? ahead[0]).paper;
-  const cover = coverOf(periods);
-  const stretch = cover.find(({ from, to }) => from <= today && today <= to);
-  const gaps = cover
+  const inForce = started.filter(({ to }) => to >= today).reverse();
+  const nearest = started.length > 0 ? started.slice(-1) : ahead.slice(0, 1);
+  const dated = papersOf(inForce.length > 0 ? inForce : nearest);
+  const found = [...dated, ...[...undated].reverse()];
+  const onShow = found.length > 0 ? found : papers.slice(-1);
+  const [shown] = onShow;
+  const gaps = stretches
     .slice(1)
-    .map(({ from }, index) => ({ from: addDays(cover[index].to, 1), to: addDays(from, -1) }));
+    .map(({ from }, index) => ({ from: addDays(stretches[index].to, 1), to: addDays(from, -1) }));
   const next = ahead.find(({ paper }) => paper !== shown);
+  const standing = new Set([...onShow, ...papersOf(ahead)]);
   return {
     id,
     papers,
+    onShow,
     shown,
-    latest: papers.at(-1),
+    latest: periods.at(-1)?.paper ?? shown,
     next: next ? { paper: next.paper, startsOn: next.from } : null,
-    earlier: started.slice(0, -1).map(({ paper }) => paper),
+    earlier: papers.filter((paper) => !standing.has(paper)),
+    replaced: papers.filter((paper) => replaced.has(paper)),
+    undated: undated.filter(shouldExpire),
     gaps,
     openGap: gaps.find(({ to }) => to >= today) ?? null,
-    ...stateOf({ stretch, shown, today, leadDays }),
+    ...stateOf({ stretches, paper: shown, today, leadDays }),
   };
 }
 
 /**
- * Each series with the paper to show today. `state` is `current`, `expiring`, `expired` or `upcoming`,
- * and `daysLeft` counts to the end of unbroken cover, so an early renewal settles both.
+ * Each series as it stands today. `state` is `current`, `expiring`, `expired`, `upcoming`, `undated`,
+ * or `stored` for a paper that may have no date to give. `daysLeft` counts to the end of unbroken cover.
+ * `onShow` are the papers in force, or else the nearest, and then the undated; `shown` is the first.
  */
 export function paperSeries(documents, { today, leadDays = DEFAULT_LEAD_DAYS }) {
-  const groups = new Map();
-  for (const document of documents) {
-    const id = seriesOf(document);
-    if (!groups.has(id)) groups.set(id, []);
-    groups.get(id).push(document);
-  }
-  const place = ({ shown }) => TYPE_ORDER.indexOf(shown.type);
-  return [...groups]
+  const place = ({ shown }) => DOCUMENT_TYPES.indexOf(shown.type);
+  return [...papersBySeries(documents)]
     .map(([id, papers]) => describeSeries(id, papers, today, leadDays))
     .sort((a, b) => place(a) - place(b) || oldestFirst(b.shown, a.shown));
+}
+
+/** One paper's state: its series' while it is on show, or `undated`, `replaced`, `earlier` or `upcoming`. */
+export function stateOfPaper(series, paper) {
+  if (series.undated.includes(paper)) return 'undated';
+  if (series.onShow.includes(paper)) return series.state;
+  if (!series.earlier.includes(paper)) return 'upcoming';
+  return series.replaced.includes(paper) ? 'replaced' : 'earlier';
 }
 
 export const needsRenewal = ({ state }) => state === 'expired' || state === 'expiring';
@@ -114,10 +95,14 @@ export function missingPapers({ vehicle, documents }) {
   return usualPapers(vehicle).filter((paper) => !held.has(kindOf(paper)));
 }
 
-const URGENCY = ['expired', 'upcoming', 'expiring', 'gap', 'missing', 'current'];
+const URGENCY = ['expired', 'upcoming', 'expiring', 'gap', 'undated', 'missing', 'current'];
 
-/** What is wrong with a series, if anything: its state, or `gap`. */
-export const concernOf = ({ state, openGap }) => (state === 'current' && openGap ? 'gap' : state);
+/** What is wrong with a series: its state, `gap` or `undated`. With nothing wrong, `current`. */
+export function concernOf({ state, openGap, undated }) {
+  if (state !== 'current' && state !== 'stored') return state;
+  if (openGap) return 'gap';
+  return undated.length > 0 ? 'undated' : 'current';
+}
 
 const byUrgency = (a, b) =>
   URGENCY.indexOf(a.concern) - URGENCY.indexOf(b.concern) || (a.daysLeft ?? 0) - (b.daysLeft ?? 0);

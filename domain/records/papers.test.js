@@ -82,7 +82,11 @@ test('a paper is expiring from its lead days, valid on its last day, and expired
 });
 
 test('a replaced registration card gives way to the new one', () => {
-  const { shown, state } = seriesOn(0, [paper('a', -900, null), paper('b', null, null)]);
+  const card = { type: 'registration' };
+  const { shown, state } = seriesOn(0, [
+    paper('a', -900, null, card),
+    paper('b', null, null, card),
+  ]);
   assert.deepEqual([shown.id, state], ['b', 'current']);
 });
 
@@ -100,7 +104,7 @@ test('LATRA is asked of commercial vehicles, and the road licence of Zanzibar pl
 
 test('vehicles are ordered expired, soonest to expire, gap ahead, papers missing, current', () => {
   const rest = ['inspection', 'registration'].map((type) =>
-    paper(type, null, null, { type, seriesId: null }),
+    paper(type, null, 300, { type, seriesId: null }),
   );
   const cases = {
     A: [paper('a', null, 200), ...rest],
@@ -147,7 +151,7 @@ test('third party cover can renew comprehensive, and one licence no other kind',
   const series = paperSeries(held, { today: TODAY });
   assert.equal(
     renewalCandidate(series, { type: 'insurance', preset: 'insurance_third_party' }).id,
-    'line',
+    'insurance',
   );
   assert.equal(renewalCandidate(series, { type: 'licence', preset: 'driving_licence' }), null);
 });

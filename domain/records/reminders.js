@@ -3,13 +3,12 @@
 import { addDays, addMonths, daysBetween } from '../dates.js';
 import { dateInTanzania, HOUR, instantInTanzania, millisOf } from '../time.js';
 import { nextService } from './nextService.js';
+import { paperDeadlines } from './paperDeadlines.js';
 
 export const DEFAULT_LEAD_DAYS = 14;
 export const NOTICE_HOUR = 8;
 const NOTICE_TIME = `0${NOTICE_HOUR}:00`;
-const KINDS_OF_THEIR_OWN = ['insurance', 'inspection', 'registration'];
 
-export const seriesOf = (document) => document.seriesId ?? document.id;
 export const isOpen = ({ status }) => status === 'scheduled' || status === 'sent';
 
 /** The reminder's due date and, if it repeats, the `more` that follow. */
@@ -44,30 +43,6 @@ export function nameOf({ source, title, preset, documentType }) {
   if (title) return { name: title };
   if (source !== 'document') return { nameKey: `reminders.untitled.${source}` };
   return { nameKey: preset ? `preset.${preset}` : `documentType.${documentType}` };
-}
-
-function documentDeadlines(documents) {
-  const lastExpiry = new Map();
-  for (const document of documents) {
-    const expiry = document.expiryDate ?? '9999';
-    if (expiry > (lastExpiry.get(seriesOf(document)) ?? '')) {
-      lastExpiry.set(seriesOf(document), expiry);
-    }
-  }
-  return documents
-    .filter(({ expiryDate }) => expiryDate)
-    .map((document) => ({
-      id: document.id,
-      source: 'document',
-      kind: KINDS_OF_THEIR_OWN.includes(document.type) ? document.type : 'custom',
-      title: document.title,
-      documentId: document.id,
-      documentType: document.type,
-      preset: document.preset,
-      dueDate: document.expiryDate,
-      cycle: document.expiryDate,
-      renewed: lastExpiry.get(seriesOf(document)) > document.expiryDate,
-    }));
 }
 
 /** Each occurrence counts from the first, so one set for the 31st returns to the 31st. */
@@ -120,7 +95,7 @@ export function remindersOf(vehicleRecord, { leadDays = DEFAULT_LEAD_DAYS, now }
   const storedById = new Map(reminders.map((stored) => [stored.id, stored]));
   const service = nextService(vehicleRecord);
   const deadlines = [
-    ...documentDeadlines(documents),
+    ...paperDeadlines(documents, storedById, dateInTanzania(now)),
     ...(service ? [{ id: vehicle.id, source: 'service', kind: 'service', ...service }] : []),
     ...reminders
       .filter(({ derived }) => !derived)
@@ -128,15 +103,16 @@ export function remindersOf(vehicleRecord, { leadDays = DEFAULT_LEAD_DAYS, now }
   ];
 
   return deadlines
-    .map((deadline) => {
+    .map(({ ownLeadDays, ...deadline }) => {
       const stored = storedById.get(deadline.id);
+      const chosenLeadDays = ownLeadDays ?? stored?.leadDays;
       const reminder = {
         vehicleId: vehicle.id,
         title: null,
         documentId: null,
         ...deadline,
-        leadDays: stored?.leadDays ?? leadDays,
-        followsSetting: !stored?.leadDays,
+        leadDays: chosenLeadDays ?? leadDays,
+        followsSetting: !chosenLeadDays,
       };
       const closed = closedStatus(deadline, stored);
       if (closed) return { ...reminder, status: closed, notifyOn: null };

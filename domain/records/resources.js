@@ -64,6 +64,8 @@ export const RESOURCES = {
       personal: optional(z.boolean()),
       // A renewal names the first paper of its line, so deleting one year never splits the line.
       seriesId: optional(field.id),
+      // The paper that ends early, on the day before this one starts.
+      replacesId: optional(field.id),
     },
     check({ type, preset, fileUrl, issueDate, expiryDate }) {
       if (preset && PAPER_PRESETS[preset].type !== type) return { preset: 'not_valid' };

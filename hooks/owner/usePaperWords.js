@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { isOnePerVehicle } from '../../domain/records/papers.js';
+import { isOnePerVehicle, neverExpires } from '../../domain/records/paperPresets.js';
+import { stateOfPaper } from '../../domain/records/papers.js';
 import { useFormat } from '../useFormat';
 import { useToday } from '../useToday';
 
@@ -15,6 +16,7 @@ export const STATE_TONES = {
   expiring: 'warning',
   upcoming: 'warning',
   gap: 'warning',
+  undated: 'warning',
   expired: 'bad',
 };
 
@@ -34,22 +36,19 @@ export function usePaperWords() {
   function validity({ type, issueDate, expiryDate }) {
     if (issueDate > today) return t('papers.startsOn', { date: format.date(issueDate) });
     if (!expiryDate)
-      return type === 'registration' ? t('papers.noExpiry') : t('papers.noExpiryDate');
+      return neverExpires({ type }) ? t('papers.noExpiry') : t('papers.noExpiryDate');
     const date = format.date(expiryDate);
     return expiryDate < today ? t('papers.expiredOn', { date }) : t('papers.expiresOn', { date });
   }
 
-  function stateLabel({ state, daysLeft, shown }) {
-    if (state === 'expired') return t('papers.expired');
-    if (state === 'upcoming') return t('papers.notStarted');
-    if (state === 'current') return isUndated(shown) ? t('papers.stored') : t('papers.valid');
+  function stateLabel(state, daysLeft) {
+    if (state !== 'expiring') return t(`papers.state.${state}`);
     return daysLeft === 0 ? t('papers.lastDay') : t('papers.days', { count: daysLeft });
   }
 
-  function pill(series) {
-    const tone =
-      series.state === 'current' && isUndated(series.shown) ? 'neutral' : STATE_TONES[series.state];
-    return { label: stateLabel(series), tone };
+  function pill(series, paper = series.shown) {
+    const state = stateOfPaper(series, paper);
+    return { label: stateLabel(state, series.daysLeft), tone: STATE_TONES[state] ?? 'neutral' };
   }
 
   function alert({ concern, daysLeft, shown }) {
@@ -64,9 +63,4 @@ export function usePaperWords() {
   }
 
   return { name, shortName, validity, pill, alert, gap };
-}
-
-/** Only a registration card is known to last for good: other papers with no date are not called valid. */
-function isUndated({ type, expiryDate }) {
-  return !expiryDate && type !== 'registration';
 }

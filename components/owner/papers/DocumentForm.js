@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { readDate } from '../../../domain/dates.js';
+import { seriesIdOf } from '../../../domain/records/cover.js';
 import { renewalCandidate } from '../../../domain/records/paperEdits.js';
 import { paperSeries } from '../../../domain/records/papers.js';
 import { usePaperWords } from '../../../hooks/owner/usePaperWords';
@@ -31,9 +32,9 @@ function GapWarning({ form, series }) {
   const renewal = {
     ...series.latest,
     id: 'renewal',
-    seriesId: series.id,
+    seriesId: seriesIdOf(series.latest),
     issueDate,
-    expiryDate: null,
+    expiryDate: issueDate ?? null,
   };
   const [gap] = paperSeries([series.latest, renewal], { today })[0].gaps;
   return gap ? <Notice tone="warning" title={t('papers.gap')} message={words.gap(gap)} /> : null;
@@ -57,7 +58,8 @@ export function DocumentForm({ standing, edited, renewed, kind }) {
     defaults,
     async onSubmit(values) {
       const { files, renews, ...fields } = values;
-      const seriesId = seriesFor(values)?.id;
+      const line = seriesFor(values);
+      const seriesId = line ? seriesIdOf(line.latest) : undefined;
       const before = edited?.document;
       await savePaper({
         fields: { ...fields, seriesId },

@@ -13,9 +13,6 @@ export function PaperFacts({ series, document }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = usePaperWords();
-  const otherYear = series.earlier.includes(document)
-    ? t('papers.replaced')
-    : t('papers.notStarted');
   const facts = [
     [t('papers.issueDate'), format.date(document.issueDate)],
     [t('papers.expiryDate'), format.date(document.expiryDate)],
@@ -25,7 +22,7 @@ export function PaperFacts({ series, document }) {
   return (
     <Card>
       <Row wrap>
-        <Pill {...(document === series.shown ? words.pill(series) : { label: otherYear })} />
+        <Pill {...words.pill(series, document)} />
         {isPersonal(document) && <Pill icon="lock-closed-outline" label={t('papers.personal')} />}
         <SyncBadge recordId={document.id} />
       </Row>

@@ -1,8 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { onlyPresetOf, presetsOf, usuallyRenews } from '../../../domain/records/paperEdits.js';
-import { DOCUMENT_TYPES, isPersonal } from '../../../domain/records/paperPresets.js';
-import { isOnePerVehicle } from '../../../domain/records/papers.js';
+import {
+  DOCUMENT_TYPES,
+  isOnePerVehicle,
+  isPersonal,
+} from '../../../domain/records/paperPresets.js';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { TextField } from '../../ui/TextField';
 

@@ -12,7 +12,7 @@ import { RESOURCES } from '../../../domain/records/resources.js';
 const { fields, check } = RESOURCES.documents;
 
 export const paperSchema = fields
-  .omit({ fileUrl: true, seriesId: true })
+  .omit({ fileUrl: true, seriesId: true, replacesId: true })
   .extend({ files: z.array(z.any()), renews: z.boolean() })
   .superRefine((paper, context) => {
     for (const [name, message] of Object.entries(
