@@ -5,6 +5,9 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+/** The answer to every request but a GET or HEAD tells the server's time here, in milliseconds. */
+export const SERVER_TIME_HEADER = 'x-server-time';
+
 export const millisOf = (instant) => new Date(instant).getTime();
 export const toInstant = (instant) => new Date(instant).toISOString();
 export const later = (instant, millis) => toInstant(millisOf(instant) + millis);

@@ -3,6 +3,7 @@ import { toast } from '../context/dialogs';
 import { noticeText } from '../domain/noticeText.js';
 import { SECOND, toInstant } from '../domain/time.js';
 import { accountPrefix } from '../store/accountKeys.js';
+import { currentMillis } from '../store/clock';
 import { useConnection } from '../store/connection';
 import { createInAppNotifier } from '../store/notifiers/createInAppNotifier.js';
 import { useSystemPermission } from '../store/notifiers/systemNotifier';
@@ -17,7 +18,7 @@ const CHECK_EVERY_MS = 20 * SECOND;
 
 function openNotifier(markRead) {
   const key = `${accountPrefix(currentAccountId())}announced`;
-  let inFrontSince = toInstant(Date.now());
+  let inFrontSince = toInstant(currentMillis());
 
   function show(notice) {
     function open() {
@@ -30,7 +31,7 @@ function openNotifier(markRead) {
 
   const notifier = createInAppNotifier({
     show,
-    now: () => Date.now(),
+    now: currentMillis,
     connection: useConnection.getState,
     wasShownElsewhere: ({ at }) =>
       at < inFrontSince &&
@@ -46,7 +47,7 @@ function openNotifier(markRead) {
   function watch() {
     const timer = setInterval(notifier.showDue, CHECK_EVERY_MS);
     const stop = useConnection.subscribe((now, before) => {
-      if (now.foreground && !before.foreground) inFrontSince = toInstant(Date.now());
+      if (now.foreground && !before.foreground) inFrontSince = toInstant(currentMillis());
       notifier.showDue();
     });
     return () => {

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { SECOND, toInstant } from '../domain/time.js';
+import { currentMillis } from '../store/clock';
 import { useConnection } from '../store/connection';
 import { api } from '../utils/api';
 import { currentPosition } from '../utils/location';
@@ -53,7 +54,7 @@ export function usePositionSharing(active, requestId) {
   useEffect(() => {
     if (!active) return undefined;
     if (foreground) return share(requestId);
-    useSharingState.setState({ pausedAt: toInstant(Date.now()) });
+    useSharingState.setState({ pausedAt: toInstant(currentMillis()) });
     return undefined;
   }, [active, requestId, foreground]);
   useEffect(

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
+import { deviceMillis } from '../store/clock';
 import { requireConnection } from '../store/connection';
 import { refreshPaths } from '../store/queryClient';
 import { api } from '../utils/api';
@@ -35,7 +36,7 @@ export function useServerCreate(path, { invalidates = [path], onSuccess, ...opti
     const text = JSON.stringify(body);
     const last = attempt.current;
     const isRepeat =
-      last && (!last.doneAt || (last.text === text && Date.now() - last.doneAt < DOUBLE_TAP_MS));
+      last && (!last.doneAt || (last.text === text && deviceMillis() - last.doneAt < DOUBLE_TAP_MS));
     attempt.current = { id: isRepeat ? last.id : newId(), text };
     return { path, body: { id: attempt.current.id, ...body } };
   }
@@ -43,7 +44,7 @@ export function useServerCreate(path, { invalidates = [path], onSuccess, ...opti
   return useServerMutation(toRequest, {
     invalidates,
     onSuccess(...outcome) {
-      attempt.current.doneAt = Date.now();
+      attempt.current.doneAt = deviceMillis();
       return onSuccess?.(...outcome);
     },
     ...options,

@@ -8,14 +8,18 @@ import { StatusStrip } from '../components/ui/StatusStrip';
 import { ToastHost } from '../components/ui/ToastHost';
 import { colors } from '../constants/theme';
 import { useKeyboardOpen } from '../hooks/useKeyboardOpen';
+import { useClockOffset } from '../store/clock';
 import { useConnection } from '../store/connection';
 
-function OfflineStrip() {
+function DeviceStrip() {
   const { t } = useTranslation();
-  if (useConnection((state) => state.online)) return null;
+  const online = useConnection((state) => state.online);
+  const isClockWrong = useClockOffset() !== 0;
+  if (online && !isClockWrong) return null;
   return (
     <StatusStrip>
-      <Pill tone="warning" icon="cloud-offline-outline" label={t('common.offline')} />
+      {!online && <Pill tone="warning" icon="cloud-offline-outline" label={t('common.offline')} />}
+      {isClockWrong && <Pill tone="warning" icon="time-outline" label={t('common.clockWrong')} />}
     </StatusStrip>
   );
 }
@@ -32,7 +36,7 @@ export function AppFrame({ children }) {
       >
         <View style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
           <DemoStrip />
-          <OfflineStrip />
+          <DeviceStrip />
           <SafeAreaInsetsContext value={remaining}>
             <View role="main" style={styles.page}>
               {children}

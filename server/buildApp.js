@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import autoload from '@fastify/autoload';
 import compress from '@fastify/compress';
 import Fastify from 'fastify';
+import { SERVER_TIME_HEADER } from '../domain/time.js';
 import { openDatabase } from './database/open.js';
 import { randomCode } from './features/signIn/codes.js';
 import accountData from './plugins/accountData.js';
@@ -53,6 +54,10 @@ export async function buildApp(config, options = {}) {
 
   app.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+    // Only where no cache on the way can hand the answer out again later.
+    if (request.method !== 'GET' && request.method !== 'HEAD') {
+      reply.header(SERVER_TIME_HEADER, millis());
+    }
     done();
   });
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });

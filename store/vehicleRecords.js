@@ -7,6 +7,7 @@ import { openFileStore } from '../utils/files';
 import { newId } from '../utils/newId';
 import { storage } from '../utils/storage';
 import { tabs } from '../utils/tabs';
+import { currentMillis, restoreClock, useClockOffset } from './clock';
 import { useConnection } from './connection';
 import { RESYNC, onRealtime } from './realtime';
 import { EMPTY_STATE, createRecordStore } from './records/createRecordStore.js';
@@ -30,7 +31,8 @@ function openAccount(accountId) {
   const files = openFileStore(accountId);
   const transport = createTransport(api, accountId);
   const onState = (state) => useRecordState.setState(state);
-  const store = createRecordStore({ accountId, storage, files, transport, tabs, newId, onState });
+  const platform = { accountId, storage, files, transport, tabs, newId, onState };
+  const store = createRecordStore({ ...platform, now: currentMillis, clockRead: restoreClock() });
   let isOpen = true;
   let retryDelay = FIRST_RETRY_MS;
   let retryTimer;
@@ -58,7 +60,7 @@ function openAccount(accountId) {
     clearTimeout(shareTimer);
     const waits = store
       .getState()
-      .shared.map(({ until }) => millisOf(until ?? 0) - Date.now())
+      .shared.map(({ until }) => millisOf(until ?? 0) - currentMillis())
       .filter((wait) => wait > 0);
     if (isOpen && waits.length > 0)
       shareTimer = setTimeout(followShares, Math.min(MINUTE, ...waits));
@@ -72,6 +74,8 @@ function openAccount(accountId) {
       if (wokeUp) followShares();
       if (wokeUp || (now.online && !before.online)) sync();
     }),
+    // A share that a wrong clock ended is fetched again.
+    useClockOffset.subscribe(() => followShares().then(sync)),
     useRecordState.subscribe((now, before) => {
       if (now.shared !== before.shared && now.shared.length > 0) followShares();
     }),

@@ -33,6 +33,7 @@ export default {
     account: 'Account',
     emergency: 'Emergency',
     offline: 'Offline',
+    clockWrong: 'This device’s date or time is wrong',
     offlineTitle: 'You are offline',
     offlineHelp: 'Check your connection, then try again.',
     loading: 'Loading',

@@ -33,6 +33,7 @@ export default {
     account: 'Akaunti',
     emergency: 'Dharura',
     offline: 'Bila mtandao',
+    clockWrong: 'Tarehe au saa ya kifaa hiki si sahihi',
     offlineTitle: 'Huna mtandao',
     offlineHelp: 'Angalia mtandao wako, kisha jaribu tena.',
     loading: 'Inapakia',

@@ -6,6 +6,7 @@ import { noticeText } from '../../domain/noticeText.js';
 import { noticesAhead } from '../../domain/records/reminderNotices.js';
 import { millisOf } from '../../domain/time.js';
 import { i18n } from '../../utils/i18n';
+import { currentMillis, useClockOffset } from '../clock';
 import { useConnection } from '../connection';
 
 const CHANNEL = 'reminders';
@@ -36,7 +37,9 @@ function inTurn(work) {
 }
 
 function wantedRequests() {
-  const now = Date.now();
+  const now = currentMillis();
+  // The system fires an alarm by the phone's own clock.
+  const offset = useClockOffset.getState();
   return [...reminders.values()]
     .flatMap((reminder) => noticesAhead(reminder, now, REPEATS_AHEAD))
     .sort((a, b) => millisOf(a.at) - millisOf(b.at))
@@ -47,18 +50,18 @@ function wantedRequests() {
         title: i18n.t('reminders.untitled.custom'),
         body: noticeText(notice, i18n.t, i18n.language),
         sound: true,
-        data: { link: notice.link, at: notice.at },
+        data: { link: notice.link, at: notice.at, offset },
       },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
-        date: millisOf(notice.at),
+        date: millisOf(notice.at) - offset,
         channelId: CHANNEL,
       },
     }));
 }
 
 const fingerprint = ({ identifier, content }) =>
-  `${identifier} ${content.data?.at} ${content.body}`;
+  `${identifier} ${content.data?.at} ${content.data?.offset} ${content.body}`;
 
 async function update() {
   isUpdateWaiting = false;
@@ -70,7 +73,7 @@ async function update() {
   const [isWanted, isPending] = [wanted, pending].map((list) => new Set(list.map(fingerprint)));
   for (const request of pending) {
     // Android may deliver one a little late, and nobody is looking at the app's banner.
-    const isOnItsWay = !foreground && millisOf(request.content.data?.at) <= Date.now();
+    const isOnItsWay = !foreground && millisOf(request.content.data?.at) <= currentMillis();
     if (isWanted.has(fingerprint(request)) || isOnItsWay) continue;
     await Notifications.cancelScheduledNotificationAsync(request.identifier);
   }
@@ -87,6 +90,8 @@ function updateSoon() {
   isUpdateWaiting = true;
   inTurn(update);
 }
+
+useClockOffset.subscribe(updateSoon);
 
 async function readPermission() {
   // Android 13 shows its question only once a channel exists.

@@ -26,7 +26,7 @@ const storageFull = () => new ApiError({ reason: 'storage_full' });
 /** One account's vehicle records on one device. Every state is handed to `onState`. */
 export function createRecordStore(platform) {
   const { accountId, storage, files, transport, tabs, newId } = platform;
-  const { now = Date.now, onState = () => {} } = platform;
+  const { now, clockRead, onState = () => {} } = platform;
   const { withLock } = tabs;
   const topic = `records/${accountId}`;
   let closed = false;
@@ -60,7 +60,7 @@ export function createRecordStore(platform) {
   }
 
   const opened = withLock(accountLock(accountId), async () => {
-    await queue.refresh();
+    await Promise.all([queue.refresh(), clockRead]);
     await cache.load(() => publish({ hasPapers: true }));
   })
     .catch((problem) => publish({ problem }))
