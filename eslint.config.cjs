@@ -47,6 +47,11 @@ const missingSyntax = [
   'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name=/^(map|filter|find|some|every|reduce|flatMap|forEach|take|drop|toArray)$/]',
 ];
 
+const deviceClock = [
+  'MemberExpression[object.name="Date"][property.name="now"]',
+  ':matches(NewExpression, CallExpression)[callee.name="Date"][arguments.length=0]',
+].map((selector) => ({ selector, message: "A phone's clock can be wrong: use store/clock.js." }));
+
 module.exports = defineConfig([
   globalIgnores(['dist', 'data', '.cache', '.expo', 'android', 'ios', 'test-results', 'coverage']),
   js.configs.recommended,
@@ -83,8 +88,13 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         ...missingSyntax.map((selector) => notInHermes({ selector })),
+        ...deviceClock,
       ],
     },
+  },
+  {
+    files: appLayers.flat().map((folder) => `${folder}/**/*.web.js`),
+    rules: { 'no-restricted-syntax': ['error', ...deviceClock] },
   },
   {
     files: [...outsideTheApp.map((folder) => `${folder}/**`), '**/*.test.js', '*.config.*'],

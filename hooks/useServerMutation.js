@@ -36,7 +36,8 @@ export function useServerCreate(path, { invalidates = [path], onSuccess, ...opti
     const text = JSON.stringify(body);
     const last = attempt.current;
     const isRepeat =
-      last && (!last.doneAt || (last.text === text && deviceMillis() - last.doneAt < DOUBLE_TAP_MS));
+      last &&
+      (!last.doneAt || (last.text === text && deviceMillis() - last.doneAt < DOUBLE_TAP_MS));
     attempt.current = { id: isRepeat ? last.id : newId(), text };
     return { path, body: { id: attempt.current.id, ...body } };
   }

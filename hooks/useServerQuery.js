@@ -1,6 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { accountPrefix } from '../store/accountKeys.js';
+import { deviceMillis } from '../store/clock';
 import { requireConnection } from '../store/connection';
 import { queryClient, refreshQueries } from '../store/queryClient';
 import { currentAccountId, useAccountId } from '../store/session';
@@ -39,7 +40,7 @@ function useServerSource(kind, path, options, toData) {
     const request = { params: cursor ? { ...params, cursor } : params, signal, accountId };
     const { data: answer } = await api.get(path, request);
     if (keepOffline && !cursor && accountId === currentAccountId()) {
-      storage.set(storageKey, { answer, at: Date.now() }).catch(console.warn);
+      storage.set(storageKey, { answer, at: deviceMillis() }).catch(console.warn);
     }
     return answer;
   }
@@ -98,5 +99,5 @@ export async function keepInList(path, params, record) {
   const items = [...kept.filter(({ id }) => id !== record.id), record];
   const answer = { items, nextCursor: null };
   queryClient.setQueryData(JSON.parse(keyText), asFirstPage(answer));
-  await storage.set(storageKey, { answer, at: Date.now() });
+  await storage.set(storageKey, { answer, at: deviceMillis() });
 }

@@ -5,6 +5,7 @@ import { createClock } from '../utils/createClock.js';
 import { storage } from '../utils/storage';
 
 /** The device's own clock, right or wrong: only for measuring a wait. */
+// eslint-disable-next-line no-restricted-syntax -- the one place that reads it
 export const deviceMillis = () => Date.now();
 
 /** Milliseconds to add to the device's clock; 0 while it is right. */

@@ -10,7 +10,7 @@ const SAVE_EVERY = 10 * MINUTE;
 /** The offset after the device's clock has moved by `jump` more than the time seen to pass. */
 function offsetAfter(jump, offset) {
   // Forward is sleep, or a closed app, unless it goes far enough to have mended a slow clock.
-  if (jump > -SLACK) return offset > 0 && jump > offset - SLACK ? 0 : offset;
+  if (jump > -SLACK) return offset > 0 && jump > Math.max(SLACK, offset - SLACK) ? 0 : offset;
   // Back is a mending, unless it leaves the clock far ahead: a right hour in the wrong year.
   return offset - jump < -30 * DAY ? offset - jump : 0;
 }

@@ -107,7 +107,12 @@ test('the server tells its time only in answers that no cache keeps', async (t) 
   t.after(() => server.close());
   const api = axios.create({ baseURL: server.url, proxy: false });
   const storage = { set: async () => {} };
-  const clock = createClock({ deviceMillis: () => 0, steadyMillis: () => 0, storage, onChange() {} });
+  const clock = createClock({
+    deviceMillis: () => 0,
+    steadyMillis: () => 0,
+    storage,
+    onChange() {},
+  });
   clock.follow(api);
   await api.get('/health');
   assert.equal(clock.now(), 0);

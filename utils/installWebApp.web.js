@@ -11,7 +11,7 @@ function isIdle() {
   if (lastTouchedAt === null) return true;
   // Screens lower in the stack stay in the document, so their forms count too.
   if (document.querySelector('input, textarea, [aria-modal="true"]')) return false;
-  return document.hidden || Date.now() - lastTouchedAt > QUIET_MS;
+  return document.hidden || performance.now() - lastTouchedAt > QUIET_MS;
 }
 
 function whenIdle(action) {
@@ -21,7 +21,7 @@ function whenIdle(action) {
 
 // A new version drops the old one's lazy screens, so a tab in use holds it back for all tabs.
 function noteTouch() {
-  lastTouchedAt = Date.now();
+  lastTouchedAt = performance.now();
   if (releaseInUseLock) return;
   const released = new Promise((resolve) => (releaseInUseLock = resolve));
   navigator.locks.request(IN_USE_LOCK, { mode: 'shared' }, () => released);

@@ -4,6 +4,7 @@ import { OFFER_LASTS } from '../../../domain/emergencies/matching.js';
 import { SECOND } from '../../../domain/time.js';
 import { useAnswerOffer } from '../../../hooks/responder/useDuty';
 import { useCountdown } from '../../../hooks/useCountdown';
+import { deviceMillis } from '../../../store/clock';
 import { Distance } from '../../emergencies/Distance';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -16,7 +17,7 @@ import { IncidentFacts } from './IncidentFacts';
 /** `receivedAt` is by this phone's clock, which need not agree with the server's. */
 export function OfferCard({ offer, receivedAt }) {
   const { t } = useTranslation();
-  const [secondsAtFirst] = useState(() => (receivedAt + offer.msLeft - Date.now()) / SECOND);
+  const [secondsAtFirst] = useState(() => (receivedAt + offer.msLeft - deviceMillis()) / SECOND);
   const [seconds] = useCountdown(secondsAtFirst);
   const { accept, decline } = useAnswerOffer(offer.requestId);
   if (seconds === 0) return null;

@@ -64,9 +64,12 @@ mute('error', 'not wrapped in act');
 // The stack navigator and react-native-modal still use it.
 mute('warn', 'InteractionManager has been deprecated');
 
-beforeEach(() => {
+beforeEach(async () => {
   AppState.currentState = 'active';
-  return startServer();
+  await startServer();
+  // Any POST tells the app the time, which has gone back since the last test.
+  const { api } = require('../../../utils/api');
+  await api.post('/auth/sign-out', { refreshToken: 'none' });
 });
 
 afterEach(async () => {
