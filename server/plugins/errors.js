@@ -1,5 +1,6 @@
 import fp from 'fastify-plugin';
 import { conflict, notFound, parseOrRefuse, Refusal } from '../../domain/refusal.js';
+import { keepDeclared } from '../answers.js';
 import * as portable from '../database/portable.js';
 import { textsIn } from '../texts.js';
 
@@ -42,8 +43,13 @@ export default fp(async (app) => {
       return { error: httpPart === 'params' ? notFound() : error };
     }
   });
-  // Response schemas are for the OpenAPI document alone.
-  app.setSerializerCompiler(() => (value) => JSON.stringify(value));
+  // Fastify's usual serializer compiles every route at the start, and sends "" or 0 for a null that
+  // it does not expect.
+  app.setSerializerCompiler(
+    ({ schema }) =>
+      (value) =>
+        JSON.stringify(keepDeclared(schema, value)),
+  );
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
 });

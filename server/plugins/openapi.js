@@ -1,5 +1,6 @@
 import swagger from '@fastify/swagger';
 import fp from 'fastify-plugin';
+import { z } from 'zod';
 import { zodToJsonSchema } from 'zod-to-json-schema';
 import { version } from '../version.js';
 
@@ -28,9 +29,15 @@ const UPLOAD = {
   },
 };
 
+const BINARY = { schema: { type: 'string', format: 'binary' } };
+
+const answerToJsonSchema = (answer) => ({
+  description: 'Done',
+  ...(answer.content ? { content: mapValues(answer.content, () => BINARY) } : toJsonSchema(answer)),
+});
+
 function transform({ schema = {}, url, route: { config = {} } }) {
-  const { response, ...request } = schema;
-  const answers = response ? mapValues(response, toJsonSchema) : { '2xx': { description: 'Done' } };
+  const { response = {}, ...request } = schema;
   return {
     url,
     schema: {
@@ -38,7 +45,7 @@ function transform({ schema = {}, url, route: { config = {} } }) {
       ...mapValues(request, (value) => (value?.safeParse ? toJsonSchema(value) : value)),
       ...(config.upload && UPLOAD),
       ...(config.public && { security: [] }),
-      response: { ...answers, '4xx': ERROR },
+      response: { ...mapValues(response, answerToJsonSchema), '4xx': ERROR },
     },
   };
 }
@@ -52,6 +59,6 @@ export default fp(async (app) => {
       security: [{ token: [] }],
     },
   });
-  const summary = 'This document';
-  app.get('/openapi.json', { config: { public: true }, schema: { summary } }, () => app.swagger());
+  const schema = { summary: 'This document', response: { 200: z.record(z.unknown()) } };
+  app.get('/openapi.json', { config: { public: true }, schema }, () => app.swagger());
 });

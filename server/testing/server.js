@@ -8,6 +8,7 @@ import { readConfig } from '../config.js';
 import { buildDemo } from '../demo/buildDemo.js';
 import { createUser } from '../features/sessions/users.js';
 import { clientFor, localClient } from '../samples/localClient.js';
+import { checkAnswers } from './checkAnswers.js';
 import { createTestDatabase } from './database.js';
 
 /** A Wednesday, 10:00 in Tanzania. */
@@ -63,8 +64,17 @@ export async function startTestServer(options = {}) {
   const current = new Proxy({}, { get: (_, name) => server.app[name] });
   server.anonymous = localClient(current);
 
+  function prepare(app) {
+    checkAnswers(app);
+    hooks.prepare?.(app);
+  }
+
   async function start() {
-    server.app = await (demo ? buildDemo : buildApp)(config, { millis: () => millis, ...hooks });
+    server.app = await (demo ? buildDemo : buildApp)(config, {
+      millis: () => millis,
+      ...hooks,
+      prepare,
+    });
     if (!listen) return;
     server.url = await server.app.listen({ port, host: '127.0.0.1' });
     port = server.app.server.address().port;

@@ -3,8 +3,10 @@ import { bookingFields, completionFields, reasonField } from '../../../domain/bo
 import { quoteFields } from '../../../domain/bookings/quotes.js';
 import { bookingStatuses } from '../../../domain/bookings/statuses.js';
 import { choice, date, id, instant, optional } from '../../../domain/fields.js';
+import { pageOf } from '../../answers.js';
 import { wholeList } from '../../database/paging.js';
 import { findListedProvider } from '../providers/queries.js';
+import { pastWorkAnswer, slotAnswer } from './answers.js';
 import { listSlots } from './bays.js';
 import { bookingChanges } from './changes.js';
 import { listPastWork } from './dashboard.js';
@@ -15,6 +17,7 @@ const schemas = {
     summary: "A day's slots that have not begun, with the bays left in each",
     params,
     querystring: z.object({ date }),
+    response: { 200: pageOf(slotAnswer) },
   },
   request: {
     summary: 'Ask a garage for a slot',
@@ -48,7 +51,11 @@ const schemas = {
     params: params.extend({ quoteId: id }),
     body: z.object({ status: choice(['approved', 'declined']) }),
   },
-  pastWork: { summary: "This garage's earlier work on the booked vehicle", params },
+  pastWork: {
+    summary: "This garage's earlier work on the booked vehicle",
+    params,
+    response: { 200: pageOf(pastWorkAnswer) },
+  },
 };
 
 export default async function bookingRoutes(app, { jobs }) {

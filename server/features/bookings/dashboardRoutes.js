@@ -2,10 +2,12 @@ import { z } from 'zod';
 import { blockFields } from '../../../domain/bookings/fields.js';
 import { choice, id } from '../../../domain/fields.js';
 import { notFound } from '../../../domain/refusal.js';
+import { NO_CONTENT, pageOf } from '../../answers.js';
 import { wholeList } from '../../database/paging.js';
 import { lockRow } from '../../database/portable.js';
 import { jobPageQuery } from '../jobs/reads.js';
 import { assertMayServeJobs, findOwnProvider } from '../providers/queries.js';
+import { blockAnswer, countsAnswer } from './answers.js';
 import { addBlock, listBlocks, removeBlock } from './bays.js';
 import { countBookings, VIEWS } from './dashboard.js';
 
@@ -16,14 +18,23 @@ const schemas = {
     params,
     querystring: jobPageQuery.extend({ view: choice(VIEWS) }),
   },
-  counts: { summary: 'How many bookings each list has, and how many bays are busy', params },
-  blocks: { summary: "My garage's blocked bays", params },
+  counts: {
+    summary: 'How many bookings each list has, and how many bays are busy',
+    params,
+    response: { 200: countsAnswer },
+  },
+  blocks: { summary: "My garage's blocked bays", params, response: { 200: pageOf(blockAnswer) } },
   block: {
     summary: 'Keep one bay from bookings, for a walk-in or a long repair',
     params,
     body: blockFields.extend({ id: id.optional() }),
+    response: { 201: blockAnswer },
   },
-  unblock: { summary: 'Free a blocked bay', params: params.extend({ blockId: id }) },
+  unblock: {
+    summary: 'Free a blocked bay',
+    params: params.extend({ blockId: id }),
+    response: NO_CONTENT,
+  },
 };
 
 async function ownGarageId(db, { userId, params }) {
@@ -32,7 +43,7 @@ async function ownGarageId(db, { userId, params }) {
   return assertMayServeJobs(garage).id;
 }
 
-export default async function dashboardRoutes(app, { listBookings }) {
+export default async function dashboardRoutes(app, { jobs }) {
   const changeBlocks = (request, change) =>
     app.transaction(async (tx) => {
       const garageId = await ownGarageId(tx, request);
@@ -41,10 +52,11 @@ export default async function dashboardRoutes(app, { listBookings }) {
       return change(tx, garageId);
     });
 
-  app.get('/garages/:id/bookings', { schema: schemas.bookings }, async (request) => {
+  const listSchema = { ...schemas.bookings, response: { 200: pageOf(jobs.answer) } };
+  app.get('/garages/:id/bookings', { schema: listSchema }, async (request) => {
     await ownGarageId(app.db, request);
     const state = request.query.view === 'done' ? 'ended' : 'open';
-    return listBookings(app.db, request.userId, { ...request.query, as: 'garage', state });
+    return jobs.list(app.db, request.userId, { ...request.query, as: 'garage', state });
   });
   app.get('/garages/:id/bookings/counts', { schema: schemas.counts }, async (request) =>
     countBookings(app.db, await ownGarageId(app.db, request), app.clock.now()),

@@ -3,6 +3,7 @@ import { MAX_OPEN_BOOKINGS } from '../../../domain/bookings/fields.js';
 import { closePending } from '../../../domain/bookings/quotes.js';
 import { bookingStatuses, moveObstacle } from '../../../domain/bookings/statuses.js';
 import { choice } from '../../../domain/fields.js';
+import { bookingAnswerFields } from './answers.js';
 import { inView, VIEWS } from './dashboard.js';
 import { noticesOfMove } from './notices.js';
 import { mechanicsOf, mechanicStaff, ownerWorksAtGarage } from './staff.js';
@@ -27,6 +28,7 @@ export const bookingKind = (app) => ({
   role: 'garage',
   providerColumn: 'garageId',
   statuses: bookingStatuses,
+  fields: bookingAnswerFields,
   abandonedStatus: () => 'cancelled',
   maxOpen: MAX_OPEN_BOOKINGS,
   openOrder: 'slotStart',

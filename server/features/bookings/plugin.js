@@ -10,7 +10,7 @@ import { bookingKind } from './kind.js';
 async function bookings(app) {
   const jobs = serveJobs(app, bookingKind(app));
   await app.register(bookingRoutes, { jobs });
-  await app.register(dashboardRoutes, { listBookings: jobs.list });
+  await app.register(dashboardRoutes, { jobs });
 
   jobs.whenDue('lapsing bookings', {
     due: (all, now) => all.where('status', '=', 'requested').where('slotStart', '<=', now),

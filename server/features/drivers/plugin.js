@@ -2,10 +2,20 @@ import fp from 'fastify-plugin';
 import { z } from 'zod';
 import { driverProfileFields } from '../../../domain/drivers/profile.js';
 import { id } from '../../../domain/fields.js';
+import { numberOrNull, pageOf, stringOrNull, strings } from '../../answers.js';
+import { providerAnswer } from '../providers/answers.js';
 import { nearbyQuery } from '../providers/nearest.js';
 import { lockApprovedProvider } from '../providers/queries.js';
 import { followLicence, tellingOfLicences } from './licenceNotices.js';
 import * as queries from './queries.js';
+
+const driverAnswer = providerAnswer.extend({
+  licenceClasses: strings,
+  area: stringOrNull,
+  languages: strings,
+  experienceYears: numberOrNull,
+  dailyRateTzs: numberOrNull,
+});
 
 const params = z.object({ id });
 const hasBothOrNeither = ({ lat, lng }) => (lat === undefined) === (lng === undefined);
@@ -15,9 +25,19 @@ const schemas = {
     querystring: nearbyQuery
       .partial({ lat: true, lng: true })
       .refine(hasBothOrNeither, 'not_valid'),
+    response: { 200: pageOf(driverAnswer) },
   },
-  profile: { summary: 'A driver for hire, or my own profile', params },
-  publish: { summary: 'Publish or change my driver profile', params, body: driverProfileFields },
+  profile: {
+    summary: 'A driver for hire, or my own profile',
+    params,
+    response: { 200: driverAnswer },
+  },
+  publish: {
+    summary: 'Publish or change my driver profile',
+    params,
+    body: driverProfileFields,
+    response: { 200: driverAnswer },
+  },
 };
 
 async function drivers(app) {

@@ -1,5 +1,6 @@
 // Emergencies as a kind of job: see ../jobs/serveJobs.js.
 import { emergencyStatuses } from '../../../domain/emergencies/emergency.js';
+import { emergencyAnswerFields } from './answers.js';
 import { endOffer } from './offers.js';
 import { deletePings, userIdOfResponder } from './queries.js';
 import { describeEmergencies } from './views.js';
@@ -26,6 +27,7 @@ export const emergencyKind = (app) => ({
   role: 'responder',
   providerColumn: 'responderId',
   statuses: emergencyStatuses,
+  fields: emergencyAnswerFields,
   abandonedStatus: (job, party) => (party === 'owner' ? 'cancelled' : undefined),
   noticesOfMove,
   personalColumns: ['lat', 'lng', 'landmark', 'placeName'],

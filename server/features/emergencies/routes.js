@@ -7,20 +7,28 @@ import {
 } from '../../../domain/emergencies/emergency.js';
 import { id } from '../../../domain/fields.js';
 import { notFound } from '../../../domain/refusal.js';
+import { NO_CONTENT } from '../../answers.js';
+import { dutyAnswer } from './answers.js';
 
-const aboutOne = (summary, body) => ({
-  schema: { summary, params: z.object({ id }), ...(body && { body }) },
+const aboutOne = (summary, body, response = NO_CONTENT) => ({
+  schema: { summary, params: z.object({ id }), ...(body && { body }), response },
 });
 const aboutRequest = z.object({ requestId: id });
 
 /** Each socket message has a route too, for when the socket is down. */
 export function addRoutes(app, { jobs, requests, offers, duty }) {
-  const ask = { summary: 'Ask for help, from a position or a landmark', body: newEmergency };
+  const ask = {
+    summary: 'Ask for help, from a position or a landmark',
+    body: newEmergency,
+    response: { 201: jobs.answer },
+  };
   app.post('/emergencies', { schema: ask }, async ({ userId, body }, reply) =>
     reply.code(201).send(await jobs.load(userId, await requests.create(userId, body))),
   );
 
-  const move = aboutOne('Move a request; `assigned` accepts its offer', emergencyMove);
+  const move = aboutOne('Move a request; `assigned` accepts its offer', emergencyMove, {
+    200: jobs.answer.partial().required({ id: true, status: true }),
+  });
   app.patch('/emergencies/:id', move, async ({ userId, params, body }) => {
     await requests.move(userId, params.id, body.status);
     // A responder who has dropped out may no longer see it.
@@ -51,9 +59,16 @@ export function addRoutes(app, { jobs, requests, offers, duty }) {
     requests.ping(userId, reading),
   );
 
-  const mine = { summary: 'Whether I am on duty, with my offer or request' };
+  const mine = {
+    summary: 'Whether I am on duty, with my offer or request',
+    response: { 200: dutyAnswer },
+  };
   app.get('/responder', { schema: mine }, ({ userId }) => duty.load(userId));
-  const change = { summary: 'Go on or off duty, or refresh my position', body: dutyChange };
+  const change = {
+    summary: 'Go on or off duty, or refresh my position',
+    body: dutyChange,
+    response: { 200: dutyAnswer },
+  };
   app.patch('/responder', { schema: change }, async ({ userId, body }) => {
     await duty.change(userId, body);
     return duty.load(userId);

@@ -4,8 +4,10 @@ import { id, optional, text } from '../../../domain/fields.js';
 import { scheduleFields } from '../../../domain/garages/hours.js';
 import { serviceFields } from '../../../domain/garages/services.js';
 import { dateInTanzania } from '../../../domain/time.js';
+import { NO_CONTENT, pageOf } from '../../answers.js';
 import { nearbyQuery } from '../providers/nearest.js';
 import { findListedProvider, findOwnProvider, lockApprovedProvider } from '../providers/queries.js';
+import { foundGarageAnswer, garageAnswer, serviceAnswer } from './answers.js';
 import { describeGarage, eraseGarage, searchGarages, setUpGarage } from './queries.js';
 import { changeSchedule } from './schedule.js';
 import { indexGarage, removeService, saveService } from './services.js';
@@ -15,15 +17,30 @@ const schemas = {
   search: {
     summary: 'Approved garages, nearest first',
     querystring: nearbyQuery.extend({ service: optional(text(60)), q: optional(text(100)) }),
+    response: { 200: pageOf(foundGarageAnswer) },
   },
-  profile: { summary: "A garage's profile, hours and services", params },
+  profile: {
+    summary: "A garage's profile, hours and services",
+    params,
+    response: { 200: garageAnswer },
+  },
   schedule: {
     summary: "Change my garage's hours, closed days, slot length or bays",
     params,
     body: scheduleFields.partial(),
+    response: { 200: garageAnswer },
   },
-  addService: { summary: 'Add a service, or change its price', params, body: serviceFields },
-  removeService: { summary: 'Remove a service', params: params.extend({ serviceId: id }) },
+  addService: {
+    summary: 'Add a service, or change its price',
+    params,
+    body: serviceFields,
+    response: { 201: serviceAnswer },
+  },
+  removeService: {
+    summary: 'Remove a service',
+    params: params.extend({ serviceId: id }),
+    response: NO_CONTENT,
+  },
 };
 
 async function garages(app) {

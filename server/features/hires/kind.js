@@ -1,5 +1,6 @@
 // Hires as a kind of job: see ../jobs/serveJobs.js.
 import { AGREED, hireStatuses, isPayable } from '../../../domain/drivers/hire.js';
+import { boolean, number, string, stringOrNull } from '../../answers.js';
 import { otherParty } from '../jobs/notices.js';
 import { updateGrantAndDeadline } from './grantAndDeadline.js';
 
@@ -29,6 +30,14 @@ export const hireKind = (app) => ({
   role: 'driver',
   providerColumn: 'driverId',
   statuses: hireStatuses,
+  fields: {
+    start: string,
+    end: string,
+    pickup: stringOrNull,
+    sharePapers: boolean,
+    dailyRateTzs: number,
+    priceTzs: number,
+  },
   abandonedStatus,
   noticesOfMove,
   openOrder: 'start',

@@ -1,13 +1,32 @@
 import { z } from 'zod';
 import { choice, flag, id, text } from '../../../domain/fields.js';
+import { RESOURCES } from '../../../domain/records/resources.js';
 import { Refusal } from '../../../domain/refusal.js';
 import { dateInTanzania } from '../../../domain/time.js';
+import { asStored, fileOf, number, string, stringOrNull, strings } from '../../answers.js';
 import { readUpload } from '../files/readUpload.js';
 import { requireOwnVehicle } from '../records/access.js';
 import { loadVehicleRecords, ODOMETER_SOURCES } from '../records/queries.js';
 import { findNewRecords, storeImport } from './import/storeImport.js';
 
 const MAX_PDF_RECORDS = 10_000;
+const problem = z.object({
+  line: number,
+  reason: string,
+  field: string.optional(),
+  column: string.optional(),
+  value: string.optional(),
+});
+const importAnswer = z.object({
+  records: z.array(asStored(RESOURCES['service-records'].fields.extend({ line: number }))),
+  problems: z.array(problem),
+  alreadyStored: number,
+  assumedDateOrder: stringOrNull,
+  ignoredColumns: strings,
+  sheet: stringOrNull,
+  sheets: strings,
+});
+
 const params = z.object({ id });
 const language = choice(['en', 'sw']).default('en');
 const job = (path) => new URL(path, import.meta.url);
@@ -48,27 +67,42 @@ export default async function history(app) {
       .send(Buffer.from(file));
   };
 
-  const schema = (summary, query) => ({ summary, params, querystring: z.object(query) });
+  const schema = (summary, query, response) => ({
+    summary,
+    params,
+    querystring: z.object(query),
+    response,
+  });
   app.post(
     '/vehicles/:id/import',
     {
       config: { upload: true },
-      schema: schema('Import service records from CSV or .xlsx, or preview them', {
-        dryRun: flag.optional(),
-        monthFirst: flag.optional(),
-        sheet: text(100).optional(),
-      }),
+      schema: schema(
+        'Import service records from CSV or .xlsx, or preview them',
+        {
+          dryRun: flag.optional(),
+          monthFirst: flag.optional(),
+          sheet: text(100).optional(),
+        },
+        { 200: importAnswer, 201: importAnswer },
+      ),
     },
     importFile,
   );
   app.get(
     '/vehicles/:id/history.csv',
-    { schema: schema('The service history as CSV', { language }) },
+    { schema: schema('The service history as CSV', { language }, fileOf('text/csv')) },
     exportAs('csv', 'text/csv; charset=utf-8', 'renderCsv'),
   );
   app.get(
     '/vehicles/:id/history.pdf',
-    { schema: schema('The service history as a PDF', { language, costs: flag.default(true) }) },
+    {
+      schema: schema(
+        'The service history as a PDF',
+        { language, costs: flag.default(true) },
+        fileOf('application/pdf'),
+      ),
+    },
     exportAs('pdf', 'application/pdf', 'renderPdf'),
   );
 }

@@ -14,6 +14,7 @@ import { id } from '../../../domain/fields.js';
 import { invitationAnswer, invitationSubject, newInvitation } from '../../../domain/invitations.js';
 import { notFound } from '../../../domain/refusal.js';
 import { HOUR } from '../../../domain/time.js';
+import { NO_CONTENT, pageOf, string, textParams } from '../../answers.js';
 import { pageQuery, readPage } from '../../database/paging.js';
 import { loadUser } from '../sessions/users.js';
 import { answer, closeInvitations, closeInvitationsTo } from './answer.js';
@@ -27,15 +28,41 @@ import {
 
 const params = z.object({ id });
 const MOST_TOLD_AT_ONCE = 20;
+const invitation = z.object({
+  id: string,
+  kind: string,
+  subjectId: string,
+  inviterId: string,
+  phone: string.optional(),
+  email: string.optional(),
+  params: textParams,
+  createdAt: string,
+  expiresAt: string,
+});
+
 const schemas = {
-  invite: { summary: 'Invite a phone number or an e-mail address', body: newInvitation },
-  received: { summary: 'The invitations that wait for my answer', querystring: pageQuery },
+  invite: {
+    summary: 'Invite a phone number or an e-mail address',
+    body: newInvitation,
+    response: { 201: invitation },
+  },
+  received: {
+    summary: 'The invitations that wait for my answer',
+    querystring: pageQuery,
+    response: { 200: pageOf(invitation) },
+  },
   sent: {
     summary: 'My invitations to one garage or vehicle that wait for an answer',
     querystring: pageQuery.merge(invitationSubject),
+    response: { 200: pageOf(invitation) },
   },
-  answer: { summary: 'Accept or decline an invitation', params, body: invitationAnswer },
-  withdraw: { summary: 'Withdraw my invitation', params },
+  answer: {
+    summary: 'Accept or decline an invitation',
+    params,
+    body: invitationAnswer,
+    response: { 200: invitation.extend({ status: string }) },
+  },
+  withdraw: { summary: 'Withdraw my invitation', params, response: NO_CONTENT },
 };
 
 async function listPage(query, page) {

@@ -6,6 +6,7 @@
 //     role: 'garage',
 //     providerColumn: 'garageId',
 //     statuses,                             // a statusTable of the parties owner, provider and system
+//     fields: { notes: stringOrNull },      // what its parties see, besides answers.js
 //     abandonedStatus: (job, party) => …,   // where an open job goes when 'owner' or 'provider' is gone; undefined stays
 //     noticesOfMove: async (job, { tx, before, by }) => […],   // see notices.js
 //
@@ -33,7 +34,9 @@
 //   jobs.serveChange(schema, (tx, found, { body }) => jobs.move(tx, found, body.status, { reason }));
 import { z } from 'zod';
 import { choice, id } from '../../../domain/fields.js';
+import { keepDeclared, pageOf } from '../../answers.js';
 import { inChunks, lockRow } from '../../database/portable.js';
+import { jobAnswer } from './answers.js';
 import { jobPageQuery, jobReads } from './reads.js';
 import { jobWrites } from './writes.js';
 
@@ -41,6 +44,7 @@ export function serveJobs(app, kind) {
   const { type, table, role, providerColumn, staff, listFilter, reviewedAt } = kind;
   const reads = jobReads(kind);
   const writes = jobWrites(app, kind);
+  const answer = jobAnswer(kind);
   const load = (userId, jobId) => reads.load(app.db, userId, jobId);
 
   const listSchema = {
@@ -50,18 +54,27 @@ export function serveJobs(app, kind) {
       state: choice(['open', 'ended']).optional(),
       ...listFilter?.shape,
     }),
+    response: { 200: pageOf(answer) },
   };
-  const oneSchema = { summary: `One of my ${table}`, params: z.object({ id }) };
+  const oneSchema = {
+    summary: `One of my ${table}`,
+    params: z.object({ id }),
+    response: { 200: answer },
+  };
   app.get(`/${table}`, { schema: listSchema }, ({ userId, query }) =>
     reads.list(app.db, userId, query),
   );
   app.get(`/${table}/:id`, { schema: oneSchema }, ({ userId, params }) => load(userId, params.id));
 
   function serveCreate(schema, create) {
-    app.post(`/${table}`, { schema }, async (request, reply) => {
-      const job = await app.transaction((tx) => create(tx, request));
-      return reply.code(201).send(await load(request.userId, job.id));
-    });
+    app.post(
+      `/${table}`,
+      { schema: { ...schema, response: { 201: answer } } },
+      async (request, reply) => {
+        const job = await app.transaction((tx) => create(tx, request));
+        return reply.code(201).send(await load(request.userId, job.id));
+      },
+    );
   }
 
   /** `change(tx, found, request)` runs on the locked job, and the reply is the job as it then is. */
@@ -69,7 +82,7 @@ export function serveJobs(app, kind) {
     app.route({
       method,
       url: `/${table}/:id${path}`,
-      schema: { params: oneSchema.params, ...schema },
+      schema: { params: oneSchema.params, ...schema, response: { [status]: answer } },
       async handler(request, reply) {
         const { userId, params } = request;
         await app.transaction(async (tx) =>
@@ -136,7 +149,7 @@ export function serveJobs(app, kind) {
   }
 
   app.accountData.register(table, {
-    collect: reads.collect,
+    collect: async (db, userId) => keepDeclared(z.array(answer), await reads.collect(db, userId)),
     async erase(tx, userId) {
       await abandon(tx, 'owner', 'ownerId', userId);
       await eraseOwnReasons(tx, userId);
@@ -146,5 +159,5 @@ export function serveJobs(app, kind) {
     },
   });
 
-  return { ...writes, load, list: reads.list, serveCreate, serveChange, whenDue };
+  return { ...writes, answer, load, list: reads.list, serveCreate, serveChange, whenDue };
 }

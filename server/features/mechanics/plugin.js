@@ -7,6 +7,7 @@ import fp from 'fastify-plugin';
 import { z } from 'zod';
 import { choice, id } from '../../../domain/fields.js';
 import { conflict, notFound } from '../../../domain/refusal.js';
+import { NO_CONTENT, number, pageOf, string, stringOrNull } from '../../answers.js';
 import { wholeList } from '../../database/paging.js';
 import { lockRow } from '../../database/portable.js';
 import {
@@ -26,13 +27,26 @@ import {
 
 const MAX_MECHANICS = 50;
 
+const mechanicAnswer = z.object({
+  id: string,
+  garageId: string,
+  businessName: stringOrNull,
+  userId: string,
+  displayName: stringOrNull,
+  ratingAvg: number,
+  ratingCount: number,
+  createdAt: string,
+});
+
 const listSchema = {
   summary: "My garage's mechanics or, as a mechanic, the garages that I work at",
   querystring: z.object({ as: choice(['garage', 'mechanic']).default('garage') }),
+  response: { 200: pageOf(mechanicAnswer) },
 };
 const removeSchema = {
   summary: 'Remove a mechanic from my garage, or leave a garage',
   params: z.object({ id }),
+  response: NO_CONTENT,
 };
 
 async function mechanics(app) {

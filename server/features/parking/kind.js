@@ -6,6 +6,7 @@ import {
 } from '../../../domain/parking/reservations.js';
 import { otherParty } from '../jobs/notices.js';
 import { findProvider } from '../providers/queries.js';
+import { reservationAnswerFields } from './answers.js';
 import { publishOccupancy } from './availability.js';
 
 const NOTICES = {
@@ -36,6 +37,7 @@ export const parkingKind = (app) => ({
   role: 'yard',
   providerColumn: 'yardId',
   statuses: reservationStatuses,
+  fields: reservationAnswerFields,
   maxOpen: MAX_OPEN_RESERVATIONS,
   openOrder: 'start',
   noticesOfMove,

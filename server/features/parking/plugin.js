@@ -7,11 +7,13 @@ import { windowFields } from '../../../domain/parking/window.js';
 import { paymentMethod } from '../../../domain/providers/payments.js';
 import { forbidden, Refusal } from '../../../domain/refusal.js';
 import { later } from '../../../domain/time.js';
+import { pageOf } from '../../answers.js';
 import { wholeList } from '../../database/paging.js';
 import { lockRow } from '../../database/portable.js';
 import { serveJobs } from '../jobs/serveJobs.js';
 import { nearbyQuery } from '../providers/nearest.js';
 import { findOwnProvider, requireServingProvider } from '../providers/queries.js';
+import { insideAnswer, yardAnswer } from './answers.js';
 import { vehiclesInside } from './availability.js';
 import { parkingKind } from './kind.js';
 import { moveReservation } from './moves.js';
@@ -25,11 +27,13 @@ const schemas = {
   search: {
     summary: 'Approved yards, nearest first, with their free spaces and price for a window',
     querystring: nearbyQuery.merge(windowFields.partial()),
+    response: { 200: pageOf(yardAnswer) },
   },
   yard: {
     summary: "A yard's free spaces and price for a window",
     params,
     querystring: windowFields.partial(),
+    response: { 200: yardAnswer },
   },
   reserve: {
     summary: 'Reserve a named space, or the cheapest free one of a yard',
@@ -57,7 +61,10 @@ const schemas = {
     summary: "My yard's reservation with this code",
     querystring: z.object({ code: reservationCode }),
   },
-  inside: { summary: 'The vehicles inside my yard, also after its approval has ended' },
+  inside: {
+    summary: 'The vehicles inside my yard, also after its approval has ended',
+    response: { 200: pageOf(insideAnswer) },
+  },
 };
 
 async function parking(app) {
@@ -74,7 +81,8 @@ async function parking(app) {
 
   jobs.serveCreate(schemas.reserve, (tx, { userId, body }) => reserve(context, tx, userId, body));
   jobs.serveChange(schemas.move, (...change) => moveReservation(context, ...change));
-  app.get('/reservations/by-code', { schema: schemas.byCode }, async ({ userId, query }) => {
+  const byCode = { ...schemas.byCode, response: { 200: jobs.answer } };
+  app.get('/reservations/by-code', { schema: byCode }, async ({ userId, query }) => {
     const yard = await requireServingProvider(app.db, userId, 'yard');
     const found = await findByCode(app.db, yard.id, query.code);
     const unknown = 'parking_code_unknown';

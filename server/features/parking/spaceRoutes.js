@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { id } from '../../../domain/fields.js';
 import { spaceFields } from '../../../domain/parking/spaces.js';
+import { NO_CONTENT, pageOf } from '../../answers.js';
 import { pageQuery } from '../../database/paging.js';
 import {
   assertMayServeJobs,
@@ -9,6 +10,7 @@ import {
   lockOwnProvider,
   requireServingProvider,
 } from '../providers/queries.js';
+import { occupancyAnswer, spaceAnswer } from './answers.js';
 import { publishOccupancy, readOccupancy } from './availability.js';
 import {
   addSpace,
@@ -24,19 +26,25 @@ const schemas = {
   list: {
     summary: "My yard's spaces by label or, with yardId, those that another yard has in use",
     querystring: pageQuery.extend({ yardId: id.optional() }),
+    response: { 200: pageOf(spaceAnswer) },
   },
-  one: { summary: 'A space of my yard', params },
+  one: { summary: 'A space of my yard', params, response: { 200: spaceAnswer } },
   add: {
     summary: 'Add a space to my yard',
     body: spaceFields.extend({ id: id.optional(), yardId: id.optional() }),
+    response: { 201: spaceAnswer },
   },
   change: {
     summary: 'Change a space; reservations already made keep their rate',
     params,
     body: spaceFields.partial(),
+    response: { 200: spaceAnswer },
   },
-  remove: { summary: 'Remove a space that is not reserved', params },
-  occupancy: { summary: "My yard's vehicles checked in, over its active spaces" },
+  remove: { summary: 'Remove a space that is not reserved', params, response: NO_CONTENT },
+  occupancy: {
+    summary: "My yard's vehicles checked in, over its active spaces",
+    response: { 200: occupancyAnswer },
+  },
 };
 
 export default async function spaceRoutes(app) {

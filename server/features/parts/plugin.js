@@ -4,7 +4,9 @@ import { choice, id, optional, text, wholeNumber } from '../../../domain/fields.
 import { partCategory, partChanges, partFields } from '../../../domain/parts/catalogue.js';
 import { MAX_ORDER_LINES } from '../../../domain/parts/orders.js';
 import { notFound } from '../../../domain/refusal.js';
+import { NO_CONTENT, number, pageOf, string, stringOrNull, strings } from '../../answers.js';
 import { pageQuery } from '../../database/paging.js';
+import { providerAnswer } from '../providers/answers.js';
 import { findOwnProvider, requireApprovedProvider } from '../providers/queries.js';
 import { addPart, editPart, followSupplier, removePart } from './editParts.js';
 import { isOnSale, PHOTO_COLUMNS } from './photos.js';
@@ -15,6 +17,19 @@ import {
   searchParts,
   withSuppliers,
 } from './queries.js';
+
+const partAnswer = z.object({
+  id: string,
+  supplierId: string,
+  name: string,
+  category: string,
+  compatibleMakes: strings,
+  priceTzs: number,
+  stock: number,
+  photoUrl: stringOrNull,
+  thumbnailUrl: stringOrNull,
+});
+const partWithSupplier = partAnswer.extend({ supplier: providerAnswer });
 
 const params = z.object({ id });
 const idList = z
@@ -34,11 +49,25 @@ const schemas = {
       supplierId: optional(id),
       ids: idList.describe('Only these parts, separated by commas').optional(),
     }),
+    response: { 200: pageOf(partWithSupplier) },
   },
-  one: { summary: 'A part on sale, with its supplier', params },
-  create: { summary: 'Put a part on sale', body: partFields.extend({ id: id.optional() }) },
-  edit: { summary: 'Change one of my parts', params, body: partChanges },
-  remove: { summary: 'Remove one of my parts', params },
+  one: {
+    summary: 'A part on sale, with its supplier',
+    params,
+    response: { 200: partWithSupplier },
+  },
+  create: {
+    summary: 'Put a part on sale',
+    body: partFields.extend({ id: id.optional() }),
+    response: { 201: partAnswer },
+  },
+  edit: {
+    summary: 'Change one of my parts',
+    params,
+    body: partChanges,
+    response: { 200: partAnswer },
+  },
+  remove: { summary: 'Remove one of my parts', params, response: NO_CONTENT },
 };
 
 async function listParts(db, userId, { as: role, supplierId: wanted, ...filters }) {

@@ -2,12 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { PAYMENT_METHODS } from '../../../domain/providers/payments.js';
 import { notFound } from '../../../domain/refusal.js';
 import { DAY, instantInTanzania, later } from '../../../domain/time.js';
+import { keepDeclared } from '../../answers.js';
 import { readPage } from '../../database/paging.js';
 import { providersOfUser, requireServingProvider } from '../providers/queries.js';
 import { findAbout } from '../jobs/subjects.js';
+import { paymentAnswer } from './answers.js';
 
 /** Names the job as the data model does: `reservationId`, `orderId` or `hireId`. */
-const describePayment = (row) => ({ ...row, [`${row.subjectType}Id`]: row.subjectId });
+const describePayment = (row) =>
+  keepDeclared(paymentAnswer, { ...row, [`${row.subjectType}Id`]: row.subjectId });
 
 /** Records a job's one payment. A repeat changes nothing and gives the first. */
 export async function recordPayment(app, tx, payment) {

@@ -12,9 +12,11 @@ import { paymentMethod } from '../../../domain/providers/payments.js';
 import { PROVIDER_ROLES } from '../../../domain/providers/profile.js';
 import { subjectFields } from '../../../domain/providers/reviews.js';
 import { conflict, forbidden, invalid, notFound } from '../../../domain/refusal.js';
+import { pageOf } from '../../answers.js';
 import { pageQuery } from '../../database/paging.js';
 import { assertMayServeJobs, providersOfUser } from '../providers/queries.js';
 import { createSubjects } from '../jobs/subjects.js';
+import { PAID_JOBS, paymentAnswer, takingsAnswer } from './answers.js';
 import {
   collectPayments,
   listPayments,
@@ -22,8 +24,6 @@ import {
   recordPayment,
   takingsOn,
 } from './payments.js';
-
-const PAID_JOBS = ['reservation', 'order', 'hire'];
 
 /** A job is named by `reservationId`, `orderId` or `hireId`, or by `subjectType` and `subjectId`. */
 const jobFields = subjectFields
@@ -42,12 +42,14 @@ const schemas = {
       as: choice(['owner', ...PROVIDER_ROLES]).optional(),
       date: date.optional(),
     }),
+    response: { 200: pageOf(paymentAnswer) },
   },
   takings: {
     summary: 'What one of my provider roles took on a day, by method',
     querystring: z.object({ as: choice(PROVIDER_ROLES), date }),
+    response: { 200: takingsAnswer },
   },
-  one: { summary: 'A payment', params: z.object({ id }) },
+  one: { summary: 'A payment', params: z.object({ id }), response: { 200: paymentAnswer } },
   create: {
     summary: 'Record, as the provider, that a job was paid; the amount comes from the job',
     body: jobFields.extend({
@@ -55,6 +57,7 @@ const schemas = {
       method: paymentMethod,
       amountTzs: money.optional(),
     }),
+    response: { 201: paymentAnswer },
   },
 };
 

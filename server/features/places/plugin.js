@@ -4,14 +4,25 @@
 import fp from 'fastify-plugin';
 import { z } from 'zod';
 import { text } from '../../../domain/fields.js';
+import { number, pageOf, string, stringOrNull } from '../../answers.js';
 import { createGazetteer } from './gazetteer.js';
 import { markPlacesChanged, placesVersion, storedPlaces } from './queries.js';
 import { loadTowns } from './towns.js';
 
 const MAX_RESULTS = 10;
+const placeAnswer = z.object({
+  name: string,
+  kind: string,
+  district: stringOrNull,
+  region: stringOrNull,
+  lat: number,
+  lng: number,
+});
+
 const schema = {
   summary: 'Places and approved addresses that match a typed name, best first',
   querystring: z.object({ q: text(200) }),
+  response: { 200: pageOf(placeAnswer) },
 };
 
 const describePlace = ({ name, kind, district = null, region = null, lat, lng }) => ({

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { choice, id, optional, text } from '../../../domain/fields.js';
 import { approval, rejection } from '../../../domain/providers/profile.js';
+import { pageOf } from '../../answers.js';
 import { pageQuery } from '../../database/paging.js';
+import { applicationAnswer, applicationWithDecisions } from './answers.js';
 import { decide, listApplications, loadApplication } from './decisions.js';
 import { requireAdmin } from './queries.js';
 
@@ -14,10 +16,18 @@ const querystring = pageQuery.extend({
 export default async function adminRoutes(app) {
   app.addHook('preValidation', ({ userId }) => requireAdmin(app.db, userId));
 
-  const list = { summary: 'The verification queue, or those already decided', querystring };
+  const list = {
+    summary: 'The verification queue, or those already decided',
+    querystring,
+    response: { 200: pageOf(applicationAnswer) },
+  };
   app.get('/admin/providers', { schema: list }, ({ query }) => listApplications(app.db, query));
 
-  const one = { summary: 'An application and every decision about it', params };
+  const one = {
+    summary: 'An application and every decision about it',
+    params,
+    response: { 200: applicationWithDecisions },
+  };
   app.get('/admin/providers/:id', { schema: one }, (request) =>
     loadApplication(app.db, request.params.id),
   );
@@ -31,8 +41,18 @@ export default async function adminRoutes(app) {
     });
     return loadApplication(app.db, request.params.id);
   };
-  const approve = { summary: 'Approve a provider', params, body: approval };
+  const approve = {
+    summary: 'Approve a provider',
+    params,
+    body: approval,
+    response: { 200: applicationWithDecisions },
+  };
   app.post('/admin/providers/:id/approve', { schema: approve }, deciding('approved'));
-  const reject = { summary: 'Reject a provider, or withdraw an approval', params, body: rejection };
+  const reject = {
+    summary: 'Reject a provider, or withdraw an approval',
+    params,
+    body: rejection,
+    response: { 200: applicationWithDecisions },
+  };
   app.post('/admin/providers/:id/reject', { schema: reject }, deciding('rejected'));
 }

@@ -10,20 +10,31 @@ import { flag, id, latitude, longitude, optional } from '../../../domain/fields.
 import { dutyChange } from '../../../domain/emergencies/emergency.js';
 import { application, profileFields } from '../../../domain/providers/profile.js';
 import { forbidden, notFound, parseOrRefuse } from '../../../domain/refusal.js';
+import { pageOf } from '../../answers.js';
 import { wholeList } from '../../database/paging.js';
 import adminRoutes from './adminRoutes.js';
+import { ownProviderAnswer } from './answers.js';
 import { apply, editProfile, eraseProvider } from './applications.js';
 import { adminIds, mayReadLicence, providersOfUser } from './queries.js';
 import { tellAdmins } from './tellAdmins.js';
 import { ownProvider } from './views.js';
 
-const applySchema = { summary: 'Apply for a provider role, or apply again', body: application };
+const listSchema = {
+  summary: 'My provider profiles',
+  response: { 200: pageOf(ownProviderAnswer) },
+};
+const applySchema = {
+  summary: 'Apply for a provider role, or apply again',
+  body: application,
+  response: { 201: ownProviderAnswer },
+};
 const editSchema = {
   summary: 'Change my profile; a new name or licence needs approval again',
   params: z.object({ id }),
   body: profileFields
     .extend({ onDuty: flag, lastLat: optional(latitude), lastLng: optional(longitude) })
     .partial(),
+  response: { 200: ownProviderAnswer },
 };
 
 const listOwn = async (db, userId) => (await providersOfUser(db, userId)).map(ownProvider);
@@ -47,7 +58,7 @@ async function providers(app) {
     },
   });
 
-  app.get('/providers', { schema: { summary: 'My provider profiles' } }, async ({ userId }) =>
+  app.get('/providers', { schema: listSchema }, async ({ userId }) =>
     wholeList(await listOwn(app.db, userId)),
   );
   app.post('/providers', { schema: applySchema }, async ({ userId, body }, reply) =>

@@ -7,27 +7,47 @@ import fp from 'fastify-plugin';
 import { z } from 'zod';
 import { id } from '../../../domain/fields.js';
 import { replyFields, reviewFields, subjectFields } from '../../../domain/providers/reviews.js';
+import { number, pageOf, string, stringOrNull } from '../../answers.js';
 import { pageQuery } from '../../database/paging.js';
 import { createSubjects } from '../jobs/subjects.js';
 import { lockLivingUser } from '../sessions/users.js';
 import { collectReviews, eraseWords, listReviews, loadReview } from './queries.js';
 import { createReview, editReview } from './writeReview.js';
 
+const reviewAnswer = z.object({
+  id: string,
+  providerId: string,
+  businessName: stringOrNull,
+  authorName: stringOrNull,
+  stars: number,
+  comment: stringOrNull,
+  reply: stringOrNull,
+  createdAt: string,
+  editedAt: stringOrNull,
+  // For its author alone.
+  authorId: string.optional(),
+  subjectType: string.optional(),
+  subjectId: string.optional(),
+});
+
 const params = z.object({ id });
 const schemas = {
   list: {
     summary: "A provider's reviews, or without providerId my own",
     querystring: pageQuery.merge(subjectFields.extend({ providerId: id }).partial()),
+    response: { 200: pageOf(reviewAnswer) },
   },
-  one: { summary: 'A review', params },
+  one: { summary: 'A review', params, response: { 200: reviewAnswer } },
   create: {
     summary: 'Review a completed job of mine, once',
     body: reviewFields.merge(subjectFields).extend({ id: id.optional() }),
+    response: { 201: reviewAnswer },
   },
   edit: {
     summary: 'Change my review, or reply as the provider',
     params,
     body: reviewFields.partial().merge(replyFields),
+    response: { 200: reviewAnswer },
   },
 };
 

@@ -3,6 +3,7 @@ import fp from 'fastify-plugin';
 import { z } from 'zod';
 import { id } from '../../../domain/fields.js';
 import { conflict, notFound } from '../../../domain/refusal.js';
+import { NO_CONTENT, pageOf, string, stringOrNull } from '../../answers.js';
 import { lockRow } from '../../database/portable.js';
 import { closeInvitationsTo } from '../invitations/answer.js';
 import { requireOwnVehicle, requireVehicle } from '../records/access.js';
@@ -12,12 +13,26 @@ import { collectShares, peopleWithAccess } from './people.js';
 
 const MAX_PEOPLE = 20;
 
+const accessAnswer = z.object({
+  vehicleId: string,
+  plate: string,
+  userId: string,
+  displayName: stringOrNull,
+  contact: stringOrNull,
+  until: stringOrNull,
+});
+
 const params = z.object({ id });
 const schemas = {
-  list: { summary: 'Who has access to my vehicle; for a shared one, only my own access', params },
+  list: {
+    summary: 'Who has access to my vehicle; for a shared one, only my own access',
+    params,
+    response: { 200: pageOf(accessAnswer).extend({ ownerName: stringOrNull }) },
+  },
   end: {
     summary: "End a person's access to my vehicle, or leave a vehicle that is shared with me",
     params: params.extend({ userId: id }),
+    response: NO_CONTENT,
   },
 };
 

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { boolean, number, numberOrNull, string, stringOrNull } from '../../answers.js';
+
+const quote = z.object({
+  id: string,
+  items: z.array(z.object({ description: string, amountTzs: number })),
+  note: stringOrNull,
+  totalTzs: number,
+  status: string,
+  createdAt: string,
+  answeredAt: stringOrNull,
+});
+
+const work = {
+  serviceName: string,
+  description: stringOrNull,
+  costTzs: numberOrNull,
+  odometerKm: numberOrNull,
+};
+
+export const bookingAnswerFields = {
+  ...work,
+  slotStart: string,
+  slotEnd: string,
+  notes: stringOrNull,
+  year: numberOrNull,
+  fuel: stringOrNull,
+  lastOdometerKm: numberOrNull,
+  mechanicId: stringOrNull,
+  mechanic: z.object({ id: string, displayName: stringOrNull }).nullable(),
+  quotes: z.array(quote),
+  cancelAskedAt: stringOrNull,
+  cancelAskReason: stringOrNull,
+  recordId: stringOrNull,
+  ownBusiness: boolean,
+};
+
+export const pastWorkAnswer = z.object({ id: string, date: string, ...work });
+
+export const slotAnswer = z.object({ start: string, free: number });
+
+export const blockAnswer = z.object({
+  id: string,
+  garageId: string,
+  start: string,
+  end: string,
+  note: stringOrNull,
+});
+
+export const countsAnswer = z.object({
+  new: number,
+  today: number,
+  upcoming: number,
+  done: number,
+  baysBusy: number,
+  bays: number,
+});

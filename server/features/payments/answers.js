@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { PAYMENT_METHODS } from '../../../domain/providers/payments.js';
+import { number, string, stringOrNull } from '../../answers.js';
+
+export const PAID_JOBS = ['reservation', 'order', 'hire'];
+
+export const paymentAnswer = z.object({
+  id: string,
+  subjectType: string,
+  subjectId: string,
+  ...Object.fromEntries(PAID_JOBS.map((type) => [`${type}Id`, string.optional()])),
+  payerId: string,
+  providerId: string,
+  businessName: stringOrNull.optional(),
+  amountTzs: number,
+  method: z.enum(PAYMENT_METHODS),
+  recordedBy: string,
+  at: string,
+});
+
+export const takingsAnswer = z.object({
+  totalTzs: number,
+  byMethod: z.record(z.enum(PAYMENT_METHODS), number),
+});
