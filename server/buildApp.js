@@ -2,6 +2,8 @@ import { fileURLToPath } from 'node:url';
 import autoload from '@fastify/autoload';
 import compress from '@fastify/compress';
 import Fastify from 'fastify';
+import { z } from 'zod';
+import { string } from './answers.js';
 import { SERVER_TIME_HEADER } from '../domain/time.js';
 import { openDatabase } from './database/open.js';
 import { randomCode } from './features/signIn/codes.js';
@@ -18,6 +20,8 @@ import workers from './plugins/workers.js';
 
 const MAX_BODY_BYTES = 2 * 1024 * 1024;
 const SLOWEST_UPLOAD_MS = 10 * 60_000;
+
+const healthAnswer = z.object({ status: string, demo: z.object({ code: string }).optional() });
 
 // A query may hold a token or a position, and a database error's details may quote a document.
 const logSerializers = {
@@ -64,7 +68,10 @@ export async function buildApp(config, options = {}) {
   const shared = [errors, transactions, timedWork, workers, accountData, authentication, limits];
   for (const plugin of [...shared, openapi, sockets, webApp]) await app.register(plugin);
 
-  const health = { config: { public: true }, schema: { summary: 'Whether the server is up' } };
+  const health = {
+    config: { public: true },
+    schema: { summary: 'Whether the server is up', response: { 200: healthAnswer } },
+  };
   app.get('/health', health, () => app.health);
 
   await app.register(autoload, {

@@ -17,9 +17,18 @@ export const TEST_START = '2027-01-06T07:00:00.000Z';
 /**
  * The real server on a database of its own: SQLite, or PostgreSQL when TEST_DATABASE_URL is set.
  * Its clock stands still until moved. With `listen`, timed work also runs by itself.
+ * `checked: false` leaves out checkAnswers.js, which a real server does not run.
  */
 export async function startTestServer(options = {}) {
-  const { listen = false, demo = false, now = TEST_START, env = {}, webDir, ...hooks } = options;
+  const {
+    listen = false,
+    demo = false,
+    now = TEST_START,
+    checked = true,
+    env = {},
+    webDir,
+    ...hooks
+  } = options;
   const dataDir = await mkdtemp(path.join(tmpdir(), 'gari-langu-test-'));
   const database = demo ? null : await createTestDatabase();
   const environment = { LOG_LEVEL: 'error', RATE_LIMIT_PER_MINUTE: '1000000', ...env };
@@ -65,7 +74,7 @@ export async function startTestServer(options = {}) {
   server.anonymous = localClient(current);
 
   function prepare(app) {
-    checkAnswers(app);
+    if (checked) checkAnswers(app);
     hooks.prepare?.(app);
   }
 

@@ -9,6 +9,8 @@ import {
 } from '../../../domain/account.js';
 import { flag } from '../../../domain/fields.js';
 import { HOUR } from '../../../domain/time.js';
+import { boolean, fileOf, NO_CONTENT } from '../../answers.js';
+import { codeSentAnswer, userAnswer } from '../sessions/answers.js';
 import { loadUser, NOTIFICATION_SWITCHES } from '../sessions/users.js';
 import { issueCode, newContactOf, redeemCode } from '../signIn/codes.js';
 import { archiveAccount } from './archive.js';
@@ -20,24 +22,27 @@ const EXPORTS_PER_MINUTE = 3;
 const switches = Object.fromEntries(NOTIFICATION_SWITCHES.map((name) => [name, flag]));
 const profileChanges = z.object({ ...profileShape, ...switches }).partial();
 
-const described = (summary, schema) => ({ schema: { summary, ...schema } });
+const ME = { 200: userAnswer };
+const CHANNELS = { 200: z.object({ sms: boolean, email: boolean }) };
+
+const route = (summary, response, input) => ({ schema: { summary, response, ...input } });
 
 export default async function account(app) {
-  app.get('/me', described('My account'), ({ userId }) => loadUser(app.db, userId));
+  app.get('/me', route('My account', ME), ({ userId }) => loadUser(app.db, userId));
 
-  const change = described('Change my name or settings', { body: profileChanges });
+  const change = route('Change my name or settings', ME, { body: profileChanges });
   app.patch('/me', change, ({ userId, body }) =>
     app.transaction((tx) => updateProfile(app, tx, userId, body)),
   );
 
-  app.delete('/me', described('Delete my account'), async ({ userId }, reply) => {
+  app.delete('/me', route('Delete my account', NO_CONTENT), async ({ userId }, reply) => {
     await deleteAccount(app, userId);
     return reply.code(204).send();
   });
   app.timedWork.add('finishing deletions', (now) => finishDeletions(app, now), { everyMs: HOUR });
 
   const download = {
-    ...described('All my data and files, as a zip'),
+    ...route('All my data and files, as a zip', fileOf('application/zip')),
     compress: false,
     config: { rateLimit: { max: EXPORTS_PER_MINUTE } },
   };
@@ -49,20 +54,28 @@ export default async function account(app) {
       .send(archive);
   });
 
-  app.get('/me/channels', described('Whether SMS and e-mail can reach me'), async ({ userId }) => {
-    const user = await loadUser(app.db, userId);
-    const reach = ([kind, channel]) => [channel, app.messages.canSend(channel, user[kind])];
-    return Object.fromEntries(Object.entries(CHANNEL_OF).map(reach));
-  });
+  app.get(
+    '/me/channels',
+    route('Whether SMS and e-mail can reach me', CHANNELS),
+    async ({ userId }) => {
+      const user = await loadUser(app.db, userId);
+      const reach = ([kind, channel]) => [channel, app.messages.canSend(channel, user[kind])];
+      return Object.fromEntries(Object.entries(CHANNEL_OF).map(reach));
+    },
+  );
 
-  const askCode = described('Send a code to a new phone or e-mail', { body: withContact() });
+  const askCode = route(
+    'Send a code to a new phone or e-mail',
+    { 200: codeSentAnswer },
+    { body: withContact() },
+  );
   app.post('/me/contacts/code', askCode, async ({ userId, body, ip }) => {
     const { language } = await loadUser(app.db, userId);
     const contact = contactOf(body);
     return issueCode(app, { ...newContactOf(userId), contact, language, address: ip });
   });
 
-  const verify = described('Add or replace my phone or e-mail', {
+  const verify = route('Add or replace my phone or e-mail', ME, {
     body: withContact({ code: oneTimeCode }),
   });
   app.post('/me/contacts/verify', verify, ({ userId, body }) => {
@@ -72,7 +85,7 @@ export default async function account(app) {
     );
   });
 
-  const remove = described('Remove one of my two contacts', {
+  const remove = route('Remove one of my two contacts', ME, {
     params: z.object({ kind: z.enum(CONTACT_KINDS) }),
   });
   app.delete('/me/contacts/:kind', remove, ({ userId, params: { kind } }) =>

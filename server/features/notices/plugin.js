@@ -18,6 +18,7 @@ import fp from 'fastify-plugin';
 import { z } from 'zod';
 import { id, instant } from '../../../domain/fields.js';
 import { HOUR } from '../../../domain/time.js';
+import { number, pageOf, string, stringOrNull, textParams } from '../../answers.js';
 import { pageQuery, readPage } from '../../database/paging.js';
 import {
   clearOldNotices,
@@ -28,13 +29,25 @@ import {
 } from './queries.js';
 import { sendNotices } from './send.js';
 
+const notice = z.object({
+  id: string,
+  key: string,
+  type: string,
+  params: textParams,
+  link: stringOrNull,
+  createdAt: string,
+  readAt: stringOrNull,
+});
+
 const listSchema = {
   summary: 'My notices, newest first, and how many are unread',
   querystring: pageQuery,
+  response: { 200: pageOf(notice).extend({ unread: number }) },
 };
 const readSchema = {
   summary: 'Mark as read the notices with these ids, or all up to an instant',
   body: z.object({ ids: z.array(id).min(1).max(200).optional(), upTo: instant.optional() }),
+  response: { 200: z.object({ unread: number }) },
 };
 
 async function notices(app) {

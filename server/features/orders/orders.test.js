@@ -186,3 +186,13 @@ test('whatever moves are tried at once, stock and orders add up to what there wa
   });
   await fc.assert(property, { seed: 16, numRuns: 15 });
 });
+
+test("a supplier has the order's phone number only while it is open", async (t) => {
+  const { owner, supplier, pads, reload } = await openShop(t);
+  const phone = '+255754123456';
+  const items = [{ partId: pads.id, qty: 1 }];
+  const order = await owner.create('/orders', { items, delivery: 'pickup', phone });
+  assert.equal((await move(supplier, order, 'confirmed')).body.phone, phone);
+  assert.equal((await move(supplier, order, 'cancelled')).body.phone, null);
+  assert.equal((await reload(order)).phone, phone);
+});

@@ -3,8 +3,10 @@ import { z } from 'zod';
 import { flag, id } from '../../../domain/fields.js';
 import { RESOURCES } from '../../../domain/records/resources.js';
 import { notFound } from '../../../domain/refusal.js';
+import { NO_CONTENT, pageOf } from '../../answers.js';
 import { pageQuery, slicePage } from '../../database/paging.js';
 import { listVehiclesFor, maySee, requireVehicle } from './access.js';
+import { recordAnswer } from './answers.js';
 import { describeVehicles, findReminder, listReminders } from './derived.js';
 import { listRecordsJson } from './listRecords.js';
 import { findRows } from './queries.js';
@@ -86,17 +88,24 @@ export default async function restRoutes(app, { resource }) {
   const { createSchema, updateSchema } = RESOURCES[resource];
   const extra = isVehicles ? odometerInput.shape : {};
   const filter = isVehicles ? { deleted: flag.optional() } : { vehicleId: id.optional() };
-  const route = (verb, schema) => ({ schema: { summary: `${verb} ${resource}`, ...schema } });
+  const answer = recordAnswer(resource);
+  const route = (verb, schema, response = { 200: answer }) => ({
+    schema: { summary: `${verb} ${resource}`, ...schema, response },
+  });
   const [all, one] = [`/${resource}`, `/${resource}/:id`];
   const newRecord = createSchema.extend({ id: id.optional(), ...extra });
 
-  app.get(all, route('List', { querystring: pageQuery.extend(filter) }), list);
-  app.post(all, route('Add to', { body: newRecord }), create);
+  app.get(
+    all,
+    route('List', { querystring: pageQuery.extend(filter) }, { 200: pageOf(answer) }),
+    list,
+  );
+  app.post(all, route('Add to', { body: newRecord }, { 200: answer, 201: answer }), create);
   app.get(one, route('Read one of', { params }), (request) =>
     read(viewerOf(request), request.params.id),
   );
   app.patch(one, route('Change one of', { params, body: updateSchema.extend(extra) }), update);
-  app.delete(one, route('Delete one of', { params }), remove);
+  app.delete(one, route('Delete one of', { params }, NO_CONTENT), remove);
   if (isVehicles) {
     app.post(`${one}/restore`, route('Restore one of the deleted', { params }), (request) =>
       write(request, 'restore', request.params.id),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { optional, text } from '../../../domain/fields.js';
 import { editSchema, MAX_EDITS_PER_SYNC } from '../../../domain/records/applyEdit.js';
 import { parseOrRefuse, Refusal } from '../../../domain/refusal.js';
+import { syncAnswer } from './answers.js';
 import { rememberResults } from './editResults.js';
 import { pull, readSyncCursor } from './pull.js';
 import { withRowWriter } from './rowWriter.js';
@@ -55,7 +56,11 @@ async function push(writer, viewer, edits) {
 }
 
 export default async function syncRoute(app) {
-  const schema = { summary: 'Send queued edits in order, and take what has changed', body };
+  const schema = {
+    summary: 'Send queued edits in order, and take what has changed',
+    body,
+    response: { 200: syncAnswer },
+  };
   app.post('/me/sync', { schema }, async ({ userId, body: { cursor, edits } }, reply) => {
     const viewer = { userId, now: app.clock.now() };
     const seen = readSyncCursor(app, cursor);

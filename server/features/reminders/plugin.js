@@ -1,6 +1,7 @@
 import fp from 'fastify-plugin';
 import { z } from 'zod';
 import { id } from '../../../domain/fields.js';
+import { fileOf } from '../../answers.js';
 import { listVehiclesFor, requireVehicle } from '../records/access.js';
 import { listReminders } from '../records/derived.js';
 import { loadUser } from '../sessions/users.js';
@@ -10,6 +11,7 @@ import { tellDueReminders } from './tellDue.js';
 const calendarSchema = {
   summary: 'The open deadlines of one vehicle, or of all, as an iCalendar file',
   querystring: z.object({ vehicleId: id.optional() }),
+  response: fileOf('text/calendar'),
 };
 
 async function reminders(app) {
