@@ -25,6 +25,7 @@ function project(platform) {
       ...preset.moduleNameMapper,
       // The phone's build of axios needs XMLHttpRequest, which has no network here.
       '^axios$': require.resolve('axios'),
+      '^\\./chunks/\\w+$': `${support}/requireScreen.js`,
     },
     transform: {
       ...preset.transform,

@@ -2,14 +2,16 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { lazyComponent } from '../components/ui/lazyComponent';
 import { colors } from '../constants/theme';
+import { ROLES } from '../domain/roles.js';
 import { useSession } from '../store/session';
 import { followLinksWith, navigationRef } from '../utils/links';
 import { AppFrame } from './AppFrame';
-import { lazyComponent } from './lazyComponent';
 import { followLink, linking, openTab } from './linking';
 import { loadAhead } from './loadAhead';
-import { overlays, roleOfTabsScreen, ROLES, screens, tabsScreenOf } from './registry';
+import { loadEntry } from './loadEntry';
+import { overlays, roleOfTabsScreen, screens, tabsScreenOf } from './registry';
 import { RoleTabs } from './RoleTabs';
 import { screenComponents } from './screenComponents';
 
@@ -22,9 +24,9 @@ const theme = {
 // Without the flex, a browser grows the page instead of scrolling the screen.
 const screenOptions = { headerShown: false, cardStyle: { flex: 1 } };
 
-const overlayComponents = overlays.map(({ overlay, role }) => ({
-  role,
-  Overlay: lazyComponent(overlay, { silent: true }),
+const overlayComponents = overlays.map((entry) => ({
+  role: entry.role,
+  Overlay: lazyComponent(() => loadEntry(entry), { silent: true }),
 }));
 
 function stageOf({ status, user }) {

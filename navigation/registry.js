@@ -1,31 +1,22 @@
-import { accountRoutes } from './routes/account';
-import { bookingsRoutes } from './routes/bookings';
-import { driversRoutes } from './routes/drivers';
-import { emergenciesRoutes } from './routes/emergencies';
-import { garagesRoutes } from './routes/garages';
-import { historyRoutes } from './routes/history';
-import { invitationsRoutes } from './routes/invitations';
-import { papersRoutes } from './routes/papers';
-import { parkingRoutes } from './routes/parking';
-import { partsRoutes } from './routes/parts';
-import { providersRoutes } from './routes/providers';
-import { remindersRoutes } from './routes/reminders';
-import { shellRoutes } from './routes/shell';
-import { syncRoutes } from './routes/sync';
-import { vehiclesRoutes } from './routes/vehicles';
-import { workshopRoutes } from './routes/workshop';
+import { ROLES } from '../domain/roles.js';
+import { accountRoutes } from './routes/account.js';
+import { bookingsRoutes } from './routes/bookings.js';
+import { driversRoutes } from './routes/drivers.js';
+import { emergenciesRoutes } from './routes/emergencies.js';
+import { garagesRoutes } from './routes/garages.js';
+import { historyRoutes } from './routes/history.js';
+import { invitationsRoutes } from './routes/invitations.js';
+import { papersRoutes } from './routes/papers.js';
+import { parkingRoutes } from './routes/parking.js';
+import { partsRoutes } from './routes/parts.js';
+import { providersRoutes } from './routes/providers.js';
+import { remindersRoutes } from './routes/reminders.js';
+import { shellRoutes } from './routes/shell.js';
+import { syncRoutes } from './routes/sync.js';
+import { vehiclesRoutes } from './routes/vehicles.js';
+import { workshopRoutes } from './routes/workshop.js';
 
-export const ROLES = [
-  'owner',
-  'garage',
-  'mechanic',
-  'driver',
-  'yard',
-  'supplier',
-  'responder',
-  'admin',
-];
-
+// Routes are plain data that Node can import too: the tour is made from them.
 const entries = [
   ...accountRoutes,
   ...vehiclesRoutes,
@@ -46,8 +37,11 @@ const entries = [
 ];
 
 export const screens = entries.filter((entry) => entry.name);
-// Those of every account are `require`d, or Home would have to fetch the owner's chunk.
+// Those of every account are `bundled`, or Home would have to fetch the owner's chunk.
 export const overlays = entries.filter((entry) => entry.overlay);
+
+/** Where under screens/ the module of an entry with a `folder` is. */
+export const fileOf = ({ name, folder, file = `${name}Screen` }) => `${folder}/${file}.js`;
 
 export const screenNamed = (name) => screens.find((screen) => screen.name === name);
 

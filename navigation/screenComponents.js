@@ -1,11 +1,12 @@
 import { ErrorBoundary } from '../components/ui/ErrorBoundary';
-import { lazyComponent } from './lazyComponent';
-import { loadFromChunk } from './loadFromChunk';
+import { lazyComponent } from '../components/ui/lazyComponent';
+import { loadEntry } from './loadEntry';
 import { hubLinks, screens } from './registry';
 import { WithTabBar } from './TabBar';
 
-function componentFor({ name, component, chunk, hub, withTabBar }) {
-  const Content = component ?? lazyComponent(() => loadFromChunk(chunk, name));
+function componentFor(screen) {
+  const { bundled, hub, withTabBar } = screen;
+  const Content = bundled ? bundled().default : lazyComponent(() => loadEntry(screen));
   const hubProps = hub && { links: hubLinks(hub) };
 
   function RegisteredScreen(props) {

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { usualStay, windowOf } from '../../domain/parking/window.js';
 import { firstFreeSlot } from '../../server/samples/bookings.js';
 import { orderOf } from '../../server/samples/parts.js';
@@ -14,14 +15,14 @@ async function demoAccount(server, name) {
 async function findRecords(as) {
   const owner = await as('owner');
   const profileOf = async (role) => (await itemsOf(await as(role), '/providers'))[0];
-  const car = (await itemsOf(owner, '/vehicles')).find(({ plate }) => plate === 'T123ABC');
-  const documents = await itemsOf(owner, `/documents?vehicleId=${car.id}`);
-  const services = await itemsOf(owner, `/service-records?vehicleId=${car.id}`);
+  const vehicle = (await itemsOf(owner, '/vehicles')).find(({ plate }) => plate === 'T123ABC');
+  const documents = await itemsOf(owner, `/documents?vehicleId=${vehicle.id}`);
+  const services = await itemsOf(owner, `/service-records?vehicleId=${vehicle.id}`);
   const bookings = await itemsOf(owner, '/bookings');
   const supplier = await profileOf('supplier');
   const parts = await itemsOf(owner, `/parts?supplierId=${supplier.id}`);
   return {
-    car,
+    vehicle,
     document: documents.find(({ type }) => type === 'inspection'),
     serviceRecord: services.find(({ bookingId }) => bookingId),
     startedBooking: bookings.find(({ status }) => status === 'in_progress'),
@@ -36,8 +37,8 @@ async function findRecords(as) {
 }
 
 /** What the demo leaves for its owner to try. */
-async function addRecords({ app }, owner, { car, garage, yard, part }) {
-  const vehicleId = car.id;
+async function addRecords({ app }, owner, { vehicle, garage, yard, part }) {
+  const vehicleId = vehicle.id;
   const slotStart = await firstFreeSlot(app, owner, garage.id, 3);
   const booking = { garageId: garage.id, vehicleId, serviceName: 'service', slotStart };
   const stay = windowOf(usualStay(app.clock.now()));
@@ -60,6 +61,13 @@ export async function prepareTour(server) {
       if (visitor === 'signedOut') return null;
       return visitor === 'unnamed' ? server.signUp({ displayName: null }) : as(visitor);
     },
-    pathOf: ({ path }) => path.replace(/:(\w+)/g, (_, name) => records[name].id),
+    pathOf: ({ screen, path }) =>
+      path.replace(/:(\w+)/g, (_, name) => {
+        assert(
+          records[name],
+          `The tour has no record "${name}": see \`tour\` in ${screen}'s route.`,
+        );
+        return records[name].id;
+      }),
   };
 }

@@ -1,104 +1,32 @@
-const TOUR = {
-  signedOut: { SignIn: '/sign-in', SignInCode: '/sign-in/code?email=owner@example.com' },
-  unnamed: { Welcome: '/welcome' },
-  owner: {
-    Home: '/home',
-    Services: '/services',
-    Activity: '/activity',
-    Account: '/account',
-    EditName: '/account/name',
-    Contact: '/account/contact/phone',
-    Settings: '/settings',
-    DeleteAccount: '/settings/delete',
-    Credits: '/credits',
-    Notices: '/notices',
-    Invitations: '/invitations',
-    SyncStatus: '/sync',
-    VehicleDetail: '/vehicles/:car',
-    'VehicleDetail/History': '/vehicles/:car/history',
-    'VehicleDetail/Reminders': '/vehicles/:car/reminders',
-    VehicleForm: '/vehicles/form',
-    DeletedVehicles: '/vehicles/deleted',
-    VehicleSharing: '/sharing/:car',
-    ShowPapers: '/papers/:car',
-    DocumentDetail: '/documents/:document',
-    DocumentForm: '/documents/form?documentId=:document',
-    ReminderForm: '/reminders?vehicleId=:car',
-    AllHistory: '/history',
-    HistoryCosts: '/history/costs?vehicleId=:car',
-    HistoryExport: '/history/export?vehicleId=:car',
-    HistoryImport: '/history/import?vehicleId=:car',
-    ServiceRecord: '/service-records/:serviceRecord',
-    ServiceRecordForm: '/history/form?vehicleId=:car',
-    GarageSearch: '/garages',
-    GarageProfile: '/garages/:garage',
-    ProviderReviews: '/reviews/of/:garage',
-    BookService: '/book-service/:car',
-    BookingForm: '/garages/:garage/book?vehicleId=:car&service=brakes',
-    Bookings: '/bookings',
-    Booking: '/bookings/:startedBooking',
-    BookingTime: '/bookings/:newBooking/time',
-    ReviewForm: '/review/booking/:finishedBooking',
-    ParkingSearch: '/parking',
-    ReserveParking: '/parking/:yard',
-    MyReservations: '/reservations',
-    Reservation: '/reservations/:reservation',
-    PartsShop: '/parts',
-    PartDetail: '/parts/:part',
-    Cart: '/cart',
-    MyOrders: '/orders',
-    Order: '/orders/:order',
-    DriverSearch: '/drivers',
-    DriverProfile: '/drivers/:driver',
-    HireRequest: '/drivers/:driver/hire',
-    MyHires: '/hires',
-    Hire: '/hires/:hire',
-    MyEmergencies: '/emergencies',
-    EmergencyRequest: '/emergencies/:emergency',
-  },
-  garage: {
-    GarageDashboard: '/garage',
-    GarageMechanics: '/garage/mechanics',
-    GarageReviews: '/garage/reviews',
-    GarageSettings: '/garage/profile',
-    GarageHours: '/garage/hours',
-    GarageBays: '/garage/bays',
-    GarageJob: '/garage/bookings/:startedBooking',
-    QuoteForm: '/garage/bookings/:startedBooking/quote',
-    CompletionForm: '/garage/bookings/:startedBooking/finish',
-    ProviderOnboarding: '/add-role',
-    MyApplications: '/applications',
-    ProviderForm: '/applications/garage',
-  },
-  mechanic: {
-    MechanicJobs: '/mechanic',
-    MechanicGarages: '/mechanic/garages',
-    MechanicJob: '/mechanic/jobs/:startedBooking',
-    // The owner would be led on to the request that is open.
-    Emergency: '/emergency',
-  },
-  driver: {
-    DriverHires: '/driver',
-    DriverPapers: '/driver/papers',
-    MyDriverProfile: '/driver/profile',
-    DriverProfileForm: '/driver/profile/edit',
-  },
-  yard: {
-    YardDashboard: '/yard',
-    YardSpaces: '/yard/spaces',
-    YardPayments: '/yard/payments',
-    YardReservation: '/yard/reservations/:reservation',
-  },
-  supplier: {
-    SupplierOrders: '/supplier',
-    SupplierParts: '/supplier/parts',
-    PartForm: '/supplier/part?partId=:part',
-  },
-  responder: { ResponderConsole: '/responder', ResponderEmergencies: '/responder/jobs' },
-  admin: { AdminQueue: '/admin', AdminApplication: '/admin/applications/:application' },
-};
+import { ROLES } from '../../domain/roles.js';
+import { screens } from '../../navigation/registry.js';
 
-/** Every screen, with who opens it and where. Each `:name` is one of `prepareTour`'s ids. */
-export const STOPS = Object.entries(TOUR).flatMap(([visitor, paths]) =>
-  Object.entries(paths).map(([screen, path]) => ({ visitor, screen, path })),
-);
+const PARAM = /\/:(\w+)(\??)/g;
+
+/** A param that `params` leaves out takes the record of its name: `vehicleId` is `:vehicle`. */
+function addressOf(path, params) {
+  const query = { ...params };
+  const filled = `/${path}`.replace(PARAM, (_, name, optional) => {
+    delete query[name];
+    if (name in params) return `/${params[name]}`;
+    return optional ? '' : `/:${name.replace(/Id$/, '')}`;
+  });
+  const pairs = Object.entries(query).map((pair) => pair.join('='));
+  return pairs.length > 0 ? `${filled}?${pairs.join('&')}` : filled;
+}
+
+function stopsOf({ name, path, folder, when, screens: nested = {}, tour = {} }) {
+  const { as: visitor = when ?? (ROLES.includes(folder) ? folder : 'owner'), ...params } = tour;
+  const inner = Object.entries(nested).filter(([, innerPath]) => innerPath);
+  return [
+    { visitor, screen: name, path: addressOf(path, params) },
+    ...inner.map(([innerName, innerPath]) => ({
+      visitor,
+      screen: `${name}/${innerName}`,
+      path: addressOf(`${path}/${innerPath}`, params),
+    })),
+  ];
+}
+
+/** Every screen, with who opens it and where. Each `:name` is one of `prepareTour`'s records. */
+export const STOPS = screens.flatMap(stopsOf);

@@ -1,4 +1,1 @@
-export default {
-  AdminApplication: () => require('../../screens/admin/AdminApplicationScreen'),
-  AdminQueue: () => require('../../screens/admin/AdminQueueScreen'),
-};
+export default require.context('../../screens', true, /^\.\/admin\/\w+\.js$/);

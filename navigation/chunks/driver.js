@@ -1,7 +1,1 @@
-export default {
-  DriverHires: () => require('../../screens/driver/DriverHiresScreen'),
-  DriverPapers: () => require('../../screens/driver/DriverPapersScreen'),
-  DriverProfileForm: () => require('../../screens/driver/DriverProfileFormScreen'),
-  MyDriverProfile: () => require('../../screens/driver/MyDriverProfileScreen'),
-  OwnLicenceKeeper: () => require('../../components/driver/sharing/OwnLicenceKeeper'),
-};
+export default require.context('../../screens', true, /^\.\/driver\/\w+\.js$/);

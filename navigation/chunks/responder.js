@@ -1,4 +1,1 @@
-export default {
-  ResponderConsole: () => require('../../screens/responder/ResponderConsoleScreen'),
-  ResponderEmergencies: () => require('../../screens/responder/ResponderEmergenciesScreen'),
-};
+export default require.context('../../screens', true, /^\.\/responder\/\w+\.js$/);

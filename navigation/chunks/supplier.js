@@ -1,5 +1,1 @@
-export default {
-  PartForm: () => require('../../screens/supplier/PartFormScreen'),
-  SupplierOrders: () => require('../../screens/supplier/SupplierOrdersScreen'),
-  SupplierParts: () => require('../../screens/supplier/SupplierPartsScreen'),
-};
+export default require.context('../../screens', true, /^\.\/supplier\/\w+\.js$/);

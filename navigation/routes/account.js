@@ -1,19 +1,28 @@
-import SignInScreen from '../../screens/account/SignInScreen';
-
 export const accountRoutes = [
-  { name: 'SignIn', path: 'sign-in', when: 'signedOut', component: SignInScreen },
-  { name: 'SignInCode', path: 'sign-in/code', when: 'signedOut', chunk: 'owner' },
-  { name: 'Welcome', path: 'welcome', when: 'unnamed', chunk: 'owner' },
+  {
+    name: 'SignIn',
+    path: 'sign-in',
+    when: 'signedOut',
+    bundled: () => require('../../screens/account/SignInScreen'),
+  },
+  {
+    name: 'SignInCode',
+    path: 'sign-in/code',
+    when: 'signedOut',
+    folder: 'account',
+    tour: { email: 'owner@example.com' },
+  },
+  { name: 'Welcome', path: 'welcome', when: 'unnamed', folder: 'account', file: 'NameScreen' },
   {
     name: 'Account',
     path: 'account',
-    chunk: 'owner',
+    folder: 'account',
     tab: { role: '*', icon: 'person-circle-outline', label: 'common.account' },
   },
-  { name: 'EditName', path: 'account/name', chunk: 'owner' },
-  { name: 'Contact', path: 'account/contact/:kind', chunk: 'owner' },
-  { name: 'Settings', path: 'settings', chunk: 'owner', ahead: 'owner' },
-  { name: 'DeleteAccount', path: 'settings/delete', chunk: 'owner' },
-  { name: 'Credits', path: 'credits', chunk: 'owner' },
-  { overlay: () => require('../../components/account/settings/LanguageKeeper') },
+  { name: 'EditName', path: 'account/name', folder: 'account', file: 'NameScreen' },
+  { name: 'Contact', path: 'account/contact/:kind', folder: 'account', tour: { kind: 'phone' } },
+  { name: 'Settings', path: 'settings', folder: 'account', ahead: 'owner' },
+  { name: 'DeleteAccount', path: 'settings/delete', folder: 'account' },
+  { name: 'Credits', path: 'credits', folder: 'account' },
+  { overlay: true, bundled: () => require('../../components/account/settings/LanguageKeeper') },
 ];

@@ -2,12 +2,32 @@ export const historyRoutes = [
   {
     name: 'AllHistory',
     path: 'history',
-    chunk: 'owner',
+    folder: 'owner',
     service: { label: 'history.title', icon: 'time-outline', hint: 'history.hint' },
   },
-  { name: 'HistoryCosts', path: 'history/costs', chunk: 'owner' },
-  { name: 'HistoryExport', path: 'history/export', chunk: 'owner' },
-  { name: 'HistoryImport', path: 'history/import', chunk: 'owner' },
-  { name: 'ServiceRecordForm', path: 'history/form', chunk: 'owner' },
-  { name: 'ServiceRecord', path: 'service-records/:id', chunk: 'owner' },
+  { name: 'HistoryCosts', path: 'history/costs', folder: 'owner', tour: { vehicleId: ':vehicle' } },
+  {
+    name: 'HistoryExport',
+    path: 'history/export',
+    folder: 'owner',
+    tour: { vehicleId: ':vehicle' },
+  },
+  {
+    name: 'HistoryImport',
+    path: 'history/import',
+    folder: 'owner',
+    tour: { vehicleId: ':vehicle' },
+  },
+  {
+    name: 'ServiceRecordForm',
+    path: 'history/form',
+    folder: 'owner',
+    tour: { vehicleId: ':vehicle' },
+  },
+  {
+    name: 'ServiceRecord',
+    path: 'service-records/:id',
+    folder: 'owner',
+    tour: { id: ':serviceRecord' },
+  },
 ];

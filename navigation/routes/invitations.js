@@ -1,1 +1,1 @@
-export const invitationsRoutes = [{ name: 'Invitations', path: 'invitations', chunk: 'owner' }];
+export const invitationsRoutes = [{ name: 'Invitations', path: 'invitations', folder: 'account' }];

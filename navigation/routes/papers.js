@@ -1,12 +1,15 @@
-import ShowPapersScreen from '../../screens/owner/ShowPapersScreen';
-
 export const papersRoutes = [
   {
     name: 'ShowPapers',
     path: 'papers/:vehicleId',
-    component: ShowPapersScreen,
+    bundled: () => require('../../screens/owner/ShowPapersScreen'),
     options: { animation: 'none', gestureEnabled: false },
   },
-  { name: 'DocumentForm', path: 'documents/form', chunk: 'owner' },
-  { name: 'DocumentDetail', path: 'documents/:documentId', chunk: 'owner' },
+  {
+    name: 'DocumentForm',
+    path: 'documents/form',
+    folder: 'owner',
+    tour: { documentId: ':document' },
+  },
+  { name: 'DocumentDetail', path: 'documents/:documentId', folder: 'owner' },
 ];

@@ -1,14 +1,34 @@
 export const providersRoutes = [
-  { name: 'ProviderOnboarding', path: 'add-role', chunk: 'owner' },
-  { name: 'MyApplications', path: 'applications', chunk: 'owner' },
-  { name: 'ProviderForm', path: 'applications/:role', chunk: 'owner' },
-  { name: 'ProviderReviews', path: 'reviews/of/:providerId', chunk: 'owner' },
-  { name: 'ReviewForm', path: 'review/:subjectType/:subjectId', chunk: 'owner' },
+  { name: 'ProviderOnboarding', path: 'add-role', folder: 'account', tour: { as: 'garage' } },
+  { name: 'MyApplications', path: 'applications', folder: 'account', tour: { as: 'garage' } },
+  {
+    name: 'ProviderForm',
+    path: 'applications/:role',
+    folder: 'account',
+    tour: { as: 'garage', role: 'garage' },
+  },
+  {
+    name: 'ProviderReviews',
+    path: 'reviews/of/:providerId',
+    folder: 'account',
+    tour: { providerId: ':garage' },
+  },
+  {
+    name: 'ReviewForm',
+    path: 'review/:subjectType/:subjectId',
+    folder: 'owner',
+    tour: { subjectType: 'booking', subjectId: ':finishedBooking' },
+  },
   {
     name: 'AdminQueue',
     path: 'admin',
-    chunk: 'admin',
+    folder: 'admin',
     tab: { role: 'admin', order: 1, icon: 'shield-checkmark-outline', label: 'admin.tab' },
   },
-  { name: 'AdminApplication', path: 'admin/applications/:id', chunk: 'admin' },
+  {
+    name: 'AdminApplication',
+    path: 'admin/applications/:id',
+    folder: 'admin',
+    tour: { id: ':application' },
+  },
 ];

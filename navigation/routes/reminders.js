@@ -1,5 +1,10 @@
 export const remindersRoutes = [
-  { name: 'Notices', path: 'notices', chunk: 'owner' },
-  { name: 'ReminderForm', path: 'reminders/:reminderId?', chunk: 'owner' },
-  { overlay: () => require('../../context/Notifiers') },
+  { name: 'Notices', path: 'notices', folder: 'account' },
+  {
+    name: 'ReminderForm',
+    path: 'reminders/:reminderId?',
+    folder: 'owner',
+    tour: { vehicleId: ':vehicle' },
+  },
+  { overlay: true, bundled: () => require('../../context/Notifiers') },
 ];

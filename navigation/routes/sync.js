@@ -1,1 +1,1 @@
-export const syncRoutes = [{ name: 'SyncStatus', path: 'sync', chunk: 'owner' }];
+export const syncRoutes = [{ name: 'SyncStatus', path: 'sync', folder: 'owner' }];

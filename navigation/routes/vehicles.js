@@ -1,19 +1,17 @@
-import HomeScreen from '../../screens/owner/HomeScreen';
-
 export const vehiclesRoutes = [
   {
     name: 'Home',
     path: 'home',
-    component: HomeScreen,
+    bundled: () => require('../../screens/owner/HomeScreen'),
     tab: { role: 'owner', order: 1, icon: 'home-outline', label: 'common.home' },
   },
-  { name: 'VehicleForm', path: 'vehicles/form', chunk: 'owner' },
-  { name: 'DeletedVehicles', path: 'vehicles/deleted', chunk: 'owner' },
+  { name: 'VehicleForm', path: 'vehicles/form', folder: 'owner' },
+  { name: 'DeletedVehicles', path: 'vehicles/deleted', folder: 'owner' },
   {
     name: 'VehicleDetail',
     path: 'vehicles/:vehicleId',
     screens: { Documents: '', History: 'history', Reminders: 'reminders' },
-    chunk: 'owner',
+    folder: 'owner',
     withTabBar: true,
     ahead: 'owner',
   },

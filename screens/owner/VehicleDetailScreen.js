@@ -1,51 +1,42 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { UpdateOdometerSheet } from '../../components/owner/history/UpdateOdometerSheet';
-import { Plate } from '../../components/ui/Plate';
-import { Screen } from '../../components/ui/Screen';
-import { currentOdometerKm } from '../../domain/records/odometer.js';
-import { useFormat } from '../../hooks/useFormat';
+import { Timeline } from '../../components/owner/history/Timeline';
+import { DocumentsTab } from '../../components/owner/papers/DocumentsTab';
+import { RemindersTab } from '../../components/owner/reminders/RemindersTab';
+import { RecordNotHere } from '../../components/owner/vehicles/RecordNotHere';
+import { SegmentedTabBar } from '../../components/ui/SegmentedTabBar';
+import { isOpen } from '../../domain/records/reminders.js';
+import { useVehicleStanding } from '../../hooks/owner/usePapers';
+import { useReminders } from '../../hooks/owner/useReminders';
+import { VehicleFrame } from '../../components/owner/vehicles/VehicleFrame';
 
-/** The header around a vehicle's tabs. */
-export default function VehicleDetailScreen({ standing, children }) {
+const Tabs = createBottomTabNavigator();
+const screenOptions = { headerShown: false, tabBarPosition: 'top' };
+
+export default function VehicleDetailScreen({ route }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const navigation = useNavigation();
-  // Null until first asked for, so that the sheet's form does not slow the screen's opening.
-  const [updating, setUpdating] = useState(null);
-  const { vehicle, isOwner } = standing;
-  const facts = [vehicle.year, t(`fuel.${vehicle.fuel}`), format.km(currentOdometerKm(standing))];
-  const link = (icon, label, screen) => ({
-    icon,
-    label,
-    onPress: () => navigation.navigate(screen, { vehicleId: vehicle.id }),
-  });
+  const { vehicleId } = route.params;
+  const standing = useVehicleStanding(vehicleId);
+  const openReminders = useReminders(vehicleId).filter(isOpen);
+  if (!standing) return <RecordNotHere title={t('vehicles.gone')} />;
 
+  const tab = (name, Content, title, count) => (
+    <Tabs.Screen name={name} options={{ title, tabBarBadge: count }}>
+      {() => <Content vehicleId={vehicleId} />}
+    </Tabs.Screen>
+  );
   return (
-    <Screen
-      scroll={false}
-      title={`${vehicle.make} ${vehicle.model}`}
-      subtitle={facts.filter(Boolean).join(' · ')}
-      right={<Plate plate={vehicle.plate} />}
-      actions={[
-        {
-          icon: 'speedometer-outline',
-          label: t('vehicles.updateOdometer'),
-          onPress: () => setUpdating(true),
-        },
-        link('people-outline', t('sharing.title'), 'VehicleSharing'),
-        isOwner && link('create-outline', t('vehicles.edit'), 'VehicleForm'),
-      ]}
-    >
-      {children}
-      {updating !== null && (
-        <UpdateOdometerSheet
-          vehicleId={vehicle.id}
-          visible={updating}
-          onClose={() => setUpdating(false)}
-        />
-      )}
-    </Screen>
+    <VehicleFrame standing={standing}>
+      <Tabs.Navigator
+        backBehavior="none"
+        screenOptions={screenOptions}
+        tabBar={(props) => <SegmentedTabBar {...props} />}
+      >
+        {tab('Documents', DocumentsTab, t('vehicles.tabs.documents'), standing.series.length)}
+        {standing.isOwner &&
+          tab('History', Timeline, t('vehicles.tabs.history'), standing.serviceRecords.length)}
+        {tab('Reminders', RemindersTab, t('vehicles.tabs.reminders'), openReminders.length)}
+      </Tabs.Navigator>
+    </VehicleFrame>
   );
 }

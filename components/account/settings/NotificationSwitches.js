@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { showError } from '../../../context/dialogs';
+import { WORKING_ROLES } from '../../../domain/roles.js';
 import { useChannels, useUpdateProfile, useUser } from '../../../hooks/account/useProfile';
 import { DevicePermissionNotice } from '../../owner/reminders/DevicePermissionNotice';
 import { Card } from '../../ui/Card';
 import { SwitchRow } from '../../ui/SwitchRow';
-
-const ASKED_FOR_WORK = ['garage', 'mechanic', 'driver', 'yard', 'supplier', 'responder'];
 
 function NotificationSwitch({ name }) {
   const { t } = useTranslation();
@@ -31,7 +30,7 @@ export function NotificationSwitches() {
     sms && 'remindersBySms',
     email && 'remindersByEmail',
     sms && 'updatesBySms',
-    sms && roles.some((role) => ASKED_FOR_WORK.includes(role)) && 'requestsBySms',
+    sms && roles.some((role) => WORKING_ROLES.includes(role)) && 'requestsBySms',
   ].filter(Boolean);
   return (
     <>

@@ -50,6 +50,6 @@ function SampleFault() {
 
 /** Screens that use the kit alone, so that its tests rest on no feature. */
 export const sampleRoutes = [
-  { name: 'SampleForm', path: 'sample-form', component: SampleForm },
-  { name: 'SampleFault', path: 'sample-fault', component: SampleFault },
+  { name: 'SampleForm', path: 'sample-form', bundled: () => ({ default: SampleForm }) },
+  { name: 'SampleFault', path: 'sample-fault', bundled: () => ({ default: SampleFault }) },
 ];

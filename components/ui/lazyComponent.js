@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../components/ui/EmptyState';
-import { Loading } from '../components/ui/Loading';
-import { Screen } from '../components/ui/Screen';
-import { useConnection } from '../store/connection';
+import { EmptyState } from './EmptyState';
+import { Loading } from './Loading';
+import { Screen } from './Screen';
+import { useConnection } from '../../store/connection';
 
 // A stored screen is there sooner than this, and a spinner would only flash.
 const SPINNER_DELAY_MS = 400;

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useOwnLicence } from '../../../hooks/driver/useOwnLicence';
-import { useMyProvider } from '../../../hooks/providers/useMyProvider';
-import { useFileUri } from '../../../hooks/useFileUri';
+import { useOwnLicence } from '../../hooks/driver/useOwnLicence';
+import { useMyProvider } from '../../hooks/providers/useMyProvider';
+import { useFileUri } from '../../hooks/useFileUri';
 
 function licenceOf(provider) {
   if (!provider || provider.verification === 'rejected') return null;

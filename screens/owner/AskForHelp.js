@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DEFAULT_INCIDENT } from '../../../domain/emergencies/emergency.js';
-import { useAskForHelp } from '../../../hooks/owner/useAskForHelp';
-import { useFollowedEmergencyId } from '../../../hooks/useEmergency';
-import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
-import { Text } from '../../ui/Text';
-import { CountdownSheet } from './CountdownSheet';
-import { SendRequest } from './SendRequest';
+import { DEFAULT_INCIDENT } from '../../domain/emergencies/emergency.js';
+import { useAskForHelp } from '../../hooks/owner/useAskForHelp';
+import { useFollowedEmergencyId } from '../../hooks/useEmergency';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Text } from '../../components/ui/Text';
+import { CountdownSheet } from '../../components/owner/emergencies/CountdownSheet';
+import { SendRequest } from '../../components/owner/emergencies/SendRequest';
 
 /** From the countdown to the request's own screen. An open request is shown in place of a new one. */
 export default function AskForHelp({ startsAtOnce, online }) {

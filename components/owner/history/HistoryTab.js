@@ -1,5 +1,0 @@
-import { Timeline } from './Timeline';
-
-export function HistoryTab({ vehicleId }) {
-  return <Timeline vehicleId={vehicleId} />;
-}

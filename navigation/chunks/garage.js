@@ -1,0 +1,1 @@
+export default require.context('../../screens', true, /^\.\/(garage|mechanic)\/\w+\.js$/);
