@@ -6,7 +6,7 @@ import { useServerQuery } from '../useServerQuery';
 
 const PATH = '/responder';
 const invalidates = [PATH];
-const refreshOn = ['emergencies.offer', EMERGENCY.event, 'responder.updated', 'provider.updated'];
+const refreshOn = ['emergency.offer', EMERGENCY.event, 'responder.updated', 'provider.updated'];
 
 /** `{ onDuty, offer, requestId }` */
 export const useDuty = (options) =>
