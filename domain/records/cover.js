@@ -103,6 +103,11 @@ function stretchesOf(periods) {
   return stretches;
 }
 
+export const gapBetween = (before, after) => ({
+  from: addDays(before.to, 1),
+  to: addDays(after.from, -1),
+});
+
 /**
  * The cover that the papers of one series give.
  * - `periods`: `{ paper, from, to }` for each paper that covers a day, by their last day.

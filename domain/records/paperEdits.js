@@ -1,6 +1,7 @@
 // What the document form starts from, and the edits that saving it makes.
 import { addDays } from '../dates.js';
-import { isOnePerVehicle, kindOf, PAPER_PRESETS } from './paperPresets.js';
+import { seriesIdOf } from './cover.js';
+import { isPersonal, PAPER_PRESETS } from './paperPresets.js';
 
 export const presetsOf = (type) =>
   Object.keys(PAPER_PRESETS).filter((preset) => PAPER_PRESETS[preset].type === type);
@@ -12,32 +13,39 @@ export function onlyPresetOf(type) {
 }
 
 /** A renewal keeps the details, and starts when the old paper ends, or today if it has ended. */
-export function renewalOf(
-  { type, preset, title, number, issuer, note, personal, expiryDate },
-  today,
-) {
+export function renewalOf(paper, today) {
+  const { type, preset, title, number, issuer, note, personal, expiryDate } = paper;
   const issueDate = expiryDate >= today ? addDays(expiryDate, 1) : today;
-  return { type, preset, title, number, issuer, note, personal, issueDate };
+  const seriesId = seriesIdOf(paper);
+  return { type, preset, title, number, issuer, note, personal, issueDate, seriesId };
 }
 
-/** The series that a new paper of this kind would renew: of several, the one that ends first. */
-export function renewalCandidate(allSeries, paper) {
-  const end = ({ latest }) => latest.expiryDate ?? '9999';
-  return allSeries
-    .filter(({ latest }) => kindOf(latest) === kindOf(paper))
-    .reduce((first, series) => (first && end(first) <= end(series) ? first : series), null);
+/** A driver must not be left with a cancelled paper that looks valid, its replacement being hidden. */
+function hideReplaced(fields, replaced) {
+  return (isPersonal(fields) ? replaced : [])
+    .filter((paper) => !isPersonal(paper))
+    .map(({ id }) => ({
+      resource: 'documents',
+      action: 'update',
+      recordId: id,
+      fields: { personal: true },
+    }));
 }
-
-/** A vehicle can carry two drivers' licences or two extinguishers; a renewal would silence one. */
-export const usuallyRenews = (paper) =>
-  isOnePerVehicle(paper) ||
-  ['latra_licence', 'zanzibar_road_licence', 'comesa_card'].includes(paper.preset);
 
 /**
  * The edits that store a paper with exactly these `files`, each picked (it has a `uri`) or stored.
  * `before` and `filesBefore` are the paper and its files as the form first showed them.
+ * `replaced` are the papers that it ends early.
  */
-export function paperEdits({ documentId, vehicleId, fields, files, before, filesBefore = [] }) {
+export function paperEdits({
+  documentId,
+  vehicleId,
+  fields = {},
+  files,
+  before,
+  filesBefore = [],
+  replaced = [],
+}) {
   const [front, ...further] = files;
   const pagesBefore = filesBefore.filter(({ id }) => id !== documentId);
   const lastPosition = Math.max(0, ...pagesBefore.map(({ position }) => position));
@@ -61,5 +69,5 @@ export function paperEdits({ documentId, vehicleId, fields, files, before, files
   const removed = pagesBefore
     .filter(({ id }) => !kept.has(id))
     .map(({ id }) => ({ resource: 'document-pages', action: 'delete', recordId: id }));
-  return [document, ...added, ...removed];
+  return [document, ...added, ...removed, ...hideReplaced(fields, replaced)];
 }

@@ -1,6 +1,6 @@
 // How a vehicle's papers stand on a given day. A series is the papers that run together.
 import { addDays, addMonths, dateParts, daysBetween } from '../dates.js';
-import { byEntry, compare, coverOf, NEVER, papersBySeries } from './cover.js';
+import { byEntry, compare, coverOf, gapBetween, NEVER, papersBySeries } from './cover.js';
 import { DOCUMENT_TYPES, kindOf, PAPER_PRESETS, shouldExpire } from './paperPresets.js';
 import { DEFAULT_LEAD_DAYS } from './reminders.js';
 
@@ -31,9 +31,7 @@ function describeSeries(id, documents, today, leadDays) {
   const found = [...dated, ...[...undated].reverse()];
   const onShow = found.length > 0 ? found : papers.slice(-1);
   const [shown] = onShow;
-  const gaps = stretches
-    .slice(1)
-    .map(({ from }, index) => ({ from: addDays(stretches[index].to, 1), to: addDays(from, -1) }));
+  const gaps = stretches.slice(1).map((after, index) => gapBetween(stretches[index], after));
   const next = ahead.find(({ paper }) => paper !== shown);
   const standing = new Set([...onShow, ...papersOf(ahead)]);
   return {

@@ -12,7 +12,7 @@ async function asFront(file, documentId, { documentPages }) {
   return { uri: await localUriOf(page.fileUrl), type: page.fileType };
 }
 
-/** `savePaper({ fields, files, before, filesBefore })` stores a paper and its pages, all or nothing. */
+/** `savePaper({ fields, files, before, filesBefore, replaced })` stores a paper and its pages, all or nothing. */
 export function useSavePaper(vehicleRecord) {
   const { save } = useRecordEdits();
   return async ({ files: [first, ...further], ...paper }) => {

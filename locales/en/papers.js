@@ -57,7 +57,7 @@ export default {
     gapDay: 'Not covered on {{from}}.',
     earlier_one: '{{count}} earlier year',
     earlier_other: '{{count}} earlier years',
-    otherYears: 'Other years',
+    otherYears: 'Others of this kind',
     used: 'Validity used',
     glance: {
       current: 'Papers are current',

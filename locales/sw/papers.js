@@ -56,7 +56,7 @@ export default {
     gapDay: 'Hakuna hati halali tarehe {{from}}.',
     earlier_one: 'Mwaka {{count}} uliopita',
     earlier_other: 'Miaka {{count}} iliyopita',
-    otherYears: 'Miaka mingine',
+    otherYears: 'Nyingine za aina hii',
     used: 'Muda uliotumika',
     glance: {
       current: 'Nyaraka ziko sawa',

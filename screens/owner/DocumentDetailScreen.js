@@ -3,6 +3,7 @@ import { OtherYears } from '../../components/owner/papers/OtherYears';
 import { PaperFacts } from '../../components/owner/papers/PaperFacts';
 import { PaperFiles } from '../../components/owner/papers/PaperFiles';
 import { RenewButton } from '../../components/owner/papers/RenewButton';
+import { UndatedNotice } from '../../components/owner/papers/UndatedNotice';
 import { RecordNotHere } from '../../components/owner/vehicles/RecordNotHere';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
@@ -50,10 +51,11 @@ export default function DocumentDetailScreen({ navigation, route }) {
       )}
       {series.next && document.id === series.shown.id && (
         <Notice
-          tone="good"
+          tone={series.openGap ? 'neutral' : 'good'}
           message={t('papers.renewedFrom', { date: format.date(series.next.startsOn) })}
         />
       )}
+      {series.undated.includes(document) && <UndatedNotice paper={document} isOwner={isOwner} />}
       <PaperFacts series={series} document={document} />
       <PaperFiles standing={standing} document={document} onAdd={isOwner && edit} />
       <OtherYears series={series} document={document} />

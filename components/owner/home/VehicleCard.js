@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '../../../constants/theme';
 import { currentOdometerKm } from '../../../domain/records/odometer.js';
+import { isInForce } from '../../../domain/records/papers.js';
 import { usePaperWords } from '../../../hooks/owner/usePaperWords';
 import { useFormat } from '../../../hooks/useFormat';
 import { Button } from '../../ui/Button';
@@ -15,16 +16,22 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { SyncBadge } from '../sync/SyncBadge';
 
+// A missing date is asked for even beside a more urgent matter.
+const concernsOf = (alert) =>
+  alert.undated.length > 0 && alert.concern !== 'undated'
+    ? [alert, { ...alert, concern: 'undated' }]
+    : [alert];
+
 function Glance({ standing: { series, alerts, missing, isOwner } }) {
   const { t } = useTranslation();
   const words = usePaperWords();
   const names = missing.map(words.shortName).join(', ');
   return (
     <Row wrap gap="xs">
-      {alerts.map((alert) => (
-        <Pill key={alert.id} {...words.alert(alert)} />
+      {alerts.flatMap(concernsOf).map((alert) => (
+        <Pill key={`${alert.id} ${alert.concern}`} {...words.alert(alert)} />
       ))}
-      {series.length > 0 && alerts.length === 0 && (
+      {series.some(isInForce) && alerts.length === 0 && (
         <Pill tone="good" label={t('papers.glance.current')} />
       )}
       {missing.length > 0 && <Pill icon="add" label={t('papers.glance.missing', { names })} />}

@@ -10,13 +10,14 @@ import { Touchable } from '../../ui/Touchable';
 const WIDEST_NAME = 80;
 
 /** Narrow tiles, so that an officer's next request is one tap: four papers fit with no scrolling. */
-export function PaperChooser({ series, value, onChange, withIcons }) {
+export function PaperChooser({ papers, value, onChange, withIcons }) {
   const { t } = useTranslation();
   const words = usePaperWords();
   const nameStyle = { maxWidth: WIDEST_NAME * useWindowDimensions().fontScale };
 
-  function tile({ id, shown }) {
-    const name = words.shortName(shown);
+  function tile({ paper, place }) {
+    const { id } = paper;
+    const name = `${words.shortName(paper)}${place > 0 ? ` ${place + 1}` : ''}`;
     const isChosen = id === value;
     const color = isChosen ? 'ink' : 'onInk';
     return (
@@ -28,7 +29,7 @@ export function PaperChooser({ series, value, onChange, withIcons }) {
         onPress={() => onChange(id)}
         style={[styles.tile, isChosen && styles.chosen]}
       >
-        {withIcons && <Icon name={paperIcon(shown)} size={18} color={color} />}
+        {withIcons && <Icon name={paperIcon(paper)} size={18} color={color} />}
         <Text variant="small" color={color} align="center" numberOfLines={2} style={nameStyle}>
           {name}
         </Text>
@@ -45,7 +46,7 @@ export function PaperChooser({ series, value, onChange, withIcons }) {
         aria-label={t('vehicles.tabs.documents')}
         style={styles.row}
       >
-        {series.map(tile)}
+        {papers.map(tile)}
       </Row>
     </ScrollView>
   );

@@ -14,7 +14,7 @@ export function PaperRow({ standing, series }) {
   const navigation = useNavigation();
   const format = useFormat();
   const words = usePaperWords();
-  const { shown, next } = series;
+  const { shown, onShow, next, openGap } = series;
   return (
     <ListRow
       icon={paperIcon(shown)}
@@ -24,11 +24,11 @@ export function PaperRow({ standing, series }) {
       onPress={() => navigation.navigate('DocumentDetail', { documentId: shown.id })}
     >
       {next && (
-        <Text variant="caption" color="good">
+        <Text variant="caption" color={openGap ? 'warning' : 'good'}>
           {t('papers.renewedFrom', { date: format.date(next.startsOn) })}
         </Text>
       )}
-      {standing.isOwner && filesOf(standing, shown).length === 0 && (
+      {standing.isOwner && onShow.every((paper) => filesOf(standing, paper).length === 0) && (
         <Text variant="caption" color="accentText">
           {t('papers.addPhoto')}
         </Text>

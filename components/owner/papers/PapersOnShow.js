@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, space } from '../../../constants/theme';
-import { filesOf, isInForce } from '../../../domain/records/papers.js';
+import { filesOf, isInForce, stateOfPaper } from '../../../domain/records/papers.js';
 import { usePaperWords } from '../../../hooks/owner/usePaperWords';
 import { useConnection } from '../../../store/connection';
 import { EmptyState } from '../../ui/EmptyState';
@@ -21,14 +21,22 @@ import { PaperChooser } from './PaperChooser';
 // On a phone turned sideways the paper gets the room.
 const LOW_WINDOW = 480;
 
+const isValid = ({ series, paper }) => isInForce({ state: stateOfPaper(series, paper) });
+
 function KeepAwake() {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return null;
 }
 
-function Caption({ paper: { series } }) {
+/** A series' papers on show, each with its `place` among them. One with a picture serves best. */
+const sheetsOf = (standing, series) =>
+  series.onShow
+    .map((paper) => ({ series, paper, files: filesOf(standing, paper) }))
+    .sort((a, b) => isValid(b) - isValid(a) || (b.files.length > 0) - (a.files.length > 0))
+    .map((sheet, place) => ({ ...sheet, place }));
+
+function Caption({ sheet: { series, paper: shown } }) {
   const words = usePaperWords();
-  const { shown } = series;
   return (
     <Row>
       <View style={styles.grow}>
@@ -39,21 +47,20 @@ function Caption({ paper: { series } }) {
           {[words.validity(shown), shown.number].filter(Boolean).join(' · ')}
         </Text>
       </View>
-      <Pill {...words.pill(series)} />
+      <Pill {...words.pill(series, shown)} />
     </Row>
   );
 }
 
-function Page({ paper, standing }) {
+function Page({ sheet, standing }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const words = usePaperWords();
-  if (paper?.files.length > 0) {
-    const { shown } = paper.series;
-    return <PageViewer key={shown.id} files={paper.files} title={words.name(shown)} />;
+  const shown = sheet?.paper;
+  if (sheet?.files.length > 0) {
+    return <PageViewer key={shown.id} files={sheet.files} title={words.name(shown)} />;
   }
 
-  const shown = paper?.series.shown;
   const mayEdit = standing.isOwner && (!shown || shown.vehicleId === standing.vehicle.id);
   const target = shown ? { documentId: shown.id } : { vehicleId: standing.vehicle.id };
   const add = {
@@ -89,11 +96,11 @@ export function PapersOnShow({ standing, extraPapers = [] }) {
   const [chosenId, setChosenId] = useState(null);
 
   const { vehicle } = standing;
-  const papers = standing.series
-    .map((series) => ({ series, files: filesOf(standing, series.shown) }))
-    .concat(extraPapers)
-    .sort((a, b) => isInForce(b.series) - isInForce(a.series));
-  const paper = papers.find(({ series }) => series.id === chosenId) ?? papers[0];
+  const sheets = standing.series
+    .flatMap((series) => sheetsOf(standing, series))
+    .concat(extraPapers.map((extra) => ({ ...extra, paper: extra.series.shown, place: 0 })))
+    .sort((a, b) => isValid(b) - isValid(a));
+  const sheet = sheets.find(({ paper }) => paper.id === chosenId) ?? sheets[0];
 
   return (
     <Screen dark scroll={false} header={null}>
@@ -110,13 +117,13 @@ export function PapersOnShow({ standing, extraPapers = [] }) {
             )}
           </View>
         </Row>
-        <Page paper={paper} standing={standing} />
-        {paper && <Caption paper={paper} />}
-        {papers.length > 1 && (
+        <Page sheet={sheet} standing={standing} />
+        {sheet && <Caption sheet={sheet} />}
+        {sheets.length > 1 && (
           <PaperChooser
-            series={papers.map(({ series }) => series)}
+            papers={sheets}
             withIcons={!isLow}
-            value={paper.series.id}
+            value={sheet.paper.id}
             onChange={setChosenId}
           />
         )}

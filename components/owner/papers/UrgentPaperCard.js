@@ -11,6 +11,7 @@ import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { PaperRow } from './PaperRow';
 import { RenewButton } from './RenewButton';
+import { UndatedNotice } from './UndatedNotice';
 
 const shareUsed = ({ issueDate, expiryDate }, today) =>
   Math.min(
@@ -22,7 +23,7 @@ export function UrgentPaperCard({ standing, series }) {
   const { t } = useTranslation();
   const words = usePaperWords();
   const today = useToday();
-  const { shown, earlier, openGap, next, state } = series;
+  const { shown, earlier, openGap, next, state, undated } = series;
   return (
     <Card>
       <PaperRow standing={standing} series={series} />
@@ -34,6 +35,7 @@ export function UrgentPaperCard({ standing, series }) {
         />
       ) : null}
       {openGap && <Notice tone="warning" title={t('papers.gap')} message={words.gap(openGap)} />}
+      {undated.length > 0 && <UndatedNotice paper={undated.at(-1)} isOwner={standing.isOwner} />}
       {standing.isOwner && needsRenewal(series) && !next && (
         <>
           <Divider dashed />

@@ -40,6 +40,7 @@ test('a photo and a PDF are saved offline, shown at once, shared, and sent later
   await press('Show papers');
   await phone.setOnline(false);
   await press('Add document');
+  await press('Insurance', 'radio');
 
   device.permissions.camera = false;
   await press('Camera');
