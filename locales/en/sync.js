@@ -8,7 +8,7 @@ export default {
     refusedCount_one: '{{count}} change was refused',
     refusedCount_other: '{{count}} changes were refused',
     refusedHelp: 'Nothing is lost. See why, and choose what to do.',
-    waitingHelp: 'This waits until the refused change above is settled.',
+    waitingHelp: 'This waits for a refused change that it belongs with.',
     allSent: 'Everything is sent',
     allSentHelp: 'Changes made without a connection wait here until they reach the server.',
     sendNow: 'Send now',

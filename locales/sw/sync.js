@@ -8,7 +8,7 @@ export default {
     refusedCount_one: 'Badiliko {{count}} limekataliwa',
     refusedCount_other: 'Mabadiliko {{count}} yamekataliwa',
     refusedHelp: 'Hakuna kilichopotea. Angalia sababu, kisha uchague la kufanya.',
-    waitingHelp: 'Hili linasubiri hadi badiliko lililokataliwa hapo juu lishughulikiwe.',
+    waitingHelp: 'Hili linasubiri badiliko lililokataliwa linalohusiana nalo.',
     allSent: 'Kila kitu kimetumwa',
     allSentHelp: 'Mabadiliko unayofanya bila mtandao husubiri hapa hadi yafike kwenye seva.',
     sendNow: 'Tuma sasa',

@@ -121,7 +121,7 @@ export function createRecordStore(platform) {
         for (const { edit, picked } of drafts) {
           if (picked) await files.keep(edit.file.name, picked);
         }
-        await writeQueue(edits.reduce((all, one) => rules.enqueue(all, one, newId), queue.edits()));
+        await writeQueue(rules.enqueue(queue.edits(), edits, newId));
       } catch (error) {
         await removeFiles(edits);
         throw error instanceof ApiError ? error : storageFull();

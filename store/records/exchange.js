@@ -1,8 +1,9 @@
 // One run of the sync: upload, send and pull until nothing is left to do, or a request fails.
 import { MAX_EDITS_PER_SYNC } from '../../domain/records/applyEdit.js';
+import { inGroups } from '../../domain/records/groups.js';
 import { isUnanswered } from '../../utils/ApiError.js';
 import { fileNameOf } from './fileNames.js';
-import { findBlockers, settle } from './queueRules.js';
+import { findBlockers, takeResults } from './queueRules.js';
 
 // A file that the server says it lacks is uploaded again, but not without end.
 const MAX_UPLOADS_PER_RUN = 2;
@@ -12,9 +13,20 @@ const needsUpload = ({ file }) => Boolean(file) && !file.uploaded;
 const isVerdict = ({ status, reason }) =>
   [400, 403, 409, 413, 415, 422].includes(status) && reason !== 'server_unavailable';
 
-function toWire({ id, resource, action, recordId, fields, file }) {
+function toWire({ id, group, resource, action, recordId, fields, file }) {
   const sent = file ? { ...fields, fileUrl: file.uploaded.url } : fields;
-  return { id, resource, action, recordId, fields: sent };
+  return { id, group, resource, action, recordId, fields: sent };
+}
+
+/** The first groups whose files are uploaded, whole: as many as fit in `size` edits, and at least one. */
+function firstBatch(groups, size) {
+  const batch = [];
+  for (const group of groups) {
+    const fits = batch.length === 0 || batch.length + group.length <= size;
+    if (!fits || group.some(needsUpload)) break;
+    batch.push(...group);
+  }
+  return batch;
 }
 
 export async function exchange(device) {
@@ -33,13 +45,13 @@ export async function exchange(device) {
     const ready = queue
       .edits()
       .filter((edit) => !isApplied(edit) && !isStopped(edit) && !blockers.has(edit.key));
-    return { ready, cursor: cache.position().cursor };
+    return { ready: inGroups(ready), cursor: cache.position().cursor };
   }
 
   const refuse = ({ id }, { reason, fields, params }) =>
     locked(() => {
       const results = [{ id, status: 'refused', reason, fields, params }];
-      return writeQueue(settle(queue.edits(), results, { isApplied, newId }));
+      return writeQueue(takeResults(queue.edits(), results, { isApplied, newId }));
     });
 
   async function upload(edit) {
@@ -76,7 +88,7 @@ export async function exchange(device) {
       await writeCache();
     }
     mustPull = !isCurrent || Boolean(answer.more) || !cache.position().cursor;
-    const next = settle(queue.edits(), answer.results, { isApplied, newId });
+    const next = takeResults(queue.edits(), answer.results, { isApplied, newId });
     await writeQueue(mustPull ? next : next.filter((edit) => !isApplied(edit)));
     if (!mustPull) applied.clear();
   }
@@ -90,7 +102,7 @@ export async function exchange(device) {
       if (!isVerdict(error) || batch.length === 0) throw error;
       // One edit that spoils the whole request must not hold up the rest for ever.
       batchSize = Math.ceil(batch.length / 2);
-      return batch.length === 1 && refuse(batch[0], error);
+      return inGroups(batch).length === 1 && refuse(batch[0], error);
     }
     return locked(() => takeAnswer(answer, cursor));
   }
@@ -98,9 +110,8 @@ export async function exchange(device) {
   for (;;) {
     const { ready, cursor } = await locked(plan);
     if (ready.length === 0 && !mustPull) break;
-    const firstUpload = ready.findIndex(needsUpload);
-    const count = firstUpload < 0 ? batchSize : Math.min(firstUpload, batchSize);
-    await (count === 0 ? upload(ready[0]) : send(ready.slice(0, count), cursor));
+    const toUpload = ready[0]?.find(needsUpload);
+    await (toUpload ? upload(toUpload) : send(firstBatch(ready, batchSize), cursor));
   }
   if (postponed.size > 0) throw [...postponed.values()][0];
 }

@@ -26,7 +26,11 @@ function withoutChildren(vehicleRecord, { resource, recordId }) {
 export function withEdit(vehicleRecord, edit, userId) {
   const { resource, recordId } = edit;
   const find = (name, id) => findRecord(vehicleRecord, name, id);
-  const result = applyEdit(edit, { find, userId, now: edit.madeAt });
+  // A refused change is shown as typed, whatever rule it broke, so that its form can correct it.
+  const refusedOver = edit.refusal && edit.action === 'update' && find(resource, recordId);
+  const result = refusedOver
+    ? { ...refusedOver, ...edit.fields }
+    : applyEdit(edit, { find, userId, now: edit.madeAt });
   const records = recordsOf(vehicleRecord, resource);
   if (!result) {
     const kept = records.filter(({ id }) => id !== recordId);
@@ -40,7 +44,7 @@ export function withEdit(vehicleRecord, edit, userId) {
 }
 
 function withEditIfPossible(vehicleRecord, edit, userId) {
-  // What was typed stays on screen to be corrected; a refused delete or restore did not happen.
+  // A refused delete or restore did not happen.
   if (edit.refusal && edit.action !== 'create' && edit.action !== 'update') return vehicleRecord;
   try {
     return withEdit(vehicleRecord, edit, userId);

@@ -1,29 +1,38 @@
 // What becomes of queued edits. Each function takes the queue in order and returns the next one.
 import { referencedIds } from '../../domain/records/applyEdit.js';
+import { GROUP_REFUSED, inGroups } from '../../domain/records/groups.js';
 
 const isSameRecord = (a, b) => a.resource === b.resource && a.recordId === b.recordId;
 const bringsRecord = ({ action }) => action === 'create' || action === 'restore';
+const neededIds = (edit) => [edit.vehicleId, ...referencedIds(edit)];
 
-/** For each edit that must wait, by key: the stopped edit that would have brought its record. */
+/**
+ * For each edit that must wait, by key: the stopped edit of its own save, or the one that would have
+ * brought a record that its save needs.
+ */
 export function findBlockers(edits, isStopped = (edit) => edit.refusal) {
   const blockerByRecord = new Map();
   const blockers = new Map();
-  for (const edit of edits) {
-    const blocker = [edit.vehicleId, ...referencedIds(edit)]
-      .map((id) => blockerByRecord.get(id))
-      .find(Boolean);
-    if (blocker) blockers.set(edit.key, blocker);
-    if (bringsRecord(edit) && (blocker || isStopped(edit))) {
-      blockerByRecord.set(edit.recordId, blocker ?? edit);
+  for (const group of inGroups(edits)) {
+    const blocker =
+      group
+        .flatMap(neededIds)
+        .map((id) => blockerByRecord.get(id))
+        .find(Boolean) ?? group.find(isStopped);
+    if (!blocker) continue;
+    for (const edit of group) {
+      if (edit !== blocker) blockers.set(edit.key, blocker);
+      if (bringsRecord(edit)) blockerByRecord.set(edit.recordId, blocker);
     }
   }
   return blockers;
 }
 
-function dependantsOf(edits, key) {
-  const blockers = findBlockers(edits, (edit) => edit.key === key);
-  return edits.filter((edit) => blockers.has(edit.key));
-}
+/** The keys of the edits that cannot apply without the one of this key. */
+const dependantsOf = (edits, key) => findBlockers(edits, (edit) => edit.key === key);
+
+const without = (edits, key, dependants) =>
+  edits.filter((edit) => edit.key !== key && !dependants.has(edit.key));
 
 /** The server answers an id that it knows from memory, so another attempt needs another id. */
 function reissued({ refusal: _refusal, ...edit }, newId) {
@@ -52,11 +61,12 @@ function superseded(edit, applied, newId) {
 }
 
 /** Takes in the server's results. Applied edits stay until the pull has caught up with them. */
-export function settle(edits, results, { isApplied, newId }) {
+export function takeResults(edits, results, { isApplied, newId }) {
   const refusals = new Map(
     results.filter(({ status }) => status !== 'applied').map((result) => [result.id, result]),
   );
-  const blockers = findBlockers(edits, (edit) => refusals.has(edit.id));
+  const isSound = (id) => refusals.get(id)?.reason === GROUP_REFUSED;
+  const blockers = findBlockers(edits, ({ id }) => refusals.has(id) && !isSound(id));
   let next = [];
   let leftBehind = false;
   for (const edit of edits) {
@@ -70,7 +80,7 @@ export function settle(edits, results, { isApplied, newId }) {
       continue;
     }
     leftBehind = true;
-    if (blockers.has(edit.key)) {
+    if (blockers.has(edit.key) || isSound(edit.id)) {
       next.push(reissued(edit, newId));
     } else if (refusal?.reason === 'file_missing' && edit.file?.uploaded) {
       next.push(reissued(withoutUpload(edit), newId));
@@ -88,12 +98,11 @@ export function retry(edits, key, newId) {
   return edits.map((edit) => (edit.key === key && edit.refusal ? reissued(edit, newId) : edit));
 }
 
-/** Only an edit known not to have applied can go. Those that wait for it go with it. */
+/** Only an edit known not to have applied can go. Its save, and what waits for it, go too. */
 export function discard(edits, key) {
   const edit = edits.find((one) => one.key === key);
   if (!edit?.refusal && !findBlockers(edits).has(key)) return edits;
-  const leaving = new Set([edit, ...dependantsOf(edits, key)]);
-  return edits.filter((one) => !leaving.has(one));
+  return without(edits, key, dependantsOf(edits, key));
 }
 
 /** Gives up a refused new vehicle, and points the edits that waited for it at `vehicleId`. */
@@ -123,16 +132,19 @@ function corrects(edit, refused) {
   );
 }
 
-/** Adds a new edit. Saving a refused record again corrects the refused edit where it stands. */
-export function enqueue(edits, edit, newId) {
+/** Saving a refused record again corrects the refused edit where it stands. */
+function enqueueOne(edits, edit, newId) {
   const refusals = edits.filter((one) => one.refusal && isSameRecord(one, edit));
   const appended = { ...edit, order: (edits.at(-1)?.order ?? 0) + 1 };
 
   const unborn = edit.action === 'delete' && refusals.find(({ action }) => action === 'create');
   if (unborn) {
+    // The rest of its save stays: removing a refused page must not cost the paper.
+    const ungrouped = edits.map((one) => ({ ...one, group: undefined }));
+    const dependants = dependantsOf(ungrouped, unborn.key);
     // A deleted vehicle can be restored, so the papers that wait for it are not thrown away.
-    const hasPapers = edit.resource === 'vehicles' && dependantsOf(edits, unborn.key).length > 0;
-    if (!hasPapers) return discard(edits, unborn.key);
+    const hasPapers = edit.resource === 'vehicles' && dependants.size > 0;
+    if (!hasPapers) return without(edits, unborn.key, dependants);
   }
   if (edit.action !== 'update') return [...edits, appended];
 
@@ -149,4 +161,26 @@ export function enqueue(edits, edit, newId) {
   const next = edits.map((one) => (one === refused ? corrected : one));
   const isOvertaken = edits.some((one) => one.order > refused.order && isSameRecord(one, edit));
   return isOvertaken && changesSomething ? [...next, appended] : next;
+}
+
+/** Adds the edits of one save. One that corrects a refused save becomes one group with it. */
+export function enqueue(edits, save, newId) {
+  if (save.length === 1) return enqueueOne(edits, save[0], newId);
+  const group = newId();
+  const next = save.reduce((all, edit) => enqueueOne(all, { ...edit, group }, newId), edits);
+
+  const refusedKeys = new Set(edits.filter(({ refusal }) => refusal).map(({ key }) => key));
+  const firstCorrected = next.findIndex(({ key, refusal }) => refusedKeys.has(key) && !refusal);
+  if (firstCorrected < 0) return next;
+  // A group applies at the place of its first edit, so what the save builds on must come along.
+  const needed = new Set(save.flatMap(neededIds));
+  const touched = new Set(
+    next.slice(firstCorrected).filter(({ recordId }) => needed.has(recordId)),
+  );
+  const joining = new Set(
+    inGroups(next)
+      .filter((members) => members.some((edit) => touched.has(edit)))
+      .flat(),
+  );
+  return next.map((edit) => (joining.has(edit) ? { ...edit, group } : edit));
 }

@@ -66,7 +66,7 @@ export const tombstoneFor = (row) => ({
  * next number of its owner's counter under a lock, so a cursor can never pass an uncommitted change.
  */
 export async function withRowWriter(app, tx, work) {
-  const owners = new Map();
+  let owners = new Map();
   const changedVehicleIds = new Set();
   const sharedVehicleIds = new Set();
 
@@ -95,7 +95,21 @@ export async function withRowWriter(app, tx, work) {
     }
   }
 
-  const result = await work({ tx, lockOwner, write });
+  /** Undoes what `steps` wrote if it throws, and lets the transaction go on. */
+  async function together(steps) {
+    const before = structuredClone(owners);
+    await sql`savepoint together`.execute(tx);
+    try {
+      await steps();
+    } catch (error) {
+      await sql`rollback to together`.execute(tx).catch(() => Promise.reject(error));
+      owners = before;
+      throw error;
+    }
+    await sql`release together`.execute(tx);
+  }
+
+  const result = await work({ tx, lockOwner, write, together });
   if (changedVehicleIds.size === 0) return result;
 
   const now = app.clock.now();
