@@ -17,8 +17,4 @@ export const WORK_KINDS = [
   'repairs',
 ];
 
-const ROUTINE = ['service', 'oil_change'];
-
-/** Whether this work restarts the wait for the next service. */
-export const isRoutine = (kinds) =>
-  kinds.length === 0 || kinds.some((kind) => ROUTINE.includes(kind));
+export const isRoutineKind = (kind) => kind === 'service' || kind === 'oil_change';

@@ -110,6 +110,31 @@ test('correcting a mistyped reading corrects the vehicle and its cost per km', a
   await expect(shown(page, 'By kind of work')).toBeVisible();
 });
 
+test('the form says what a record does to the reminder, also on a new odometer', async ({
+  server,
+  openAs,
+}) => {
+  const { owner, vehicleId, record } = await ownerWithService(server, { serviceEveryKm: 5000 });
+  await owner.must('PATCH', `/service-records/${record.id}`, { kinds: ['service'] });
+  const page = await openAs(owner, `/vehicles/${vehicleId}/history`);
+  await press(page, /odometer/i);
+  await page.getByRole('switch', { name: 'The odometer was replaced' }).click();
+  await field(page, 'New odometer when fitted').fill('0');
+  await expect(field(page, 'Old odometer when removed')).toHaveValue('126,000');
+  await field(page, 'Old odometer when removed').fill('126,300');
+  await press(page, 'Save');
+
+  await press(page, 'Add service');
+  await field(page, 'Description').fill('Radiator service');
+  await expect(shown(page, /stays at 2 Mar 2027 or 4,700 km/)).toBeVisible();
+  await page.getByRole('switch', { name: 'Counts as a routine service' }).click();
+  await expect(shown(page, /moves to 6 Jul 2027 or 5,000 km/)).toBeVisible();
+  await press(page, 'Save');
+  await expect
+    .poll(async () => (await owner.must('GET', '/reminders')).items)
+    .toMatchObject([{ dueDate: '2027-07-06', dueKm: 5000 }]);
+});
+
 test('a file is previewed, imported and exported in Swahili', async ({ server, openAs }) => {
   const { owner, stored } = await ownerWithService(server);
   const page = await openAs(owner, '/history', SMALL_IN_SWAHILI);

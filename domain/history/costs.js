@@ -1,5 +1,5 @@
 import { addMonths } from '../dates.js';
-import { readingsOf } from '../records/odometer.js';
+import { readingsOf, withDistances } from '../records/odometer.js';
 
 // Over a shorter distance one bill decides the figure.
 const MIN_KM_FOR_A_RATE = 100;
@@ -51,14 +51,14 @@ export const costsByKind = (records) => dearestFirst(addUp(records.flatMap(share
  * cannot tell. Work done at the first reading paid for earlier driving, and is left out.
  */
 export function costPerKm(vehicleRecord, since = '') {
-  const readings = readingsOf(vehicleRecord).filter(({ date }) => date >= since);
+  const readings = withDistances(readingsOf(vehicleRecord)).filter(({ date }) => date >= since);
   const [first, last] = [readings[0], readings.at(-1)];
-  if (!first || last.odometerKm - first.odometerKm < MIN_KM_FOR_A_RATE) return null;
-  const isOutside = ({ odometerKm }) =>
-    odometerKm < first.odometerKm || odometerKm > last.odometerKm;
+  if (!first || last.travelledKm - first.travelledKm < MIN_KM_FOR_A_RATE) return null;
+  const isOutside = ({ travelledKm }) =>
+    travelledKm < first.travelledKm || travelledKm > last.travelledKm;
   if (readings.some(isOutside)) return null;
   const spent = totalCost(
     vehicleRecord.serviceRecords.filter(({ date }) => date > first.date && date <= last.date),
   );
-  return spent > 0 ? spent / (last.odometerKm - first.odometerKm) : null;
+  return spent > 0 ? spent / (last.travelledKm - first.travelledKm) : null;
 }

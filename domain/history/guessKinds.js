@@ -1,4 +1,5 @@
-import { WORK_KINDS } from '../workKinds.js';
+import { isRoutineKind, WORK_KINDS } from '../workKinds.js';
+import { routineKindsIn } from './routineWords.js';
 
 const OIL = '(?:oil|oili|fluid|mafuta)';
 const OF = '(?: (?:ya|za|la|wa|of|for|the))* ';
@@ -30,8 +31,8 @@ const RULES = [
   ['battery', withItsCare('(?:batter(?:y|ies)|betri|betrii)')],
   ['shock_absorbers', 'shocks?|shokapu|absorbers?|struts?|suspension|springi'],
   ['diagnosis', `(?:${ENGINE} )?(?:diagnos\\w*|scan)|kompyuta|computer|obd`],
-  ['oil_change', `(?:${ENGINE} )?(?:oil|oili)(?:${OF}${ENGINE})?`],
-  ['service', `${SERVICE}|tune ?up|matengenezo ya kawaida`],
+  // Engine oil is no work on the engine. Whether it was changed is for routineWords.js to say.
+  [null, `${ENGINE} (?:${OIL}|${SERVICE})|(?:${OIL}|${SERVICE})${OF}${ENGINE}`],
   ['engine', `${ENGINE}|timing|gasket|radiator|rejeta|plugs?|plagi|injectors?|overhaul`],
   ['electrics', 'electric\\w*|umeme|wiring|alternator|starter|bulbs?|(?:head)?lights?|taa|fuses?'],
   ['bodywork', 'paint\\w*|panel|body(?:work)?|bodi|bumper|dents?|rangi|kunyoosha|respray'],
@@ -43,11 +44,30 @@ export function guessKinds(description) {
     .toLowerCase()
     .replace(/\ba\/c\b/g, 'ac')
     .replace(/[\t -]+/g, ' ');
-  const found = new Set();
+  const found = new Set(routineKindsIn(description.toLowerCase()));
   for (const [kind, words] of RULES) {
     const without = rest.replace(words, '|');
     if (without !== rest) found.add(kind);
     rest = without;
   }
   return WORK_KINDS.filter((kind) => found.has(kind));
+}
+
+/** The kinds of a garage's service, whose name is a kind or the garage's own words. */
+export const kindsBooked = (serviceName) =>
+  WORK_KINDS.includes(serviceName) ? [serviceName] : guessKinds(serviceName);
+
+/** A service record's kinds: those that were chosen, or else those that its words name. */
+export const kindsOf = ({ kinds, description }) =>
+  kinds.length > 0 ? kinds : guessKinds(description ?? '');
+
+/** Whether this record restarts the wait for the next service. */
+export const isRoutine = (record) => kindsOf(record).some(isRoutineKind);
+
+/** A record's kinds once someone has said whether it is routine. Never none, or its words would decide. */
+export function kindsIfRoutine(record, routine) {
+  const kinds = kindsOf(record);
+  if (routine) return kinds.some(isRoutineKind) ? kinds : ['service', ...kinds];
+  const others = kinds.filter((kind) => !isRoutineKind(kind));
+  return others.length > 0 ? others : ['repairs'];
 }

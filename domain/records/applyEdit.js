@@ -77,7 +77,7 @@ function findEditable({ resource, recordId }, find) {
 
 const DERIVED_REMINDER_FIELDS = ['leadDays', 'status', 'closedFor'];
 
-function update(edit, { find, now }) {
+function update(edit, { find, userId, now }) {
   const { resource, fields } = edit;
   const before = findEditable(edit, find);
   const changed = Object.keys(fields).filter((name) => differs(fields[name], before[name]));
@@ -88,6 +88,8 @@ function update(edit, { find, now }) {
   if (resource === 'reminders' && changed.includes('dueDate') && !fields.status) {
     Object.assign(record, { status: 'scheduled', closedFor: null });
   }
+  // A driver's name does not stay on a figure that someone else has changed.
+  if (record.enteredBy !== userId && changed.length > 0) delete record.enteredBy;
   // The garage vouched for the facts as they were.
   if (record.confirmation && changed.length > 0) record.confirmation = null;
   return checked(resource, record, now);

@@ -1,57 +1,86 @@
 import { addDays, addMonths, daysBetween } from '../dates.js';
-import { isRoutine } from '../workKinds.js';
-import { byDate, dailyKm, readingsOf } from './odometer.js';
+import { isRoutine, kindsOf } from '../history/guessKinds.js';
+import * as odometer from './odometer.js';
 
-/** The day the odometer reached `dueKm`, or is expected to, if that is before `limit`. */
-function dateAtKm(readings, since, dueKm, limit) {
-  const last = readings.at(-1);
-  if (last.odometerKm >= dueKm) {
-    const reached = readings.find(({ date, odometerKm }) => date >= since && odometerKm >= dueKm);
+/** The day the vehicle had travelled `dueAt`, or is expected to have, if that is before `limit`. */
+function dateAtDistance(distances, { start, dueAt }, limit) {
+  const latest = distances.at(-1);
+  // A service with no reading may be newer than every reading.
+  const last = latest.date < start.date ? start : latest;
+  if (last.travelledKm >= dueAt) {
+    const reached = distances.find((one) => one.date >= start.date && one.travelledKm >= dueAt);
     return reached.date < limit ? reached.date : null;
   }
-  const pace = dailyKm(readings);
-  const days = pace ? Math.ceil((dueKm - last.odometerKm) / pace) : Infinity;
+  const pace = odometer.dailyKm(distances);
+  const days = pace ? Math.ceil((dueAt - last.travelledKm) / pace) : Infinity;
   return days < daysBetween(last.date, limit) ? addDays(last.date, days) : null;
 }
 
-export const lastRoutineService = (serviceRecords) =>
-  serviceRecords
-    .filter(({ kinds }) => isRoutine(kinds))
-    .reduce((latest, record) => (latest && byDate(latest, record) > 0 ? latest : record), null);
+/**
+ * The record that the wait for the next service counts from, or null: the last routine service.
+ * Until there is one, the first work of no known kind stands in, so that no later work postpones it.
+ */
+export function lastRoutineService(serviceRecords) {
+  const records = [...serviceRecords].sort(odometer.byDate);
+  return records.findLast(isRoutine) ?? records.find((one) => kindsOf(one).length === 0) ?? null;
+}
+
+/** The reading closest in time to `date`, the earlier of two as close; undefined with none. */
+function nearestReading(readings, date) {
+  const before = readings.findLast((reading) => reading.date <= date);
+  const after = readings.find((reading) => reading.date > date);
+  if (!before || !after) return before ?? after;
+  return daysBetween(date, after.date) < daysBetween(before.date, date) ? after : before;
+}
+
+/** The kilometre limit that follows `service`, in distance travelled, or null when there is none. */
+function distanceLimit(vehicleRecord, service) {
+  const { serviceEveryKm } = vehicleRecord.vehicle;
+  if (serviceEveryKm === null) return null;
+  const readings = odometer.readingsOf(vehicleRecord);
+  const reading = service.odometerKm === null ? nearestReading(readings, service.date) : service;
+  if (!reading) return null;
+  const travelledKm = odometer.distanceTravelled(readings)(reading);
+  const dueAt = travelledKm + serviceEveryKm;
+  return {
+    start: { date: service.date, travelledKm },
+    dueAt,
+    dueKm: odometer.odometerKmAt(readings, dueAt),
+    distances: odometer.withDistances(readings),
+  };
+}
 
 /**
  * When the next routine service is due, by months or by kilometres, whichever comes first; null with
  * no service on record. Today's date plays no part, so only an edit can move it.
  */
 export function nextService(vehicleRecord) {
-  const { vehicle, serviceRecords } = vehicleRecord;
-  const last = lastRoutineService(serviceRecords);
+  const last = lastRoutineService(vehicleRecord.serviceRecords);
   if (!last) return null;
 
-  const { serviceEveryMonths, serviceEveryKm } = vehicle;
+  const { serviceEveryMonths } = vehicleRecord.vehicle;
   const byMonths = addMonths(last.date, serviceEveryMonths);
-  const hasKmLimit = serviceEveryKm !== null && last.odometerKm !== null;
-  const dueKm = hasKmLimit ? last.odometerKm + serviceEveryKm : null;
-  const byKm = hasKmLimit ? dateAtKm(readingsOf(vehicleRecord), last.date, dueKm, byMonths) : null;
+  const limit = distanceLimit(vehicleRecord, last);
+  const byKm = limit && dateAtDistance(limit.distances, limit, byMonths);
+  const exactLimit = last.odometerKm === null ? null : limit;
   return {
     dueDate: byKm ?? byMonths,
-    dueKm,
+    dueKm: limit?.dueKm ?? null,
     dueByKm: byKm !== null,
-    // An estimated date drifts with each reading; the wait that it belongs to does not.
-    cycle: `${last.date}/${serviceEveryMonths}/${dueKm ?? ''}`,
+    // An estimate drifts with each reading; the wait that it belongs to does not.
+    cycle: `${last.date}/${serviceEveryMonths}/${exactLimit?.dueAt ?? ''}`,
   };
 }
 
 /** The date of the latest reading after which the service was still more than `days` away, or null. */
 export function lastReadingWellBefore(vehicleRecord, days) {
-  const { vehicle, serviceRecords } = vehicleRecord;
-  const last = lastRoutineService(serviceRecords);
-  const byMonths = addMonths(last.date, vehicle.serviceEveryMonths);
-  const dueKm = last.odometerKm + vehicle.serviceEveryKm;
-  const found = readingsOf(vehicleRecord).findLast(({ date, odometerKm }, index, readings) => {
-    if (date <= last.date || odometerKm >= dueKm || daysBetween(date, byMonths) <= days)
+  const last = lastRoutineService(vehicleRecord.serviceRecords);
+  const byMonths = addMonths(last.date, vehicleRecord.vehicle.serviceEveryMonths);
+  const limit = distanceLimit(vehicleRecord, last);
+  const found = limit?.distances.findLast(({ date, travelledKm }, index, distances) => {
+    if (date <= last.date || travelledKm >= limit.dueAt || daysBetween(date, byMonths) <= days)
       return false;
-    const byKm = dateAtKm(readings.slice(0, index + 1), last.date, dueKm, byMonths);
+    const byKm = dateAtDistance(distances.slice(0, index + 1), limit, byMonths);
     return byKm === null || daysBetween(date, byKm) > days;
   });
   return found?.date ?? null;

@@ -1,65 +1,158 @@
+// A reading is what the dashboard showed. One with `oldOdometerKm` is the first of a new odometer,
+// fitted when the old one showed that much; so distances come from `distanceTravelled`, never from
+// subtracting two readings.
 import { addDays, daysBetween } from '../dates.js';
 
-const compareText = (a, b) => (a < b ? -1 : Number(a > b));
+// More than a long-haul lorry covers, which is what a slipped digit looks like.
+const LEAP = { km: 5000, kmPerDay: 1000 };
 
-/** Oldest first; within one day the odometer tells the order. */
+const compareText = (a = '', b = '') => (a < b ? -1 : Number(a > b));
+
+/** Service records, oldest first; within one day the odometer tells the order. */
 export const byDate = (a, b) =>
   compareText(a.date, b.date) ||
   (a.odometerKm ?? 0) - (b.odometerKm ?? 0) ||
   compareText(a.createdAt, b.createdAt) ||
   compareText(a.id, b.id);
 
+const byEntry = (a, b) =>
+  compareText(a.date, b.date) || compareText(a.createdAt, b.createdAt) || byDate(a, b);
+
+/** A service record is a reading too. A driver's copy of one has the vehicle's id. */
+export const isFromService = (reading) =>
+  'description' in reading || (Boolean(reading.id) && reading.id === reading.vehicleId);
+
+export const isReplacement = ({ oldOdometerKm }) => typeof oldOdometerKm === 'number';
+
+/** Oldest first. One told twice on a day, as from two phones, happened once. */
+export function replacementsIn(readings) {
+  const told = readings.filter(isReplacement).sort(byEntry);
+  return told.filter(({ date }, index) => date !== told[index + 1]?.date);
+}
+
+/** On the day of a replacement, a reading belongs to the odometer that it is closer to. */
+function isBefore(replacement, { date, odometerKm }) {
+  if (date !== replacement.date) return date < replacement.date;
+  const gapTo = (km) => Math.abs(odometerKm - km);
+  return gapTo(replacement.oldOdometerKm) < gapTo(replacement.odometerKm);
+}
+
+const carriedOver = (replacements) =>
+  replacements.reduce((sum, { oldOdometerKm, odometerKm }) => sum + oldOdometerKm - odometerKm, 0);
+
+/**
+ * Given a vehicle's readings, the function that says how far it had travelled at any
+ * `{ date, odometerKm }`: what its first odometer would have shown, had it never been replaced.
+ */
+export function distanceTravelled(readings) {
+  const replacements = replacementsIn(readings);
+  return (reading) =>
+    reading.odometerKm + carriedOver(replacements.filter((one) => !isBefore(one, reading)));
+}
+
+/** Each reading as `{ date, travelledKm }`. */
+export function withDistances(readings) {
+  const travelledAt = distanceTravelled(readings);
+  return readings.map((reading) => ({ date: reading.date, travelledKm: travelledAt(reading) }));
+}
+
+/** What the dashboard showed, or will show, at a distance travelled. */
+export function odometerKmAt(readings, travelledKm) {
+  const travelledAt = distanceTravelled(readings);
+  const fitted = replacementsIn(readings).filter((one) => travelledAt(one) < travelledKm);
+  return travelledKm - carriedOver(fitted);
+}
+
+/** A service is often written down after the drive home, and then came before that higher reading. */
+const wasDrivenOnTo = (service, { date, odometerKm }) =>
+  date === service.date &&
+  odometerKm > service.odometerKm &&
+  odometerKm - service.odometerKm <= LEAP.kmPerDay;
+
+/** Oldest first. Within one day the one entered last stands, even if it is lower. */
+function inOrder(readings) {
+  const replacedOn = new Map(replacementsIn(readings).map((one) => [one.date, one]));
+  const sideOf = (reading) => {
+    const replacement = replacedOn.get(reading.date);
+    if (!replacement || replacement === reading) return 0;
+    return isBefore(replacement, reading) ? -1 : 1;
+  };
+  const sorted = readings.sort(
+    (a, b) => compareText(a.date, b.date) || sideOf(a) - sideOf(b) || byEntry(a, b),
+  );
+  const ordered = [];
+  for (const reading of sorted) {
+    const staysAfter = (one) =>
+      !isFromService(reading) || isReplacement(one) || !wasDrivenOnTo(reading, one);
+    ordered.splice(ordered.findLastIndex(staysAfter) + 1, 0, reading);
+  }
+  return ordered;
+}
+
 /** Every known reading of a VehicleRecord, from services and from the odometer alone, oldest first. */
 export const readingsOf = ({ serviceRecords, odometerReadings }) =>
-  [...serviceRecords, ...odometerReadings]
-    .filter(({ odometerKm }) => odometerKm !== null)
-    .sort(byDate);
+  inOrder([...serviceRecords, ...odometerReadings].filter(({ odometerKm }) => odometerKm !== null));
 
 export const currentOdometerKm = (vehicleRecord) =>
   readingsOf(vehicleRecord).at(-1)?.odometerKm ?? null;
 
-/** The reading that a new or edited one would run backwards against, for the form to question. */
-function contradictedReading(readings, { id, date, odometerKm }) {
-  const others = readings.filter((reading) => reading.id !== id);
-  const before = others.findLast((reading) => reading.date <= date);
-  if (before && before.odometerKm > odometerKm) return before;
-  const after = others.find((reading) => reading.date > date);
-  return after && after.odometerKm < odometerKm ? after : null;
+/**
+ * The reading that a new one of `date` takes the place of: its author's own, if nothing was entered
+ * for that day since. `enteredBy` is a driver's id, and undefined for the owner.
+ */
+export function readingToOverwrite(readings, { date, enteredBy }) {
+  const [last, previous] = readings
+    .filter((reading) => reading.date === date)
+    .sort((a, b) => byEntry(b, a));
+  if (!last || last.createdAt === previous?.createdAt) return null;
+  return last.enteredBy === enteredBy && !isFromService(last) && !isReplacement(last) ? last : null;
 }
 
-// More than a long-haul lorry covers, which is what a slipped digit looks like.
-const LEAP = { km: 5000, kmPerDay: 1000 };
+// Sorts after every instant.
+const NOT_ENTERED_YET = 'later';
 
-/** Why a form should question a reading: `{ doubt: 'lower' | 'higher' | 'leap', other }`, or null. */
-export function doubtAbout(readings, reading) {
-  const { id, date, odometerKm } = reading;
-  const other = contradictedReading(readings, reading);
-  if (other) return { doubt: other.odometerKm > odometerKm ? 'lower' : 'higher', other };
-  const before = readings.findLast((one) => one.id !== id && one.date <= date);
-  const plausibleKm = before && LEAP.km + LEAP.kmPerDay * daysBetween(before.date, date);
-  const isLeap = before && odometerKm - before.odometerKm > plausibleKm;
-  return isLeap ? { doubt: 'leap', other: before } : null;
+/**
+ * Why a form should question a new or edited reading, or null: `{ doubt, date, km }`, the doubt being
+ * `lower`, `higher` or `leap`, and the rest the reading that it disagrees with.
+ */
+export function doubtAbout(readings, given) {
+  const stored = readings.find(({ id }) => id === given.id);
+  const reading = { createdAt: NOT_ENTERED_YET, ...stored, ...given };
+  const all = inOrder([...readings.filter((one) => one !== stored), reading]);
+  const travelledAt = distanceTravelled(all);
+  const [before, after] = [-1, 1].map((step) => all[all.indexOf(reading) + step]);
+  const against = (doubt, { date, odometerKm }, km = odometerKm) => ({ doubt, date, km });
+
+  const driven = before && travelledAt(reading) - travelledAt(before);
+  if (driven < 0) return against('lower', before);
+  if (after && travelledAt(after) < travelledAt(reading)) {
+    return against('higher', after, after.oldOdometerKm ?? after.odometerKm);
+  }
+  const isLeap = before && driven > LEAP.km + LEAP.kmPerDay * daysBetween(before.date, given.date);
+  return isLeap ? against('leap', before) : null;
 }
 
-/** Each two neighbours of sorted `readings` between which the odometer runs backwards. */
-export const backwardSteps = (readings) =>
-  readings
+/** Each two neighbours of sorted `readings` between which the distance runs backwards. */
+export function backwardSteps(readings) {
+  const travelledAt = distanceTravelled(readings);
+  return readings
     .slice(1)
     .map((reading, index) => [readings[index], reading])
-    .filter(([earlier, later]) => later.odometerKm < earlier.odometerKm);
+    .filter(([earlier, later]) => travelledAt(later) < travelledAt(earlier));
+}
 
 // A few days say little about how a vehicle is driven.
 const MIN_DAYS_FOR_A_PACE = 7;
 
-/** Kilometres a day over about the last year of readings, or null when they cannot tell. */
-export function dailyKm(readings) {
-  const last = readings.at(-1);
+/** Kilometres a day over about the last year of `withDistances`, or null when they cannot tell. */
+export function dailyKm(distances) {
+  const last = distances.at(-1);
   if (!last) return null;
   const yearBefore = addDays(last.date, -365);
-  const usable = readings.filter(
-    ({ date, odometerKm }) =>
-      odometerKm < last.odometerKm && daysBetween(date, last.date) >= MIN_DAYS_FOR_A_PACE,
+  const usable = distances.filter(
+    ({ date, travelledKm }) =>
+      travelledKm < last.travelledKm && daysBetween(date, last.date) >= MIN_DAYS_FOR_A_PACE,
   );
   const first = usable.find(({ date }) => date >= yearBefore) ?? usable.at(-1);
-  return first ? (last.odometerKm - first.odometerKm) / daysBetween(first.date, last.date) : null;
+  return first ? (last.travelledKm - first.travelledKm) / daysBetween(first.date, last.date) : null;
 }

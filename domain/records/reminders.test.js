@@ -20,7 +20,7 @@ const make = (resource, fields) => ({
   ...fields,
 });
 const paper = (expiryDate, more) => make('documents', { type: 'insurance', expiryDate, ...more });
-const service = (date, odometerKm = null, kinds = []) =>
+const service = (date, odometerKm = null, kinds = ['service']) =>
   make('service-records', { date, odometerKm, kinds });
 const reading = (date, odometerKm) => make('odometer-readings', { date, odometerKm });
 const custom = (dueDate, more) => make('reminders', { title: 'Loan', dueDate, ...more });

@@ -106,7 +106,12 @@ export const RESOURCES = {
 
   'odometer-readings': defineResource({
     list: 'odometerReadings',
-    fields: { date: field.date, odometerKm: field.kilometres },
+    fields: {
+      date: field.date,
+      odometerKm: field.kilometres,
+      // On the first reading of a new odometer: what the old one showed when it came out.
+      oldOdometerKm: optional(field.kilometres),
+    },
     check: notInFuture,
   }),
 

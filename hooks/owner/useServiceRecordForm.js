@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { z } from 'zod';
-import { guessKinds } from '../../domain/history/guessKinds.js';
+import { kindsOf } from '../../domain/history/guessKinds.js';
 import { RESOURCES } from '../../domain/records/resources.js';
 import { invalid } from '../../domain/refusal.js';
 import { newId } from '../../utils/newId';
@@ -32,7 +32,7 @@ function receiptEdits(stored, wanted, owners) {
 export function useServiceRecordForm({ vehicleId, record, receipts = [], onSaved }) {
   const today = useToday();
   const { save } = useRecordEdits();
-  const { readings, acceptReading } = useOdometer(vehicleId);
+  const { vehicleRecord, readings, acceptReading } = useOdometer(vehicleId);
   const [opened] = useState({ record, receipts });
   const before = opened.record;
 
@@ -42,8 +42,7 @@ export function useServiceRecordForm({ vehicleId, record, receipts = [], onSaved
     const recordId = before?.id ?? newId();
     const isNewReading = fields.odometerKm !== before?.odometerKm || fields.date !== before?.date;
     if (isNewReading && !(await acceptReading({ id: recordId, ...fields }))) return false;
-    // With no kind, a car wash would count as a routine service.
-    const kinds = before || fields.kinds.length > 0 ? fields.kinds : guessKinds(fields.description);
+    const kinds = before ? fields.kinds : kindsOf(fields);
     const action = before ? 'update' : 'create';
     await save([
       { resource, action, recordId, fields: { ...fields, kinds, vehicleId }, before },
@@ -54,5 +53,10 @@ export function useServiceRecordForm({ vehicleId, record, receipts = [], onSaved
   }
 
   const defaults = { ...blankRecord, date: today, ...before, receipts: opened.receipts };
-  return { form: useZodForm({ schema, defaults, onSubmit }), today, lastReading: readings.at(-1) };
+  return {
+    form: useZodForm({ schema, defaults, onSubmit }),
+    today,
+    lastReading: readings.at(-1),
+    vehicleRecord,
+  };
 }

@@ -33,6 +33,17 @@ export default {
       losesMark:
         '{{garage}} confirmed this record. Changing any detail removes the mark “Confirmed by garage”. Adding a receipt does not.',
     },
+    effect: {
+      counts: 'Counts as a routine service',
+      starts: 'The service reminder starts: {{when}}.',
+      moves: 'The next service moves to {{when}}.',
+      stays: 'The next service stays at {{when}}.',
+      none: 'No service reminder will follow.',
+      dateOrKm: '{{date}} or {{km}}',
+      wantsReading: 'Enter the odometer reading for an exact km limit.',
+      forOwner: 'The owner’s wait for the next service starts again from today.',
+      notForOwner: 'Not a routine service: the owner’s service reminder stays as it is.',
+    },
     record: {
       title: 'Service record',
       missing: 'This record is no longer here',
@@ -73,6 +84,13 @@ export default {
       isRight: 'Is {{km}} right?',
       keep: 'Yes, save it',
       change: 'Change it',
+      replaced: 'The odometer was replaced',
+      newOne: 'New odometer when fitted',
+      oldOne: 'Old odometer when removed',
+      oldOneHelp: 'Distances carry on from here.',
+      replacedOn: 'Replaced on',
+      replacedAt: 'New odometer, after {{km}}',
+      ifReplaced: 'If the odometer was replaced, say so under Update odometer.',
       doubt: {
         lower: 'It is lower than the {{km}} noted on {{date}}.',
         higher: 'It is higher than the {{km}} noted later, on {{date}}.',

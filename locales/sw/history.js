@@ -33,6 +33,17 @@ export default {
       losesMark:
         '{{garage}} ilithibitisha rekodi hii. Ukibadilisha taarifa yoyote, alama ya “Imethibitishwa na gereji” itaondolewa. Kuongeza risiti hakuiondoi.',
     },
+    effect: {
+      counts: 'Ihesabiwe kama sevisi ya kawaida',
+      starts: 'Kikumbusho cha sevisi kinaanza: {{when}}.',
+      moves: 'Sevisi ijayo itahamia {{when}}.',
+      stays: 'Sevisi ijayo inabaki {{when}}.',
+      none: 'Hakutakuwa na kikumbusho cha sevisi.',
+      dateOrKm: '{{date}} au {{km}}',
+      wantsReading: 'Andika kilomita ili kikomo cha km kiwe sahihi.',
+      forOwner: 'Muda wa sevisi ijayo ya mmiliki utaanza kuhesabiwa upya leo.',
+      notForOwner: 'Si sevisi ya kawaida: kikumbusho cha sevisi cha mmiliki hakibadiliki.',
+    },
     record: {
       title: 'Rekodi ya sevisi',
       missing: 'Rekodi hii haipo tena',
@@ -73,6 +84,13 @@ export default {
       isRight: 'Je, {{km}} ni sahihi?',
       keep: 'Ndiyo, hifadhi',
       change: 'Badilisha',
+      replaced: 'Odomita ilibadilishwa',
+      newOne: 'Odomita mpya ilipofungwa',
+      oldOne: 'Odomita ya zamani ilipotolewa',
+      oldOneHelp: 'Umbali utaendelea kuhesabiwa kutoka hapa.',
+      replacedOn: 'Tarehe ya kubadilisha',
+      replacedAt: 'Odomita mpya, baada ya {{km}}',
+      ifReplaced: 'Kama odomita ilibadilishwa, onyesha hivyo kwenye Sasisha kilomita.',
       doubt: {
         lower: 'Ni chini ya {{km}} zilizoandikwa tarehe {{date}}.',
         higher: 'Ni zaidi ya {{km}} zilizoandikwa baadaye, tarehe {{date}}.',

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
-import { isRoutine } from '../../domain/workKinds.js';
+import { isRoutine } from '../../domain/history/guessKinds.js';
 import { useHistory } from '../../hooks/owner/useHistory';
 
 /** From a service reminder to the listed garage that last serviced the vehicle, or else to a search. */
@@ -11,7 +11,7 @@ export default function BookServiceScreen({ navigation, route }) {
   const { vehicleId } = route.params;
   const { query, records } = useHistory(vehicleId);
   const isKnown = Boolean(query.data);
-  const garageId = records.find((record) => record.garageId && isRoutine(record.kinds))?.garageId;
+  const garageId = records.find((record) => record.garageId && isRoutine(record))?.garageId;
 
   useEffect(() => {
     if (!isKnown) return;

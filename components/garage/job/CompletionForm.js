@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { confirm, toast } from '../../../context/dialogs';
 import { completionFieldsFor } from '../../../domain/bookings/fields.js';
 import { approvedQuote } from '../../../domain/bookings/quotes.js';
-import { isInCatalogue } from '../../../domain/garages/services.js';
+import { kindsBooked } from '../../../domain/history/guessKinds.js';
 import { doubtAbout } from '../../../domain/records/odometer.js';
 import { dateInTanzania } from '../../../domain/time.js';
-import { WORK_KINDS } from '../../../domain/workKinds.js';
+import { isRoutineKind, WORK_KINDS } from '../../../domain/workKinds.js';
 import { useMoveJob } from '../../../hooks/jobs/useJobs';
 import { WORKSHOP_JOB } from '../../../hooks/garage/useWorkshop';
 import { useFormat } from '../../../hooks/useFormat';
@@ -54,7 +54,7 @@ export function CompletionForm({ job, onDone }) {
       costTzs: agreed?.totalTzs ?? '',
       odometerKm: '',
       description: agreed?.items.map((item) => item.description).join(', ') ?? service,
-      kinds: isInCatalogue(job.serviceName) ? [job.serviceName] : [],
+      kinds: kindsBooked(job.serviceName),
     },
     async onSubmit(values) {
       if (!(await acceptReading(values.odometerKm))) return false;
@@ -90,6 +90,9 @@ export function CompletionForm({ job, onDone }) {
         hint={kinds.map((kind) => t(`work.${kind}`)).join(', ')}
         options={WORK_KINDS.map((value) => ({ value, label: t(`work.${value}`) }))}
       />
+      <Text variant="caption">
+        {kinds.some(isRoutineKind) ? t('history.effect.forOwner') : t('history.effect.notForOwner')}
+      </Text>
     </JobFormScreen>
   );
 }

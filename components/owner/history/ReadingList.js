@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { backwardSteps } from '../../../domain/records/odometer.js';
-import { isFromService } from '../../../hooks/owner/useOdometer';
+import { backwardSteps, isFromService, isReplacement } from '../../../domain/records/odometer.js';
 import { useFormat } from '../../../hooks/useFormat';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -21,6 +20,9 @@ export function ReadingList({ readings, mayCorrect, onCorrect }) {
 
   const outOfOrder = new Set(backwardSteps(readings).flat());
   const sourceOf = (reading) => {
+    if (isReplacement(reading)) {
+      return t('history.odometer.replacedAt', { km: format.km(reading.oldOdometerKm) });
+    }
     if (isFromService(reading)) return t('history.odometer.fromService');
     return reading.enteredBy && t('history.odometer.fromDriver');
   };

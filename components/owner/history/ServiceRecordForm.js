@@ -17,12 +17,13 @@ import { SubmitButton } from '../../ui/SubmitButton';
 import { TextField } from '../../ui/TextField';
 import { ConfirmationWarning } from './ConfirmationWarning';
 import { GarageField } from './GarageField';
+import { ReminderEffect } from './ReminderEffect';
 
 export function ServiceRecordForm({ vehicle, record, receipts }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { form, today, lastReading } = useServiceRecordForm({
+  const { form, today, lastReading, vehicleRecord } = useServiceRecordForm({
     vehicleId: vehicle.id,
     record,
     receipts,
@@ -38,6 +39,11 @@ export function ServiceRecordForm({ vehicle, record, receipts }) {
   function describe(kinds) {
     if (!['', inWords(chosenKinds)].includes(form.getValues('description') ?? '')) return;
     form.setValue('description', inWords(kinds), { shouldValidate: kinds.length > 0 });
+  }
+
+  function setKinds(kinds) {
+    describe(kinds);
+    form.setValue('kinds', kinds, { shouldDirty: true });
   }
 
   return (
@@ -65,6 +71,12 @@ export function ServiceRecordForm({ vehicle, record, receipts }) {
           hint={
             lastReading && t('history.form.lastReading', { km: format.km(lastReading.odometerKm) })
           }
+        />
+        <ReminderEffect
+          form={form}
+          vehicleRecord={vehicleRecord}
+          record={record}
+          onKinds={setKinds}
         />
         <MoneyField name="costTzs" label={t('history.field.costTzs')} />
         <DateField name="date" label={t('history.field.date')} max={today} />

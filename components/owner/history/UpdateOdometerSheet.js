@@ -1,9 +1,11 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { confirm, toast } from '../../../context/dialogs';
-import { kilometres } from '../../../domain/fields.js';
-import { isFromService, useOdometer } from '../../../hooks/owner/useOdometer';
+import * as field from '../../../domain/fields.js';
+import { isFromService, isReplacement } from '../../../domain/records/odometer.js';
+import { useOdometer } from '../../../hooks/owner/useOdometer';
 import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useToday';
 import { useZodForm } from '../../../hooks/useZodForm';
@@ -15,24 +17,35 @@ import { Sheet } from '../../ui/Sheet';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { ConfirmationWarning } from './ConfirmationWarning';
 import { ReadingList } from './ReadingList';
+import { ReplacementFields } from './ReplacementFields';
 
-const schema = z.object({ odometerKm: kilometres });
+const anyReading = z.object({ odometerKm: field.kilometres });
+const schema = z.discriminatedUnion('isReplaced', [
+  anyReading.extend({ isReplaced: z.literal(false) }),
+  anyReading.extend({
+    isReplaced: z.literal(true),
+    oldOdometerKm: field.kilometres,
+    date: field.date,
+  }),
+]);
+const BLANK = { odometerKm: '', isReplaced: false, oldOdometerKm: '', date: '' };
 
 export function UpdateOdometerSheet({ vehicleId, visible, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const { vehicleRecord, readings, mayCorrect, saveReading, removeReading } =
+  const { vehicleRecord, readings, isOwner, mayCorrect, saveReading, removeReading } =
     useOdometer(vehicleId);
   const [corrected, setCorrected] = useState(null);
   const latest = readings.at(-1);
 
   const form = useZodForm({
     schema,
-    defaults: { odometerKm: '' },
-    async onSubmit({ odometerKm }, { reset }) {
-      if (!(await saveReading(odometerKm, { corrected, today }))) return false;
-      reset({ odometerKm: '' });
+    defaults: BLANK,
+    async onSubmit({ odometerKm, oldOdometerKm = null, date }, { reset }) {
+      const fields = { odometerKm, oldOdometerKm, date: date ?? corrected?.date ?? today };
+      if (!(await saveReading(fields, corrected))) return false;
+      reset(BLANK);
       setCorrected(null);
       onClose();
       toast(t('history.odometer.saved'), { tone: 'good' });
@@ -40,9 +53,21 @@ export function UpdateOdometerSheet({ vehicleId, visible, onClose }) {
     },
   });
 
+  const isReplaced = useWatch({ control: form.control, name: 'isReplaced' });
+
+  function suggestReplacement() {
+    const previous = corrected
+      ? readings[readings.findIndex(({ id }) => id === corrected.id) - 1]
+      : latest;
+    form.setValue('oldOdometerKm', corrected?.oldOdometerKm ?? previous?.odometerKm ?? '');
+    form.setValue('date', corrected?.date ?? today);
+  }
+
   function correct(reading) {
     setCorrected(reading);
-    form.reset({ odometerKm: reading?.odometerKm ?? '' });
+    if (!reading) return form.reset(BLANK);
+    const { odometerKm, oldOdometerKm, date } = reading;
+    return form.reset({ odometerKm, oldOdometerKm, date, isReplaced: isReplacement(reading) });
   }
 
   function close() {
@@ -59,6 +84,7 @@ export function UpdateOdometerSheet({ vehicleId, visible, onClose }) {
 
   const shown = corrected ?? latest;
   const about = shown && { km: format.km(shown.odometerKm), date: format.date(shown.date) };
+  const usualLabel = corrected ? t('history.odometer.rightReading') : t('history.odometer.today');
   return (
     <Sheet
       visible={visible}
@@ -72,10 +98,13 @@ export function UpdateOdometerSheet({ vehicleId, visible, onClose }) {
         {corrected && <ConfirmationWarning record={corrected} vehicle={vehicleRecord.vehicle} />}
         <NumberField
           name="odometerKm"
-          label={corrected ? t('history.odometer.rightReading') : t('history.odometer.today')}
+          label={isReplaced ? t('history.odometer.newOne') : usualLabel}
           suffix="km"
           submitOnEnter
         />
+        {isOwner && !(corrected && isFromService(corrected)) && (
+          <ReplacementFields today={today} onTurnOn={suggestReplacement} />
+        )}
       </Form>
       {corrected ? (
         <Row>

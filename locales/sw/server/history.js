@@ -2,6 +2,9 @@ export default {
   historyFile: {
     garageId: 'Kitambulisho cha gereji',
     odometer: 'Mwenendo wa kilomita',
+    travelled: 'Mwendo wote',
+    replaced:
+      'Mmiliki anasema odomita ilibadilishwa tarehe {{date}} ikiwa na {{old}}, na mpya ilianza na {{km}}.',
     backwards: 'Kilomita za tarehe {{date}} ni chini ya zilizotangulia.',
     source:
       'Rekodi yenye alama ya “Imethibitishwa na gereji” iliandikwa na gereji iliyofanya kazi hiyo, na haijabadilishwa. Nyingine zote zimeandikwa na mmiliki.',

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { completionFieldsFor } from '../../../domain/bookings/fields.js';
 import { completionObstacle } from '../../../domain/bookings/quotes.js';
-import { isInCatalogue } from '../../../domain/garages/services.js';
-import { guessKinds } from '../../../domain/history/guessKinds.js';
+import { guessKinds, kindsBooked, kindsIfRoutine } from '../../../domain/history/guessKinds.js';
 import { RESOURCES } from '../../../domain/records/resources.js';
 import { conflict, parseOrRefuse } from '../../../domain/refusal.js';
 import { dateInTanzania } from '../../../domain/time.js';
@@ -12,11 +11,10 @@ import { ownerWorksAtGarage } from './staff.js';
 
 const resource = 'service-records';
 
-// Never none: a record with no kind of work would count as a routine service.
-function kindsOfWork(serviceName, description) {
-  const booked = isInCatalogue(serviceName) ? [serviceName] : guessKinds(serviceName);
-  const kinds = [...new Set([...booked, ...guessKinds(description)])];
-  return kinds.length > 0 ? kinds : ['repairs'];
+/** A garage that sends an empty list has unticked the routine service, whatever its words say. */
+function kindsOfWork(ticked, serviceName, description) {
+  if (ticked?.length === 0) return kindsIfRoutine({ kinds: [], description }, false);
+  return [...new Set(ticked ?? [...kindsBooked(serviceName), ...guessKinds(description)])];
 }
 
 /** Gives the record's id, or null when the vehicle is gone for good. One in the bin gets its record. */
@@ -46,7 +44,7 @@ export async function completeWork(app, tx, { job, provider }, body) {
     id: randomUUID(),
     vehicleId: job.vehicleId,
     date: dateInTanzania(now),
-    kinds: kinds?.length ? [...new Set(kinds)] : kindsOfWork(job.serviceName, facts.description),
+    kinds: kindsOfWork(kinds, job.serviceName, facts.description),
     bookingId: job.id,
     confirmation: ownBusiness ? null : { ...garage, plate: job.plate },
     createdAt: now,

@@ -132,13 +132,22 @@ test('a garage confirms nothing for its operator or mechanic, who cannot review 
   }
 });
 
-test("work of the garage's own naming does not count as a routine service", async (t) => {
+test("work of the garage's own naming is of no known kind", async (t) => {
   const { owner, operator, garage, vehicle, book } = await worldFor(t);
   await operator.create(`/garages/${garage.id}/services`, { name: 'Tinting' });
   const { id } = await book({ serviceName: 'tinting' }, 'accepted', 'in_progress');
   const work = { ...SAMPLE_WORK, description: 'Rear windows' };
   await operator.must('PATCH', `/bookings/${id}`, { status: 'completed', ...work });
+  assert.deepEqual((await recordsOf(owner, vehicle))[0].kinds, []);
+});
+
+test('a garage that unticks the routine service records none, whatever the words say', async (t) => {
+  const { owner, operator, vehicle, book } = await worldFor(t);
+  const { id } = await book({ serviceName: 'service' }, 'accepted', 'in_progress');
+  const work = { ...SAMPLE_WORK, description: 'Routine service', kinds: [] };
+  await operator.must('PATCH', `/bookings/${id}`, { status: 'completed', ...work });
   assert.deepEqual((await recordsOf(owner, vehicle))[0].kinds, ['repairs']);
+  assert.deepEqual((await owner.must('GET', '/reminders')).items, []);
 });
 
 test("a garage sees the vehicle's basics and its own past work, and nothing else", async (t) => {

@@ -1,5 +1,6 @@
 // Who may see and change which part of a vehicle's record. Every route and the sync ask here.
 import { sql } from 'kysely';
+import { isReplacement } from '../../../domain/records/odometer.js';
 import { isPersonal } from '../../../domain/records/paperPresets.js';
 import { forbidden, notFound } from '../../../domain/refusal.js';
 import { precompiled } from '../../database/precompiled.js';
@@ -89,12 +90,12 @@ export const maySee = (vehicle, row) => vehicle.isOwner || row.audience === AUDI
 /** `maySee` as a condition on one vehicle's rows; `isOwner` is 0 or 1. */
 export const seenBy = (isOwner) => sql`(${isOwner} = 1 or audience = ${AUDIENCE.drivers})`;
 
-/** A driver may add a reading and correct their own, and nothing else. */
-export function assertMayEdit(vehicle, userId, { resource, action }, row) {
+/** A driver may add a reading and correct their own, and nothing else: not even replace the odometer. */
+export function assertMayEdit(vehicle, userId, { resource, action, fields }, row) {
   if (vehicle.isOwner) return;
   if (action !== 'create' && !(row && maySee(vehicle, row))) throw notFound();
   const isOwnReading = action === 'create' || JSON.parse(row.body).enteredBy === userId;
-  if (resource !== 'odometer-readings' || !isOwnReading) throw forbidden();
+  if (resource !== 'odometer-readings' || !isOwnReading || isReplacement(fields)) throw forbidden();
 }
 
 /** Whether a file belongs to a paper that this viewer sees as a driver. */

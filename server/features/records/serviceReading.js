@@ -1,5 +1,5 @@
 // Service records are hidden from drivers, yet one may hold the newest odometer reading.
-import { byDate } from '../../../domain/records/odometer.js';
+import { readingsOf } from '../../../domain/records/odometer.js';
 import { readingForDrivers } from './access.js';
 import { livingRecords } from './queries.js';
 
@@ -10,8 +10,9 @@ export async function latestServiceReading(db, vehicleId) {
     .where('body', 'not like', '%"odometerKm":null%');
   const lastDay = withReading.select('sortKey').orderBy('sortKey', 'desc').limit(1);
   const rows = await withReading.select('body').where('sortKey', '=', lastDay).execute();
-  const records = rows.map(({ body }) => JSON.parse(body)).sort(byDate);
-  return records.length > 0 ? readingForDrivers(records.at(-1)) : null;
+  const serviceRecords = rows.map(({ body }) => JSON.parse(body));
+  const latest = readingsOf({ serviceRecords, odometerReadings: [] }).at(-1);
+  return latest ? readingForDrivers(latest) : null;
 }
 
 /** For a pull, as JSON texts: that reading of each shared vehicle whose history has changed. */

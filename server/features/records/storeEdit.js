@@ -4,11 +4,13 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { kilometres, optional } from '../../../domain/fields.js';
 import * as edits from '../../../domain/records/applyEdit.js';
+import { readingToOverwrite } from '../../../domain/records/odometer.js';
 import { RESOURCES } from '../../../domain/records/resources.js';
 import { conflict, notFound, parseOrRefuse } from '../../../domain/refusal.js';
 import { dateInTanzania } from '../../../domain/time.js';
 import { describeFile, findOwnFile } from '../files/files.js';
 import { assertMayEdit, audienceOf, findVehicleFor } from './access.js';
+import { entryTimeOf, readingsOnDay } from './dayReadings.js';
 import { findReminder } from './derived.js';
 import { findRows, livingRecords } from './queries.js';
 import { rowFor, tombstoneFor } from './rowWriter.js';
@@ -49,7 +51,10 @@ async function serverOwnedFields(tx, viewer, vehicle, { resource, action, record
       ? 'fileUrl' in RESOURCES[resource].defaults
       : 'fileUrl' in fields && fields.fileUrl !== JSON.parse(row.body).fileUrl;
   if (isNewFile) return fileFields(tx, viewer.userId, fields.fileUrl);
-  if (resource === 'odometer-readings' && !vehicle.isOwner) return { enteredBy: viewer.userId };
+  if (resource === 'odometer-readings' && action === 'create') {
+    const createdAt = await entryTimeOf(tx, fields, viewer.now);
+    return { createdAt, ...(!vehicle.isOwner && { enteredBy: viewer.userId }) };
+  }
   if (resource !== 'reminders' || !fields.status || fields.closedFor) return {};
   const reminder =
     fields.status !== 'scheduled' && (await findReminder(tx, viewer, vehicle, recordId));
@@ -77,10 +82,7 @@ async function dependentRows(tx, before, after) {
 
 async function setTodaysReading(writer, viewer, vehicleId, odometerKm) {
   const date = dateInTanzania(viewer.now);
-  const existing = await livingRecords(writer.tx)
-    .select('id')
-    .where((eb) => eb.and({ vehicleId, resource: 'odometer-readings', sortKey: date }))
-    .executeTakeFirst();
+  const existing = readingToOverwrite(await readingsOnDay(writer.tx, vehicleId, date), { date });
   await storeEdit(writer, viewer, {
     resource: 'odometer-readings',
     action: existing ? 'update' : 'create',

@@ -1,17 +1,20 @@
 import { stringify } from 'csv-stringify/sync';
 import { garageNameOf } from '../../../../domain/history/timeline.js';
-import { byDate } from '../../../../domain/records/odometer.js';
+import { byDate, distanceTravelled, isReplacement } from '../../../../domain/records/odometer.js';
 import { textsIn } from '../../../texts.js';
 import { guardFormula } from '../formulaGuard.js';
 
 /** A worker's job. The byte-order mark is what makes Excel read the file as UTF-8. */
-export function renderCsv({ vehicleRecord: { serviceRecords }, language }) {
+export function renderCsv({ vehicleRecord: { serviceRecords, odometerReadings }, language }) {
   const t = textsIn(language);
   const field = (name) => t(`history.field.${name}`);
   const hasListedGarage = serviceRecords.some(({ garageId }) => garageId);
+  const wasReplaced = odometerReadings.some(isReplacement);
+  const travelledAt = distanceTravelled(odometerReadings);
   const columns = [
     ['date', field('date')],
     ['odometerKm', `${field('odometerKm')} (km)`],
+    ...(wasReplaced ? [['travelledKm', `${t('historyFile.travelled')} (km)`]] : []),
     ['description', field('description')],
     ['costTzs', `${field('costTzs')} (TSh)`],
     ['kinds', field('kinds')],
@@ -20,6 +23,7 @@ export function renderCsv({ vehicleRecord: { serviceRecords }, language }) {
   ].map(([key, header]) => ({ key, header }));
   const rows = serviceRecords.sort(byDate).map((record) => ({
     ...record,
+    travelledKm: record.odometerKm === null ? null : travelledAt(record),
     kinds: record.kinds.map((kind) => t(`work.${kind}`)).join(', '),
     garageName: garageNameOf(record),
   }));

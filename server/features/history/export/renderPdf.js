@@ -5,7 +5,12 @@ import { totalCost } from '../../../../domain/history/costs.js';
 import { isConfirmed, timelineOf } from '../../../../domain/history/timeline.js';
 import { formatMoney } from '../../../../domain/money.js';
 import { formatPlate } from '../../../../domain/plate.js';
-import { backwardSteps, readingsOf } from '../../../../domain/records/odometer.js';
+import {
+  backwardSteps,
+  distanceTravelled,
+  readingsOf,
+  replacementsIn,
+} from '../../../../domain/records/odometer.js';
 import { textsIn } from '../../../texts.js';
 import { drawOdometer } from './pdfChart.js';
 import { INK, newDocument, PAGE, write } from './pdfPage.js';
@@ -31,12 +36,35 @@ function drawSummary(doc, { records, readings }, { t, vehicle, language, costs }
   }
   write(doc, t('historyFile.source'), { ...note, y: doc.y + 6 });
 
+  const travelledAt = distanceTravelled(readings);
+  const replacements = replacementsIn(readings);
+  const warning = { size: 8, bold: true };
+  for (const { date, oldOdometerKm, odometerKm } of replacements) {
+    const change = {
+      date: formatDate(date, language),
+      old: formatKm(oldOdometerKm),
+      km: formatKm(odometerKm),
+    };
+    write(doc, t('historyFile.replaced', change), { ...warning, y: doc.y + 4 });
+  }
+  if (replacements.length > 0) {
+    write(doc, `${t('historyFile.travelled')}: ${formatKm(travelledAt(last))}`, {
+      ...warning,
+      y: doc.y + 4,
+    });
+  }
+
   if (!last || last.date === readings[0].date) return;
-  write(doc, t('historyFile.odometer'), { y: doc.y + 16, bold: true, size: 11 });
-  drawOdometer(doc, readings, language);
+  const heading = replacements.length > 0 ? t('historyFile.travelled') : t('historyFile.odometer');
+  write(doc, heading, { y: doc.y + 16, bold: true, size: 11 });
+  drawOdometer(
+    doc,
+    readings.map((one) => ({ date: one.date, odometerKm: travelledAt(one) })),
+    language,
+  );
   const [step] = backwardSteps(readings);
   const date = step && formatDate(step[1].date, language);
-  if (step) write(doc, t('historyFile.backwards', { date }), { y: doc.y + 4, size: 8, bold: true });
+  if (step) write(doc, t('historyFile.backwards', { date }), { ...warning, y: doc.y + 4 });
 }
 
 /** Headings and page numbers go into the margins once the pages are known. */

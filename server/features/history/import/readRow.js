@@ -34,14 +34,13 @@ function withoutExponent(cell) {
   return decimals?.length >= Number(power) ? Number(cell) : cell;
 }
 
-/** In our own export the kinds are named, and none means none. Unknown work is no routine service. */
+/** In our own export the kinds are named, and none means none. */
 function kindsOf(named, description) {
   const labels = named?.split(/[,;]/).map(tidy).filter(Boolean);
   if (labels?.every((label) => KIND_BY_LABEL.has(label))) {
     return labels.map((label) => KIND_BY_LABEL.get(label));
   }
-  const guessed = guessKinds(`${description}. ${named ?? ''}`.slice(0, 2000));
-  return guessed.length > 0 ? guessed : ['repairs'];
+  return guessKinds(`${description}. ${named ?? ''}`.slice(0, 2000));
 }
 
 /** Whether an unquoted comma has moved cells out from under their headings. */
