@@ -110,6 +110,7 @@ export default {
     image_damaged: 'This photo is damaged. Take it again.',
     image_too_large: 'This picture has more than 110 megapixels. Use a smaller one.',
     pdf_not_uploaded: 'The pages of a PDF show here once it has been sent to the server.',
+    pdf_preparing: 'The pages of this PDF are being prepared. You can open the PDF meanwhile.',
     pdf_locked: 'This PDF is locked with a password. It is kept as it is.',
     pdf_damaged: 'This PDF is damaged. It is kept as it is.',
     pdf_too_heavy: 'This PDF is too complex to show here. It is kept as it is.',

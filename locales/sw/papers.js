@@ -109,6 +109,7 @@ export default {
     image_damaged: 'Picha hii imeharibika. Ipige tena.',
     image_too_large: 'Picha hii inazidi megapikseli 110. Tumia ndogo zaidi.',
     pdf_not_uploaded: 'Kurasa za PDF zitaonekana hapa ikishatumwa kwenye seva.',
+    pdf_preparing: 'Kurasa za PDF hii zinaandaliwa. Kwa sasa unaweza kufungua PDF yenyewe.',
     pdf_locked: 'PDF hii imefungwa kwa nenosiri. Imehifadhiwa kama ilivyo.',
     pdf_damaged: 'PDF hii imeharibika. Imehifadhiwa kama ilivyo.',
     pdf_too_heavy: 'PDF hii ni nzito mno kuonyeshwa hapa. Imehifadhiwa kama ilivyo.',

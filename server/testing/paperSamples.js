@@ -37,3 +37,19 @@ export async function sidewaysPhoto({ width = 3000, height = 4000 } = {}) {
     .jpeg({ quality: 92 })
     .toBuffer();
 }
+
+/** As an office scanner saves A4 papers: each page one colour JPEG of its own. */
+export async function scannedPdf({ pages = 8, dotsPerInch = 600, progressive = false } = {}) {
+  const [width, height] = [8.27, 11.69].map((inches) => Math.round(inches * dotsPerInch));
+  const paper = await drawPaper({ title: 'Insurance', rows: [['Plate', 'T 123 ABC']] });
+  const scan = await sharp(paper)
+    .resize(width, height, { fit: 'fill' })
+    .jpeg({ progressive })
+    .toBuffer();
+  const pdf = new PDFDocument({ autoFirstPage: false });
+  for (let page = 0; page < pages; page += 1) {
+    pdf.addPage({ size: 'A4' }).image(scan, 0, 0, { width: pdf.page.width });
+  }
+  pdf.end();
+  return buffer(pdf);
+}

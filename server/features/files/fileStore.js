@@ -1,6 +1,9 @@
 import { mkdir, open, rm } from 'node:fs/promises';
 import path from 'node:path';
 
+/** A PDF has previews of this many pages at most. */
+export const MAX_PAGES = 8;
+
 export const filesFolderIn = (dataDir) => path.join(dataDir, 'files');
 
 /** Where a file lies, or one of its preview pages, counted from 1. */
@@ -17,12 +20,15 @@ async function flush(target, flags, bytes) {
   }
 }
 
-/** On disk for good before it returns, so that no row ever names a missing file. */
-export async function writeStoredFile(dataDir, id, bytes, previews) {
+/**
+ * Writes `contents` as the pages from `firstPage` on, the original being page 0. They are on disk for
+ * good before it returns, so that no row ever names a missing file.
+ */
+export async function writeStoredFile(dataDir, id, contents, firstPage = 0) {
   const folder = path.dirname(filePath(dataDir, id));
   const isNewFolder = await mkdir(folder, { recursive: true });
   await Promise.all(
-    [bytes, ...previews].map((content, page) => flush(filePath(dataDir, id, page), 'wx', content)),
+    contents.map((content, index) => flush(filePath(dataDir, id, firstPage + index), 'w', content)),
   );
   // Windows cannot flush a folder.
   if (process.platform === 'win32') return;
@@ -30,8 +36,9 @@ export async function writeStoredFile(dataDir, id, bytes, previews) {
   if (isNewFolder) await flush(path.dirname(folder), 'r');
 }
 
-export async function removeStoredFile(dataDir, { id, previewCount }) {
-  for (let page = 0; page <= previewCount; page += 1) {
+/** With every page that there may be: a crash can leave one that the row never counted. */
+export async function removeStoredFile(dataDir, { id }) {
+  for (let page = 0; page <= MAX_PAGES; page += 1) {
     await rm(filePath(dataDir, id, page), { force: true });
   }
 }

@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { PDF } from '../../../domain/fileContent.js';
 import { Refusal } from '../../../domain/refusal.js';
+import { later, SECOND } from '../../../domain/time.js';
 import { lockRow } from '../../database/portable.js';
 import { removeStoredFile, writeStoredFile } from './fileStore.js';
 import { inspectUpload } from './inspectUpload.js';
+import { PREPARING } from './previews.js';
+import { freeDeletedFiles } from './unheld.js';
 import { markUnsettled } from './unsettled.js';
+
+// Other processes leave a new PDF alone for this long, so that its upload can answer with the pages.
+const HEAD_START = 10 * SECOND;
 
 export const fileUrlOf = (id) => id && `/files/${id}`;
 export const fileIdOf = (url) => url?.replace('/files/', '') ?? null;
@@ -15,48 +22,59 @@ export const describeFile = ({ id, type, previewCount, previewProblem }) => ({
   previewProblem,
 });
 
-/** The row of a file that this user uploaded: nobody may attach another's. */
+/**
+ * The row of a file that this user uploaded and now attaches: nobody may attach another's. It is marked
+ * as named, which also locks it, so that no preview can arrive unseen before the transaction ends.
+ */
 export async function findOwnFile(db, ownerId, url) {
   const file = await db
-    .selectFrom('files')
-    .selectAll()
+    .updateTable('files')
+    .set({ wasNamed: 1 })
     .where((eb) => eb.and({ id: fileIdOf(url), ownerId }))
+    .returningAll()
     .executeTakeFirst();
   if (!file) throw new Refusal(400, 'file_missing');
   return file;
 }
 
-async function assertRoomFor(app, tx, { ownerId, bytes }) {
-  await lockRow(tx, 'users', ownerId);
+async function insertIfRoom(app, tx, file) {
+  await lockRow(tx, 'users', file.ownerId);
   const { used } = await tx
     .selectFrom('files')
     .select((eb) => eb.fn.sum('bytes').as('used'))
-    .where('ownerId', '=', ownerId)
+    .where('ownerId', '=', file.ownerId)
     .executeTakeFirst();
-  if (used + bytes > app.config.storagePerAccountMb * 2 ** 20) throw new Refusal(413, 'file_quota');
+  const hasRoom = used + file.bytes <= app.config.storagePerAccountMb * 2 ** 20;
+  if (hasRoom) await tx.insertInto('files').values(file).execute();
+  return hasRoom;
 }
 
+/** Stores `{ name, bytes }`. `sourceId` is a file that it was made from, which no row may name yet. */
 export async function saveUpload(app, ownerId, upload) {
-  const { type, bytes, previews, previewProblem } = await inspectUpload(app, upload.bytes);
+  const { type, bytes } = await inspectUpload(upload.bytes);
+  const createdAt = app.clock.now();
   const file = {
     id: randomUUID(),
     ownerId,
     type,
     name: upload.name,
-    bytes: previews.reduce((sum, { length }) => sum + length, bytes.length),
-    previewCount: previews.length,
-    previewProblem,
-    createdAt: app.clock.now(),
+    bytes: bytes.length,
+    previewCount: 0,
+    previewProblem: type === PDF ? PREPARING : null,
+    previewDueAt: type === PDF ? later(createdAt, HEAD_START) : null,
+    createdAt,
   };
   const settle = await markUnsettled(app, file);
   let mayBeCommitted = false;
+  const insert = () =>
+    app.transaction(async (tx) => (mayBeCommitted = await insertIfRoom(app, tx, file)));
   try {
-    await writeStoredFile(app.config.dataDir, file.id, bytes, previews);
-    await app.transaction(async (tx) => {
-      await assertRoomFor(app, tx, file);
-      await tx.insertInto('files').values(file).execute();
-      mayBeCommitted = true;
-    });
+    await writeStoredFile(app.config.dataDir, file.id, [bytes]);
+    // Once more after the last freeing, which an upload at the same moment may have done.
+    for (let mayFreeMore = true; !(await insert());) {
+      if (!mayFreeMore) throw new Refusal(413, 'file_quota');
+      mayFreeMore = (await freeDeletedFiles(app, ownerId, upload.sourceId)) > 0;
+    }
   } catch (error) {
     if (!mayBeCommitted) await removeStoredFile(app.config.dataDir, file).then(settle);
     throw error;

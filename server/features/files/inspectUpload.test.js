@@ -137,8 +137,7 @@ test('a long PDF shows its first pages, and a huge page stays within bounds', as
   const { body } = await upload(
     await samplePdf({ fonts: Array(30).fill('Helvetica'), size: [14_000, 14_000] }),
   );
-  assert.equal(body.previewProblem, 'pdf_more_pages');
-  assert.ok(body.previews.length >= 1 && body.previews.length <= 8);
+  assert.deepEqual([body.previews.length, body.previewProblem], [8, 'pdf_more_pages']);
   const { width, height } = await sharp(await download(body.previews[0])).metadata();
   assert.ok(width * height < 3_000_000);
 });

@@ -1,16 +1,21 @@
 import { open } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import multipart from '@fastify/multipart';
 import fp from 'fastify-plugin';
 import { z } from 'zod';
 import { id, wholeNumber } from '../../../domain/fields.js';
 import { MAX_FILE_BYTES } from '../../../domain/files.js';
 import { notFound } from '../../../domain/refusal.js';
-import { HOUR } from '../../../domain/time.js';
-import { unnamedFileClearer } from './clearUnnamed.js';
+import { HOUR, SECOND } from '../../../domain/time.js';
 import { describeFile, saveUpload } from './files.js';
 import { filePath } from './fileStore.js';
+import { previewMaker } from './previews.js';
 import { readUpload } from './readUpload.js';
+import { unheldFileClearer } from './unheld.js';
 import { clearUnsettled } from './unsettled.js';
+
+// An upload waits this long for a PDF's pages, and then answers with those that it has.
+const WAIT_FOR_PAGES = 5 * SECOND;
 
 const encodeName = (name) =>
   encodeURIComponent(name.toWellFormed()).replace(
@@ -24,11 +29,16 @@ async function files(app) {
   const holders = [];
   app.decorate('files', {
     holders,
-    /** Names a column that holds file ids. `mayRead(viewerId, fileId)` lets in others than the uploader. */
+    /**
+     * Names a column that holds file ids. `mayRead(viewerId, fileId)` lets in others than the uploader,
+     * and `onPreviews(tx, file)` hears when a PDF's pages change.
+     */
     heldBy: (holder) => holders.push(holder),
   });
 
-  app.timedWork.add('clearing unnamed files', unnamedFileClearer(app), { everyMs: HOUR });
+  const previews = previewMaker(app);
+  app.timedWork.add('drawing the pages of PDFs', previews.prepareDue, { everyMs: 5 * SECOND });
+  app.timedWork.add('clearing unheld files', unheldFileClearer(app), { everyMs: HOUR });
   app.timedWork.add('clearing files with no row', () => clearUnsettled(app), { everyMs: HOUR });
 
   async function findReadable(viewerId, fileId) {
@@ -54,7 +64,9 @@ async function files(app) {
   const upload = { config: { upload: true }, schema: { summary: 'Store a JPEG, PNG or PDF' } };
   app.post('/files', upload, async (request, reply) => {
     const file = await saveUpload(app, request.userId, await readUpload(request));
-    return reply.code(201).send(describeFile(file));
+    if (!file.previewDueAt) return reply.code(201).send(describeFile(file));
+    await Promise.race([previews.prepareNew(file), sleep(WAIT_FOR_PAGES, null, { ref: false })]);
+    return reply.code(201).send(describeFile(await findReadable(request.userId, file.id)));
   });
 
   const download = (summary, params) => ({

@@ -1,64 +1,80 @@
 // Runs in a worker thread.
+import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import path from 'node:path';
-import { getDocument, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { MAX_IMAGE_PIXELS } from '../../../domain/fileContent.js';
+import { PDFiumLibrary } from '@hyzyla/pdfium';
+import { createCanvas, ImageData } from '@napi-rs/canvas';
+import { TooHeavy } from '../../runJob.js';
+import { MAX_PAGES } from './fileStore.js';
 
-const MAX_PAGES = 8;
 // An A4 page at 170 dots an inch.
 const PAGE_PIXELS = 2_800_000;
 const LONGEST_SIDE = 4000;
 const JPEG_QUALITY = 70;
-// No further page is begun after this, so that a slow file keeps those that it has.
-const TIME_BUDGET = 5000;
+const WASM_FILE = createRequire(import.meta.url).resolve('@hyzyla/pdfium/pdfium.wasm');
 
-const library = path.dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
-const folder = (name) => `${path.join(library, name)}/`;
+const canvas = createCanvas(1, 1);
+let library;
+let memoryLimit;
+let isOutOfMemory = false;
 
-// Fonts and decoders come from the library's own files: never the system's, never the network.
-const OPTIONS = {
-  standardFontDataUrl: folder('standard_fonts'),
-  cMapUrl: folder('cmaps'),
-  wasmUrl: folder('wasm'),
-  useSystemFonts: false,
-  isEvalSupported: false,
-  maxImageSize: MAX_IMAGE_PIXELS,
-  verbosity: VerbosityLevel.ERRORS,
-};
-
-async function renderPage(pdf, number) {
-  const page = await pdf.getPage(number);
-  const { width, height } = page.getViewport({ scale: 1 });
-  const scale = Math.min(
-    Math.sqrt(PAGE_PIXELS / (width * height)),
-    LONGEST_SIDE / Math.max(width, height),
-  );
-  const viewport = page.getViewport({ scale });
-  const { canvas } = pdf.canvasFactory.create(
-    Math.ceil(viewport.width),
-    Math.ceil(viewport.height),
-  );
-  await page.render({ canvas, viewport }).promise;
-  page.cleanup();
-  return canvas.encode('jpeg', JPEG_QUALITY);
+/** PDFium asks before it takes more memory. Told no, it would leave a picture out and say nothing. */
+async function startLibrary() {
+  const code = await WebAssembly.compile(await readFile(WASM_FILE));
+  return PDFiumLibrary.init({
+    instantiateWasm(imports, done) {
+      const grow = imports.env.emscripten_resize_heap;
+      const emscripten_resize_heap = (bytes) => {
+        isOutOfMemory ||= bytes >>> 0 > memoryLimit;
+        if (isOutOfMemory) throw new TooHeavy();
+        return grow(bytes);
+      };
+      const env = { ...imports.env, emscripten_resize_heap };
+      done(new WebAssembly.Instance(code, { ...imports, env }), code);
+    },
+  });
 }
 
-/** The first pages as JPEGs, and why any are left out. */
-export async function renderPdf(bytes) {
-  const deadline = performance.now() + TIME_BUDGET;
-  const task = getDocument({ ...OPTIONS, data: new Uint8Array(bytes) });
-  const previews = [];
+async function renderPage(page) {
+  const { originalWidth, originalHeight } = page.getOriginalSize();
+  if (!(originalWidth > 0 && originalHeight > 0)) throw new Error('The page cannot be read');
+  const scale = Math.min(
+    Math.sqrt(PAGE_PIXELS / (originalWidth * originalHeight)),
+    LONGEST_SIDE / Math.max(originalWidth, originalHeight),
+  );
+  const [width, height] = [originalWidth, originalHeight].map((side) => Math.ceil(side * scale));
+  const { data } = await page.render({ width, height, scale: 1, render: 'bitmap' });
+  Object.assign(canvas, { width, height });
+  const pixels = new ImageData(new Uint8ClampedArray(data.buffer), width, height);
+  canvas.getContext('2d').putImageData(pixels, 0, 0);
+  return canvas.encodeSync('jpeg', JPEG_QUALITY);
+}
+
+/**
+ * The pages that follow the first `skip`, as JPEGs, and why any are left out. It draws one, and more
+ * until `budgetMs` have passed; `pdf_preparing` asks for another call.
+ */
+export async function renderPdf({ path, skip, budgetMs, memoryMb }) {
+  memoryLimit = memoryMb * 2 ** 20;
+  library ??= await startLibrary();
+  const bytes = await readFile(path);
+  const deadline = performance.now() + budgetMs;
+  const pages = [];
+  let pdf;
   try {
-    const pdf = await task.promise;
-    do previews.push(await renderPage(pdf, previews.length + 1));
-    while (previews.length < Math.min(pdf.numPages, MAX_PAGES) && performance.now() < deadline);
-    return { previews, previewProblem: previews.length < pdf.numPages ? 'pdf_more_pages' : null };
+    pdf = await library.loadDocument(bytes);
+    const count = pdf.getPageCount();
+    const hasMore = () => skip + pages.length < Math.min(count, MAX_PAGES);
+    do pages.push(await renderPage(pdf.getPage(skip + pages.length)));
+    while (hasMore() && performance.now() < deadline);
+    pdf.destroy();
+    if (hasMore()) return { pages, problem: 'pdf_preparing' };
+    return { pages, problem: count > MAX_PAGES ? 'pdf_more_pages' : null };
   } catch (error) {
-    return {
-      previews,
-      previewProblem: error.name === 'PasswordException' ? 'pdf_locked' : 'pdf_damaged',
-    };
-  } finally {
-    await task.destroy();
+    // The library's own clearing up may have thrown over ours.
+    if (isOutOfMemory) throw new TooHeavy();
+    // After a crash nothing in its memory can be trusted.
+    if (error instanceof WebAssembly.RuntimeError) library = undefined;
+    else pdf?.destroy();
+    return { pages, problem: /password/i.test(error.message) ? 'pdf_locked' : 'pdf_damaged' };
   }
 }

@@ -6,14 +6,15 @@ import path from 'node:path';
 import { DAY } from '../../../domain/time.js';
 import { filesFolderIn, removeStoredFile } from './fileStore.js';
 
-const MARKER = /^([\da-f-]{36})_(\d+)_(\d+)$/;
+// The file's id and the time. Those of 0.1.0 have a count of pages between the two.
+const MARKER = /^([\da-f-]{36}).*_(\d+)$/;
 
 const markersIn = (dataDir) => path.join(filesFolderIn(dataDir), 'unsettled');
 
 /** Gives the function to call once bytes and row agree. */
-export async function markUnsettled({ config, clock }, { id, previewCount }) {
+export async function markUnsettled({ config, clock }, { id }) {
   const folder = markersIn(config.dataDir);
-  const marker = path.join(folder, `${id}_${previewCount}_${clock.millis()}`);
+  const marker = path.join(folder, `${id}_${clock.millis()}`);
   await mkdir(folder, { recursive: true });
   await writeFile(marker, '');
   // A marker that stays does no harm.
@@ -27,10 +28,10 @@ export async function clearUnsettled({ config, clock, db }) {
     return [];
   });
   for (const name of names) {
-    const [, id, previewCount, markedAt] = MARKER.exec(name) ?? [];
+    const [, id, markedAt] = MARKER.exec(name) ?? [];
     if (!id || clock.millis() - Number(markedAt) < DAY) continue;
     const row = await db.selectFrom('files').select('id').where('id', '=', id).executeTakeFirst();
-    if (!row) await removeStoredFile(config.dataDir, { id, previewCount: Number(previewCount) });
+    if (!row) await removeStoredFile(config.dataDir, { id });
     await rm(path.join(folder, name), { force: true });
   }
 }

@@ -19,7 +19,11 @@ export async function storePhoto(app, userId, photoUrl) {
     .flatten({ background: 'white' })
     .jpeg({ quality: 60, mozjpeg: true })
     .toBuffer();
-  const thumbnail = await saveUpload(app, userId, { name: 'thumbnail.jpg', bytes });
+  const thumbnail = await saveUpload(app, userId, {
+    name: 'thumbnail.jpg',
+    bytes,
+    sourceId: photo.id,
+  });
   return { photoFileId: photo.id, thumbnailFileId: thumbnail.id };
 }
 

@@ -1,6 +1,7 @@
 import fp from 'fastify-plugin';
 import { RESOURCE_NAMES } from '../../../domain/records/resources.js';
 import { mayReadAsDriver } from './access.js';
+import { passOnPreviews } from './filePreviews.js';
 import { livingRecords } from './queries.js';
 import restRoutes from './restRoutes.js';
 import syncRoute from './syncRoute.js';
@@ -30,6 +31,7 @@ async function records(app) {
     table: 'records',
     column: 'fileId',
     mayRead: (userId, fileId) => mayReadAsDriver(app.db, { userId, now: app.clock.now() }, fileId),
+    onPreviews: (tx, file) => passOnPreviews(app, tx, file),
   });
   app.accountData.register('records', { collect, erase });
   app.timedWork.addForRows('purging vehicles', purgingVehicles(app));
