@@ -12,6 +12,7 @@ import { describeFile, findOwnFile } from '../files/files.js';
 import { assertMayEdit, audienceOf, findVehicleFor } from './access.js';
 import { entryTimeOf, readingsOnDay } from './dayReadings.js';
 import { findReminder } from './derived.js';
+import { paperEntryTime } from './paperOrder.js';
 import { findRows, livingRecords } from './queries.js';
 import { rowFor, tombstoneFor } from './rowWriter.js';
 import { assertVehicleFits, saveVehicleRow } from './vehicleRows.js';
@@ -46,6 +47,10 @@ async function fileFields(tx, userId, fileUrl) {
 }
 
 async function serverOwnedFields(tx, viewer, vehicle, { resource, action, recordId, fields }, row) {
+  if (resource === 'documents' && action === 'create') {
+    const createdAt = await paperEntryTime(tx, vehicle.id, viewer.now);
+    return { createdAt, ...(await fileFields(tx, viewer.userId, fields.fileUrl)) };
+  }
   const isNewFile =
     action === 'create'
       ? 'fileUrl' in RESOURCES[resource].defaults
