@@ -7,6 +7,7 @@ import { id, wholeNumber } from '../../../domain/fields.js';
 import { MAX_FILE_BYTES } from '../../../domain/files.js';
 import { notFound } from '../../../domain/refusal.js';
 import { HOUR, SECOND } from '../../../domain/time.js';
+import { fileOf, string, stringOrNull, strings } from '../../answers.js';
 import { describeFile, saveUpload } from './files.js';
 import { filePath } from './fileStore.js';
 import { previewMaker } from './previews.js';
@@ -16,6 +17,13 @@ import { clearUnsettled } from './unsettled.js';
 
 // An upload waits this long for a PDF's pages, and then answers with those that it has.
 const WAIT_FOR_PAGES = 5 * SECOND;
+
+const fileAnswer = z.object({
+  url: string,
+  type: string,
+  previews: strings,
+  previewProblem: stringOrNull,
+});
 
 const encodeName = (name) =>
   encodeURIComponent(name.toWellFormed()).replace(
@@ -61,7 +69,10 @@ async function files(app) {
       .send(handle.createReadStream());
   }
 
-  const upload = { config: { upload: true }, schema: { summary: 'Store a JPEG, PNG or PDF' } };
+  const upload = {
+    config: { upload: true },
+    schema: { summary: 'Store a JPEG, PNG or PDF', response: { 201: fileAnswer } },
+  };
   app.post('/files', upload, async (request, reply) => {
     const file = await saveUpload(app, request.userId, await readUpload(request));
     if (!file.previewDueAt) return reply.code(201).send(describeFile(file));
@@ -69,13 +80,21 @@ async function files(app) {
     return reply.code(201).send(describeFile(await findReadable(request.userId, file.id)));
   });
 
-  const download = (summary, params) => ({
+  const download = (summary, params, types) => ({
     compress: false,
-    schema: { summary, params: z.object(params) },
+    schema: { summary, params: z.object(params), response: fileOf(...types) },
   });
-  app.get('/files/:id', download('A stored file', { id }), sendFile);
+  app.get(
+    '/files/:id',
+    download('A stored file', { id }, ['image/jpeg', 'image/png', 'application/pdf']),
+    sendFile,
+  );
   const page = wholeNumber(1, 1000);
-  app.get('/files/:id/pages/:page', download('A page of a PDF, as a JPEG', { id, page }), sendFile);
+  app.get(
+    '/files/:id/pages/:page',
+    download('A page of a PDF, as a JPEG', { id, page }, ['image/jpeg']),
+    sendFile,
+  );
 }
 
 export default fp(files, { name: 'files' });
