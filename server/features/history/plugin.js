@@ -29,18 +29,19 @@ const importAnswer = z.object({
 
 const params = z.object({ id });
 const language = choice(['en', 'sw']).default('en');
-const job = (path) => new URL(path, import.meta.url);
 
 export default async function history(app) {
   const viewerOf = ({ userId }) => ({ userId, now: app.clock.now() });
   const vehicleOf = (request) => requireOwnVehicle(app.db, viewerOf(request), request.params.id);
+  const inWorker = ({ userId }, file, name, input) =>
+    app.inWorker(new URL(file, import.meta.url), name, input, { accountId: userId });
 
   async function importFile(request, reply) {
     const vehicle = await vehicleOf(request);
     const viewer = viewerOf(request);
     const { dryRun, ...options } = request.query;
     const { bytes } = await readUpload(request);
-    const read = await app.inWorker(job('import/readHistory.js'), 'readHistory', {
+    const read = await inWorker(request, 'import/readHistory.js', 'readHistory', {
       ...options,
       bytes,
       plate: vehicle.plate,
@@ -60,7 +61,7 @@ export default async function history(app) {
       throw new Refusal(413, 'history_too_long');
     }
     const input = { ...request.query, vehicleRecord, today: dateInTanzania(app.clock.now()) };
-    const file = await app.inWorker(job(`export/${render}.js`), render, input);
+    const file = await inWorker(request, `export/${render}.js`, render, input);
     return reply
       .type(type)
       .header('content-disposition', `attachment; filename="${vehicle.plate}.${extension}"`)
