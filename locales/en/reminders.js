@@ -60,6 +60,13 @@ export default {
       allow: 'Allow notifications',
       openSettings: 'Open phone settings',
     },
+    hibernation: {
+      title: 'Keep reminders coming',
+      message:
+        'Android silences an app that is not opened for a few months. In the phone’s settings, turn off “Pause app activity if unused” (it may be called “Manage app if unused” or “Remove permissions and free up space”).',
+      useSms: 'Remind me by SMS too',
+      hide: 'Hide this',
+    },
     inbox: {
       title: 'Notifications',
       withUnread: 'Notifications, {{unread}} new',

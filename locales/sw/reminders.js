@@ -68,6 +68,13 @@ export default {
       allow: 'Ruhusu arifa',
       openSettings: 'Fungua mipangilio ya simu',
     },
+    hibernation: {
+      title: 'Endelea kupata vikumbusho',
+      message:
+        'Android hunyamazisha programu isiyofunguliwa kwa miezi michache. Kwenye mipangilio ya simu, zima “Sitisha shughuli za programu ikiwa haitumiki” (“Pause app activity if unused” au “Manage app if unused”).',
+      useSms: 'Nikumbushe kwa SMS pia',
+      hide: 'Ficha hii',
+    },
     inbox: {
       title: 'Arifa',
       withUnread: 'Arifa, {{unread}} mpya',

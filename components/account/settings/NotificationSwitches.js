@@ -3,6 +3,7 @@ import { showError } from '../../../context/dialogs';
 import { WORKING_ROLES } from '../../../domain/roles.js';
 import { useChannels, useUpdateProfile, useUser } from '../../../hooks/account/useProfile';
 import { DevicePermissionNotice } from '../../owner/reminders/DevicePermissionNotice';
+import { HibernationNotice } from '../../owner/reminders/HibernationNotice';
 import { Card } from '../../ui/Card';
 import { SwitchRow } from '../../ui/SwitchRow';
 
@@ -40,6 +41,7 @@ export function NotificationSwitches() {
           <NotificationSwitch key={name} name={name} />
         ))}
       </Card>
+      <HibernationNotice />
     </>
   );
 }

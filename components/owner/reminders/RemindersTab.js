@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { addDays } from '../../../domain/dates.js';
 import { isOpen } from '../../../domain/records/reminders.js';
 import { useReminders } from '../../../hooks/owner/useReminders';
 import { useFileTransfers } from '../../../hooks/useFileTransfers';
+import { useToday } from '../../../hooks/useToday';
 import { useRecordsStatus, useVehicleRecord } from '../../../hooks/useVehicleRecords';
 import { useAccountId } from '../../../store/session';
 import { Button } from '../../ui/Button';
@@ -11,8 +13,12 @@ import { Loading } from '../../ui/Loading';
 import { QueryList } from '../../ui/QueryList';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { DevicePermissionNotice } from './DevicePermissionNotice';
+import { HibernationNotice } from './HibernationNotice';
 import { ReminderCard } from './ReminderCard';
 import { ServiceIntervalCard } from './ServiceIntervalCard';
+
+// Android pauses an app after about three months, which no nearer reminder has to outlast.
+const FAR_DAYS = 60;
 
 export function RemindersTab({ vehicleId }) {
   const { t } = useTranslation();
@@ -22,6 +28,7 @@ export function RemindersTab({ vehicleId }) {
   const vehicle = useVehicleRecord(vehicleId)?.vehicle;
   const { hasHistory } = useRecordsStatus();
   const reminders = useReminders(vehicleId);
+  const farDate = addDays(useToday(), FAR_DAYS);
   if (!vehicle || !hasHistory) return <Loading />;
 
   const isMine = vehicle.ownerId === accountId;
@@ -76,6 +83,7 @@ export function RemindersTab({ vehicleId }) {
               onPress={addToCalendar}
             />
           )}
+          {open.some(({ dueDate }) => dueDate > farDate) && <HibernationNotice once />}
         </>
       }
     />
