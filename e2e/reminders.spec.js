@@ -87,6 +87,12 @@ test('a repeating reminder is added, done, undone, stopped and reopened', async 
 
   const nextOn = (date) => page.getByText(`Next reminder: ${date}`).filter({ visible: true });
   await expect(nextOn('28 Jan 2027')).toBeVisible();
+  await button(page, 'Mark done').dblclick({ delay: 100 });
+  await expect(nextOn('25 Feb 2027')).toBeVisible();
+  await press(page, 'Change reminder: Loan instalment');
+  await field(page, 'Due date').fill('31/1/27');
+  await press(page, 'Save');
+  await expect(nextOn('28 Jan 2027')).toBeVisible();
   await press(page, 'Mark done');
   await expect(nextOn('25 Feb 2027')).toBeVisible();
   // On the web a button that was busy looks enabled a moment before it takes a press.

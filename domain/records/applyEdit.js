@@ -3,6 +3,7 @@ import { z } from 'zod';
 import * as field from '../fields.js';
 import { conflict, invalid, notFound, parseOrRefuse } from '../refusal.js';
 import { DAY, dateInTanzania, later, toInstant } from '../time.js';
+import { fieldsForNewDate } from './repeats.js';
 import { RESOURCES, RESOURCE_NAMES, RESTORE_DAYS, vehicleIdOf } from './resources.js';
 
 export const MAX_EDITS_PER_SYNC = 200;
@@ -85,8 +86,8 @@ function update(edit, { find, userId, now }) {
   if (before.derived && changed.some((name) => !DERIVED_REMINDER_FIELDS.includes(name))) {
     throw conflict('reminder_follows_source');
   }
-  if (resource === 'reminders' && changed.includes('dueDate') && !fields.status) {
-    Object.assign(record, { status: 'scheduled', closedFor: null });
+  if (resource === 'reminders' && fields.dueDate && !fields.status) {
+    Object.assign(record, fieldsForNewDate(before, record));
   }
   // A driver's name does not stay on a figure that someone else has changed.
   if (record.enteredBy !== userId && changed.length > 0) delete record.enteredBy;

@@ -1,21 +1,16 @@
 // Reminders are derived from a VehicleRecord, so they appear offline at once and device and server agree.
 // One that follows a document has the document's id, and the service reminder has the vehicle's.
-import { addDays, addMonths, daysBetween } from '../dates.js';
+import { addDays, daysBetween } from '../dates.js';
 import { dateInTanzania, HOUR, instantInTanzania, millisOf } from '../time.js';
 import { nextService } from './nextService.js';
 import { paperDeadlines } from './paperDeadlines.js';
+import { customDeadline, dueDatesOf } from './repeats.js';
 
 export const DEFAULT_LEAD_DAYS = 14;
 export const NOTICE_HOUR = 8;
 const NOTICE_TIME = `0${NOTICE_HOUR}:00`;
 
 export const isOpen = ({ status }) => status === 'scheduled' || status === 'sent';
-
-/** The reminder's due date and, if it repeats, the `more` that follow. */
-export function dueDatesOf({ dueDate, firstDate, occurrence, repeatMonths }, more) {
-  const following = (_, index) => addMonths(firstDate, (occurrence + index + 1) * repeatMonths);
-  return [dueDate, ...(repeatMonths ? Array.from({ length: more }, following) : [])];
-}
 
 /** Two notices for each due date, in order: the lead days before it, then on the day. */
 function noticeDaysOf(reminder, more = 1) {
@@ -43,32 +38,6 @@ export function nameOf({ source, title, preset, documentType }) {
   if (title) return { name: title };
   if (source !== 'document') return { nameKey: `reminders.untitled.${source}` };
   return { nameKey: preset ? `preset.${preset}` : `documentType.${documentType}` };
-}
-
-/** Each occurrence counts from the first, so one set for the 31st returns to the 31st. */
-function currentOccurrence({ dueDate, repeatMonths, status, closedFor }, leadDays, today) {
-  const leadWindowEnd = addDays(today, leadDays);
-  let date = dueDate;
-  for (let occurrence = 0; ; occurrence += 1) {
-    const next = addMonths(dueDate, (occurrence + 1) * repeatMonths);
-    // Stopping a series finishes none of its times, so it can go on from where it was.
-    const isDone = date < closedFor || (date === closedFor && status !== 'dismissed');
-    const isClosed = closedFor !== null && isDone && date < '2101';
-    // One left unanswered must not silence the next.
-    const isOvertaken = date < today && next <= leadWindowEnd;
-    if (!isClosed && !isOvertaken) return { dueDate: date, occurrence };
-    date = next;
-  }
-}
-
-function customDeadline(stored, leadDays, today) {
-  const { id, kind, title, repeatMonths, dueDate: firstDate } = stored;
-  const current =
-    repeatMonths === null
-      ? { dueDate: firstDate, occurrence: 0 }
-      : currentOccurrence(stored, stored.leadDays ?? leadDays, today);
-  const cycle = current.dueDate;
-  return { id, source: 'custom', kind, title, ...current, firstDate, cycle, repeatMonths };
 }
 
 function closedStatus(deadline, stored) {
@@ -99,7 +68,7 @@ export function remindersOf(vehicleRecord, { leadDays = DEFAULT_LEAD_DAYS, now }
     ...(service ? [{ id: vehicle.id, source: 'service', kind: 'service', ...service }] : []),
     ...reminders
       .filter(({ derived }) => !derived)
-      .map((stored) => customDeadline(stored, leadDays, dateInTanzania(now))),
+      .map((stored) => customDeadline(stored, dateInTanzania(now))),
   ];
 
   return deadlines

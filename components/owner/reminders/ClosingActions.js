@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useSetReminderStatus } from '../../../hooks/owner/useSetReminderStatus';
+import { useStatusButton } from '../../../hooks/owner/useStatusButton';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Row';
 
 /** The ways to close an open reminder that its card does not already offer. */
 export function ClosingActions({ reminder }) {
   const { t } = useTranslation();
-  const setStatus = useSetReminderStatus();
+  const buttonFor = useStatusButton();
   return (
     <Row>
       {reminder.source !== 'custom' && (
@@ -14,14 +14,14 @@ export function ClosingActions({ reminder }) {
           grow
           variant="quiet"
           label={t('reminders.markDone')}
-          onPress={() => setStatus(reminder, 'done')}
+          {...buttonFor(reminder, 'done')}
         />
       )}
       <Button
         grow
         variant="quiet"
         label={t(reminder.repeatMonths ? 'reminders.stopRepeating' : 'reminders.dismiss')}
-        onPress={() => setStatus(reminder, 'dismissed')}
+        {...buttonFor(reminder, 'dismissed')}
       />
     </Row>
   );

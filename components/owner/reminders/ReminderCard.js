@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { isOpen } from '../../../domain/records/reminders.js';
 import { reminderName, repeatText } from '../../../domain/records/reminderWords.js';
-import { useSetReminderStatus } from '../../../hooks/owner/useSetReminderStatus';
+import { useStatusButton } from '../../../hooks/owner/useStatusButton';
 import { useFormat } from '../../../hooks/useFormat';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -16,17 +16,15 @@ import { destinationOf, ReminderRow } from './ReminderRow';
 function MainAction({ reminder }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const setStatus = useSetReminderStatus();
+  const buttonFor = useStatusButton();
   const { source, status, renewed, isMine } = reminder;
   const look = { grow: true, variant: status === 'sent' ? 'accent' : 'quiet' };
 
   if (!isOpen(reminder) && !renewed && isMine) {
-    const reopen = () => setStatus(reminder, 'scheduled');
-    return <Button {...look} label={t('reminders.reopen')} onPress={reopen} />;
+    return <Button {...look} label={t('reminders.reopen')} {...buttonFor(reminder, 'scheduled')} />;
   }
   if (source === 'custom') {
-    const finish = () => setStatus(reminder, 'done');
-    return <Button {...look} label={t('reminders.markDone')} onPress={finish} />;
+    return <Button {...look} label={t('reminders.markDone')} {...buttonFor(reminder, 'done')} />;
   }
   return (
     <Button

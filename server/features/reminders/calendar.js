@@ -1,7 +1,8 @@
 import { addDays } from '../../../domain/dates.js';
 import { formatPlate } from '../../../domain/plate.js';
-import { dueDatesOf, isOpen, NOTICE_HOUR } from '../../../domain/records/reminders.js';
+import { isOpen, NOTICE_HOUR } from '../../../domain/records/reminders.js';
 import { reminderHeading } from '../../../domain/records/reminderWords.js';
+import { dueDatesOf } from '../../../domain/records/repeats.js';
 import { DAY, HOUR, millisOf, MINUTE, SECOND } from '../../../domain/time.js';
 import { Refusal } from '../../../domain/refusal.js';
 import { textsIn } from '../../texts.js';
