@@ -1,3 +1,5 @@
+import { devices } from '@playwright/test';
+import { HOUR } from '../domain/time.js';
 import { addRole } from '../server/features/sessions/users.js';
 import { addVehicle } from '../server/samples/vehicles.js';
 import { catchPrintedCodes, otherThan } from '../server/testing/codes.js';
@@ -5,6 +7,34 @@ import { button, dialog, download, field, heading, press, radio, tab } from './s
 import { expect, test } from './support/test.js';
 
 const me = async (account) => (await account.get('/me')).body;
+
+/** The keys of everything that the browser stores for accounts: records, answers, queue and files. */
+const storedKeys = (page) =>
+  page.evaluate(async () => {
+    const resultOf = (request) =>
+      new Promise((done) => (request.onsuccess = () => done(request.result)));
+    const keys = [];
+    for (const { name } of await indexedDB.databases()) {
+      const database = await resultOf(indexedDB.open(name));
+      for (const table of database.objectStoreNames)
+        keys.push(...(await resultOf(database.transaction(table).objectStore(table).getAllKeys())));
+    }
+    return keys.filter((key) => /[\da-f-]{36}\//.test(key));
+  });
+
+/** A phone that holds a vehicle, and one edit to it that cannot be sent. */
+async function phoneWithUnsentEdit(server, openAs) {
+  const account = await server.signUp();
+  const vehicle = await addVehicle(account);
+  const page = await openAs(await server.signIn(account), '/');
+  await expect(page.getByText('Toyota IST').first()).toBeVisible();
+  await page.context().route('**/me/sync', (route) => route.abort());
+  await page.goto(`/app/vehicles/form?vehicleId=${vehicle.id}`);
+  await field(page, 'Model').fill('Vitz');
+  await press(page, 'Save');
+  await expect(page.getByText('Toyota Vitz').first()).toBeAttached();
+  return { account, page };
+}
 
 let codes;
 test.beforeEach(() => void (codes = catchPrintedCodes()));
@@ -92,19 +122,69 @@ test('after a lost SIM the number changes and the lost phone is signed out', asy
     await expect(device.getByText('Sign in or register')).toBeVisible();
 });
 
-test('signing out warns of unsent edits', async ({ server, openAs }) => {
+test('signing out, downloading and deleting warn of unsent edits', async ({ server, openAs }) => {
+  const { page } = await phoneWithUnsentEdit(server, openAs);
+  for (const [path, action] of [
+    ['account', 'Sign out'],
+    ['settings', 'Download all my data'],
+    ['settings/delete', 'Delete my account'],
+  ]) {
+    await page.goto(`/app/${path}`);
+    await press(page, action);
+    await expect(dialog(page).getByText('1 change has not reached the server')).toBeVisible();
+  }
+});
+
+test('a phone signed out from elsewhere keeps only its unsent edit', async ({ server, openAs }) => {
+  const { account, page } = await phoneWithUnsentEdit(server, openAs);
+  await account.create('/auth/sign-out-everywhere');
+  await expect(page.getByText('Your account was signed out on every device')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('1 unsent change is kept here')).toBeVisible();
+  expect(await storedKeys(page)).toEqual([expect.stringContaining('/queue/')]);
+});
+
+test('a phone keeps nothing of an account deleted elsewhere', async ({ server, openAs }) => {
+  const { account, page } = await phoneWithUnsentEdit(server, openAs);
+  await account.delete('/me');
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  expect(await storedKeys(page)).toEqual([]);
+});
+
+test('a phone that the server no longer knows erases nothing', async ({ server, openAs }) => {
+  const { page } = await phoneWithUnsentEdit(server, openAs);
+  const before = await storedKeys(page);
+  await server.app.db.deleteFrom('sessions').execute();
+  await server.clock.advance(HOUR);
+  await page.reload();
+  await expect(page.getByText('The server no longer knows this sign-in')).toBeVisible();
+  expect(await storedKeys(page)).toEqual(expect.arrayContaining(before));
+});
+
+test('a code answered after the retry message still signs in', async ({ openAs }) => {
+  const page = await openAs(null, '/');
+  await field(page, 'Phone number').fill('0754 123 456');
+  await press(page, 'Send code');
+  await field(page, 'Six-digit code').waitFor();
+  const held = new Promise((hold) => page.route('**/auth/verify', hold));
+  await field(page, 'Six-digit code').fill(codes.last('+255754123456'));
+  const request = await held;
+  await page.clock.fastForward(15_000);
+  await expect(page.getByText('The server took too long to answer')).toBeVisible();
+  await request.continue();
+  await expect(field(page, 'Your name')).toBeVisible();
+});
+
+test('only an iPhone is led to the Home Screen', async ({ server, openAs }) => {
   const account = await server.signUp();
-  const vehicle = await addVehicle(account);
-  const page = await openAs(account, '/');
-  await expect(page.getByText('Toyota IST').first()).toBeVisible();
-  await page.context().route('**/me/sync', (route) => route.abort());
-  await page.goto(`/app/vehicles/form?vehicleId=${vehicle.id}`);
-  await field(page, 'Model').fill('Vitz');
-  await press(page, 'Save');
-  await expect(page.getByText('Toyota Vitz').first()).toBeAttached();
-  await page.goto('/app/account');
-  await press(page, 'Sign out');
-  await expect(page.getByText('1 change has not reached the server')).toBeVisible();
+  const hint = (page) => page.getByText('Add this app to your Home Screen');
+  const iPhone = await openAs(account, '/', { userAgent: devices['iPhone 13'].userAgent });
+  await expect(hint(iPhone)).toBeVisible();
+  await press(iPhone, 'Close');
+  await expect(hint(iPhone)).toBeHidden();
+  const other = await openAs(account, '/settings');
+  await expect(button(other, 'Download all my data')).toBeVisible();
+  await expect(hint(other)).toBeHidden();
 });
 
 test('an owner downloads their data, then deletes the account', async ({ server, openAs }) => {
@@ -113,7 +193,7 @@ test('an owner downloads their data, then deletes the account', async ({ server,
   expect((await download(page, 'Download all my data')).bytes.includes('records.json')).toBe(true);
   await press(page, 'Delete my account');
   await press(page, 'Delete for good');
-  await expect(page.getByText('Your account has been deleted.')).toBeVisible();
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
   await expect(page.getByText('Sign in or register')).toBeVisible();
   expect((await account.get('/me')).status).toBe(401);
 });

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '../store/connection';
 import { systemNotifier, useSystemPermission } from '../store/notifiers/systemNotifier';
-import { currentAccountId, useSession } from '../store/session';
+import { useSession } from '../store/session';
 import { openLink } from '../utils/links';
 import { storage } from '../utils/storage';
 
@@ -42,12 +42,4 @@ export function useSystemNotifier(reminders) {
   useEffect(() => {
     if (hasSomethingToTell && canAsk) askOnce().catch(console.warn);
   }, [hasSomethingToTell, canAsk]);
-
-  // Unmounting alone, as when Android closes the app's window, must leave them in place.
-  useEffect(() => {
-    const accountId = currentAccountId();
-    return () => {
-      if (currentAccountId() !== accountId) systemNotifier.clear();
-    };
-  }, []);
 }

@@ -4,6 +4,8 @@ import { api, apiEvents } from '../utils/api';
 import { ApiError, isUnanswered } from '../utils/ApiError.js';
 import { watchLink } from '../utils/network';
 
+// Longer than other requests may take: a slow line must not count as offline, where nothing syncs.
+const PROBE_TIMEOUT_MS = 30_000;
 const FIRST_PROBE_DELAY_MS = 2_000;
 const LONGEST_PROBE_DELAY_MS = 30_000;
 
@@ -26,7 +28,7 @@ function setOnline(online) {
 async function probe() {
   if (probing || !linked || !watching || !useConnection.getState().foreground) return;
   probing = true;
-  const failure = await api.head('/health').then(
+  const failure = await api.head('/health', { timeout: PROBE_TIMEOUT_MS }).then(
     () => null,
     (error) => error,
   );

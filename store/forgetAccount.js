@@ -2,10 +2,13 @@ import { openFileStore } from '../utils/files';
 import { storage } from '../utils/storage';
 import { tabs } from '../utils/tabs';
 import { accountLock, accountPrefix, queuePrefix } from './accountKeys.js';
+import { systemNotifier } from './notifiers/systemNotifier';
 import { isQueuedFile } from './records/fileNames.js';
 
-export const forgetAccount = (userId, { discardUnsent }) =>
-  tabs.withLock(accountLock(userId), async () => {
+/** Erases the account's notifications, records and files from this device. It is safe to repeat. */
+export function forgetAccount(userId, { discardUnsent }) {
+  systemNotifier.clear();
+  return tabs.withLock(accountLock(userId), async () => {
     const keys = await storage.keys(accountPrefix(userId));
     await storage.removeMany(
       keys.filter((key) => discardUnsent || !key.startsWith(queuePrefix(userId))),
@@ -16,3 +19,4 @@ export const forgetAccount = (userId, { discardUnsent }) =>
     }
     await files.clearCopies();
   });
+}

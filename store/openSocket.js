@@ -1,6 +1,7 @@
 import ReconnectingWebSocket from 'partysocket/ws';
 import { API_URL } from '../constants/config';
 import { credentials } from '../utils/api';
+import { SLOW_LINE_TIMEOUT_MS } from '../utils/inTime.js';
 import { refreshUser } from './session';
 
 // partysocket copies each message into a MessageEvent, which React Native does not make global.
@@ -25,7 +26,7 @@ export function openSocket({ onOpen, onClose, onEvent }) {
     minReconnectionDelay: 1_000 + Math.random() * 1_000,
     maxReconnectionDelay: 30_000,
     reconnectionDelayGrowFactor: 2,
-    connectionTimeout: 15_000,
+    connectionTimeout: SLOW_LINE_TIMEOUT_MS,
     // A position or an answer to an offer is wrong if it is delivered late.
     maxEnqueuedMessages: 0,
   });

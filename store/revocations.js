@@ -1,4 +1,5 @@
 import { api } from '../utils/api';
+import { SLOW_LINE_TIMEOUT_MS } from '../utils/inTime.js';
 import { secrets } from '../utils/secrets';
 import { tabs } from '../utils/tabs';
 
@@ -13,7 +14,7 @@ export const queueRevocation = (refreshToken) => change((tokens) => [...tokens, 
 export async function sendRevocations() {
   for (const refreshToken of (await secrets.get(KEY)) ?? []) {
     try {
-      await api.post('/auth/sign-out', { refreshToken });
+      await api.post('/auth/sign-out', { refreshToken }, { timeout: SLOW_LINE_TIMEOUT_MS });
     } catch (error) {
       if (error.status !== 400 && error.status !== 401) return;
     }

@@ -1,13 +1,16 @@
 import { create } from 'zustand';
+import { ENDING, erasesDevice } from '../domain/sessionEndings.js';
 import { api, apiEvents, credentials } from '../utils/api';
+import { askForLastingStorage } from '../utils/installWebApp';
+import { SLOW_LINE_TIMEOUT_MS } from '../utils/inTime.js';
 import { storage } from '../utils/storage';
 import { tabs } from '../utils/tabs';
-import { accountPrefix } from './accountKeys.js';
+import { accountPrefix, queuePrefix } from './accountKeys.js';
 import { forgetAccount } from './forgetAccount';
 import { queueRevocation, sendRevocations } from './revocations';
 
 const DEFAULT_ROLE = 'owner';
-const SIGNED_OUT = { status: 'signedOut', user: null, activeRole: DEFAULT_ROLE };
+const SIGNED_OUT = { status: 'signedOut', user: null, activeRole: DEFAULT_ROLE, ending: null };
 
 const profileKey = (userId) => `${accountPrefix(userId)}profile`;
 const heldRole = (user, role) => (user.roles?.includes(role) ? role : DEFAULT_ROLE);
@@ -36,10 +39,28 @@ async function rememberProfile() {
   if (user) await storage.set(profileKey(user.id), { user, activeRole }).catch(() => {});
 }
 
+/**
+ * Does what the way in which the last sign-in ended asks of this device. It runs at each start
+ * until the next sign-in, so an app that is killed half way still ends up erased.
+ */
+async function followEnding() {
+  const ending = await credentials.ending();
+  if (!ending) return;
+  const { userId, reason } = ending;
+  if (erasesDevice(reason)) {
+    await forgetAccount(userId, { discardUnsent: reason === ENDING.deleted });
+  }
+  const unsent = (await storage.keys(queuePrefix(userId))).length;
+  if (!currentAccountId()) useSession.setState({ ending: { ...ending, unsent } });
+}
+
 /** Takes the session from the device's storage, with no request: it must work offline. */
 async function restoreSession() {
   const stored = await credentials.load().catch(() => null);
-  if (!stored) return useSession.setState(SIGNED_OUT);
+  if (!stored) {
+    useSession.setState({ ...SIGNED_OUT, ending: useSession.getState().ending });
+    return followEnding().catch(console.warn);
+  }
   if (stored.userId === currentAccountId()) return;
   const profile = await storage.get(profileKey(stored.userId)).catch(() => null);
   const user =
@@ -51,6 +72,7 @@ async function restoreSession() {
   if (credentials.get()?.userId !== user.id) return;
   useSession.setState({
     status: 'signedIn',
+    ending: null,
     user,
     activeRole: heldRole(user, profile?.activeRole),
   });
@@ -60,7 +82,10 @@ async function restoreSession() {
 /** Follows a session that the server ended, or that another tab began or ended. */
 export function watchSession() {
   const stops = [
-    apiEvents.on('sessionChanged', restoreSession),
+    apiEvents.on('sessionChanged', () => {
+      tabs.announce('session');
+      restoreSession();
+    }),
     tabs.listen('session', restoreSession),
   ];
   restoreSession();
@@ -70,19 +95,25 @@ export function watchSession() {
 export async function refreshUser() {
   if (!currentAccountId()) return;
   // On failure the stored profile stays, and the next reconnect asks again.
-  const answer = await api.get('/me').catch(() => null);
+  const answer = await api.get('/me', { timeout: SLOW_LINE_TIMEOUT_MS }).catch(() => null);
   if (answer) useSession.getState().setUser(answer.data);
 }
 
 export async function signIn({ accessToken, refreshToken, user }) {
   await credentials.save({ userId: user.id, accessToken, refreshToken });
   const activeRole = user.id === currentAccountId() ? useSession.getState().activeRole : null;
-  useSession.setState({ status: 'signedIn', user, activeRole: heldRole(user, activeRole) });
+  useSession.setState({
+    status: 'signedIn',
+    ending: null,
+    user,
+    activeRole: heldRole(user, activeRole),
+  });
+  askForLastingStorage();
   await rememberProfile();
   tabs.announce('session');
 }
 
-/** Unsent edits stay for this account's next sign-in, unless `discardUnsent` (a deleted account). */
+/** Unsent edits stay for this account's next sign-in, unless `discardUnsent`. */
 export async function signOut({ discardUnsent = false } = {}) {
   const userId = currentAccountId();
   const stored = await credentials.load();
@@ -92,4 +123,14 @@ export async function signOut({ discardUnsent = false } = {}) {
   if (stored) await queueRevocation(stored.refreshToken).catch(() => {});
   sendRevocations().catch(() => {});
   if (userId) await forgetAccount(userId, { discardUnsent });
+}
+
+/** Sends a request that ends every sign-in, and then does here what the other devices will do. */
+export async function endEverySession(request, reason) {
+  // The server ends this session too, and that news can arrive before its answer.
+  const userId = currentAccountId();
+  await api.request(request);
+  await credentials.end({ userId, reason });
+  tabs.announce('session');
+  await restoreSession();
 }

@@ -1,14 +1,15 @@
 import axios from 'axios';
 import { ApiError } from './ApiError.js';
 import { createEmitter } from './createEmitter.js';
+import { inTime, SLOW_LINE_TIMEOUT_MS, TIMEOUT_MS } from './inTime.js';
 
-const TIMEOUT_MS = 15_000;
 /** Enough for a 10 MB file at 150 kbit/s. */
 export const TRANSFER_TIMEOUT_MS = 600_000;
 
 // The first renewal may only adopt another tab's token, which can have expired as well.
 const MAX_RENEWALS = 2;
 const CREDENTIALS_KEY = 'session';
+const ENDING_KEY = 'ending';
 const OPEN_PATHS = ['/health', '/auth/code', '/auth/verify', '/auth/refresh', '/auth/sign-out'];
 // A proxy in front of the server answers without a reason of ours.
 const REASON_BY_STATUS = { 413: 'file_too_large', 429: 'rate_limited' };
@@ -57,7 +58,15 @@ export function createApiClient({ baseURL, secrets, withLock }) {
     async save(next) {
       await (next ? secrets.set(CREDENTIALS_KEY, next) : secrets.remove(CREDENTIALS_KEY));
       current = next;
+      await secrets.remove(ENDING_KEY);
     },
+    /** Drops the tokens. `{ userId, reason }` is stored first, and stays until the next `save`. */
+    async end(ending) {
+      await secrets.set(ENDING_KEY, ending);
+      await secrets.remove(CREDENTIALS_KEY);
+      current = null;
+    },
+    ending: () => secrets.get(ENDING_KEY),
   };
 
   /** Trades the refresh token for new tokens, unless someone has since replaced `staleToken`. */
@@ -79,18 +88,20 @@ export function createApiClient({ baseURL, secrets, withLock }) {
     if (stored.accessToken !== staleToken) return;
 
     const { refreshToken } = stored;
-    const answer = await api.post('/auth/refresh', { refreshToken }).catch((error) => {
-      if (error.status !== 401 || error.reason === 'server_unavailable') throw error;
-      return null;
-    });
+    const patiently = { timeout: SLOW_LINE_TIMEOUT_MS };
+    const { data, refusal } = await api
+      .post('/auth/refresh', { refreshToken }, patiently)
+      .catch((error) => {
+        if (error.status !== 401 || error.reason === 'server_unavailable') throw error;
+        return { refusal: error };
+      });
     // A sign-out or a new sign-in while we waited has the last word.
     if ((await secrets.get(CREDENTIALS_KEY))?.refreshToken !== refreshToken) return;
-    if (!answer) {
-      await credentials.save(null);
+    if (refusal) {
+      await credentials.end({ userId, reason: refusal.reason });
       events.emit('sessionChanged');
       throw signedOut();
     }
-    const { data } = answer;
     current = { userId, accessToken: data.accessToken, refreshToken: data.refreshToken };
     await secrets.set(CREDENTIALS_KEY, current);
   }
@@ -123,7 +134,8 @@ export function createApiClient({ baseURL, secrets, withLock }) {
       const tokenRefused = error.status === 401 && config.sentToken && !/code/.test(error.reason);
       const { renewals = 0 } = config;
       if (!tokenRefused || renewals === MAX_RENEWALS) throw error;
-      await renew(config.sentToken);
+      // The request gives up in its own time, and the renewal goes on for the next one.
+      await inTime(renew(config.sentToken), config.timeout);
       return api.request({ ...config, renewals: renewals + 1 });
     },
   );

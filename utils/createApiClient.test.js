@@ -67,6 +67,25 @@ test('a refused refresh token ends the session', async () => {
   await account.create('/auth/sign-out-everywhere');
   await assert.rejects(api.get('/vehicles'), { reason: 'signed_out' });
   assert.equal(await credentials.load(), null);
+  const ending = { userId: account.user.id, reason: 'signed_out_everywhere' };
+  assert.deepEqual(await credentials.ending(), ending);
+});
+
+test('a slow renewal outlasts the request that began it, and serves the next', async (t) => {
+  let hold;
+  const asked = new Promise((resolve) => (hold = resolve));
+  const target = await impostor(t, ({ url, headers }, response) => {
+    if (url === '/auth/refresh') hold(response);
+    else response.writeHead(headers.authorization === 'Bearer new' ? 200 : 401).end();
+  });
+  const { api } = await signedIn(target);
+  const renewals = countRenewals(api);
+  api.defaults.timeout = 500;
+  await assert.rejects(api.get('/vehicles'), { reason: 'timeout' });
+  const patient = api.get('/vehicles', { timeout: 10_000 });
+  (await asked).end(JSON.stringify({ accessToken: 'new', refreshToken: 'next' }));
+  assert.equal((await patient).status, 200);
+  assert.equal(renewals.length, 1);
 });
 
 const TROUBLES = {

@@ -71,3 +71,17 @@ export function installWebApp() {
   if (document.readyState === 'complete') start();
   else window.addEventListener('load', start);
 }
+
+/** Asks the browser not to clear the site's data when it is unused or the disk runs low. */
+export function askForLastingStorage() {
+  navigator.storage?.persist?.().catch(console.warn);
+}
+
+/** An iPhone or iPad erases a site after seven days without a visit, but not a Home Screen app. */
+export function needsHomeScreen() {
+  const { userAgent, maxTouchPoints, standalone } = navigator;
+  // An iPad calls itself a Mac.
+  const isIos =
+    /iPhone|iPad/.test(userAgent) || (/Macintosh/.test(userAgent) && maxTouchPoints > 1);
+  return isIos && !standalone;
+}

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { confirm, toast } from '../../context/dialogs';
+import { confirm } from '../../context/dialogs';
+import { ENDING } from '../../domain/sessionEndings.js';
 import { requireConnection } from '../../store/connection';
-import { forgetAccount } from '../../store/forgetAccount';
-import { currentAccountId, signOut } from '../../store/session';
-import { api } from '../../utils/api';
+import { endEverySession, signOut } from '../../store/session';
 import { useUnsentEdits } from '../useRecordEdits';
 
 /** The ways out of an account. Each asks first. */
@@ -11,9 +10,10 @@ export function useLeaveAccount() {
   const { t } = useTranslation();
   const count = useUnsentEdits().length;
 
+  const withWarning = (key, help) => (count > 0 ? `${t(key, { count })}\n\n${help}` : help);
+
   function agreesToSignOut(title, help) {
-    const warning = count > 0 ? t('account.signOut.unsent', { count }) : null;
-    const message = [warning, help].filter(Boolean).join('\n\n');
+    const message = withWarning('account.signOut.unsent', help);
     return confirm({ title, message, confirmLabel: t('account.signOut.action'), danger: true });
   }
 
@@ -26,24 +26,21 @@ export function useLeaveAccount() {
       const title = t('account.signOut.everywhereTitle');
       if (!(await agreesToSignOut(title, t('account.signOut.everywhereHelp')))) return;
       requireConnection();
-      await api.post('/auth/sign-out-everywhere');
-      await signOut();
+      await endEverySession(
+        { method: 'post', url: '/auth/sign-out-everywhere' },
+        ENDING.everywhere,
+      );
     },
     async deleteAccount() {
       const agrees = await confirm({
         title: t('account.deletion.lastQuestion'),
-        message: t('account.deletion.final'),
+        message: withWarning('account.deletion.unsent', t('account.deletion.final')),
         confirmLabel: t('account.deletion.confirm'),
         danger: true,
       });
       if (!agrees) return;
       requireConnection();
-      // The server ends this session too, and that news can arrive before its answer.
-      const accountId = currentAccountId();
-      await api.delete('/me');
-      await signOut({ discardUnsent: true });
-      await forgetAccount(accountId, { discardUnsent: true });
-      toast(t('account.deletion.done'));
+      await endEverySession({ method: 'delete', url: '/me' }, ENDING.deleted);
     },
   };
 }

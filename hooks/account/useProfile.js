@@ -1,4 +1,5 @@
 import { refreshUser, useSession } from '../../store/session';
+import { SLOW_LINE_TIMEOUT_MS } from '../../utils/inTime.js';
 import { useServerMutation } from '../useServerMutation';
 import { useServerQuery } from '../useServerQuery';
 
@@ -34,7 +35,11 @@ export const useChannels = () =>
 
 export function useContactChange() {
   const request = useServerMutation((body) => ({ path: '/me/contacts/code', body }));
-  const verify = useUserMutation((body) => ({ path: '/me/contacts/verify', body }));
+  const verify = useUserMutation((body) => ({
+    path: '/me/contacts/verify',
+    body,
+    timeout: SLOW_LINE_TIMEOUT_MS,
+  }));
   const remove = useUserMutation((kind) => ({ method: 'delete', path: `/me/contacts/${kind}` }));
   return {
     requestCode: request.mutateAsync,

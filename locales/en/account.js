@@ -83,6 +83,34 @@ export default {
       everywhereHelp:
         'This one too. Make sure that you can still get a code at your number or e-mail.',
     },
+    ending: {
+      signed_out_everywhere: {
+        title: 'Your account was signed out on every device',
+        help: 'Its papers and photos were removed from this one. Sign in to get them back.',
+      },
+      account_deleted: {
+        title: 'Your account has been deleted',
+        help: 'Its papers, photos and any unsent changes were erased from this device.',
+      },
+      session_expired: {
+        title: 'Your sign-in expired',
+        help: 'It was not used for over a year. Nothing was erased. Sign in to carry on.',
+      },
+      session_unknown: {
+        title: 'The server no longer knows this sign-in',
+        help: 'It may have been restored from a backup. Nothing was erased here. Sign in with the same number or e-mail.',
+      },
+      session_ended: {
+        title: 'You were signed out',
+        help: 'Nothing was erased. Sign in to carry on.',
+      },
+      unsent_one: '{{count}} unsent change is kept here, and is sent when you sign in.',
+      unsent_other: '{{count}} unsent changes are kept here, and are sent when you sign in.',
+    },
+    homeScreen: {
+      title: 'Add this app to your Home Screen',
+      help: 'Safari clears it after 7 days without a visit, and your papers then need the internet. Tap Share, then “Add to Home Screen”, and sign in there.',
+    },
     settings: {
       title: 'Settings',
       language: 'Language',
@@ -94,6 +122,11 @@ export default {
         'First change or remove the lost number under Account, then sign out everywhere.',
       data: 'Your data',
       download: 'Download all my data',
+      downloadIncomplete: 'The download will not be complete',
+      downloadUnsent_one: '{{count}} change has not reached the server, so it will be missing.',
+      downloadUnsent_other:
+        '{{count}} changes have not reached the server, so they will be missing.',
+      downloadAnyway: 'Download anyway',
       downloadHelp:
         'One zip file with your records, photos and PDFs. It can be large, so use Wi-Fi.',
     },
@@ -122,7 +155,10 @@ export default {
         'Your name, contacts, vehicles, documents, history, files, locations and business profiles.',
       stays: 'What stays',
       staysHelp: 'Other people keep their bookings and payments with you, without your name.',
-      done: 'Your account has been deleted.',
+      unsent_one:
+        '{{count}} change has not reached the server. It is in no download, and is erased too.',
+      unsent_other:
+        '{{count}} changes have not reached the server. They are in no download, and are erased too.',
     },
     credits: {
       title: 'Credits',

@@ -83,6 +83,36 @@ export default {
       everywhereHelp:
         'Na hiki pia. Hakikisha bado unaweza kupokea msimbo kwenye namba au barua pepe yako.',
     },
+    ending: {
+      signed_out_everywhere: {
+        title: 'Akaunti yako imetolewa kwenye vifaa vyote',
+        help: 'Nyaraka na picha zake zimeondolewa kwenye kifaa hiki. Ingia ili uzipate tena.',
+      },
+      account_deleted: {
+        title: 'Akaunti yako imefutwa',
+        help: 'Nyaraka, picha na mabadiliko yoyote ambayo hayakutumwa yamefutwa kwenye kifaa hiki.',
+      },
+      session_expired: {
+        title: 'Muda wa kuingia kwako umeisha',
+        help: 'Hujatumia programu kwa zaidi ya mwaka. Hakuna kilichofutwa. Ingia ili uendelee.',
+      },
+      session_unknown: {
+        title: 'Seva haitambui tena kuingia huku',
+        help: 'Huenda imerejeshwa kutoka nakala ya akiba. Hakuna kilichofutwa hapa. Ingia kwa namba au barua pepe ileile.',
+      },
+      session_ended: {
+        title: 'Umetolewa kwenye akaunti',
+        help: 'Hakuna kilichofutwa. Ingia ili uendelee.',
+      },
+      unsent_one:
+        'Badiliko {{count}} ambalo halijatumwa limehifadhiwa hapa, na litatumwa ukiingia.',
+      unsent_other:
+        'Mabadiliko {{count}} ambayo hayajatumwa yamehifadhiwa hapa, na yatatumwa ukiingia.',
+    },
+    homeScreen: {
+      title: 'Weka programu hii kwenye Home Screen',
+      help: 'Safari huifuta usipoifungua kwa siku 7, na nyaraka zako zitahitaji intaneti. Gusa Share, kisha “Add to Home Screen”, halafu uingie huko.',
+    },
     settings: {
       title: 'Mipangilio',
       language: 'Lugha',
@@ -94,6 +124,10 @@ export default {
         'Kwanza badilisha au ondoa namba iliyopotea kwenye Akaunti, kisha toka kwenye vifaa vyote.',
       data: 'Taarifa zako',
       download: 'Pakua taarifa zangu zote',
+      downloadIncomplete: 'Faili halitakuwa kamili',
+      downloadUnsent_one: 'Badiliko {{count}} halijafika kwenye seva, kwa hiyo halitakuwemo.',
+      downloadUnsent_other: 'Mabadiliko {{count}} hayajafika kwenye seva, kwa hiyo hayatakuwemo.',
+      downloadAnyway: 'Pakua hata hivyo',
       downloadHelp:
         'Faili moja la zip lenye kumbukumbu, picha na PDF zako. Linaweza kuwa kubwa, kwa hiyo tumia Wi-Fi.',
     },
@@ -122,7 +156,10 @@ export default {
         'Jina lako, mawasiliano, magari, nyaraka, historia, mafaili, maeneo na wasifu wa biashara.',
       stays: 'Kinachobaki',
       staysHelp: 'Wengine hubaki na miadi na malipo waliyofanya nawe, bila jina lako.',
-      done: 'Akaunti yako imefutwa.',
+      unsent_one:
+        'Badiliko {{count}} halijafika kwenye seva. Halimo kwenye faili ulilopakua, nalo litafutwa.',
+      unsent_other:
+        'Mabadiliko {{count}} hayajafika kwenye seva. Hayamo kwenye faili ulilopakua, nayo yatafutwa.',
     },
     credits: {
       title: 'Shukrani',

@@ -21,7 +21,8 @@ export default function ContactScreen({ navigation, route }) {
   async function save(contact, code) {
     await verifyCode(contact, code);
     toast(t('common.saved'));
-    navigation.goBack();
+    // On a slow line the answer can come after the user has left.
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   async function removeCurrent() {

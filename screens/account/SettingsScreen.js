@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { HomeScreenHint } from '../../components/account/HomeScreenHint';
 import { DownloadDataButton } from '../../components/account/settings/DownloadDataButton';
 import { LeadDaysForm } from '../../components/account/settings/LeadDaysForm';
 import { NotificationSwitches } from '../../components/account/settings/NotificationSwitches';
@@ -40,6 +41,7 @@ export default function SettingsScreen({ navigation }) {
         />
       </Card>
       <SectionTitle>{t('account.settings.data')}</SectionTitle>
+      <HomeScreenHint />
       <Card>
         <Text>{t('account.settings.downloadHelp')}</Text>
         <DownloadDataButton />

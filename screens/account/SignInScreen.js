@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HomeScreenHint } from '../../components/account/HomeScreenHint';
 import { ContactForm } from '../../components/account/signIn/ContactForm';
+import { EndingNotice } from '../../components/account/signIn/EndingNotice';
 import { WelcomeHeader } from '../../components/account/signIn/WelcomeHeader';
 import { DemoAccounts } from '../../components/optionalDemo';
 import { Card } from '../../components/ui/Card';
@@ -20,6 +22,7 @@ export default function SignInScreen({ navigation }) {
 
   return (
     <Screen header={<WelcomeHeader />}>
+      <EndingNotice />
       <DemoAccounts />
       <Card>
         <Text variant="heading">{t('account.signIn.title')}</Text>
@@ -32,6 +35,7 @@ export default function SignInScreen({ navigation }) {
           onSent={askForCode}
         />
       </Card>
+      <HomeScreenHint />
     </Screen>
   );
 }

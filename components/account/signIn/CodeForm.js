@@ -9,6 +9,7 @@ import { CODE_LIFE_MINUTES, oneTimeCode } from '../../../domain/account.js';
 import { formatPhone } from '../../../domain/contact.js';
 import { useCountdown } from '../../../hooks/useCountdown';
 import { useZodForm } from '../../../hooks/useZodForm';
+import { inTime } from '../../../utils/inTime.js';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Form } from '../../ui/Form';
@@ -28,7 +29,16 @@ export function CodeForm({ contact, firstDelivery, requestCode, verifyCode, onCh
     schema,
     defaults: { code: '' },
     guard: false,
-    onSubmit: ({ code }) => verifyCode(contact, code),
+    // The retry message does not end the request: a late answer still counts.
+    onSubmit({ code }, { getValues, setError }) {
+      const typed = getValues('code');
+      const verified = verifyCode(contact, code);
+      verified.catch(({ fields, params }) => {
+        if (!fields?.code || getValues('code') !== typed) return;
+        setError('code', { type: 'server', message: fields.code, params });
+      });
+      return inTime(verified);
+    },
   });
   const whole = oneTimeCode.safeParse(useWatch({ control: form.control, name: 'code' })).data;
   const submit = useEffectEvent(() => form.submit());

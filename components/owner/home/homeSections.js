@@ -1,3 +1,4 @@
+import { ClosableHomeScreenHint } from '../../account/HomeScreenHint';
 import { ActiveBookings } from '../bookings/ActiveBookings';
 import { UpcomingReminders } from '../reminders/UpcomingReminders';
 import { SyncBanner } from '../sync/SyncBanner';
@@ -7,4 +8,4 @@ import { WaitingInvitation } from './WaitingInvitation';
 // Home's sections, above and below the vehicles. Each takes no props, draws nothing when it has
 // nothing to say, and is part of the first download.
 export const sectionsAbove = [OpenEmergency, WaitingInvitation, SyncBanner];
-export const sectionsBelow = [UpcomingReminders, ActiveBookings];
+export const sectionsBelow = [UpcomingReminders, ActiveBookings, ClosableHomeScreenHint];

@@ -68,7 +68,8 @@ test('a photo saved offline outlives a restart and a sign-out, and then reaches 
 
   await act(() => signOut());
   expect(app.result.current.unsent).toEqual([]);
-  expect(await AsyncStorage.getAllKeys()).toEqual([expect.stringContaining('/queue/')]);
+  const ofAccounts = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('account/'));
+  expect(ofAccounts).toEqual([expect.stringContaining('/queue/')]);
   await phone.setOnline(true);
   await waitFor(() => expect(device.secrets.get('revocations')).toBe('[]'));
   expect((await account.get('/me')).status).toBe(401);

@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { signIn, signOut } from '../../../store/session';
+import { credentials } from '../../../utils/api';
 import { setLanguage } from '../../../utils/i18n';
 import { navigationRef } from '../../../utils/links';
 import { device, phone, renderApp, server, VEHICLE } from '../support/app';
@@ -50,6 +51,26 @@ test('notifications follow edits, the language, the switch and sign-out', async 
   await account.must('PATCH', '/me', { remindersOnDevice: true });
   await waitFor(() => expect(times()).toHaveLength(2));
   await act(() => signOut());
+  await waitFor(() => expect(times()).toEqual([]));
+});
+
+test('notifications outlive an expired sign-in, and not one signed out everywhere', async () => {
+  const { account, addPaper } = await ownerWithVehicle();
+  await addPaper('2027-01-26');
+  await renderApp({ account: await server.signIn(account), path: '/activity' });
+  await waitFor(() => expect(times()).toHaveLength(2));
+  const ending = { userId: account.user.id, reason: 'session_expired' };
+  await screen.unmountAsync();
+  await credentials.end(ending);
+  await renderApp();
+  await screen.findByText('Your sign-in expired');
+  expect(times()).toHaveLength(2);
+
+  await act(async () => signIn(await server.signIn(account)));
+  await screen.unmountAsync();
+  await account.create('/auth/sign-out-everywhere');
+  await renderApp();
+  await screen.findByText('Your account was signed out on every device');
   await waitFor(() => expect(times()).toEqual([]));
 });
 

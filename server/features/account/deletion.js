@@ -1,3 +1,4 @@
+import { ENDING } from '../../../domain/sessionEndings.js';
 import { DAY, later } from '../../../domain/time.js';
 import { inChunks, lockRow } from '../../database/portable.js';
 import { removeStoredFile } from '../files/fileStore.js';
@@ -49,7 +50,7 @@ export async function deleteAccount(app, userId) {
       await erase?.(tx, userId, user);
     }
     await tx.deleteFrom('userRoles').where('userId', '=', userId).execute();
-    await endSessions(app, tx, { userId });
+    await endSessions(app, tx, { userId }, ENDING.deleted);
   });
   await removeFiles(app, userId).catch((error) =>
     app.log.error({ err: error }, 'files of a deleted account are left for the next sweep'),

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { text } from '../../../domain/fields.js';
+import { ENDING } from '../../../domain/sessionEndings.js';
 import { DAY } from '../../../domain/time.js';
-import { endSessions, forgetIdleSessions, refreshSession, signOut } from './sessions.js';
+import { endSessions, expireIdleSessions, refreshSession, signOut } from './sessions.js';
 
 const withRefreshToken = (summary) => ({
   config: { public: true },
@@ -20,10 +21,10 @@ export default async function sessions(app) {
 
   const everywhere = { schema: { summary: 'End every sign-in of this account' } };
   app.post('/auth/sign-out-everywhere', everywhere, async ({ userId }, reply) => {
-    await app.transaction((tx) => endSessions(app, tx, { userId }));
+    await app.transaction((tx) => endSessions(app, tx, { userId }, ENDING.everywhere));
     return reply.code(204).send();
   });
 
-  const forgetIdle = (now) => forgetIdleSessions(app, now);
-  app.timedWork.add('forgetting idle sessions', forgetIdle, { everyMs: DAY });
+  const expireIdle = (now) => expireIdleSessions(app, now);
+  app.timedWork.add('expiring idle sessions', expireIdle, { everyMs: DAY });
 }

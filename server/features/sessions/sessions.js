@@ -1,10 +1,13 @@
 // A refresh token is `session.generation.signature`, so none is stored and each can be issued again.
 import { randomUUID, timingSafeEqual } from 'node:crypto';
 import { Refusal } from '../../../domain/refusal.js';
+import { ENDING, erasesDevice } from '../../../domain/sessionEndings.js';
 import { DAY, later } from '../../../domain/time.js';
 import { lockRow } from '../../database/portable.js';
 
 export const SESSION_IDLE_LIFE = 400 * DAY;
+// A phone that lay in a drawer can still learn why it was signed out.
+const REMEMBERED_FOR = 5 * 365 * DAY;
 
 const refreshTokenOf = (app, id, generation) =>
   `${id}.${generation}.${app.tokens.sign('refresh', `${id}.${generation}`)}`;
@@ -27,12 +30,11 @@ export async function startSession(app, db, userId) {
   return { sessionId: session.id, ...tokensOf(app, session) };
 }
 
-/** Ends the sessions that match `{ id }` or `{ userId }`, with their tokens and sockets. */
-export async function endSessions(app, tx, match) {
+async function endLiveSessions(app, tx, matches, endReason) {
   const ended = await tx
     .updateTable('sessions')
-    .set({ revokedAt: app.clock.now() })
-    .where((eb) => eb.and(match))
+    .set({ revokedAt: app.clock.now(), endReason })
+    .where(matches)
     .where('revokedAt', 'is', null)
     .returning(['id', 'userId'])
     .execute();
@@ -42,20 +44,31 @@ export async function endSessions(app, tx, match) {
   }
 }
 
+/** Ends the sessions that match `{ id }` or `{ userId }`, with their tokens and sockets. */
+export async function endSessions(app, tx, match, endReason) {
+  const matches = (eb) => eb.and(match);
+  await endLiveSessions(app, tx, matches, endReason);
+  if (!erasesDevice(endReason)) return;
+  // The order to erase is also for devices that have yet to hear of an earlier ending.
+  await tx
+    .updateTable('sessions')
+    .set({ endReason })
+    .where(matches)
+    .where('endReason', '!=', ENDING.deleted)
+    .execute();
+}
+
 /** A socket may still be open on a sign-in that nobody renews. */
-export const forgetIdleSessions = (app, now) =>
+export const expireIdleSessions = (app, now) =>
   app.transaction(async (tx) => {
-    const idle = tx
-      .deleteFrom('sessions')
-      .where('refreshedAt', '<', later(now, -SESSION_IDLE_LIFE));
-    for (const { id, userId } of await idle.returning(['id', 'userId']).execute()) {
-      app.events.publish(tx, [userId], 'session.ended', { id });
-    }
+    const idleFor = (time) => (eb) => eb('refreshedAt', '<', later(now, -time));
+    await endLiveSessions(app, tx, idleFor(SESSION_IDLE_LIFE), ENDING.expired);
+    await tx.deleteFrom('sessions').where(idleFor(REMEMBERED_FOR)).execute();
   });
 
 export async function signOut(app, refreshToken) {
   const claim = readRefreshToken(app, refreshToken);
-  if (claim) await app.transaction((tx) => endSessions(app, tx, { id: claim.id }));
+  if (claim) await app.transaction((tx) => endSessions(app, tx, { id: claim.id }, ENDING.ended));
 }
 
 /**
@@ -67,14 +80,18 @@ export async function refreshSession(app, refreshToken) {
   const rotate = async (tx) => {
     const now = app.clock.now();
     const session = await lockRow(tx, 'sessions', claim.id);
-    if (!session || session.revokedAt || later(session.refreshedAt, SESSION_IDLE_LIFE) < now)
-      return;
-    if (claim.generation < session.generation - 1) return endSessions(app, tx, { id: claim.id });
+    if (!session) return { ending: ENDING.unknown };
+    if (session.revokedAt) return { ending: session.endReason ?? ENDING.ended };
+    if (later(session.refreshedAt, SESSION_IDLE_LIFE) < now) return { ending: ENDING.expired };
+    if (claim.generation < session.generation - 1) {
+      await endSessions(app, tx, { id: claim.id }, ENDING.ended);
+      return { ending: ENDING.ended };
+    }
     const next = { generation: claim.generation + 1, refreshedAt: now };
     await tx.updateTable('sessions').set(next).where('id', '=', claim.id).execute();
-    return tokensOf(app, { ...session, ...next });
+    return { tokens: tokensOf(app, { ...session, ...next }) };
   };
-  const tokens = claim && (await app.transaction(rotate));
-  if (!tokens) throw new Refusal(401, 'session_ended');
+  const { tokens, ending } = claim ? await app.transaction(rotate) : { ending: ENDING.unknown };
+  if (ending) throw new Refusal(401, ending);
   return tokens;
 }

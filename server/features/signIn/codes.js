@@ -78,16 +78,20 @@ export async function issueCode(app, request) {
   return { delivery };
 }
 
-/** Nothing if the code is right, which uses it up. Otherwise the refusal. */
+/**
+ * Nothing if the code is right, which uses it up. Otherwise the refusal. A code used with an
+ * `attemptId` stays good for that attempt alone, whose answer may get lost.
+ */
 async function checkCode(app, tx, request) {
-  const { contact, code } = request;
+  const { scope, contact, code, attemptId } = request;
   const ofContact = await lockLimit(app, tx, 'guesses', contact.value);
   if (ofContact.refusal) return ofContact.refusal;
+  const ofAttempt = attemptId && addresseeOf(app, { scope: `${scope}/${attemptId}`, contact });
   const addressee = addresseeOf(app, request);
   const live = await tx
     .updateTable('oneTimeCodes')
     .set((eb) => ({ guesses: eb('guesses', '+', 1) }))
-    .where('addressee', '=', addressee)
+    .where('addressee', 'in', [addressee, ofAttempt].filter(Boolean))
     .where('expiresAt', '>', app.clock.now())
     .where('guesses', '<', MAX_GUESSES)
     .returning(['id', 'hash'])
@@ -98,9 +102,14 @@ async function checkCode(app, tx, request) {
   // that would show that the two belong together.
   const holder = await findHolder(tx, contact);
   const ofAccount = await lockLimit(app, tx, 'guesses', holder?.id ?? `new ${contact.value}`);
-  if (!live.some(({ id, hash }) => hash === hashOf(app, id, code))) {
+  const right = live.find(({ id, hash }) => hash === hashOf(app, id, code));
+  if (!right) {
     for (const { id } of [ofContact, ofAccount]) await spendAllowance(tx, id);
     return badCode('code_wrong');
+  }
+  if (ofAttempt && !ofAccount.refusal) {
+    const reserved = tx.updateTable('oneTimeCodes').set({ addressee: ofAttempt, guesses: 0 });
+    await reserved.where('id', '=', right.id).execute();
   }
   await tx.deleteFrom('oneTimeCodes').where('addressee', '=', addressee).execute();
   if (ofAccount.refusal) return ofAccount.refusal;

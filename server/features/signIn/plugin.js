@@ -1,4 +1,5 @@
 import { contactOf, language, oneTimeCode, withContact } from '../../../domain/account.js';
+import { id } from '../../../domain/fields.js';
 import { MINUTE } from '../../../domain/time.js';
 import { forgetLapsedAllowances } from '../../database/allowances.js';
 import { startSession } from '../sessions/sessions.js';
@@ -17,10 +18,12 @@ export default async function signIn(app) {
 
   const verify = open('Sign in with a code, making the account if it is new', {
     code: oneTimeCode,
+    attemptId: id.optional(),
   });
   app.post('/auth/verify', verify, ({ body }) => {
     const contact = contactOf(body);
-    return redeemCode(app, { ...SIGN_IN, contact, code: body.code }, async (tx) => {
+    const { code, attemptId } = body;
+    return redeemCode(app, { ...SIGN_IN, contact, code, attemptId }, async (tx) => {
       const holder = await findHolder(tx, contact);
       const fields = { [contact.kind]: contact.value, language: body.language };
       const user = await (holder

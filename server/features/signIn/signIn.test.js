@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { MINUTE } from '../../../domain/time.js';
 import { catchPrintedCodes, otherThan } from '../../testing/codes.js';
@@ -35,6 +36,19 @@ test('a code makes one account however the number is typed, and works once', asy
   const { user } = tries.find(({ status }) => status === 200).body;
   assert.deepEqual([user.phone, user.language, user.roles], [phone, 'sw', ['owner']]);
   assert.deepEqual((await verify(await newCode())).body.user, user);
+});
+
+test('a code whose answer was lost works again for that attempt and no other', async (t) => {
+  const { server, verify, newCode } = await setUp(t);
+  const code = await newCode();
+  const attempt = { phone, attemptId: randomUUID() };
+  const { user } = (await verify(code, attempt)).body;
+  for (const other of [{ phone }, { phone, attemptId: randomUUID() }])
+    assert.deepEqual(refusal(await verify(code, other)), [401, 'code_expired']);
+  assert.deepEqual(refusal(await verify(otherThan(code), attempt)), [401, 'code_wrong']);
+  assert.deepEqual((await verify(code, attempt)).body.user, user);
+  await server.clock.advance(10 * MINUTE);
+  assert.deepEqual(refusal(await verify(code, attempt)), [401, 'code_expired']);
 });
 
 test('a code lives ten minutes, and another request does not end it', async (t) => {

@@ -1,0 +1,13 @@
+/** Why a sign-in is over: the `reason` with which `/auth/refresh` refuses its token. */
+export const ENDING = {
+  /** It signed out, or an old token of it was used again. */
+  ended: 'session_ended',
+  expired: 'session_expired',
+  /** The server has no trace of it, as after a restore. The device may hold the only copy. */
+  unknown: 'session_unknown',
+  everywhere: 'signed_out_everywhere',
+  deleted: 'account_deleted',
+};
+
+/** Only the holder's own order erases a device. */
+export const erasesDevice = (reason) => reason === ENDING.everywhere || reason === ENDING.deleted;

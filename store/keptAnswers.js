@@ -1,0 +1,25 @@
+import { storage } from '../utils/storage';
+import { createKeptAnswers } from './createKeptAnswers.js';
+import { queryClient } from './queryClient';
+import { currentAccountId } from './session';
+
+let open = null;
+
+function answersOf([, , , accountId]) {
+  if (open?.accountId !== accountId) {
+    const isSignedIn = () => accountId === currentAccountId();
+    open = { accountId, ...createKeptAnswers({ storage, accountId, isSignedIn }) };
+  }
+  return open;
+}
+
+/** The stored `{ data, dataUpdatedAt }` of a `keepOffline` query, if there is one. */
+export const readKeptAnswer = (queryKey) => answersOf(queryKey).read(queryKey);
+
+export const keepAnswer = (query) => answersOf(query.queryKey).keep(query);
+
+// The persister's own `persisterFn` is not used: it would pass a stored answer off as a fresh one.
+queryClient.getQueryCache().subscribe(({ query, action }) => {
+  const wasFetched = action?.type === 'success' && !action.manual;
+  if (wasFetched && query.meta?.keepOffline) keepAnswer(query).catch(console.warn);
+});
