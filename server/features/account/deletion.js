@@ -2,23 +2,15 @@ import { ENDING } from '../../../domain/sessionEndings.js';
 import { DAY, later } from '../../../domain/time.js';
 import { inChunks, lockRow } from '../../database/portable.js';
 import { removeStoredFile } from '../files/fileStore.js';
+import { unheldFiles } from '../files/unheld.js';
 import { endSessions } from '../sessions/sessions.js';
 
 const RETRIED_FOR = 30 * DAY;
 
-/** The account's files that no other person's record names. */
-function unheldFiles(app, db, userId) {
-  const own = db.selectFrom('files').select(['id', 'previewCount']).where('ownerId', '=', userId);
-  const notHeldBy = (query, { table, column }) =>
-    query.where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom(table).select(column).whereRef(`${table}.${column}`, '=', 'files.id'))),
-    );
-  return app.files.holders.reduce(notHeldBy, own).execute();
-}
-
 /** Nothing names these files any more, so the bytes go first: a row that is left marks work to finish. */
 async function removeFiles(app, userId) {
-  for (const files of inChunks(await unheldFiles(app, app.db, userId))) {
+  const unheld = unheldFiles(app, app.db).where('ownerId', '=', userId);
+  for (const files of inChunks(await unheld.execute())) {
     for (const file of files) await removeStoredFile(app.config.dataDir, file);
     const ids = files.map(({ id }) => id);
     await app.db.deleteFrom('files').where('id', 'in', ids).execute();
