@@ -19,7 +19,7 @@ export const pageOf = (item) => z.object({ items: z.array(item), nextCursor: str
 /** Shown in OpenAPI, but neither cut down nor checked: for JSON that is sent as it was stored. */
 export const asStored = (schema) => schema.catch(({ input }) => input);
 
-export const NO_CONTENT = { 204: z.null().describe('Done') };
+export const NO_CONTENT = { 204: z.null() };
 
 export const fileOf = (...types) => ({
   200: { content: Object.fromEntries(types.map((type) => [type, { schema: string }])) },

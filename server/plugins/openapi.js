@@ -31,10 +31,12 @@ const UPLOAD = {
 
 const BINARY = { schema: { type: 'string', format: 'binary' } };
 
-const answerToJsonSchema = (answer) => ({
-  description: 'Done',
-  ...(answer.content ? { content: mapValues(answer.content, () => BINARY) } : toJsonSchema(answer)),
-});
+function answerToJsonSchema(answer, status) {
+  const done = { description: 'Done' };
+  if (status === '204') return { ...done, type: 'null' };
+  if (answer.content) return { ...done, content: mapValues(answer.content, () => BINARY) };
+  return { ...done, ...toJsonSchema(answer) };
+}
 
 function transform({ schema = {}, url, route: { config = {} } }) {
   const { response = {}, ...request } = schema;

@@ -8,7 +8,6 @@ export function checkAnswers(app) {
   app.addHook('preSerialization', async ({ method, routeOptions }, { statusCode }, answer) => {
     if (statusCode >= 400) return answer;
     const schema = routeOptions.schema?.response?.[statusCode];
-    if (!routeOptions.schema?.response) return answer;
     const about = `The ${statusCode} of ${method} ${routeOptions.url}`;
     assert.ok(schema, `${about} is not declared in schema.response.`);
     const given = asSent(answer);

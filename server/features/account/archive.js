@@ -28,8 +28,8 @@ export async function archiveAccount(app, userId) {
     .select(['id', 'type', 'name', 'createdAt'])
     .where('ownerId', '=', userId)
     .execute();
-  const describe = (file) => ({ ...file, url: fileUrlOf(file.id), path: pathInArchive(file) });
-  addJson('files', files.map(describe));
+  const withPaths = (file) => ({ ...file, url: fileUrlOf(file.id), path: pathInArchive(file) });
+  addJson('files', files.map(withPaths));
 
   let reading;
   archive.once('close', () => reading?.destroy());

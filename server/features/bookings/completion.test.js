@@ -66,7 +66,7 @@ test('a completion that fails leaves no record', async (t) => {
   assert.equal((await owner.must('GET', url)).status, 'in_progress');
 });
 
-test('once quoted, a job finishes only within the last approved total', async (t) => {
+test('once quoted, a booking finishes only within the last approved total', async (t) => {
   const { operator, complete, quote, answer } = await startedJob(t);
   const refused = await quote(50_000);
   await assertRefused(complete(), 409, 'quote_unanswered');
@@ -88,7 +88,7 @@ test('once quoted, a job finishes only within the last approved total', async (t
   assert.equal((await complete({ costTzs: 80_000 })).body.status, 'completed');
 });
 
-test('the quote of a cancelled job can no longer be answered', async (t) => {
+test('the quote of a cancelled booking can no longer be answered', async (t) => {
   const { operator, url, quote, answer } = await startedJob(t);
   const id = await quote(50_000);
   const { quotes } = await operator.must('PATCH', url, { status: 'cancelled', reason: 'No parts' });
@@ -107,7 +107,7 @@ test('the confirmation is for the booked plate, and waits with a vehicle in the 
   assert.deepEqual([isConfirmed(record, vehicle), isConfirmed(record, replated)], [true, false]);
 });
 
-test('a job on a vehicle that is gone for good still completes', async (t) => {
+test('a booking on a vehicle that is gone for good still completes', async (t) => {
   const { server, owner, operator, vehicle, booking } = await startedJob(t);
   await owner.must('DELETE', `/vehicles/${vehicle.id}`);
   await server.clock.advance(31 * DAY);
@@ -165,7 +165,7 @@ test("a garage sees the vehicle's basics and its own past work, and nothing else
   }
 });
 
-test('a mechanic is rated by the reviews of their own jobs', async (t) => {
+test('a mechanic is rated by the reviews of their own bookings', async (t) => {
   const { server, owner, operator, garage, book } = await worldFor(t);
   const account = await server.signUp();
   const { id: mechanicId } = await addMechanic(operator, garage.id, account);

@@ -64,7 +64,7 @@ export async function saveUpload(app, ownerId, upload) {
     previewDueAt: type === PDF ? later(createdAt, HEAD_START) : null,
     createdAt,
   };
-  const settle = await markUnsettled(app, file);
+  const markSettled = await markUnsettled(app, file);
   let mayBeCommitted = false;
   const insert = () =>
     app.transaction(async (tx) => (mayBeCommitted = await insertIfRoom(app, tx, file)));
@@ -76,9 +76,9 @@ export async function saveUpload(app, ownerId, upload) {
       mayFreeMore = (await freeDeletedFiles(app, ownerId, upload.sourceId)) > 0;
     }
   } catch (error) {
-    if (!mayBeCommitted) await removeStoredFile(app.config.dataDir, file).then(settle);
+    if (!mayBeCommitted) await removeStoredFile(app.config.dataDir, file).then(markSettled);
     throw error;
   }
-  await settle();
+  await markSettled();
   return file;
 }

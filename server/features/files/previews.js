@@ -31,7 +31,7 @@ const updateIfUnchanged = (db, { id, previewCount, previewDueAt }, changes) =>
 
 async function storePages(app, file, { pages, problem }) {
   const { dataDir } = app.config;
-  const settle = await markUnsettled(app, file);
+  const markSettled = await markUnsettled(app, file);
   await writeStoredFile(dataDir, file.id, pages, file.previewCount + 1);
   const stored = await app.transaction(async (tx) => {
     // The owner before the file, as an edit takes them.
@@ -47,7 +47,7 @@ async function storePages(app, file, { pages, problem }) {
   });
   const isGone = !stored && !(await lockRow(app.db, 'files', file.id));
   if (isGone) await removeStoredFile(dataDir, file);
-  await settle();
+  await markSettled();
   return stored;
 }
 

@@ -25,8 +25,8 @@ async function removeUnheld(app, condition) {
     const files = await tx.deleteFrom('files').where('id', 'in', ids).returning('id').execute();
     return Promise.all(files.map(async (file) => [file, await markUnsettled(app, file)]));
   });
-  for (const [file, settle] of removed) {
-    await removeStoredFile(app.config.dataDir, file).then(settle);
+  for (const [file, markSettled] of removed) {
+    await removeStoredFile(app.config.dataDir, file).then(markSettled);
   }
   return removed.length;
 }

@@ -2,21 +2,29 @@ import { contactOf, language, oneTimeCode, withContact } from '../../../domain/a
 import { id } from '../../../domain/fields.js';
 import { MINUTE } from '../../../domain/time.js';
 import { forgetLapsedAllowances } from '../../database/allowances.js';
+import { codeSentAnswer, tokensAnswer, userAnswer } from '../sessions/answers.js';
 import { startSession } from '../sessions/sessions.js';
 import { createUser, loadUser } from '../sessions/users.js';
 import { findHolder, forgetExpiredCodes, issueCode, redeemCode, SIGN_IN } from './codes.js';
 
-const open = (summary, shape) => ({
+const signedInAnswer = tokensAnswer.extend({ user: userAnswer });
+
+const open = (summary, answer, shape) => ({
   config: { public: true },
-  schema: { summary, body: withContact({ language: language.default('en'), ...shape }) },
+  schema: {
+    summary,
+    body: withContact({ language: language.default('en'), ...shape }),
+    response: { 200: answer },
+  },
 });
 
 export default async function signIn(app) {
-  app.post('/auth/code', open('Send a sign-in code to a phone or an e-mail'), ({ body, ip }) =>
+  const askCode = open('Send a sign-in code to a phone or an e-mail', codeSentAnswer);
+  app.post('/auth/code', askCode, ({ body, ip }) =>
     issueCode(app, { ...SIGN_IN, contact: contactOf(body), language: body.language, address: ip }),
   );
 
-  const verify = open('Sign in with a code, making the account if it is new', {
+  const verify = open('Sign in with a code, making the account if it is new', signedInAnswer, {
     code: oneTimeCode,
     attemptId: id.optional(),
   });
