@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { kilometres, optional } from '../../../domain/fields.js';
 import * as edits from '../../../domain/records/applyEdit.js';
 import { readingToOverwrite } from '../../../domain/records/odometer.js';
+import { reopenedFrom } from '../../../domain/records/repeats.js';
 import { RESOURCES } from '../../../domain/records/resources.js';
 import { conflict, notFound, parseOrRefuse } from '../../../domain/refusal.js';
 import { dateInTanzania } from '../../../domain/time.js';
@@ -61,9 +62,10 @@ async function serverOwnedFields(tx, viewer, vehicle, { resource, action, record
     return { createdAt, ...(!vehicle.isOwner && { enteredBy: viewer.userId }) };
   }
   if (resource !== 'reminders' || !fields.status || fields.closedFor) return {};
-  const reminder =
-    fields.status !== 'scheduled' && (await findReminder(tx, viewer, vehicle, recordId));
-  return { closedFor: reminder?.cycle ?? null };
+  const reminder = await findReminder(tx, viewer, vehicle, recordId);
+  if (fields.status !== 'scheduled') return { closedFor: reminder?.cycle ?? null };
+  const goesOn = reminder?.repeatMonths && !fields.dueDate;
+  return { closedFor: goesOn ? reopenedFrom(reminder, JSON.parse(row.body)) : null };
 }
 
 /** The rows that go with a deleted record, or that follow a paper in and out of drivers' sight. */
