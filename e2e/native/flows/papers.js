@@ -71,6 +71,7 @@ test('a photo and a PDF are saved offline, shown at once, shared, and sent later
 
   await phone.setOnline(true);
   await screen.findByText('This PDF is damaged. It is kept as it is.');
+  await waitFor(async () => expect(await listOf(owner, '/documents')).toHaveLength(1));
   const [{ fileUrl, expiryDate }] = await listOf(owner, '/documents');
   const { width, height, exif } = await sharp((await owner.get(fileUrl)).bytes).metadata();
   expect([expiryDate, width, height, exif]).toEqual(['2027-01-15', 1796, 2394, undefined]);
