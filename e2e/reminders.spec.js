@@ -1,3 +1,4 @@
+import { SETTLING_TIME } from '../domain/noticeHours.js';
 import { instantInTanzania, MINUTE, SECOND } from '../domain/time.js';
 import { addVehicle } from '../server/samples/vehicles.js';
 import { SMALL_IN_SWAHILI } from './support/devices.js';
@@ -139,7 +140,7 @@ test('banners come from the server, and from the device while offline, in Swahil
   const { owner, vehicleId, add } = await ownerWithVehicle(server, { language: 'sw' });
   await add('/service-records', { date: '2026-06-01', description: 'Oili' });
   await add('/reminders', { title: 'Rejesho la mkopo', dueDate: '2027-01-21' });
-  await server.clock.advance(0);
+  for (let wait = 0; wait < 2; wait += 1) await server.clock.advance(SETTLING_TIME);
   const page = await openAs(owner, '/notices', SMALL_IN_SWAHILI);
   await expect(page.getByText(/sevisi imechelewa/)).toBeVisible();
   await expect.poll(() => server.app.websocketServer.clients.size).toBe(1);

@@ -1,3 +1,4 @@
+import { groupedByTime, itemsOf } from '../domain/noticeGroups.js';
 import { noticeDue, remindersToTell } from '../domain/records/reminderNotices.js';
 import { useConnection } from '../store/connection';
 import { useLeadDays } from './owner/useReminders';
@@ -14,12 +15,19 @@ export function useInbox() {
   const now = useNow();
   if (online) return { query, online, items: query.items };
 
-  const known = new Set(query.items.map(({ key }) => key));
+  const known = new Set(
+    query.items
+      .filter(({ settledAt }) => !settledAt)
+      .flatMap(itemsOf)
+      .map(({ key }) => key),
+  );
   const knownSince = query.hasNextPage ? query.items.at(-1).createdAt : '';
   const untold = records
     .flatMap((record) => remindersToTell(record, { leadDays, now }))
     .map((reminder) => noticeDue(reminder, now))
-    .filter((notice) => notice && !known.has(notice.key) && notice.at > knownSince)
-    .map((notice) => ({ ...notice, createdAt: notice.at, readAt: null }));
-  return { query, online, items: [...untold, ...query.items] };
+    .filter((notice) => notice && !known.has(notice.key) && notice.at > knownSince);
+  const own = groupedByTime(untold)
+    .map((notice) => ({ ...notice, createdAt: notice.at }))
+    .reverse();
+  return { query, online, items: [...own, ...query.items] };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { addDays, daysBetween } from '../dates.js';
 import * as field from '../fields.js';
-import { NOTICE_HOUR } from '../records/reminders.js';
+import { NOTICE_HOUR } from '../noticeHours.js';
 import { dateInTanzania, HOUR, instantInTanzania, later } from '../time.js';
 
 export const DRIVER_LANGUAGES = ['sw', 'en', 'ar', 'fr', 'de', 'it', 'es', 'zh', 'hi'];

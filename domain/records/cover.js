@@ -1,5 +1,6 @@
 // Which days a vehicle's papers cover. A paper's state, Show papers and reminders all follow from this.
 import { addDays, daysBetween } from '../dates.js';
+import { groupBy } from '../groupBy.js';
 import { dateInTanzania } from '../time.js';
 import { isOneAtATime, kindOf, neverExpires } from './paperPresets.js';
 
@@ -9,16 +10,6 @@ export const NEVER = '9999-12-31';
 export const compare = (a, b) => (a < b ? -1 : Number(a > b));
 export const byEntry = (a, b) => compare(a.createdAt, b.createdAt) || compare(a.id, b.id);
 export const seriesIdOf = (paper) => paper.seriesId ?? paper.id;
-
-function groupBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(item);
-  }
-  return groups;
-}
 
 /** A renewal that says nothing of its own kind has the preset of the paper that it renews. */
 function presetOf({ type, preset, title, seriesId }, byId) {

@@ -7,6 +7,9 @@ function deadlinesOfSeries(papers, storedById, today) {
   // A lapse is over once later cover has started.
   const stillEnding = stretches.filter((_, index) => !(stretches[index + 1]?.from <= today));
   const ends = new Map(stillEnding.map(({ paper, to }) => [paper, to]));
+  const resumptions = new Map(
+    stretches.map(({ paper }, index) => [paper, stretches[index + 1]?.from]),
+  );
   const lastChanged = periods.findLast(({ paper }) => storedById.has(paper.id));
   return papers
     .filter(({ expiryDate }) => expiryDate)
@@ -23,6 +26,7 @@ function deadlinesOfSeries(papers, storedById, today) {
         preset: paper.preset,
         dueDate,
         cycle: dueDate,
+        resumesOn: resumptions.get(paper) ?? null,
         renewed: !ends.has(paper),
         ownLeadDays: stored?.leadDays ?? null,
       };
@@ -30,7 +34,8 @@ function deadlinesOfSeries(papers, storedById, today) {
 }
 
 /**
- * A deadline for each dated paper, `renewed` unless cover ends with it. `ownLeadDays` are those that
+ * A deadline for each dated paper, `renewed` unless cover ends with it. `resumesOn` is the first
+ * day of any cover after that end. `ownLeadDays` are those that
  * the owner set for it or, failing that, for another paper of its series.
  */
 export const paperDeadlines = (documents, storedById, today) =>

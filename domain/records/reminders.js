@@ -1,37 +1,16 @@
 // Reminders are derived from a VehicleRecord, so they appear offline at once and device and server agree.
 // One that follows a document has the document's id, and the service reminder has the vehicle's.
 import { addDays, daysBetween } from '../dates.js';
-import { dateInTanzania, HOUR, instantInTanzania, millisOf } from '../time.js';
+import { NOTICE_HOUR } from '../noticeHours.js';
+import { dateInTanzania, HOUR, millisOf } from '../time.js';
 import { nextService } from './nextService.js';
+import { noticeDaysOf } from './noticeDays.js';
 import { paperDeadlines } from './paperDeadlines.js';
-import { customDeadline, dueDatesOf } from './repeats.js';
+import { customDeadline } from './repeats.js';
 
 export const DEFAULT_LEAD_DAYS = 14;
-export const NOTICE_HOUR = 8;
-const NOTICE_TIME = `0${NOTICE_HOUR}:00`;
 
 export const isOpen = ({ status }) => status === 'scheduled' || status === 'sent';
-
-/** Two notices for each due date, in order: the lead days before it, then on the day. */
-function noticeDaysOf(reminder, more = 1) {
-  return dueDatesOf(reminder, more).flatMap((dueDate, index, dates) => {
-    const leadDate = addDays(dueDate, -reminder.leadDays);
-    // A long lead waits until the time before has passed.
-    const waits = index > 0 && leadDate <= dates[index - 1];
-    const first = waits ? addDays(dates[index - 1], 1) : leadDate;
-    return [
-      { stage: 'lead', dueDate, day: first },
-      { stage: 'due', dueDate, day: dueDate },
-    ];
-  });
-}
-
-export const noticesOf = (reminder, more) =>
-  noticeDaysOf(reminder, more).map(({ stage, dueDate, day }) => ({
-    stage,
-    dueDate,
-    at: instantInTanzania(day, NOTICE_TIME),
-  }));
 
 /** What to call a reminder: the owner's own `name`, or the key of a text. */
 export function nameOf({ source, title, preset, documentType }) {

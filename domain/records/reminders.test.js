@@ -37,7 +37,9 @@ test('a paper that expires in 20 days is told of in 6, then on the day', () => {
   assert.deepEqual(standing(at(TODAY, '01:00')), ['scheduled', '2027-01-12']);
   assert.deepEqual(standing(at('2027-01-12', '07:59')), ['scheduled', '2027-01-12']);
   assert.deepEqual(standing(at('2027-01-12', '08:00')), ['sent', '2027-01-26']);
-  assert.deepEqual(standing(at('2027-01-26', '08:00')), ['sent', null]);
+  assert.deepEqual(standing(at('2027-01-26', '08:00')), ['sent', '2027-01-27']);
+  assert.deepEqual(standing(at('2027-01-27', '08:00')), ['sent', '2027-02-02']);
+  assert.deepEqual(standing(at('2027-02-02', '08:00')), ['sent', null]);
 });
 
 test('a licence makes a custom reminder with its title, and a paper with no expiry makes none', () => {

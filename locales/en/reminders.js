@@ -71,6 +71,9 @@ export default {
       title: 'Notifications',
       withUnread: 'Notifications, {{unread}} new',
       new: 'New',
+      settled: 'Settled',
+      several: '{{total}} reminders',
+      showMore: 'Show more ({{left}})',
       markAllRead: 'Mark all as read',
       empty: 'No notifications yet',
       emptyHelp: 'Reminders and news of your bookings arrive here.',
@@ -79,6 +82,7 @@ export default {
   errors: { calendar_too_large: 'A calendar file can hold at most 5,000 dates.' },
   notices: {
     reminder: {
+      several: '{{total}} reminders. {{first}} The rest are in the app.',
       document: {
         ahead: '{{plate}}: {{name}} expires in {{days}} days, on {{dueDate}}.',
         tomorrow: '{{plate}}: {{name}} expires tomorrow, {{dueDate}}.',

@@ -79,6 +79,9 @@ export default {
       title: 'Arifa',
       withUnread: 'Arifa, {{unread}} mpya',
       new: 'Mpya',
+      settled: 'Imeshughulikiwa',
+      several: 'Vikumbusho {{total}}',
+      showMore: 'Onyesha zaidi ({{left}})',
       markAllRead: 'Nimezisoma zote',
       empty: 'Bado hakuna arifa',
       emptyHelp: 'Vikumbusho na habari za miadi yako hufika hapa.',
@@ -87,6 +90,7 @@ export default {
   errors: { calendar_too_large: 'Faili la kalenda hubeba tarehe zisizozidi 5,000.' },
   notices: {
     reminder: {
+      several: 'Vikumbusho {{total}}. {{first}} Vingine viko kwenye programu.',
       document: {
         ahead: '{{plate}}: muda wa {{name}} unaisha baada ya siku {{days}}, tarehe {{dueDate}}.',
         tomorrow: '{{plate}}: muda wa {{name}} unaisha kesho, {{dueDate}}.',

@@ -12,7 +12,7 @@ export default function NoticesScreen() {
   const { query, items, online } = useInbox();
   const markRead = useMarkNoticesRead();
 
-  function open({ id, readAt, link }) {
+  function open({ id, readAt }, link) {
     if (id && !readAt) markRead.mutate({ ids: [id] });
     if (link) openLink(link);
   }
@@ -22,8 +22,10 @@ export default function NoticesScreen() {
       <QueryList
         query={query}
         items={items}
-        keyOf={({ key }) => key}
-        renderItem={(notice) => <NoticeCard notice={notice} onPress={() => open(notice)} />}
+        keyOf={({ id, key }) => id ?? key}
+        renderItem={(notice) => (
+          <NoticeCard notice={notice} onOpen={(link) => open(notice, link)} />
+        )}
         header={
           online &&
           query.unread > 0 && (

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { wordNotices } from '../features/notices/messages.js';
 
 export async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
@@ -27,6 +28,12 @@ export async function sendNotices(server, ...notices) {
   );
   await server.clock.advance(0);
 }
+
+/** Stands in for `app.messages.queue`: words notices' messages at once, and adds them to `list`. */
+export const wordingInto = (list) => async (tx, messages) => {
+  const words = await wordNotices(tx, messages);
+  list.push(...messages.map((message, index) => ({ ...message, ...words[index] })));
+};
 
 export const messageStatuses = async ({ app }) =>
   (await app.db.selectFrom('messages').select('status').orderBy('id').execute()).map(

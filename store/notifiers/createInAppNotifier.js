@@ -1,6 +1,7 @@
+import { asOneNotice, itemsOf } from '../../domain/noticeGroups.js';
 import { noticeDue } from '../../domain/records/reminderNotices.js';
 
-const MOST_REMEMBERED = 500;
+const MOST_REMEMBERED = 2000;
 const SHOWN = 'shown';
 const LEFT_TO_SERVER = 'left';
 
@@ -40,14 +41,13 @@ export function createInAppNotifier({ show, connection, wasShownElsewhere, memor
       if (online) return remember(due, LEFT_TO_SERVER);
       const unseen = due.filter((notice) => !wasShownElsewhere(notice));
       remember(due, SHOWN);
-      // One banner has the screen at a time; the rest are in the list.
-      if (unseen.length > 0) show(unseen.sort((a, b) => a.params.days - b.params.days)[0]);
+      if (unseen.length > 0) show(asOneNotice(unseen));
     },
 
     async showFromServer(notice) {
       await registerDevice();
-      if (handled.get(notice.key) === SHOWN) return;
-      if (notice.type.startsWith('reminder.')) remember([notice], SHOWN);
+      if (itemsOf(notice).every(({ key }) => handled.get(key) === SHOWN)) return;
+      if (notice.type.startsWith('reminder.')) remember(itemsOf(notice), SHOWN);
       show(notice);
     },
   };

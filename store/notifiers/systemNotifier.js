@@ -2,6 +2,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
+import { groupedByTime } from '../../domain/noticeGroups.js';
 import { noticeText } from '../../domain/noticeText.js';
 import { noticesAhead } from '../../domain/records/reminderNotices.js';
 import { millisOf } from '../../domain/time.js';
@@ -40,9 +41,10 @@ function wantedRequests() {
   const now = currentMillis();
   // The system fires an alarm by the phone's own clock.
   const offset = useClockOffset.getState();
-  return [...reminders.values()]
-    .flatMap((reminder) => noticesAhead(reminder, now, REPEATS_AHEAD))
-    .sort((a, b) => millisOf(a.at) - millisOf(b.at))
+  const notices = [...reminders.values()].flatMap((reminder) =>
+    noticesAhead(reminder, now, REPEATS_AHEAD),
+  );
+  return groupedByTime(notices)
     .slice(0, MOST_PENDING)
     .map((notice) => ({
       identifier: notice.key,
@@ -61,7 +63,7 @@ function wantedRequests() {
 }
 
 const fingerprint = ({ identifier, content }) =>
-  `${identifier} ${content.data?.at} ${content.data?.offset} ${content.body}`;
+  `${identifier} ${content.data?.at} ${content.data?.offset} ${content.data?.link} ${content.body}`;
 
 async function update() {
   isUpdateWaiting = false;

@@ -10,6 +10,7 @@ import { device, phone, renderApp, server, VEHICLE } from '../support/app';
 const pending = () =>
   [...device.notifications.values()].sort((a, b) => a.trigger.date - b.trigger.date);
 const times = () => pending().map(({ trigger }) => new Date(trigger.date).toISOString());
+const mornings = (...days) => days.map((day) => `2027-${day}T05:00:00.000Z`);
 const shownDocumentId = () => navigationRef.getCurrentRoute()?.params?.documentId;
 
 /** It is 6 January 2027. */
@@ -27,9 +28,7 @@ test('notifications follow edits, the language, the switch and sign-out', async 
   const { account, addPaper } = await ownerWithVehicle();
   const paper = await addPaper('2027-01-26');
   await renderApp({ account, path: '/' });
-  await waitFor(() =>
-    expect(times()).toEqual(['2027-01-12T05:00:00.000Z', '2027-01-26T05:00:00.000Z']),
-  );
+  await waitFor(() => expect(times()).toEqual(mornings('01-12', '01-26', '01-27', '02-02')));
   expect(pending()[0].content.body).toBe(
     'T 123 ABC: Insurance expires in 14 days, on 26 Jan 2027.',
   );
@@ -40,16 +39,14 @@ test('notifications follow edits, the language, the switch and sign-out', async 
   await waitFor(() => expect(shownDocumentId()).toBe(paper.id));
 
   await account.must('PATCH', `/documents/${paper.id}`, { expiryDate: '2027-03-01' });
-  await waitFor(() =>
-    expect(times()).toEqual(['2027-02-15T05:00:00.000Z', '2027-03-01T05:00:00.000Z']),
-  );
+  await waitFor(() => expect(times()).toEqual(mornings('02-15', '03-01', '03-02', '03-08')));
   await act(() => setLanguage('sw'));
   await waitFor(() => expect(pending()[1]?.content.body).toMatch(/unaisha leo/));
 
   await account.must('PATCH', '/me', { remindersOnDevice: false });
   await waitFor(() => expect(times()).toEqual([]));
   await account.must('PATCH', '/me', { remindersOnDevice: true });
-  await waitFor(() => expect(times()).toHaveLength(2));
+  await waitFor(() => expect(times()).toHaveLength(4));
   await act(() => signOut());
   await waitFor(() => expect(times()).toEqual([]));
 });
@@ -58,7 +55,7 @@ test('notifications outlive an expired sign-in, and not one signed out everywher
   const { account, addPaper } = await ownerWithVehicle();
   await addPaper('2027-01-26');
   await renderApp({ account: await server.signIn(account), path: '/activity' });
-  await waitFor(() => expect(times()).toHaveLength(2));
+  await waitFor(() => expect(times()).toHaveLength(4));
   const ending = { userId: account.user.id, reason: 'session_expired' };
   await screen.unmountAsync();
   await credentials.end(ending);
@@ -74,6 +71,20 @@ test('notifications outlive an expired sign-in, and not one signed out everywher
   await waitFor(() => expect(times()).toEqual([]));
 });
 
+test('deadlines of one morning are one notification, which opens the list', async () => {
+  const { account, add, addPaper } = await ownerWithVehicle();
+  await addPaper('2027-01-26');
+  await add('/reminders', { title: 'Loan', dueDate: '2027-01-12', leadDays: 1 });
+  await renderApp({ account, path: '/activity' });
+  await waitFor(() =>
+    expect(times()).toEqual(mornings('01-11', '01-12', '01-26', '01-27', '02-02')),
+  );
+  expect(pending()[1].content).toMatchObject({
+    body: '2 reminders. T 123 ABC: Loan. Due today, 12 Jan 2027. The rest are in the app.',
+    data: { link: 'notices' },
+  });
+});
+
 test('the soonest are kept within the limit, and the tap that started the app is followed', async () => {
   const { account, add, addPaper } = await ownerWithVehicle();
   for (const day of [25, 26, 27]) {
@@ -84,7 +95,7 @@ test('the soonest are kept within the limit, and the tap that started the app is
   Notifications.getLastNotificationResponse.mockReturnValueOnce({ notification: { request } });
 
   await renderApp({ account });
-  await waitFor(() => expect(times()).toHaveLength(Platform.OS === 'ios' ? 64 : 80));
+  await waitFor(() => expect(times()).toHaveLength(Platform.OS === 'ios' ? 64 : 82));
   expect(times()[0]).toBe('2027-01-12T05:00:00.000Z');
   expect(shownDocumentId()).toBe(paper.id);
 

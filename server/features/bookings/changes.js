@@ -10,6 +10,8 @@ import { loadVehicleRecords, ODOMETER_SOURCES } from '../records/queries.js';
 import { takeSlot } from './bays.js';
 import { completeWork } from './complete.js';
 
+const WHILE_QUOTED = ['quotes', 'endedAt'];
+
 function assertParty({ parties }, party) {
   if (!parties.includes(party)) throw forbidden();
 }
@@ -61,7 +63,12 @@ export function bookingChanges(app, jobs) {
       cancelAskedAt: null,
       cancelAskReason: null,
     });
-    const notice = { type: 'bookingMoved', about: slotStart + now(), expiresAt: slotStart };
+    const notice = {
+      type: 'bookingMoved',
+      about: slotStart + now(),
+      expiresAt: slotStart,
+      restsOn: ['status', 'slotStart'],
+    };
     await jobs.tell(tx, booking, [{ to: ['provider'], ...notice }]);
     return booking;
   }
@@ -74,7 +81,14 @@ export function bookingChanges(app, jobs) {
       throw invalid({ mechanicId: 'mechanic_not_yours' });
     }
     const booking = await jobs.update(tx, found.job, { mechanicId });
-    await jobs.tell(tx, booking, [{ to: ['mechanic'], type: 'bookingAssigned', about: now() }]);
+    await jobs.tell(tx, booking, [
+      {
+        to: ['mechanic'],
+        type: 'bookingAssigned',
+        about: now(),
+        restsOn: ['mechanicId', 'endedAt'],
+      },
+    ]);
     return booking;
   }
 
@@ -97,7 +111,14 @@ export function bookingChanges(app, jobs) {
       cancelAskedAt: now(),
       cancelAskReason: reason,
     });
-    await jobs.tell(tx, booking, [{ to: ['provider'], type: 'bookingCancelAsked', about: now() }]);
+    await jobs.tell(tx, booking, [
+      {
+        to: ['provider'],
+        type: 'bookingCancelAsked',
+        about: now(),
+        restsOn: ['cancelAskedAt', 'endedAt'],
+      },
+    ]);
   }
 
   const saveQuotes = (tx, booking, quotes) =>
@@ -112,7 +133,9 @@ export function bookingChanges(app, jobs) {
     const booking = await saveQuotes(tx, found.job, quotes);
     const type = earlier.length > 0 ? 'quoteRevised' : 'quoteSent';
     const params = { totalTzs: quotes.at(-1).totalTzs };
-    await jobs.tell(tx, booking, [{ to: ['owner'], type, about: id, params }]);
+    await jobs.tell(tx, booking, [
+      { to: ['owner'], type, about: id, params, restsOn: WHILE_QUOTED },
+    ]);
   }
 
   async function answer(tx, found, { id, status }) {
@@ -124,7 +147,9 @@ export function bookingChanges(app, jobs) {
     const booking = await saveQuotes(tx, found.job, answerQuote(earlier, { id, status }, now()));
     const type = status === 'approved' ? 'quoteApproved' : 'quoteDeclined';
     const params = { totalTzs: quote.totalTzs };
-    await jobs.tell(tx, booking, [{ to: ['provider', 'mechanic'], type, about: id, params }]);
+    await jobs.tell(tx, booking, [
+      { to: ['provider', 'mechanic'], type, about: id, params, restsOn: WHILE_QUOTED },
+    ]);
   }
 
   return { request, change, askToCancel, sendQuote, answer };

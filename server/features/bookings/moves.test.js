@@ -6,6 +6,7 @@ import { addMechanic } from '../../samples/mechanics.js';
 import { decideAsAdmin } from '../../samples/providers.js';
 import { assertRefused, idsAt, noticeTypes, worldFor } from '../../testing/bookings.js';
 import { openSocket } from '../../testing/socket.js';
+import { wordingInto } from '../../testing/messages.js';
 import { fitOneSms } from '../messages/smsText.js';
 
 const patch = (account, { id }, body) => account.patch(`/bookings/${id}`, body);
@@ -156,7 +157,7 @@ test('the garage gets an SMS unless it opts out, and the owner where chosen', as
   });
   const sent = [];
   server.app.messages.canSend = (channel) => channel === 'sms';
-  server.app.messages.queue = async (_, messages) => sent.push(...messages);
+  server.app.messages.queue = wordingInto(sent);
   await book({}, 'accepted');
   await operator.must('PATCH', '/me', { requestsBySms: false });
   await owner.must('PATCH', '/me', { updatesBySms: true });

@@ -9,7 +9,15 @@ const TYPE_FOR_OWNER = {
 
 /** Who hears of a change of status, and in which words. */
 export function noticesOfMove({ status, slotStart, reason, costTzs }, { before, by }) {
-  if (!before) return [{ to: ['provider'], type: 'bookingRequested', expiresAt: slotStart }];
+  if (!before)
+    return [
+      {
+        to: ['provider'],
+        type: 'bookingRequested',
+        expiresAt: slotStart,
+        restsOn: ['status', 'slotStart'],
+      },
+    ];
   if (by.startsWith('owner')) return [{ to: ['provider', 'mechanic'], type: 'bookingWithdrawn' }];
   if (by === 'provider_gone') return [{ to: ['owner'], type: 'bookingGarageGone' }];
   if (by === 'system') {

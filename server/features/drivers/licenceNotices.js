@@ -1,28 +1,31 @@
+// The licence of a driver for hire: a source of deadlines, as ../reminders/plugin.js describes them.
 import { licenceStage, nextLicenceNoticeAt } from '../../../domain/drivers/profile.js';
-import { dateInTanzania, MINUTE } from '../../../domain/time.js';
-import { lockRow } from '../../database/portable.js';
-import { updateDriver } from './queries.js';
+import { dateInTanzania } from '../../../domain/time.js';
 
-/** Says what is due about a locked provider's licence, and notes when to look again. */
-export async function followLicence(app, tx, provider) {
-  const { id, userId, verification, licenceExpiryDate: expiryDate } = provider;
-  if (verification !== 'approved') return updateDriver(tx, id, { noticeAt: null });
-  const now = app.clock.now();
+function standingOf({ id, userId, verification, licenceExpiryDate: expiryDate }, now) {
+  if (verification !== 'approved') return { deadlines: [], nextAt: null };
   const stage = licenceStage(expiryDate, dateInTanzania(now));
-  const notice = {
-    userId,
-    key: `licence:${id}:${expiryDate}:${stage}`,
-    type: 'driverLicence',
-    params: { context: stage, expiryDate },
-    link: 'applications/driver',
-    switch: 'reminders',
+  const topic = `licence:${id}:${expiryDate}`;
+  const params = { context: stage, expiryDate };
+  const said = { type: 'driverLicence', params, link: 'applications/driver' };
+  return {
+    deadlines: stage
+      ? [{ userId, topic, said, due: { key: `${topic}:${stage}`, stage, at: now } }]
+      : [],
+    nextAt: nextLicenceNoticeAt(expiryDate, now),
   };
-  if (stage) await app.notices.send(tx, [notice]);
-  return updateDriver(tx, id, { noticeAt: nextLicenceNoticeAt(expiryDate, now) });
 }
 
-export const tellingOfLicences = (app) => ({
-  everyMs: MINUTE,
-  due: (now) => app.db.selectFrom('drivers').select('driverId as id').where('noticeAt', '<=', now),
-  handle: async (tx, { id }) => followLicence(app, tx, await lockRow(tx, 'providers', id)),
-});
+export const licenceDeadlines = {
+  table: 'drivers',
+  idColumn: 'driverId',
+  orderColumn: 'driverId',
+  async load(tx, ids, now) {
+    const providers = await tx
+      .selectFrom('providers')
+      .select(['id', 'userId', 'verification', 'licenceExpiryDate'])
+      .where('id', 'in', ids)
+      .execute();
+    return new Map(providers.map((provider) => [provider.id, standingOf(provider, now)]));
+  },
+};

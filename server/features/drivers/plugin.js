@@ -6,7 +6,7 @@ import { numberOrNull, pageOf, stringOrNull, strings } from '../../answers.js';
 import { providerAnswer } from '../providers/answers.js';
 import { nearbyQuery } from '../providers/nearest.js';
 import { lockApprovedProvider } from '../providers/queries.js';
-import { followLicence, tellingOfLicences } from './licenceNotices.js';
+import { licenceDeadlines } from './licenceNotices.js';
 import * as queries from './queries.js';
 
 const driverAnswer = providerAnswer.extend({
@@ -68,9 +68,9 @@ async function drivers(app) {
   app.providers.onChange(async (tx, provider, before) => {
     if (provider.role !== 'driver') return;
     if (!before) await tx.insertInto('drivers').values({ driverId: provider.id }).execute();
-    await followLicence(app, tx, provider);
+    await queries.updateDriver(tx, provider.id, { noticeAt: app.clock.now() });
   });
-  app.timedWork.addForRows('telling of licences', tellingOfLicences(app));
+  app.deadlines.addSource(licenceDeadlines);
   app.accountData.register('driver', {
     async collect(source, userId) {
       const own = await queries.findOwnDriver(source, userId);
@@ -83,4 +83,4 @@ async function drivers(app) {
   });
 }
 
-export default fp(drivers, { name: 'drivers', dependencies: ['providers', 'notices'] });
+export default fp(drivers, { name: 'drivers', dependencies: ['providers', 'reminders'] });

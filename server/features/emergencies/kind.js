@@ -18,7 +18,9 @@ function noticesOfMove({ status }, { by }) {
   const notice = { type: 'emergencyMoved', params: { context: status } };
   if (status === 'cancelled') return [{ ...notice, to: ['provider'] }];
   if (by === 'owner' || !(status in SWITCH_OF_STATUS)) return [];
-  return [{ ...notice, to: ['owner'], switch: SWITCH_OF_STATUS[status] }];
+  // That help is coming stays true when the responder sets out.
+  const restsOn = status === 'assigned' ? ['responderId', 'endedAt'] : ['status'];
+  return [{ ...notice, to: ['owner'], switch: SWITCH_OF_STATUS[status], restsOn }];
 }
 
 export const emergencyKind = (app) => ({

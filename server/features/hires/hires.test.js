@@ -105,6 +105,7 @@ test('a driver is reminded of the licence, and is not listed once it has expired
     const { items } = await owner.must('GET', '/drivers');
     return [items.length, ...(await noticesOf(account, 'driverLicence'))];
   };
+  await server.clock.advance(0);
   assert.deepEqual(await standingAt('2027-01-30T07:59:00+03:00'), [1]);
   assert.deepEqual(await standingAt('2027-01-30T08:00:00+03:00'), [1, 'expiring']);
   assert.deepEqual(await standingAt('2027-03-01T23:00:00+03:00'), [1, 'expiring', 'lastDay']);

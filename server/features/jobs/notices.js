@@ -2,6 +2,7 @@
 //
 //   { to: ['provider', 'mechanic'], type: 'quoteApproved', about: quoteId, params }
 //
+// Its SMS is dropped once the job's status changes, or any of the columns that `restsOn` names instead.
 // `about` tells it from others of its type. The provider's name is among the params, under its role.
 import { peopleOf } from './parties.js';
 
@@ -13,7 +14,7 @@ export const otherParty = (by) => (by.startsWith('owner') ? 'provider' : 'owner'
 export async function tellParties(app, tx, kind, job, notices) {
   if (notices.length === 0) return;
   const { provider, userIds } = await peopleOf(tx, kind, job);
-  const address = ({ to, about = '', params, ...notice }) =>
+  const address = ({ to, about = '', params, restsOn = ['status'], ...notice }) =>
     to.flatMap((party) =>
       userIds[party].map((userId) => ({
         userId,
@@ -21,6 +22,10 @@ export async function tellParties(app, tx, kind, job, notices) {
         key: `${kind.type}:${job.id}:${notice.type}:${about}`,
         link: `${kind.paths?.[party] ?? kind.table}/${job.id}`,
         switch: SWITCH_OF_PARTY[party] ?? 'updates',
+        trueWhile: {
+          table: kind.table,
+          row: Object.fromEntries(['id', ...restsOn].map((name) => [name, job[name]])),
+        },
         ...notice,
         params: { [kind.role]: provider?.businessName, ...kind.noticeParams?.(job), ...params },
       })),

@@ -13,7 +13,7 @@ const wasAnswered = ({ outcome }) => outcome === SENT || outcome === REFUSED;
  * The timed task that sends one channel's due messages. While the gateway takes none, it pauses
  * and then tries a single message, so that an outage does not churn through the whole queue.
  */
-export function dispatcher(app, channel, { send, fit, atOnce }) {
+export function dispatcher(app, channel, { send, fit, atOnce }, kinds) {
   let failures = 0;
   let pausedUntil = '';
   // Outlives a failed write, so that a database outage does not lose a message that must be retried.
@@ -48,7 +48,7 @@ export function dispatcher(app, channel, { send, fit, atOnce }) {
     if (now < pausedUntil || !(await hasDue(app.db, channel, now))) return false;
     const limit = failures > 0 ? 1 : atOnce;
     const { toSend, claimedAny } = await app.transaction((tx) =>
-      claimDue(tx, app.config, { channel, limit, now }),
+      claimDue(tx, app.config, { channel, kinds, limit, now }),
     );
     unrecorded = await Promise.all(toSend.map(attempt));
     if (toSend.length > 0) watchGateway(unrecorded);

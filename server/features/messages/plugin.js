@@ -2,19 +2,28 @@ import fp from 'fastify-plugin';
 import { HOUR } from '../../../domain/time.js';
 import { openChannels } from './channels.js';
 import { dispatcher } from './dispatch.js';
-import { addMessages, forgetOldMessages } from './outbox.js';
+import { addMessages, forgetOldMessages, takeBack } from './outbox.js';
 import { sendCode } from './sendCode.js';
 
 async function messages(app) {
   const channels = await openChannels(app.config);
   const canSend = (channel, to) => Boolean(to && channels[channel]?.reaches(to));
 
+  const kinds = new Map();
+
   app.decorate('messages', {
     hasSender: (channel) => channel in channels,
     canSend,
     /**
-     * Queues notices, each `{ key, userId, channel, to, subject, text, expiresAt }`. A key is sent
-     * once on each channel, and what `canSend` refuses is left out. Codes go through `sendCode`.
+     * `word(tx, messages, now)` gives `{ subject, text }` for each message of this kind as it is
+     * sent, or null if its `cause` is gone. With `byDayOnly`, no SMS of the kind goes at night.
+     */
+    addKind: (name, kind) => kinds.set(name, kind),
+    takeBack,
+    /**
+     * Queues notices, each `{ key, userId, channel, to, expiresAt }` with a `kind` and a `cause`, or
+     * with a `subject` and `text` that stay true. A key is sent once on each channel, and what
+     * `canSend` refuses is left out. Codes go through `sendCode`.
      */
     async queue(tx, notices) {
       if (notices.some(({ purpose }) => purpose === 'code')) {
@@ -27,7 +36,7 @@ async function messages(app) {
   });
 
   for (const [name, channel] of Object.entries(channels)) {
-    app.timedWork.add(`sending ${name}`, dispatcher(app, name, channel));
+    app.timedWork.add(`sending ${name}`, dispatcher(app, name, channel, kinds));
   }
   app.timedWork.add('forgetting messages', (now) => forgetOldMessages(app.db, now), {
     everyMs: HOUR,

@@ -24,10 +24,16 @@ function inGsm(character) {
   return plain || (/[\p{L}\p{N}]/u.test(character) ? '?' : '');
 }
 
+function gsmText(text) {
+  const plain = LOOKALIKES.reduce((all, pair) => all.replace(...pair), text.normalize('NFC'));
+  return [...plain].map(inGsm).join('').replace(/ +/g, ' ').trim();
+}
+
+export const fitsOneSms = (text) => septetsIn(gsmText(text)) <= MAX_SEPTETS;
+
 /** The text in the GSM alphabet, cut to one SMS if it is longer. */
 export function fitOneSms(text) {
-  const plain = LOOKALIKES.reduce((all, pair) => all.replace(...pair), text.normalize('NFC'));
-  const whole = [...plain].map(inGsm).join('').replace(/ +/g, ' ').trim();
+  const whole = gsmText(text);
   if (septetsIn(whole) <= MAX_SEPTETS) return whole;
   let cut = whole.slice(0, MAX_SEPTETS - CUT_MARK.length);
   while (septetsIn(cut + CUT_MARK) > MAX_SEPTETS) cut = cut.slice(0, -1);

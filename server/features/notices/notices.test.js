@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, MINUTE } from '../../../domain/time.js';
+import { wordingInto } from '../../testing/messages.js';
 import { serverFor } from '../../testing/server.js';
 
 const SAMPLE = {
@@ -54,7 +55,7 @@ test('SMS and e-mail follow the switches and the language, and names stay text',
   const server = await serverFor(t);
   const queued = [];
   server.app.messages.canSend = (_, contact) => Boolean(contact);
-  server.app.messages.queue = async (_, messages) => queued.push(...messages);
+  server.app.messages.queue = wordingInto(queued);
   const both = await server.signUp({
     phone: '+255754000001',
     email: 'a@example.com',

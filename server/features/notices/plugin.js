@@ -7,25 +7,29 @@
 //     params: { garage, plate, slotStart },
 //     link: `bookings/${id}`,                  // the app path that a tap opens
 //     fromUserId,                              // whose name or words it holds: it goes with their account
-//     switch: 'updates',                       // or 'requests', 'reminders'; without it, in the app only
+//     switch: 'updates',                       // or 'requests'; without it, in the app only
 //     expiresAt,                               // when an unsent SMS stops being useful; a day by default
+//     trueWhile: { table, row: { id, status } }, // an unsent SMS is dropped once no such row is left
 //   }]);
 //
 // Give params raw; their names choose the wording (domain/noticeText.js): `…Date` a calendar date,
 // `…At`, `…Start`, `…End` an instant, `…Tzs`, `…Km`, `plate`, `phone`, and `…Key` another text's key.
 // `count` and `context` choose among i18next's forms. Keep a text within one SMS.
+// Deadlines are not sent from here, but gathered: see ../reminders/plugin.js.
 import fp from 'fastify-plugin';
 import { z } from 'zod';
 import { id, instant } from '../../../domain/fields.js';
 import { HOUR } from '../../../domain/time.js';
 import { number, pageOf, string, stringOrNull, textParams } from '../../answers.js';
 import { pageQuery, readPage } from '../../database/paging.js';
+import { NOTICE, wordNotices } from './messages.js';
 import {
   clearOldNotices,
   countUnread,
   describeNotice,
   markRead,
   noticesOfUser,
+  reviseNotice,
 } from './queries.js';
 import { sendNotices } from './send.js';
 
@@ -37,6 +41,7 @@ const notice = z.object({
   link: stringOrNull,
   createdAt: string,
   readAt: stringOrNull,
+  settledAt: stringOrNull,
 });
 
 const listSchema = {
@@ -53,6 +58,11 @@ const readSchema = {
 async function notices(app) {
   app.decorate('notices', {
     send: (tx, list) => sendNotices(app, tx, list),
+    /** Rewords a notice, or settles it: it stays in the list, read and marked as dealt with. */
+    async revise(tx, { userId, key }, revision) {
+      await reviseNotice(tx, { userId, key, now: app.clock.now() }, revision);
+      app.events.publish(tx, [userId], 'notice.read');
+    },
     /** Takes back a notice that is no longer true. Its key can then be sent again. */
     async retract(tx, userIds, key) {
       if (userIds.length === 0) return;
@@ -64,6 +74,8 @@ async function notices(app) {
       app.events.publish(tx, userIds, 'notice.read');
     },
   });
+
+  app.messages.addKind(NOTICE, { word: wordNotices });
 
   app.get('/notices', { schema: listSchema }, async ({ userId, query }) => {
     const { items, nextCursor } = await readPage(noticesOfUser(app.db, userId), query);
@@ -91,4 +103,4 @@ async function notices(app) {
   app.timedWork.add('clearing notices', (now) => clearOldNotices(app.db, now), { everyMs: HOUR });
 }
 
-export default fp(notices, { name: 'notices' });
+export default fp(notices, { name: 'notices', dependencies: ['messages'] });

@@ -8,7 +8,7 @@ const CLEARING_BATCH = 500;
 export const noticesOfUser = (db, userId) =>
   db
     .selectFrom('notices')
-    .select(['id', 'key', 'type', 'params', 'link', 'createdAt', 'readAt'])
+    .select(['id', 'key', 'type', 'params', 'link', 'createdAt', 'readAt', 'settledAt'])
     .where('userId', '=', userId);
 
 export const describeNotice = (row) => ({ ...row, params: JSON.parse(row.params) });
@@ -24,6 +24,22 @@ export const markRead = (db, { userId, now }, { ids, upTo }) =>
     .where('readAt', 'is', null)
     .where((eb) => (ids ? eb('id', 'in', ids) : eb('createdAt', '<=', upTo ?? now)))
     .execute();
+
+/** `revision(notice)` gives the new `{ type, params, link }`, or null to settle it. */
+export async function reviseNotice(tx, { userId, key, now }, revision) {
+  const row = tx.updateTable('notices').where((eb) => eb.and({ userId, key }));
+  // Locked first, so that of two processes the second sees what the first has done.
+  const notice = await row
+    .set({ link: sql.ref('link') })
+    .returning(['createdAt', 'readAt'])
+    .executeTakeFirst();
+  if (!notice) return;
+  const revised = await revision(notice);
+  const fields = revised
+    ? { type: revised.type, params: JSON.stringify(revised.params), link: revised.link }
+    : { settledAt: now, readAt: notice.readAt ?? now };
+  await row.set(fields).execute();
+}
 
 export async function clearOldNotices(db, now) {
   const old = db

@@ -1,27 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { noticeText } from '../../../domain/noticeText.js';
+import { sql } from 'kysely';
 import { inChunks } from '../../database/portable.js';
-import { textsIn } from '../../texts.js';
-import { NOTIFICATION_SWITCHES } from '../sessions/users.js';
+import { messagesFor } from './messages.js';
+import { loadRecipients } from './recipients.js';
 
-const CHANNELS_OF_SWITCH = {
-  reminders: { sms: 'remindersBySms', email: 'remindersByEmail' },
-  updates: { sms: 'updatesBySms' },
-  requests: { sms: 'requestsBySms' },
-};
-const CONTACT_OF_CHANNEL = { sms: 'phone', email: 'email' };
+// An event has to stay small. A longer list is read from GET /notices.
+const MOST_ITEMS_IN_AN_EVENT = 10;
 
-async function loadRecipients(tx, notices) {
-  const users = await tx
-    .selectFrom('users')
-    .select(['id', 'language', 'phone', 'email', ...NOTIFICATION_SWITCHES])
-    .where('id', 'in', [...new Set(notices.map(({ userId }) => userId))])
-    .where('deletedAt', 'is', null)
-    .execute();
-  return new Map(users.map((user) => [user.id, user]));
-}
+const RENEWED = ['id', 'type', 'params', 'link', 'createdAt', 'readAt', 'settledAt'];
+const FROM_NEW_ROW = Object.fromEntries(RENEWED.map((name) => [name, sql.ref(`excluded.${name}`)]));
 
-/** Gives those of `notices` that their users had not had yet. */
+const forEvent = (params) =>
+  params.items ? { ...params, items: params.items.slice(0, MOST_ITEMS_IN_AN_EVENT) } : params;
+
+/** Gives those of `notices` that their users had not had yet, or that had been settled. */
 async function storeNew(tx, notices) {
   if (notices.length === 0) return [];
   const rows = notices.map(({ userId, key, id, type, params, link, fromUserId, createdAt }) => ({
@@ -37,42 +29,43 @@ async function storeNew(tx, notices) {
   const stored = await tx
     .insertInto('notices')
     .values(rows)
-    .onConflict((conflict) => conflict.columns(['userId', 'key']).doNothing())
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'key'])
+        .doUpdateSet(FROM_NEW_ROW)
+        .where('notices.settledAt', 'is not', null),
+    )
     .returning('id')
     .execute();
   const storedIds = new Set(stored.map(({ id }) => id));
   return notices.filter(({ id }) => storedIds.has(id));
 }
 
-function messagesFor(app, notice, user) {
-  const channels = Object.entries(CHANNELS_OF_SWITCH[notice.switch] ?? {})
-    .filter(([, setting]) => user[setting])
-    .map(([channel]) => ({ channel, to: user[CONTACT_OF_CHANNEL[channel]] }))
-    .filter(({ channel, to }) => app.messages.canSend(channel, to));
-  if (channels.length === 0) return [];
-  const text = noticeText(notice, textsIn(user.language), user.language);
-  return channels.map(({ channel, to }) => ({
-    key: `${user.id}/notice:${notice.id}`,
-    userId: user.id,
-    channel,
-    to,
-    subject: text,
-    text,
-    expiresAt: notice.expiresAt,
-  }));
-}
-
 export async function sendNotices(app, tx, notices) {
   const createdAt = app.clock.now();
-  const addressed = notices.filter(({ userId }) => userId);
-  for (const chunk of inChunks(addressed)) {
+  // PostgreSQL refuses a statement that meets one key twice.
+  const addressed = new Map(
+    notices
+      .filter(({ userId }) => userId)
+      .map((notice) => [`${notice.userId} ${notice.key}`, notice]),
+  );
+  for (const chunk of inChunks([...addressed.values()])) {
     const users = await loadRecipients(tx, chunk);
     const drafts = chunk
       .filter(({ userId }) => users.has(userId))
       .map((notice) => ({ params: {}, link: null, ...notice, id: randomUUID(), createdAt }));
     const fresh = await storeNew(tx, drafts);
     for (const { userId, id, key, type, params, link } of fresh) {
-      const shown = { id, key, type, params, link, createdAt, readAt: null };
+      const shown = {
+        id,
+        key,
+        type,
+        params: forEvent(params),
+        link,
+        createdAt,
+        readAt: null,
+        settledAt: null,
+      };
       app.events.publish(tx, [userId], 'notice.created', shown);
     }
     const messages = fresh.flatMap((notice) => messagesFor(app, notice, users.get(notice.userId)));

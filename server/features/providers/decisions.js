@@ -21,6 +21,7 @@ async function tellApplicant(app, tx, { id, userId, role, revision, decision, re
       params: { context: decision, roleKey: `providers.role.${role}`, reason: rejectReason },
       link: 'applications',
       switch: 'requests',
+      trueWhile: { table: 'providers', row: { id, decision } },
     },
   ]);
 }

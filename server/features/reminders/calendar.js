@@ -1,6 +1,7 @@
 import { addDays } from '../../../domain/dates.js';
+import { NOTICE_HOUR } from '../../../domain/noticeHours.js';
 import { formatPlate } from '../../../domain/plate.js';
-import { isOpen, NOTICE_HOUR } from '../../../domain/records/reminders.js';
+import { isOpen } from '../../../domain/records/reminders.js';
 import { reminderHeading } from '../../../domain/records/reminderWords.js';
 import { dueDatesOf } from '../../../domain/records/repeats.js';
 import { DAY, HOUR, millisOf, MINUTE, SECOND } from '../../../domain/time.js';

@@ -4,21 +4,20 @@ import { emptyVehicleRecord, RESOURCES } from '../../../domain/records/resources
 import { currentGrants, maySee } from '../records/access.js';
 import { livingRecords, ODOMETER_SOURCES } from '../records/queries.js';
 
-/** By owner within one instant, so that a batch writes its notices to a few pages and not hundreds. */
-export const dueVehicles = (db, now) =>
+export const dueSubjects = (db, { table, idColumn, orderColumn }, now) =>
   db
-    .selectFrom('vehicles')
-    .select('id')
+    .selectFrom(table)
+    .select([`${idColumn} as id`, 'noticeAt'])
     .where('noticeAt', '<=', now)
     .orderBy('noticeAt')
-    .orderBy('ownerId');
+    .orderBy(orderColumn);
 
 /**
- * Locks only vehicles and waits for none, so it cannot deadlock with a writer, who locks the owner
- * first. A writer that comes later waits for the row, and then makes the vehicle due again.
+ * Locks only these rows and waits for none, so it cannot deadlock with a writer, who locks the owner
+ * first. A writer that comes later waits for the row, and then makes it due again.
  */
-export const claimDueVehicles = (tx, { now, limit, isPostgres }) =>
-  dueVehicles(tx, now)
+export const claimDueSubjects = (tx, source, { now, limit, isPostgres }) =>
+  dueSubjects(tx, source, now)
     .limit(limit)
     .$if(isPostgres, (query) => query.forNoKeyUpdate().skipLocked())
     .execute();
@@ -104,22 +103,15 @@ export async function loadViewers(tx, ids, now) {
   return [...owners.map((owner) => ({ ...owner, isOwner: true })), ...drivers];
 }
 
-/** The first notices that these users have had of any reminder since an instant. */
-export const leadNoticesSince = (tx, userIds, since) =>
-  tx
-    .selectFrom('notices')
-    .select(['userId', 'key'])
-    .where('userId', 'in', userIds)
-    .where('createdAt', '>=', since)
-    .where('key', 'like', 'reminder/%/lead-%')
-    .execute();
-
-/** `times` maps a vehicle's id to the instant of its next notice, or null. */
-export function storeNextNotices(tx, times) {
-  const cases = [...times].map(([id, at]) => sql`when ${id} then ${at}`);
+export function storeNextNotices(tx, { table, idColumn }, subjects) {
+  const cases = subjects.map(({ id, nextAt }) => sql`when ${id} then ${nextAt}`);
   return tx
-    .updateTable('vehicles')
-    .set({ noticeAt: sql`case id ${sql.join(cases, sql` `)} end` })
-    .where('id', 'in', [...times.keys()])
+    .updateTable(table)
+    .set({ noticeAt: sql`case ${sql.ref(idColumn)} ${sql.join(cases, sql` `)} end` })
+    .where(
+      idColumn,
+      'in',
+      subjects.map(({ id }) => id),
+    )
     .execute();
 }
