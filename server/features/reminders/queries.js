@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { lastRoutineService } from '../../../domain/records/nextService.js';
+import { isRoutine } from '../../../domain/history/guessKinds.js';
 import { emptyVehicleRecord, RESOURCES } from '../../../domain/records/resources.js';
 import { currentGrants, maySee } from '../records/access.js';
 import { livingRecords, ODOMETER_SOURCES } from '../records/queries.js';
@@ -75,7 +75,7 @@ export async function loadForReminders(tx, ids) {
   const unsettled = ids.filter((id) => {
     const { vehicle, serviceRecords } = ofOwner.get(id);
     if (serviceRecords.length === 0) return false;
-    return vehicle.serviceEveryKm !== null || !lastRoutineService(serviceRecords);
+    return vehicle.serviceEveryKm !== null || !serviceRecords.some(isRoutine);
   });
   for (const id of unsettled) ofOwner.get(id).serviceRecords = [];
   if (unsettled.length > 0) addRows(ofOwner, await rowsOf(tx, unsettled, ODOMETER_SOURCES));
