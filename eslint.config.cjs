@@ -2,6 +2,7 @@ const js = require('@eslint/js');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
+const listedIcons = require('./scripts/lib/listedIconsRule.cjs');
 
 // Imports run one way: a folder may import from its own row and the rows below it.
 const appLayers = [
@@ -71,7 +72,9 @@ module.exports = defineConfig([
   },
   {
     files: appLayers.flat().map((folder) => `${folder}/**`),
+    plugins: { icons: { rules: { listed: listedIcons } } },
     rules: {
+      'icons/listed': 'error',
       'no-restricted-imports': [
         'error',
         { name: 'date-fns', message: 'Import by subpath, or the whole library is bundled.' },

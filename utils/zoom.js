@@ -14,12 +14,3 @@ export function moveView(view, { factor = 1, from = WHOLE, to = from }, frame, p
   };
   return { scale, x: along('x', 'width'), y: along('y', 'height') };
 }
-
-/** The middle of one or two fingers, and the distance between them. */
-export function gripOf([first, second = first]) {
-  return {
-    x: (first.x + second.x) / 2,
-    y: (first.y + second.y) / 2,
-    spread: Math.hypot(first.x - second.x, first.y - second.y),
-  };
-}

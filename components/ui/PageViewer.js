@@ -10,10 +10,14 @@ import { errorText } from '../../utils/i18n';
 import { EmptyState } from './EmptyState';
 import { IconButton } from './IconButton';
 import { Surface } from './layout';
+import { lazyComponent } from './lazyComponent';
 import { Loading } from './Loading';
 import { Picture } from './Picture';
 import { Row } from './Row';
 import { Text } from './Text';
+
+// The gesture library is too heavy for the first download, so a page is shown without waiting for it.
+const ZoomGestures = lazyComponent(() => import('./ZoomGestures'), { silent: true });
 
 /** The white sheet that stands in for a page's picture. */
 export function BlankPage({ children }) {
@@ -63,7 +67,7 @@ export function PageViewer({ files, title, firstFile = files[0] }) {
   const page = pages[index];
   const stored = useFileUri(page.url);
   const uri = page.uri ?? stored.uri;
-  const zoom = useZoom({ onSwipe: (step) => turn(step) });
+  const zoom = useZoom();
   const position = { page: index + 1, pages: pages.length };
 
   function turn(step) {
@@ -80,7 +84,7 @@ export function PageViewer({ files, title, firstFile = files[0] }) {
   return (
     <View style={styles.viewer}>
       {uri ? (
-        <View style={styles.frame} {...zoom.frameProps}>
+        <View style={styles.frame} onLayout={zoom.onLayout}>
           <View style={[styles.sheet, { transform: zoom.transform }]}>
             <Picture
               uri={uri}
@@ -90,6 +94,7 @@ export function PageViewer({ files, title, firstFile = files[0] }) {
               style={StyleSheet.absoluteFill}
             />
           </View>
+          <ZoomGestures frame={zoom.frame} isWhole={zoom.isWhole} move={zoom.move} onSwipe={turn} />
         </View>
       ) : (
         <BlankPage>

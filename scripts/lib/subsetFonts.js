@@ -1,7 +1,8 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import subsetFont from 'subset-font';
-import { hashFiles, inRoot, listAppFiles, readIfThere } from './project.js';
+import { ICON_NAMES } from '../../constants/icons.js';
+import { hashFiles, inRoot, readIfThere } from './project.js';
 
 const montserratCuts = { 400: '400Regular', 600: '600SemiBold', 800: '800ExtraBold' };
 
@@ -17,16 +18,11 @@ const iconNames = inPackage('@react-native-vector-icons/ionicons/glyphmaps/Ionic
 
 const output = (name) => inRoot('assets/fonts', name);
 
-/** Icons whose name, with or without `-outline`, is a string literal somewhere in the app. */
-function findUsedIcons() {
-  const plain = (name) => name.replace(/-outline$/, '');
-  const literals = new Set(
-    listAppFiles()
-      .flatMap((file) => readFileSync(file, 'utf8').match(/(?<=['"`])[a-z\d-]+(?=['"`])/g) ?? [])
-      .map(plain),
-  );
-  const icons = JSON.parse(readFileSync(iconNames, 'utf8'));
-  return Object.fromEntries(Object.entries(icons).filter(([name]) => literals.has(plain(name))));
+function listedIcons() {
+  const codes = JSON.parse(readFileSync(iconNames, 'utf8'));
+  const unknown = ICON_NAMES.filter((name) => !(name in codes));
+  if (unknown.length > 0) throw new Error(`constants/icons.js: Ionicons has no ${unknown}.`);
+  return Object.fromEntries(ICON_NAMES.map((name) => [name, codes[name]]));
 }
 
 async function writeSubset(name, source, characters) {
@@ -49,7 +45,7 @@ export async function subsetFonts() {
     const source = inPackage(`@expo-google-fonts/montserrat/${cut}/Montserrat_${cut}.ttf`);
     await writeSubset(`Montserrat${weight}`, source, latin);
   }
-  const icons = findUsedIcons();
+  const icons = listedIcons();
   const glyphs = String.fromCodePoint(...Object.values(icons));
   await writeSubset('Ionicons', iconFont, glyphs);
   writeFileSync(output('Ionicons.json'), JSON.stringify(icons));
