@@ -14,7 +14,6 @@ import { remindersRoutes } from './routes/reminders.js';
 import { shellRoutes } from './routes/shell.js';
 import { syncRoutes } from './routes/sync.js';
 import { vehiclesRoutes } from './routes/vehicles.js';
-import { workshopRoutes } from './routes/workshop.js';
 
 // Routes are plain data that Node can import too: the tour is made from them.
 const entries = [
@@ -24,7 +23,6 @@ const entries = [
   ...remindersRoutes,
   ...garagesRoutes,
   ...bookingsRoutes,
-  ...workshopRoutes,
   ...invitationsRoutes,
   ...parkingRoutes,
   ...partsRoutes,

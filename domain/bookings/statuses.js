@@ -2,15 +2,19 @@ import { statusTable } from '../statusTable.js';
 import { HOUR, millisOf } from '../time.js';
 
 const GARAGE = ['provider'];
-const WORKSHOP = ['provider', 'mechanic'];
+const GARAGE_OR_MECHANIC = ['provider', 'mechanic'];
 // The system ends a booking whose garage is withdrawn, or one of whose parties has left.
 const GARAGE_OR_SYSTEM = ['provider', 'system'];
 
 export const bookingStatuses = statusTable({
   requested: { accepted: GARAGE, declined: GARAGE_OR_SYSTEM, cancelled: ['owner', 'system'] },
-  accepted: { in_progress: WORKSHOP, cancelled: GARAGE_OR_SYSTEM },
-  in_progress: { awaiting_parts: WORKSHOP, completed: WORKSHOP, cancelled: GARAGE_OR_SYSTEM },
-  awaiting_parts: { in_progress: WORKSHOP, cancelled: GARAGE_OR_SYSTEM },
+  accepted: { in_progress: GARAGE_OR_MECHANIC, cancelled: GARAGE_OR_SYSTEM },
+  in_progress: {
+    awaiting_parts: GARAGE_OR_MECHANIC,
+    completed: GARAGE_OR_MECHANIC,
+    cancelled: GARAGE_OR_SYSTEM,
+  },
+  awaiting_parts: { in_progress: GARAGE_OR_MECHANIC, cancelled: GARAGE_OR_SYSTEM },
 });
 
 export const STARTED_STATUSES = ['in_progress', 'awaiting_parts'];

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import * as field from '../fields.js';
+import { PROVIDER_ROLES } from '../roles.js';
 
-export const PROVIDER_ROLES = ['garage', 'driver', 'yard', 'supplier', 'responder'];
 export const LICENCE_CLASSES = 'A A1 A2 A3 B C C1 C2 C3 D E F G'.split(' ');
 
 /** Roles with premises. The others are people: their phone and exact position are not published. */

@@ -16,7 +16,6 @@ import reminders from './reminders.js';
 import sharing from './sharing.js';
 import sync from './sync.js';
 import vehicles from './vehicles.js';
-import workshop from './workshop.js';
 
 export default [
   account,
@@ -37,5 +36,4 @@ export default [
   sharing,
   sync,
   vehicles,
-  workshop,
 ];

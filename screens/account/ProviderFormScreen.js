@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ProfileForm } from '../../components/account/applications/ProfileForm';
 import { FreshRecord } from '../../components/ui/FreshRecord';
 import { toast } from '../../context/dialogs';
-import { PROVIDER_ROLES } from '../../domain/providers/profile.js';
+import { PROVIDER_ROLES } from '../../domain/roles.js';
 import { useMyProvider } from '../../hooks/providers/useMyProvider';
 import ProviderOnboardingScreen from './ProviderOnboardingScreen';
 

@@ -6,7 +6,8 @@ import { Notice } from '../../components/ui/Notice';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { ROLE_ICONS } from '../../constants/roles';
-import { PROVIDER_ROLES, standingOf } from '../../domain/providers/profile.js';
+import { standingOf } from '../../domain/providers/profile.js';
+import { PROVIDER_ROLES } from '../../domain/roles.js';
 import { useMyProviders } from '../../hooks/providers/useMyProvider';
 
 export default function ProviderOnboardingScreen({ navigation }) {

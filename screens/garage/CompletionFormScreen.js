@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { CompletionForm } from '../../components/garage/job/CompletionForm';
+import { CompletionForm } from '../../components/garage/bookings/CompletionForm';
 import { FreshRecord } from '../../components/ui/FreshRecord';
-import { useWorkshopJob } from '../../hooks/garage/useWorkshop';
+import { useGarageBooking } from '../../hooks/garage/useBookings';
 
 export default function CompletionFormScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const query = useWorkshopJob(route.params.id);
+  const query = useGarageBooking(route.params.id);
   return (
-    <FreshRecord query={query} title={t('workshop.finish.title')}>
-      <CompletionForm job={query.data} onDone={() => navigation.goBack()} />
+    <FreshRecord query={query} title={t('bookings.garage.finish.title')}>
+      <CompletionForm booking={query.data} onDone={() => navigation.goBack()} />
     </FreshRecord>
   );
 }

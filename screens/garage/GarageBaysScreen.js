@@ -1,4 +1,4 @@
-import { BayBlocks } from '../../components/garage/bays/BayBlocks';
+import { BayBlocks } from '../../components/garage/bookings/BayBlocks';
 import { ProviderGate } from '../../components/providers/ProviderGate';
 
 export default function GarageBaysScreen() {

@@ -1,4 +1,4 @@
-import { Dashboard } from '../../components/garage/dashboard/Dashboard';
+import { Dashboard } from '../../components/garage/bookings/Dashboard';
 import { ProviderGate } from '../../components/providers/ProviderGate';
 
 export default function GarageDashboardScreen() {

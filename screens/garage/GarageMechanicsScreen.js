@@ -10,13 +10,13 @@ export default function GarageMechanicsScreen() {
   return (
     <ProviderGate role="garage">
       {({ id, businessName }) => (
-        <Screen title={t('workshop.mechanics.title')} subtitle={businessName}>
+        <Screen title={t('bookings.garage.mechanics.title')} subtitle={businessName}>
           <MechanicRows as="garage" />
           <InviteButton
             kind="mechanic"
             subjectId={id}
-            label={t('workshop.mechanics.invite')}
-            help={t('workshop.mechanics.help')}
+            label={t('bookings.garage.mechanics.invite')}
+            help={t('bookings.garage.mechanics.help')}
           />
           <SentInvitations kind="mechanic" subjectId={id} />
         </Screen>

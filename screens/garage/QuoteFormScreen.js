@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { QuoteForm } from '../../components/garage/job/QuoteForm';
+import { QuoteForm } from '../../components/garage/bookings/QuoteForm';
 import { FreshRecord } from '../../components/ui/FreshRecord';
-import { useWorkshopJob } from '../../hooks/garage/useWorkshop';
+import { useGarageBooking } from '../../hooks/garage/useBookings';
 
 export default function QuoteFormScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const query = useWorkshopJob(route.params.id);
+  const query = useGarageBooking(route.params.id);
   return (
-    <FreshRecord query={query} title={t('workshop.quote.title')}>
-      <QuoteForm job={query.data} onDone={() => navigation.goBack()} />
+    <FreshRecord query={query} title={t('bookings.garage.quote.title')}>
+      <QuoteForm booking={query.data} onDone={() => navigation.goBack()} />
     </FreshRecord>
   );
 }

@@ -5,7 +5,7 @@ import { Screen } from '../../components/ui/Screen';
 export default function MechanicGaragesScreen() {
   const { t } = useTranslation();
   return (
-    <Screen title={t('workshop.posts.title')} subtitle={t('workshop.posts.help')}>
+    <Screen title={t('bookings.garage.posts.title')} subtitle={t('bookings.garage.posts.help')}>
       <MechanicRows as="mechanic" />
     </Screen>
   );

@@ -11,13 +11,13 @@ import { QueryState } from '../../ui/QueryState';
 
 const SIDES = {
   garage: {
-    texts: 'workshop.mechanics',
+    texts: 'bookings.garage.mechanics',
     nameIn: 'displayName',
     icon: 'build-outline',
     endIcon: 'person-remove-outline',
   },
   mechanic: {
-    texts: 'workshop.posts',
+    texts: 'bookings.garage.posts',
     nameIn: 'businessName',
     icon: 'storefront-outline',
     endIcon: 'exit-outline',
@@ -54,7 +54,7 @@ export function MechanicRows({ as }) {
               key={row.id}
               icon={icon}
               title={row[nameIn]}
-              subtitle={t('workshop.since', { date: format.date(row.createdAt) })}
+              subtitle={t('bookings.garage.since', { date: format.date(row.createdAt) })}
               action={
                 <IconButton
                   icon={endIcon}

@@ -9,7 +9,7 @@ import { z } from 'zod';
 import { choice, date, id, money } from '../../../domain/fields.js';
 import { formatMoney } from '../../../domain/money.js';
 import { paymentMethod } from '../../../domain/providers/payments.js';
-import { PROVIDER_ROLES } from '../../../domain/providers/profile.js';
+import { PROVIDER_ROLES } from '../../../domain/roles.js';
 import { subjectFields } from '../../../domain/providers/reviews.js';
 import { conflict, forbidden, invalid, notFound } from '../../../domain/refusal.js';
 import { pageOf } from '../../answers.js';

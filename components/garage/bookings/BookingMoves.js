@@ -4,45 +4,49 @@ import { showError, toast } from '../../../context/dialogs';
 import { completionObstacle } from '../../../domain/bookings/quotes.js';
 import { bookingStatuses } from '../../../domain/bookings/statuses.js';
 import { dateInTanzania } from '../../../domain/time.js';
-import { WORKSHOP_JOB } from '../../../hooks/garage/useWorkshop';
+import { GARAGE_BOOKING } from '../../../hooks/garage/useBookings';
 import { useMoveJob } from '../../../hooks/jobs/useJobs';
 import { useToday } from '../../../hooks/useToday';
 import { MoveButtons } from '../../jobs/MoveButtons';
 
 /** The garage's moves, leaving out the owner's where the viewer has booked their own garage. */
-export function workshopMoves({ status, parties }) {
+export function garageMoves({ status, parties }) {
   const atGarage = parties.filter((party) => party !== 'owner');
   return bookingStatuses.movesFor(status, atGarage);
 }
 
-/** Cancelling is rare, so it is kept apart from the buttons that move a job on. */
-export const usualMoves = (job) => workshopMoves(job).filter((status) => status !== 'cancelled');
+/** Cancelling is rare, so it is kept apart from the buttons that move a booking on. */
+export const usualMoves = (booking) =>
+  garageMoves(booking).filter((status) => status !== 'cancelled');
 
-export function JobMoves({ job, moves = usualMoves(job) }) {
+export function BookingMoves({ booking, moves = usualMoves(booking) }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const move = useMoveJob(WORKSHOP_JOB);
-  const labels = job.status === 'awaiting_parts' ? { in_progress: t('workshop.resume') } : {};
+  const move = useMoveJob(GARAGE_BOOKING);
+  const labels =
+    booking.status === 'awaiting_parts' ? { in_progress: t('bookings.garage.resume') } : {};
 
   async function accept() {
     // With the time that is on screen, so that a request moved meanwhile is not accepted unseen.
-    await move(job.id, { status: 'accepted', slotStart: job.slotStart });
-    const view = dateInTanzania(job.slotStart) > today ? 'upcoming' : 'today';
-    toast(t('workshop.accepted', { list: t(`workshop.view.${view}`) }), { tone: 'good' });
+    await move(booking.id, { status: 'accepted', slotStart: booking.slotStart });
+    const view = dateInTanzania(booking.slotStart) > today ? 'upcoming' : 'today';
+    toast(t('bookings.garage.accepted', { list: t(`bookings.garage.view.${view}`) }), {
+      tone: 'good',
+    });
   }
 
   function finish() {
-    const reason = completionObstacle(job.quotes);
+    const reason = completionObstacle(booking.quotes);
     if (reason) showError({ reason });
-    else navigation.navigate('CompletionForm', { id: job.id });
+    else navigation.navigate('CompletionForm', { id: booking.id });
   }
 
   return (
     <MoveButtons
       asksReason
-      kind={WORKSHOP_JOB}
-      job={job}
+      kind={GARAGE_BOOKING}
+      job={booking}
       moves={moves}
       labels={labels}
       handlers={{ accepted: accept, completed: finish }}

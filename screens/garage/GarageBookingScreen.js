@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { JobDetail } from '../../components/garage/job/JobDetail';
+import { BookingDetail } from '../../components/garage/bookings/BookingDetail';
 import { QueryFallback } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
-import { useWorkshopJob } from '../../hooks/garage/useWorkshop';
+import { useGarageBooking } from '../../hooks/garage/useBookings';
 
 /** One booking, for the garage's operator or its mechanic. */
-export default function JobScreen({ route }) {
+export default function GarageBookingScreen({ route }) {
   const { t } = useTranslation();
-  const query = useWorkshopJob(route.params.id);
+  const query = useGarageBooking(route.params.id);
   const isShut = [403, 404].includes(query.error?.status);
-  if (query.data && !isShut) return <JobDetail query={query} />;
+  if (query.data && !isShut) return <BookingDetail query={query} />;
   return (
-    <Screen title={t('workshop.job')}>
+    <Screen title={t('bookings.garage.one')}>
       <QueryFallback query={query} />
     </Screen>
   );

@@ -5,7 +5,7 @@ import { useServerCreate, useServerMutation } from '../useServerMutation';
 import { useServerList, useServerQuery } from '../useServerQuery';
 
 /** Bookings as the garage changes them: its lists and counts follow at once, socket or not. */
-export const WORKSHOP_JOB = { ...BOOKING, alsoChanges: ['/garages'] };
+export const GARAGE_BOOKING = { ...BOOKING, alsoChanges: ['/garages'] };
 
 // A dashboard stays open all day, and the clock alone changes what is today's and which bays are busy.
 const live = { refreshOn: [BOOKING.event, 'garage.updated'], refetchInterval: 5 * MINUTE };
@@ -17,7 +17,7 @@ export const useGarageBookings = (garageId, view) =>
 export const useBookingCounts = (garageId) =>
   useServerQuery(`/garages/${garageId}/bookings/counts`, live);
 
-export const useWorkshopJob = (id) =>
+export const useGarageBooking = (id) =>
   useJob(BOOKING, id, { refreshOn: [BOOKING.event, 'mechanic.updated'] });
 
 export const usePastWork = (id) => useServerList(`/bookings/${id}/past-work`);

@@ -35,22 +35,26 @@ export function BlockBaySheet({ visible, onClose, block }) {
       visible={visible}
       onClose={onClose}
       form={form}
-      title={t('workshop.bays.block')}
+      title={t('bookings.garage.bays.block')}
       footer={<SubmitButton form={form} />}
     >
       <Form form={form}>
-        <DateTimeField name="start" label={t('workshop.bays.from')} min={today} />
+        <DateTimeField name="start" label={t('bookings.garage.bays.from')} min={today} />
         <ChipRow scroll>
           {Object.entries(LENGTHS).map(([name, length]) => (
             <Chip
               key={name}
-              label={t(`workshop.bays.length.${name}`)}
+              label={t(`bookings.garage.bays.length.${name}`)}
               onPress={() => lastFor(length)}
             />
           ))}
         </ChipRow>
-        <DateTimeField name="end" label={t('workshop.bays.until')} min={today} />
-        <TextField name="note" label={t('workshop.bays.note')} hint={t('workshop.bays.noteHint')} />
+        <DateTimeField name="end" label={t('bookings.garage.bays.until')} min={today} />
+        <TextField
+          name="note"
+          label={t('bookings.garage.bays.note')}
+          hint={t('bookings.garage.bays.noteHint')}
+        />
       </Form>
     </Sheet>
   );

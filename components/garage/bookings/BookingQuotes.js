@@ -17,7 +17,7 @@ import { Notice } from '../../ui/Notice';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
 
-/** What the quotes mean for finishing the job. */
+/** What the quotes mean for finishing the booking. */
 export function QuoteStanding({ quotes }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -25,32 +25,32 @@ export function QuoteStanding({ quotes }) {
   if (obstacle) return <Notice tone="warning" message={errorText(obstacle)} />;
   if (quotes.length === 0) return null;
   const total = format.money(billLimit(quotes));
-  return <Notice tone="good" message={t('workshop.quote.limit', { total })} />;
+  return <Notice tone="good" message={t('bookings.garage.quote.limit', { total })} />;
 }
 
 /** The newest quote and the one that binds the bill; the others on request. */
-export function JobQuotes({ job }) {
+export function BookingQuotes({ booking }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [showsAll, setShowsAll] = useState(false);
-  const { quotes } = job;
-  const canSend = isProvider(job) && mayQuote(job.status) && quotes.length < MAX_QUOTES;
+  const { quotes } = booking;
+  const canSend = isProvider(booking) && mayQuote(booking.status) && quotes.length < MAX_QUOTES;
   if (quotes.length === 0 && !canSend) return null;
 
   const inForce = [quotes.at(-1), approvedQuote(quotes)];
   const shown = quotes.filter((quote) => showsAll || inForce.includes(quote)).reverse();
   return (
     <>
-      <SectionTitle>{t('workshop.quote.title')}</SectionTitle>
-      {quotes.length === 0 && <Text color="secondary">{t('workshop.quote.help')}</Text>}
-      {job.endedAt ? null : <QuoteStanding quotes={quotes} />}
+      <SectionTitle>{t('bookings.garage.quote.title')}</SectionTitle>
+      {quotes.length === 0 && <Text color="secondary">{t('bookings.garage.quote.help')}</Text>}
+      {booking.endedAt ? null : <QuoteStanding quotes={quotes} />}
       {shown.map((quote) => (
         <QuoteCard key={quote.id} quote={quote} />
       ))}
       {shown.length < quotes.length && (
         <Button
           variant="link"
-          label={t('workshop.quote.earlier')}
+          label={t('bookings.garage.quote.earlier')}
           onPress={() => setShowsAll(true)}
         />
       )}
@@ -58,8 +58,10 @@ export function JobQuotes({ job }) {
         <Button
           variant="dark"
           icon="receipt-outline"
-          label={quotes.length > 0 ? t('workshop.quote.revise') : t('workshop.quote.write')}
-          onPress={() => navigation.navigate('QuoteForm', { id: job.id })}
+          label={
+            quotes.length > 0 ? t('bookings.garage.quote.revise') : t('bookings.garage.quote.write')
+          }
+          onPress={() => navigation.navigate('QuoteForm', { id: booking.id })}
         />
       )}
     </>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useBookingCounts } from '../../../hooks/garage/useWorkshop';
+import { useBookingCounts } from '../../../hooks/garage/useBookings';
 import { NoticeBell } from '../../owner/reminders/NoticeBell';
 import { RecheckNotice } from '../../providers/Standing';
 import { Button } from '../../ui/Button';
@@ -22,8 +22,8 @@ function Figures({ garage, counts }) {
   const rating = garage.ratingCount > 0 ? garage.ratingAvg.toFixed(1) : UNKNOWN;
   return (
     <Row>
-      <Stat value={counts?.new ?? UNKNOWN} label={t('workshop.toAnswer')} />
-      <Stat value={bays} label={t('workshop.bays.busy')} />
+      <Stat value={counts?.new ?? UNKNOWN} label={t('bookings.garage.toAnswer')} />
+      <Stat value={bays} label={t('bookings.garage.bays.busy')} />
       <Stat value={rating} label={t('reviews.rating')} />
     </Row>
   );
@@ -55,7 +55,7 @@ export function Dashboard({ garage }) {
       <Button
         variant="quiet"
         icon="lock-closed-outline"
-        label={t('workshop.bays.open')}
+        label={t('bookings.garage.bays.open')}
         onPress={() => navigation.navigate('GarageBays')}
       />
     </>

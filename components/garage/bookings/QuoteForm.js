@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from '../../../context/dialogs';
 import { MAX_QUOTE_ITEMS, quoteFields, totalOf } from '../../../domain/bookings/quotes.js';
 import { MAX_TZS, readMoney } from '../../../domain/money.js';
-import { useSendQuote } from '../../../hooks/garage/useWorkshop';
+import { useSendQuote } from '../../../hooks/garage/useBookings';
 import { useFormat } from '../../../hooks/useFormat';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { errorText } from '../../../utils/i18n';
@@ -16,7 +16,7 @@ import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { TextField } from '../../ui/TextField';
-import { JobFormScreen } from './JobFormScreen';
+import { BookingFormFrame } from './BookingFormFrame';
 
 const BLANK_ITEM = { description: '', amountTzs: '' };
 
@@ -34,18 +34,21 @@ function ItemFields({ index, onRemove }) {
   const number = index + 1;
   return (
     <Card>
-      <TextField name={`items.${index}.description`} label={t('workshop.quote.item', { number })} />
+      <TextField
+        name={`items.${index}.description`}
+        label={t('bookings.garage.quote.item', { number })}
+      />
       <Row align="flex-end">
         <MoneyField
           grow
           name={`items.${index}.amountTzs`}
-          label={t('workshop.quote.amount', { number })}
+          label={t('bookings.garage.quote.amount', { number })}
         />
         {onRemove ? (
           <IconButton
             icon="trash-outline"
             color="secondary"
-            label={t('workshop.quote.removeItem', { number })}
+            label={t('bookings.garage.quote.removeItem', { number })}
             onPress={onRemove}
           />
         ) : null}
@@ -55,33 +58,33 @@ function ItemFields({ index, onRemove }) {
 }
 
 /** A revision starts from the last quote, since each one prices the whole job. */
-export function QuoteForm({ job, onDone }) {
+export function QuoteForm({ booking, onDone }) {
   const { t } = useTranslation();
-  const send = useSendQuote(job.id);
-  const last = job.quotes.at(-1);
+  const send = useSendQuote(booking.id);
+  const last = booking.quotes.at(-1);
   const form = useZodForm({
     schema: quoteFields,
     defaults: { items: last?.items ?? [BLANK_ITEM], note: '' },
     async onSubmit(values) {
       await send(values);
-      toast(t('workshop.quote.sent'), { tone: 'good' });
+      toast(t('bookings.garage.quote.sent'), { tone: 'good' });
       onDone();
     },
   });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'items' });
   return (
-    <JobFormScreen
-      job={job}
+    <BookingFormFrame
+      booking={booking}
       form={form}
-      title={last ? t('workshop.quote.revised') : t('workshop.quote.title')}
+      title={last ? t('bookings.garage.quote.revised') : t('bookings.garage.quote.title')}
       footer={
         <>
           <RunningTotal control={form.control} />
-          <SubmitButton form={form} label={t('workshop.quote.send')} />
+          <SubmitButton form={form} label={t('bookings.garage.quote.send')} />
         </>
       }
     >
-      {last ? <Notice message={t('workshop.quote.wholeJob')} /> : null}
+      {last ? <Notice message={t('bookings.garage.quote.wholeJob')} /> : null}
       {fields.map(({ id }, index) => (
         <ItemFields key={id} index={index} onRemove={fields.length > 1 && (() => remove(index))} />
       ))}
@@ -89,16 +92,16 @@ export function QuoteForm({ job, onDone }) {
         <Button
           variant="quiet"
           icon="add"
-          label={t('workshop.quote.addItem')}
+          label={t('bookings.garage.quote.addItem')}
           onPress={() => append(BLANK_ITEM)}
         />
       )}
       <TextField
         multiline
         name="note"
-        label={t('workshop.quote.note')}
+        label={t('bookings.garage.quote.note')}
         hint={t('common.optional')}
       />
-    </JobFormScreen>
+    </BookingFormFrame>
   );
 }

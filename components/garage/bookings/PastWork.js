@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { serviceLabel } from '../../../domain/garages/services.js';
-import { usePastWork } from '../../../hooks/garage/useWorkshop';
+import { usePastWork } from '../../../hooks/garage/useBookings';
 import { useFormat } from '../../../hooks/useFormat';
 import { isProvider } from '../../jobs/parties';
 import { Card } from '../../ui/Card';
@@ -9,18 +9,18 @@ import { QueryState } from '../../ui/QueryState';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
 
-export function PastWork({ job }) {
+export function PastWork({ booking }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const query = usePastWork(job.id);
-  const context = isProvider(job) ? undefined : 'mechanic';
+  const query = usePastWork(booking.id);
+  const context = isProvider(booking) ? undefined : 'mechanic';
   return (
     <>
-      <SectionTitle>{t('workshop.pastWork')}</SectionTitle>
+      <SectionTitle>{t('bookings.garage.pastWork')}</SectionTitle>
       <QueryState query={query}>
         <Card list>
           {query.items.length === 0 && (
-            <Text color="secondary">{t('workshop.noPastWork', { context })}</Text>
+            <Text color="secondary">{t('bookings.garage.noPastWork', { context })}</Text>
           )}
           {query.items.map((work) => (
             <ListRow

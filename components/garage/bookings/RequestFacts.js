@@ -6,34 +6,34 @@ import { DetailRow } from '../../ui/DetailRow';
 import { Divider } from '../../ui/Divider';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
-import { useJobWords } from './jobWords';
+import { useBookingWords } from './bookingWords';
 
 /** The customer, their notes, and as much of the vehicle as a garage may see. */
-export function JobFacts({ job }) {
+export function RequestFacts({ booking }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { vehicle, customer } = useJobWords(job);
+  const { vehicle, customer } = useBookingWords(booking);
   const facts = [
-    [t('workshop.vehicle'), [vehicle, job.year].filter(Boolean).join(' ')],
-    [t('vehicles.fuel'), job.fuel && t(`fuel.${job.fuel}`)],
-    [t('workshop.lastOdometer'), format.km(job.lastOdometerKm)],
-    [t('workshop.customer'), customer],
-    [t('workshop.phone'), format.phone(job.owner.phone)],
+    [t('bookings.garage.vehicle'), [vehicle, booking.year].filter(Boolean).join(' ')],
+    [t('vehicles.fuel'), booking.fuel && t(`fuel.${booking.fuel}`)],
+    [t('bookings.garage.lastOdometer'), format.km(booking.lastOdometerKm)],
+    [t('bookings.garage.customer'), customer],
+    [t('bookings.garage.phone'), format.phone(booking.owner.phone)],
   ].filter(([, value]) => value);
   return (
     <>
-      <SectionTitle>{t('workshop.facts')}</SectionTitle>
+      <SectionTitle>{t('bookings.garage.facts')}</SectionTitle>
       <Card>
-        {job.notes ? (
+        {booking.notes ? (
           <>
-            <Text variant="paragraph">{job.notes}</Text>
+            <Text variant="paragraph">{booking.notes}</Text>
             <Divider dashed />
           </>
         ) : null}
         {facts.map(([label, value]) => (
           <DetailRow key={label} label={label} value={value} />
         ))}
-        <CallButton phone={job.owner.phone} />
+        <CallButton phone={booking.owner.phone} />
       </Card>
     </>
   );

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGarageBookings } from '../../../hooks/garage/useWorkshop';
+import { useGarageBookings } from '../../../hooks/garage/useBookings';
 import { QueryList } from '../../ui/QueryList';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { WorkshopCard } from '../job/WorkshopCard';
+import { GarageBookingCard } from './GarageBookingCard';
 
 const EMPTY_ICONS = {
   new: 'checkmark-done-outline',
@@ -21,18 +21,18 @@ export function BookingViews({ garageId, views, counts, header }) {
   const navigation = useNavigation();
   const neverBooked = counts && Object.keys(EMPTY_ICONS).every((name) => !counts[name]);
   const setUp = {
-    label: t('workshop.checkServices'),
+    label: t('bookings.garage.checkServices'),
     onPress: () => navigation.navigate('GarageSettings'),
   };
   const options = views.map((value) => ({
     value,
-    label: t(`workshop.view.${value}`),
+    label: t(`bookings.garage.view.${value}`),
     count: counts?.[value],
   }));
   return (
     <QueryList
       query={useGarageBookings(garageId, view)}
-      renderItem={(job) => <WorkshopCard job={job} />}
+      renderItem={(booking) => <GarageBookingCard booking={booking} />}
       header={
         <>
           {header}
@@ -45,8 +45,8 @@ export function BookingViews({ garageId, views, counts, header }) {
       }
       empty={{
         icon: EMPTY_ICONS[view],
-        title: t(`workshop.empty.${view}`),
-        message: t(`workshop.emptyHelp.${view}`),
+        title: t(`bookings.garage.empty.${view}`),
+        message: t(`bookings.garage.emptyHelp.${view}`),
         action: neverBooked && view === 'new' ? setUp : undefined,
       }}
     />

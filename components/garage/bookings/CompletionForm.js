@@ -8,7 +8,7 @@ import { doubtAbout } from '../../../domain/records/odometer.js';
 import { dateInTanzania } from '../../../domain/time.js';
 import { isRoutineKind, WORK_KINDS } from '../../../domain/workKinds.js';
 import { useMoveJob } from '../../../hooks/jobs/useJobs';
-import { WORKSHOP_JOB } from '../../../hooks/garage/useWorkshop';
+import { GARAGE_BOOKING } from '../../../hooks/garage/useBookings';
 import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useToday';
 import { useZodForm } from '../../../hooks/useZodForm';
@@ -18,70 +18,70 @@ import { NumberField } from '../../ui/NumberField';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { JobFormScreen } from './JobFormScreen';
-import { QuoteStanding } from './JobQuotes';
-import { useJobWords } from './jobWords';
+import { BookingFormFrame } from './BookingFormFrame';
+import { QuoteStanding } from './BookingQuotes';
+import { useBookingWords } from './bookingWords';
 
-export function CompletionForm({ job, onDone }) {
+export function CompletionForm({ booking, onDone }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const move = useMoveJob(WORKSHOP_JOB);
-  const { service } = useJobWords(job);
-  const agreed = approvedQuote(job.quotes);
-  const km = format.km(job.lastOdometerKm);
+  const move = useMoveJob(GARAGE_BOOKING);
+  const { service } = useBookingWords(booking);
+  const agreed = approvedQuote(booking.quotes);
+  const km = format.km(booking.lastOdometerKm);
 
   /** The reading goes into a record that the garage cannot correct, so a slipped digit is questioned. */
   function acceptReading(odometerKm) {
     const atBooking = {
-      id: job.id,
-      date: dateInTanzania(job.createdAt),
-      odometerKm: job.lastOdometerKm,
+      id: booking.id,
+      date: dateInTanzania(booking.createdAt),
+      odometerKm: booking.lastOdometerKm,
     };
     const found = km && doubtAbout([atBooking], { date: today, odometerKm });
     if (!found) return true;
     return confirm({
       title: t('history.odometer.isRight', { km: format.km(odometerKm) }),
-      message: t('workshop.finish.doubt', { km }),
+      message: t('bookings.garage.finish.doubt', { km }),
       confirmLabel: t('history.odometer.keep'),
       cancelLabel: t('history.odometer.change'),
     });
   }
 
   const form = useZodForm({
-    schema: completionFieldsFor(job.quotes),
+    schema: completionFieldsFor(booking.quotes),
     defaults: {
       costTzs: agreed?.totalTzs ?? '',
       odometerKm: '',
       description: agreed?.items.map((item) => item.description).join(', ') ?? service,
-      kinds: kindsBooked(job.serviceName),
+      kinds: kindsBooked(booking.serviceName),
     },
     async onSubmit(values) {
       if (!(await acceptReading(values.odometerKm))) return false;
-      await move(job.id, { status: 'completed', ...values });
-      toast(t('workshop.finish.done'), { tone: 'good' });
+      await move(booking.id, { status: 'completed', ...values });
+      toast(t('bookings.garage.finish.done'), { tone: 'good' });
       return onDone();
     },
   });
   const kinds = useWatch({ control: form.control, name: 'kinds' });
 
   return (
-    <JobFormScreen
-      job={job}
+    <BookingFormFrame
+      booking={booking}
       form={form}
-      title={t('workshop.finish.title')}
-      footer={<SubmitButton form={form} label={t('workshop.finish.submit')} />}
+      title={t('bookings.garage.finish.title')}
+      footer={<SubmitButton form={form} label={t('bookings.garage.finish.submit')} />}
     >
-      <Text variant="caption">{t('workshop.finish.help')}</Text>
-      <QuoteStanding quotes={job.quotes} />
-      <MoneyField name="costTzs" label={t('workshop.finish.cost')} />
+      <Text variant="caption">{t('bookings.garage.finish.help')}</Text>
+      <QuoteStanding quotes={booking.quotes} />
+      <MoneyField name="costTzs" label={t('bookings.garage.finish.cost')} />
       <NumberField
         name="odometerKm"
-        label={t('workshop.finish.odometer')}
+        label={t('bookings.garage.finish.odometer')}
         suffix="km"
-        hint={km && t('workshop.finish.whenBooked', { km })}
+        hint={km && t('bookings.garage.finish.whenBooked', { km })}
       />
-      <TextField multiline name="description" label={t('workshop.finish.description')} />
+      <TextField multiline name="description" label={t('bookings.garage.finish.description')} />
       <ChoiceField
         multiple
         scroll
@@ -93,6 +93,6 @@ export function CompletionForm({ job, onDone }) {
       <Text variant="caption">
         {kinds.some(isRoutineKind) ? t('history.effect.forOwner') : t('history.effect.notForOwner')}
       </Text>
-    </JobFormScreen>
+    </BookingFormFrame>
   );
 }

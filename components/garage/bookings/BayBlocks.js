@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../../context/dialogs';
-import { useBayBlocks } from '../../../hooks/garage/useWorkshop';
+import { useBayBlocks } from '../../../hooks/garage/useBookings';
 import { useFormat } from '../../../hooks/useFormat';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -16,13 +16,13 @@ function BlockCard({ block, free }) {
   const format = useFormat();
   return (
     <Card>
-      <ListRow icon="lock-closed-outline" title={block.note ?? t('workshop.bays.blocked')} />
-      <DetailRow label={t('workshop.bays.from')} value={format.dateTime(block.start)} />
-      <DetailRow label={t('workshop.bays.until')} value={format.dateTime(block.end)} />
+      <ListRow icon="lock-closed-outline" title={block.note ?? t('bookings.garage.bays.blocked')} />
+      <DetailRow label={t('bookings.garage.bays.from')} value={format.dateTime(block.start)} />
+      <DetailRow label={t('bookings.garage.bays.until')} value={format.dateTime(block.end)} />
       <Button
         variant="quiet"
-        label={t('workshop.bays.free')}
-        onPress={() => free(block).then(() => toast(t('workshop.bays.freed')))}
+        label={t('bookings.garage.bays.free')}
+        onPress={() => free(block).then(() => toast(t('bookings.garage.bays.freed')))}
       />
     </Card>
   );
@@ -35,12 +35,12 @@ export function BayBlocks({ garageId }) {
   return (
     <Screen
       scroll={false}
-      title={t('workshop.bays.title')}
-      subtitle={t('workshop.bays.help')}
+      title={t('bookings.garage.bays.title')}
+      subtitle={t('bookings.garage.bays.help')}
       footer={
         <Button
           icon="add"
-          label={t('workshop.bays.block')}
+          label={t('bookings.garage.bays.block')}
           onPress={() => setSheet({ uses: sheet.uses + 1, visible: true })}
         />
       }
@@ -50,8 +50,8 @@ export function BayBlocks({ garageId }) {
         renderItem={(item) => <BlockCard block={item} free={free} />}
         empty={{
           icon: 'lock-open-outline',
-          title: t('workshop.bays.none'),
-          message: t('workshop.bays.noneHelp'),
+          title: t('bookings.garage.bays.none'),
+          message: t('bookings.garage.bays.noneHelp'),
         }}
       />
       {sheet.uses > 0 && (

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { BookingSteps } from '../../bookings/BookingSteps';
+import { isProvider } from '../../jobs/parties';
+import { Card } from '../../ui/Card';
+import { DetailRow } from '../../ui/DetailRow';
+import { Notice } from '../../ui/Notice';
+import { Plate } from '../../ui/Plate';
+import { StaleNotice } from '../../ui/QueryState';
+import { Screen } from '../../ui/Screen';
+import { SideBySide } from '../../ui/SideBySide';
+import { BookingBill } from './BookingBill';
+import { RequestFacts } from './RequestFacts';
+import { BookingMoves, usualMoves, garageMoves } from './BookingMoves';
+import { BookingQuotes } from './BookingQuotes';
+import { useBookingWords } from './bookingWords';
+import { MechanicPicker } from './MechanicPicker';
+import { PastWork } from './PastWork';
+
+export function BookingDetail({ query }) {
+  const { t } = useTranslation();
+  const booking = query.data;
+  const { service, slot } = useBookingWords(booking);
+  const isOpen = !booking.endedAt;
+  const cancelling = garageMoves(booking).filter((status) => status === 'cancelled');
+  return (
+    <Screen
+      wide
+      title={service}
+      subtitle={slot}
+      right={<Plate plate={booking.plate} />}
+      footer={usualMoves(booking).length > 0 && <BookingMoves booking={booking} />}
+    >
+      <StaleNotice query={query} />
+      {isOpen && booking.cancelAskedAt ? (
+        <Notice
+          tone="warning"
+          title={t('bookings.garage.cancelAsked')}
+          message={booking.cancelAskReason}
+        >
+          <BookingMoves booking={booking} moves={cancelling} />
+        </Notice>
+      ) : null}
+      <SideBySide>
+        <>
+          <BookingSteps booking={booking} />
+          {booking.status === 'completed' && <BookingBill booking={booking} />}
+          <RequestFacts booking={booking} />
+          {isOpen && isProvider(booking) && <MechanicPicker booking={booking} />}
+          {!isOpen && booking.mechanic ? (
+            <Card>
+              <DetailRow
+                label={t('bookings.garage.mechanics.assigned')}
+                value={booking.mechanic.displayName}
+              />
+            </Card>
+          ) : null}
+        </>
+        <>
+          <BookingQuotes booking={booking} />
+          <PastWork booking={booking} />
+          {booking.cancelAskedAt ? null : <BookingMoves booking={booking} moves={cancelling} />}
+        </>
+      </SideBySide>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { GARAGE_BOOKING } from '../../../hooks/garage/useBookings';
+import { useFormat } from '../../../hooks/useFormat';
+import { QUOTE_TONES } from '../../bookings/QuoteCard';
+import { JobCard } from '../../jobs/JobCard';
+import { Divider } from '../../ui/Divider';
+import { Pill } from '../../ui/Pill';
+import { Row } from '../../ui/Row';
+import { BookingMoves, usualMoves } from './BookingMoves';
+import { useBookingWords } from './bookingWords';
+
+const NOTES_PREVIEW = 120;
+
+const preview = (text) =>
+  text?.length > NOTES_PREVIEW ? `${text.slice(0, NOTES_PREVIEW).trimEnd()}…` : text;
+
+/** What someone running down the list must not miss. */
+function Flags({ booking, showsMechanic }) {
+  const { t } = useTranslation();
+  const quote = booking.quotes.at(-1)?.status;
+  const flags = [
+    booking.cancelAskedAt && { tone: 'bad', label: t('bookings.garage.cancelAsked') },
+    QUOTE_TONES[quote] && {
+      tone: QUOTE_TONES[quote],
+      label: t(`bookings.garage.quote.flag.${quote}`),
+    },
+    showsMechanic &&
+      booking.mechanic && {
+        tone: 'neutral',
+        icon: 'build-outline',
+        label: booking.mechanic.displayName,
+      },
+  ].filter(Boolean);
+  if (flags.length === 0) return null;
+  return (
+    <Row wrap>
+      {flags.map((flag) => (
+        <Pill key={flag.label} {...flag} />
+      ))}
+    </Row>
+  );
+}
+
+/** A booking in the garage's lists or, `forMechanic`, in a mechanic's. */
+export function GarageBookingCard({ booking, forMechanic }) {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { service, slot, vehicle, customer } = useBookingWords(booking);
+  const party = forMechanic ? booking.provider.businessName : customer;
+  const detail = booking.endedAt ? format.money(booking.costTzs) || booking.reason : booking.notes;
+  return (
+    <JobCard
+      kind={GARAGE_BOOKING}
+      job={booking}
+      title={service}
+      lines={[slot, [vehicle, party].filter(Boolean).join(' · '), preview(detail)]}
+      onPress={() =>
+        navigation.navigate(forMechanic ? 'MechanicBooking' : 'GarageBooking', { id: booking.id })
+      }
+    >
+      {booking.endedAt ? null : <Flags booking={booking} showsMechanic={!forMechanic} />}
+      {usualMoves(booking).length > 0 ? <Divider dashed /> : null}
+      <BookingMoves booking={booking} />
+    </JobCard>
+  );
+}

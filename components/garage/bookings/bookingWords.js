@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { serviceLabel } from '../../../domain/garages/services.js';
+import { useFormat } from '../../../hooks/useFormat';
+import { customerName } from '../../jobs/parties';
+
+/** A booking in the words that the garage's cards and headers share. */
+export function useBookingWords(booking) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return {
+    service: serviceLabel(booking.serviceName, t),
+    slot: `${format.day(booking.slotStart)} · ${format.time(booking.slotStart)}`,
+    vehicle: [booking.make, booking.model].filter(Boolean).join(' '),
+    customer: customerName(booking.owner, t),
+  };
+}
