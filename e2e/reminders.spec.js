@@ -88,6 +88,8 @@ test('a repeating reminder is added, done, undone, stopped and reopened', async 
 
   const nextOn = (date) => page.getByText(`Next reminder: ${date}`).filter({ visible: true });
   await expect(nextOn('28 Jan 2027')).toBeVisible();
+  // The button moves when this badge goes.
+  await expect(page.getByText('Not sent yet')).toBeHidden();
   await button(page, 'Mark done').dblclick({ delay: 100 });
   await expect(nextOn('25 Feb 2027')).toBeVisible();
   await press(page, 'Change reminder: Loan instalment');
