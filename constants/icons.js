@@ -25,6 +25,7 @@ export const ICON_NAMES = [
   'checkmark-circle',
   'checkmark-circle-outline',
   'checkmark-done-outline',
+  'checkmark-outline',
   'chevron-back',
   'chevron-forward',
   'close',

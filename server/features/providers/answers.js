@@ -1,6 +1,6 @@
 // What views.js gives, for routes to declare.
 import { z } from 'zod';
-import { PROVIDER_ROLES } from '../../../domain/providers/profile.js';
+import { PROVIDER_ROLES } from '../../../domain/roles.js';
 import { boolean, number, numberOrNull, string, stringOrNull, strings } from '../../answers.js';
 
 /** Name, address, phone and licence are null once the account is deleted. */
