@@ -12,8 +12,8 @@ export const PREPARING = 'pdf_preparing';
 const RENDERER = new URL('./renderPdf.js', import.meta.url);
 // Most PDFs are done in their one quick step. The rest go on a page a turn, so that all move ahead.
 const STEPS = {
-  quick: { budgetMs: 700, memoryMb: 96 },
-  heavy: { budgetMs: 0, memoryMb: 256 },
+  quick: { budgetMs: 700, memoryMb: 80 },
+  heavy: { budgetMs: 0, memoryMb: 192 },
 };
 // Longer than any step, after which a process that died is no longer waited for.
 const CLAIMED_FOR = 2 * MINUTE;

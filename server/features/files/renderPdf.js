@@ -17,6 +17,11 @@ let library;
 let memoryLimit;
 let isOutOfMemory = false;
 
+// Bytes sent to a closed port are freed at once. Left to the collector, they cost a thread 70 MB.
+const { port1: closedPort } = new MessageChannel();
+closedPort.close();
+const free = ({ buffer }) => closedPort.postMessage(null, [buffer]);
+
 /** PDFium asks before it takes more memory. Told no, it would leave a picture out and say nothing. */
 async function startLibrary() {
   const code = await WebAssembly.compile(await readFile(WASM_FILE));
@@ -46,6 +51,7 @@ async function renderPage(page) {
   Object.assign(canvas, { width, height });
   const pixels = new ImageData(new Uint8ClampedArray(data.buffer), width, height);
   canvas.getContext('2d').putImageData(pixels, 0, 0);
+  free(data);
   return canvas.encodeSync('jpeg', JPEG_QUALITY);
 }
 
@@ -62,6 +68,7 @@ export async function renderPdf({ path, skip, budgetMs, memoryMb }) {
   let pdf;
   try {
     pdf = await library.loadDocument(bytes);
+    free(bytes);
     const count = pdf.getPageCount();
     const hasMore = () => skip + pages.length < Math.min(count, MAX_PAGES);
     do pages.push(await renderPage(pdf.getPage(skip + pages.length)));
