@@ -1,5 +1,5 @@
 import * as field from '../fields.js';
-import { lastRoutineService, nextService } from '../records/nextService.js';
+import { startOfServiceWait, nextService } from '../records/nextService.js';
 import { isRoutine } from './guessKinds.js';
 
 function outcomeOf(now, next) {
@@ -24,7 +24,7 @@ export function reminderEffect(vehicleRecord, typed, stored) {
   const serviceRecords = isBlank ? vehicleRecord.serviceRecords : [...others, draft];
 
   const next = nextService({ ...vehicleRecord, serviceRecords });
-  const isStart = lastRoutineService(serviceRecords) === draft;
+  const isStart = startOfServiceWait(serviceRecords) === draft;
   return {
     counts: isStart || isRoutine(draft),
     outcome: outcomeOf(nextService(vehicleRecord), next),

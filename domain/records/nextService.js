@@ -20,7 +20,7 @@ function dateAtDistance(distances, { start, dueAt }, limit) {
  * The record that the wait for the next service counts from, or null: the last routine service.
  * Until there is one, the first work of no known kind stands in, so that no later work postpones it.
  */
-export function lastRoutineService(serviceRecords) {
+export function startOfServiceWait(serviceRecords) {
   const records = [...serviceRecords].sort(odometer.byDate);
   return records.findLast(isRoutine) ?? records.find((one) => kindsOf(one).length === 0) ?? null;
 }
@@ -55,7 +55,7 @@ function distanceLimit(vehicleRecord, service) {
  * no service on record. Today's date plays no part, so only an edit can move it.
  */
 export function nextService(vehicleRecord) {
-  const last = lastRoutineService(vehicleRecord.serviceRecords);
+  const last = startOfServiceWait(vehicleRecord.serviceRecords);
   if (!last) return null;
 
   const { serviceEveryMonths } = vehicleRecord.vehicle;
@@ -74,7 +74,7 @@ export function nextService(vehicleRecord) {
 
 /** The date of the latest reading after which the service was still more than `days` away, or null. */
 export function lastReadingWellBefore(vehicleRecord, days) {
-  const last = lastRoutineService(vehicleRecord.serviceRecords);
+  const last = startOfServiceWait(vehicleRecord.serviceRecords);
   const byMonths = addMonths(last.date, vehicleRecord.vehicle.serviceEveryMonths);
   const limit = distanceLimit(vehicleRecord, last);
   const found = limit?.distances.findLast(({ date, travelledKm }, index, distances) => {

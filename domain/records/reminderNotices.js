@@ -2,7 +2,7 @@
 import { daysBetween } from '../dates.js';
 import { SETTLING_TIME } from '../noticeHours.js';
 import { dateInTanzania, instantInTanzania, later, toInstant } from '../time.js';
-import { lastReadingWellBefore, lastRoutineService } from './nextService.js';
+import { lastReadingWellBefore, startOfServiceWait } from './nextService.js';
 import { noticesOf } from './noticeDays.js';
 import { DEFAULT_LEAD_DAYS, isOpen, nameOf, remindersOf } from './reminders.js';
 
@@ -12,7 +12,7 @@ export const linkOf = ({ id, documentId }) =>
   documentId ? `documents/${documentId}` : `reminders/${id}`;
 
 function serviceRound(vehicleRecord, { cycle, dueDate, dueKm, leadDays }) {
-  const enteredOn = dateInTanzania(lastRoutineService(vehicleRecord.serviceRecords).createdAt);
+  const enteredOn = dateInTanzania(startOfServiceWait(vehicleRecord.serviceRecords).createdAt);
   // An old history typed in record by record is overdue after each of them.
   if (enteredOn > dueDate) return `entered-${enteredOn.slice(0, 7)}`;
   if (dueKm === null) return cycle;
@@ -30,7 +30,7 @@ export const remindersToTell = (vehicleRecord, viewer) =>
       plate: vehicleRecord.vehicle.plate,
       ...(reminder.source === 'service' && {
         round: serviceRound(vehicleRecord, reminder),
-        enteredAt: lastRoutineService(vehicleRecord.serviceRecords).createdAt,
+        enteredAt: startOfServiceWait(vehicleRecord.serviceRecords).createdAt,
       }),
     }));
 

@@ -149,6 +149,7 @@ test('the service is found behind a later car wash, and follows the kilometres',
   const { owner, vehicleId, news, add, addService } = await setUp(t);
   await addService('2026-07-16', { odometerKm: 100_000 });
   await addService('2027-01-02', { kinds: ['car_wash'] });
+  await addService('2027-01-03', { description: 'Replaced wiper blades' });
   assert.deepEqual(await news(), ['service is due in 10 days, on 16 Jan 2027.']);
 
   await addService('2026-12-07', { odometerKm: 110_000 });
