@@ -8,7 +8,7 @@ import { wordedAt } from '../../../domain/records/reminderNotices.js';
 import { queueDeadlines } from './messages.js';
 import * as told from './told.js';
 
-const BATCH = 200;
+const BATCH = 500;
 
 const keysOf = (rows) => rows.map(({ key }) => key);
 
