@@ -61,7 +61,7 @@ test('notifications outlive an expired sign-in, and not one signed out everywher
   await credentials.end(ending);
   await renderApp();
   await screen.findByText('Your sign-in expired');
-  expect(times()).toHaveLength(2);
+  expect(times()).toHaveLength(4);
 
   await act(async () => signIn(await server.signIn(account)));
   await screen.unmountAsync();
@@ -127,7 +127,7 @@ test('notifications that are listed but lost their alarm in a force stop are set
   const { account, addPaper } = await ownerWithVehicle();
   await addPaper('2027-01-26');
   await renderApp({ account, path: '/activity' });
-  await waitFor(() => expect(times()).toHaveLength(2));
+  await waitFor(() => expect(times()).toHaveLength(4));
   const listed = pending();
   await act(() => signOut());
   await waitFor(() => expect(times()).toEqual([]));
