@@ -1,4 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
+import { parentIdOf } from '../domain/records/resources.js';
 import { useConnection } from '../store/connection';
 import { currentRecords, useRecordState } from '../store/vehicleRecords';
 
@@ -29,8 +30,8 @@ const WORST_FIRST = ['refused', 'waiting', 'pending'];
 export function useSyncState(recordId) {
   return useRecordState(
     useShallow(({ edits }) => {
-      const own = edits.filter(({ recordId: id, fields }) =>
-        [id, fields.documentId, fields.serviceRecordId].includes(recordId ?? ''),
+      const own = edits.filter(({ resource, recordId: id, fields }) =>
+        [id, parentIdOf(resource, fields)].includes(recordId ?? ''),
       );
       const worst = WORST_FIRST.map((state) => own.find((edit) => edit.state === state)).find(
         Boolean,

@@ -1,8 +1,10 @@
 import { useShallow } from 'zustand/react/shallow';
+import { may } from '../domain/records/access.js';
 import { useConnection } from '../store/connection';
 import { currentRecords, useRecordState } from '../store/vehicleRecords';
 
 const isDeleted = ({ vehicle }) => Boolean(vehicle.deletedAt);
+const isRestorable = (one) => isDeleted(one) && may(one.access, 'restore', 'vehicles');
 const refetch = async () => currentRecords().sync();
 
 /** The VehicleRecord of each vehicle that is not deleted, own or shared, with unsent edits applied. */
@@ -10,7 +12,7 @@ export const useVehicleRecords = () =>
   useRecordState(useShallow(({ records }) => records.filter((one) => !isDeleted(one))));
 
 export const useDeletedVehicleRecords = () =>
-  useRecordState(useShallow(({ records }) => records.filter(isDeleted)));
+  useRecordState(useShallow(({ records }) => records.filter(isRestorable)));
 
 /** One VehicleRecord, also of a deleted vehicle; undefined when the device has none. */
 export const useVehicleRecord = (vehicleId) =>

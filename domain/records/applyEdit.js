@@ -1,10 +1,11 @@
 // How one edit changes one record. The device runs this to show an edit at once, the server to keep it.
 import { z } from 'zod';
 import * as field from '../fields.js';
-import { conflict, invalid, notFound, parseOrRefuse } from '../refusal.js';
+import { conflict, forbidden, invalid, notFound, parseOrRefuse } from '../refusal.js';
 import { DAY, dateInTanzania, later, toInstant } from '../time.js';
-import { fieldsForNewDate } from './repeats.js';
-import { RESOURCES, RESOURCE_NAMES, RESTORE_DAYS, vehicleIdOf } from './resources.js';
+import { may } from './access.js';
+import { parentIdOf, RESOURCES, RESOURCE_NAMES, vehicleIdOf, withDefaults } from './resources.js';
+import { RESTORE_DAYS } from './resources/vehicles.js';
 
 export const MAX_EDITS_PER_SYNC = 200;
 
@@ -25,10 +26,8 @@ export function parseEditFields({ resource, action, fields }) {
 }
 
 /** The ids of the records that must exist before this edit can apply, and its own. */
-export function referencedIds({ resource, recordId, fields }) {
-  const parentField = RESOURCES[resource].parent?.field;
-  return [recordId, fields?.vehicleId, parentField && fields?.[parentField]].filter(Boolean);
-}
+export const referencedIds = ({ resource, recordId, fields }) =>
+  [recordId, fields?.vehicleId, fields && parentIdOf(resource, fields)].filter(Boolean);
 
 const gone = () => conflict('deleted');
 const differs = (a, b) => JSON.stringify(a) !== JSON.stringify(b);
@@ -39,93 +38,96 @@ function living(record) {
   return record;
 }
 
-function checked(resource, record, now) {
-  const problems = RESOURCES[resource].check(record, dateInTanzania(now));
+function assertMay({ access }, action, resource, record) {
+  if (!may(access, action, resource, record)) throw forbidden();
+}
+
+function checked({ resource, action }, record, context) {
+  assertMay(context, action, resource, record);
+  const problems = RESOURCES[resource].check(record, dateInTanzania(context.now));
   if (problems) throw invalid(problems);
   return record;
 }
 
-function create({ resource, recordId, fields }, { find, userId, now }) {
-  const { defaults, parent } = RESOURCES[resource];
-  const existing = find(resource, recordId);
+const changeStamps = ({ access, now }) => ({ updatedBy: access.userId, updatedAt: toInstant(now) });
+
+/** A new entry with its defaults and stamps. Only for fields that the server itself has checked. */
+export const newRecord = (resource, fields, { access, now }) =>
+  withDefaults(resource, {
+    ...fields,
+    createdBy: access.userId,
+    createdAt: toInstant(now),
+    ...changeStamps({ access, now }),
+  });
+
+/** A driver adds files only to an entry that they may change. */
+function assertParentIsOpen({ resource }, record, context) {
+  const { parent } = RESOURCES[resource];
+  if (!parent || parent.field === 'id') return;
+  const found = living(context.find(parent.resource, record[parent.field]));
+  if (found.vehicleId !== record.vehicleId) throw notFound();
+  assertMay(context, 'update', parent.resource, found);
+}
+
+function create(edit, context) {
+  const { resource, recordId: id } = edit;
+  const { managedFor, ...fields } = edit.fields;
+  const { find, access } = context;
+  assertMay(context, 'create', resource);
+  const existing = find(resource, id);
   if (existing !== undefined) throw existing ? conflict('id_taken') : gone();
   if (resource !== 'vehicles') living(find('vehicles', fields.vehicleId));
-  if (
-    parent &&
-    living(find(parent.resource, fields[parent.field])).vehicleId !== fields.vehicleId
-  ) {
-    throw notFound();
-  }
-  const owner = resource === 'vehicles' && { ownerId: userId };
-  const record = { id: recordId, ...owner, ...defaults, ...fields, createdAt: toInstant(now) };
-  return checked(resource, record, now);
+  assertParentIsOpen(edit, fields, context);
+  const owner = resource === 'vehicles' && { ownerId: managedFor ?? access.userId };
+  return checked(edit, newRecord(resource, { id, ...owner, ...fields }, context), context);
 }
 
-/** A derived reminder has its source's id, and no stored record until its owner changes it. */
-function unchangedReminder(id, find) {
-  const document = find('documents', id);
-  const vehicleId = document === undefined ? id : living(document).vehicleId;
-  return { id, vehicleId, derived: true, leadDays: null, status: 'scheduled', closedFor: null };
-}
-
-function findEditable({ resource, recordId }, find) {
+function findEditable(edit, context) {
+  const { resource, action, recordId } = edit;
+  const { find } = context;
   const stored = find(resource, recordId);
-  const isUnchangedReminder = resource === 'reminders' && stored === undefined;
-  const record = isUnchangedReminder ? unchangedReminder(recordId, find) : living(stored);
+  const found = stored === undefined ? RESOURCES[resource].implied?.(recordId, find) : stored;
+  const record = withDefaults(resource, living(found));
+  assertMay(context, action, resource, record);
   living(find('vehicles', vehicleIdOf(resource, record)));
+  assertParentIsOpen(edit, record, context);
   return record;
 }
 
-const DERIVED_REMINDER_FIELDS = ['leadDays', 'status', 'closedFor'];
-
-function update(edit, { find, userId, now }) {
+function update(edit, context) {
   const { resource, fields } = edit;
-  const before = findEditable(edit, find);
+  const before = findEditable(edit, context);
   const changed = Object.keys(fields).filter((name) => differs(fields[name], before[name]));
-  const record = { ...before, ...fields };
-  if (before.derived && changed.some((name) => !DERIVED_REMINDER_FIELDS.includes(name))) {
-    throw conflict('reminder_follows_source');
-  }
-  if (resource === 'reminders' && fields.dueDate && !fields.status) {
-    Object.assign(record, fieldsForNewDate(before, record));
-  }
-  // A driver's name does not stay on a figure that someone else has changed.
-  if (record.enteredBy !== userId && changed.length > 0) delete record.enteredBy;
-  // The garage vouched for the facts as they were.
-  if (record.confirmation && changed.length > 0) record.confirmation = null;
-  return checked(resource, record, now);
+  const after = { ...before, ...fields, ...(changed.length > 0 && changeStamps(context)) };
+  const following = RESOURCES[resource].afterChange({ before, after, fields, changed });
+  return checked(edit, { ...after, ...following }, context);
 }
 
-function remove(edit, { find, now }) {
-  const stored = find(edit.resource, edit.recordId);
+function remove(edit, context) {
+  const stored = context.find(edit.resource, edit.recordId);
   if (stored === null || stored?.deletedAt) return stored;
-  const record = findEditable(edit, find);
+  const record = findEditable(edit, context);
   if (record.derived) throw conflict('reminder_follows_source');
-  return edit.resource === 'vehicles' ? { ...record, deletedAt: toInstant(now) } : null;
+  if (edit.resource !== 'vehicles') return null;
+  return { ...record, ...changeStamps(context), deletedAt: toInstant(context.now) };
 }
 
 export const restorableUntil = (vehicle) => later(vehicle.deletedAt, RESTORE_DAYS * DAY);
 
-function restore({ resource, recordId }, { find, now }) {
-  const vehicle = resource === 'vehicles' ? find(resource, recordId) : undefined;
+function restore({ resource, recordId }, context) {
+  const vehicle = resource === 'vehicles' ? context.find(resource, recordId) : undefined;
   if (vehicle === undefined) throw notFound();
-  if (!vehicle || (vehicle.deletedAt && restorableUntil(vehicle) <= toInstant(now))) throw gone();
-  return { ...vehicle, deletedAt: null };
+  assertMay(context, 'restore', resource);
+  if (vehicle && !vehicle.deletedAt) return vehicle;
+  if (!vehicle || restorableUntil(vehicle) <= toInstant(context.now)) throw gone();
+  return { ...vehicle, ...changeStamps(context), deletedAt: null };
 }
 
 const ACTIONS = { create, update, delete: remove, restore };
 
 /**
  * The record after an edit whose fields came from `parseEditFields`, or null when it is deleted.
- * `find(resource, id)` gives a record, null for a deleted one, or undefined. Throws a Refusal.
- * A plate's uniqueness and the viewer's access are the caller's to check.
+ * `context` is `{ access, now, find }`; `find(resource, id)` gives a record that the editor sees, null
+ * for a deleted one, or undefined. Throws a Refusal. A plate's uniqueness is the caller's to check.
  */
-export const applyEdit = (edit, { find, userId, now }) =>
-  ACTIONS[edit.action](edit, { find, userId, now });
-
-/** Whether `record` of `resource` goes when the record `parentId` of `parentResource` is deleted. */
-export function isDeletedWith(parentResource, parentId, resource, record) {
-  if (resource === 'reminders') return parentResource === 'documents' && record.id === parentId;
-  const { parent } = RESOURCES[resource];
-  return parent?.resource === parentResource && record[parent.field] === parentId;
-}
+export const applyEdit = (edit, context) => ACTIONS[edit.action](edit, context);

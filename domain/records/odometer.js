@@ -2,6 +2,8 @@
 // fitted when the old one showed that much; so distances come from `distanceTravelled`, never from
 // subtracting two readings.
 import { addDays, daysBetween } from '../dates.js';
+import { READING_RESOURCES } from './resources.js';
+import { recordsOf } from './vehicleRecord.js';
 
 // More than a long-haul lorry covers, which is what a slipped digit looks like.
 const LEAP = { km: 5000, kmPerDay: 1000 };
@@ -89,23 +91,27 @@ function inOrder(readings) {
   return ordered;
 }
 
-/** Every known reading of a VehicleRecord, from services and from the odometer alone, oldest first. */
-export const readingsOf = ({ serviceRecords, odometerReadings }) =>
-  inOrder([...serviceRecords, ...odometerReadings].filter(({ odometerKm }) => odometerKm !== null));
+/** Every known reading of a VehicleRecord, whichever kind of entry carries it, oldest first. */
+export const readingsOf = (vehicleRecord) =>
+  inOrder(
+    READING_RESOURCES.flatMap((resource) => recordsOf(vehicleRecord, resource)).filter(
+      ({ odometerKm }) => odometerKm !== null,
+    ),
+  );
 
 export const currentOdometerKm = (vehicleRecord) =>
   readingsOf(vehicleRecord).at(-1)?.odometerKm ?? null;
 
 /**
  * The reading that a new one of `date` takes the place of: its author's own, if nothing was entered
- * for that day since. `enteredBy` is a driver's id, and undefined for the owner.
+ * for that day since.
  */
-export function readingToOverwrite(readings, { date, enteredBy }) {
+export function readingToOverwrite(readings, { date, userId }) {
   const [last, previous] = readings
     .filter((reading) => reading.date === date)
     .sort((a, b) => byEntry(b, a));
   if (!last || last.createdAt === previous?.createdAt) return null;
-  return last.enteredBy === enteredBy && !isFromService(last) && !isReplacement(last) ? last : null;
+  return last.updatedBy === userId && !isFromService(last) && !isReplacement(last) ? last : null;
 }
 
 // Sorts after every instant.

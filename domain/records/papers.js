@@ -1,5 +1,6 @@
 // How a vehicle's papers stand on a given day. A series is the papers that run together.
 import { addDays, addMonths, dateParts, daysBetween } from '../dates.js';
+import { may } from './access.js';
 import { byEntry, compare, coverOf, gapBetween, NEVER, papersBySeries } from './cover.js';
 import { DOCUMENT_TYPES, kindOf, PAPER_PRESETS, shouldExpire } from './paperPresets.js';
 import { DEFAULT_LEAD_DAYS } from './reminders.js';
@@ -106,16 +107,16 @@ const byUrgency = (a, b) =>
   URGENCY.indexOf(a.concern) - URGENCY.indexOf(b.concern) || (a.daysLeft ?? 0) - (b.daysLeft ?? 0);
 
 /** A vehicle's papers at a glance: `alerts` are the series that need a look, most urgent first. */
-export function paperStanding(vehicleRecord, { today, leadDays, isOwner = true }) {
+export function paperStanding(vehicleRecord, { today, leadDays }) {
   const series = paperSeries(vehicleRecord.documents, { today, leadDays });
   // A driver is not sent personal papers, so cannot know what is missing.
-  const missing = isOwner ? missingPapers(vehicleRecord) : [];
+  const missing = may(vehicleRecord.access, 'keep') ? missingPapers(vehicleRecord) : [];
   const alerts = series
     .map((one) => ({ ...one, concern: concernOf(one) }))
     .filter(({ concern }) => concern !== 'current')
     .sort(byUrgency);
   const { concern = missing.length > 0 ? 'missing' : 'current', daysLeft = null } = alerts[0] ?? {};
-  return { ...vehicleRecord, isOwner, series, missing, alerts, concern, daysLeft };
+  return { ...vehicleRecord, series, missing, alerts, concern, daysLeft };
 }
 
 export const mostUrgentFirst = (standings) =>

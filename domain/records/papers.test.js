@@ -116,7 +116,7 @@ test('vehicles are ordered expired, soonest to expire, gap ahead, papers missing
     F: [paper('a', null, -1)],
   };
   const standings = Object.entries(cases).map(([plate, documents]) =>
-    paperStanding({ vehicle: { plate }, documents }, { today: TODAY }),
+    paperStanding({ vehicle: { plate }, documents, access: { role: 'owner' } }, { today: TODAY }),
   );
   assert.equal(
     mostUrgentFirst(standings)
@@ -168,7 +168,7 @@ test('after any removals and additions, a paper has the form’s files in the fo
 });
 
 const standingOf = (documents, offset = 0) =>
-  paperStanding({ vehicle: {}, documents }, { today: day(offset), isOwner: false });
+  paperStanding({ vehicle: {}, documents }, { today: day(offset) });
 const entered = (offset) => ({ createdAt: `${day(offset)}T09:00:00.000Z` });
 
 test('a missing date is asked for until a later paper gives one, which last year’s does not', () => {

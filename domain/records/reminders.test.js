@@ -6,7 +6,8 @@ import { instantInTanzania } from '../time.js';
 import { nextService } from './nextService.js';
 import { noticeDue, noticesAhead, remindersToTell } from './reminderNotices.js';
 import { remindersOf, statusFields } from './reminders.js';
-import { emptyVehicleRecord, RESOURCES } from './resources.js';
+import { RESOURCES } from './resources.js';
+import { emptyVehicleRecord } from './vehicleRecord.js';
 
 const TODAY = '2027-01-06';
 const RUNS = { seed: 20270106, numRuns: 150 };

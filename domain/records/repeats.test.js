@@ -6,7 +6,8 @@ import { instantInTanzania } from '../time.js';
 import { applyEdit } from './applyEdit.js';
 import { noticesAhead, remindersToTell } from './reminderNotices.js';
 import { remindersOf, statusFields } from './reminders.js';
-import { emptyVehicleRecord, RESOURCES } from './resources.js';
+import { RESOURCES } from './resources.js';
+import { emptyVehicleRecord } from './vehicleRecord.js';
 
 const TODAY = '2027-01-06';
 const vehicle = { ...RESOURCES.vehicles.defaults, id: 'car', plate: 'T123ABC' };
@@ -22,7 +23,7 @@ function seriesOf(fields) {
     nextNotice: () => noticesAhead(remindersToTell(record(), { now: now() })[0], now())[0],
     edit(changes) {
       const edit = { resource: 'reminders', action: 'update', recordId: 'loan', fields: changes };
-      stored = applyEdit(edit, { find, now: now() });
+      stored = applyEdit(edit, { find, access: { userId: 'me', role: 'owner' }, now: now() });
     },
     mark: (status, reminder = series.shown()) => series.edit(statusFields(reminder, status)),
   };

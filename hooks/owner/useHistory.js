@@ -1,24 +1,23 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { filterRecords, garageNameOf, timelineOf } from '../../domain/history/timeline.js';
-import { useAccountId } from '../../store/session';
+import { may } from '../../domain/records/access.js';
 import { useFormat } from '../useFormat';
 import { useRecordsStatus, useVehicleRecords } from '../useVehicleRecords';
 
 const NO_FILTER = { query: '', kind: null };
 
-/** The history of one of the viewer's own vehicles, or of all. `query` is for QueryList and QueryState. */
+/** The history of one vehicle that the viewer keeps, or of all. `query` is for QueryList and QueryState. */
 export function useHistory(vehicleId) {
-  const accountId = useAccountId();
   const everyRecord = useVehicleRecords();
   const { isLoading, hasHistory, error, refetch } = useRecordsStatus();
   const history = useMemo(() => {
     const vehicleRecords = everyRecord.filter(
-      ({ vehicle }) => vehicle.ownerId === accountId && (!vehicleId || vehicle.id === vehicleId),
+      ({ vehicle, access }) => may(access, 'keep') && (!vehicleId || vehicle.id === vehicleId),
     );
     const vehicles = new Map(vehicleRecords.map(({ vehicle }) => [vehicle.id, vehicle]));
     return { vehicleRecords, vehicles, records: timelineOf(vehicleRecords) };
-  }, [everyRecord, accountId, vehicleId]);
+  }, [everyRecord, vehicleId]);
   const isKnown = hasHistory && !isLoading && !error;
   return { ...history, query: { data: isKnown ? history : undefined, error, refetch } };
 }

@@ -1,30 +1,30 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '../../context/dialogs';
+import { may } from '../../domain/records/access.js';
 import {
   doubtAbout,
   isFromService,
   readingsOf,
   readingToOverwrite,
 } from '../../domain/records/odometer.js';
-import { useAccountId } from '../../store/session';
 import { useFormat } from '../useFormat';
 import { useRecordEdits } from '../useRecordEdits';
 import { useVehicleRecord } from '../useVehicleRecords';
 
 const resource = 'odometer-readings';
+const resourceOf = (reading) => (isFromService(reading) ? 'service-records' : resource);
 
 /** A vehicle's readings, oldest first, and the ways to question and change them. */
 export function useOdometer(vehicleId) {
   const { t } = useTranslation();
   const format = useFormat();
-  const accountId = useAccountId();
   const { save } = useRecordEdits();
   const vehicleRecord = useVehicleRecord(vehicleId);
   const readings = useMemo(() => (vehicleRecord ? readingsOf(vehicleRecord) : []), [vehicleRecord]);
-  const isOwner = vehicleRecord?.vehicle.ownerId === accountId;
+  const access = vehicleRecord?.access;
 
-  const mayCorrect = ({ enteredBy }) => isOwner || enteredBy === accountId;
+  const mayCorrect = (reading) => may(access, 'update', resourceOf(reading), reading);
 
   /** Whether to save `{ id, date, odometerKm }`: asks when it disagrees with the other readings. */
   async function acceptReading(reading) {
@@ -32,7 +32,7 @@ export function useOdometer(vehicleId) {
     if (!found) return true;
     const { doubt, km, date } = found;
     const doubted = (doubt !== 'higher' ? reading.oldOdometerKm : null) ?? reading.odometerKm;
-    const mayBeReplaced = isOwner && doubt === 'lower' && reading.oldOdometerKm == null;
+    const mayBeReplaced = may(access, 'keep') && doubt === 'lower' && reading.oldOdometerKm == null;
     return confirm({
       title: t('history.odometer.isRight', { km: format.km(doubted) }),
       message: [
@@ -46,14 +46,14 @@ export function useOdometer(vehicleId) {
 
   /** Corrects `corrected`, or records a new reading. False if the user thinks again. */
   async function saveReading(fields, corrected) {
-    const author = { date: fields.date, enteredBy: isOwner ? undefined : accountId };
+    const author = { date: fields.date, userId: access.userId };
     // The day's last reading of an old odometer stays beside the first of the new.
     const before =
       corrected ?? (fields.oldOdometerKm === null && readingToOverwrite(readings, author));
     if (!(await acceptReading({ id: before?.id, ...fields }))) return false;
     const edit = before
       ? {
-          resource: isFromService(before) ? 'service-records' : resource,
+          resource: resourceOf(before),
           action: 'update',
           recordId: before.id,
           fields,
@@ -69,7 +69,6 @@ export function useOdometer(vehicleId) {
   return {
     vehicleRecord,
     readings,
-    isOwner,
     mayCorrect,
     acceptReading,
     saveReading,

@@ -1,5 +1,4 @@
 import { mostUrgentFirst, paperStanding } from '../../domain/records/papers.js';
-import { useAccountId } from '../../store/session';
 import { useToday } from '../useToday';
 import { useVehicleRecord, useVehicleRecords } from '../useVehicleRecords';
 import { useLeadDays } from './useReminders';
@@ -7,21 +6,19 @@ import { useLeadDays } from './useReminders';
 // An unchanged VehicleRecord keeps its identity, so an edit works out one vehicle and not fifty.
 const known = new WeakMap();
 
-function standingOf(record, today, leadDays, userId) {
-  const inputs = [today, leadDays, userId].join();
+function standingOf(record, today, leadDays) {
+  const inputs = [today, leadDays].join();
   if (known.get(record)?.inputs !== inputs) {
-    const isOwner = record.vehicle.ownerId === userId;
-    known.set(record, { inputs, standing: paperStanding(record, { today, leadDays, isOwner }) });
+    known.set(record, { inputs, standing: paperStanding(record, { today, leadDays }) });
   }
   return known.get(record).standing;
 }
 
 function useStandingOf() {
   const today = useToday();
-  const userId = useAccountId();
   const leadDays = useLeadDays();
   return (record) =>
-    record && !record.vehicle.deletedAt ? standingOf(record, today, leadDays, userId) : undefined;
+    record && !record.vehicle.deletedAt ? standingOf(record, today, leadDays) : undefined;
 }
 
 /** Every vehicle's record with its `paperStanding`, most urgent first. */

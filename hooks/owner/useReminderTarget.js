@@ -1,4 +1,3 @@
-import { useAccountId } from '../../store/session';
 import { useRecordsStatus, useVehicleRecord } from '../useVehicleRecords';
 import { useReminders } from './useReminders';
 
@@ -7,7 +6,6 @@ export function useReminderTarget({ reminderId, vehicleId }) {
   const reminder = useReminders().find(({ id }) => id === reminderId);
   const record = useVehicleRecord(reminder?.vehicleId ?? reminderId ?? vehicleId);
   const { isLoading, hasHistory, syncing } = useRecordsStatus();
-  const accountId = useAccountId();
   const vehicle = record?.vehicle.deletedAt ? undefined : record?.vehicle;
   return {
     isLoading: isLoading || !hasHistory || (!vehicle && syncing),
@@ -15,6 +13,6 @@ export function useReminderTarget({ reminderId, vehicleId }) {
     vehicle,
     stored: record?.reminders.find(({ id }) => id === reminderId),
     source: reminder?.source ?? (reminderId ? 'service' : 'custom'),
-    isMine: vehicle?.ownerId === accountId,
+    access: vehicle && record.access,
   };
 }

@@ -1,15 +1,14 @@
 import { useMemo } from 'react';
 import { bySoonest, remindersOf } from '../../domain/records/reminders.js';
-import { useAccountId, useSession } from '../../store/session';
+import { useSession } from '../../store/session';
 import { useNow } from '../useNow';
 import { useVehicleRecords } from '../useVehicleRecords';
 
 export const useLeadDays = () => useSession(({ user }) => user?.reminderLeadDays);
 
-/** The reminders of one vehicle, or of all, soonest first, each with its `vehicle` and `isMine`. */
+/** The reminders of one vehicle, or of all, soonest first, each with its `vehicle` and the viewer's `access`. */
 export function useReminders(vehicleId) {
   const records = useVehicleRecords();
-  const accountId = useAccountId();
   const leadDays = useLeadDays();
   const now = useNow();
   return useMemo(
@@ -20,10 +19,10 @@ export function useReminders(vehicleId) {
           remindersOf(record, { leadDays, now }).map((reminder) => ({
             ...reminder,
             vehicle: record.vehicle,
-            isMine: record.vehicle.ownerId === accountId,
+            access: record.access,
           })),
         )
         .sort(bySoonest),
-    [records, vehicleId, accountId, leadDays, now],
+    [records, vehicleId, leadDays, now],
   );
 }

@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { VehicleCard } from '../../components/owner/home/VehicleCard';
 import { QueryList } from '../../components/ui/QueryList';
 import { Screen } from '../../components/ui/Screen';
+import { may } from '../../domain/records/access.js';
 import { useVehicleStandings } from '../../hooks/owner/usePapers';
 import { useRecordsStatus } from '../../hooks/useVehicleRecords';
 
 /** Needs neither the server nor an approved profile: a checkpoint waits for neither. */
 export default function DriverPapersScreen({ navigation }) {
   const { t } = useTranslation();
-  const shared = useVehicleStandings().filter(({ isOwner }) => !isOwner);
+  const shared = useVehicleStandings().filter(({ access }) => !may(access, 'keep'));
   const { isLoading, error, refetch } = useRecordsStatus();
   return (
     <Screen scroll={false} title={t('sharing.withMe')}>

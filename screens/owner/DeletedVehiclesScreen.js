@@ -7,7 +7,7 @@ import { QueryList } from '../../components/ui/QueryList';
 import { Screen } from '../../components/ui/Screen';
 import { toast } from '../../context/dialogs';
 import { restorableUntil } from '../../domain/records/applyEdit.js';
-import { RESTORE_DAYS } from '../../domain/records/resources.js';
+import { RESTORE_DAYS } from '../../domain/records/resources/vehicles.js';
 import { useVehicleEdits } from '../../hooks/owner/useVehicleEdits';
 import { useFormat } from '../../hooks/useFormat';
 import { useDeletedVehicleRecords } from '../../hooks/useVehicleRecords';

@@ -10,6 +10,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Plate } from '../../components/ui/Plate';
 import { Screen } from '../../components/ui/Screen';
 import { confirm } from '../../context/dialogs';
+import { may } from '../../domain/records/access.js';
 import { usePaper } from '../../hooks/owner/usePapers';
 import { usePaperWords } from '../../hooks/owner/usePaperWords';
 import { useFormat } from '../../hooks/useFormat';
@@ -25,7 +26,8 @@ export default function DocumentDetailScreen({ navigation, route }) {
   if (!paper) return <RecordNotHere title={t('papers.gone')} />;
 
   const { standing, series, document } = paper;
-  const { vehicle, isOwner } = standing;
+  const { vehicle, access } = standing;
+  const mayEdit = may(access, 'keep');
   const name = words.name(document);
   const edit = () => navigation.navigate('DocumentForm', { documentId });
 
@@ -41,9 +43,9 @@ export default function DocumentDetailScreen({ navigation, route }) {
       subtitle={`${vehicle.make} ${vehicle.model}`}
       title={name}
       right={<Plate plate={vehicle.plate} />}
-      actions={[isOwner && { icon: 'create-outline', label: t('papers.edit'), onPress: edit }]}
+      actions={[mayEdit && { icon: 'create-outline', label: t('papers.edit'), onPress: edit }]}
       footer={
-        isOwner && series.latest.expiryDate && !series.next && <RenewButton series={series} />
+        mayEdit && series.latest.expiryDate && !series.next && <RenewButton series={series} />
       }
     >
       {series.openGap && (
@@ -55,11 +57,11 @@ export default function DocumentDetailScreen({ navigation, route }) {
           message={t('papers.renewedFrom', { date: format.date(series.next.startsOn) })}
         />
       )}
-      {series.undated.includes(document) && <UndatedNotice paper={document} isOwner={isOwner} />}
+      {series.undated.includes(document) && <UndatedNotice paper={document} access={access} />}
       <PaperFacts series={series} document={document} />
-      <PaperFiles standing={standing} document={document} onAdd={isOwner && edit} />
+      <PaperFiles standing={standing} document={document} onAdd={mayEdit && edit} />
       <OtherYears series={series} document={document} />
-      {isOwner && (
+      {mayEdit && (
         <Button variant="danger" icon="trash-outline" label={t('papers.delete')} onPress={remove} />
       )}
     </Screen>

@@ -9,6 +9,7 @@ import { Loading } from '../../components/ui/Loading';
 import { Plate } from '../../components/ui/Plate';
 import { Screen } from '../../components/ui/Screen';
 import { SubmitButton } from '../../components/ui/SubmitButton';
+import { may } from '../../domain/records/access.js';
 import { isOpen } from '../../domain/records/reminders.js';
 import { useReminderForm } from '../../hooks/owner/useReminderForm';
 import { useReminderTarget } from '../../hooks/owner/useReminderTarget';
@@ -47,9 +48,9 @@ function Editor({ target, onDone }) {
 export default function ReminderFormScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
   const target = useReminderTarget(params);
-  const { isLoading, isMine, reminder } = target;
+  const { isLoading, access, reminder } = target;
 
-  if (isMine && !isLoading) {
+  if (may(access, 'keep') && !isLoading) {
     return <Editor key={params.reminderId} target={target} onDone={() => navigation.goBack()} />;
   }
   const gone = {

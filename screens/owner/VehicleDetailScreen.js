@@ -5,6 +5,7 @@ import { DocumentsTab } from '../../components/owner/papers/DocumentsTab';
 import { RemindersTab } from '../../components/owner/reminders/RemindersTab';
 import { RecordNotHere } from '../../components/owner/vehicles/RecordNotHere';
 import { SegmentedTabBar } from '../../components/ui/SegmentedTabBar';
+import { may } from '../../domain/records/access.js';
 import { isOpen } from '../../domain/records/reminders.js';
 import { useVehicleStanding } from '../../hooks/owner/usePapers';
 import { useReminders } from '../../hooks/owner/useReminders';
@@ -33,7 +34,7 @@ export default function VehicleDetailScreen({ route }) {
         tabBar={(props) => <SegmentedTabBar {...props} />}
       >
         {tab('Documents', DocumentsTab, t('vehicles.tabs.documents'), standing.series.length)}
-        {standing.isOwner &&
+        {may(standing.access, 'keep') &&
           tab('History', Timeline, t('vehicles.tabs.history'), standing.serviceRecords.length)}
         {tab('Reminders', RemindersTab, t('vehicles.tabs.reminders'), openReminders.length)}
       </Tabs.Navigator>

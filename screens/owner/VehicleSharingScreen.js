@@ -10,6 +10,7 @@ import { Plate } from '../../components/ui/Plate';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { SectionTitle } from '../../components/ui/SectionTitle';
+import { may } from '../../domain/records/access.js';
 import { useVehicleStanding } from '../../hooks/owner/usePapers';
 import { useVehicleAccess } from '../../hooks/owner/useSharing';
 
@@ -36,14 +37,14 @@ export default function VehicleSharingScreen({ route }) {
   const query = useVehicleAccess(vehicleId);
   if (!standing) return <RecordNotHere title={t('vehicles.gone')} />;
 
-  const { vehicle, isOwner } = standing;
+  const { vehicle, access } = standing;
   return (
     <Screen
       title={t('sharing.title')}
       subtitle={`${vehicle.make} ${vehicle.model}`}
       right={<Plate plate={vehicle.plate} />}
     >
-      {isOwner ? (
+      {may(access, 'keep') ? (
         <OwnersView vehicleId={vehicleId} query={query} />
       ) : (
         <QueryState query={query}>

@@ -1,23 +1,13 @@
 // How a VehicleRecord is cut into storage entries. Android reads at most 2 MB an entry, so
 // history is spread over several entries, and field names are written once for each of them.
-import { RESOURCES, RESOURCE_NAMES } from '../../domain/records/resources.js';
+import { RESOURCES, RESOURCE_NAMES, withDefaults } from '../../domain/records/resources.js';
+import { recordsOf } from '../../domain/records/vehicleRecord.js';
 
 export const PAPERS_BUCKET = 'papers';
-const HISTORY_RESOURCES = ['service-records', 'receipts', 'odometer-readings'];
 
 /** History goes by the last digit of its id, which gives sixteen entries of about one size. */
 export const bucketOf = (resource, id) =>
-  HISTORY_RESOURCES.includes(resource) ? `history-${id.at(-1)}` : PAPERS_BUCKET;
-
-export function recordsOf(vehicleRecord, resource) {
-  if (resource !== 'vehicles') return vehicleRecord[RESOURCES[resource].list];
-  return vehicleRecord.vehicle ? [vehicleRecord.vehicle] : [];
-}
-
-export function withRecords(vehicleRecord, resource, records) {
-  if (resource === 'vehicles') return { ...vehicleRecord, vehicle: records[0] ?? null };
-  return { ...vehicleRecord, [RESOURCES[resource].list]: records };
-}
+  RESOURCES[resource].tier === 'history' ? `history-${id.at(-1)}` : PAPERS_BUCKET;
 
 /** `[resource, columns, rows]` for each shape of record in the bucket. */
 export function packBucket(vehicleRecord, bucket) {
@@ -36,11 +26,14 @@ export function packBucket(vehicleRecord, bucket) {
 
 /** A bucket's records, in the form of the changes that a pull brings. */
 export function unpackBucket(vehicleId, tables) {
-  return tables.flatMap(([resource, columns, rows]) =>
-    rows.map((row) => {
-      const record = resource === 'vehicles' ? {} : { vehicleId };
-      columns.forEach((name, index) => (record[name] = row[index]));
+  return tables.flatMap(([resource, columns, rows]) => {
+    // Only what an earlier release stored lacks a field.
+    const isOld = Object.keys(RESOURCES[resource].defaults).some((name) => !columns.includes(name));
+    return rows.map((row) => {
+      const stored = resource === 'vehicles' ? {} : { vehicleId };
+      columns.forEach((name, index) => (stored[name] = row[index]));
+      const record = isOld ? withDefaults(resource, stored) : stored;
       return { resource, id: record.id, vehicleId, record };
-    }),
-  );
+    });
+  });
 }

@@ -1,15 +1,17 @@
-// Three phones of one account edit at random, lose replies and are killed. Each edit writes a value
-// of its own, so that every one can be traced.
+// An owner's two phones, a manager's and a driver's edit at random, lose replies and are killed. Each
+// edit writes a value of its own, so that every one can be traced.
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { RESOURCE_NAMES } from '../../domain/records/resources.js';
+import { inGroups } from '../../domain/records/groups.js';
+import { RESOURCE_NAMES, vehicleIdOf } from '../../domain/records/resources.js';
+import { recordsOf } from '../../domain/records/vehicleRecord.js';
 import { Refusal } from '../../domain/refusal.js';
-import { lostConnection, sorted, startDevice } from '../testing/device.js';
+import { lostConnection, sorted } from '../testing/device.js';
 import { photo, shareOneServer } from '../testing/household.js';
-import { recordsOf } from './buckets.js';
 
-const { server, household } = await shareOneServer();
+const { withVehicle, join } = await shareOneServer();
 
 const TEXT_FIELDS = {
   vehicles: ['make', 'model'],
@@ -31,7 +33,8 @@ const someVehicle = (device, n) => nth(device.records(), n)?.vehicle;
 /** An edit resolves to `[recordId, field]` of the value `mark` that it saved. */
 const STEPS = {
   async addVehicle(device, n, mark) {
-    return [(await device.addVehicle({ plate: nth(PLATES, n), model: mark })).id, 'model'];
+    const fields = { plate: nth(PLATES, n), model: mark, managedFor: device.ownerId };
+    return [(await device.addVehicle(fields)).id, 'model'];
   },
   async addRecord(device, n, mark) {
     const vehicle = someVehicle(device, n);
@@ -47,6 +50,36 @@ const STEPS = {
     const plate = resource === 'vehicles' && n % 5 < 2 && { plate: nth(PLATES, n >> 2) };
     await device.update(resource, record, { [field]: mark, ...plate });
     return [record.id, field];
+  },
+  async addReading(device, n) {
+    const vehicleId = someVehicle(device, n)?.id;
+    if (!vehicleId) return null;
+    await device.create('odometer-readings', { vehicleId, date: '2027-01-01', odometerKm: n });
+    return null;
+  },
+  async togglePersonal(device, n) {
+    const { record } = nth(everyRecord(device.records(), ['documents']), n) ?? {};
+    if (record) await device.update('documents', record, { personal: !record.personal });
+    return null;
+  },
+  /** A new paper with a page, and a change to something else, in one save. */
+  async saveSeveral(device, n, mark) {
+    const { resource, record } = someRecord(device, n) ?? {};
+    if (!record) return null;
+    const [vehicleId, documentId] = [vehicleIdOf(resource, record), randomUUID()];
+    const paper = { vehicleId, type: 'inspection', expiryDate: '2027-09-01', note: mark };
+    const change = { [TEXT_FIELDS[resource][0]]: `${mark}+` };
+    await device.save([
+      { resource: 'documents', action: 'create', recordId: documentId, fields: paper },
+      {
+        resource: 'document-pages',
+        action: 'create',
+        fields: { vehicleId, documentId },
+        file: photo,
+      },
+      { resource, action: 'update', recordId: record.id, fields: change },
+    ]);
+    return [documentId, 'note'];
   },
   async remove(device, n) {
     const { resource, record } = someRecord(device, n) ?? {};
@@ -85,7 +118,7 @@ const STEPS = {
 };
 
 const MIX = [...Object.keys(STEPS), 'addRecord', 'addRecord', 'update', 'update', 'sync', 'sync'];
-const step = fc.tuple(fc.nat(2), fc.constantFrom(...MIX), fc.nat(999));
+const step = fc.tuple(fc.nat(3), fc.constantFrom(...MIX), fc.nat(999));
 
 /** The edits in the order that the server first applied them, answered or not. */
 function appliedEdits(calls) {
@@ -95,6 +128,18 @@ function appliedEdits(calls) {
       body.edits.filter((_, at) => answer.results[at].status === 'applied'),
     );
   return [...new Map(edits.map((edit) => [edit.id, edit])).values()];
+}
+
+function assertSavesAreWhole(calls) {
+  for (const { body, answer } of calls.filter(({ kind }) => kind === 'sync')) {
+    const outcomes = body.edits.map(({ group }, at) => ({
+      group,
+      status: answer.results[at].status,
+    }));
+    for (const group of inGroups(outcomes)) {
+      assert.equal(new Set(group.map(({ status }) => status)).size, 1, 'half of a save applied');
+    }
+  }
 }
 
 function assertAccountedFor(saved, applied, devices) {
@@ -118,8 +163,12 @@ function assertServerHolds(applied, held) {
   const expected = new Map();
   for (const { resource, action, recordId, fields } of applied) {
     if (action === 'create') assert.ok(!expected.has(recordId), 'created twice');
+    const { managedFor: _ownerId, ...stored } = fields;
     if (action === 'delete' && resource !== 'vehicles') expected.delete(recordId);
-    else expected.set(recordId, { ...expected.get(recordId), ...fields });
+    else expected.set(recordId, { ...expected.get(recordId), ...stored });
+  }
+  for (const [id, { documentId }] of expected) {
+    if (documentId && !expected.has(documentId)) expected.delete(id);
   }
   const records = everyRecord(held, RESOURCE_NAMES).map(({ record }) => record);
   assert.deepEqual(records.map(({ id }) => id).sort(), [...expected.keys()].sort());
@@ -127,10 +176,12 @@ function assertServerHolds(applied, held) {
 }
 
 async function play(steps) {
-  const { account, phone, other, held } = await household();
-  const devices = [phone, other, await startDevice(server, await server.signIn(account))];
-  const calls = [];
-  devices.forEach((device) => (device.calls = calls));
+  const { phone, other, held, vehicle } = await withVehicle();
+  const [manager, driver] = [await join(vehicle, 'manager'), await join(vehicle, 'driver')];
+  const people = [{ phone, held }, { phone: other, held }, manager, driver];
+  const devices = people.map((person) => person.phone);
+  const calls = [...phone.calls];
+  devices.forEach((device) => Object.assign(device, { calls, ownerId: vehicle.ownerId }));
   const saved = [];
 
   for (const [at, [device, name, n]] of steps.entries()) {
@@ -143,9 +194,10 @@ async function play(steps) {
 
   for (const device of devices) assert.equal(await device.sync(), true);
   assertAccountedFor(saved, appliedEdits(calls), devices);
-  const records = await held();
-  assertServerHolds(appliedEdits(calls), records);
-  for (const device of devices) {
+  assertSavesAreWhole(calls);
+  assertServerHolds(appliedEdits(calls), await held());
+  for (const { phone: device, held: onNewPhone } of people) {
+    const records = await onNewPhone();
     assert.ok(!device.states().includes('pending'));
     while (device.edits().length > 0) await device.discard(device.edits()[0].key);
     await device.sync();
@@ -155,7 +207,7 @@ async function play(steps) {
   }
 }
 
-test('three phones end equal, and every saved edit is accounted for', () =>
+test('each phone ends as a new one of its role would, and every saved edit is accounted for', () =>
   fc.assert(fc.asyncProperty(fc.array(step, { minLength: 30, maxLength: 60 }), play), {
     seed: Number(process.env.SEED ?? 2027),
     numRuns: Number(process.env.RUNS ?? 25),

@@ -8,8 +8,17 @@ import { readEntries } from './readEntries.js';
 /** Raise this when the cache's layout changes: it is then pulled again, and the queue is untouched. */
 const FORMAT = 1;
 const ENTRIES_PER_READ = 100;
-const NO_POSITION = { cursor: null, shared: [], endedShares: [], caughtUp: false };
+// `skipped` are the kinds of entry that arrived unknown. Release 0.1.0 did not note them: null.
+const NO_POSITION = {
+  cursor: null,
+  shared: [],
+  managed: [],
+  endedShares: [],
+  skipped: null,
+  caughtUp: false,
+};
 
+const isKnown = (resource) => Object.hasOwn(RESOURCES, resource);
 const isPapers = (name) => name.endsWith(PAPERS_BUCKET);
 const isHistory = (name) => !isPapers(name);
 const entryOf = ({ vehicleId, resource, id }) => `${vehicleId}/${bucketOf(resource, id)}`;
@@ -30,6 +39,8 @@ export function createCache({ accountId, storage, newId }) {
   let revision = null;
   // While pulling from the start over an old copy: the records that the server has not yet named.
   let unconfirmed = null;
+  // Pages of papers that wait for the rest: half of a vehicle's papers would give a false verdict.
+  let heldBack = null;
 
   const readHead = () => storage.get(headKey).catch(() => null);
   const change = (changes) => replica.apply(changes).forEach((one) => unwritten.add(entryOf(one)));
@@ -57,6 +68,7 @@ export function createCache({ accountId, storage, newId }) {
     writtenPosition = position;
     revision = head?.revision ?? null;
     unconfirmed = null;
+    heldBack = null;
   }
 
   /** Papers are read first and reported through `onPapers`: they are what a checkpoint needs. */
@@ -123,30 +135,66 @@ export function createCache({ accountId, storage, newId }) {
     return true;
   }
 
-  function takePage({ changes, cursor, more, shared }) {
+  /** The user's access to a vehicle of this owner; with none given, to one of their own. */
+  function accessTo(ownerId = accountId) {
+    const otherRole = position.managed.includes(ownerId) ? 'manager' : 'driver';
+    return { userId: accountId, role: ownerId === accountId ? 'owner' : otherRole };
+  }
+
+  const hasMissedAKind = () =>
+    Boolean(position.cursor) && (position.skipped?.some(isKnown) ?? true);
+
+  /** What the next pull asks for. */
+  function request() {
+    const cursor = heldBack?.cursor ?? position.cursor;
+    return { ...(cursor && { cursor }), ...(!heldBack && hasMissedAKind() && { fromStart: true }) };
+  }
+
+  /** A vehicle whose role has changed is sent afresh, with what the new role sees. */
+  function dropLostVehicles({ shared, managed = [] }) {
+    const keepsRole = ({ id, ownerId }) =>
+      position.managed.includes(ownerId) === managed.includes(ownerId) &&
+      (managed.includes(ownerId) || shared.some(({ vehicleId }) => vehicleId === id));
+    const lost = [...replica.byVehicle]
+      .filter(([, { vehicle }]) => vehicle && vehicle.ownerId !== accountId && !keepsRole(vehicle))
+      .map(([id]) => id);
+    change(replica.removals(lost));
+    position = { ...position, shared, managed };
+  }
+
+  function takePage(answer) {
+    const changes = [...(heldBack?.changes ?? []), ...answer.changes];
+    const page = { ...heldBack, ...answer, changes };
+    heldBack = answer.morePapers ? page : null;
+    if (heldBack) return;
+
+    const isFromStart = !position.cursor || hasMissedAKind();
     if (!position.cursor) {
       const old = replica.removals();
       unconfirmed = old.length > 0 ? new Map(old.map((one) => [recordKey(one), one])) : null;
     }
-    const known = changes.filter(({ resource }) => resource in RESOURCES);
+    if (page.shared) dropLostVehicles(page);
+    const known = changes.filter(({ resource }) => isKnown(resource));
     known.forEach((one) => unconfirmed?.delete(recordKey(one)));
     change(known);
-
     const erased = known.filter(({ resource, record }) => resource === 'vehicles' && !record);
-    const unshared = [...replica.byVehicle]
-      .filter(([, { vehicle }]) => shared && vehicle && vehicle.ownerId !== accountId)
-      .filter(([id]) => !shared.some(({ vehicleId }) => vehicleId === id));
-    change(replica.removals([...erased.map(({ id }) => id), ...unshared.map(([id]) => id)]));
-    if (unconfirmed && !more) {
+    change(replica.removals(erased.map(({ id }) => id)));
+    if (unconfirmed && !page.more) {
       change([...unconfirmed.values()]);
       unconfirmed = null;
     }
+    const unknown = changes.map(({ resource }) => resource).filter((name) => !isKnown(name));
     position = {
       ...position,
-      cursor,
-      shared: shared ?? position.shared,
-      caughtUp: position.caughtUp || !more,
+      cursor: page.cursor,
+      skipped: [...new Set([...(isFromStart ? [] : position.skipped), ...unknown])],
+      caughtUp: position.caughtUp || !page.more,
     };
+  }
+
+  function restartPull() {
+    position = { ...position, cursor: null };
+    heldBack = null;
   }
 
   const endedShares = (now) =>
@@ -161,7 +209,8 @@ export function createCache({ accountId, storage, newId }) {
     const resumed = position.shared.some(
       ({ vehicleId }) => position.endedShares.includes(vehicleId) && !ended.includes(vehicleId),
     );
-    position = { ...position, endedShares: ended, ...(resumed && { cursor: null }) };
+    position = { ...position, endedShares: ended };
+    if (resumed) restartPull();
   }
 
   /** Gives up stored history, which the server can send again, to make room for an edit. */
@@ -179,7 +228,9 @@ export function createCache({ accountId, storage, newId }) {
     position: () => position,
     /** False until a pull has come to its end, so that some records may still be missing. */
     isWhole: () => position.caughtUp && Boolean(position.cursor) && !unconfirmed,
-    restartPull: () => void (position = { ...position, cursor: null }),
+    accessTo,
+    request,
+    restartPull,
     load,
     refresh,
     write,

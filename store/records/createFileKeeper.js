@@ -1,6 +1,10 @@
+import { resourcesWhere } from '../../domain/records/resources.js';
+import { recordsOf } from '../../domain/records/vehicleRecord.js';
 import { HOUR, dateInTanzania } from '../../domain/time.js';
 import { ApiError } from '../../utils/ApiError.js';
 import { fileNameOf, isQueuedFile, isQueuedUrl, queuedAt } from './fileNames.js';
+
+const WITH_FILES = resourcesWhere(({ hasFile }) => hasFile);
 
 const urlsOf = ({ fileUrl, previews }) => [...(previews ?? []), ...(fileUrl ? [fileUrl] : [])];
 
@@ -25,8 +29,8 @@ function paperUrls(vehicleRecords, today) {
 function namesInUse(vehicleRecords, edits, ownPapers) {
   const urls = [
     ...ownPapers.flatMap(urlsOf),
-    ...vehicleRecords.flatMap(({ documents, documentPages, receipts }) =>
-      [...documents, ...documentPages, ...receipts].flatMap(urlsOf),
+    ...vehicleRecords.flatMap((one) =>
+      WITH_FILES.flatMap((resource) => recordsOf(one, resource).flatMap(urlsOf)),
     ),
     ...edits.flatMap(({ fields, file }) => [
       ...urlsOf(fields),

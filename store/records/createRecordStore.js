@@ -35,7 +35,7 @@ export function createRecordStore(platform) {
   const cache = createCache({ accountId, storage, newId });
   const queue = createQueue({ accountId, storage });
   const keeper = createFileKeeper({ accountId, files, transport, withLock, now, isClosed });
-  const overlay = createOverlay(accountId);
+  const overlay = createOverlay(cache.accessTo);
   // Ids that the server has applied. Their edits are still shown until the pull brings the result.
   const applied = new Set();
   let state = EMPTY_STATE;
@@ -115,7 +115,11 @@ export function createRecordStore(platform) {
   const save = (requests) =>
     locked(async () => {
       publish();
-      const drafts = draftEdits(state.records, requests, { userId: accountId, now: now(), newId });
+      const drafts = draftEdits(state.records, requests, {
+        accessTo: cache.accessTo,
+        now: now(),
+        newId,
+      });
       const edits = drafts.map(({ edit }) => edit);
       try {
         for (const { edit, picked } of drafts) {

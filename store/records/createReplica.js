@@ -1,5 +1,5 @@
-import { RESOURCE_NAMES, emptyVehicleRecord } from '../../domain/records/resources.js';
-import { recordsOf, withRecords } from './buckets.js';
+import { RESOURCE_NAMES } from '../../domain/records/resources.js';
+import { emptyVehicleRecord, recordsOf, withRecords } from '../../domain/records/vehicleRecord.js';
 
 const isSame = (a, b) =>
   a && b && Object.keys({ ...a, ...b }).every((name) => isSameValue(a[name], b[name]));
@@ -14,7 +14,7 @@ export function createReplica() {
   function removals(vehicleIds = [...byVehicle.keys()]) {
     return vehicleIds.flatMap((vehicleId) =>
       RESOURCE_NAMES.flatMap((resource) =>
-        recordsOf(byVehicle.get(vehicleId) ?? emptyVehicleRecord(null), resource).map(({ id }) => ({
+        recordsOf(byVehicle.get(vehicleId) ?? emptyVehicleRecord(), resource).map(({ id }) => ({
           resource,
           id,
           vehicleId,
@@ -37,7 +37,7 @@ export function createReplica() {
 
   function applyToOneList(changes) {
     const { vehicleId, resource } = changes[0];
-    const before = byVehicle.get(vehicleId) ?? emptyVehicleRecord(null);
+    const before = byVehicle.get(vehicleId) ?? emptyVehicleRecord();
     const byId = new Map(recordsOf(before, resource).map((record) => [record.id, record]));
     const effective = changes.filter(({ id, record }) => {
       if (!record) return byId.delete(id);

@@ -1,5 +1,5 @@
+import { findRecord } from '../../domain/records/vehicleRecord.js';
 import { plateHolder } from './draftEdits.js';
-import { findRecord } from './overlay.js';
 import { findBlockers } from './queueRules.js';
 
 /** The queue as screens see it: each edit is `pending`, `waiting` for a refused one, or `refused`. */

@@ -1,11 +1,12 @@
 // Turns what a form saves into queued edits, or throws the Refusal that the server would give.
 import { parseEditFields } from '../../domain/records/applyEdit.js';
-import { emptyVehicleRecord } from '../../domain/records/resources.js';
+import { RESOURCES } from '../../domain/records/resources.js';
+import { emptyVehicleRecord, findRecord } from '../../domain/records/vehicleRecord.js';
 import { conflict, invalid, notFound } from '../../domain/refusal.js';
 import { toInstant } from '../../domain/time.js';
 import { isSameValue } from './createReplica.js';
 import { isQueuedUrl, queuedFileName, queuedUrl } from './fileNames.js';
-import { findRecord, withEdit } from './overlay.js';
+import { withEdit } from './overlay.js';
 
 /** The owner's other vehicle, not deleted, that has this one's plate. */
 export const plateHolder = (vehicleRecords, { id, ownerId, plate }) =>
@@ -17,16 +18,13 @@ export const plateHolder = (vehicleRecords, { id, ownerId, plate }) =>
 
 function locate(vehicleRecords, { resource, action, recordId, fields }) {
   if (action === 'create' && resource === 'vehicles') {
-    return (
-      vehicleRecords.find(({ vehicle }) => vehicle.id === recordId) ?? emptyVehicleRecord(null)
-    );
+    return vehicleRecords.find(({ vehicle }) => vehicle.id === recordId) ?? emptyVehicleRecord();
   }
-  // A derived reminder is found through its source.
-  const places = resource === 'reminders' ? [resource, 'documents', 'vehicles'] : [resource];
+  const holdsIt = (one) =>
+    findRecord(one, resource, recordId) ??
+    RESOURCES[resource].implied?.(recordId, (name, id) => findRecord(one, name, id));
   const found = vehicleRecords.find((one) =>
-    action === 'create'
-      ? one.vehicle.id === fields.vehicleId
-      : places.some((place) => findRecord(one, place, recordId)),
+    action === 'create' ? one.vehicle.id === fields.vehicleId : holdsIt(one),
   );
   if (!found) throw action === 'create' ? notFound() : conflict('deleted');
   return found;
@@ -53,7 +51,7 @@ function summary({ vehicle }, { title, description, preset, type, date } = {}) {
 }
 
 /** For each request `{ edit, picked, record }`: what to queue, the file to keep, and the outcome. */
-export function draftEdits(vehicleRecords, requests, { userId, now, newId }) {
+export function draftEdits(vehicleRecords, requests, { accessTo, now, newId }) {
   let shown = vehicleRecords;
   return requests.map((request) => {
     const { resource, action, recordId = newId(), file: picked } = request;
@@ -65,7 +63,7 @@ export function draftEdits(vehicleRecords, requests, { userId, now, newId }) {
     const fields = ownFields(request, parsed, current, file);
 
     const edit = { resource, action, recordId, fields, file, madeAt: toInstant(now) };
-    const after = withEdit(before, edit, userId);
+    const after = withEdit(before, edit, accessTo);
     const claimsPlate = resource === 'vehicles' && (action === 'restore' || 'plate' in fields);
     if (claimsPlate && plateHolder(shown, after.vehicle)) {
       throw conflict('plate_taken', { fields: { plate: 'plate_taken' } });

@@ -45,7 +45,7 @@ export async function exchange(device) {
     const ready = queue
       .edits()
       .filter((edit) => !isApplied(edit) && !isStopped(edit) && !blockers.has(edit.key));
-    return { ready: inGroups(ready), cursor: cache.position().cursor };
+    return { ready: inGroups(ready), request: cache.request() };
   }
 
   const refuse = ({ id }, { reason, fields, params }) =>
@@ -82,21 +82,22 @@ export async function exchange(device) {
   async function takeAnswer(answer, cursor) {
     answer.results.forEach(({ id, status }) => status === 'applied' && applied.add(id));
     // Without Web Locks another tab may have pulled meanwhile, and this page would be a step back.
-    const isCurrent = cache.position().cursor === cursor;
+    const isCurrent = cache.request().cursor === cursor;
     if (isCurrent) {
       cache.takePage(answer);
       await writeCache();
     }
-    mustPull = !isCurrent || Boolean(answer.more) || !cache.position().cursor;
+    mustPull = !isCurrent || Boolean(answer.more) || !cache.request().cursor;
     const next = takeResults(queue.edits(), answer.results, { isApplied, newId });
     await writeQueue(mustPull ? next : next.filter((edit) => !isApplied(edit)));
     if (!mustPull) applied.clear();
   }
 
-  async function send(batch, cursor) {
+  async function send(batch, request) {
+    const { cursor } = request;
     let answer;
     try {
-      answer = await transport.sync({ ...(cursor && { cursor }), edits: batch.map(toWire) });
+      answer = await transport.sync({ ...request, edits: batch.map(toWire) });
     } catch (error) {
       if (error.reason === 'bad_cursor' && cursor) return locked(cache.restartPull);
       if (!isVerdict(error) || batch.length === 0) throw error;
@@ -108,10 +109,10 @@ export async function exchange(device) {
   }
 
   for (;;) {
-    const { ready, cursor } = await locked(plan);
+    const { ready, request } = await locked(plan);
     if (ready.length === 0 && !mustPull) break;
     const toUpload = ready[0]?.find(needsUpload);
-    await (toUpload ? upload(toUpload) : send(firstBatch(ready, batchSize), cursor));
+    await (toUpload ? upload(toUpload) : send(firstBatch(ready, batchSize), request));
   }
   if (postponed.size > 0) throw [...postponed.values()][0];
 }

@@ -1,11 +1,12 @@
-// What the owner sees: the server's records with this device's unsent edits laid over them.
-import { applyEdit, isDeletedWith } from '../../domain/records/applyEdit.js';
-import { RESOURCE_NAMES, emptyVehicleRecord } from '../../domain/records/resources.js';
+// What the user sees: the server's records with this device's unsent edits laid over them.
+import { applyEdit } from '../../domain/records/applyEdit.js';
+import {
+  childrenOf,
+  emptyVehicleRecord,
+  findRecord,
+  withChanges,
+} from '../../domain/records/vehicleRecord.js';
 import { Refusal } from '../../domain/refusal.js';
-import { recordsOf, withRecords } from './buckets.js';
-
-export const findRecord = (vehicleRecord, resource, id) =>
-  recordsOf(vehicleRecord, resource).find((record) => record.id === id);
 
 /** Stands in for the fields that the server derives from a file. */
 function fileFacts({ fields, file }) {
@@ -14,40 +15,31 @@ function fileFacts({ fields, file }) {
   return { fileType: type, previews, previewProblem };
 }
 
-function withoutChildren(vehicleRecord, { resource, recordId }) {
-  return RESOURCE_NAMES.reduce((rest, name) => {
-    const records = recordsOf(rest, name);
-    const kept = records.filter((record) => !isDeletedWith(resource, recordId, name, record));
-    return kept.length === records.length ? rest : withRecords(rest, name, kept);
-  }, vehicleRecord);
-}
-
-/** The VehicleRecord after one queued edit. Throws a Refusal where the server would refuse. */
-export function withEdit(vehicleRecord, edit, userId) {
-  const { resource, recordId } = edit;
-  const find = (name, id) => findRecord(vehicleRecord, name, id);
+/**
+ * The VehicleRecord after one queued edit. Throws a Refusal where the server would refuse.
+ * `accessTo(ownerId)` is the user's access to a vehicle of that owner.
+ */
+export function withEdit(vehicleRecord, edit, accessTo) {
+  const { resource, recordId: id, fields } = edit;
+  const find = (name, wanted) => findRecord(vehicleRecord, name, wanted);
+  const access = accessTo(vehicleRecord.vehicle?.ownerId ?? fields.managedFor);
   // A refused change is shown as typed, whatever rule it broke, so that its form can correct it.
-  const refusedOver = edit.refusal && edit.action === 'update' && find(resource, recordId);
+  const refusedOver = edit.refusal && edit.action === 'update' && find(resource, id);
   const result = refusedOver
-    ? { ...refusedOver, ...edit.fields }
-    : applyEdit(edit, { find, userId, now: edit.madeAt });
-  const records = recordsOf(vehicleRecord, resource);
-  if (!result) {
-    const kept = records.filter(({ id }) => id !== recordId);
-    return withoutChildren(withRecords(vehicleRecord, resource, kept), edit);
-  }
-  const record = { ...result, ...fileFacts(edit) };
-  const next = find(resource, recordId)
-    ? records.map((one) => (one.id === recordId ? record : one))
-    : [...records, record];
-  return withRecords(vehicleRecord, resource, next);
+    ? { ...refusedOver, ...fields }
+    : applyEdit(edit, { find, access, now: edit.madeAt });
+  const deleted = result ? [] : childrenOf(vehicleRecord, resource, id);
+  return withChanges(vehicleRecord, [
+    { resource, id, record: result && { ...result, ...fileFacts(edit) } },
+    ...deleted.map((child) => ({ resource: child.resource, id: child.record.id, record: null })),
+  ]);
 }
 
-function withEditIfPossible(vehicleRecord, edit, userId) {
+function withEditIfPossible(vehicleRecord, edit, accessTo) {
   // A refused delete or restore did not happen.
   if (edit.refusal && edit.action !== 'create' && edit.action !== 'update') return vehicleRecord;
   try {
-    return withEdit(vehicleRecord, edit, userId);
+    return withEdit(vehicleRecord, edit, accessTo);
   } catch (error) {
     if (error instanceof Refusal) return vehicleRecord;
     throw error;
@@ -56,12 +48,24 @@ function withEditIfPossible(vehicleRecord, edit, userId) {
 
 export const isSameList = (a, b) => a.length === b.length && a.every((one, at) => one === b[at]);
 
-const NOTHING = emptyVehicleRecord(null);
+const NOTHING = emptyVehicleRecord();
 const ageOf = ({ vehicle }) => vehicle.createdAt + vehicle.id;
 
-/** `(serverRecords, edits) => VehicleRecord[]`, oldest vehicle first; an unchanged one is reused. */
-export function createOverlay(userId) {
+/**
+ * `(serverRecords, edits) => VehicleRecord[]`, oldest vehicle first, each with the user's `access`.
+ * An unchanged one is reused.
+ */
+export function createOverlay(accessTo) {
   let previous = new Map();
+
+  function show(input) {
+    const record = input.reduce((sofar, edit) => withEditIfPossible(sofar, edit, accessTo));
+    return { ...record, access: accessTo(record.vehicle?.ownerId) };
+  }
+
+  const isCurrent = ({ input, shown }, wanted) =>
+    isSameList(input, wanted) && shown.access.role === accessTo(shown.vehicle?.ownerId).role;
+
   return (byVehicle, edits) => {
     const inputs = new Map([...byVehicle].map(([id, base]) => [id, [base]]));
     for (const edit of edits) {
@@ -71,9 +75,7 @@ export function createOverlay(userId) {
     previous = new Map(
       [...inputs].map(([id, input]) => {
         const known = previous.get(id);
-        if (known && isSameList(known.input, input)) return [id, known];
-        const shown = input.reduce((record, edit) => withEditIfPossible(record, edit, userId));
-        return [id, { input, shown }];
+        return [id, known && isCurrent(known, input) ? known : { input, shown: show(input) }];
       }),
     );
     return [...previous.values()]

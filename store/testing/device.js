@@ -106,7 +106,7 @@ const byId = (a, b) => (a.id < b.id ? -1 : 1);
 
 /** VehicleRecords with their lists in one order, to compare. */
 export const sorted = (vehicleRecords) =>
-  vehicleRecords.map(({ vehicle, ...lists }) => ({
+  vehicleRecords.map(({ vehicle, access: _access, ...lists }) => ({
     vehicle,
     ...Object.fromEntries(Object.entries(lists).map(([name, list]) => [name, list.toSorted(byId)])),
   }));

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { after } from 'node:test';
+import { makeManager } from '../../server/samples/sharing.js';
 import { samplePhoto } from '../../server/samples/vehicles.js';
 import { startTestServer } from '../../server/testing/server.js';
 import { onServer, picked, startDevice } from './device.js';
@@ -33,5 +34,16 @@ export async function shareOneServer() {
     return () => server.app.db.deleteFrom('vehicleGrants').where('id', '=', row.id).execute();
   }
 
-  return { server, household, withVehicle, grant };
+  /** A phone of a new account with this role on the vehicle, and the way to end that. */
+  async function join(vehicle, role) {
+    const account = await server.signUp();
+    const end = await (role === 'manager'
+      ? makeManager(server.app, vehicle.ownerId, account)
+      : grant(vehicle, account));
+    const phone = await startDevice(server, account);
+    await phone.sync();
+    return { account, phone, end, held: () => onServer(server, account) };
+  }
+
+  return { server, household, withVehicle, grant, join };
 }

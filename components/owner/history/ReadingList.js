@@ -12,7 +12,7 @@ import { SectionTitle } from '../../ui/SectionTitle';
 const FIRST_SHOWN = 4;
 const MORE_SHOWN = 20;
 
-export function ReadingList({ readings, mayCorrect, onCorrect }) {
+export function ReadingList({ readings, ownerId, mayCorrect, onCorrect }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [count, setCount] = useState(FIRST_SHOWN);
@@ -24,7 +24,7 @@ export function ReadingList({ readings, mayCorrect, onCorrect }) {
       return t('history.odometer.replacedAt', { km: format.km(reading.oldOdometerKm) });
     }
     if (isFromService(reading)) return t('history.odometer.fromService');
-    return reading.enteredBy && t('history.odometer.fromDriver');
+    return (reading.updatedBy ?? ownerId) !== ownerId && t('history.odometer.fromDriver');
   };
   const newest = readings.slice(-count).reverse();
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { confirm, toast } from '../../../context/dialogs';
 import * as field from '../../../domain/fields.js';
+import { may } from '../../../domain/records/access.js';
 import { isFromService, isReplacement } from '../../../domain/records/odometer.js';
 import { useOdometer } from '../../../hooks/owner/useOdometer';
 import { useFormat } from '../../../hooks/useFormat';
@@ -34,7 +35,7 @@ export function UpdateOdometerSheet({ vehicleId, visible, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const { vehicleRecord, readings, isOwner, mayCorrect, saveReading, removeReading } =
+  const { vehicleRecord, readings, mayCorrect, saveReading, removeReading } =
     useOdometer(vehicleId);
   const [corrected, setCorrected] = useState(null);
   const latest = readings.at(-1);
@@ -102,7 +103,7 @@ export function UpdateOdometerSheet({ vehicleId, visible, onClose }) {
           suffix="km"
           submitOnEnter
         />
-        {isOwner && !(corrected && isFromService(corrected)) && (
+        {may(vehicleRecord?.access, 'keep') && !(corrected && isFromService(corrected)) && (
           <ReplacementFields today={today} onTurnOn={suggestReplacement} />
         )}
       </Form>
@@ -114,7 +115,12 @@ export function UpdateOdometerSheet({ vehicleId, visible, onClose }) {
           )}
         </Row>
       ) : (
-        <ReadingList readings={readings} mayCorrect={mayCorrect} onCorrect={correct} />
+        <ReadingList
+          ownerId={vehicleRecord?.vehicle.ownerId}
+          readings={readings}
+          mayCorrect={mayCorrect}
+          onCorrect={correct}
+        />
       )}
     </Sheet>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '../../../constants/theme';
+import { may } from '../../../domain/records/access.js';
 import { currentOdometerKm } from '../../../domain/records/odometer.js';
 import { isInForce } from '../../../domain/records/papers.js';
 import { usePaperWords } from '../../../hooks/owner/usePaperWords';
@@ -22,7 +23,7 @@ const concernsOf = (alert) =>
     ? [alert, { ...alert, concern: 'undated' }]
     : [alert];
 
-function Glance({ standing: { series, alerts, missing, isOwner } }) {
+function Glance({ standing: { series, alerts, missing, access } }) {
   const { t } = useTranslation();
   const words = usePaperWords();
   const names = missing.map(words.shortName).join(', ');
@@ -35,7 +36,7 @@ function Glance({ standing: { series, alerts, missing, isOwner } }) {
         <Pill tone="good" label={t('papers.glance.current')} />
       )}
       {missing.length > 0 && <Pill icon="add" label={t('papers.glance.missing', { names })} />}
-      {!isOwner && <Pill icon="people-outline" label={t('vehicles.shared')} />}
+      {!may(access, 'dispose') && <Pill icon="people-outline" label={t('vehicles.shared')} />}
     </Row>
   );
 }
@@ -44,7 +45,7 @@ export function VehicleCard({ standing }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { vehicle, isOwner } = standing;
+  const { vehicle, access } = standing;
   const open = (screen) => () => navigation.navigate(screen, { vehicleId: vehicle.id });
 
   return (
@@ -71,7 +72,7 @@ export function VehicleCard({ standing }) {
           label={t('papers.show')}
           onPress={open('ShowPapers')}
         />
-        {isOwner && (
+        {may(access, 'keep') && (
           <Button
             grow
             variant="quiet"

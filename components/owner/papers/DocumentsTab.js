@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { may } from '../../../domain/records/access.js';
 import { concernOf } from '../../../domain/records/papers.js';
 import { useVehicleStanding } from '../../../hooks/owner/usePapers';
 import { paperIcon, usePaperWords } from '../../../hooks/owner/usePaperWords';
@@ -44,7 +45,8 @@ export function DocumentsTab({ vehicleId }) {
   const standing = useVehicleStanding(vehicleId);
   if (!standing) return null;
 
-  const { series, alerts, missing, isOwner } = standing;
+  const { series, alerts, missing, access } = standing;
+  const mayAdd = may(access, 'create', 'documents');
   const settled = series.filter((one) => concernOf(one) === 'current');
   const add = (kind) => navigation.navigate('DocumentForm', { vehicleId, ...kind });
 
@@ -55,7 +57,7 @@ export function DocumentsTab({ vehicleId }) {
         <EmptyState
           icon="documents-outline"
           title={t('papers.none')}
-          message={isOwner ? t('papers.noneHelp') : t('papers.noneShared')}
+          message={mayAdd ? t('papers.noneHelp') : t('papers.noneShared')}
         />
       )}
       {alerts.map((one) => (
@@ -68,7 +70,7 @@ export function DocumentsTab({ vehicleId }) {
           ))}
         </Card>
       )}
-      {isOwner && <Button icon="camera-outline" label={t('papers.add')} onPress={() => add()} />}
+      {mayAdd && <Button icon="camera-outline" label={t('papers.add')} onPress={() => add()} />}
       <MissingPapers missing={missing} onAdd={add} />
     </ScrollBody>
   );

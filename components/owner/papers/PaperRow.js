@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { may } from '../../../domain/records/access.js';
 import { filesOf } from '../../../domain/records/papers.js';
 import { paperIcon, usePaperWords } from '../../../hooks/owner/usePaperWords';
 import { useFormat } from '../../../hooks/useFormat';
@@ -28,11 +29,12 @@ export function PaperRow({ standing, series }) {
           {t('papers.renewedFrom', { date: format.date(next.startsOn) })}
         </Text>
       )}
-      {standing.isOwner && onShow.every((paper) => filesOf(standing, paper).length === 0) && (
-        <Text variant="caption" color="accentText">
-          {t('papers.addPhoto')}
-        </Text>
-      )}
+      {may(standing.access, 'keep') &&
+        onShow.every((paper) => filesOf(standing, paper).length === 0) && (
+          <Text variant="caption" color="accentText">
+            {t('papers.addPhoto')}
+          </Text>
+        )}
       <SyncBadge recordId={(next?.paper ?? shown).id} />
     </ListRow>
   );

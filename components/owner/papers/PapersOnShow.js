@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, space } from '../../../constants/theme';
+import { may } from '../../../domain/records/access.js';
 import { filesOf, isInForce, stateOfPaper } from '../../../domain/records/papers.js';
 import { usePaperWords } from '../../../hooks/owner/usePaperWords';
 import { useConnection } from '../../../store/connection';
@@ -61,7 +62,8 @@ function Page({ sheet, standing }) {
     return <PageViewer key={shown.id} files={sheet.files} title={words.name(shown)} />;
   }
 
-  const mayEdit = standing.isOwner && (!shown || shown.vehicleId === standing.vehicle.id);
+  const mayEdit =
+    may(standing.access, 'keep') && (!shown || shown.vehicleId === standing.vehicle.id);
   const target = shown ? { documentId: shown.id } : { vehicleId: standing.vehicle.id };
   const add = {
     icon: 'camera-outline',

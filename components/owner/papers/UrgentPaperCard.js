@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { daysBetween } from '../../../domain/dates.js';
+import { may } from '../../../domain/records/access.js';
 import { needsRenewal } from '../../../domain/records/papers.js';
 import { STATE_TONES, usePaperWords } from '../../../hooks/owner/usePaperWords';
 import { useToday } from '../../../hooks/useToday';
@@ -35,8 +36,8 @@ export function UrgentPaperCard({ standing, series }) {
         />
       ) : null}
       {openGap && <Notice tone="warning" title={t('papers.gap')} message={words.gap(openGap)} />}
-      {undated.length > 0 && <UndatedNotice paper={undated.at(-1)} isOwner={standing.isOwner} />}
-      {standing.isOwner && needsRenewal(series) && !next && (
+      {undated.length > 0 && <UndatedNotice paper={undated.at(-1)} access={standing.access} />}
+      {may(standing.access, 'keep') && needsRenewal(series) && !next && (
         <>
           <Divider dashed />
           <Row between wrap>

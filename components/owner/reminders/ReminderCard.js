@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { may } from '../../../domain/records/access.js';
 import { isOpen } from '../../../domain/records/reminders.js';
 import { reminderName, repeatText } from '../../../domain/records/reminderWords.js';
 import { useStatusButton } from '../../../hooks/owner/useStatusButton';
@@ -17,10 +18,10 @@ function MainAction({ reminder }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const buttonFor = useStatusButton();
-  const { source, status, renewed, isMine } = reminder;
+  const { source, status, renewed, access } = reminder;
   const look = { grow: true, variant: status === 'sent' ? 'accent' : 'quiet' };
 
-  if (!isOpen(reminder) && !renewed && isMine) {
+  if (!isOpen(reminder) && !renewed && may(access, 'keep')) {
     return <Button {...look} label={t('reminders.reopen')} {...buttonFor(reminder, 'scheduled')} />;
   }
   if (source === 'custom') {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { addDays } from '../../../domain/dates.js';
+import { may } from '../../../domain/records/access.js';
 import { isOpen } from '../../../domain/records/reminders.js';
 import { useReminders } from '../../../hooks/owner/useReminders';
 import { useFileTransfers } from '../../../hooks/useFileTransfers';
 import { useToday } from '../../../hooks/useToday';
 import { useRecordsStatus, useVehicleRecord } from '../../../hooks/useVehicleRecords';
-import { useAccountId } from '../../../store/session';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Column';
 import { Loading } from '../../ui/Loading';
@@ -24,14 +24,13 @@ export function RemindersTab({ vehicleId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { downloadFile } = useFileTransfers();
-  const accountId = useAccountId();
-  const vehicle = useVehicleRecord(vehicleId)?.vehicle;
+  const { vehicle, access } = useVehicleRecord(vehicleId) ?? {};
   const { hasHistory } = useRecordsStatus();
   const reminders = useReminders(vehicleId);
   const farDate = addDays(useToday(), FAR_DAYS);
   if (!vehicle || !hasHistory) return <Loading />;
 
-  const isMine = vehicle.ownerId === accountId;
+  const mayEdit = may(access, 'keep');
   const open = reminders.filter(isOpen);
   // A renewed paper's reminder has nothing left to do or to undo.
   const closed = reminders.filter((one) => !isOpen(one) && !one.renewed).reverse();
@@ -44,7 +43,7 @@ export function RemindersTab({ vehicleId }) {
       {reminder === closed[0] && <SectionTitle>{t('reminders.closed')}</SectionTitle>}
       <ReminderCard
         reminder={reminder}
-        onEdit={isMine ? () => openForm({ reminderId: reminder.id }) : undefined}
+        onEdit={mayEdit ? () => openForm({ reminderId: reminder.id }) : undefined}
       />
     </Column>
   );
@@ -57,11 +56,11 @@ export function RemindersTab({ vehicleId }) {
       empty={{
         icon: 'alarm-outline',
         title: t('reminders.empty'),
-        message: t(isMine ? 'reminders.emptyHelp' : 'reminders.emptyShared'),
+        message: t(mayEdit ? 'reminders.emptyHelp' : 'reminders.emptyShared'),
       }}
       footer={
         <>
-          {isMine && (
+          {mayEdit && (
             <>
               <Button
                 icon="add"

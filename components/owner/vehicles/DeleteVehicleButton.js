@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { confirm, showError, toast } from '../../../context/dialogs';
-import { RESTORE_DAYS } from '../../../domain/records/resources.js';
+import { may } from '../../../domain/records/access.js';
+import { RESTORE_DAYS } from '../../../domain/records/resources/vehicles.js';
 import { useVehicleEdits } from '../../../hooks/owner/useVehicleEdits';
 import { useFormat } from '../../../hooks/useFormat';
+import { useVehicleRecord } from '../../../hooks/useVehicleRecords';
 import { Button } from '../../ui/Button';
 
 export function DeleteVehicleButton({ vehicle, form }) {
@@ -11,6 +13,8 @@ export function DeleteVehicleButton({ vehicle, form }) {
   const navigation = useNavigation();
   const edits = useVehicleEdits();
   const plate = useFormat().plate(vehicle.plate);
+  const access = useVehicleRecord(vehicle.id)?.access;
+  if (!may(access, 'delete', 'vehicles')) return null;
 
   async function remove() {
     const sure = await confirm({

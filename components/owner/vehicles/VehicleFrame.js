@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { may } from '../../../domain/records/access.js';
 import { UpdateOdometerSheet } from '../history/UpdateOdometerSheet';
 import { Plate } from '../../ui/Plate';
 import { Screen } from '../../ui/Screen';
@@ -14,7 +15,7 @@ export function VehicleFrame({ standing, children }) {
   const navigation = useNavigation();
   // Null until first asked for, so that the sheet's form does not slow the screen's opening.
   const [updating, setUpdating] = useState(null);
-  const { vehicle, isOwner } = standing;
+  const { vehicle, access } = standing;
   const facts = [vehicle.year, t(`fuel.${vehicle.fuel}`), format.km(currentOdometerKm(standing))];
   const link = (icon, label, screen) => ({
     icon,
@@ -35,7 +36,7 @@ export function VehicleFrame({ standing, children }) {
           onPress: () => setUpdating(true),
         },
         link('people-outline', t('sharing.title'), 'VehicleSharing'),
-        isOwner && link('create-outline', t('vehicles.edit'), 'VehicleForm'),
+        may(access, 'keep') && link('create-outline', t('vehicles.edit'), 'VehicleForm'),
       ]}
     >
       {children}

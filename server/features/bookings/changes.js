@@ -3,10 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { addQuote, answerQuote, mayQuote } from '../../../domain/bookings/quotes.js';
 import * as rules from '../../../domain/bookings/statuses.js';
 import { currentOdometerKm } from '../../../domain/records/odometer.js';
+import { READING_RESOURCES } from '../../../domain/records/resources.js';
 import { conflict, forbidden, invalid } from '../../../domain/refusal.js';
 import { findService } from '../garages/services.js';
 import { findMechanic } from '../mechanics/queries.js';
-import { loadVehicleRecords, ODOMETER_SOURCES } from '../records/queries.js';
+import { loadVehicleRecords } from '../records/queries.js';
 import { takeSlot } from './bays.js';
 import { completeWork } from './complete.js';
 
@@ -28,8 +29,7 @@ export function bookingChanges(app, jobs) {
       const service = await findService(tx, provider.id, body.serviceName);
       if (!service) throw invalid({ serviceName: 'service_not_offered' });
       const slot = await takeSlot(tx, { id, garageId: provider.id }, body.slotStart, now());
-      const own = [{ id: vehicle.id, isOwner: true }];
-      const [readings] = await loadVehicleRecords(tx, own, ODOMETER_SOURCES);
+      const [readings] = await loadVehicleRecords(tx, [vehicle], READING_RESOURCES);
       return {
         ...slot,
         status: 'requested',

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { completionFieldsFor } from '../../../domain/bookings/fields.js';
 import { completionObstacle } from '../../../domain/bookings/quotes.js';
 import { guessKinds, kindsBooked, kindsIfRoutine } from '../../../domain/history/guessKinds.js';
-import { RESOURCES } from '../../../domain/records/resources.js';
+import { newRecord } from '../../../domain/records/applyEdit.js';
 import { conflict, parseOrRefuse } from '../../../domain/refusal.js';
 import { dateInTanzania } from '../../../domain/time.js';
-import { findVehicleFor } from '../records/access.js';
-import { rowFor, withRowWriter } from '../records/rowWriter.js';
+import { rowFor } from '../records/rows.js';
+import { withRowWriter } from '../records/rowWriter.js';
 import { ownerWorksAtGarage } from './staff.js';
 
 const resource = 'service-records';
@@ -18,11 +18,15 @@ function kindsOfWork(ticked, serviceName, description) {
 }
 
 /** Gives the record's id, or null when the vehicle is gone for good. One in the bin gets its record. */
-const addRecord = (app, tx, { ownerId, vehicleId }, record) =>
-  withRowWriter(app, tx, async ({ lockOwner, write }) => {
-    await lockOwner(ownerId);
-    const viewer = { userId: ownerId, now: record.createdAt };
-    if (!(await findVehicleFor(tx, viewer, vehicleId))?.isOwner) return null;
+const addRecord = (app, tx, userId, fields) =>
+  withRowWriter(app, tx, async ({ lockOwner, nextInstant, write }) => {
+    const vehicle = tx.selectFrom('vehicles').select('ownerId').where('id', '=', fields.vehicleId);
+    const { ownerId } = (await vehicle.executeTakeFirst()) ?? {};
+    if (ownerId) await lockOwner(ownerId);
+    // Asked again under the lock, which a purge also takes.
+    if (!ownerId || !(await vehicle.executeTakeFirst())) return null;
+    const now = await nextInstant(ownerId, app.clock.now());
+    const record = newRecord(resource, fields, { access: { userId }, now });
     await write(ownerId, [rowFor(resource, record)], 1);
     return record.id;
   });
@@ -37,8 +41,7 @@ export async function completeWork(app, tx, { job, provider }, body) {
   const now = app.clock.now();
   const ownBusiness = provider.userId === job.ownerId || (await ownerWorksAtGarage(tx, job));
   const garage = { garageId: provider.id, garageName: provider.businessName };
-  const recordId = await addRecord(app, tx, job, {
-    ...RESOURCES[resource].defaults,
+  const fields = {
     ...facts,
     ...garage,
     id: randomUUID(),
@@ -47,7 +50,7 @@ export async function completeWork(app, tx, { job, provider }, body) {
     kinds: kindsOfWork(kinds, job.serviceName, facts.description),
     bookingId: job.id,
     confirmation: ownBusiness ? null : { ...garage, plate: job.plate },
-    createdAt: now,
-  });
+  };
+  const recordId = await addRecord(app, tx, provider.userId, fields);
   return { ...facts, recordId, ownBusiness: Number(ownBusiness) };
 }

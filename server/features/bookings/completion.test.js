@@ -34,13 +34,16 @@ async function startedJob(t) {
 }
 
 test('completing many times at once makes one confirmed record', async (t) => {
-  const { owner, garage, vehicle, booking, complete } = await startedJob(t);
+  const { owner, operator, garage, vehicle, booking, complete } = await startedJob(t);
   await assertRefused(complete({ costTzs: undefined }), 400, 'required');
   assert.deepEqual(await recordsOf(owner, vehicle), []);
 
   const [{ body }] = await Promise.all([1, 2, 3, 4].map(() => complete({ costTzs: '95,000/=' })));
   const named = { garageId: garage.id, garageName: 'Sample garage' };
-  assert.deepEqual(await recordsOf(owner, vehicle), [
+  const records = await recordsOf(owner, vehicle);
+  const [{ createdAt }] = records;
+  assert.equal(createdAt.slice(0, 19), body.endedAt.slice(0, 19));
+  assert.deepEqual(records, [
     {
       ...SAMPLE_WORK,
       ...named,
@@ -50,7 +53,12 @@ test('completing many times at once makes one confirmed record', async (t) => {
       date: '2027-01-06',
       kinds: ['service', 'oil_change'],
       confirmation: { ...named, plate: 'T123ABC' },
-      createdAt: body.endedAt,
+      ...{
+        createdBy: operator.user.id,
+        createdAt,
+        updatedBy: operator.user.id,
+        updatedAt: createdAt,
+      },
     },
   ]);
   const edited = await owner.must('PATCH', `/service-records/${body.recordId}`, { costTzs: 1 });

@@ -6,7 +6,7 @@ import { lockRow } from '../../database/portable.js';
 import { removeStoredFile, writeStoredFile } from './fileStore.js';
 import { inspectUpload } from './inspectUpload.js';
 import { PREPARING } from './previews.js';
-import { freeDeletedFiles } from './unheld.js';
+import { freeDeletedFiles, unheldFiles } from './unheld.js';
 import { markUnsettled } from './unsettled.js';
 
 // Other processes leave a new PDF alone for this long, so that its upload can answer with the pages.
@@ -23,28 +23,44 @@ export const describeFile = ({ id, type, previewCount, previewProblem }) => ({
 });
 
 /**
- * The row of a file that this user uploaded and now attaches: nobody may attach another's. It is marked
- * as named, which also locks it, so that no preview can arrive unseen before the transaction ends.
+ * The row of the file with these columns, which something is about to name. Marking it also locks it,
+ * so that no preview can arrive unseen before the transaction ends.
  */
-export async function findOwnFile(db, ownerId, url) {
+export async function markNamed(db, columns) {
   const file = await db
     .updateTable('files')
     .set({ wasNamed: 1 })
-    .where((eb) => eb.and({ id: fileIdOf(url), ownerId }))
+    .where((eb) => eb.and(columns))
     .returningAll()
     .executeTakeFirst();
   if (!file) throw new Refusal(400, 'file_missing');
   return file;
 }
 
-async function insertIfRoom(app, tx, file) {
-  await lockRow(tx, 'users', file.ownerId);
+/** The same for a file that this user uploaded: nobody may attach another's. */
+export const findOwnFile = (db, ownerId, url) => markNamed(db, { id: fileIdOf(url), ownerId });
+
+async function hasRoomFor(app, tx, { ownerId, bytes }, { countDeleted = true } = {}) {
+  await lockRow(tx, 'users', ownerId);
+  const deleted = unheldFiles(app, tx).where((eb) => eb.and({ ownerId, wasNamed: 1 }));
   const { used } = await tx
     .selectFrom('files')
     .select((eb) => eb.fn.sum('bytes').as('used'))
-    .where('ownerId', '=', file.ownerId)
+    .where('ownerId', '=', ownerId)
+    .$if(!countDeleted, (query) => query.where('id', 'not in', deleted))
     .executeTakeFirst();
-  const hasRoom = used + file.bytes <= app.config.storagePerAccountMb * 2 ** 20;
+  return used + bytes <= app.config.storagePerAccountMb * 2 ** 20;
+}
+
+/** Makes a file another account's, to keep and to count against its storage. */
+export async function giveFile(app, tx, { id, bytes }, ownerId) {
+  const hasRoom = await hasRoomFor(app, tx, { ownerId, bytes }, { countDeleted: false });
+  if (!hasRoom) throw new Refusal(413, 'file_quota');
+  await tx.updateTable('files').set({ ownerId }).where('id', '=', id).execute();
+}
+
+async function insertIfRoom(app, tx, file) {
+  const hasRoom = await hasRoomFor(app, tx, file);
   if (hasRoom) await tx.insertInto('files').values(file).execute();
   return hasRoom;
 }

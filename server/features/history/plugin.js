@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { choice, flag, id, text } from '../../../domain/fields.js';
-import { RESOURCES } from '../../../domain/records/resources.js';
+import { READING_RESOURCES, RESOURCES } from '../../../domain/records/resources.js';
 import { Refusal } from '../../../domain/refusal.js';
 import { dateInTanzania } from '../../../domain/time.js';
 import { asStored, fileOf, number, string, stringOrNull, strings } from '../../answers.js';
 import { readUpload } from '../files/readUpload.js';
-import { requireOwnVehicle } from '../records/access.js';
-import { loadVehicleRecords, ODOMETER_SOURCES } from '../records/queries.js';
+import { requireVehicle } from '../records/access.js';
+import { loadVehicleRecords } from '../records/queries.js';
 import { findNewRecords, storeImport } from './import/storeImport.js';
 
 const MAX_PDF_RECORDS = 10_000;
@@ -32,7 +32,8 @@ const language = choice(['en', 'sw']).default('en');
 
 export default async function history(app) {
   const viewerOf = ({ userId }) => ({ userId, now: app.clock.now() });
-  const vehicleOf = (request) => requireOwnVehicle(app.db, viewerOf(request), request.params.id);
+  const vehicleOf = (request) =>
+    requireVehicle(app.db, viewerOf(request), request.params.id, 'keep');
   const inWorker = ({ userId }, file, name, input) =>
     app.inWorker(new URL(file, import.meta.url), name, input, { accountId: userId });
 
@@ -49,14 +50,14 @@ export default async function history(app) {
     });
     const records = dryRun
       ? await findNewRecords(app.db, vehicle.id, read.records)
-      : await storeImport(app, viewer, vehicle.id, read.records);
+      : await storeImport(app, viewer, vehicle, read.records);
     reply.code(dryRun || records.length === 0 ? 200 : 201);
     return { ...read, records, alreadyStored: read.records.length - records.length };
   }
 
   const exportAs = (extension, type, render) => async (request, reply) => {
     const vehicle = await vehicleOf(request);
-    const [vehicleRecord] = await loadVehicleRecords(app.db, [vehicle], ODOMETER_SOURCES);
+    const [vehicleRecord] = await loadVehicleRecords(app.db, [vehicle], READING_RESOURCES);
     if (extension === 'pdf' && vehicleRecord.serviceRecords.length > MAX_PDF_RECORDS) {
       throw new Refusal(413, 'history_too_long');
     }

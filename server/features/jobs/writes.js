@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { conflict, notFound } from '../../../domain/refusal.js';
 import { countRows, lockRow } from '../../database/portable.js';
 import { findRepeatedCreate } from '../../database/repeatedCreate.js';
-import { requireOwnVehicle } from '../records/access.js';
+import { requireVehicle } from '../records/access.js';
 import { loadVehicleRecords } from '../records/queries.js';
 import { lockLivingUser } from '../sessions/users.js';
 import { tellParties } from './notices.js';
@@ -12,10 +12,10 @@ export const MAX_OPEN = 20;
 // A job can go back and forth, so only its latest steps are kept.
 const MAX_STEPS = 100;
 
-async function loadOwnVehicle(tx, viewer, vehicleId) {
-  const row = await requireOwnVehicle(tx, viewer, vehicleId);
+async function loadKeptVehicle(tx, viewer, vehicleId) {
+  const row = await requireVehicle(tx, viewer, vehicleId, 'keep');
   const [{ vehicle }] = await loadVehicleRecords(tx, [row], []);
-  return vehicle;
+  return { ...vehicle, access: row.access };
 }
 
 /** All run under the provider's lock, so a check of its bays, spaces, stock or hires holds. */
@@ -70,7 +70,7 @@ export function jobWrites(app, kind) {
     const provider = providerId && (await lockRow(tx, 'providers', providerId));
     const isListed = provider?.role === role && provider.verification === 'approved';
     if (providerId && !isListed) throw notFound();
-    const vehicle = body.vehicleId && (await loadOwnVehicle(tx, { userId, now }, body.vehicleId));
+    const vehicle = body.vehicleId && (await loadKeptVehicle(tx, { userId, now }, body.vehicleId));
     await assertRoomForMore(tx, userId);
 
     const id = body.id ?? randomUUID();

@@ -1,37 +1,8 @@
-// Who may see and change which part of a vehicle's record. Every route and the sync ask here.
+// Finds a viewer's role on a vehicle. What a role may do is in domain/records/access.js.
 import { sql } from 'kysely';
-import { isReplacement } from '../../../domain/records/odometer.js';
-import { isPersonal } from '../../../domain/records/paperPresets.js';
-import { forbidden, notFound } from '../../../domain/refusal.js';
+import { AUDIENCE_OF_ROLE, isAmong, may } from '../../../domain/records/access.js';
+import { notFound } from '../../../domain/refusal.js';
 import { precompiled } from '../../database/precompiled.js';
-
-/** `withdrawn` marks a row that drivers could once see, so that their phones are told to drop it. */
-export const AUDIENCE = { owner: 'owner', drivers: 'drivers', withdrawn: 'withdrawn' };
-
-/** Drivers get the vehicle, its readings, and the papers that are not personal. */
-export function audienceOf(resource, record, { parentRow, previousRow } = {}) {
-  const isForDrivers =
-    record !== null &&
-    (resource === 'vehicles' ||
-      resource === 'odometer-readings' ||
-      (resource === 'documents' && !isPersonal(record)) ||
-      (resource === 'document-pages' && parentRow.audience === AUDIENCE.drivers));
-  if (isForDrivers) return AUDIENCE.drivers;
-  const wasForDrivers = previousRow && previousRow.audience !== AUDIENCE.owner;
-  return wasForDrivers ? AUDIENCE.withdrawn : AUDIENCE.owner;
-}
-
-/** Of the service history, drivers learn the latest reading and its date, so that odometers agree. */
-export const readingForDrivers = ({ vehicleId, date, odometerKm, createdAt }) => ({
-  id: vehicleId,
-  vehicleId,
-  date,
-  odometerKm,
-  createdAt,
-});
-
-export const concernsDrivers = ({ resource, audience }) =>
-  audience !== AUDIENCE.owner || resource === 'service-records';
 
 /** The grants in force, each joined to its vehicle. A deleted vehicle is its owner's alone. */
 export const currentGrants = (db, now) =>
@@ -41,69 +12,96 @@ export const currentGrants = (db, now) =>
     .where('vehicles.deletedAt', 'is', null)
     .where((eb) => eb.or([eb('until', 'is', null), eb('until', '>', now)]));
 
-const VEHICLE = ['vehicles.id', 'ownerId', 'plate', 'deletedAt'];
+/** Each living vehicle, joined to each of its owner's managers. */
+export const managedVehicles = (db) =>
+  db
+    .selectFrom('managers')
+    .innerJoin('vehicles', 'vehicles.ownerId', 'managers.ownerId')
+    .where('vehicles.deletedAt', 'is', null);
+
+const VEHICLE = ['vehicles.id', 'vehicles.ownerId', 'plate', 'deletedAt'];
 
 const readVehicle = precompiled((db, { vehicleId }) =>
   db.selectFrom('vehicles').select(VEHICLE).where('id', '=', vehicleId),
 );
 
-/** The vehicle's row with `isOwner`, deleted or not, or undefined when this viewer may not know of it. */
+const withAccess = (row, userId, role) => ({ ...row, access: { userId, role } });
+
+/** The viewer's access to all of an owner's vehicles, present and future, or undefined. */
+export async function accessToFleet(db, userId, ownerId) {
+  if (ownerId === userId) return { userId, role: 'owner' };
+  const managers = db.selectFrom('managers').select('userId');
+  const found = await managers.where((eb) => eb.and({ ownerId, userId })).executeTakeFirst();
+  return found && { userId, role: 'manager' };
+}
+
+/** The vehicle's row with the viewer's `access`, or undefined when they may not know of it. */
 export async function findVehicleFor(db, { userId, now }, vehicleId) {
   const [vehicle] = await readVehicle(db, { vehicleId });
-  if (!vehicle || vehicle.ownerId === userId) return vehicle && { ...vehicle, isOwner: true };
+  if (!vehicle) return undefined;
+  const access = await accessToFleet(db, userId, vehicle.ownerId);
+  if (access)
+    return vehicle.deletedAt && !may(access, 'dispose') ? undefined : { ...vehicle, access };
   const grant = await currentGrants(db, now)
     .select('vehicleId')
     .where((eb) => eb.and({ vehicleId, userId }))
     .executeTakeFirst();
-  return grant && { ...vehicle, isOwner: false };
+  return grant && withAccess(vehicle, userId, 'driver');
 }
 
-/** A living vehicle that the viewer owns or drives, or a 404. */
-export async function requireVehicle(db, viewer, vehicleId) {
+/** A living vehicle that the viewer sees and, if `act` is given, may do that with; or a 404. */
+export async function requireVehicle(db, viewer, vehicleId, act) {
   const vehicle = await findVehicleFor(db, viewer, vehicleId);
-  if (!vehicle || vehicle.deletedAt) throw notFound();
+  if (!vehicle || vehicle.deletedAt || (act && !may(vehicle.access, act))) throw notFound();
   return vehicle;
 }
 
-export async function requireOwnVehicle(db, viewer, vehicleId) {
-  const vehicle = await requireVehicle(db, viewer, vehicleId);
-  if (!vehicle.isOwner) throw notFound();
-  return vehicle;
-}
-
-/** The living vehicles that the viewer owns, then those that they drive. */
+/** The living vehicles that the viewer owns, then those that they manage, then those that they drive. */
 export async function listVehiclesFor(db, { userId, now }, { deleted = false } = {}) {
-  const own = await db
+  const own = db
     .selectFrom('vehicles')
-    .select(VEHICLE)
     .where('ownerId', '=', userId)
-    .where('deletedAt', deleted ? 'is not' : 'is', null)
-    .orderBy('plate')
+    .where('deletedAt', deleted ? 'is not' : 'is', null);
+  const others = {
+    manager: managedVehicles(db).where('userId', '=', userId),
+    driver: currentGrants(db, now).where('userId', '=', userId),
+  };
+  const found = new Map();
+  for (const [role, query] of Object.entries({ owner: own, ...(!deleted && others) })) {
+    for (const row of await query.select(VEHICLE).orderBy('plate').execute()) {
+      if (!found.has(row.id)) found.set(row.id, withAccess(row, userId, role));
+    }
+  }
+  return [...found.values()];
+}
+
+/** A query of `{ vehicleId, userId, role }` for everyone but the owner who sees one of these vehicles. */
+export const othersWithAccess = (db, vehicleIds, now) => {
+  const asRole = (query, role) =>
+    query
+      .select(['vehicles.id as vehicleId', 'userId', sql.lit(role).as('role')])
+      .where('vehicles.id', 'in', vehicleIds);
+  return asRole(managedVehicles(db), 'manager').union(asRole(currentGrants(db, now), 'driver'));
+};
+
+/** The values that `seenBy` takes for an access. */
+export const sightOf = ({ userId, role }) => ({ userId, audience: AUDIENCE_OF_ROLE[role] });
+
+/** The domain's `isAmong`, as a condition on rows. */
+export const seenBy = ({ userId, audience }, column = 'audience') =>
+  sql`(${sql.ref(column)} <= ${audience} or "driverId" = ${userId})`;
+
+/** Whether the viewer sees a record that names this file; with `ownerId`, one of that owner. */
+export async function seesFile(db, viewer, fileId, ownerId) {
+  const rows = await db
+    .selectFrom('records')
+    .select(['vehicleId', 'audience', 'driverId'])
+    .distinct()
+    .where((eb) => eb.and({ fileId, ...(ownerId && { ownerId }) }))
     .execute();
-  const granted = currentGrants(db, now).select(VEHICLE).distinct().where('userId', '=', userId);
-  const driven = deleted ? [] : await granted.orderBy('plate').execute();
-  return [...own, ...driven].map((row) => ({ ...row, isOwner: row.ownerId === userId }));
-}
-
-export const maySee = (vehicle, row) => vehicle.isOwner || row.audience === AUDIENCE.drivers;
-
-/** `maySee` as a condition on one vehicle's rows; `isOwner` is 0 or 1. */
-export const seenBy = (isOwner) => sql`(${isOwner} = 1 or audience = ${AUDIENCE.drivers})`;
-
-/** A driver may add a reading and correct their own, and nothing else: not even replace the odometer. */
-export function assertMayEdit(vehicle, userId, { resource, action, fields }, row) {
-  if (vehicle.isOwner) return;
-  if (action !== 'create' && !(row && maySee(vehicle, row))) throw notFound();
-  const isOwnReading = action === 'create' || JSON.parse(row.body).enteredBy === userId;
-  if (resource !== 'odometer-readings' || !isOwnReading || isReplacement(fields)) throw forbidden();
-}
-
-/** Whether a file belongs to a paper that this viewer sees as a driver. */
-export async function mayReadAsDriver(db, { userId, now }, fileId) {
-  const row = await currentGrants(db, now)
-    .innerJoin('records', 'records.vehicleId', 'vehicles.id')
-    .select('records.id')
-    .where((eb) => eb.and({ userId, fileId, audience: AUDIENCE.drivers }))
-    .executeTakeFirst();
-  return Boolean(row);
+  for (const row of rows) {
+    const vehicle = await findVehicleFor(db, viewer, row.vehicleId);
+    if (vehicle && isAmong(vehicle.access, row)) return true;
+  }
+  return false;
 }

@@ -72,7 +72,7 @@ export default async function accessCases({ owner, vehicle, document }) {
     ...oneRecord('vehicles', vehicleId, readOnly),
     ...oneRecord('documents', document.id, readOnly),
     ...oneRecord('odometer-readings', reading.id, readOnly),
-    ...oneRecord('reminders', document.id, { read: 200 }),
+    ...oneRecord('reminders', document.id, readOnly),
     ...oneRecord('reminders', hidden[0].id),
     ...hidden.flatMap(({ resource, id, body, fileUrl }) => [
       ...oneRecord(resource, id),

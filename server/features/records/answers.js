@@ -10,6 +10,8 @@ import {
   textParams,
 } from '../../answers.js';
 
+const STAMPS = { createdBy: stringOrNull, updatedBy: stringOrNull, updatedAt: stringOrNull };
+
 const WORKED_OUT = {
   vehicles: { odometerKm: numberOrNull },
   reminders: { status: string, notifyOn: stringOrNull, documentId: stringOrNull },
@@ -17,7 +19,10 @@ const WORKED_OUT = {
 
 export const recordAnswer = (resource) =>
   asStored(
-    RESOURCES[resource].createSchema.extend({ id: string, ...WORKED_OUT[resource] }).passthrough(),
+    RESOURCES[resource].createSchema
+      .omit({ managedFor: true })
+      .extend({ id: string, ...STAMPS, ...WORKED_OUT[resource] })
+      .passthrough(),
   );
 
 const result = z.object({
@@ -41,6 +46,8 @@ export const syncAnswer = asStored(
     changes: z.array(change),
     cursor: string,
     more: boolean,
+    morePapers: boolean.optional(),
+    managed: z.array(string).optional(),
     shared: z.array(z.object({ vehicleId: string }).passthrough()).optional(),
   }),
 );

@@ -1,23 +1,23 @@
 import { sql } from 'kysely';
 import { encodeCursor, readPosition } from '../../database/paging.js';
 import { precompiled } from '../../database/precompiled.js';
-import { seenBy } from './access.js';
+import { seenBy, sightOf } from './access.js';
 import { livingRecords } from './queries.js';
+import { jsonIn, sortKeyOf } from './rows.js';
 
 const NEWEST = ['9999', ''];
 
-const readBodies = precompiled((db, { vehicleId, resource, isOwner, sortKey, id, limit }) =>
-  livingRecords(db)
-    .select('body')
-    .where((eb) => eb.and({ vehicleId, resource }))
-    .where(seenBy(isOwner))
-    .where(sql`("sortKey", "id") < (${sortKey}, ${id})`)
-    .orderBy('sortKey', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit),
+const readBodies = precompiled(
+  (db, { vehicleId, resource, userId, audience, sortKey, id, limit }) =>
+    livingRecords(db)
+      .select(['shape', 'body'])
+      .where((eb) => eb.and({ vehicleId, resource }))
+      .where(seenBy({ userId, audience }))
+      .where(sql`("sortKey", "id") < (${sortKey}, ${id})`)
+      .orderBy('sortKey', 'desc')
+      .orderBy('id', 'desc')
+      .limit(limit),
 );
-
-export const sortKeyOf = (record) => record.date ?? record.createdAt ?? '';
 
 function positionOf(body) {
   const record = JSON.parse(body);
@@ -34,9 +34,9 @@ export async function listRecordsJson(db, vehicles, resource, { limit, cursor })
   const [sortKey, id] = cursor ? readPosition(cursor) : NEWEST;
   let bodies = [];
   for (const vehicle of vehicles) {
-    const values = { vehicleId: vehicle.id, isOwner: Number(vehicle.isOwner), limit: limit + 1 };
+    const values = { vehicleId: vehicle.id, ...sightOf(vehicle.access), limit: limit + 1 };
     const rows = await readBodies(db, { ...values, resource, sortKey, id });
-    for (const { body } of rows) bodies.push(body);
+    for (const { shape, body } of rows) bodies.push(jsonIn({ resource, shape, body }));
   }
   if (vehicles.length > 1) bodies = newestFirst(bodies);
   const nextCursor = bodies.length > limit ? encodeCursor(positionOf(bodies[limit - 1])) : null;

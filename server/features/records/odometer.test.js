@@ -52,7 +52,10 @@ test("an owner's lower reading stands, beside the driver's of that day", async (
   assert.equal((await owner.must('GET', '/odometer-readings')).items.length, 2);
   const theirUrl = `/odometer-readings/${theirs.id}`;
   assert.deepEqual(await owner.must('GET', theirUrl), theirs);
-  assert.equal((await owner.must('PATCH', theirUrl, { odometerKm: 126_000 })).enteredBy, undefined);
+  assert.equal(
+    (await owner.must('PATCH', theirUrl, { odometerKm: 126_000 })).updatedBy,
+    owner.user.id,
+  );
 });
 
 test('a replaced odometer carries the limit across, and the exports say so', async () => {

@@ -1,6 +1,8 @@
-import { emptyVehicleRecord, RESOURCES } from '../../../domain/records/resources.js';
+import { groupBy } from '../../../domain/groupBy.js';
+import { emptyVehicleRecord, withChanges } from '../../../domain/records/vehicleRecord.js';
 import { precompiled } from '../../database/precompiled.js';
-import { seenBy } from './access.js';
+import { seenBy, sightOf } from './access.js';
+import { BODY, recordIn } from './rows.js';
 
 export const livingRecords = (db) => db.selectFrom('records').where('body', 'is not', null);
 
@@ -15,32 +17,40 @@ export async function findRows(db, ids) {
   return rows;
 }
 
+export const rowsByVehicle = (rows) => groupBy(rows, ({ vehicleId }) => vehicleId);
+
+/** The VehicleRecord that these rows of one vehicle make. */
+export function vehicleRecordOf(rows) {
+  const changes = rows.map((row) => {
+    const record = recordIn(row);
+    return { resource: row.resource, id: record.id, record };
+  });
+  return withChanges(emptyVehicleRecord(), changes);
+}
+
 const visibleIn = (vehicles) => (eb) =>
   eb.or(
-    [true, false].flatMap((isOwner) => {
-      const ids = vehicles.filter((vehicle) => vehicle.isOwner === isOwner).map(({ id }) => id);
-      return ids.length > 0 ? [eb('vehicleId', 'in', ids).and(seenBy(Number(isOwner)))] : [];
-    }),
+    [...groupBy(vehicles, ({ access }) => access.role).values()].map((alike) =>
+      eb(
+        'vehicleId',
+        'in',
+        alike.map(({ id }) => id),
+      ).and(seenBy(sightOf(alike[0].access))),
+    ),
   );
 
 /**
- * A VehicleRecord for each of `vehicles` (rows from access.js), in order, holding what its viewer
- * may see of `resources`.
+ * A VehicleRecord for each of one viewer's `vehicles` (rows from access.js), in order, holding what
+ * they may see of `resources`.
  */
 export async function loadVehicleRecords(db, vehicles, resources) {
-  const records = new Map(vehicles.map(({ id }) => [id, emptyVehicleRecord(null)]));
   const rows = await livingRecords(db)
-    .select(['vehicleId', 'resource', 'body'])
+    .select(['vehicleId', ...BODY])
     .where(visibleIn(vehicles))
     .where('resource', 'in', ['vehicles', ...resources])
     .execute();
-  for (const { vehicleId, resource, body } of rows) {
-    const record = records.get(vehicleId);
-    if (resource === 'vehicles') record.vehicle = JSON.parse(body);
-    else record[RESOURCES[resource].list].push(JSON.parse(body));
-  }
-  return [...records.values()].filter(({ vehicle }) => vehicle);
+  const byVehicle = rowsByVehicle(rows);
+  return vehicles
+    .map(({ id }) => vehicleRecordOf(byVehicle.get(id) ?? []))
+    .filter(({ vehicle }) => vehicle);
 }
-
-export const ODOMETER_SOURCES = ['service-records', 'odometer-readings'];
-export const REMINDER_SOURCES = ['documents', 'reminders', ...ODOMETER_SOURCES];

@@ -137,9 +137,10 @@ test('a deleted vehicle can be restored whole for 30 days, and is then gone', as
   assert.deepEqual(await list('/documents'), [paper]);
 
   await owner.must('DELETE', path);
+  const { cursor } = await owner.create('/me/sync', {});
   await server.clock.advance(30 * DAY);
   assert.equal((await owner.post(`${path}/restore`)).status, 404);
-  const { changes } = await owner.create('/me/sync', {});
+  const { changes } = await owner.create('/me/sync', { cursor });
   assert.deepEqual(changes, [
     { resource: 'vehicles', id: vehicle.id, vehicleId: vehicle.id, record: null },
   ]);

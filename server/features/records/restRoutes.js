@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { flag, id } from '../../../domain/fields.js';
+import { isAmong } from '../../../domain/records/access.js';
 import { RESOURCES } from '../../../domain/records/resources.js';
 import { notFound } from '../../../domain/refusal.js';
 import { NO_CONTENT, pageOf } from '../../answers.js';
 import { pageQuery, slicePage } from '../../database/paging.js';
-import { listVehiclesFor, maySee, requireVehicle } from './access.js';
+import { listVehiclesFor, requireVehicle } from './access.js';
 import { recordAnswer } from './answers.js';
 import { describeVehicles, findReminder, listReminders } from './derived.js';
 import { listRecordsJson } from './listRecords.js';
 import { findRows } from './queries.js';
+import { recordIn } from './rows.js';
 import { withRowWriter } from './rowWriter.js';
 import { odometerInput, storeEdit } from './storeEdit.js';
 
@@ -31,8 +33,8 @@ export default async function restRoutes(app, { resource }) {
     const rows = await findRows(db, [recordId]);
     const row = rows.find((found) => resource === 'reminders' || found.resource === resource);
     const vehicle = row?.body && (await requireVehicle(db, viewer, row.vehicleId));
-    const isVisible = vehicle && (resource === 'reminders' || maySee(vehicle, row));
-    const record = isVisible && (await present(viewer, vehicle, JSON.parse(row.body)));
+    const isVisible = vehicle && (resource === 'reminders' || isAmong(vehicle.access, row));
+    const record = isVisible && (await present(viewer, vehicle, recordIn(row)));
     if (!record) throw notFound();
     return record;
   }

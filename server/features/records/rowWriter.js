@@ -1,14 +1,23 @@
 import { sql } from 'kysely';
-import { vehicleIdOf } from '../../../domain/records/resources.js';
+import { AUDIENCE_OF_ROLE, widerOf } from '../../../domain/records/access.js';
+import { RESOURCES } from '../../../domain/records/resources.js';
 import { Refusal } from '../../../domain/refusal.js';
+import { later, MINUTE, toInstant } from '../../../domain/time.js';
 import { inChunks } from '../../database/portable.js';
 import { precompiled } from '../../database/precompiled.js';
-import { fileIdOf } from '../files/files.js';
-import { audienceOf, concernsDrivers, currentGrants } from './access.js';
-import { sortKeyOf } from './listRecords.js';
+import { othersWithAccess } from './access.js';
 
 const MAX_RECORDS_PER_ACCOUNT = 200_000;
-const REWRITTEN = ['sortKey', 'version', 'audience', 'fileId', 'body'];
+const REWRITTEN = [
+  'sortKey',
+  'version',
+  'audience',
+  'widestAudience',
+  'driverId',
+  'fileId',
+  'shape',
+  'body',
+];
 const fromNewRow = Object.fromEntries(REWRITTEN.map((name) => [name, sql.ref(`excluded.${name}`)]));
 
 const COLUMNS = ['vehicleId', 'resource', 'id', 'ownerId', ...REWRITTEN];
@@ -30,10 +39,10 @@ const lockCounters = precompiled((db, { ownerId }) =>
     .updateTable('users')
     .set({ recordVersion: sql.ref('recordVersion') })
     .where('id', '=', ownerId)
-    .returning(['id', 'recordVersion', 'recordCount', 'deletedAt']),
+    .returning(['id', 'recordVersion', 'recordCount', 'lastEditAt', 'deletedAt']),
 );
-const saveCounters = precompiled((db, { id, recordVersion, recordCount }) =>
-  db.updateTable('users').set({ recordVersion, recordCount }).where('id', '=', id),
+const saveCounters = precompiled((db, { id, recordVersion, recordCount, lastEditAt }) =>
+  db.updateTable('users').set({ recordVersion, recordCount, lastEditAt }).where('id', '=', id),
 );
 
 // The reminder task then works out the vehicle's next notice again.
@@ -41,25 +50,9 @@ const markForNotices = precompiled((db, { id, now }) =>
   db.updateTable('vehicles').set({ noticeAt: now }).where('id', '=', id),
 );
 
-export function rowFor(resource, record, { parentRow, previousRow } = {}) {
-  return {
-    vehicleId: vehicleIdOf(resource, record),
-    resource,
-    sortKey: sortKeyOf(record),
-    id: record.id,
-    audience: audienceOf(resource, record, { parentRow, previousRow }),
-    fileId: fileIdOf(record.fileUrl),
-    body: JSON.stringify(record),
-  };
-}
-
-/** A deleted record keeps its row, so that other phones hear of it and no late edit revives it. */
-export const tombstoneFor = (row) => ({
-  ...row,
-  audience: audienceOf(row.resource, null, { previousRow: row }),
-  fileId: null,
-  body: null,
-});
+// Drivers also hear of the latest reading, whichever entry carries it.
+const concerned = ({ resource, driverId, widestAudience }) =>
+  driverId || RESOURCES[resource].hasReading ? 'drivers' : widestAudience;
 
 /**
  * Runs `work(writer)` inside `tx`, and is the only way that rows reach `records`. Each row takes the
@@ -67,13 +60,25 @@ export const tombstoneFor = (row) => ({
  */
 export async function withRowWriter(app, tx, work) {
   let owners = new Map();
-  const changedVehicleIds = new Set();
-  const sharedVehicleIds = new Set();
+  // For each changed vehicle, the widest audience that has news.
+  const audiences = new Map();
 
   /** Call before reading anything that the write depends on. */
   async function lockOwner(ownerId) {
     if (!owners.has(ownerId)) owners.set(ownerId, (await lockCounters(tx, { ownerId }))[0]);
     return owners.get(ownerId);
+  }
+
+  /**
+   * The stamp for an owner's next edit. Cover and the odometer depend on which entry came last, so the
+   * edits of one sync are a millisecond apart. A clock that was once far ahead is not followed.
+   */
+  async function nextInstant(ownerId, now) {
+    const owner = await lockOwner(ownerId);
+    const { lastEditAt } = owner;
+    const isTaken = lastEditAt >= toInstant(now) && lastEditAt < later(now, MINUTE);
+    owner.lastEditAt = isTaken ? later(lastEditAt, 1) : toInstant(now);
+    return owner.lastEditAt;
   }
 
   /** `added` is by how many these rows change the owner's count of living records. */
@@ -90,8 +95,10 @@ export async function withRowWriter(app, tx, work) {
       await (numbered.length === 1 ? upsertOne(tx, numbered[0]) : upsert(tx, numbered).execute());
     }
     for (const row of rows) {
-      changedVehicleIds.add(row.vehicleId);
-      if (concernsDrivers(row)) sharedVehicleIds.add(row.vehicleId);
+      audiences.set(
+        row.vehicleId,
+        widerOf(audiences.get(row.vehicleId) ?? 'owner', concerned(row)),
+      );
     }
   }
 
@@ -109,20 +116,16 @@ export async function withRowWriter(app, tx, work) {
     await sql`release together`.execute(tx);
   }
 
-  const result = await work({ tx, lockOwner, write, together });
-  if (changedVehicleIds.size === 0) return result;
+  const result = await work({ app, tx, lockOwner, nextInstant, write, together });
+  if (audiences.size === 0) return result;
 
   const now = app.clock.now();
   const changedOwners = [...owners.values()].filter(({ hasChanged }) => hasChanged);
   for (const owner of changedOwners) await saveCounters(tx, owner);
-  for (const id of changedVehicleIds) await markForNotices(tx, { id, now });
-  const drivers = await driversOf(tx, [...sharedVehicleIds], now);
-  app.events.publish(tx, [...changedOwners.map(({ id }) => id), ...drivers], 'record.changed');
+  for (const id of audiences.keys()) await markForNotices(tx, { id, now });
+  const others = (await othersWithAccess(tx, [...audiences.keys()], now).execute())
+    .filter(({ vehicleId, role }) => audiences.get(vehicleId) <= AUDIENCE_OF_ROLE[role])
+    .map(({ userId }) => userId);
+  app.events.publish(tx, [...changedOwners.map(({ id }) => id), ...others], 'record.changed');
   return result;
-}
-
-async function driversOf(tx, vehicleIds, now) {
-  if (vehicleIds.length === 0) return [];
-  const grants = currentGrants(tx, now).select('userId').where('vehicleId', 'in', vehicleIds);
-  return (await grants.execute()).map(({ userId }) => userId);
 }

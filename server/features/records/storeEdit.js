@@ -1,95 +1,79 @@
-// One edit, from a REST write or from a sync alike. It refuses before it writes anything,
-// so a refused edit needs no rollback and the rest of its batch goes on.
+// One edit, from a REST write or from a sync alike.
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { kilometres, optional } from '../../../domain/fields.js';
-import * as edits from '../../../domain/records/applyEdit.js';
-import { readingToOverwrite } from '../../../domain/records/odometer.js';
-import { reopenedFrom } from '../../../domain/records/repeats.js';
-import { RESOURCES } from '../../../domain/records/resources.js';
+import { isAmong } from '../../../domain/records/access.js';
+import { applyEdit, parseEditFields, referencedIds } from '../../../domain/records/applyEdit.js';
+import { readingsOf, readingToOverwrite } from '../../../domain/records/odometer.js';
+import {
+  childResourcesOf,
+  parentIdOf,
+  READING_RESOURCES,
+  RESOURCES,
+} from '../../../domain/records/resources.js';
+import { childrenOf } from '../../../domain/records/vehicleRecord.js';
 import { conflict, notFound, parseOrRefuse } from '../../../domain/refusal.js';
 import { dateInTanzania } from '../../../domain/time.js';
-import { describeFile, findOwnFile } from '../files/files.js';
-import { assertMayEdit, audienceOf, findVehicleFor } from './access.js';
-import { entryTimeOf, readingsOnDay } from './dayReadings.js';
-import { findReminder } from './derived.js';
-import { paperEntryTime } from './paperOrder.js';
-import { findRows, livingRecords } from './queries.js';
-import { rowFor, tombstoneFor } from './rowWriter.js';
+import { accessToFleet, findVehicleFor } from './access.js';
+import { attachFile } from './attachFile.js';
+import { closingFields } from './derived.js';
+import { findRows, livingRecords, vehicleRecordOf } from './queries.js';
+import { BODY, recordIn, rowFor, tombstoneFor } from './rows.js';
 import { assertVehicleFits, saveVehicleRow } from './vehicleRows.js';
 
 /** A vehicle's `odometerKm` is derived; setting it records a reading for today. */
 export const odometerInput = z.object({ odometerKm: optional(kilometres) });
 
-const DELETED_WITH = {
-  documents: ['document-pages', 'reminders'],
-  'service-records': ['receipts'],
-};
+async function findTargetVehicle(tx, viewer, { resource, action, recordId, fields }) {
+  if (resource === 'vehicles' && action === 'create') {
+    const ownerId = fields.managedFor ?? viewer.userId;
+    const access = await accessToFleet(tx, viewer.userId, ownerId);
+    return access && { id: recordId, ownerId, access };
+  }
+  const vehicleId = fields.vehicleId ?? (await findRows(tx, [recordId]))[0]?.vehicleId;
+  return vehicleId && findVehicleFor(tx, viewer, vehicleId);
+}
 
 /** The edit's vehicle and the rows that it depends on, read under the owner's lock. */
-async function loadTarget(writer, viewer, edit) {
-  const { tx, lockOwner } = writer;
-  if (edit.resource === 'vehicles' && edit.action === 'create') {
-    await lockOwner(viewer.userId);
-    const vehicle = { id: edit.recordId, ownerId: viewer.userId, isOwner: true };
-    return { vehicle, rows: await findRows(tx, [edit.recordId]) };
-  }
-  const vehicleId = edit.fields.vehicleId ?? (await findRows(tx, [edit.recordId]))[0]?.vehicleId;
-  const vehicle = vehicleId && (await findVehicleFor(tx, viewer, vehicleId));
+async function loadTarget({ tx, lockOwner }, viewer, edit) {
+  const vehicle = await findTargetVehicle(tx, viewer, edit);
   if (!vehicle) throw notFound();
   await lockOwner(vehicle.ownerId);
-  return { vehicle, rows: await findRows(tx, [...edits.referencedIds(edit), vehicleId]) };
+  const rows = await findRows(tx, [...referencedIds(edit), vehicle.id]);
+  // A change does not name its record's parent.
+  const own = rows.find(({ resource, id }) => resource === edit.resource && id === edit.recordId);
+  const parentId = own?.body && parentIdOf(edit.resource, recordIn(own));
+  return { vehicle, rows: parentId ? [...rows, ...(await findRows(tx, [parentId]))] : rows };
 }
 
-async function fileFields(tx, userId, fileUrl) {
-  if (!fileUrl) return { fileType: null, previews: [], previewProblem: null };
-  const { url, type, ...previews } = describeFile(await findOwnFile(tx, userId, fileUrl));
-  return { fileUrl: url, fileType: type, ...previews };
-}
-
-async function serverOwnedFields(tx, viewer, vehicle, { resource, action, recordId, fields }, row) {
-  if (resource === 'documents' && action === 'create') {
-    const createdAt = await paperEntryTime(tx, vehicle.id, viewer.now);
-    return { createdAt, ...(await fileFields(tx, viewer.userId, fields.fileUrl)) };
-  }
-  const isNewFile =
-    action === 'create'
-      ? 'fileUrl' in RESOURCES[resource].defaults
-      : 'fileUrl' in fields && fields.fileUrl !== JSON.parse(row.body).fileUrl;
-  if (isNewFile) return fileFields(tx, viewer.userId, fields.fileUrl);
-  if (resource === 'odometer-readings' && action === 'create') {
-    const createdAt = await entryTimeOf(tx, fields, viewer.now);
-    return { createdAt, ...(!vehicle.isOwner && { enteredBy: viewer.userId }) };
-  }
-  if (resource !== 'reminders' || !fields.status || fields.closedFor) return {};
-  const reminder = await findReminder(tx, viewer, vehicle, recordId);
-  if (fields.status !== 'scheduled') return { closedFor: reminder?.cycle ?? null };
-  const goesOn = reminder?.repeatMonths && !fields.dueDate;
-  return { closedFor: goesOn ? reopenedFrom(reminder, JSON.parse(row.body)) : null };
-}
-
-/** The rows that go with a deleted record, or that follow a paper in and out of drivers' sight. */
-async function dependentRows(tx, before, after) {
-  const resources = DELETED_WITH[after.resource];
-  if (!resources || !before || (after.body && after.audience === before.audience)) return [];
+/** The rows that go with a deleted record, or that follow it in and out of someone's sight. */
+async function childRows(tx, before, after) {
+  const resources = childResourcesOf(after.resource);
+  if (!before || resources.length === 0) return [];
+  const hasSameReaders = after.audience === before.audience && after.driverId === before.driverId;
+  if (after.body && hasSameReaders) return [];
   const candidates = await livingRecords(tx)
     .selectAll()
     .where('vehicleId', '=', after.vehicleId)
     .where('resource', 'in', resources)
+    .where('body', 'like', `%${after.id}%`)
     .execute();
-  const rows = candidates.filter(({ resource, body }) =>
-    edits.isDeletedWith(after.resource, after.id, resource, JSON.parse(body)),
-  );
-  if (!after.body) return rows.map(tombstoneFor);
-  return rows.map((row) => ({
-    ...row,
-    audience: audienceOf(row.resource, {}, { parentRow: after, previousRow: row }),
-  }));
+  const children = childrenOf(vehicleRecordOf(candidates), after.resource, after.id);
+  return children.map(({ resource, record }) => {
+    const previousRow = candidates.find((row) => row.resource === resource && row.id === record.id);
+    if (!after.body) return tombstoneFor(previousRow);
+    return rowFor(resource, record, { parentRow: after, previousRow });
+  });
 }
 
 async function setTodaysReading(writer, viewer, vehicleId, odometerKm) {
   const date = dateInTanzania(viewer.now);
-  const existing = readingToOverwrite(await readingsOnDay(writer.tx, vehicleId, date), { date });
+  const rows = await livingRecords(writer.tx)
+    .select(BODY)
+    .where((eb) => eb.and({ vehicleId, sortKey: date }))
+    .where('resource', 'in', READING_RESOURCES)
+    .execute();
+  const existing = readingToOverwrite(readingsOf(vehicleRecordOf(rows)), { ...viewer, date });
   await storeEdit(writer, viewer, {
     resource: 'odometer-readings',
     action: existing ? 'update' : 'create',
@@ -98,43 +82,45 @@ async function setTodaysReading(writer, viewer, vehicleId, odometerKm) {
   });
 }
 
-/** Gives `{ vehicle, record }`, the record being null when deleted. Throws a Refusal. */
+/**
+ * Gives `{ vehicle, record }`, the record being null when deleted. Throws a Refusal before it writes
+ * any record, so a refused edit needs no rollback and the rest of its batch goes on.
+ */
 export async function storeEdit(writer, viewer, given) {
   const { tx } = writer;
-  const edit = { ...given, fields: edits.parseEditFields(given) };
+  const edit = { ...given, fields: parseEditFields(given) };
   const { resource, action, recordId } = edit;
   const { odometerKm = null } =
     resource === 'vehicles' ? parseOrRefuse(odometerInput, given.fields ?? {}) : {};
 
   const { vehicle, rows } = await loadTarget(writer, viewer, edit);
-  const findRow = (name, id) =>
-    rows.find((row) => row.resource === name && row.id === id && row.vehicleId === vehicle.id);
+  const { access, ownerId } = vehicle;
+  const seen = rows.filter((row) => row.vehicleId === vehicle.id && isAmong(access, row));
+  const findRow = (name, id) => seen.find((row) => row.resource === name && row.id === id);
+  const find = (name, id) => findRow(name, id) && recordIn(findRow(name, id));
   const previousRow = findRow(resource, recordId);
-  assertMayEdit(vehicle, viewer.userId, edit, previousRow);
+  const before = find(resource, recordId);
+
+  const now = action === 'delete' ? viewer.now : await writer.nextInstant(ownerId, viewer.now);
+  const record = applyEdit(edit, { access, find, now });
   // An id is taken across resources, because derived reminders borrow their sources' ids.
-  if (action === 'create' && !previousRow && rows.some(({ id }) => id === recordId)) {
-    throw conflict('id_taken');
-  }
-
-  const find = (name, id) => findRow(name, id) && JSON.parse(findRow(name, id).body);
-  const record = edits.applyEdit(edit, { ...viewer, find });
-  if (record) {
-    Object.assign(record, await serverOwnedFields(tx, viewer, vehicle, edit, previousRow));
-  }
+  if (action === 'create' && rows.some(({ id }) => id === recordId)) throw conflict('id_taken');
   if (resource === 'vehicles') await assertVehicleFits(tx, record);
+  if (record && resource === 'reminders') {
+    Object.assign(record, await closingFields(tx, viewer, vehicle, edit, before));
+  }
+  if (record && RESOURCES[resource].hasFile && record.fileUrl !== before?.fileUrl) {
+    Object.assign(record, await attachFile(writer, viewer, vehicle, record.fileUrl));
+  }
 
-  const { parent } = RESOURCES[resource];
-  const parentId = record && parent && record[parent.field];
-  const parentRows = parentId ? await findRows(tx, [parentId]) : [];
-  const parentRow = parentRows.find((candidate) => candidate.resource === parent.resource);
+  const parentRow =
+    record && findRow(RESOURCES[resource].parent?.resource, parentIdOf(resource, record));
   const row = record
     ? rowFor(resource, record, { parentRow, previousRow })
     : tombstoneFor(previousRow);
-  const dependents = await dependentRows(tx, previousRow, row);
-  const added = record
-    ? Number(!previousRow)
-    : -Number(Boolean(previousRow.body)) - dependents.length;
-  await writer.write(vehicle.ownerId, [row, ...dependents], added);
+  const children = await childRows(tx, previousRow, row);
+  const added = record ? Number(!previousRow) : -Number(Boolean(before)) - children.length;
+  await writer.write(ownerId, [row, ...children], added);
 
   if (resource === 'vehicles') await saveVehicleRow(tx, record);
   if (odometerKm !== null && !record.deletedAt) {

@@ -1,8 +1,9 @@
-import { RESTORE_DAYS } from '../../../domain/records/resources.js';
+import { RESTORE_DAYS } from '../../../domain/records/resources/vehicles.js';
 import { conflict, Refusal } from '../../../domain/refusal.js';
 import { DAY, HOUR, later } from '../../../domain/time.js';
 import { findRows } from './queries.js';
-import { tombstoneFor, withRowWriter } from './rowWriter.js';
+import { tombstoneFor } from './rows.js';
+import { withRowWriter } from './rowWriter.js';
 
 const MAX_VEHICLES = 500;
 

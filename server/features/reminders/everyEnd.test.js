@@ -7,7 +7,7 @@ import { addDays, daysBetween } from '../../../domain/dates.js';
 import { groupedByTime, itemsOf } from '../../../domain/noticeGroups.js';
 import { noticeText } from '../../../domain/noticeText.js';
 import { noticesAhead, remindersToTell } from '../../../domain/records/reminderNotices.js';
-import { emptyVehicleRecord } from '../../../domain/records/resources.js';
+import { emptyVehicleRecord } from '../../../domain/records/vehicleRecord.js';
 import { dateInTanzania, instantInTanzania } from '../../../domain/time.js';
 import { addVehicle, uploadPhoto } from '../../samples/vehicles.js';
 import { serverFor } from '../../testing/server.js';

@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
 import { isRoutine } from '../../../domain/history/guessKinds.js';
-import { emptyVehicleRecord, RESOURCES } from '../../../domain/records/resources.js';
-import { currentGrants, maySee } from '../records/access.js';
-import { livingRecords, ODOMETER_SOURCES } from '../records/queries.js';
+import { isAmong } from '../../../domain/records/access.js';
+import { READING_RESOURCES } from '../../../domain/records/resources.js';
+import { othersWithAccess } from '../records/access.js';
+import { livingRecords, rowsByVehicle, vehicleRecordOf } from '../records/queries.js';
+import { BODY } from '../records/rows.js';
 
 export const dueSubjects = (db, { table, idColumn, orderColumn }, now) =>
   db
@@ -22,9 +24,12 @@ export const claimDueSubjects = (tx, source, { now, limit, isPostgres }) =>
     .$if(isPostgres, (query) => query.forNoKeyUpdate().skipLocked())
     .execute();
 
+const REMINDER_PAPERS = ['vehicles', 'documents', 'reminders'];
+const COLUMNS = ['vehicleId', 'audience', 'driverId', ...BODY];
+
 const rowsOf = (tx, ids, resources) =>
   livingRecords(tx)
-    .select(['vehicleId', 'resource', 'audience', 'body'])
+    .select(COLUMNS)
     .where('vehicleId', 'in', ids)
     .where('resource', 'in', resources)
     .execute();
@@ -44,63 +49,47 @@ function lastDayOfServices(tx, ids) {
     .where('vehicles.id', 'in', ids);
   const key = sql`(${sql.ref('vehicleId')}, resource, ${sql.ref('sortKey')})`;
   return livingRecords(tx)
-    .select(['vehicleId', 'resource', 'body'])
+    .select(COLUMNS)
     .where(key, 'in', days)
     .execute();
 }
 
-function addRows(records, rows) {
-  for (const { vehicleId, resource, body } of rows) {
-    const record = records.get(vehicleId);
-    if (resource === 'vehicles') record.vehicle = JSON.parse(body);
-    else record[RESOURCES[resource].list].push(JSON.parse(body));
-  }
+function needsWholeHistory(rows) {
+  const { vehicle, serviceRecords } = vehicleRecordOf(rows);
+  if (serviceRecords.length === 0) return false;
+  return vehicle.serviceEveryKm !== null || !serviceRecords.some(isRoutine);
 }
 
-const emptyRecords = (ids) => new Map(ids.map((id) => [id, emptyVehicleRecord(null)]));
-
 /**
- * By vehicle id, as much of each VehicleRecord as its reminders need, for its owner and its drivers.
+ * Gives `(vehicleId, access)`: as much of that person's VehicleRecord as its reminders need.
  * This follows every write, so a history is read whole only if its last day does not settle it.
  */
 export async function loadForReminders(tx, ids) {
-  const [ofOwner, ofDriver] = [emptyRecords(ids), emptyRecords(ids)];
-  const papers = await rowsOf(tx, ids, ['vehicles', 'documents', 'reminders']);
-  addRows(ofOwner, [...papers, ...(await lastDayOfServices(tx, ids))]);
-  addRows(
-    ofDriver,
-    papers.filter((row) => maySee({ isOwner: false }, row)),
-  );
-
-  const unsettled = ids.filter((id) => {
-    const { vehicle, serviceRecords } = ofOwner.get(id);
-    if (serviceRecords.length === 0) return false;
-    return vehicle.serviceEveryKm !== null || !serviceRecords.some(isRoutine);
-  });
-  for (const id of unsettled) ofOwner.get(id).serviceRecords = [];
-  if (unsettled.length > 0) addRows(ofOwner, await rowsOf(tx, unsettled, ODOMETER_SOURCES));
-  return { ofOwner, ofDriver };
+  const papers = await rowsOf(tx, ids, REMINDER_PAPERS);
+  const rows = rowsByVehicle([...papers, ...(await lastDayOfServices(tx, ids))]);
+  const unsettled = [...rows.keys()].filter((id) => needsWholeHistory(rows.get(id)));
+  for (const row of unsettled.length > 0 ? await rowsOf(tx, unsettled, READING_RESOURCES) : []) {
+    rows.get(row.vehicleId).push(row);
+  }
+  return (vehicleId, access) =>
+    vehicleRecordOf(rows.get(vehicleId).filter((row) => isAmong(access, row)));
 }
 
-/** `{ vehicleId, userId, leadDays, isOwner }` for each owner and current driver. */
+/** `{ vehicleId, userId, role, leadDays }` for each owner, then each manager and current driver. */
 export async function loadViewers(tx, ids, now) {
-  const columns = [
-    'vehicles.id as vehicleId',
-    'users.id as userId',
-    'reminderLeadDays as leadDays',
-  ];
   const owners = await tx
     .selectFrom('vehicles')
     .innerJoin('users', 'users.id', 'vehicles.ownerId')
-    .select(columns)
+    .select(['vehicles.id as vehicleId', 'users.id as userId', 'reminderLeadDays as leadDays'])
     .where('vehicles.id', 'in', ids)
     .execute();
-  const drivers = await currentGrants(tx, now)
-    .innerJoin('users', 'users.id', 'vehicleGrants.userId')
-    .select(columns)
-    .where('vehicleGrants.vehicleId', 'in', ids)
+  const others = await tx
+    .selectFrom(othersWithAccess(tx, ids, now).as('others'))
+    .innerJoin('users', 'users.id', 'others.userId')
+    .select(['vehicleId', 'userId', 'role', 'reminderLeadDays as leadDays'])
+    .orderBy('role', 'desc')
     .execute();
-  return [...owners.map((owner) => ({ ...owner, isOwner: true })), ...drivers];
+  return [...owners.map((owner) => ({ ...owner, role: 'owner' })), ...others];
 }
 
 export function storeNextNotices(tx, { table, idColumn }, subjects) {

@@ -5,7 +5,7 @@ import { addDays } from '../../../domain/dates.js';
 import { itemsOf } from '../../../domain/noticeGroups.js';
 import { SETTLING_TIME } from '../../../domain/noticeHours.js';
 import { noticeText } from '../../../domain/noticeText.js';
-import { instantInTanzania, later } from '../../../domain/time.js';
+import { instantInTanzania, later, SECOND } from '../../../domain/time.js';
 import { addVehicle } from '../../samples/vehicles.js';
 import { serverFor } from '../../testing/server.js';
 import { openSocket } from '../../testing/socket.js';
@@ -20,7 +20,7 @@ async function setUp(t, options) {
   const seen = new Set();
   async function news(date, time = '08:00', account = owner) {
     await server.clock.set(
-      date ? instantInTanzania(date, time) : later(server.clock.now(), SETTLING_TIME),
+      date ? instantInTanzania(date, time) : later(server.clock.now(), SETTLING_TIME + SECOND),
     );
     const { items } = await account.must('GET', '/notices');
     const fresh = items.filter(({ id }) => !seen.has(id) && seen.add(id)).flatMap(itemsOf);

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { RESOURCES } from '../../../domain/records/resources.js';
 import { DAY, later } from '../../../domain/time.js';
 import { migrate, migrationNames, withConnection } from '../../database/open.js';
 import { makePrivateFolder } from '../../operations/disk.js';
@@ -9,7 +8,6 @@ import { SAMPLE_VEHICLE } from '../../samples/vehicles.js';
 import { emptyPlace, switchTo } from '../../testing/operations.js';
 import { serverFor, TEST_START } from '../../testing/server.js';
 import { smsGatewayFor } from '../../testing/smsGateway.js';
-import { rowFor } from '../records/rowWriter.js';
 
 const MIGRATIONS_OF_FIRST_RELEASE = 16;
 
@@ -18,8 +16,9 @@ function storedRows() {
   const [userId, vehicleId, paperId, noticeId] = [1, 2, 3, 4].map(() => randomUUID());
   const [phone, createdAt] = ['+255754123456', later(TEST_START, -DAY)];
   const record = (resource, fields) => ({
-    ...rowFor(resource, { ...RESOURCES[resource].defaults, createdAt, vehicleId, ...fields }),
-    ...{ ownerId: userId, version: 1 },
+    ...{ vehicleId, resource, sortKey: createdAt, id: fields.id, ownerId: userId },
+    ...{ version: 1, audience: 'drivers' },
+    body: JSON.stringify({ createdAt, vehicleId, ...fields }),
   });
   const params = {
     plate: 'T123ABC',

@@ -26,11 +26,11 @@ export const vehicleDeadlines = (app) => ({
   // So that a batch writes its rows to a few pages and not hundreds.
   orderColumn: 'ownerId',
   async load(tx, ids, now) {
-    const { ofOwner, ofDriver } = await loadForReminders(tx, ids);
-    const recordFor = ({ isOwner, vehicleId }) => (isOwner ? ofOwner : ofDriver).get(vehicleId);
+    const recordOf = await loadForReminders(tx, ids);
+    const recordFor = (viewer) => recordOf(viewer.vehicleId, viewer);
     const viewers = groupBy(await loadViewers(tx, ids, now), ({ vehicleId }) => vehicleId);
     const standing = (vehicleId) => {
-      // A driver may hold two grants to one vehicle.
+      // A manager may also drive, and the wider role comes first.
       const people = new Map(
         viewers
           .get(vehicleId)

@@ -2,11 +2,12 @@
 import fp from 'fastify-plugin';
 import { z } from 'zod';
 import { id } from '../../../domain/fields.js';
+import { may } from '../../../domain/records/access.js';
 import { conflict, notFound } from '../../../domain/refusal.js';
 import { NO_CONTENT, pageOf, string, stringOrNull } from '../../answers.js';
 import { lockRow } from '../../database/portable.js';
 import { closeInvitationsTo } from '../invitations/answer.js';
-import { requireOwnVehicle, requireVehicle } from '../records/access.js';
+import { requireVehicle } from '../records/access.js';
 import { loadUser } from '../sessions/users.js';
 import { addGrant, endGrants } from './grants.js';
 import { collectShares, peopleWithAccess } from './people.js';
@@ -41,7 +42,7 @@ async function sharing(app) {
 
   app.invitations.register('vehicle', {
     async open(tx, { userId, subjectId }) {
-      const { plate } = await requireOwnVehicle(tx, viewerOf({ userId }), subjectId);
+      const { plate } = await requireVehicle(tx, viewerOf({ userId }), subjectId, 'keep');
       await lockRow(tx, 'vehicles', subjectId);
       const people = await peopleWithAccess(tx, app.clock.now(), subjectId);
       if (people.length >= MAX_PEOPLE)
@@ -62,15 +63,16 @@ async function sharing(app) {
     const vehicle = await requireVehicle(app.db, viewer, request.params.id);
     const people = await peopleWithAccess(app.db, viewer.now, vehicle.id);
     return {
-      items: people.filter(({ userId }) => vehicle.isOwner || userId === viewer.userId),
+      items: people.filter(({ userId }) => may(vehicle.access, 'keep') || userId === viewer.userId),
       nextCursor: null,
       ownerName: (await loadUser(app.db, vehicle.ownerId)).displayName,
     };
   });
 
   async function endAccess(tx, viewer, { id: vehicleId, userId }) {
-    const { isOwner, ownerId, plate } = await requireVehicle(tx, viewer, vehicleId);
-    if (!isOwner && userId !== viewer.userId) throw notFound();
+    const { access, ownerId, plate } = await requireVehicle(tx, viewer, vehicleId);
+    const isLeaving = userId === viewer.userId;
+    if (!isLeaving && !may(access, 'keep')) throw notFound();
     const people = await peopleWithAccess(tx, viewer.now, vehicleId);
     const person = people.find((one) => one.userId === userId);
     await app.hires.withholdPapers(tx, { ownerId, vehicleId, userId });
@@ -79,7 +81,7 @@ async function sharing(app) {
     // An invitation that still waits would let them back in.
     const invitations = { kind: 'vehicle', subjectId: vehicleId };
     await closeInvitationsTo(app, tx, await loadUser(tx, userId), invitations);
-    const notice = isOwner
+    const notice = !isLeaving
       ? { userId, type: 'accessEnded', params: { plate } }
       : { userId: ownerId, type: 'shareLeft', params: { plate, name: person.displayName } };
     const key = `access:${vehicleId}:${userId}:${viewer.now}`;

@@ -3,9 +3,10 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { tidy } from '../../../../domain/numbers.js';
 import { applyEdit } from '../../../../domain/records/applyEdit.js';
 import { inChunks } from '../../../database/portable.js';
-import { requireOwnVehicle } from '../../records/access.js';
+import { requireVehicle } from '../../records/access.js';
 import { livingRecords } from '../../records/queries.js';
-import { rowFor, withRowWriter } from '../../records/rowWriter.js';
+import { rowFor } from '../../records/rows.js';
+import { withRowWriter } from '../../records/rowWriter.js';
 
 const resource = 'service-records';
 
@@ -31,14 +32,18 @@ export async function findNewRecords(db, vehicleId, records) {
 }
 
 /** Stores those of `records` that are new, together or not at all, and gives them. */
-export async function storeImport(app, viewer, vehicleId, records) {
+export async function storeImport(app, viewer, vehicle, records) {
+  const { id: vehicleId, ownerId, access } = vehicle;
   const find = (name) => (name === 'vehicles' ? { id: vehicleId } : undefined);
   // Made before the transaction, during which SQLite's one connection answers nobody else.
   const drafts = [];
   for (const chunk of inChunks(records)) {
     for (const { line, ...fields } of chunk) {
       const edit = { resource, action: 'create', recordId: randomUUID() };
-      const record = applyEdit({ ...edit, fields: { ...fields, vehicleId } }, { ...viewer, find });
+      const record = applyEdit(
+        { ...edit, fields: { ...fields, vehicleId } },
+        { ...viewer, access, find },
+      );
       drafts.push({ ...record, line, row: rowFor(resource, record) });
     }
     await letOthersRun();
@@ -46,11 +51,11 @@ export async function storeImport(app, viewer, vehicleId, records) {
 
   const added = await app.transaction((tx) =>
     withRowWriter(app, tx, async ({ lockOwner, write }) => {
-      await lockOwner(viewer.userId);
-      await requireOwnVehicle(tx, viewer, vehicleId);
+      await lockOwner(ownerId);
+      await requireVehicle(tx, viewer, vehicleId, 'keep');
       const fresh = await findNewRecords(tx, vehicleId, drafts);
       for (const rows of inChunks(fresh.map(({ row }) => row))) {
-        await write(viewer.userId, rows, rows.length);
+        await write(ownerId, rows, rows.length);
         await letOthersRun();
       }
       return fresh;

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { choice, date, id, kilometres, money, optional, text } from '../../fields.js';
+import { WORK_KINDS } from '../../workKinds.js';
+import { defineFilesOf, defineResource, notInFuture } from './defineResource.js';
+
+export const serviceRecords = defineResource({
+  list: 'serviceRecords',
+  audience: 'managers',
+  tier: 'history',
+  amount: 'costTzs',
+  fields: {
+    date,
+    odometerKm: optional(kilometres),
+    description: text(2000),
+    costTzs: optional(money),
+    kinds: z.array(choice(WORK_KINDS)).max(WORK_KINDS.length).optional(),
+    garageId: optional(id),
+    garageName: optional(text(120)),
+  },
+  defaults: { kinds: [], bookingId: null, confirmation: null },
+  check: notInFuture,
+  // The garage vouched for the facts as they were.
+  afterChange: ({ changed }) => changed.length > 0 && { confirmation: null },
+});
+
+export const receipts = defineFilesOf(
+  { resource: 'service-records', field: 'serviceRecordId' },
+  { list: 'receipts', tier: 'history' },
+);
+
+export const odometerReadings = defineResource({
+  list: 'odometerReadings',
+  audience: 'drivers',
+  tier: 'history',
+  fields: {
+    date,
+    odometerKm: kilometres,
+    // On the first reading of a new odometer: what the old one showed when it came out.
+    oldOdometerKm: optional(kilometres),
+  },
+  check: notInFuture,
+  driverMayEnter: ({ oldOdometerKm }) => oldOdometerKm === null,
+  // Release 0.1.0 named only a driver.
+  upgrade: ({ enteredBy, ...stored }) =>
+    enteredBy ? { ...stored, createdBy: enteredBy, updatedBy: enteredBy } : stored,
+});

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import * as field from '../../fields.js';
+import { DOCUMENT_TYPES, isPersonal, PAPER_PRESETS } from '../paperPresets.js';
+import { defineFilesOf, defineResource } from './defineResource.js';
+
+const { choice, optional, text } = field;
+
+export const documents = defineResource({
+  list: 'documents',
+  audience: (paper) => (isPersonal(paper) ? 'owner' : 'drivers'),
+  tier: 'papers',
+  fields: {
+    type: choice(DOCUMENT_TYPES),
+    preset: optional(choice(Object.keys(PAPER_PRESETS))),
+    title: optional(text(80)),
+    fileUrl: optional(field.fileUrl),
+    issueDate: optional(field.date),
+    expiryDate: optional(field.date),
+    number: optional(text(60)),
+    issuer: optional(text(80)),
+    note: optional(text(1000)),
+    personal: optional(z.boolean()),
+    // A renewal names the first paper of its line, so deleting one year never splits the line.
+    seriesId: optional(field.id),
+    // The paper that ends early, on the day before this one starts.
+    replacesId: optional(field.id),
+  },
+  check({ type, preset, fileUrl, issueDate, expiryDate }) {
+    if (preset && PAPER_PRESETS[preset].type !== type) return { preset: 'not_valid' };
+    if (!fileUrl && !expiryDate) return { fileUrl: 'file_or_expiry_required' };
+    const endsTooEarly = issueDate && expiryDate && expiryDate < issueDate;
+    return endsTooEarly ? { expiryDate: 'expiry_before_issue' } : null;
+  },
+});
+
+export const documentPages = defineFilesOf(
+  { resource: 'documents', field: 'documentId' },
+  { list: 'documentPages', tier: 'papers' },
+);

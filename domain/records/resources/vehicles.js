@@ -1,0 +1,26 @@
+import { choice, id, kilometres, optional, plate, text, wholeNumber } from '../../fields.js';
+import { usualSpelling } from '../../makes.js';
+import { defineResource } from './defineResource.js';
+
+export const FUELS = ['petrol', 'diesel', 'hybrid', 'electric', 'cng', 'petrol_cng'];
+export const VEHICLE_USES = ['private', 'commercial'];
+export const RESTORE_DAYS = 30;
+
+export const vehicles = defineResource({
+  audience: 'drivers',
+  tier: 'papers',
+  // A manager names the owner for whom they add it.
+  createOnly: { managedFor: id.optional() },
+  fields: {
+    plate,
+    make: text(40).transform(usualSpelling),
+    model: text(40).transform(usualSpelling),
+    year: wholeNumber(1900, 2100, 'year_range'),
+    fuel: choice(FUELS),
+    use: choice(VEHICLE_USES).optional(),
+    serviceEveryMonths: wholeNumber(1, 60, 'months_range').optional(),
+    serviceEveryKm: optional(kilometres.refine((km) => km >= 100, 'too_small')),
+  },
+  defaults: { use: 'private', serviceEveryMonths: 6, deletedAt: null },
+  check: ({ year }, today) => (year > +today.slice(0, 4) + 1 ? { year: 'year_range' } : null),
+});
