@@ -14,6 +14,8 @@ const ENGINE = '(?:engine|injini)';
 const withItsCare = (part) =>
   `(?:(?:kubadilisha |kumwaga )?(?:${OIL}|${SERVICE})${OF})?${part}(?: (?:${OIL}|${SERVICE}))?(?: change)?`;
 
+const asRule = ([kind, words]) => [kind, new RegExp(`\\b(?:${words})\\b`, 'g')];
+
 // In order: the words that a rule matches are used up, so "engine wash" is only a wash.
 const RULES = [
   [
@@ -36,21 +38,45 @@ const RULES = [
   ['engine', `${ENGINE}|timing|gasket|radiator|rejeta|plugs?|plagi|injectors?|overhaul`],
   ['electrics', 'electric\\w*|umeme|wiring|alternator|starter|bulbs?|(?:head)?lights?|taa|fuses?'],
   ['bodywork', 'paint\\w*|panel|body(?:work)?|bodi|bumper|dents?|rangi|kunyoosha|respray'],
-].map(([kind, words]) => [kind, new RegExp(`\\b(?:${words})\\b`, 'g')]);
+].map(asRule);
 
-/** The kinds of work that a description names, in English or Swahili. */
-export function guessKinds(description) {
+// Release 0.1.0 took any "oil" or "service" for routine, where the rule with no kind now stands.
+const EAGER_RULES = RULES.flatMap((rule) =>
+  rule[0] === null
+    ? [
+        ['oil_change', `(?:${ENGINE} )?(?:oil|oili)(?:${OF}${ENGINE})?`],
+        ['service', `${SERVICE}|tune ?up|matengenezo ya kawaida`],
+      ].map(asRule)
+    : [rule],
+);
+
+function kindsByRules(rules, description, known = []) {
   let rest = description
     .toLowerCase()
     .replace(/\ba\/c\b/g, 'ac')
     .replace(/[\t -]+/g, ' ');
-  const found = new Set(routineKindsIn(description.toLowerCase()));
-  for (const [kind, words] of RULES) {
+  const found = new Set(known);
+  for (const [kind, words] of rules) {
     const without = rest.replace(words, '|');
     if (without !== rest) found.add(kind);
     rest = without;
   }
   return WORK_KINDS.filter((kind) => found.has(kind));
+}
+
+/** The kinds of work that a description names, in English or Swahili. */
+export const guessKinds = (description) =>
+  kindsByRules(RULES, description, routineKindsIn(description.toLowerCase()));
+
+/**
+ * The kinds of a record that release 0.1.0 stored. Exactly what it would have guessed is taken for its
+ * guess, and is guessed again if that wrongly made the work routine. A garage ticked its own.
+ */
+export function rejudgedKinds({ kinds, description, bookingId }) {
+  if (bookingId || !kinds.some(isRoutineKind)) return kinds;
+  if (kindsByRules(EAGER_RULES, description).join() !== kinds.join()) return kinds;
+  const guessed = guessKinds(description);
+  return guessed.some(isRoutineKind) ? kinds : guessed;
 }
 
 /** The kinds of a garage's service, whose name is a kind or the garage's own words. */

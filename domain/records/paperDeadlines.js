@@ -10,12 +10,15 @@ function deadlinesOfSeries(papers, storedById, today) {
   const resumptions = new Map(
     stretches.map(({ paper }, index) => [paper, stretches[index + 1]?.from]),
   );
-  const lastChanged = periods.findLast(({ paper }) => storedById.has(paper.id));
+  const choiceFor = (paper) => {
+    const stored = storedById.get(paper.id);
+    return stored?.leadDays || stored?.leadDaysCleared ? stored : undefined;
+  };
+  const lastChoice = periods.map(({ paper }) => choiceFor(paper)).findLast(Boolean);
   return papers
     .filter(({ expiryDate }) => expiryDate)
     .map((paper) => {
       const dueDate = ends.get(paper) ?? paper.expiryDate;
-      const stored = storedById.get(paper.id) ?? storedById.get(lastChanged?.paper.id);
       return {
         id: paper.id,
         source: 'document',
@@ -28,7 +31,7 @@ function deadlinesOfSeries(papers, storedById, today) {
         cycle: dueDate,
         resumesOn: resumptions.get(paper) ?? null,
         renewed: !ends.has(paper),
-        ownLeadDays: stored?.leadDays ?? null,
+        ownLeadDays: (choiceFor(paper) ?? lastChoice)?.leadDays ?? null,
       };
     });
 }

@@ -20,7 +20,7 @@ const valuesOf = ({ reminder, stored, vehicle }) => ({
   title: stored?.title ?? null,
   dueDate: reminder?.dueDate ?? null,
   repeatMonths: stored?.repeatMonths ?? null,
-  leadDays: stored?.leadDays ?? null,
+  leadDays: stored?.leadDays ?? (reminder?.followsSetting === false ? reminder.leadDays : null),
   serviceEveryMonths: vehicle.serviceEveryMonths,
   serviceEveryKm: vehicle.serviceEveryKm,
 });

@@ -103,6 +103,8 @@ export default {
     deleteHelp: 'Its pages and its reminder go too. This cannot be undone.',
   },
   errors: {
+    replacement_is_personal:
+      'A personal paper replaces this one. Share that one with drivers first.',
     camera_denied: 'The camera is not allowed. Allow it in settings, or choose from the gallery.',
     camera_unavailable: 'The camera could not be opened. Choose from the gallery.',
     photo_required: 'Use a JPEG or PNG photo.',

@@ -102,6 +102,8 @@ export default {
     deleteHelp: 'Kurasa zake na kikumbusho chake vitafutwa pia. Hutaweza kuirudisha.',
   },
   errors: {
+    replacement_is_personal:
+      'Hati binafsi imechukua nafasi ya hii. Waonyeshe madereva hiyo kwanza.',
     camera_denied: 'Kamera haijaruhusiwa. Iruhusu kwenye mipangilio, au chagua picha iliyopo.',
     camera_unavailable: 'Kamera haikufunguka. Chagua picha iliyopo.',
     photo_required: 'Tumia picha ya JPEG au PNG.',

@@ -11,6 +11,7 @@ import { Plate } from '../../components/ui/Plate';
 import { Screen } from '../../components/ui/Screen';
 import { confirm } from '../../context/dialogs';
 import { may } from '../../domain/records/access.js';
+import { editsBeforeDeleting } from '../../domain/records/replacements.js';
 import { usePaper } from '../../hooks/owner/usePapers';
 import { usePaperWords } from '../../hooks/owner/usePaperWords';
 import { useFormat } from '../../hooks/useFormat';
@@ -34,7 +35,10 @@ export default function DocumentDetailScreen({ navigation, route }) {
   async function remove() {
     const question = { title: t('papers.deleteTitle', { name }), message: t('papers.deleteHelp') };
     if (!(await confirm({ ...question, confirmLabel: t('common.delete'), danger: true }))) return;
-    await save([{ resource: 'documents', action: 'delete', recordId: documentId }]);
+    await save([
+      ...editsBeforeDeleting(standing.documents, documentId),
+      { resource: 'documents', action: 'delete', recordId: documentId },
+    ]);
     navigation.goBack();
   }
 

@@ -8,6 +8,7 @@ import { renewalOf } from '../../domain/records/paperEdits.js';
 import { isInForce, paperSeries, paperStanding } from '../../domain/records/papers.js';
 import { noticesOf } from '../../domain/records/noticeDays.js';
 import { isOpen, remindersOf, statusFields } from '../../domain/records/reminders.js';
+import { editsBeforeDeleting } from '../../domain/records/replacements.js';
 import { dateInTanzania, instantInTanzania, SECOND } from '../../domain/time.js';
 import { startDevice } from '../testing/device.js';
 import { shareOneServer } from '../testing/household.js';
@@ -33,6 +34,12 @@ async function save(device, typed, more) {
   await server.clock.advance(SECOND);
   return saveThroughForm(device, { typed, now: server.clock.now(), ...more });
 }
+
+const remove = (device, id) =>
+  device.save([
+    ...editsBeforeDeleting(recordOn(device).documents, id),
+    { resource: 'documents', action: 'delete', recordId: id },
+  ]);
 
 const changeReminder = (device, id, fields) =>
   device.update('reminders', { id }, fields, { before: {} });
@@ -120,6 +127,58 @@ test('a driver is not shown a cancelled policy whose replacement is personal', a
   assert.deepEqual(recordOn(await driverOf(vehicle)).documents, []);
 });
 
+test('so too through the API, with a sticker filed later, and it cannot be shared alone', async () => {
+  const { account, vehicle } = await withVehicle();
+  const add = (fields) => account.create('/documents', { vehicleId: vehicle.id, ...fields });
+  const old = await add(insurance(-100, 200));
+  await add(insurance(0, 30, { personal: true, replacesId: old.id }));
+  assert.equal((await add(insurance(-100, 200))).personal, true);
+  const { body } = await account.patch(`/documents/${old.id}`, { personal: false });
+  assert.deepEqual(body.fields, { personal: 'replacement_is_personal' });
+  assert.deepEqual(recordOn(await driverOf(vehicle)).documents, []);
+});
+
+for (const [name, doomed] of [
+  ['the replaced cover note, whose sticker stays', 0],
+  ['the replacing cover note, whose sticker stays', 2],
+]) {
+  test(`deleting ${name}, turns no cancelled day green, offline or through the API`, async () => {
+    for (const isOffline of [true, false]) {
+      const { account, phone } = await withVehicle();
+      const ids = [
+        await save(phone, insurance(-100, 200)),
+        await save(phone, insurance(-100, 200)),
+      ];
+      ids.push(await save(phone, insurance(0, 30, { replacesId: ids[0] }), { replaces: true }));
+      await save(phone, insurance(0, 30));
+      await phone.sync();
+      if (isOffline) await remove(phone, ids[doomed]);
+      else await account.must('DELETE', `/documents/${ids[doomed]}`).then(() => phone.sync());
+      assert.equal(paperStanding(recordOn(phone), { today: day(31) }).concern, 'expired');
+      await phone.sync();
+      assert.deepEqual(phone.edits(), []);
+      const dueDates = (await openOnServer(account)).map(({ dueDate }) => dueDate);
+      assert.deepEqual(dueDates, [day(30)]);
+    }
+  });
+}
+
+test('inherited lead days outlive Done and Undo, and go when they are emptied', async () => {
+  const { account, phone } = await withVehicle();
+  await changeReminder(phone, await save(phone, insurance(-300, 40)), { leadDays: 30 });
+  await save(phone, insurance(41, 400));
+  const [reminder] = openOn(phone);
+  for (const status of ['done', 'scheduled']) {
+    await changeReminder(phone, reminder.id, statusFields(reminder, status));
+  }
+  await phone.sync();
+  assert.equal(openOn(phone)[0].leadDays, 30);
+  assert.equal((await openOnServer(account))[0].leadDays, 30);
+  await changeReminder(phone, reminder.id, { leadDays: null });
+  await phone.sync();
+  assert.equal(openOn(phone)[0].leadDays, 14);
+});
+
 const KINDS = [
   { type: 'insurance', preset: null },
   { type: 'inspection', preset: 'inspection_sticker' },
@@ -147,7 +206,7 @@ async function take({ action, pick, kind, from, length, blank, replaces }, devic
   };
   if (action === 'sync') return device.sync();
   if (action === 'add' || !before) return save(device, { ...kind, ...dates }, { replaces });
-  if (action === 'delete') return device.remove('documents', before);
+  if (action === 'delete') return remove(device, before.id);
   if (action === 'retype') return save(device, kind, { before });
   const renews = action === 'renew' || Boolean(before.seriesId);
   if (action === 'edit') return save(device, dates, { before, replaces, renews });

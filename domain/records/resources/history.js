@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { choice, date, id, kilometres, money, optional, text } from '../../fields.js';
+import { rejudgedKinds } from '../../history/guessKinds.js';
 import { WORK_KINDS } from '../../workKinds.js';
 import { defineFilesOf, defineResource, notInFuture } from './defineResource.js';
 
@@ -21,6 +22,9 @@ export const serviceRecords = defineResource({
   check: notInFuture,
   // The garage vouched for the facts as they were.
   afterChange: ({ changed }) => changed.length > 0 && { confirmation: null },
+  // An entry with no stamps has not been saved since release 0.1.0.
+  upgrade: (stored) =>
+    stored.updatedAt || !stored.kinds ? stored : { ...stored, kinds: rejudgedKinds(stored) },
 });
 
 export const receipts = defineFilesOf(

@@ -32,6 +32,8 @@ export const reminders = defineResource({
     if (before.derived && changed.some((name) => !DERIVED_REMINDER_FIELDS.includes(name))) {
       throw conflict('reminder_follows_source');
     }
+    // Emptied lead days follow the setting; those never set follow the series' other papers.
+    if (before.derived && 'leadDays' in fields) return { leadDaysCleared: !fields.leadDays };
     return fields.dueDate && !fields.status && fieldsForNewDate(before, after);
   },
 });

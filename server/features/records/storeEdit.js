@@ -18,6 +18,7 @@ import { accessToFleet, findVehicleFor } from './access.js';
 import { attachFile } from './attachFile.js';
 import { closingFields } from './derived.js';
 import { findRows, livingRecords, vehicleRecordOf } from './queries.js';
+import { editsFollowingPaper } from './replacedPapers.js';
 import { BODY, recordIn, rowFor, tombstoneFor } from './rows.js';
 import { assertVehicleFits, saveVehicleRow } from './vehicleRows.js';
 
@@ -86,7 +87,7 @@ async function setTodaysReading(writer, viewer, vehicleId, odometerKm) {
  * Gives `{ vehicle, record }`, the record being null when deleted. Throws a Refusal before it writes
  * any record, so a refused edit needs no rollback and the rest of its batch goes on.
  */
-export async function storeEdit(writer, viewer, given) {
+export async function storeEdit(writer, viewer, given, { isFollowing = false } = {}) {
   const { tx } = writer;
   const edit = { ...given, fields: parseEditFields(given) };
   const { resource, action, recordId } = edit;
@@ -109,6 +110,10 @@ export async function storeEdit(writer, viewer, given) {
   if (record && resource === 'reminders') {
     Object.assign(record, await closingFields(tx, viewer, vehicle, edit, before));
   }
+  const following =
+    resource === 'documents' && !isFollowing
+      ? await editsFollowingPaper(tx, vehicle, before, record)
+      : [];
   if (record && RESOURCES[resource].hasFile && record.fileUrl !== before?.fileUrl) {
     Object.assign(record, await attachFile(writer, viewer, vehicle, record.fileUrl));
   }
@@ -125,6 +130,10 @@ export async function storeEdit(writer, viewer, given) {
   if (resource === 'vehicles') await saveVehicleRow(tx, record);
   if (odometerKm !== null && !record.deletedAt) {
     await setTodaysReading(writer, viewer, recordId, odometerKm);
+  }
+  for (const next of following) {
+    const stored = await storeEdit(writer, viewer, next, { isFollowing: true });
+    if (next.recordId === recordId) Object.assign(record, stored.record);
   }
   return { vehicle, record };
 }
