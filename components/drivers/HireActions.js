@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { HIRE } from '../../constants/jobKinds';
 import { confirm } from '../../context/dialogs';
-import { earliestPickupAt, isPayable } from '../../domain/drivers/hire.js';
+import { earliestPickupAt, isPayable, mayStart } from '../../domain/drivers/hire.js';
 import { useMoveJob } from '../../hooks/jobs/useJobs';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
@@ -9,6 +9,7 @@ import { MoveButtons } from '../jobs/MoveButtons';
 import { isProvider } from '../jobs/parties';
 import { RecordPayment } from '../jobs/RecordPayment';
 import { AskForReview } from '../providers/AskForReview';
+import { Text } from '../ui/Text';
 
 export function HireMoves({ hire }) {
   const { t } = useTranslation();
@@ -29,7 +30,22 @@ export function HireMoves({ hire }) {
     completed: askFirst('completed', hire.sharePapers ? t('hires.papersEnd') : undefined),
   };
   const asksReason = isProvider(hire) || hire.status === 'accepted';
-  return <MoveButtons kind={HIRE} job={hire} asksReason={asksReason} handlers={handlers} />;
+  const waits = hire.moves.includes('active') && !mayStart(hire, now);
+  const moves = hire.moves.filter((status) => !waits || status !== 'active');
+  return (
+    <>
+      {waits ? (
+        <Text color="secondary">{t('hires.startsOn', { date: format.date(hire.start) })}</Text>
+      ) : null}
+      <MoveButtons
+        moves={moves}
+        kind={HIRE}
+        job={hire}
+        asksReason={asksReason}
+        handlers={handlers}
+      />
+    </>
+  );
 }
 
 /** The driver records the payment, and the owner reviews. */

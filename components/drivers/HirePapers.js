@@ -2,7 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { HIRE } from '../../constants/jobKinds';
 import { showError } from '../../context/dialogs';
+import { earliestPickupAt, whyNoPapers } from '../../domain/drivers/hire.js';
 import { useMoveJob } from '../../hooks/jobs/useJobs';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
 import { useVehicleRecord } from '../../hooks/useVehicleRecords';
 import { isProvider } from '../jobs/parties';
 import { Button } from '../ui/Button';
@@ -14,6 +17,8 @@ import { SwitchRow } from '../ui/SwitchRow';
 export function HirePapers({ hire }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const format = useFormat();
+  const now = useNow();
   const change = useMoveJob(HIRE);
   const { id, vehicleId, sharePapers, endedAt } = hire;
   const isOnDevice = Boolean(useVehicleRecord(vehicleId));
@@ -32,7 +37,8 @@ export function HirePapers({ hire }) {
     );
   }
   if (!isOnDevice) {
-    const message = sharePapers ? t('hires.papersOnTheDay') : t('hires.papersNotShared');
+    const from = format.dateTime(earliestPickupAt(hire));
+    const message = t(`hires.noPapers.${whyNoPapers(hire, now)}`, { from });
     return <Notice tone="neutral" icon="id-card-outline" message={message} />;
   }
   const show = () => navigation.navigate('ShowPapers', { vehicleId });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { RESERVATION } from '../../constants/jobKinds';
 import { chargeFor } from '../../domain/parking/charge.js';
-import { isOverstaying } from '../../domain/parking/reservations.js';
+import { hadNoSpace, isOverstaying } from '../../domain/parking/reservations.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { JobSteps } from '../jobs/JobSteps';
@@ -47,6 +47,7 @@ export function ReservationFacts({ reservation }) {
     <>
       <JobSteps kind={RESERVATION} job={reservation} path={USUAL_PATH} />
       {status === 'no_show' ? <Text color="secondary">{t('parking.noShowHelp')}</Text> : null}
+      {hadNoSpace(reservation) ? <Text color="secondary">{t('parking.noSpaceHelp')}</Text> : null}
       {isOverstaying(reservation, now) ? (
         <Notice tone="warning" title={t('parking.overstay')} message={t('parking.overstayHelp')} />
       ) : null}

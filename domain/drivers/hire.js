@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import * as field from '../fields.js';
 import { statusTable } from '../statusTable.js';
-import { DAY, HOUR, later, millisOf, MINUTE } from '../time.js';
+import { dateInTanzania, DAY, HOUR, later, millisOf, MINUTE } from '../time.js';
 
 export const hireStatuses = statusTable({
   requested: { accepted: ['provider'], declined: ['provider', 'system'], cancelled: ['owner'] },
@@ -46,11 +46,23 @@ export function periodProblems(period, now) {
 /** A driver may come a little early; starting any earlier does not bring the papers sooner. */
 export const earliestPickupAt = ({ start }) => later(start, -HOUR);
 
+/** A hire can be started on its first day, or at a pickup just before that day's midnight. */
+export const mayStart = (hire, now) =>
+  now >= earliestPickupAt(hire) || dateInTanzania(now) === dateInTanzania(hire.start);
+
 export const givesPapers = (hire, now) =>
   hire.status === 'active' &&
   Boolean(hire.sharePapers) &&
   earliestPickupAt(hire) <= now &&
   now < hire.end;
+
+/** Why a driver's phone does not hold the papers of an open hire. */
+export function whyNoPapers(hire, now) {
+  if (now >= hire.end) return 'ended';
+  if (!hire.sharePapers) return 'notShared';
+  if (hire.status !== 'active') return 'notStarted';
+  return givesPapers(hire, now) ? 'notFetched' : 'early';
+}
 
 /** What time does to a hire that nobody moves: `{ at, status }`, with no status for the papers. */
 export function nextDeadline(hire, now) {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { DAY, HOUR, later, MINUTE } from '../time.js';
-import { givesPapers, hirePrice, periodProblems } from './hire.js';
+import { givesPapers, hirePrice, periodProblems, whyNoPapers } from './hire.js';
 
 const NOW = '2027-01-06T07:00:00.000Z';
 const period = (from, length) => ({ start: later(NOW, from), end: later(NOW, from + length) });
@@ -38,4 +38,13 @@ test('papers go only with an active, ticked hire, from an hour before its start 
       status === 'active' && sharePapers && elapsed >= 3 * HOUR && elapsed < 8 * HOUR;
     return givesPapers(hire, later(NOW, elapsed)) === expected;
   });
+});
+
+test('a driver with no papers is told the true reason', () => {
+  const at = (hour) => `2027-01-06T${hour}:00:00.000Z`;
+  const hire = { status: 'active', sharePapers: true, start: at(12), end: at(15) };
+  const why = (hour, more) => whyNoPapers({ ...hire, ...more }, at(hour));
+  assert.deepEqual([why(10), why(11), why(15)], ['early', 'notFetched', 'ended']);
+  assert.equal(why(12, { status: 'accepted' }), 'notStarted');
+  assert.equal(why(12, { sharePapers: false }), 'notShared');
 });

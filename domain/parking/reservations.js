@@ -3,6 +3,8 @@ import { HOUR, later, MINUTE } from '../time.js';
 
 export const MAX_OPEN_RESERVATIONS = 10;
 export const NO_SHOW_AFTER = 30 * MINUTE;
+/** For how long ahead a vehicle that is past its end is expected to stay. */
+export const OVERSTAY_HOLDS = 12 * HOUR;
 // Short of a day, so that tomorrow's code cannot be used today by mistake.
 const MAX_EARLY = 12 * HOUR;
 
@@ -18,5 +20,9 @@ export const arrivalWindow = ({ start }) => ({
   from: later(start, -MAX_EARLY),
   until: later(start, NO_SHOW_AFTER),
 });
+
+/** Time cancels a reservation only when its yard had no space for it. */
+export const hadNoSpace = ({ status, steps }) =>
+  status === 'cancelled' && steps.at(-1).by === 'system';
 
 export const isOverstaying = ({ status, end }, now) => status === 'checked_in' && end <= now;

@@ -62,9 +62,15 @@ export default {
     priceHelp: 'Each 24 hours begun count as a day. You pay the driver directly.',
     send: 'Send request',
     unpaid: 'No payment recorded',
-    papersOnTheDay:
-      'You have the vehicle’s papers while the hire runs. Start it where there is a network.',
-    papersNotShared: 'The owner has not shared the papers. Ask for them before you drive.',
+    noPapers: {
+      notShared: 'The owner has not shared the papers. Ask for them before you drive.',
+      notStarted:
+        'You get the papers once you start the hire, from {{from}}. Start it where there is a network.',
+      early: 'You do not have the papers yet. They come at {{from}}, if you have a network.',
+      notFetched: 'The papers are not on this phone yet. Stay connected until they arrive.',
+      ended: 'The hire’s time is over, so it no longer gives you the papers.',
+    },
+    startsOn: 'You can start this hire on {{date}}.',
     papersEnd: 'The papers that this hire shares leave the driver’s phone.',
     startingEarly: 'This hire is not due until {{start}}.',
     lapsed: {
@@ -107,6 +113,7 @@ export default {
     experience_range: 'Enter whole years, from 0 to 60.',
     daily_rate_range: 'Enter a rate from TSh 1,000 to TSh 1,000,000.',
     hire_in_past: 'This time has passed. Choose a later one.',
+    hire_too_early: 'A hire cannot be started before its first day.',
     hire_too_far: 'A hire can start at most a year from now.',
     hire_too_short: 'The end must be at least an hour after the start.',
     hire_too_long: 'A hire can last at most 90 days.',

@@ -30,6 +30,8 @@ export default {
     date: 'Date',
     overstay: 'Past the reserved time',
     overstayHelp: 'Each further hour is charged at the same rate.',
+    noSpaceHelp:
+      'Another vehicle overstayed and the yard was full, so this was cancelled. Nothing is owed.',
     noShowHelp: 'The vehicle was not checked in within 30 minutes of the start. Nothing is owed.',
     place: 'Place',
     formerYard: 'A yard that has closed its account',
@@ -92,6 +94,8 @@ export default {
     reservationCancelled:
       'The parking reservation for {{plate}}, {{start}}, is cancelled. {{reason}}',
     reservationMissed: '{{plate}} was not checked in, so its space for {{start}} was released.',
+    reservationNoSpace:
+      'The yard was full, so the reservation for {{plate}}, {{start}}, is cancelled. Nothing is owed.',
     reservationPaid: 'Parking for {{plate}}: {{amountTzs}} paid. Your receipt is in the app.',
   },
   errors: {
@@ -104,6 +108,8 @@ export default {
     parking_not_available: 'Parking here is not available at that time. Try another time or yard.',
     parking_rate_changed: 'The price has changed. Check it, then reserve again.',
     parking_amount_changed: 'Another hour has begun. Check the new total, then try again.',
+    parking_vehicle_taken: 'This vehicle already has a space for part of that time.',
+    parking_vehicle_inside: 'This vehicle is still checked in here. Check it out first.',
     parking_too_early: 'Too early. Check-in opens 12 hours before the start.',
     parking_too_late: 'Too late. The space was released 30 minutes after the start.',
     parking_yard_full:

@@ -30,6 +30,8 @@ export default {
     date: 'Tarehe',
     overstay: 'Muda umepita',
     overstayHelp: 'Kila saa ya ziada hutozwa kwa bei ileile.',
+    noSpaceHelp:
+      'Gari jingine lilizidisha muda na maegesho yalijaa, kwa hiyo nafasi imeghairiwa. Hakuna deni.',
     noShowHelp: 'Gari halikuingia ndani ya dakika 30 tangu muda wa kuanza. Hakuna deni.',
     place: 'Mahali',
     formerYard: 'Maegesho yaliyofunga akaunti',
@@ -91,6 +93,8 @@ export default {
     reservationMade: 'Nafasi mpya ya maegesho imewekwa: {{plate}}, nafasi {{space}}, {{start}}.',
     reservationCancelled: 'Nafasi ya maegesho ya {{plate}}, {{start}}, imeghairiwa. {{reason}}',
     reservationMissed: '{{plate}} halikufika, kwa hiyo nafasi yake ya {{start}} imeachiliwa.',
+    reservationNoSpace:
+      'Maegesho yalijaa, kwa hiyo nafasi ya {{plate}}, {{start}}, imeghairiwa. Hakuna deni.',
     reservationPaid: 'Maegesho ya {{plate}}: {{amountTzs}} imelipwa. Risiti iko kwenye programu.',
   },
   errors: {
@@ -104,6 +108,8 @@ export default {
       'Nafasi haipatikani hapa muda huo. Jaribu muda mwingine au maegesho mengine.',
     parking_rate_changed: 'Bei imebadilika. Iangalie, kisha weka nafasi tena.',
     parking_amount_changed: 'Saa nyingine imeanza. Angalia jumla mpya, kisha jaribu tena.',
+    parking_vehicle_taken: 'Gari hili tayari lina nafasi kwa sehemu ya muda huo.',
+    parking_vehicle_inside: 'Gari hili bado limeandikwa kuwa ndani. Litoe kwanza.',
     parking_too_early: 'Ni mapema mno. Gari linaweza kuingia zikibaki saa 12 au chini ya hapo.',
     parking_too_late: 'Limechelewa. Nafasi iliachiliwa dakika 30 baada ya muda wa kuanza.',
     parking_yard_full:

@@ -120,6 +120,18 @@ test('a driver is reminded of the licence, and is not listed once it has expired
   assert.equal((await standingAt('2027-03-03T08:00:00+03:00'))[0], 1);
 });
 
+test('a hire cannot be started or completed before its first day', async (t) => {
+  const { server, account, request } = await setUp(t);
+  const hire = await request({ from: 24, to: 30 });
+  await moveHire(account, hire, 'accepted');
+  const move = (status) => account.patch(`/hires/${hire.id}`, { status });
+  await server.clock.advance(14 * HOUR - 1);
+  assert.deepEqual(refusalOf(await move('active')), [409, 'hire_too_early']);
+  assert.deepEqual(refusalOf(await move('completed')), [409, 'move_not_allowed']);
+  await server.clock.advance(1);
+  assert.equal((await move('active')).body.status, 'active');
+});
+
 test('a ticked hire gives the papers only for its duration', async (t) => {
   const { server, account, vehicle, request, seesVehicle } = await setUp(t);
   const hire = await request({ from: 5, to: 9, sharePapers: true });

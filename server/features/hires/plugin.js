@@ -47,6 +47,9 @@ async function hires(app) {
     if (!status) return;
     await jobs.move(tx, found, status, async () => {
       if (status === 'accepted') await assertDriverFree(tx, found.provider, found.job);
+      if (status === 'active' && !rules.mayStart(found.job, app.clock.now())) {
+        throw conflict('hire_too_early');
+      }
       return status === 'declined' || status === 'cancelled' ? { reason } : {};
     });
   }

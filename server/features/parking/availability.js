@@ -1,16 +1,19 @@
 // Whatever takes or changes a space first locks its yard's `providers` row.
 import { sql } from 'kysely';
 import { occupancyOf } from '../../../domain/parking/charge.js';
-import { OPEN_STATUSES } from '../../../domain/parking/reservations.js';
-import { countRows } from '../../database/portable.js';
+import { OPEN_STATUSES, OVERSTAY_HOLDS } from '../../../domain/parking/reservations.js';
+import { later } from '../../../domain/time.js';
+import { countRows, lockRow } from '../../database/portable.js';
 
-/**
- * A reservation holds its space for its window. A vehicle inside holds it from its arrival, however
- * early, and once past its end for every window, since nobody knows when it will leave.
- */
-const holds = ({ start, end }, now) =>
-  sql`(("status" = 'reserved' and "start" < ${end} and "end" > ${start})
-    or ("status" = 'checked_in' and ("end" > ${start} or "end" <= ${now})))`;
+/** A reservation lasts for its window, or from its vehicle's arrival, however early. */
+const overlaps = ({ start, end }) =>
+  sql`("end" > ${start} and ("status" = 'checked_in' or "start" < ${end}))`;
+
+/** A vehicle past its end also holds its space for the windows that start soon. */
+const holds = (window, now) =>
+  window.start < later(now, OVERSTAY_HOLDS)
+    ? sql`(${overlaps(window)} or ("status" = 'checked_in' and "end" <= ${now}))`
+    : overlaps(window);
 
 const openReservationsIn = (db, spaceId) =>
   db
@@ -42,6 +45,40 @@ export function findFreeSpace(tx, { yardId, spaceId, exceptId, ...window }, now)
     .orderBy('labelKey')
     .limit(1)
     .executeTakeFirst();
+}
+
+/** Whether some space has been free for this reservation from its start until now. */
+export async function hadSpaceAllAlong(tx, job, now) {
+  const leftSince = tx
+    .selectFrom('reservations')
+    .select('reservations.id')
+    .whereRef('spaceId', '=', 'parkingSpaces.id')
+    .where('endedAt', '>', job.start)
+    .where((eb) => eb.or([eb('checkedOutAt', '>', job.start), overlaps(job)]));
+  const free = freeSpaces(tx, job, now, job.id)
+    .select('id')
+    .where('yardId', '=', job.yardId)
+    .where(({ not, exists }) => not(exists(leftSince)));
+  return Boolean(await free.limit(1).executeTakeFirst());
+}
+
+const reservationsOfVehicle = (tx, vehicleId) =>
+  tx.selectFrom('reservations').select('id').where('vehicleId', '=', vehicleId).limit(1);
+
+/** Whether the vehicle has a space, in any yard, for some of this window. */
+export async function isVehicleParked(tx, vehicleId, window) {
+  // Its owner and a manager may reserve in two yards at once.
+  await lockRow(tx, 'vehicles', vehicleId);
+  const open = reservationsOfVehicle(tx, vehicleId).where('status', 'in', OPEN_STATUSES);
+  return Boolean(await open.where(overlaps(window)).executeTakeFirst());
+}
+
+/** Only in this yard: another's forgotten check-out must not shut out a vehicle at the gate. */
+export async function isVehicleInside(tx, { vehicleId, yardId }) {
+  const inside = reservationsOfVehicle(tx, vehicleId).where((eb) =>
+    eb.and({ yardId, status: 'checked_in' }),
+  );
+  return Boolean(await inside.executeTakeFirst());
 }
 
 /** For each of these yards that has room: `{ freeSpaces, hourlyRateTzs }`, at its lowest rate. */

@@ -26,9 +26,10 @@ function noticesOfMove(job, { by }) {
   const { status, plate, start, reason, spaceLabel: space } = job;
   if (!NOTICES[status]) return [];
   const party = otherParty(by);
+  const type = status === 'cancelled' && by === 'system' ? 'reservationNoSpace' : NOTICES[status];
   const params = { plate, start, reason, space, amountTzs: chargeOf(job)?.amountTzs ?? null };
   // A yard has nothing to answer, so it gets no SMS.
-  return [{ to: [party], type: NOTICES[status], params, switch: party === 'owner' && 'updates' }];
+  return [{ to: [party], type, params, switch: party === 'owner' && 'updates' }];
 }
 
 export const parkingKind = (app) => ({

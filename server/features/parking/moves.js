@@ -2,13 +2,14 @@ import { chargeFor } from '../../../domain/parking/charge.js';
 import { arrivalWindow } from '../../../domain/parking/reservations.js';
 import { conflict, invalid } from '../../../domain/refusal.js';
 import { recordPayment } from '../payments/payments.js';
-import { findFreeSpace } from './availability.js';
+import { findFreeSpace, isVehicleInside } from './availability.js';
 
 /** An early vehicle, or one whose space is still taken, goes to another space at its own rate. */
 async function checkIn({ tx, job, now }) {
   const { from, until } = arrivalWindow(job);
   if (now < from) throw conflict('parking_too_early');
   if (now >= until) throw conflict('parking_too_late');
+  if (await isVehicleInside(tx, job)) throw conflict('parking_vehicle_inside');
   const stay = { yardId: job.yardId, exceptId: job.id, start: now, end: job.end };
   const space =
     (await findFreeSpace(tx, { ...stay, spaceId: job.spaceId }, now)) ??

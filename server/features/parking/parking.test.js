@@ -19,12 +19,16 @@ async function setUp(t, rates, options) {
   const yard = await addSampleYard(server.app, operator, { rates });
   async function newOwner() {
     const account = await server.signUp();
-    const { id: vehicleId } = await addVehicle(account);
-    const ask = (from, to, fields) =>
-      account.post('/reservations', {
+    let vehicles = 0;
+    /** For another vehicle each time, unless `fields` names one. */
+    async function ask(from, to, fields) {
+      const plate = `T${100 + vehicles++}ABC`;
+      const vehicleId = fields?.vehicleId ?? (await addVehicle(account, { plate })).id;
+      return account.post('/reservations', {
         ...{ yardId: yard.id, vehicleId, start: at(from), end: at(to) },
         ...fields,
       });
+    }
     async function reserve(...stay) {
       const reply = await ask(...stay);
       assert.equal(outcome(reply), '201 reserved');
@@ -75,8 +79,8 @@ test('the last space has one winner, and a repeated request one reservation', as
   const refusals = Array(7).fill('409 parking_not_available');
   assert.deepEqual(replies.map(outcome).sort(), ['201 reserved', ...refusals]);
 
-  const id = randomUUID();
-  const repeats = await Promise.all([1, 2, 3].map(() => owner.reserve(12, 13, { id })));
+  const same = { id: randomUUID(), vehicleId: (await addVehicle(owner.account)).id };
+  const repeats = await Promise.all([1, 2, 3].map(() => owner.reserve(12, 13, same)));
   assert.equal(new Set(repeats.map(({ code }) => code)).size, 1);
 });
 
@@ -197,13 +201,43 @@ test('an overstayed space is not offered, and its next vehicle goes to another',
   const [late, next] = [await owner.reserve(10, 12), await owner.reserve(12, 13)];
   await checkIn(late);
   await server.clock.set(at(12));
-  assert.equal((await search(15, 16))[0].freeSpaces, 0);
+  assert.equal((await search(23.5, 25))[0].freeSpaces, 0);
+  assert.equal((await search(24, 25))[0].freeSpaces, 1);
   assert.equal(outcome(await checkIn(next)), '409 parking_yard_full');
   await operator.create('/parking-spaces', { label: 'B1', hourlyRateTzs: 9000 });
   const { spaceLabel, hourlyRateTzs } = (await checkIn(next)).body;
   assert.deepEqual([spaceLabel, hourlyRateTzs], ['B1', 1000]);
   await checkOut(late);
   assert.equal((await search(12, 13))[0].freeSpaces, 1);
+});
+
+test('an owner turned away for an overstay is no no-show, even if the space is freed later', async (t) => {
+  for (const [rates, leaves, status] of [
+    [[1000], false, 'cancelled'],
+    [[1000], true, 'cancelled'],
+    [[1000, 2000], false, 'no_show'],
+  ]) {
+    const { server, owner, checkIn, checkOut } = await setUp(t, rates);
+    const [late, next] = [await owner.reserve(10, 12), await owner.reserve(12, 13)];
+    await checkIn(late);
+    await server.clock.set(at(12.25));
+    if (leaves) await checkOut(late);
+    await server.clock.set(at(12.5));
+    assert.equal((await owner.read(next)).status, status);
+    const { items } = await owner.account.must('GET', '/notices');
+    assert.equal(items[0].type, status === 'no_show' ? 'reservationMissed' : 'reservationNoSpace');
+  }
+});
+
+test('a vehicle has one space at a time', async (t) => {
+  const { owner, checkIn, checkOut } = await setUp(t, [1000, 1000]);
+  const first = await owner.reserve(10, 12);
+  const same = { vehicleId: first.vehicleId };
+  const next = await owner.reserve(12, 13, same);
+  await checkIn(first);
+  assert.equal(outcome(await checkIn(next)), '409 parking_vehicle_inside');
+  await checkOut(first);
+  assert.equal(outcome(await checkIn(next)), '200 checked_in');
 });
 
 test('a reserved space cannot be closed or removed; later its history stays', async (t) => {

@@ -14,7 +14,7 @@ import { serveJobs } from '../jobs/serveJobs.js';
 import { nearbyQuery } from '../providers/nearest.js';
 import { findOwnProvider, requireServingProvider } from '../providers/queries.js';
 import { insideAnswer, yardAnswer } from './answers.js';
-import { vehiclesInside } from './availability.js';
+import { hadSpaceAllAlong, vehiclesInside } from './availability.js';
 import { parkingKind } from './kind.js';
 import { moveReservation } from './moves.js';
 import { findByCode, reserve } from './reserve.js';
@@ -98,7 +98,12 @@ async function parking(app) {
   jobs.whenDue('parking no-shows', {
     due: (all, now) =>
       all.where('status', '=', 'reserved').where('start', '<=', later(now, -NO_SHOW_AFTER)),
-    handle: (tx, found) => found.job.status === 'reserved' && jobs.move(tx, found, 'no_show'),
+    async handle(tx, found, now) {
+      if (found.job.status !== 'reserved') return;
+      // An owner who may have been turned away is no no-show.
+      if (await hadSpaceAllAlong(tx, found.job, now)) await jobs.move(tx, found, 'no_show');
+      else await jobs.force(tx, found.job, 'cancelled');
+    },
   });
 
   // With the yard's account gone, nobody is left to check its vehicles out.
