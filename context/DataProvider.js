@@ -6,7 +6,7 @@ import { openSocket } from '../store/openSocket';
 import { queryClient, refreshLiveQueries } from '../store/queryClient';
 import { startRealtime } from '../store/realtime';
 import { sendRevocations } from '../store/revocations';
-import { refreshUser, useAccountId, watchSession } from '../store/session';
+import { hearLaterEndings, refreshUser, useAccountId, watchSession } from '../store/session';
 import { watchRecords } from '../store/vehicleRecords';
 
 /** Starts the session, the connection and the events. Tests pass a scripted `realtime` transport. */
@@ -29,6 +29,7 @@ export function DataProvider({ realtime = openSocket, children }) {
   useEffect(() => {
     if (!connected) return undefined;
     sendRevocations().catch(console.warn);
+    hearLaterEndings().catch(console.warn);
     queryClient.invalidateQueries({}, { cancelRefetch: false });
     return accountId ? startRealtime(realtime) : undefined;
   }, [accountId, connected, realtime]);

@@ -1,7 +1,20 @@
 import { z } from 'zod';
-import { choice, email, leadDays, optional, phone, text, typed } from './fields.js';
+import {
+  choice,
+  email,
+  leadDays,
+  optional,
+  phone,
+  plate,
+  text,
+  typed,
+  wholeNumber,
+} from './fields.js';
 
 export const CODE_LIFE_MINUTES = 10;
+/** After this long with no use, a number alone no longer opens its account. */
+export const UNUSED_AFTER_DAYS = 90;
+export const UNDO_DAYS = 7;
 export const CONTACT_KINDS = ['phone', 'email'];
 export const CHANNEL_OF = { phone: 'sms', email: 'email' };
 
@@ -22,5 +35,13 @@ export const contactOf = (body) =>
   body.phone ? { kind: 'phone', value: body.phone } : { kind: 'email', value: body.email };
 
 export const displayName = text(60).transform((name) => name.replace(/\s+/g, ' '));
+
+/** The second proof of an account that has no e-mail. */
+export const proofAnswers = z.object({
+  displayName,
+  plate,
+  model: text(90),
+  year: wholeNumber(1900, 2100, 'year_range'),
+});
 
 export const profileShape = { displayName, language, reminderLeadDays: leadDays };

@@ -1,11 +1,12 @@
+import { withoutInvisible } from './invisible.js';
+
 const TANZANIA = /^(?:\+?255)?0?(\d{9})$/;
 const ABROAD = /^\+(?!255)[1-9]\d{7,14}$/;
 
 /** Reads a number into E.164; one with no country code is Tanzanian. `{ value }` or `{ problem }`. */
 export function readPhone(typed, { allowLandline = false } = {}) {
-  // Numbers copied from a phone's contacts carry invisible direction marks.
-  const compact = String(typed)
-    .replace(/[\s().\-\u2010-\u2015\u200e\u200f\u202a-\u202e]/g, '')
+  const compact = withoutInvisible(typed)
+    .replace(/[\s().\-\u2010-\u2015]/g, '')
     .replace(/^00/, '+');
   const national = TANZANIA.exec(compact)?.[1];
   if (national && (allowLandline ? /^[267]/ : /^[67]/).test(national)) {
@@ -18,7 +19,7 @@ export function readPhone(typed, { allowLandline = false } = {}) {
 export const formatPhone = (phone) => phone.replace(/^\+255(\d{3})(\d{3})(\d{3})$/, '0$1 $2 $3');
 
 export function readEmail(typed) {
-  const value = String(typed).trim().toLowerCase();
+  const value = withoutInvisible(typed).trim().toLowerCase();
   const isAddress = value.length <= 254 && /^[\w.%+'-]+@(?:[a-z\d-]+\.)+[a-z]{2,}$/.test(value);
   return isAddress ? { value } : { problem: 'email_invalid' };
 }

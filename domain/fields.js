@@ -3,11 +3,13 @@ import { z } from 'zod';
 import { readEmail, readPhone } from './contact.js';
 import { readDate } from './dates.js';
 import { readKilometres } from './distance.js';
+import { withoutInvisible } from './invisible.js';
 import { readMoney } from './money.js';
 import { readPlate } from './plate.js';
 import { toInstant } from './time.js';
 
-const isBlank = (value) => value == null || (typeof value === 'string' && value.trim() === '');
+const isBlank = (value) =>
+  value == null || (typeof value === 'string' && withoutInvisible(value).trim() === '');
 
 z.setErrorMap((issue, { data }) => {
   if (isBlank(data)) return { message: 'required' };
@@ -22,7 +24,8 @@ export const typed = (read, description) =>
   z
     .union([z.string().max(300), z.number()])
     .transform((input, context) => {
-      const { value, problem } = isBlank(input) ? { problem: 'required' } : read(input);
+      const seen = typeof input === 'string' ? withoutInvisible(input) : input;
+      const { value, problem } = isBlank(seen) ? { problem: 'required' } : read(seen);
       if (problem) context.addIssue({ code: 'custom', message: problem, fatal: true });
       return problem ? z.NEVER : value;
     })
@@ -43,7 +46,11 @@ export const text = (maxLength) =>
     .refine((value) => !/[\u0000-\u0008\u000b\u000c\u000e-\u001f]/.test(value), 'not_valid');
 
 const numberFromText = (value) =>
-  typeof value === 'string' ? (isBlank(value) ? undefined : Number(value)) : value;
+  typeof value === 'string'
+    ? isBlank(value)
+      ? undefined
+      : Number(withoutInvisible(value))
+    : value;
 
 /** Forms and query strings give numbers as text. */
 export const decimal = (min, max) => z.preprocess(numberFromText, z.number().min(min).max(max));

@@ -1,3 +1,5 @@
+import { withoutInvisible } from './invisible.js';
+
 const PLAIN = /^(\d+)(?:[.,](\d{1,2}))?$/;
 const GROUPED = /^([1-9]\d{0,2}([,. '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d{1,2}))?$/;
 
@@ -16,4 +18,4 @@ export const groupThousands = (number) =>
   String(Math.round(number)).replace(/\B(?=(?:\d{3})+$)/g, ',');
 
 /** Lower case, with each run of any kind of space as one plain space. */
-export const tidy = (text) => String(text).toLowerCase().replace(/\s+/g, ' ').trim();
+export const tidy = (text) => withoutInvisible(text).toLowerCase().replace(/\s+/g, ' ').trim();

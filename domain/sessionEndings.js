@@ -6,8 +6,11 @@ export const ENDING = {
   /** The server has no trace of it, as after a restore. The device may hold the only copy. */
   unknown: 'session_unknown',
   everywhere: 'signed_out_everywhere',
+  /** A contact that was taken off the account has undone that. */
+  undone: 'contact_restored',
   deleted: 'account_deleted',
 };
 
 /** Only the holder's own order erases a device. */
-export const erasesDevice = (reason) => reason === ENDING.everywhere || reason === ENDING.deleted;
+export const erasesDevice = (reason) =>
+  [ENDING.everywhere, ENDING.undone, ENDING.deleted].includes(reason);

@@ -92,3 +92,24 @@ for (const zone of ['America/Los_Angeles', 'Pacific/Auckland', 'America/Sao_Paul
     fc.assert(fc.property(anyDate, fc.integer({ min: -400, max: 400 }), addsExactly), seeded);
   });
 }
+
+test('invisible characters in a pasted value change nothing', () => {
+  const pasted = [
+    [field.phone, '+255 754 123 456'],
+    [field.businessPhone, '022 212 3456'],
+    [field.email, 'asha@example.com'],
+    [field.plate, 'T 123 ABC'],
+    [field.money, 'TSh 150,000'],
+    [field.kilometres, '128,400 km'],
+    [field.date, '05/03/2026'],
+    [field.leadDays, '30'],
+    [field.optional(field.money), ''],
+  ];
+  for (const [schema, clean] of pasted) {
+    for (const mark of '\u2066\u2069\u200b\u200e\u2060\ufeff\u00ad\u202a') {
+      const marked = ['', ...clean, ''].join(mark);
+      assert.equal(schema.parse(marked), schema.parse(clean), JSON.stringify(marked));
+    }
+  }
+  assert.equal(readMoney('\u2066150,000\u2069').value, 150_000);
+});

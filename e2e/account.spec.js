@@ -1,6 +1,7 @@
 import { devices } from '@playwright/test';
-import { HOUR } from '../domain/time.js';
+import { DAY, HOUR } from '../domain/time.js';
 import { addRole } from '../server/features/sessions/users.js';
+import { addProvider } from '../server/samples/providers.js';
 import { addVehicle } from '../server/samples/vehicles.js';
 import { catchPrintedCodes, otherThan } from '../server/testing/codes.js';
 import { button, dialog, download, field, heading, press, radio, tab } from './support/page.js';
@@ -39,6 +40,13 @@ async function phoneWithUnsentEdit(server, openAs) {
 let codes;
 test.beforeEach(() => void (codes = catchPrintedCodes()));
 test.afterEach(() => codes.stop());
+
+async function giveCode(page, phone) {
+  await field(page, 'Phone number').fill(phone);
+  await press(page, 'Send code');
+  await field(page, 'Six-digit code').waitFor();
+  await field(page, 'Six-digit code').fill(codes.last(phone));
+}
 
 test('a new owner signs in with a phone, a code and a name', async ({ openAs }) => {
   const page = await openAs(null, '/');
@@ -173,6 +181,66 @@ test('a code answered after the retry message still signs in', async ({ openAs }
   await expect(page.getByText('The server took too long to answer')).toBeVisible();
   await request.continue();
   await expect(field(page, 'Your name')).toBeVisible();
+});
+
+test('a late answer to Send code leads on to the code', async ({ openAs }) => {
+  const page = await openAs(null, '/');
+  const held = new Promise((hold) => page.route('**/auth/code', hold));
+  await field(page, 'Phone number').fill('\u2066+255 754 123 456\u2069');
+  await press(page, 'Send code');
+  const request = await held;
+  await page.clock.fastForward(15_000);
+  await expect(page.getByText('The server took too long to answer')).toBeVisible();
+  await request.continue();
+  await expect(field(page, 'Six-digit code')).toBeVisible();
+});
+
+test('a phone whose sign-in had ended hears of a later deletion', async ({ server, openAs }) => {
+  const { account, page } = await phoneWithUnsentEdit(server, openAs);
+  const ended = { revokedAt: server.clock.now(), endReason: 'session_expired' };
+  await server.app.db.updateTable('sessions').set(ended).execute();
+  await server.clock.advance(HOUR);
+  await page.reload();
+  await expect(page.getByText('Your sign-in expired')).toBeVisible();
+  await (await server.signIn(account)).delete('/me');
+  await page.reload();
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  expect(await storedKeys(page)).toEqual([]);
+});
+
+test('after 90 days the owner of a number answers for the account', async ({ server, openAs }) => {
+  const phone = '+255754123456';
+  await addVehicle(await server.signUp({ phone }));
+  await server.clock.advance(90 * DAY);
+  const page = await openAs(null, '/');
+  await giveCode(page, phone);
+  await field(page, 'Your name on the account').fill('sample user');
+  await field(page, 'Plate of one of your vehicles').fill('t123abc');
+  await field(page, 'Model').fill('ist');
+  await field(page, 'Year').fill('2011');
+  await press(page, 'Continue');
+  await expect(page.getByText('Tries left: 4')).toBeVisible();
+  await field(page, 'Year').fill('2012');
+  await press(page, 'Continue');
+  await expect(page.getByText('Toyota IST').first()).toBeVisible();
+});
+
+test('an undo opens the account in the role last used', async ({ server, openAs }) => {
+  const phone = '+255754123456';
+  const account = await server.signUp({ phone, email: 'sample@example.com' });
+  await addVehicle(account);
+  await addProvider(server.app, account, 'garage');
+  const first = await openAs(account, '/account');
+  await radio(first, 'Garage').click();
+  await expect.poll(() => me(account)).toMatchObject({ lastRole: 'garage' });
+  await account.must('DELETE', '/me/contacts/phone');
+
+  const page = await openAs(null, '/');
+  await giveCode(page, phone);
+  await press(page, 'Undo and sign in');
+  await tab(page, 'Account').click();
+  await expect(radio(page, 'Garage')).toBeChecked();
+  await expect(first.getByText('A change of the account’s contacts was undone')).toBeVisible();
 });
 
 test('only an iPhone is led to the Home Screen', async ({ server, openAs }) => {

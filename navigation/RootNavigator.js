@@ -34,6 +34,9 @@ function stageOf({ status, user }) {
   return user.displayName ? 'signedIn' : 'unnamed';
 }
 
+// After a sign-in the stack opens its first screen: it reads `initialRouteName` only when it mounts.
+const startingWith = (role) => [role, ...ROLES.filter((other) => other !== role)];
+
 const shownRole = () => roleOfTabsScreen(navigationRef.getRootState()?.routes[0].name);
 
 /** A link can open another role's tabs, which makes that role the active one. */
@@ -95,7 +98,7 @@ export function RootNavigator({ onReady }) {
         >
           <Stack.Group navigationKey={accountId}>
             {signedIn &&
-              ROLES.map((role) => (
+              startingWith(activeRole).map((role) => (
                 <Stack.Screen key={role} name={tabsScreenOf(role)} component={RoleTabs} />
               ))}
             {stackScreens.map(({ name, options }) => (

@@ -1,5 +1,4 @@
 import { create } from 'zustand';
-import { ENDING, erasesDevice } from '../domain/sessionEndings.js';
 import { api, apiEvents, credentials } from '../utils/api';
 import { askForLastingStorage } from '../utils/installWebApp';
 import { SLOW_LINE_TIMEOUT_MS } from '../utils/inTime.js';
@@ -7,6 +6,7 @@ import { storage } from '../utils/storage';
 import { tabs } from '../utils/tabs';
 import { accountPrefix, queuePrefix } from './accountKeys.js';
 import { forgetAccount } from './forgetAccount';
+import { eraseAsOrdered, followLaterEndings, stopWatching, watchEnding } from './laterEndings';
 import { queueRevocation, sendRevocations } from './revocations';
 
 const DEFAULT_ROLE = 'owner';
@@ -21,6 +21,7 @@ export const useSession = create((set, get) => ({
   setActiveRole(activeRole) {
     set({ activeRole });
     rememberProfile();
+    reportRole();
   },
   setUser(user) {
     // An answer can arrive after its account has signed out.
@@ -39,6 +40,12 @@ async function rememberProfile() {
   if (user) await storage.set(profileKey(user.id), { user, activeRole }).catch(() => {});
 }
 
+/** So that a new device opens in this role. After a failure, `refreshUser` tells it again. */
+function reportRole() {
+  const { user, activeRole } = useSession.getState();
+  if (user?.roles?.length > 1) api.post('/me/last-role', { role: activeRole }).catch(() => {});
+}
+
 /**
  * Does what the way in which the last sign-in ended asks of this device. It runs at each start
  * until the next sign-in, so an app that is killed half way still ends up erased.
@@ -47,11 +54,19 @@ async function followEnding() {
   const ending = await credentials.ending();
   if (!ending) return;
   const { userId, reason } = ending;
-  if (erasesDevice(reason)) {
-    await forgetAccount(userId, { discardUnsent: reason === ENDING.deleted });
-  }
+  await eraseAsOrdered(ending);
+  if (ending.refreshToken) await watchEnding(ending);
   const unsent = (await storage.keys(queuePrefix(userId))).length;
-  if (!currentAccountId()) useSession.setState({ ending: { ...ending, unsent } });
+  if (!currentAccountId()) useSession.setState({ ending: { userId, reason, unsent } });
+}
+
+/** Hears whether an account that is signed out here has since ordered its devices erased. */
+export async function hearLaterEndings() {
+  for (const ending of await followLaterEndings()) {
+    if ((await credentials.ending())?.userId !== ending.userId) continue;
+    await credentials.end(ending);
+    await followEnding();
+  }
 }
 
 /** Takes the session from the device's storage, with no request: it must work offline. */
@@ -96,12 +111,15 @@ export async function refreshUser() {
   if (!currentAccountId()) return;
   // On failure the stored profile stays, and the next reconnect asks again.
   const answer = await api.get('/me', { timeout: SLOW_LINE_TIMEOUT_MS }).catch(() => null);
-  if (answer) useSession.getState().setUser(answer.data);
+  if (!answer) return;
+  useSession.getState().setUser(answer.data);
+  if ((answer.data.lastRole ?? DEFAULT_ROLE) !== useSession.getState().activeRole) reportRole();
 }
 
 export async function signIn({ accessToken, refreshToken, user }) {
   await credentials.save({ userId: user.id, accessToken, refreshToken });
-  const activeRole = user.id === currentAccountId() ? useSession.getState().activeRole : null;
+  const activeRole =
+    user.id === currentAccountId() ? useSession.getState().activeRole : user.lastRole;
   useSession.setState({
     status: 'signedIn',
     ending: null,
@@ -109,6 +127,7 @@ export async function signIn({ accessToken, refreshToken, user }) {
     activeRole: heldRole(user, activeRole),
   });
   askForLastingStorage();
+  await stopWatching(user.id).catch(() => {});
   await rememberProfile();
   tabs.announce('session');
 }
@@ -129,8 +148,9 @@ export async function signOut({ discardUnsent = false } = {}) {
 export async function endEverySession(request, reason) {
   // The server ends this session too, and that news can arrive before its answer.
   const userId = currentAccountId();
+  const { refreshToken } = credentials.get() ?? {};
   await api.request(request);
-  await credentials.end({ userId, reason });
+  await credentials.end({ userId, reason, refreshToken });
   tabs.announce('session');
   await restoreSession();
 }

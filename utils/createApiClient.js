@@ -10,7 +10,7 @@ export const TRANSFER_TIMEOUT_MS = 600_000;
 const MAX_RENEWALS = 2;
 const CREDENTIALS_KEY = 'session';
 const ENDING_KEY = 'ending';
-const OPEN_PATHS = ['/health', '/auth/code', '/auth/verify', '/auth/refresh', '/auth/sign-out'];
+const OPEN_PATH = /^\/(?:health$|auth\/(?!sign-out-everywhere))/;
 // A proxy in front of the server answers without a reason of ours.
 const REASON_BY_STATUS = { 413: 'file_too_large', 429: 'rate_limited' };
 
@@ -60,7 +60,7 @@ export function createApiClient({ baseURL, secrets, withLock }) {
       current = next;
       await secrets.remove(ENDING_KEY);
     },
-    /** Drops the tokens. `{ userId, reason }` is stored first, and stays until the next `save`. */
+    /** Drops the tokens. `{ userId, reason, refreshToken }` is stored first, and stays until the next `save`. */
     async end(ending) {
       await secrets.set(ENDING_KEY, ending);
       await secrets.remove(CREDENTIALS_KEY);
@@ -98,7 +98,7 @@ export function createApiClient({ baseURL, secrets, withLock }) {
     // A sign-out or a new sign-in while we waited has the last word.
     if ((await secrets.get(CREDENTIALS_KEY))?.refreshToken !== refreshToken) return;
     if (refusal) {
-      await credentials.end({ userId, reason: refusal.reason });
+      await credentials.end({ userId, reason: refusal.reason, refreshToken });
       events.emit('sessionChanged');
       throw signedOut();
     }
@@ -107,7 +107,7 @@ export function createApiClient({ baseURL, secrets, withLock }) {
   }
 
   api.interceptors.request.use((config) => {
-    if (OPEN_PATHS.includes(config.url)) return config;
+    if (OPEN_PATH.test(config.url)) return config;
     config.accountId ??= current?.userId;
     if (!current || config.accountId !== current.userId) throw signedOut();
     config.sentToken = current.accessToken;

@@ -67,7 +67,8 @@ test('a refused refresh token ends the session', async () => {
   await account.create('/auth/sign-out-everywhere');
   await assert.rejects(api.get('/vehicles'), { reason: 'signed_out' });
   assert.equal(await credentials.load(), null);
-  const ending = { userId: account.user.id, reason: 'signed_out_everywhere' };
+  const { user, refreshToken } = account;
+  const ending = { userId: user.id, reason: 'signed_out_everywhere', refreshToken };
   assert.deepEqual(await credentials.ending(), ending);
 });
 

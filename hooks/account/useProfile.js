@@ -34,7 +34,11 @@ export const useChannels = () =>
   useServerQuery('/me/channels', { keepOffline: true, refreshOn: ['user.updated'] });
 
 export function useContactChange() {
-  const request = useServerMutation((body) => ({ path: '/me/contacts/code', body }));
+  const request = useServerMutation((body) => ({
+    path: '/me/contacts/code',
+    body,
+    timeout: SLOW_LINE_TIMEOUT_MS,
+  }));
   const verify = useUserMutation((body) => ({
     path: '/me/contacts/verify',
     body,

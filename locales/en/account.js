@@ -47,6 +47,30 @@ export default {
         earlier: 'Enter the code that you got for {{to}}.',
       },
     },
+    proof: {
+      title: 'One more step',
+      unused: 'This number has an account that was not used for 90 days',
+      removed: 'This contact was taken off an account',
+      help: {
+        email:
+          'Numbers can change hands. If the account is yours, we send a second code to its e-mail address.',
+        vehicle:
+          'Numbers can change hands. If the account is yours, answer as you entered it in the app. You have only a few tries.',
+        none: 'Numbers can change hands, so a code alone cannot open it. If it is yours, use its e-mail or a device that is still signed in, or ask the people who run this service.',
+        spent:
+          'No tries are left. If it is yours, use its e-mail or a device that is still signed in, or ask the people who run this service.',
+        undo: 'It was done from a newly signed-in device. If that was not you, undo it: the contacts go back as they were, and the new devices are signed out.',
+      },
+      name: 'Your name on the account',
+      plate: 'Plate of one of your vehicles',
+      itsEmail: 'the account’s e-mail address',
+      undo: 'Undo and sign in',
+      afresh: 'Start a new account',
+      afreshTitle: 'Start with an empty account?',
+      afreshHelp:
+        'This number will open the new account from now on. The old one is kept for its owner.',
+      afreshNoUndo: 'You can then no longer undo the change.',
+    },
     name: {
       welcome: 'Welcome',
       title: 'What should we call you?',
@@ -66,9 +90,11 @@ export default {
       },
       now: 'Now {{contact}}',
       whySecond: 'A second way in, if you lose the first.',
-      changeHelp: 'We send a code to the new one. The old one then stops opening this account.',
+      changeHelp:
+        'We send a code to the new one. The old one then stops opening this account. If this device signed in less than a week ago, the old contact can undo this for a week.',
       remove: 'Remove {{contact}}',
-      removeHelp: 'It will no longer open this account or get its messages.',
+      removeHelp:
+        'It will no longer open this account or get its messages. If this device signed in less than a week ago, the old contact can undo this for a week.',
     },
     signOut: {
       action: 'Sign out',
@@ -87,6 +113,10 @@ export default {
       signed_out_everywhere: {
         title: 'Your account was signed out on every device',
         help: 'Its papers and photos were removed from this one. Sign in to get them back.',
+      },
+      contact_restored: {
+        title: 'A change of the account’s contacts was undone',
+        help: 'Newly signed-in devices were signed out, and its papers and photos were removed from this one.',
       },
       account_deleted: {
         title: 'Your account has been deleted',
@@ -186,6 +216,12 @@ export default {
     sms_country: 'We cannot send SMS to this country. Use an e-mail address.',
     sms_codes_used_up:
       'No more SMS codes can be sent for now. Try again in an hour, or use an e-mail address.',
+    proof_needed: 'This account was not used for 90 days, so it needs a second proof.',
+    proof_wrong: 'These answers do not match the account. Tries left: {{left}}.',
+    no_proof_left: 'This account cannot be opened this way. Go back and start again.',
+    contact_removed: 'This contact was taken off an account in the last week.',
+    undo_over: 'This change can no longer be undone.',
+    ticket_expired: 'This took too long. Go back and ask for a new code.',
     contact_taken: 'This contact belongs to another account. Remove it there first.',
     last_contact: 'This is your only way to sign in. Add another first.',
   },

@@ -47,6 +47,30 @@ export default {
         earlier: 'Weka msimbo uliopokea kwa ajili ya {{to}}.',
       },
     },
+    proof: {
+      title: 'Hatua moja zaidi',
+      unused: 'Namba hii ina akaunti ambayo haikutumika kwa siku 90',
+      removed: 'Mawasiliano haya yaliondolewa kwenye akaunti',
+      help: {
+        email:
+          'Namba inaweza kupewa mtu mwingine. Kama akaunti ni yako, tutatuma msimbo wa pili kwenye barua pepe yake.',
+        vehicle:
+          'Namba inaweza kupewa mtu mwingine. Kama akaunti ni yako, jibu kama ulivyoandika kwenye programu. Una majaribio machache tu.',
+        none: 'Namba inaweza kupewa mtu mwingine, kwa hiyo msimbo pekee hauwezi kuifungua. Kama ni yako, tumia barua pepe yake au kifaa ambacho bado kimeingia, au waulize wanaoendesha huduma hii.',
+        spent:
+          'Majaribio yameisha. Kama ni yako, tumia barua pepe yake au kifaa ambacho bado kimeingia, au waulize wanaoendesha huduma hii.',
+        undo: 'Yaliondolewa kwa kifaa kilichoingia karibuni. Kama si wewe, tengua: mawasiliano yatarudi yalivyokuwa, na vifaa vipya vitatolewa.',
+      },
+      name: 'Jina lako kwenye akaunti',
+      plate: 'Namba ya mojawapo ya magari yako',
+      itsEmail: 'barua pepe ya akaunti',
+      undo: 'Tengua na uingie',
+      afresh: 'Anza akaunti mpya',
+      afreshTitle: 'Uanze na akaunti tupu?',
+      afreshHelp:
+        'Kuanzia sasa namba hii itafungua akaunti mpya. Ya zamani inahifadhiwa kwa ajili ya mwenyewe.',
+      afreshNoUndo: 'Baada ya hapo hutaweza kutengua badiliko hilo.',
+    },
     name: {
       welcome: 'Karibu',
       title: 'Tukuite nani?',
@@ -66,9 +90,11 @@ export default {
       },
       now: 'Sasa ni {{contact}}',
       whySecond: 'Njia ya pili ya kuingia, ukipoteza ya kwanza.',
-      changeHelp: 'Tutatuma msimbo kwenye mpya. Ya zamani haitafungua tena akaunti hii.',
+      changeHelp:
+        'Tutatuma msimbo kwenye mpya. Ya zamani haitafungua tena akaunti hii. Kama kifaa hiki kiliingia ndani ya wiki iliyopita, mawasiliano ya zamani yanaweza kutengua hili kwa wiki moja.',
       remove: 'Ondoa {{contact}}',
-      removeHelp: 'Haitafungua tena akaunti hii wala kupokea ujumbe wake.',
+      removeHelp:
+        'Haitafungua tena akaunti hii wala kupokea ujumbe wake. Kama kifaa hiki kiliingia ndani ya wiki iliyopita, mawasiliano ya zamani yanaweza kutengua hili kwa wiki moja.',
     },
     signOut: {
       action: 'Toka',
@@ -87,6 +113,10 @@ export default {
       signed_out_everywhere: {
         title: 'Akaunti yako imetolewa kwenye vifaa vyote',
         help: 'Nyaraka na picha zake zimeondolewa kwenye kifaa hiki. Ingia ili uzipate tena.',
+      },
+      contact_restored: {
+        title: 'Badiliko la mawasiliano ya akaunti limetenguliwa',
+        help: 'Vifaa vilivyoingia karibuni vimetolewa, na nyaraka na picha zake zimeondolewa kwenye kifaa hiki.',
       },
       account_deleted: {
         title: 'Akaunti yako imefutwa',
@@ -187,6 +217,12 @@ export default {
     sms_country: 'Hatuwezi kutuma SMS kwenda nchi hii. Tumia barua pepe.',
     sms_codes_used_up:
       'Misimbo ya SMS haiwezi kutumwa kwa sasa. Jaribu tena baada ya saa moja, au tumia barua pepe.',
+    proof_needed: 'Akaunti hii haikutumika kwa siku 90, kwa hiyo inahitaji uthibitisho wa pili.',
+    proof_wrong: 'Majibu haya hayalingani na akaunti. Majaribio yaliyobaki: {{left}}.',
+    no_proof_left: 'Akaunti hii haiwezi kufunguliwa kwa njia hii. Rudi uanze upya.',
+    contact_removed: 'Mawasiliano haya yaliondolewa kwenye akaunti ndani ya wiki iliyopita.',
+    undo_over: 'Badiliko hili haliwezi tena kutenguliwa.',
+    ticket_expired: 'Imechukua muda mrefu mno. Rudi uombe msimbo mpya.',
     contact_taken: 'Mawasiliano haya ni ya akaunti nyingine. Yaondoe huko kwanza.',
     last_contact: 'Hii ndiyo njia yako pekee ya kuingia. Ongeza nyingine kwanza.',
   },

@@ -20,8 +20,10 @@ import { TextField } from '../../ui/TextField';
 const schema = z.object({ code: oneTimeCode });
 const RESEND_AFTER_SECONDS = 30;
 
-/** Takes the code that went to `contact`, and sends it off as soon as it is whole. */
-export function CodeForm({ contact, firstDelivery, requestCode, verifyCode, onChangeContact }) {
+const shown = ({ phone, email }) => (phone ? formatPhone(phone).replaceAll(' ', '\u00a0') : email);
+
+/** Takes the code that went to `contact`, or where `to` says, and sends it off as soon as it is whole. */
+export function CodeForm({ contact, to, firstDelivery, requestCode, verifyCode, onChangeContact }) {
   const { t } = useTranslation();
   const [delivery, setDelivery] = useState(firstDelivery);
   const [seconds, restart] = useCountdown(RESEND_AFTER_SECONDS);
@@ -47,17 +49,16 @@ export function CodeForm({ contact, firstDelivery, requestCode, verifyCode, onCh
   }, [whole]);
 
   async function resend() {
-    setDelivery((await requestCode(contact)).delivery);
+    setDelivery((await inTime(requestCode(contact))).delivery);
     form.reset();
     restart();
     toast(t('account.code.resent'));
   }
 
-  const to = contact.phone ? formatPhone(contact.phone).replaceAll(' ', '\u00a0') : contact.email;
   const whereItWent = [`account.code.delivery.${delivery}`, 'account.code.delivery.earlier'];
   return (
     <>
-      <Notice message={t(whereItWent, { to })} />
+      <Notice message={t(whereItWent, { to: to ?? shown(contact) })} />
       <Card>
         <Form form={form}>
           <TextField
@@ -78,11 +79,13 @@ export function CodeForm({ contact, firstDelivery, requestCode, verifyCode, onCh
         disabled={seconds > 0}
         onPress={resend}
       />
-      <Button
-        variant="link"
-        label={contact.phone ? t('account.code.otherPhone') : t('account.code.otherEmail')}
-        onPress={onChangeContact}
-      />
+      {contact && (
+        <Button
+          variant="link"
+          label={contact.phone ? t('account.code.otherPhone') : t('account.code.otherEmail')}
+          onPress={onChangeContact}
+        />
+      )}
     </>
   );
 }

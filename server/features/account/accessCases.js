@@ -3,6 +3,7 @@ const email = 'unclaimed@example.com';
 export default () => [
   { route: 'GET /me', stranger: 200 },
   { route: 'PATCH /me', body: { language: 'en' }, stranger: 200 },
+  { route: 'POST /me/last-role', body: { role: 'owner' }, stranger: 204 },
   { route: 'DELETE /me', endsSignIn: true, stranger: 204 },
   { route: 'GET /me/export', stranger: 200 },
   { route: 'GET /me/channels', stranger: 200 },

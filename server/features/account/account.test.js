@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { after, test } from 'node:test';
+import { DAY } from '../../../domain/time.js';
 import { addProvider } from '../../samples/providers.js';
 import { addVehicle, uploadPhoto } from '../../samples/vehicles.js';
 import { createAccessWorld } from '../../testing/accessWorld.js';
 import { catchPrintedCodes } from '../../testing/codes.js';
 import { freePort } from '../../testing/messages.js';
 import { serverFor } from '../../testing/server.js';
+import { signingIn } from '../../testing/signingIn.js';
 import { openSocket } from '../../testing/socket.js';
 import { unzip } from '../../testing/unzip.js';
 import { textsIn } from '../../texts.js';
@@ -18,17 +20,8 @@ const [lost, phone] = ['+255754000001', '+255754000002'];
 const codes = catchPrintedCodes();
 after(codes.stop);
 
-async function addContact(account, contact) {
-  await account.create('/me/contacts/code', contact);
-  const code = codes.last(contact.phone ?? contact.email);
-  return account.post('/me/contacts/verify', { ...contact, code });
-}
-
-async function signInBy(server, contact) {
-  await server.anonymous.create('/auth/code', contact);
-  const code = codes.last(contact.phone ?? contact.email);
-  return (await server.anonymous.create('/auth/verify', { ...contact, code })).user;
-}
+const signInBy = async (server, contact) =>
+  (await signingIn(server, codes).verify(contact)).body.user;
 
 const isOnDisk = (server, url) => existsSync(filePath(server.config.dataDir, fileIdOf(url)));
 
@@ -67,12 +60,18 @@ test('a second contact lets an owner replace a lost number', async (t) => {
   const account = await server.signUp({ phone: lost });
   const email = 'sample@example.com';
   assert.equal((await account.delete('/me/contacts/phone')).body.reason, 'last_contact');
-  assert.equal((await addContact(account, { email })).body.email, email);
+  assert.equal((await signingIn(server, codes).addContact(account, { email })).body.email, email);
   assert.equal((await signInBy(server, { email })).id, account.user.id);
-  assert.equal((await addContact(account, { phone })).body.phone, phone);
+  assert.equal((await signingIn(server, codes).addContact(account, { phone })).body.phone, phone);
   assert.equal((await signInBy(server, { phone })).id, account.user.id);
-  assert.notEqual((await signInBy(server, { phone: lost })).id, account.user.id);
-  assert.equal((await addContact(account, { phone: lost })).body.reason, 'contact_taken');
+  await server.clock.advance(7 * DAY);
+  const user = await signInBy(server, { phone: lost });
+  assert.notEqual(user.id, account.user.id);
+  await addVehicle(await server.signIn({ user }));
+  assert.equal(
+    (await signingIn(server, codes).addContact(account, { phone: lost })).body.reason,
+    'contact_taken',
+  );
   const removals = ['phone', 'email'].map((kind) => account.delete(`/me/contacts/${kind}`));
   assert.deepEqual((await Promise.all(removals)).map(({ status }) => status).sort(), [200, 409]);
 });
@@ -86,10 +85,41 @@ test('a change of contact is told to the earlier ones, a removed one included', 
     server.app.db.selectFrom('messages').select(['recipient', 'text']).execute();
   const warning = { recipient: lost, text: textsIn('sw')('contactChanged.text') };
   assert.equal(fitOneSms(warning.text), warning.text);
-  await addContact(account, { email: 'sample@example.com' });
+  await signingIn(server, codes).addContact(account, { email: 'sample@example.com' });
   assert.deepEqual(await waiting(), [warning]);
   await account.must('DELETE', '/me/contacts/phone');
-  assert.deepEqual(await waiting(), [warning]);
+  const text = textsIn('sw')('contactChanged.undo');
+  assert.equal(fitOneSms(text), text);
+  assert.deepEqual(await waiting(), [{ recipient: lost, text }]);
+});
+
+test('an account that only tried a contact gives way, and its invitations stay', async (t) => {
+  const server = await serverFor(t);
+  const [account, inviter] = [await server.signUp({ phone }), await server.signUp()];
+  const email = 'tried@example.com';
+  const tried = await server.signIn({ user: await signInBy(server, { email }) });
+  await tried.patch('/me', { displayName: 'Sample Asha' });
+  const subjectId = (await addVehicle(inviter)).id;
+  await inviter.create('/invitations', { kind: 'vehicle', subjectId, email });
+
+  assert.equal((await signingIn(server, codes).addContact(account, { email })).body.email, email);
+  assert.equal((await signInBy(server, { email })).id, account.user.id);
+  assert.equal((await account.get('/invitations')).body.items.length, 1);
+  assert.equal((await tried.get('/me')).status, 401);
+  const taken = await signingIn(server, codes).addContact(account, { email: inviter.user.email });
+  assert.equal(taken.body.reason, 'contact_taken');
+});
+
+test('a sign-in names the role last used, or else the work of one with no vehicle', async (t) => {
+  const server = await serverFor(t);
+  const account = await server.signUp({ phone });
+  const opensIn = async () => (await signInBy(server, { phone })).lastRole;
+  await addProvider(server.app, account, 'garage');
+  assert.equal(await opensIn(), 'garage');
+  await addVehicle(account);
+  assert.equal(await opensIn(), null);
+  await account.create('/me/last-role', { role: 'garage' });
+  assert.equal(await opensIn(), 'garage');
 });
 
 test('a code for a new contact serves only the account that asked', async (t) => {

@@ -18,32 +18,40 @@ async function removeFiles(app, userId) {
 }
 
 /** The `users` row stays, empty, so that other people's bookings and payments stay whole. */
+export async function eraseAccount(app, tx, userId) {
+  const user = await lockRow(tx, 'users', userId);
+  const drivers = await tx
+    .selectFrom('vehicleGrants')
+    .innerJoin('vehicles', 'vehicles.id', 'vehicleGrants.vehicleId')
+    .select('userId')
+    .where('ownerId', '=', userId)
+    .execute();
+  const driverIds = drivers.map((driver) => driver.userId);
+  app.events.publish(tx, driverIds, 'record.changed');
+  // First, so that whatever a part tells other people carries no name and reaches no contact.
+  await tx
+    .updateTable('users')
+    .set({
+      displayName: null,
+      phone: null,
+      email: null,
+      formerPhone: null,
+      deletedAt: app.clock.now(),
+    })
+    .where('id', '=', userId)
+    .execute();
+  // Notices go first, so that people keep those that the other parts now send them. The vehicle
+  // record goes last: other parts may still read it while they let go.
+  const { notices, records, ...others } = Object.fromEntries(app.accountData.parts);
+  for (const { erase } of [notices, ...Object.values(others), records]) {
+    await erase?.(tx, userId, user);
+  }
+  await tx.deleteFrom('userRoles').where('userId', '=', userId).execute();
+  await endSessions(app, tx, { userId }, ENDING.deleted);
+}
+
 export async function deleteAccount(app, userId) {
-  await app.transaction(async (tx) => {
-    const user = await lockRow(tx, 'users', userId);
-    const drivers = await tx
-      .selectFrom('vehicleGrants')
-      .innerJoin('vehicles', 'vehicles.id', 'vehicleGrants.vehicleId')
-      .select('userId')
-      .where('ownerId', '=', userId)
-      .execute();
-    const driverIds = drivers.map((driver) => driver.userId);
-    app.events.publish(tx, driverIds, 'record.changed');
-    // First, so that whatever a part tells other people carries no name and reaches no contact.
-    await tx
-      .updateTable('users')
-      .set({ displayName: null, phone: null, email: null, deletedAt: app.clock.now() })
-      .where('id', '=', userId)
-      .execute();
-    // Notices go first, so that people keep those that the other parts now send them. The vehicle
-    // record goes last: other parts may still read it while they let go.
-    const { notices, records, ...others } = Object.fromEntries(app.accountData.parts);
-    for (const { erase } of [notices, ...Object.values(others), records]) {
-      await erase?.(tx, userId, user);
-    }
-    await tx.deleteFrom('userRoles').where('userId', '=', userId).execute();
-    await endSessions(app, tx, { userId }, ENDING.deleted);
-  });
+  await app.transaction((tx) => eraseAccount(app, tx, userId));
   await removeFiles(app, userId).catch((error) =>
     app.log.error({ err: error }, 'files of a deleted account are left for the next sweep'),
   );

@@ -8,14 +8,17 @@ import {
   withContact,
 } from '../../../domain/account.js';
 import { flag } from '../../../domain/fields.js';
+import { ROLES } from '../../../domain/roles.js';
 import { HOUR } from '../../../domain/time.js';
 import { boolean, fileOf, NO_CONTENT } from '../../answers.js';
 import { codeSentAnswer, userAnswer } from '../sessions/answers.js';
 import { loadUser, NOTIFICATION_SWITCHES } from '../sessions/users.js';
 import { issueCode, newContactOf, redeemCode } from '../signIn/codes.js';
 import { archiveAccount } from './archive.js';
+import { changesOf, forgetChanges, forgetOldChanges } from './contactChanges.js';
+import { setContact } from './contacts.js';
 import { deleteAccount, finishDeletions } from './deletion.js';
-import { setContact, updateProfile } from './profile.js';
+import { updateProfile } from './profile.js';
 
 const EXPORTS_PER_MINUTE = 3;
 
@@ -34,6 +37,17 @@ export default async function account(app) {
   app.patch('/me', change, ({ userId, body }) =>
     app.transaction((tx) => updateProfile(app, tx, userId, body)),
   );
+
+  // It publishes no event: two devices in different roles would answer each other for ever.
+  const useRole = route('Note the role that a new device opens in', NO_CONTENT, {
+    body: z.object({ role: z.enum(ROLES) }),
+  });
+  app.post('/me/last-role', useRole, async ({ userId, body }, reply) => {
+    await app.transaction((tx) =>
+      tx.updateTable('users').set({ lastRole: body.role }).where('id', '=', userId).execute(),
+    );
+    return reply.code(204).send();
+  });
 
   app.delete('/me', route('Delete my account', NO_CONTENT), async ({ userId }, reply) => {
     await deleteAccount(app, userId);
@@ -78,17 +92,25 @@ export default async function account(app) {
   const verify = route('Add or replace my phone or e-mail', ME, {
     body: withContact({ code: oneTimeCode }),
   });
-  app.post('/me/contacts/verify', verify, ({ userId, body }) => {
+  app.post('/me/contacts/verify', verify, ({ userId, sessionId, body }) => {
     const contact = contactOf(body);
     return redeemCode(app, { ...newContactOf(userId), contact, code: body.code }, (tx) =>
-      setContact(app, tx, userId, contact),
+      setContact(app, tx, { userId, sessionId }, contact),
     );
   });
 
   const remove = route('Remove one of my two contacts', ME, {
     params: z.object({ kind: z.enum(CONTACT_KINDS) }),
   });
-  app.delete('/me/contacts/:kind', remove, ({ userId, params: { kind } }) =>
-    app.transaction((tx) => setContact(app, tx, userId, { kind, value: null })),
+  app.delete('/me/contacts/:kind', remove, ({ userId, sessionId, params: { kind } }) =>
+    app.transaction((tx) => setContact(app, tx, { userId, sessionId }, { kind, value: null })),
   );
+
+  app.accountData.register('contactChanges', {
+    collect: (db, userId) => changesOf(db, userId).execute(),
+    erase: (tx, userId) => forgetChanges(tx, 'userId', '=', userId),
+  });
+  app.timedWork.add('forgetting contact changes', (now) => forgetOldChanges(app.db, now), {
+    everyMs: HOUR,
+  });
 }

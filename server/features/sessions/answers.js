@@ -9,6 +9,7 @@ export const userAnswer = z.object({
   email: stringOrNull,
   language: string,
   roles: strings,
+  lastRole: stringOrNull,
   reminderLeadDays: number,
   ...Object.fromEntries(NOTIFICATION_SWITCHES.map((name) => [name, boolean])),
   createdAt: string,

@@ -4,6 +4,7 @@ import { Refusal } from '../../../domain/refusal.js';
 import { ENDING, erasesDevice } from '../../../domain/sessionEndings.js';
 import { DAY, later } from '../../../domain/time.js';
 import { lockRow } from '../../database/portable.js';
+import { noteUse } from './lastUse.js';
 
 export const SESSION_IDLE_LIFE = 400 * DAY;
 // A phone that lay in a drawer can still learn why it was signed out.
@@ -25,7 +26,9 @@ function readRefreshToken(app, token) {
 }
 
 export async function startSession(app, db, userId) {
-  const session = { id: randomUUID(), userId, generation: 0, refreshedAt: app.clock.now() };
+  const now = app.clock.now();
+  const session = { id: randomUUID(), userId, generation: 0, startedAt: now, refreshedAt: now };
+  await noteUse(db, userId, now);
   await db.insertInto('sessions').values(session).execute();
   return { sessionId: session.id, ...tokensOf(app, session) };
 }
@@ -44,9 +47,7 @@ async function endLiveSessions(app, tx, matches, endReason) {
   }
 }
 
-/** Ends the sessions that match `{ id }` or `{ userId }`, with their tokens and sockets. */
-export async function endSessions(app, tx, match, endReason) {
-  const matches = (eb) => eb.and(match);
+async function endMatching(app, tx, matches, endReason) {
   await endLiveSessions(app, tx, matches, endReason);
   if (!erasesDevice(endReason)) return;
   // The order to erase is also for devices that have yet to hear of an earlier ending.
@@ -57,6 +58,13 @@ export async function endSessions(app, tx, match, endReason) {
     .where('endReason', '!=', ENDING.deleted)
     .execute();
 }
+
+/** Ends the sessions that match `{ id }` or `{ userId }`, with their tokens and sockets. */
+export const endSessions = (app, tx, match, endReason) =>
+  endMatching(app, tx, (eb) => eb.and(match), endReason);
+
+export const endSessionsStartedAfter = (app, tx, userId, since, endReason) =>
+  endMatching(app, tx, (eb) => eb('userId', '=', userId).and('startedAt', '>', since), endReason);
 
 /** A socket may still be open on a sign-in that nobody renews. */
 export const expireIdleSessions = (app, now) =>
@@ -89,9 +97,13 @@ export async function refreshSession(app, refreshToken) {
     }
     const next = { generation: claim.generation + 1, refreshedAt: now };
     await tx.updateTable('sessions').set(next).where('id', '=', claim.id).execute();
-    return { tokens: tokensOf(app, { ...session, ...next }) };
+    return { userId: session.userId, tokens: tokensOf(app, { ...session, ...next }) };
   };
-  const { tokens, ending } = claim ? await app.transaction(rotate) : { ending: ENDING.unknown };
+  const { userId, tokens, ending } = claim
+    ? await app.transaction(rotate)
+    : { ending: ENDING.unknown };
   if (ending) throw new Refusal(401, ending);
+  // After the commit, since all other work locks a user before their sessions.
+  await app.transaction((tx) => noteUse(tx, userId, app.clock.now()));
   return tokens;
 }

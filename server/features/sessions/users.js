@@ -9,7 +9,16 @@ export const NOTIFICATION_SWITCHES = [
   'updatesBySms',
   'requestsBySms',
 ];
-const SHOWN = ['id', 'displayName', 'phone', 'email', 'language', 'reminderLeadDays', 'createdAt'];
+const SHOWN = [
+  'id',
+  'displayName',
+  'phone',
+  'email',
+  'language',
+  'reminderLeadDays',
+  'lastRole',
+  'createdAt',
+];
 
 /** The account as its holder sees it. Everyone is an owner. */
 export async function loadUser(db, userId) {

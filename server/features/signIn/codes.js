@@ -1,4 +1,4 @@
-// One-time codes. `scope` says what a code is good for: signing in, or one account's new contact.
+// One-time codes. `scope` says what a code is good for: signing in, or one account's new contact or second proof.
 import { randomInt, randomUUID } from 'node:crypto';
 import { CHANNEL_OF, CODE_LIFE_MINUTES } from '../../../domain/account.js';
 import { Refusal } from '../../../domain/refusal.js';
@@ -82,7 +82,7 @@ export async function issueCode(app, request) {
  * Nothing if the code is right, which uses it up. Otherwise the refusal. A code used with an
  * `attemptId` stays good for that attempt alone, whose answer may get lost.
  */
-async function checkCode(app, tx, request) {
+export async function checkCode(app, tx, request) {
   const { scope, contact, code, attemptId } = request;
   const ofContact = await lockLimit(app, tx, 'guesses', contact.value);
   if (ofContact.refusal) return ofContact.refusal;
@@ -118,15 +118,16 @@ async function checkCode(app, tx, request) {
   return null;
 }
 
-/** Runs `work(tx)` if the code is right. A wrong guess is committed before it is refused. */
-export async function redeemCode(app, request, work) {
-  const { refusal, result } = await app.transaction(async (tx) => {
-    const problem = await checkCode(app, tx, request);
-    return problem ? { refusal: problem } : { result: await work(tx) };
-  });
-  if (refusal) throw refusal;
+/** A transaction whose work may give a refusal, which is thrown only once that work is committed. */
+export async function commitThenRefuse(app, work) {
+  const result = await app.transaction(work);
+  if (result instanceof Refusal) throw result;
   return result;
 }
+
+/** Runs `work(tx)` if the code is right. A wrong guess counts. */
+export const redeemCode = (app, request, work) =>
+  commitThenRefuse(app, async (tx) => (await checkCode(app, tx, request)) || work(tx));
 
 export const forgetExpiredCodes = (db, now) =>
   db.deleteFrom('oneTimeCodes').where('expiresAt', '<=', now).execute();

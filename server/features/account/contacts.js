@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import { CHANNEL_OF, CONTACT_KINDS } from '../../../domain/account.js';
+import { conflict } from '../../../domain/refusal.js';
+import { ENDING } from '../../../domain/sessionEndings.js';
+import { later } from '../../../domain/time.js';
+import { lockRow } from '../../database/portable.js';
+import { textsIn } from '../../texts.js';
+import { closeInvitationsTo } from '../invitations/answer.js';
+import { dropUnsent } from '../messages/outbox.js';
+import { endSessionsStartedAfter } from '../sessions/sessions.js';
+import { findHolder } from '../signIn/codes.js';
+import { changesOf, forgetChanges, giveUpUndo, noteChange, WEEK } from './contactChanges.js';
+import { takeFromEmptyAccount } from './emptyAccount.js';
+import { saveUser } from './profile.js';
+
+/** Sends a text of `contactChanged` to one contact. None names a new contact, as a thief may read it. */
+function warn(app, tx, user, kind, wording) {
+  const t = textsIn(user.language);
+  return app.messages.queue(tx, [
+    {
+      key: `contactChanged:${randomUUID()}`,
+      userId: user.id,
+      channel: CHANNEL_OF[kind],
+      to: user[kind],
+      subject: t('contactChanged.subject'),
+      text: t(`contactChanged.${wording}`),
+    },
+  ]);
+}
+
+/** A number that is given with its code, or removed, is no longer in doubt. */
+const fieldsFor = (kind, value) => ({
+  [kind]: value,
+  ...(kind === 'phone' && { proofTries: null, returnedAt: null }),
+});
+
+/** Adds or replaces the account's phone or e-mail; a null `value` removes it. */
+export async function setContact(app, tx, { userId, sessionId }, contact) {
+  const { kind, value } = contact;
+  const before = await lockRow(tx, 'users', userId);
+  if (before[kind] === value) return saveUser(app, tx, userId, fieldsFor(kind, value));
+  const after = { ...before, [kind]: value };
+  if (!after.phone && !after.email) throw conflict('last_contact');
+  if (value) {
+    const holder = await findHolder(tx, contact);
+    if (holder) await takeFromEmptyAccount(app, tx, holder.id, contact);
+    await giveUpUndo(tx, contact);
+  }
+  if (before[kind]) await dropUnsent(tx, userId, before[kind]);
+  const mayUndo = await noteChange(tx, before, { kind, sessionId, now: app.clock.now() });
+  for (const told of CONTACT_KINDS) {
+    await warn(app, tx, before, told, mayUndo && told === kind ? 'undo' : 'text');
+  }
+  const user = await saveUser(app, tx, userId, fieldsFor(kind, value));
+  await app.invitations.tellWaiting(tx, userId);
+  return user;
+}
+
+/**
+ * Takes back `change`, and with it what else an intruder can have done to stay in: the later
+ * changes, those that new devices made to the other contact in the week before, and their sign-ins.
+ */
+export async function undoContactChange(app, tx, change) {
+  const user = await lockRow(tx, 'users', change.userId);
+  const changes = await changesOf(tx, user.id).execute();
+  if (!changes.some(({ id, undoUntil }) => id === change.id && undoUntil)) return;
+  const since = later(change.createdAt, -WEEK);
+  const undone = changes.filter(
+    ({ serial, kind, byNewDevice, createdAt }) =>
+      serial >= change.serial || (kind !== change.kind && byNewDevice && createdAt > since),
+  );
+  for (const kind of CONTACT_KINDS) {
+    const first = undone.find((one) => one.kind === kind);
+    if (!first) continue;
+    const holder = first.undoUntil && (await findHolder(tx, { kind, value: first.former }));
+    const value = first.undoUntil && !holder ? first.former : null;
+    if (user[kind] && user[kind] !== value) await dropUnsent(tx, user.id, user[kind]);
+    await saveUser(app, tx, user.id, fieldsFor(kind, value));
+  }
+  const ids = undone.map(({ id }) => id);
+  await forgetChanges(tx, 'id', 'in', ids);
+  await endSessionsStartedAfter(app, tx, user.id, since, ENDING.undone);
+}
+
+/** Frees the number of `user`, who is locked, for someone who starts afresh. The account stays whole. */
+export async function releaseNumber(app, tx, user) {
+  const { id, phone } = user;
+  await dropUnsent(tx, id, phone);
+  // An invitation follows the number, and these may be meant for whoever had it.
+  await closeInvitationsTo(app, tx, { phone });
+  await warn(app, tx, user, 'email', 'released');
+  await saveUser(app, tx, id, { ...fieldsFor('phone', null), formerPhone: phone });
+}
