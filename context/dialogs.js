@@ -22,7 +22,7 @@ function ask(question, dismissal) {
   });
 }
 
-/** Resolves to whether the user agreed. */
+/** Resolves to whether the user agreed, or to the `answer` of a `third: { label, answer }`. */
 export const confirm = (options) => ask(options, false);
 
 /** Resolves to the trimmed text, or to null when the user backs out. */

@@ -26,7 +26,8 @@ export function MoveButtons({
   const labelOf = (status) => labels?.[status] ?? t(`${kind.texts}.move.${status}`);
 
   async function send(status) {
-    if (!isSetback(status)) return move(job.id, { status });
+    const body = { status, ...kind.seen?.(job) };
+    if (!isSetback(status)) return move(job.id, body);
     const question = {
       title: `${labelOf(status)}?`,
       message: warning,
@@ -34,9 +35,9 @@ export function MoveButtons({
       cancelLabel: t('jobs.keep'),
       danger: true,
     };
-    if (!asksReason) return (await confirm(question)) && move(job.id, { status });
+    if (!asksReason) return (await confirm(question)) && move(job.id, body);
     const reason = await prompt({ ...question, label: t('common.reason'), maxLength: 300 });
-    return reason && move(job.id, { status, reason });
+    return reason && move(job.id, { ...body, reason });
   }
 
   if (moves.length === 0) return null;

@@ -11,6 +11,7 @@ import { Text } from './Text';
 function Dialog({ question }) {
   const { t } = useTranslation();
   const { title, message, label, hint, confirmLabel, cancelLabel, danger, wantsText } = question;
+  const { onlyTells, third } = question;
   const [text, setText] = useState(question.initial ?? '');
   const [missing, setMissing] = useState(false);
   // The answer is given once the dialog has slid away, so that the next sheet can open on iOS.
@@ -31,12 +32,14 @@ function Dialog({ question }) {
       onHidden={() => reply.give()}
       footer={
         <Row>
-          <Button
-            grow
-            variant="quiet"
-            label={cancelLabel ?? t('common.cancel')}
-            onPress={dismiss}
-          />
+          {!onlyTells && (
+            <Button
+              grow
+              variant="quiet"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={dismiss}
+            />
+          )}
           <Button
             grow
             variant={danger ? 'emergency' : 'accent'}
@@ -47,6 +50,13 @@ function Dialog({ question }) {
       }
     >
       {message ? <Text color="secondary">{message}</Text> : null}
+      {third && (
+        <Button
+          variant="link"
+          label={third.label}
+          onPress={() => setReply({ give: () => question.answer(third.answer) })}
+        />
+      )}
       {wantsText && (
         <Input
           multiline

@@ -19,9 +19,12 @@ export const totalOf = (lines) => lines.reduce((sum, { qty, priceTzs }) => sum +
 
 /** One line for each part, so that two lines cannot each pass the check against its stock. */
 export function mergeLines(lines) {
-  const quantities = new Map();
-  for (const { partId, qty } of lines) quantities.set(partId, (quantities.get(partId) ?? 0) + qty);
-  return [...quantities].map(([partId, qty]) => ({ partId, qty }));
+  const merged = new Map();
+  for (const line of lines) {
+    const earlier = merged.get(line.partId);
+    merged.set(line.partId, { ...line, ...earlier, qty: (earlier?.qty ?? 0) + line.qty });
+  }
+  return [...merged.values()];
 }
 
 const handoverShape = {
@@ -38,7 +41,13 @@ const withAddressIfDelivered = (shape) =>
 
 export const handoverFields = withAddressIfDelivered(handoverShape);
 
-const line = z.object({ partId: field.id, qty: field.wholeNumber(1, 1e9) });
+const line = z.object({
+  partId: field.id,
+  qty: field.wholeNumber(1, 1e9),
+  shownPriceTzs: field.money
+    .describe('The price that the buyer saw; any other is refused')
+    .optional(),
+});
 
 export const newOrder = withAddressIfDelivered({
   ...handoverShape,

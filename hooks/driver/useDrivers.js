@@ -15,4 +15,5 @@ export const usePublishDriver = (id) =>
 
 // A refused price brings the driver's new rate to the form.
 export const useRequestHire = () =>
-  useServerCreate(HIRE.path, { invalidates: [HIRE.path, '/drivers'] }).mutateAsync;
+  useServerCreate(HIRE.path, { invalidates: [HIRE.path, '/drivers'], besides: ['priceTzs'] })
+    .mutateAsync;

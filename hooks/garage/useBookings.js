@@ -1,5 +1,6 @@
 import { BOOKING } from '../../constants/jobKinds';
 import { MINUTE } from '../../domain/time.js';
+import { byDeleting, bySendingAnew } from '../../utils/corrections.js';
 import { useJob } from '../jobs/useJobs';
 import { useServerCreate, useServerMutation } from '../useServerMutation';
 import { useServerList, useServerQuery } from '../useServerQuery';
@@ -23,8 +24,10 @@ export const useGarageBooking = (id) =>
 export const usePastWork = (id) => useServerList(`/bookings/${id}/past-work`);
 
 export const useSendQuote = (id) =>
-  useServerCreate(`/bookings/${id}/quotes`, { invalidates: [BOOKING.path, '/garages'] })
-    .mutateAsync;
+  useServerCreate(`/bookings/${id}/quotes`, {
+    invalidates: [BOOKING.path, '/garages'],
+    correct: () => bySendingAnew,
+  }).mutateAsync;
 
 export function useBayBlocks(garageId) {
   const path = `/garages/${garageId}/blocks`;
@@ -32,7 +35,8 @@ export function useBayBlocks(garageId) {
   const toRemoval = ({ id }) => ({ method: 'delete', path: `${path}/${id}` });
   return {
     query: useServerList(path, live),
-    block: useServerCreate(path, options).mutateAsync,
+    block: useServerCreate(path, { ...options, correct: () => byDeleting, mayBeAnother: true })
+      .mutateAsync,
     free: useServerMutation(toRemoval, options).mutateAsync,
   };
 }

@@ -8,18 +8,20 @@ import {
   withQuantity,
 } from '../../domain/parts/cart.js';
 import { useConnection } from '../../store/connection';
-import { newId } from '../../utils/newId';
 import { useAccountValue } from '../useAccountValue';
-import { useServerMutation } from '../useServerMutation';
+import { useServerCreate } from '../useServerMutation';
 import { useServerQuery } from '../useServerQuery';
+
+// A cart stored by 0.1.0 has only the id that its order was, or would be, sent under.
+const attemptOf = ({ attempt, orderId }) => attempt ?? { id: orderId };
 
 export function useCart() {
   const { t } = useTranslation();
   const [cart, setCart, isLoaded] = useAccountValue('cart', EMPTY_CART);
 
-  // The order's id is kept with the cart, so a lost reply makes one order even across a restart.
+  // An unanswered order is kept with the cart, so neither a change nor a restart can order twice.
   const change = (edit) =>
-    setCart((current) => ({ ...edit(current), orderId: newId() })).catch(showError);
+    setCart((current) => ({ ...edit(current), attempt: attemptOf(current) })).catch(showError);
 
   const agreesToStartAgain = () =>
     confirm({
@@ -39,7 +41,8 @@ export function useCart() {
     isLoaded,
     setQuantity,
     remove: (partId) => change((current) => withoutPart(current, partId)),
-    clear: () => change(() => EMPTY_CART),
+    clear: () => setCart(EMPTY_CART).catch(showError),
+    keepAttempt: (attempt) => setCart((current) => ({ ...current, attempt })).catch(console.warn),
   };
 }
 
@@ -54,10 +57,20 @@ export function useCheckout(cart) {
     keepPrevious: true,
   });
   const review = reviewCart(cart, query.data?.items);
-  const { mutateAsync } = useServerMutation((body) => ({ path: '/orders', body }), {
+  const { mutateAsync } = useServerCreate('/orders', {
     invalidates: ['/orders', '/parts'],
+    mayBeAnother: true,
+    kept: { attempt: attemptOf(cart), save: useCart().keepAttempt },
   });
-  const { items, totalTzs: shownTotalTzs } = review;
-  const place = (handover) => mutateAsync({ ...handover, id: cart.orderId, items, shownTotalTzs });
+  // The server ignores a line's name, which is there to show what arrived after a lost reply.
+  const items = review.lines
+    .filter(({ qty }) => qty > 0)
+    .map(({ part, qty }) => ({
+      partId: part.id,
+      name: part.name,
+      qty,
+      shownPriceTzs: part.priceTzs,
+    }));
+  const place = (handover) => mutateAsync({ ...handover, items });
   return { ...review, online, place };
 }

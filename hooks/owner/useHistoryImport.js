@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { MAX_FILE_BYTES } from '../../domain/files.js';
-import { ApiError } from '../../utils/ApiError.js';
+import { requireConnection } from '../../store/connection';
+import { ApiError, failAsWrite } from '../../utils/ApiError.js';
 import { pickSpreadsheet } from '../../utils/pickSpreadsheet';
 import { useFileTransfers } from '../useFileTransfers';
 import { useRecordsStatus } from '../useVehicleRecords';
@@ -31,9 +32,13 @@ export function useHistoryImport(vehicleId) {
   }
 
   async function store() {
-    const { records } = await uploadFile(state.file, { path, params: state.options });
-    refetch();
-    return records.length;
+    requireConnection();
+    const sending = uploadFile(state.file, { path, params: state.options });
+    const { records, alreadyStored } = await sending.catch(failAsWrite).finally(() => {
+      refetch();
+    });
+    // What has been stored since the preview came from a try whose reply was lost.
+    return records.length + Math.max(alreadyStored - state.preview.alreadyStored, 0);
   }
 
   const reread = (changes) => show(state.file, { ...state.options, ...changes });

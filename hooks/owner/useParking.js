@@ -20,6 +20,7 @@ export const useYard = (id, window) =>
 export const useReserve = () =>
   useServerCreate(RESERVATION.path, {
     invalidates: [RESERVATION.path, '/yards'],
+    besides: ['hourlyRateTzs'],
     onSuccess: (made) => keepInList(RESERVATION.path, MY_OPEN, made).catch(console.warn),
   }).mutateAsync;
 

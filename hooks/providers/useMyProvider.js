@@ -1,3 +1,4 @@
+import { byEditing } from '../../utils/corrections.js';
 import { useServerCreate, useServerMutation } from '../useServerMutation';
 import { useServerQuery } from '../useServerQuery';
 import { useUploadOnce } from '../useUploadOnce';
@@ -15,7 +16,7 @@ export function useMyProvider(role) {
 
 /** Sends the profile form: an application, unless `provider` is pending or approved. */
 export function useSaveProfile(role, provider) {
-  const apply = useServerCreate('/providers', { invalidates });
+  const apply = useServerCreate('/providers', { invalidates, correct: () => byEditing() });
   const toEdit = (body) => ({ method: 'patch', path: `/providers/${provider?.id}`, body });
   const edit = useServerMutation(toEdit, { invalidates });
   const urlOf = useUploadOnce();

@@ -1,3 +1,4 @@
+import { byEditing } from '../../utils/corrections.js';
 import { useServerCreate, useServerMutation } from '../useServerMutation';
 import { useServerList, useServerQuery } from '../useServerQuery';
 
@@ -16,4 +17,5 @@ export function useMyReview({ subjectType, subjectId }) {
 const toEdit = ({ id, ...body }) => ({ method: 'patch', path: `/reviews/${id}`, body });
 
 export const useEditReview = () => useServerMutation(toEdit, { invalidates }).mutateAsync;
-export const useAddReview = () => useServerCreate('/reviews', { invalidates }).mutateAsync;
+export const useAddReview = () =>
+  useServerCreate('/reviews', { invalidates, correct: () => byEditing() }).mutateAsync;

@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { byEditing } from '../../utils/corrections.js';
 import { useUploadOnce } from '../useUploadOnce';
 import { useServerCreate, useServerMutation } from '../useServerMutation';
 
@@ -12,7 +13,7 @@ const changedFields = (fields, before) =>
 /** Adds a part, or sends what differs from `opened`, the part as its form first showed it. */
 export function useSavePart(opened) {
   const urlOf = useUploadOnce();
-  const add = useServerCreate('/parts');
+  const add = useServerCreate('/parts', { correct: () => byEditing() });
   const toEdit = (body) => ({ method: 'patch', path: `/parts/${opened?.id}`, body });
   const edit = useServerMutation(toEdit, PARTS);
   const stockSeen = useRef(opened?.stock);

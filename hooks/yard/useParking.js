@@ -1,4 +1,5 @@
 import { RESERVATION } from '../../constants/jobKinds';
+import { byEditing } from '../../utils/corrections.js';
 import { useServerCreate, useServerMutation } from '../useServerMutation';
 import { useServerList, useServerQuery } from '../useServerQuery';
 
@@ -21,7 +22,11 @@ export const useFindByCode = () =>
     .mutateAsync;
 
 export function useSpaceEdits() {
-  const add = useServerCreate(SPACES, changesSpaces).mutateAsync;
+  const add = useServerCreate(SPACES, {
+    ...changesSpaces,
+    correct: () => byEditing(),
+    mayBeAnother: true,
+  }).mutateAsync;
   const send = useServerMutation(
     ({ id, ...request }) => ({ path: `${SPACES}/${id}`, ...request }),
     changesSpaces,

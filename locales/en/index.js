@@ -13,6 +13,7 @@ import parking from './parking.js';
 import parts from './parts.js';
 import providers from './providers.js';
 import reminders from './reminders.js';
+import repeats from './repeats.js';
 import sharing from './sharing.js';
 import sync from './sync.js';
 import vehicles from './vehicles.js';
@@ -33,6 +34,7 @@ export default [
   parts,
   providers,
   reminders,
+  repeats,
   sharing,
   sync,
   vehicles,

@@ -143,6 +143,7 @@ export default {
     order_part_gone: 'A part in this order is no longer on sale. Nothing was ordered.',
     order_part_removed: '{{name}} has been removed from your parts. Cancel this order.',
     order_two_suppliers: 'An order holds parts from one supplier.',
+    order_price_changed: 'A price has changed, and is marked above. Nothing was ordered.',
     order_price_rose: 'A price has gone up, and the total is now {{total}}. Nothing was ordered.',
     order_too_large: 'An order can be at most TSh 2,000,000,000.',
     order_paid: 'This order is paid. Ask the supplier to cancel it and give your money back.',

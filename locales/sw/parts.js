@@ -144,6 +144,7 @@ export default {
     order_part_gone: 'Kipuri kimoja cha oda hii hakiuzwi tena. Hakuna kilichoagizwa.',
     order_part_removed: '{{name}} kimeondolewa kwenye vipuri vyako. Ghairi oda hii.',
     order_two_suppliers: 'Oda moja huwa na vipuri vya muuzaji mmoja.',
+    order_price_changed: 'Bei imebadilika, na imeonyeshwa hapo juu. Hakuna kilichoagizwa.',
     order_price_rose: 'Bei imepanda, na jumla sasa ni {{total}}. Hakuna kilichoagizwa.',
     order_too_large: 'Oda haiwezi kuzidi TSh 2,000,000,000.',
     order_paid: 'Oda hii imelipwa. Mwombe muuzaji aighairi na akurudishie pesa.',

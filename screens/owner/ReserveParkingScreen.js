@@ -22,7 +22,8 @@ export default function ReserveParkingScreen({ navigation, route }) {
     schema: reservableStay(now, { vehicleId: id }),
     defaults: { vehicleId: null, ...stayFrom(asked, now) },
     async onSubmit({ vehicleId, ...stay }) {
-      const hourlyRateTzs = query.data?.hourlyRateTzs;
+      // With no rate on screen, the owner has agreed to pay nothing, and the refusal brings the rate.
+      const hourlyRateTzs = (showsOffer && query.data?.hourlyRateTzs) || 0;
       const made = await reserve({ yardId, vehicleId, hourlyRateTzs, ...windowOf(stay) });
       navigation.replace('Reservation', { id: made.id });
     },

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { conflict, notFound } from '../../../domain/refusal.js';
 import { countRows, lockRow } from '../../database/portable.js';
 import { findRepeatedCreate } from '../../database/repeatedCreate.js';
+import { refuseChangedCreate } from '../../database/repeats.js';
 import { requireVehicle } from '../records/access.js';
 import { loadVehicleRecords } from '../records/queries.js';
 import { lockLivingUser } from '../sessions/users.js';
@@ -57,12 +58,14 @@ export function jobWrites(app, kind) {
   };
 
   /**
-   * Takes `id`, `vehicleId` and the provider's id from `body`, each optional, and gives the row, or
-   * the first one for a repeat. `build` checks the feature's rules and gives `status` and its columns.
+   * Takes `id`, `vehicleId` and the provider's id from the request's whole `body`, each optional, and
+   * gives the row, or the first one for a repeat.
+   * `build` checks the feature's rules and gives `status` and its columns.
    */
   async function create(tx, userId, body, build) {
     const now = app.clock.now();
     await lockLivingUser(tx, userId);
+    await refuseChangedCreate(tx, userId, table, body);
     const repeated = await findRepeatedCreate(tx, table, body.id, ['ownerId', userId]);
     if (repeated) return repeated;
 

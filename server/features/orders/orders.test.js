@@ -67,6 +67,10 @@ test('an order that cannot be met as shown is refused whole', async (t) => {
     [orderOf([pads, 2], [pads, 1]), '409 order_over_stock'],
     [orderOf([pads, 1], [foreign, 1]), '409 order_two_suppliers'],
     [orderOf([pads, 1], [{ id: randomUUID() }, 1]), '409 order_part_gone'],
+    [
+      { delivery: 'pickup', items: [{ partId: pads.id, qty: 1, shownPriceTzs: 85001 }] },
+      '409 order_price_changed',
+    ],
     [{ ...orderOf([pads, 1]), shownTotalTzs: 84999 }, '409 order_price_rose'],
     [orderOf([dear, 2]), '409 order_too_large'],
     [{ ...orderOf([pads, 1]), delivery: 'delivery', address: ' ' }, '400 invalid'],

@@ -15,11 +15,12 @@ const partsOf = (tx, lines) =>
 
 async function priceLines(tx, lines, supplier) {
   const parts = await partsOf(tx, lines);
-  return lines.map(({ partId, qty }) => {
+  return lines.map(({ partId, qty, shownPriceTzs }) => {
     const part = parts.find(({ id }) => id === partId);
     if (!part || !supplier) throw conflict('order_part_gone');
     if (part.supplierId !== supplier.id) throw conflict('order_two_suppliers');
     if (qty > part.stock) throw overStock(part);
+    if ((shownPriceTzs ?? part.priceTzs) !== part.priceTzs) throw conflict('order_price_changed');
     return { partId, name: part.name, qty, priceTzs: part.priceTzs };
   });
 }
@@ -27,7 +28,7 @@ async function priceLines(tx, lines, supplier) {
 export async function placeOrder(tx, orders, userId, body) {
   const { delivery, address, phone, shownTotalTzs = Infinity } = body;
   const supplierId = body.supplierId ?? (await partsOf(tx, body.items))[0]?.supplierId;
-  return orders.create(tx, userId, { id: body.id, supplierId }, async ({ provider }) => {
+  return orders.create(tx, userId, { ...body, supplierId }, async ({ provider }) => {
     const items = await priceLines(tx, body.items, provider);
     const totalTzs = totalOf(items);
     if (totalTzs > MAX_TZS) throw conflict('order_too_large');

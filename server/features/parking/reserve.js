@@ -19,7 +19,7 @@ async function unusedCode(tx, yardId) {
   return (await findByCode(tx, yardId, code)) ? unusedCode(tx, yardId) : code;
 }
 
-/** `body.hourlyRateTzs` is the rate that the owner saw: a dearer space is not taken unasked. */
+/** `body.hourlyRateTzs` is the rate that the owner saw: a space at any other is not taken unasked. */
 export async function reserve({ app, jobs }, tx, userId, body) {
   const yardId = body.yardId ?? (await findSpace(tx, body.spaceId))?.yardId;
   if (!yardId) throw notFound();
@@ -29,7 +29,9 @@ export async function reserve({ app, jobs }, tx, userId, body) {
     const space = await findFreeSpace(tx, { yardId, spaceId: body.spaceId, ...window }, now);
     if (!space) throw conflict(TAKEN, { fields: { start: TAKEN } });
     const { id: spaceId, label: spaceLabel, hourlyRateTzs } = space;
-    if (hourlyRateTzs > (body.hourlyRateTzs ?? Infinity)) throw conflict('parking_rate_changed');
+    if ((body.hourlyRateTzs ?? hourlyRateTzs) !== hourlyRateTzs) {
+      throw conflict('parking_rate_changed');
+    }
     const code = await unusedCode(tx, yardId);
     return { status: 'reserved', spaceId, spaceLabel, hourlyRateTzs, ...window, code };
   });

@@ -3,6 +3,7 @@ import { id } from '../../../domain/fields.js';
 import { spaceFields } from '../../../domain/parking/spaces.js';
 import { NO_CONTENT, pageOf } from '../../answers.js';
 import { pageQuery } from '../../database/paging.js';
+import { refuseChangedCreate } from '../../database/repeats.js';
 import {
   assertMayServeJobs,
   findListedProvider,
@@ -74,7 +75,10 @@ export default async function spaceRoutes(app) {
     loadSpace(app.db, await myYardId(request), request.params.id),
   );
   app.post('/parking-spaces', { schema: schemas.add }, async (request, reply) => {
-    const add = (tx, yardId) => addSpace(tx, yardId, request.body);
+    async function add(tx, yardId) {
+      await refuseChangedCreate(tx, request.userId, 'parkingSpaces', request.body);
+      return addSpace(tx, yardId, request.body);
+    }
     return reply.code(201).send(await changeMyYard(request, add));
   });
   app.patch('/parking-spaces/:id', { schema: schemas.change }, (request) =>

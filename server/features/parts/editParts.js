@@ -3,6 +3,7 @@ import { MAX_PARTS_PER_SUPPLIER, partSearchText } from '../../../domain/parts/ca
 import { conflict, notFound } from '../../../domain/refusal.js';
 import { countRows, lockRow } from '../../database/portable.js';
 import { findRepeatedCreate } from '../../database/repeatedCreate.js';
+import { refuseChangedCreate } from '../../database/repeats.js';
 import { forgetWords, indexWords } from '../../database/wordSearch.js';
 import { assertApproved, findOwnProvider, requireApprovedProvider } from '../providers/queries.js';
 import { storePhoto } from './photos.js';
@@ -29,6 +30,7 @@ export async function addPart(app, userId, body) {
   const photo = await storePhoto(app, userId, body.photoUrl);
   return app.transaction(async (tx) => {
     assertApproved(await lockRow(tx, 'providers', supplierId));
+    await refuseChangedCreate(tx, userId, 'parts', body);
     const repeated = await findRepeatedCreate(tx, 'parts', body.id, ['supplierId', supplierId]);
     if (repeated) return repeated;
     await assertRoom(tx, supplierId);

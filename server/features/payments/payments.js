@@ -4,6 +4,7 @@ import { notFound } from '../../../domain/refusal.js';
 import { DAY, instantInTanzania, later } from '../../../domain/time.js';
 import { keepDeclared } from '../../answers.js';
 import { readPage } from '../../database/paging.js';
+import { alreadyReceived } from '../../database/repeats.js';
 import { providersOfUser, requireServingProvider } from '../providers/queries.js';
 import { findAbout } from '../jobs/subjects.js';
 import { paymentAnswer } from './answers.js';
@@ -12,7 +13,7 @@ import { paymentAnswer } from './answers.js';
 const describePayment = (row) =>
   keepDeclared(paymentAnswer, { ...row, [`${row.subjectType}Id`]: row.subjectId });
 
-/** Records a job's one payment. A repeat changes nothing and gives the first. */
+/** Records a job's one payment. A repeat gives the first, unless it names another method. */
 export async function recordPayment(app, tx, payment) {
   const { subjectType, subjectId, payerId, providerId, amountTzs, method, recordedBy } = payment;
   const facts = { subjectType, subjectId, payerId, providerId, amountTzs, method, recordedBy };
@@ -22,7 +23,11 @@ export async function recordPayment(app, tx, payment) {
     .onConflict((conflict) => conflict.columns(['subjectType', 'subjectId']).doNothing())
     .returningAll()
     .executeTakeFirst();
-  if (!added) return describePayment(await findAbout(tx, 'payments', facts));
+  if (!added) {
+    const first = await findAbout(tx, 'payments', facts);
+    if (first.method !== method) throw alreadyReceived(first.id);
+    return describePayment(first);
+  }
   app.events.publish(tx, [payerId, recordedBy], 'payment.recorded', describePayment(added));
   return describePayment(added);
 }

@@ -14,6 +14,7 @@ import { subjectFields } from '../../../domain/providers/reviews.js';
 import { conflict, forbidden, invalid, notFound } from '../../../domain/refusal.js';
 import { pageOf } from '../../answers.js';
 import { pageQuery } from '../../database/paging.js';
+import { refuseChangedCreate } from '../../database/repeats.js';
 import { assertMayServeJobs, providersOfUser } from '../providers/queries.js';
 import { createSubjects } from '../jobs/subjects.js';
 import { PAID_JOBS, paymentAnswer, takingsAnswer } from './answers.js';
@@ -71,6 +72,7 @@ async function payments(app) {
     const provider = (await providersOfUser(tx, userId)).find((own) => own.id === providerId);
     if (!provider) throw ownerId === userId ? forbidden() : notFound();
     assertMayServeJobs(provider);
+    await refuseChangedCreate(tx, userId, 'payments', body);
     if (!payable) throw conflict('payment_not_due');
     if ((body.amountTzs ?? amountTzs) !== amountTzs) {
       throw conflict('payment_amount_differs', { params: { total: formatMoney(amountTzs) } });

@@ -6,6 +6,7 @@ import { RESOURCES } from '../../../domain/records/resources.js';
 import { notFound } from '../../../domain/refusal.js';
 import { NO_CONTENT, pageOf } from '../../answers.js';
 import { pageQuery, slicePage } from '../../database/paging.js';
+import { refuseChangedCreate } from '../../database/repeats.js';
 import { listVehiclesFor, requireVehicle } from './access.js';
 import { recordAnswer } from './answers.js';
 import { describeVehicles, findReminder, listReminders } from './derived.js';
@@ -58,9 +59,10 @@ export default async function restRoutes(app, { resource }) {
   async function write(request, action, recordId) {
     const viewer = viewerOf(request);
     const edit = { resource, action, recordId, fields: request.body };
-    const { vehicle, record } = await app.transaction((tx) =>
-      withRowWriter(app, tx, (writer) => storeEdit(writer, viewer, edit)),
-    );
+    const { vehicle, record } = await app.transaction(async (tx) => {
+      if (action === 'create') await refuseChangedCreate(tx, viewer.userId, resource, edit.fields);
+      return withRowWriter(app, tx, (writer) => storeEdit(writer, viewer, edit));
+    });
     return action === 'delete' ? null : present(viewer, vehicle, record);
   }
 

@@ -9,6 +9,7 @@ import { id } from '../../../domain/fields.js';
 import { replyFields, reviewFields, subjectFields } from '../../../domain/providers/reviews.js';
 import { number, pageOf, string, stringOrNull } from '../../answers.js';
 import { pageQuery } from '../../database/paging.js';
+import { refuseChangedCreate } from '../../database/repeats.js';
 import { createSubjects } from '../jobs/subjects.js';
 import { lockLivingUser } from '../sessions/users.js';
 import { collectReviews, eraseWords, listReviews, loadReview } from './queries.js';
@@ -64,6 +65,7 @@ async function reviews(app) {
   app.post('/reviews', { schema: schemas.create }, async ({ userId, body }, reply) => {
     const reviewId = await app.transaction(async (tx) => {
       await lockLivingUser(tx, userId);
+      await refuseChangedCreate(tx, userId, 'reviews', body);
       return createReview(app, tx, {
         authorId: userId,
         subject: await subjects.load(tx, body),

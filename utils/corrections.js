@@ -1,0 +1,33 @@
+// The ways to make changed values stand once the first ones have arrived: see repeats.js.
+// `apply(case, send)` gives the result, and `help` is the text that tells the user what it will do.
+const pathOfFirst = ({ request, first }) => `${request.path}/${first.id}`;
+
+const changesOf = ({ request, names }) =>
+  Object.fromEntries(names.map((name) => [name, request.body[name] ?? null]));
+
+/** Sends the changed fields by PATCH, to the first result or to `pathOf(case)`. */
+export const byEditing = (pathOf = pathOfFirst) => ({
+  help: 'repeats.help.edit',
+  apply: (found, send) => send({ method: 'patch', path: pathOf(found), body: changesOf(found) }),
+});
+
+/** For what a newer one replaces, such as a quote. */
+export const bySendingAnew = { help: 'repeats.help.anew', apply: ({ request }) => request.anew() };
+
+const afterUndoing = (toUndo) => ({
+  help: 'repeats.help.replace',
+  async apply(found, send) {
+    await send({ path: pathOfFirst(found), ...toUndo });
+    return found.request.anew();
+  },
+});
+
+export const byDeleting = afterUndoing({ method: 'delete' });
+
+/** What any new job allows: while it can be cancelled or once it is over, another can take its place. */
+export function correctionOfJob({ request, first }, reason) {
+  if (first.id !== request.body.id || !first.moves) return undefined;
+  if (first.endedAt) return bySendingAnew;
+  const cancel = { method: 'patch', body: { status: 'cancelled', reason } };
+  return first.moves.includes('cancelled') ? afterUndoing(cancel) : undefined;
+}
