@@ -5,10 +5,11 @@ const pathOfFirst = ({ request, first }) => `${request.path}/${first.id}`;
 const changesOf = ({ request, names }) =>
   Object.fromEntries(names.map((name) => [name, request.body[name] ?? null]));
 
-/** Sends the changed fields by PATCH, to the first result or to `pathOf(case)`. */
-export const byEditing = (pathOf = pathOfFirst) => ({
+/** Sends the changed fields by PATCH, to the first result or to its `subpath`. */
+export const byEditing = (subpath = '') => ({
   help: 'repeats.help.edit',
-  apply: (found, send) => send({ method: 'patch', path: pathOf(found), body: changesOf(found) }),
+  apply: (found, send) =>
+    send({ method: 'patch', path: pathOfFirst(found) + subpath, body: changesOf(found) }),
 });
 
 /** For what a newer one replaces, such as a quote. */
@@ -24,8 +25,21 @@ const afterUndoing = (toUndo) => ({
 
 export const byDeleting = afterUndoing({ method: 'delete' });
 
-/** What any new job allows: while it can be cancelled or once it is over, another can take its place. */
+const byRedoingStep = {
+  help: 'repeats.help.redo',
+  async apply({ request }, send) {
+    const { status } = request.body;
+    await send({ method: 'post', path: `${request.path}/undo`, body: { status } });
+    return send(request);
+  },
+};
+
+/**
+ * What any job allows. A step that can be taken back is made again, and a new job gives way to
+ * another while it can be cancelled, or once it is over.
+ */
 export function correctionOfJob({ request, first }, reason) {
+  if (request.body.status && first.undo) return byRedoingStep;
   if (first.id !== request.body.id || !first.moves) return undefined;
   if (first.endedAt) return bySendingAnew;
   const cancel = { method: 'patch', body: { status: 'cancelled', reason } };

@@ -15,6 +15,7 @@ export default {
       edit: 'Your change has not been saved yet.',
       anew: 'Your change will be sent as a new one.',
       replace: 'To use your change, the first is cancelled and a new one is sent.',
+      redo: 'To use your change, the step is taken back and made again. The customer is told.',
       none: 'What arrived stands. Your change was not saved.',
     },
     field: {

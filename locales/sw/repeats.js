@@ -15,6 +15,7 @@ export default {
       edit: 'Badiliko lako bado halijahifadhiwa.',
       anew: 'Badiliko lako litatumwa upya.',
       replace: 'Ukitumia badiliko lako, cha awali kitaghairiwa na kipya kitatumwa.',
+      redo: 'Ukitumia badiliko lako, hatua itatenguliwa na kufanywa upya. Mteja ataarifiwa.',
       none: 'Kilichofika kinabaki. Badiliko lako halijahifadhiwa.',
     },
     field: {

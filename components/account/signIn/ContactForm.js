@@ -12,7 +12,7 @@ import { TextField } from '../../ui/TextField';
 
 const SCHEMAS = { phone: z.object({ phone }), email: z.object({ email }) };
 // After these, a code may be on the phone all the same.
-const MAY_HAVE_A_CODE = ['too_many_codes', 'code_unconfirmed', 'timeout'];
+const MAY_HAVE_A_CODE = ['too_many_codes', 'code_unconfirmed', 'timeout', 'no_answer'];
 
 /** Asks for a code. `onSent(contact, delivery)` follows, with no delivery for an earlier code. */
 export function ContactForm({ kind, initial = '', hint, requestCode, onSent }) {
