@@ -17,7 +17,7 @@ test('acceptance check 10: the quantity is capped at the stock', async ({ server
   const page = await openAs(owner, '/services');
   await press(page, /Spare parts/);
   await expect(button(page, /in stock/)).toHaveCount(2);
-  await radio(page, 'Fits my Toyota').click();
+  await radio(page, 'For Toyota').click();
   await expect(button(page, /in stock/)).toHaveText([/Front brake pads/]);
   await press(page, /Front brake pads/);
   await press(page, 'Add to cart');

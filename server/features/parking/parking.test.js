@@ -230,9 +230,13 @@ test('an owner turned away for an overstay is no no-show, even if the space is f
 });
 
 test('a vehicle has one space at a time', async (t) => {
-  const { owner, checkIn, checkOut } = await setUp(t, [1000, 1000]);
+  const { server, owner, checkIn, checkOut } = await setUp(t, [1000, 1000]);
+  const other = await addSampleYard(server.app, await server.signUp());
   const first = await owner.reserve(10, 12);
   const same = { vehicleId: first.vehicleId };
+  for (const fields of [same, { ...same, yardId: other.id }]) {
+    assert.equal(outcome(await owner.ask(11, 13, fields)), '409 parking_vehicle_taken');
+  }
   const next = await owner.reserve(12, 13, same);
   await checkIn(first);
   assert.equal(outcome(await checkIn(next)), '409 parking_vehicle_inside');

@@ -1,11 +1,11 @@
 import { randomInt } from 'node:crypto';
 import { makeCode } from '../../../domain/parking/code.js';
 import { conflict, notFound } from '../../../domain/refusal.js';
-import { findFreeSpace } from './availability.js';
+import { findFreeSpace, isVehicleParked } from './availability.js';
 import { findSpace } from './spaces.js';
 import { checkedWindow } from './yards.js';
 
-const TAKEN = 'parking_not_available';
+const taken = (reason) => conflict(reason, { fields: { start: reason } });
 
 export const findByCode = (db, yardId, code) =>
   db
@@ -27,7 +27,8 @@ export async function reserve({ app, jobs }, tx, userId, body) {
     const now = app.clock.now();
     const window = checkedWindow(body, now);
     const space = await findFreeSpace(tx, { yardId, spaceId: body.spaceId, ...window }, now);
-    if (!space) throw conflict(TAKEN, { fields: { start: TAKEN } });
+    if (!space) throw taken('parking_not_available');
+    if (await isVehicleParked(tx, body.vehicleId, window)) throw taken('parking_vehicle_taken');
     const { id: spaceId, label: spaceLabel, hourlyRateTzs } = space;
     if ((body.hourlyRateTzs ?? hourlyRateTzs) !== hourlyRateTzs) {
       throw conflict('parking_rate_changed');
