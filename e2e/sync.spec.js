@@ -1,4 +1,5 @@
-import { addVehicle, samplePhoto } from '../server/samples/vehicles.js';
+import { addVehicle, samplePhoto, uploadPhoto } from '../server/samples/vehicles.js';
+import { rewindPoint } from '../server/testing/operations.js';
 import { fillVehicle } from './support/fillVehicle.js';
 import { button, heading, pickPhoto, press, shown } from './support/page.js';
 import { expect, expectAccessible, test } from './support/test.js';
@@ -92,4 +93,53 @@ test('a refused vehicle is corrected in its own form', async ({ server, openAs }
   await press(page, 'Save');
   await expect.poll(() => platesOf(owner)).toEqual(['T123ABC', 'T124ABC']);
   await expect.poll(async () => (await owner.get('/documents')).body.items).toHaveLength(1);
+});
+
+async function addInsurance(owner, vehicleId) {
+  const fileUrl = await uploadPhoto(owner);
+  await owner.create('/documents', {
+    vehicleId,
+    type: 'insurance',
+    expiryDate: '2027-09-01',
+    fileUrl,
+  });
+}
+
+test('papers wait for a yes on mobile data, and go back to a server that lost them', async ({
+  server,
+  openAs,
+}) => {
+  const owner = await server.signUp();
+  const cleanups = [];
+  const rewind = await rewindPoint({ after: (step) => cleanups.push(step) }, server);
+  const { id } = await addVehicle(owner);
+  const page = await openAs(owner);
+  await page.context().route(/files\/sizes$/, (route) => {
+    const items = route
+      .request()
+      .postDataJSON()
+      .urls.map((url) => ({ url, bytes: 84 * 2 ** 20 }));
+    return route.fulfill({ json: { items } });
+  });
+  await addInsurance(owner, id);
+  await page.goto(`/app/vehicles/${id}`);
+  await expect(shown(page, 'Not downloaded yet')).toBeVisible();
+  await page.screenshot({ path: '/tmp/restore-a.png' }); // SHOT
+  await press(page, 'Download 84 MB');
+  await expect(page.getByText('Not downloaded yet')).toHaveCount(0);
+
+  await rewind();
+  await page.goto('/app/');
+  await shown(page, 'The server lost recent changes').waitFor();
+  await page.screenshot({ path: '/tmp/restore-b.png' }); // SHOT
+  await shown(page, 'The server lost recent changes').click();
+  await expect(heading(page, 'New document')).toBeVisible();
+  await expect(page.getByText('Everything is sent')).toHaveCount(0);
+  await expectAccessible(page);
+  await page.screenshot({ path: '/tmp/restore-c.png' }); // SHOT
+  await press(page, 'Send again');
+  await expect(page.getByText('Everything is sent')).toBeVisible();
+  const [paper] = (await owner.get('/documents')).body.items;
+  expect((await owner.get(paper.fileUrl)).status).toBe(200);
+  for (const step of cleanups) await step();
 });

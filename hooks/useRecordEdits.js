@@ -17,6 +17,9 @@ const actions = {
   retry: thenSync('retry'),
   discard: thenSync('discard'),
   moveToVehicle: thenSync('moveToVehicle'),
+  sendOffers: thenSync('sendOffers'),
+  discardOffers: thenSync('discardOffers'),
+  answerDownload: thenSync('answerDownload'),
 };
 
 export const useRecordEdits = () => actions;
@@ -24,9 +27,9 @@ export const useRecordEdits = () => actions;
 /** Every edit that the server has not applied, oldest first, each with its `state`. */
 export const useUnsentEdits = () => useRecordState(({ edits }) => edits);
 
-const WORST_FIRST = ['refused', 'waiting', 'pending'];
+const WORST_FIRST = ['refused', 'lost', 'waiting', 'pending'];
 
-/** How a record, with its pages or receipts, stands: `synced`, `pending`, `waiting` or `refused`. */
+/** How a record, with its pages or receipts, stands: `synced`, `pending`, `waiting`, `lost` or `refused`. */
 export function useSyncState(recordId) {
   return useRecordState(
     useShallow(({ edits }) => {
@@ -36,7 +39,7 @@ export function useSyncState(recordId) {
       const worst = WORST_FIRST.map((state) => own.find((edit) => edit.state === state)).find(
         Boolean,
       );
-      const { reason, fields } = worst?.refusal ?? {};
+      const { reason, fields } = worst?.state === 'refused' ? worst.refusal : {};
       return { state: worst?.state ?? 'synced', reason, fields };
     }),
   );
@@ -46,9 +49,11 @@ export function useSyncState(recordId) {
 export function useSyncSummary() {
   const online = useConnection((connection) => connection.online);
   return useRecordState(
-    useShallow(({ edits, problem, storageFull }) => ({
+    useShallow(({ edits, problem, recovering, storageFull }) => ({
       unsent: edits.length,
       refused: edits.filter(({ state }) => state === 'refused').length,
+      lost: edits.filter(({ state }) => state === 'lost').length,
+      recovering,
       isStalled: !online || Boolean(problem),
       online,
       storageFull,

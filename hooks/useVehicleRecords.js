@@ -21,6 +21,16 @@ export const useVehicleRecord = (vehicleId) =>
 /** `[{ vehicleId, until }]` for other people's vehicles. */
 export const useSharedVehicles = () => useRecordState(({ shared }) => shared);
 
+/** Whether a current paper has pages that the device cannot show without a network. */
+export const useIsPaperAway = (documentId) =>
+  useRecordState(({ papersAway }) => papersAway.includes(documentId));
+
+/** `{ bytes, isPutOff }` while the papers' files wait for the user's consent or for Wi-Fi. */
+export const useHeldDownload = () => useRecordState(({ download }) => download);
+
+/** False while any history is being read from storage, or has only partly arrived. */
+export const useHasHistory = () => useRecordState(({ hasHistory }) => hasHistory);
+
 /** `isLoading` and `error` are set only while there is nothing to show. */
 export function useRecordsStatus() {
   const online = useConnection((connection) => connection.online);

@@ -4,6 +4,9 @@ export const accountPrefix = (userId) => `account/${userId}/`;
 /** Unsent edits: the only entries that outlive a sign-out. */
 export const queuePrefix = (userId) => `${accountPrefix(userId)}queue/`;
 
+/** The account's user and role, for a start with no network. */
+export const profileKey = (userId) => `${accountPrefix(userId)}profile`;
+
 /** A value of `useAccountValue`. */
 export const valueKey = (userId, name) => `${accountPrefix(userId)}value/${name}`;
 

@@ -1,9 +1,11 @@
 // The signed-in account's record store, as zustand state, and when it syncs.
 import { create } from 'zustand';
+import { ENDING } from '../domain/sessionEndings.js';
 import { MINUTE, SECOND, millisOf } from '../domain/time.js';
 import { api } from '../utils/api';
 import { ApiError } from '../utils/ApiError.js';
 import { openFileStore } from '../utils/files';
+import { isMetered, watchMetered } from '../utils/network';
 import { newId } from '../utils/newId';
 import { storage } from '../utils/storage';
 import { tabs } from '../utils/tabs';
@@ -12,6 +14,7 @@ import { useConnection } from './connection';
 import { RESYNC, onRealtime } from './realtime';
 import { EMPTY_STATE, createRecordStore } from './records/createRecordStore.js';
 import { createTransport } from './records/createTransport.js';
+import { findFormerAccounts, markUnknown } from './records/formerAccounts.js';
 import { currentAccountId, useSession } from './session';
 
 const FIRST_RETRY_MS = 5 * SECOND;
@@ -28,11 +31,19 @@ export function currentRecords() {
 }
 
 function openAccount(accountId) {
+  const { user } = useSession.getState();
   const files = openFileStore(accountId);
   const transport = createTransport(api, accountId);
   const onState = (state) => useRecordState.setState(state);
   const platform = { accountId, storage, files, transport, tabs, newId, onState };
-  const store = createRecordStore({ ...platform, now: currentMillis, clockRead: restoreClock() });
+  const store = createRecordStore({
+    ...platform,
+    isMetered,
+    openFiles: openFileStore,
+    formerAccounts: () => findFormerAccounts(storage, user),
+    now: currentMillis,
+    clockRead: restoreClock(),
+  });
   let isOpen = true;
   let retryDelay = FIRST_RETRY_MS;
   let retryTimer;
@@ -69,6 +80,7 @@ function openAccount(accountId) {
   const stops = [
     onRealtime('record.changed', sync),
     onRealtime(RESYNC, sync),
+    watchMetered((metered) => !metered && store.getState().download && sync()),
     useConnection.subscribe((now, before) => {
       const wokeUp = now.foreground && !before.foreground;
       if (wokeUp) followShares();
@@ -103,7 +115,10 @@ function follow(accountId) {
 /** Switches with the session in the same tick, so no render shows one account another's records. */
 export function watchRecords() {
   follow(currentAccountId());
-  const stop = useSession.subscribe(({ user }) => follow(user?.id));
+  const stop = useSession.subscribe(({ user, ending }) => {
+    follow(user?.id);
+    if (ending?.reason === ENDING.unknown) markUnknown(storage, ending.userId).catch(console.warn);
+  });
   return () => {
     stop();
     follow(undefined);

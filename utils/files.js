@@ -7,6 +7,7 @@ const EXPORTS = 'exports';
 const FOLDERS_OF_COPIES = [EXPORTS, 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 
 const exportFolder = () => new Directory(Paths.cache, EXPORTS);
+const folderOf = (accountId) => new Directory(Paths.document, 'files', accountId);
 const create = (folder) => folder.create({ intermediates: true, idempotent: true });
 
 function removeIfThere(item) {
@@ -25,7 +26,7 @@ export const pickedFormPart = async ({ uri, name, type }) => ({
  * names, because iOS moves that directory at each update.
  */
 export function openFileStore(accountId) {
-  const folder = new Directory(Paths.document, 'files', accountId);
+  const folder = folderOf(accountId);
   const fileAt = (name) => new File(folder, name);
 
   /** A file gets its name only when it is complete. */
@@ -52,7 +53,8 @@ export function openFileStore(accountId) {
       await place(name, (draft) => source.copy(draft));
     },
     write: (name, bytes) => place(name, (draft) => draft.write(bytes)),
-    copy: (from, to) => place(to, (draft) => fileAt(from).copy(draft)),
+    copy: (from, to, fromAccountId = accountId) =>
+      place(to, (draft) => new File(folderOf(fromAccountId), from).copy(draft)),
     remove: async (name) => removeIfThere(fileAt(name)),
     formPart: (name, type) => pickedFormPart({ uri: fileAt(name).uri, name, type }),
     async clearCopies() {

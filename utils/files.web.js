@@ -41,7 +41,8 @@ export function openFileStore(accountId) {
       navigator.storage?.persist?.();
     },
     write,
-    copy: async (from, to) => set(prefix + to, await read(from), table),
+    copy: async (from, to, fromAccountId = accountId) =>
+      set(prefix + to, await get(`${fromAccountId}/${from}`, table), table),
     async remove(name) {
       await del(prefix + name, table);
       URL.revokeObjectURL(objectUrls.get(prefix + name));

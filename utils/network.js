@@ -8,3 +8,13 @@ NetInfo.configure({ reachabilityUrl: `${API_URL}/health`, reachabilityShouldRun:
 /** Reports whether the device has any network link, at once and on each change. */
 export const watchLink = (onChange) =>
   NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false));
+
+// A phone's hotspot is Wi-Fi that Android reports as expensive.
+const costsData = ({ type, details }) =>
+  !['wifi', 'ethernet'].includes(type) || Boolean(details?.isConnectionExpensive);
+
+/** Whether bytes cost money. A link of unknown kind counts as mobile data. */
+export const isMetered = async () => costsData(await NetInfo.fetch());
+
+export const watchMetered = (onChange) =>
+  NetInfo.addEventListener((link) => onChange(costsData(link)));

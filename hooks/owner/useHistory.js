@@ -10,7 +10,7 @@ const NO_FILTER = { query: '', kind: null };
 /** The history of one vehicle that the viewer keeps, or of all. `query` is for QueryList and QueryState. */
 export function useHistory(vehicleId) {
   const everyRecord = useVehicleRecords();
-  const { isLoading, hasHistory, error, refetch } = useRecordsStatus();
+  const { isLoading, hasHistory, error, problem, refetch } = useRecordsStatus();
   const history = useMemo(() => {
     const vehicleRecords = everyRecord.filter(
       ({ vehicle, access }) => may(access, 'keep') && (!vehicleId || vehicle.id === vehicleId),
@@ -19,7 +19,8 @@ export function useHistory(vehicleId) {
     return { vehicleRecords, vehicles, records: timelineOf(vehicleRecords) };
   }, [everyRecord, vehicleId]);
   const isKnown = hasHistory && !isLoading && !error;
-  return { ...history, query: { data: isKnown ? history : undefined, error, refetch } };
+  const query = isKnown ? { data: history, error } : { error: problem };
+  return { ...history, query: { ...query, refetch } };
 }
 
 /** `filter` is null while the search is closed. */

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { bySoonest, remindersOf } from '../../domain/records/reminders.js';
 import { useSession } from '../../store/session';
 import { useNow } from '../useNow';
-import { useVehicleRecords } from '../useVehicleRecords';
+import { useHasHistory, useVehicleRecords } from '../useVehicleRecords';
 
 export const useLeadDays = () => useSession(({ user }) => user?.reminderLeadDays);
 
@@ -11,6 +11,7 @@ export function useReminders(vehicleId) {
   const records = useVehicleRecords();
   const leadDays = useLeadDays();
   const now = useNow();
+  const hasHistory = useHasHistory();
   return useMemo(
     () =>
       records
@@ -22,7 +23,8 @@ export function useReminders(vehicleId) {
             access: record.access,
           })),
         )
+        .filter(({ source }) => hasHistory || source !== 'service')
         .sort(bySoonest),
-    [records, vehicleId, leadDays, now],
+    [records, vehicleId, leadDays, now, hasHistory],
   );
 }

@@ -1,7 +1,13 @@
 export default {
   sync: {
     title: 'Unsent changes',
-    state: { pending: 'Not sent yet', waiting: 'On hold', refused: 'Refused' },
+    state: {
+      pending: 'Not sent yet',
+      waiting: 'On hold',
+      refused: 'Refused',
+      lost: 'Only on this device',
+      away: 'Not downloaded yet',
+    },
     unsentCount_one: '{{count}} change not sent yet',
     unsentCount_other: '{{count}} changes not sent yet',
     unsentHelp: 'Saved on this device, and sent when the connection is back.',
@@ -11,6 +17,24 @@ export default {
     waitingHelp: 'This waits for a refused change that it belongs with.',
     allSent: 'Everything is sent',
     allSentHelp: 'Changes made without a connection wait here until they reach the server.',
+    restored: 'The server lost recent changes',
+    comparing: 'It was restored from a backup. This device is checking what is missing there.',
+    lostCount_one: '{{count}} is safe on this device. Send it again.',
+    lostCount_other: '{{count}} are safe on this device. Send them again.',
+    lostHelp_one:
+      'It was restored from a backup. This device still has the change below, with any photo.',
+    lostHelp_other:
+      'It was restored from a backup. This device still has {{count}} of the lost changes, with their photos.',
+    sendAgain: 'Send again',
+    discardLost: 'Discard all',
+    discardLostTitle: 'Discard all that the server lost?',
+    discardLostHelp:
+      'This device may hold the only copy. Later changes to these records go too. This cannot be undone.',
+    papersAway: 'Some papers are not on this device yet',
+    downloadHelp:
+      'To show them without a network, download {{megabytes}} MB. This may use your data bundle.',
+    download: 'Download {{megabytes}} MB',
+    later: 'Wait for Wi-Fi',
     sendNow: 'Send now',
     deviceFull: 'This device is full',
     deviceFullHelp:

@@ -1,7 +1,13 @@
 export default {
   sync: {
     title: 'Yasiyotumwa',
-    state: { pending: 'Bado kutumwa', waiting: 'Inasubiri', refused: 'Imekataliwa' },
+    state: {
+      pending: 'Bado kutumwa',
+      waiting: 'Inasubiri',
+      refused: 'Imekataliwa',
+      lost: 'Ipo kwenye kifaa hiki tu',
+      away: 'Bado kupakuliwa',
+    },
     unsentCount_one: 'Badiliko {{count}} halijatumwa bado',
     unsentCount_other: 'Mabadiliko {{count}} hayajatumwa bado',
     unsentHelp: 'Yamehifadhiwa kwenye kifaa hiki, na yatatumwa mtandao ukirudi.',
@@ -11,6 +17,24 @@ export default {
     waitingHelp: 'Hili linasubiri badiliko lililokataliwa linalohusiana nalo.',
     allSent: 'Kila kitu kimetumwa',
     allSentHelp: 'Mabadiliko unayofanya bila mtandao husubiri hapa hadi yafike kwenye seva.',
+    restored: 'Seva imepoteza mabadiliko ya karibuni',
+    comparing: 'Imerejeshwa kutoka nakala ya akiba. Kifaa hiki kinakagua kinachokosekana huko.',
+    lostCount_one: '{{count}} liko salama kwenye kifaa hiki. Litume tena.',
+    lostCount_other: '{{count}} yako salama kwenye kifaa hiki. Yatume tena.',
+    lostHelp_one:
+      'Imerejeshwa kutoka nakala ya akiba. Kifaa hiki bado kina badiliko lililo hapa chini, pamoja na picha yake.',
+    lostHelp_other:
+      'Imerejeshwa kutoka nakala ya akiba. Kifaa hiki bado kina mabadiliko {{count}} yaliyopotea, pamoja na picha zake.',
+    sendAgain: 'Tuma tena',
+    discardLost: 'Futa yote',
+    discardLostTitle: 'Ufute yote ambayo seva imepoteza?',
+    discardLostHelp:
+      'Huenda kifaa hiki ndicho chenye nakala pekee. Mabadiliko ya baadaye ya rekodi hizi yatafutwa pia. Huwezi kuyarudisha.',
+    papersAway: 'Baadhi ya hati bado hazipo kwenye kifaa hiki',
+    downloadHelp:
+      'Ili uzionyeshe bila mtandao, pakua MB {{megabytes}}. Huenda ikatumia bando lako.',
+    download: 'Pakua MB {{megabytes}}',
+    later: 'Subiri Wi-Fi',
     sendNow: 'Tuma sasa',
     deviceFull: 'Kifaa hiki kimejaa',
     deviceFullHelp:

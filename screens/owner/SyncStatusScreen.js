@@ -4,7 +4,7 @@ import { UnsentEditCard } from '../../components/owner/sync/UnsentEditCard';
 import { Loading } from '../../components/ui/Loading';
 import { QueryList } from '../../components/ui/QueryList';
 import { Screen } from '../../components/ui/Screen';
-import { useUnsentEdits } from '../../hooks/useRecordEdits';
+import { useSyncSummary, useUnsentEdits } from '../../hooks/useRecordEdits';
 import { useRecordsStatus } from '../../hooks/useVehicleRecords';
 
 const isRefused = ({ state }) => state === 'refused';
@@ -12,7 +12,8 @@ const isRefused = ({ state }) => state === 'refused';
 export default function SyncStatusScreen() {
   const { t } = useTranslation();
   const edits = useUnsentEdits();
-  const { hasHistory } = useRecordsStatus();
+  const { isLoading } = useRecordsStatus();
+  const { recovering } = useSyncSummary();
   const allSent = {
     icon: 'cloud-done-outline',
     tone: 'good',
@@ -27,7 +28,7 @@ export default function SyncStatusScreen() {
         keyOf={({ key }) => key}
         renderItem={(edit) => <UnsentEditCard edit={edit} />}
         header={<SyncNotices />}
-        empty={hasHistory ? allSent : <Loading />}
+        empty={isLoading || recovering ? <Loading /> : allSent}
       />
     </Screen>
   );

@@ -2,10 +2,11 @@ import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { rename } from 'node:fs/promises';
 import path from 'node:path';
-import { buildApp } from '../buildApp.js';
-import { ConfigError, readConfig } from '../config.js';
+import { ConfigError } from '../config.js';
 import { openDatabase, sqliteFileIn, withConnection } from '../database/open.js';
 import { filesFolderIn } from '../features/files/fileStore.js';
+import { DEADLINES } from '../features/reminders/messages.js';
+import { catchUp } from './catchUp.js';
 import { damaged, readManifest, readSums } from './backupFormat.js';
 import * as disk from './disk.js';
 import { assertEmptyPostgres, loadPostgres } from './loadPostgres.js';
@@ -46,13 +47,12 @@ const renewSetting = (db, id, bytes) =>
 async function forgetWhatMayHaveEnded(db) {
   await renewSetting(db, 'signingSecret', 32);
   for (const table of ['sessions', 'oneTimeCodes']) await db.deleteFrom(table).execute();
-  await db.deleteFrom('messages').where('status', 'in', ['queued', 'sending']).execute();
-}
-
-/** With no sender set, what came due since the backup shows in the app and is not sent twice. */
-async function catchUpInSilence(dataDir, millis) {
-  const app = await buildApp(readConfig({ DATA_DIR: dataDir }), { millis });
-  await app.timedWork.runDue().finally(() => app.close());
+  // One about deadlines is worded as it leaves, from what still stands.
+  await db
+    .deleteFrom('messages')
+    .where('status', 'in', ['queued', 'sending'])
+    .where((eb) => eb('kind', 'is', null).or('kind', '!=', DEADLINES))
+    .execute();
 }
 
 async function bringUpToDate(draft, { exact, millis }) {
@@ -63,7 +63,7 @@ async function bringUpToDate(draft, { exact, millis }) {
   } finally {
     await db.destroy();
   }
-  if (!exact) await catchUpInSilence(draft, millis);
+  if (!exact) await catchUp(draft, millis);
 }
 
 /** The database comes last: until it is there, the server refuses to start beside the files. */

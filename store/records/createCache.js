@@ -11,11 +11,15 @@ const ENTRIES_PER_READ = 100;
 // `skipped` are the kinds of entry that arrived unknown. Release 0.1.0 did not note them: null.
 const NO_POSITION = {
   cursor: null,
+  // Outlives `cursor`, to ask whether the server was restored before a pull from the start erases anything.
+  lastCursor: null,
   shared: [],
   managed: [],
   endedShares: [],
   skipped: null,
   caughtUp: false,
+  // The vehicles whose history has only partly come.
+  arriving: [],
 };
 
 const isKnown = (resource) => Object.hasOwn(RESOURCES, resource);
@@ -65,6 +69,7 @@ export function createCache({ accountId, storage, newId }) {
   function adopt(head) {
     const isWhole = head && stored.size >= head.entries;
     position = { ...NO_POSITION, ...head?.position, ...(!isWhole && { cursor: null }) };
+    if (!isWhole || !position.caughtUp) position.arriving = [...replica.byVehicle.keys()];
     writtenPosition = position;
     revision = head?.revision ?? null;
     unconfirmed = null;
@@ -174,6 +179,8 @@ export function createCache({ accountId, storage, newId }) {
       unconfirmed = old.length > 0 ? new Map(old.map((one) => [recordKey(one), one])) : null;
     }
     if (page.shared) dropLostVehicles(page);
+    const whole = new Set(replica.byVehicle.keys());
+    position.arriving.forEach((id) => whole.delete(id));
     const known = changes.filter(({ resource }) => isKnown(resource));
     known.forEach((one) => unconfirmed?.delete(recordKey(one)));
     change(known);
@@ -187,8 +194,10 @@ export function createCache({ accountId, storage, newId }) {
     position = {
       ...position,
       cursor: page.cursor,
+      lastCursor: page.cursor,
       skipped: [...new Set([...(isFromStart ? [] : position.skipped), ...unknown])],
       caughtUp: position.caughtUp || !page.more,
+      arriving: page.more ? [...replica.byVehicle.keys()].filter((id) => !whole.has(id)) : [],
     };
   }
 

@@ -1,30 +1,12 @@
 import { resourcesWhere } from '../../domain/records/resources.js';
 import { recordsOf } from '../../domain/records/vehicleRecord.js';
-import { HOUR, dateInTanzania } from '../../domain/time.js';
+import { HOUR } from '../../domain/time.js';
 import { ApiError } from '../../utils/ApiError.js';
 import { fileNameOf, isQueuedFile, isQueuedUrl, queuedAt } from './fileNames.js';
 
 const WITH_FILES = resourcesWhere(({ hasFile }) => hasFile);
 
 const urlsOf = ({ fileUrl, previews }) => [...(previews ?? []), ...(fileUrl ? [fileUrl] : [])];
-
-/** The pages of current papers first, then their PDF originals, then expired papers. */
-function paperUrls(vehicleRecords, today) {
-  const ranks = [[], [], []];
-  for (const { vehicle, documents, documentPages } of vehicleRecords) {
-    if (vehicle.deletedAt) continue;
-    const expired = new Set(
-      documents.filter(({ expiryDate }) => expiryDate && expiryDate < today).map(({ id }) => id),
-    );
-    for (const page of [...documents, ...documentPages]) {
-      for (const url of urlsOf(page)) {
-        const isOriginal = url === page.fileUrl && page.previews?.length > 0;
-        ranks[expired.has(page.documentId ?? page.id) ? 2 : Number(isOriginal)].push(url);
-      }
-    }
-  }
-  return ranks.flat().filter((url) => !isQueuedUrl(url));
-}
 
 function namesInUse(vehicleRecords, edits, ownPapers) {
   const urls = [
@@ -44,9 +26,7 @@ function namesInUse(vehicleRecords, edits, ownPapers) {
 export function createFileKeeper({ accountId, files, transport, withLock, now, isClosed }) {
   // Files opened since the start that no record has named, such as the photo of a spare part.
   const visitors = new Set();
-  const unavailable = new Set();
   let inUse = new Set();
-  let lastDownloadPass = Promise.resolve();
 
   /** Resolves to the name of the file at `url`, once it is on the device. */
   async function ensure(url) {
@@ -71,24 +51,6 @@ export function createFileKeeper({ accountId, files, transport, withLock, now, i
     return ensure(url);
   }
 
-  async function downloadMissing(vehicleRecords) {
-    const present = new Set(await files.names());
-    for (const url of paperUrls(vehicleRecords, dateInTanzania(now()))) {
-      if (isClosed()) return;
-      if (present.has(fileNameOf(url)) || unavailable.has(url)) continue;
-      await ensure(url).catch((error) => {
-        if (error.status === 403 || error.status === 404) unavailable.add(url);
-        else if (error.status !== 500) throw error;
-      });
-    }
-  }
-
-  function downloadPapers(currentRecords) {
-    const pass = lastDownloadPass.then(() => downloadMissing(currentRecords()));
-    lastDownloadPass = pass.catch(() => {});
-    return pass;
-  }
-
   async function clearUnused(vehicleRecords, edits, { queueIsWhole, ownPapers }) {
     inUse = namesInUse(vehicleRecords, edits, ownPapers);
     inUse.forEach((name) => visitors.delete(name));
@@ -101,5 +63,5 @@ export function createFileKeeper({ accountId, files, transport, withLock, now, i
     }
   }
 
-  return { open, downloadPapers, clearUnused };
+  return { ensure, open, clearUnused };
 }

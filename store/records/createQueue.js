@@ -6,7 +6,7 @@ const inOrder = (a, b) => a.order - b.order || (a.key < b.key ? -1 : 1);
 
 /**
  * The unsent edits, one stored entry each. Every later version must be able to read these:
- * `{ key, order, id, resource, action, recordId, vehicleId, fields, madeAt, about, group?, file?, refusal? }`.
+ * `{ key, order, id, resource, action, recordId, vehicleId, fields, madeAt, about, group?, file?, refusal?, lost? }`.
  * `key` names the entry for good; `id` is what the server remembers, and is new after a correction.
  */
 export function createQueue({ accountId, storage }) {

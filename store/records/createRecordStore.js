@@ -1,13 +1,19 @@
+import { resourcesWhere } from '../../domain/records/resources.js';
+import { withRecords } from '../../domain/records/vehicleRecord.js';
 import { ApiError } from '../../utils/ApiError.js';
 import { accountLock, OWN_LICENCE, valueKey } from '../accountKeys.js';
 import { createCache } from './createCache.js';
 import { createFileKeeper } from './createFileKeeper.js';
+import { createPaperFetcher } from './createPaperFetcher.js';
 import { createQueue } from './createQueue.js';
+import { isSameValue } from './createReplica.js';
 import { describeEdits } from './describeEdits.js';
 import { draftEdits } from './draftEdits.js';
 import { exchange } from './exchange.js';
+import { discardOffers, sendOffers } from './offers.js';
 import { createOverlay, isSameList } from './overlay.js';
 import * as rules from './queueRules.js';
+import { recover } from './recover.js';
 
 export const EMPTY_STATE = {
   records: [],
@@ -17,16 +23,36 @@ export const EMPTY_STATE = {
   hasHistory: false,
   caughtUp: false,
   syncing: false,
+  recovering: false,
+  papersAway: [],
+  download: null,
   problem: null,
   storageFull: false,
 };
 
 const storageFull = () => new ApiError({ reason: 'storage_full' });
 
-/** One account's vehicle records on one device. Every state is handed to `onState`. */
+const HISTORY = resourcesWhere(({ tier }) => tier === 'history');
+
+/** Part of a history would give a wrong odometer and service date, so none of it is shown. */
+function withoutPartialHistory(byVehicle, arriving) {
+  const shown = new Map(byVehicle);
+  for (const id of arriving.filter((one) => shown.has(one))) {
+    shown.set(
+      id,
+      HISTORY.reduce((rest, name) => withRecords(rest, name, []), shown.get(id)),
+    );
+  }
+  return shown;
+}
+
+/**
+ * One account's vehicle records on one device. Every state is handed to `onState`.
+ * `formerAccounts()` gives the ids of its holder's lost accounts, and `openFiles(id)` their files.
+ */
 export function createRecordStore(platform) {
   const { accountId, storage, files, transport, tabs, newId } = platform;
-  const { now, clockRead, onState = () => {} } = platform;
+  const { now, clockRead, onState = () => {}, formerAccounts = async () => [] } = platform;
   const { withLock } = tabs;
   const topic = `records/${accountId}`;
   let closed = false;
@@ -42,10 +68,25 @@ export function createRecordStore(platform) {
   let unsent = [];
   let filesCheckedFor = null;
   let nextSync = null;
+  let isLoaded = false;
+  let formerIds = null;
+
+  const fetcher = createPaperFetcher({
+    ...platform,
+    isClosed,
+    ensure: keeper.ensure,
+    currentRecords: () => state.records,
+    report(changes) {
+      if (Object.keys(changes).every((name) => isSameValue(changes[name], state[name]))) return;
+      state = { ...state, ...changes };
+      if (!closed) onState(state);
+    },
+  });
 
   function publish(changes) {
     const ended = cache.endedShares(now());
-    const shown = overlay(cache.byVehicle, queue.edits()).filter(
+    const { shared, caughtUp, arriving } = cache.position();
+    const shown = overlay(withoutPartialHistory(cache.byVehicle, arriving), queue.edits()).filter(
       ({ vehicle }) => !ended.includes(vehicle.id),
     );
     const records = isSameList(shown, state.records) ? state.records : shown;
@@ -54,8 +95,8 @@ export function createRecordStore(platform) {
       isSameList(nowUnsent, unsent) && (records === state.records || unsent.length === 0);
     unsent = nowUnsent;
     const edits = isUnchanged ? state.edits : describeEdits(unsent, records);
-    const { shared, caughtUp } = cache.position();
-    state = { ...state, records, edits, shared, caughtUp, ...changes };
+    const hasHistory = isLoaded && arriving.length === 0;
+    state = { ...state, records, edits, shared, caughtUp, hasHistory, ...changes };
     if (!closed) onState(state);
   }
 
@@ -64,7 +105,11 @@ export function createRecordStore(platform) {
     await cache.load(() => publish({ hasPapers: true }));
   })
     .catch((problem) => publish({ problem }))
-    .then(() => publish({ hasPapers: true, hasHistory: true }));
+    .then(() => {
+      isLoaded = true;
+      publish({ hasPapers: true });
+      return fetcher.survey().catch(() => {});
+    });
 
   /** Runs `task` alone among all tabs, on the newest stored state, and shows what it changed. */
   async function locked(task) {
@@ -85,7 +130,7 @@ export function createRecordStore(platform) {
     if (isSameList(next, before)) return;
     await queue.replace(next).catch(async () => {
       try {
-        await cache.evictHistory();
+        if (!state.recovering) await cache.evictHistory();
         await queue.replace(next);
       } catch {
         throw storageFull();
@@ -138,10 +183,29 @@ export function createRecordStore(platform) {
     (...details) =>
       locked(() => writeQueue(rule(queue.edits(), ...details, newId)));
 
+  const device = { ...platform, cache, queue, applied, locked, writeQueue, writeCache };
+
+  async function recoverLost() {
+    publish({ recovering: true });
+    await recover({ ...device, announce: () => tabs.announce(topic) }, formerIds);
+    formerIds = [];
+    publish({ recovering: false });
+  }
+
+  async function exchangeAll() {
+    await opened;
+    if (formerIds?.length !== 0) formerIds = await formerAccounts();
+    if (formerIds.length > 0) await recoverLost();
+    // What fails here is tried again after the sync.
+    const onPapers = () => fetcher.fetch().catch(() => {});
+    await exchange({ ...device, recover: recoverLost, onPapers });
+    // Another tab may have finished what this one began.
+    publish({ recovering: false });
+  }
+
   async function runSync() {
     publish({ syncing: true });
-    const device = { cache, queue, files, transport, applied, newId };
-    const problem = await exchange({ ...device, locked, writeQueue, writeCache }).then(
+    const problem = await exchangeAll().then(
       () => null,
       (error) => error,
     );
@@ -170,9 +234,8 @@ export function createRecordStore(platform) {
   async function syncFiles() {
     const { records } = state;
     if (records === filesCheckedFor) return;
-    await locked(() => cache.isWhole() && clearUnusedFiles());
-    await keeper.downloadPapers(() => state.records);
-    filesCheckedFor = records;
+    await locked(() => cache.isWhole() && !state.recovering && clearUnusedFiles());
+    if (await fetcher.fetch()) filesCheckedFor = records;
   }
 
   const dropEndedShares = () =>
@@ -191,10 +254,17 @@ export function createRecordStore(platform) {
     retry: changeQueue(rules.retry),
     discard: changeQueue(rules.discard),
     moveToVehicle: changeQueue(rules.moveToVehicle),
+    sendOffers: changeQueue(sendOffers),
+    discardOffers: changeQueue(discardOffers),
+    answerDownload: async (agrees) => state.download && fetcher.answer(state.download, agrees),
     sync,
     syncFiles,
     dropEndedShares,
-    ensureFile: (url) => keeper.open(url, state.records),
+    async ensureFile(url) {
+      const name = await keeper.open(url, state.records);
+      if (state.download) await fetcher.survey();
+      return name;
+    },
     close() {
       closed = true;
       stopListening();

@@ -1,3 +1,4 @@
+import { MAX_IDS_PER_QUESTION } from '../../domain/records/lostEntries.js';
 import { TRANSFER_TIMEOUT_MS } from '../../utils/createApiClient.js';
 
 // A full page of changes over a 2G link takes longer than an ordinary request may.
@@ -6,9 +7,20 @@ const SYNC_TIMEOUT_MS = 60_000;
 /** The record store's requests. With `accountId`, they are never sent as another account. */
 export function createTransport(api, accountId) {
   const transfer = { accountId, timeout: TRANSFER_TIMEOUT_MS };
+  const ask = async (path, body) =>
+    (await api.post(path, body, { accountId, timeout: SYNC_TIMEOUT_MS })).data;
   return {
-    async sync(body) {
-      return (await api.post('/me/sync', body, { accountId, timeout: SYNC_TIMEOUT_MS })).data;
+    sync: (body) => ask('/me/sync', body),
+    known: async (ids) => (await ask('/me/sync/known', { ids })).items,
+    /** A Map of each url to its bytes, or to null where the server has none. */
+    async sizes(all) {
+      const sizes = new Map();
+      for (let at = 0; at < all.length; at += MAX_IDS_PER_QUESTION) {
+        const urls = all.slice(at, at + MAX_IDS_PER_QUESTION);
+        const { items } = await ask('/files/sizes', { urls });
+        items.forEach(({ url, bytes }) => sizes.set(url, bytes));
+      }
+      return sizes;
     },
     async upload(formPart, { path = '/files', params } = {}) {
       const form = new FormData();

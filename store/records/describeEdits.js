@@ -1,8 +1,9 @@
 import { findRecord } from '../../domain/records/vehicleRecord.js';
 import { plateHolder } from './draftEdits.js';
+import { isOffer } from './offers.js';
 import { findBlockers } from './queueRules.js';
 
-/** The queue as screens see it: each edit is `pending`, `waiting` for a refused one, or `refused`. */
+/** The queue as screens see it: each edit is `pending`, `waiting` for a refused one, `refused` or `lost`. */
 export function describeEdits(edits, vehicleRecords) {
   const blockers = findBlockers(edits);
   const blockerKeys = [...blockers.values()].map(({ key }) => key);
@@ -20,6 +21,7 @@ export function describeEdits(edits, vehicleRecords) {
   }
 
   return edits.map((edit) => {
+    if (isOffer(edit)) return { ...edit, ...describeRefusal(edit), state: 'lost' };
     if (edit.refusal) return { ...edit, ...describeRefusal(edit) };
     return { ...edit, state: blockers.has(edit.key) ? 'waiting' : 'pending' };
   });

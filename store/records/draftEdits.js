@@ -45,7 +45,7 @@ function ownFields({ action, before }, parsed, current, file) {
 }
 
 /** Enough to name the edit in a list, even when its record is gone. */
-function summary({ vehicle }, { title, description, preset, type, date } = {}) {
+export function summary({ vehicle }, { title, description, preset, type, date } = {}) {
   const name = (title ?? description)?.slice(0, 80);
   return { plate: vehicle.plate, name, preset, type, date };
 }

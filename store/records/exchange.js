@@ -3,12 +3,14 @@ import { MAX_EDITS_PER_SYNC } from '../../domain/records/applyEdit.js';
 import { inGroups } from '../../domain/records/groups.js';
 import { isUnanswered } from '../../utils/ApiError.js';
 import { fileNameOf } from './fileNames.js';
+import { withoutNeedlessOffers } from './offers.js';
 import { findBlockers, takeResults } from './queueRules.js';
 
 // A file that the server says it lacks is uploaded again, but not without end.
 const MAX_UPLOADS_PER_RUN = 2;
 
 const needsUpload = ({ file }) => Boolean(file) && !file.uploaded;
+const isDelete = ({ action }) => action === 'delete';
 /** A verdict on what was sent, as opposed to trouble that passes. */
 const isVerdict = ({ status, reason }) =>
   [400, 403, 409, 413, 415, 422].includes(status) && reason !== 'server_unavailable';
@@ -31,16 +33,22 @@ function firstBatch(groups, size) {
 
 export async function exchange(device) {
   const { cache, queue, files, transport, applied, newId } = device;
-  const { locked, writeQueue, writeCache } = device;
+  const { locked, writeQueue, writeCache, recover, onPapers } = device;
   const isApplied = ({ id }) => applied.has(id);
   // Edits whose upload failed for a passing reason: the others go on without them.
   const postponed = new Map();
+  // Keys of edits whose file found the account full, while a delete that may make room was queued.
+  const waitingForRoom = new Set();
+  let mayWaitForRoom = true;
+  let hasRecovered = false;
+  let hasPapers = false;
   const uploadedKeys = [];
   let batchSize = MAX_EDITS_PER_SYNC;
   let mustPull = true;
 
   function plan() {
-    const isStopped = (edit) => edit.refusal || postponed.has(edit.key);
+    const isStopped = (edit) =>
+      edit.refusal || postponed.has(edit.key) || waitingForRoom.has(edit.key);
     const blockers = findBlockers(queue.edits(), isStopped);
     const ready = queue
       .edits()
@@ -63,6 +71,9 @@ export async function exchange(device) {
     try {
       uploaded = await transport.upload(await files.formPart(name, type));
     } catch (error) {
+      if (error.reason === 'file_quota' && mayWaitForRoom && queue.edits().some(isDelete)) {
+        return waitingForRoom.add(edit.key);
+      }
       if (isVerdict(error)) return refuse(edit, error);
       if (error.status === 401) throw error;
       // Without a network, the next request ends the run.
@@ -89,8 +100,18 @@ export async function exchange(device) {
     }
     mustPull = !isCurrent || Boolean(answer.more) || !cache.request().cursor;
     const next = takeResults(queue.edits(), answer.results, { isApplied, newId });
-    await writeQueue(mustPull ? next : next.filter((edit) => !isApplied(edit)));
+    const unsent = next.filter((edit) => !isApplied(edit));
+    await writeQueue(mustPull ? next : withoutNeedlessOffers(unsent, cache.byVehicle, newId));
     if (!mustPull) applied.clear();
+  }
+
+  /** A cursor that is merely too old means that the device has missed deletions, and has lost nothing. */
+  async function startOver(error) {
+    if (error.params?.cause === 'too_old') return locked(cache.restartPull);
+    if (hasRecovered) throw error;
+    hasRecovered = true;
+    mustPull = true;
+    return recover();
   }
 
   async function send(batch, request) {
@@ -99,18 +120,34 @@ export async function exchange(device) {
     try {
       answer = await transport.sync({ ...request, edits: batch.map(toWire) });
     } catch (error) {
-      if (error.reason === 'bad_cursor' && cursor) return locked(cache.restartPull);
+      if (error.reason === 'bad_cursor' && cursor) return startOver(error);
       if (!isVerdict(error) || batch.length === 0) throw error;
       // One edit that spoils the whole request must not hold up the rest for ever.
       batchSize = Math.ceil(batch.length / 2);
       return inGroups(batch).length === 1 && refuse(batch[0], error);
     }
-    return locked(() => takeAnswer(answer, cursor));
+    await locked(() => takeAnswer(answer, cursor));
+    if (answer.more && !answer.morePapers && !hasPapers) {
+      hasPapers = true;
+      onPapers();
+    }
   }
 
+  const position = await locked(cache.position);
+  if (!position.cursor && position.lastCursor) {
+    await transport.sync({ cursor: position.lastCursor, edits: [] }).catch((error) => {
+      if (error.reason !== 'bad_cursor') throw error;
+      return startOver(error);
+    });
+  }
   for (;;) {
     const { ready, request } = await locked(plan);
-    if (ready.length === 0 && !mustPull) break;
+    if (ready.length === 0 && !mustPull) {
+      if (waitingForRoom.size === 0) break;
+      waitingForRoom.clear();
+      mayWaitForRoom = false;
+      continue;
+    }
     const toUpload = ready[0]?.find(needsUpload);
     await (toUpload ? upload(toUpload) : send(firstBatch(ready, batchSize), request));
   }

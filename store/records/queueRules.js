@@ -35,7 +35,7 @@ const without = (edits, key, dependants) =>
   edits.filter((edit) => edit.key !== key && !dependants.has(edit.key));
 
 /** The server answers an id that it knows from memory, so another attempt needs another id. */
-function reissued({ refusal: _refusal, ...edit }, newId) {
+export function reissued({ refusal: _refusal, ...edit }, newId) {
   return { ...edit, id: newId() };
 }
 

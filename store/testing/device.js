@@ -6,6 +6,7 @@ import { createApiClient } from '../../utils/createApiClient.js';
 import { createLocks } from '../../utils/createLocks.js';
 import { createRecordStore } from '../records/createRecordStore.js';
 import { createTransport } from '../records/createTransport.js';
+import { findFormerAccounts } from '../records/formerAccounts.js';
 import { createMemoryDisk } from './memoryDisk.js';
 
 /** The app's API client, signed in as `account` unless `secrets` already hold its session. */
@@ -28,7 +29,7 @@ export const lostConnection = () => new ApiError({ reason: 'offline' });
 export async function startDevice(server, account, options = {}) {
   const { disk = createMemoryDisk(), now = () => millisOf(server.clock.now()) } = options;
   const accountId = account.user.id;
-  const device = { disk, calls: [], intercept: null };
+  const device = { disk, calls: [], intercept: null, isMetered: false };
 
   const wrap = (kind, request) => (body) => {
     async function send() {
@@ -47,7 +48,13 @@ export async function startDevice(server, account, options = {}) {
     const transport = Object.fromEntries(requests.map(([kind, one]) => [kind, wrap(kind, one)]));
     const tabs = { withLock, announce() {}, listen: () => () => {} };
     const platform = { accountId, storage, files, transport, tabs, newId: randomUUID, now };
-    const store = createRecordStore({ ...platform, onState: options.onState });
+    const store = createRecordStore({
+      ...platform,
+      onState: options.onState,
+      isMetered: async () => device.isMetered,
+      openFiles: (id) => disk.mount(id).files,
+      formerAccounts: () => findFormerAccounts(storage, account.user),
+    });
     Object.assign(device, store, { cutPowerAfter });
     await store.opened;
   }

@@ -19,15 +19,18 @@ const serviceEdit = (vehicleId, index) => ({
   },
 });
 
-/** Gives an account `vehicles` vehicles with `records` service records each, through the API. */
+/** Gives an account `vehicles` vehicles with `records` service records each, through the API, and gives their ids. */
 export async function addFleet(account, { vehicles, records }) {
+  const ids = [];
+  let cursor;
   for (let number = 0; number < vehicles; number += 1) {
     const { id } = await addVehicle(account, { plate: `T${100 + number}FLT` });
     const edits = Array.from({ length: records }, (_, index) => serviceEdit(id, index));
-    let cursor;
+    ids.push(id);
     while (edits.length > 0) {
       const batch = edits.splice(0, MAX_EDITS_PER_SYNC);
       ({ cursor } = await account.create('/me/sync', { cursor, edits: batch }));
     }
   }
+  return ids;
 }

@@ -8,8 +8,8 @@ import { onServer, picked, startDevice } from './device.js';
 export const photo = picked(await samplePhoto());
 
 /** One server for a test file; each `household()` is a new account with two phones. */
-export async function shareOneServer() {
-  const server = await startTestServer({ listen: true });
+export async function shareOneServer(options) {
+  const server = await startTestServer({ listen: true, ...options });
   after(server.close);
 
   async function household() {

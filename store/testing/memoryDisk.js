@@ -64,7 +64,9 @@ export function createMemoryDisk(entries = []) {
         has: read((name) => disk.files.has(pathOf(name))),
         keep: write((name, picked) => putFile(name, picked.bytes)),
         write: write(putFile),
-        copy: write((from, to) => putFile(to, disk.files.get(pathOf(from)))),
+        copy: write((from, to, fromId = accountId) =>
+          putFile(to, disk.files.get(`${fromId}/${from}`)),
+        ),
         remove: write((name) => disk.files.delete(pathOf(name))),
         formPart: read((name, type) => new File([disk.files.get(pathOf(name))], name, { type })),
       },

@@ -10,6 +10,7 @@ import { useRecordsStatus, useVehicleRecord } from '../../../hooks/useVehicleRec
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Column';
 import { Loading } from '../../ui/Loading';
+import { QueryFallback } from '../../ui/QueryState';
 import { QueryList } from '../../ui/QueryList';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { DevicePermissionNotice } from './DevicePermissionNotice';
@@ -25,10 +26,11 @@ export function RemindersTab({ vehicleId }) {
   const navigation = useNavigation();
   const { downloadFile } = useFileTransfers();
   const { vehicle, access } = useVehicleRecord(vehicleId) ?? {};
-  const { hasHistory } = useRecordsStatus();
+  const { hasHistory, problem, refetch } = useRecordsStatus();
   const reminders = useReminders(vehicleId);
   const farDate = addDays(useToday(), FAR_DAYS);
-  if (!vehicle || !hasHistory) return <Loading />;
+  if (!vehicle) return <Loading />;
+  if (!hasHistory) return <QueryFallback query={{ error: problem, refetch }} />;
 
   const mayEdit = may(access, 'keep');
   const open = reminders.filter(isOpen);

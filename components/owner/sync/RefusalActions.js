@@ -29,6 +29,9 @@ export function RefusalActions({ edit }) {
     if (agreed) await discard(key);
   }
 
+  if (edit.state === 'lost') {
+    return <Button variant="quiet" label={t('sync.discard')} onPress={askAndDiscard} />;
+  }
   return (
     <Column gap="sm">
       {canMove && <Button label={t('sync.move', { count })} onPress={move} />}

@@ -3,15 +3,19 @@ import { useSyncSummary } from '../../../hooks/useRecordEdits';
 import { useRecordsStatus } from '../../../hooks/useVehicleRecords';
 import { errorText } from '../../../utils/i18n';
 import { Notice } from '../../ui/Notice';
+import { DownloadQuestion } from './DownloadQuestion';
+import { LostNotice } from './LostNotice';
 
 /** Why edits are not leaving, or why the device's copy is incomplete. */
 export function SyncNotices() {
   const { t } = useTranslation();
-  const { online, unsent, storageFull } = useSyncSummary();
+  const { online, unsent, lost, storageFull } = useSyncSummary();
   const { problem, syncing, refetch } = useRecordsStatus();
   return (
     <>
-      {!online && unsent > 0 && (
+      <LostNotice />
+      <DownloadQuestion />
+      {!online && unsent > lost && (
         <Notice
           tone="neutral"
           icon="cloud-offline-outline"

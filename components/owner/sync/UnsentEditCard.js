@@ -42,9 +42,9 @@ export function UnsentEditCard({ edit }) {
         <Text variant="caption">{format.dateTime(madeAt)}</Text>
       </Column>
       {state === 'waiting' && <Text color="secondary">{t('sync.waitingHelp')}</Text>}
-      {state === 'refused' && (
+      {state === 'refused' && <Notice tone="bad" message={reasonText(edit.refusal)} />}
+      {edit.refusal && (
         <>
-          <Notice tone="bad" message={reasonText(edit.refusal)} />
           <EditedFields fields={edit.fields} />
           <RefusalActions edit={edit} />
         </>

@@ -1,13 +1,14 @@
-import { open } from 'node:fs/promises';
+import { open, stat } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import multipart from '@fastify/multipart';
 import fp from 'fastify-plugin';
 import { z } from 'zod';
-import { id, wholeNumber } from '../../../domain/fields.js';
+import { fileUrl, id, wholeNumber } from '../../../domain/fields.js';
 import { MAX_FILE_BYTES } from '../../../domain/files.js';
-import { notFound } from '../../../domain/refusal.js';
+import { MAX_IDS_PER_QUESTION } from '../../../domain/records/lostEntries.js';
+import { notFound, Refusal } from '../../../domain/refusal.js';
 import { HOUR, SECOND } from '../../../domain/time.js';
-import { fileOf, string, stringOrNull, strings } from '../../answers.js';
+import { fileOf, numberOrNull, string, stringOrNull, strings } from '../../answers.js';
 import { describeFile, saveUpload } from './files.js';
 import { filePath } from './fileStore.js';
 import { previewMaker } from './previews.js';
@@ -24,6 +25,12 @@ const fileAnswer = z.object({
   previews: strings,
   previewProblem: stringOrNull,
 });
+
+const sizesSchema = {
+  summary: 'The size of each file or page of a PDF; null for one that cannot be fetched',
+  body: z.object({ urls: z.array(fileUrl).max(MAX_IDS_PER_QUESTION) }),
+  response: { 200: z.object({ items: z.array(z.object({ url: string, bytes: numberOrNull })) }) },
+};
 
 const encodeName = (name) =>
   encodeURIComponent(name.toWellFormed()).replace(
@@ -68,6 +75,23 @@ async function files(app) {
       .header('content-security-policy', 'sandbox')
       .send(handle.createReadStream());
   }
+
+  async function sizeOf(userId, url) {
+    const [, fileId = '', page] = url.match(/^\/files\/([\w-]+)(?:\/pages\/(\d{1,4}))?$/) ?? [];
+    try {
+      const file = await findReadable(userId, fileId);
+      return (await stat(filePath(app.config.dataDir, file.id, page))).size;
+    } catch (error) {
+      if (error instanceof Refusal || error.code === 'ENOENT') return null;
+      throw error;
+    }
+  }
+
+  app.post('/files/sizes', { schema: sizesSchema }, async ({ userId, body }) => {
+    const items = [];
+    for (const url of body.urls) items.push({ url, bytes: await sizeOf(userId, url) });
+    return { items };
+  });
 
   const upload = {
     config: { upload: true },

@@ -69,6 +69,7 @@ export default async function accessCases({ owner, vehicle, document }) {
       stranger: 404,
       driver: 400,
     },
+    { route: 'POST /me/sync/known', body: { ids: [vehicleId] }, stranger: 200 },
     ...oneRecord('vehicles', vehicleId, readOnly),
     ...oneRecord('documents', document.id, readOnly),
     ...oneRecord('odometer-readings', reading.id, readOnly),

@@ -2,6 +2,7 @@ import fp from 'fastify-plugin';
 import { RESOURCE_NAMES } from '../../../domain/records/resources.js';
 import { seesFile } from './access.js';
 import { passOnPreviews } from './filePreviews.js';
+import knownRoute from './knownRoute.js';
 import { livingRecords } from './queries.js';
 import restRoutes from './restRoutes.js';
 import { BODY, recordIn } from './rows.js';
@@ -27,6 +28,7 @@ async function erase(tx, userId) {
 async function records(app) {
   for (const resource of RESOURCE_NAMES) await app.register(restRoutes, { resource });
   await app.register(syncRoute);
+  await app.register(knownRoute);
 
   app.files.heldBy({
     table: 'records',
