@@ -4,7 +4,7 @@ import { askForLastingStorage } from '../utils/installWebApp';
 import { SLOW_LINE_TIMEOUT_MS } from '../utils/inTime.js';
 import { storage } from '../utils/storage';
 import { tabs } from '../utils/tabs';
-import { accountPrefix, queuePrefix } from './accountKeys.js';
+import { profileKey, queuePrefix } from './accountKeys.js';
 import { forgetAccount } from './forgetAccount';
 import { eraseAsOrdered, followLaterEndings, stopWatching, watchEnding } from './laterEndings';
 import { queueRevocation, sendRevocations } from './revocations';
@@ -12,7 +12,6 @@ import { queueRevocation, sendRevocations } from './revocations';
 const DEFAULT_ROLE = 'owner';
 const SIGNED_OUT = { status: 'signedOut', user: null, activeRole: DEFAULT_ROLE, ending: null };
 
-const profileKey = (userId) => `${accountPrefix(userId)}profile`;
 const heldRole = (user, role) => (user.roles?.includes(role) ? role : DEFAULT_ROLE);
 
 export const useSession = create((set, get) => ({

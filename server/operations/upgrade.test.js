@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
-import { cp } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import { openDatabase, migrate, migrationNames, withConnection } from '../database/open.js';
-import { emptyPlace, freePath, switchTo } from '../testing/operations.js';
+import { emptyPlace, freePath, placeWith, switchTo } from '../testing/operations.js';
 import { startTestServer } from '../testing/server.js';
 import { answerTo, readAnswers, STORED_SERVERS, storeServer } from '../testing/storedServer.js';
 import { version } from '../version.js';
@@ -22,10 +21,7 @@ function cutTo(shape, value) {
 
 async function assertAnswersAsBefore(t, folder) {
   const { now, accounts } = await readAnswers(folder);
-  const place = await emptyPlace(t);
-  // A backup is also a SQLite data folder, as the server left it.
-  if (place.databaseUrl) await restore(place, folder, { exact: true });
-  else await cp(folder, place.dataDir, { recursive: true });
+  const place = await placeWith(t, folder);
   const owners = accounts.find(({ email }) => email === 'owner@example.com').answers;
   assert.ok(owners['/documents'].some(({ fileUrl }) => owners[fileUrl]));
 

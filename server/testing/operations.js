@@ -1,8 +1,9 @@
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { cp, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { withConnection } from '../database/open.js';
-import { filesFolderIn } from '../features/files/fileStore.js';
+import { fileIdOf } from '../features/files/files.js';
+import { filePath, filesFolderIn } from '../features/files/fileStore.js';
 import { backUp } from '../operations/backUp.js';
 import { sha256Of } from '../operations/disk.js';
 import { restore } from '../operations/restore.js';
@@ -22,6 +23,17 @@ export async function emptyPlace(t) {
   t.after(() => database?.drop());
   return { dataDir: await freePath(t), databaseUrl: database?.url };
 }
+
+/** A place with the data of a backup, which is also a SQLite data folder as the server left it. */
+export async function placeWith(t, folder) {
+  const place = await emptyPlace(t);
+  if (place.databaseUrl) await restore(place, folder, { exact: true });
+  else await cp(folder, place.dataDir, { recursive: true });
+  return place;
+}
+
+/** Removes a file's bytes, and leaves all that names it. */
+export const loseFile = (server, url) => rm(filePath(server.config.dataDir, fileIdOf(url)));
 
 /** Restarts a test server on other data, at the same address. */
 export function switchTo(server, place) {

@@ -1,11 +1,8 @@
 import assert from 'node:assert/strict';
-import { rm } from 'node:fs/promises';
 import { test } from 'node:test';
 import { RESOURCES, RESOURCE_NAMES } from '../../domain/records/resources.js';
 import { recordsOf } from '../../domain/records/vehicleRecord.js';
-import { fileIdOf } from '../../server/features/files/files.js';
-import { filePath } from '../../server/features/files/fileStore.js';
-import { rewindPoint } from '../../server/testing/operations.js';
+import { loseFile, rewindPoint } from '../../server/testing/operations.js';
 import { ApiError } from '../../utils/ApiError.js';
 import { profileKey } from '../accountKeys.js';
 import { lostConnection, onServer, sorted, startDevice } from '../testing/device.js';
@@ -138,7 +135,7 @@ afterRestore('a photo whose bytes the server lost is sent again', async function
   yield;
   yield;
   const fileUrl = () => phone.records()[0].documents[0].fileUrl;
-  await rm(filePath(server.config.dataDir, fileIdOf(fileUrl())));
+  await loseFile(server, fileUrl());
   await syncAll(phone);
   assert.deepEqual(offersOf(phone), ['update documents']);
   await phone.sendOffers();

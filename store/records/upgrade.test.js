@@ -2,13 +2,11 @@
 // changes what is stored adds a file of its own.
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
-import { cp } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import { RESOURCE_NAMES } from '../../domain/records/resources.js';
 import { recordsOf } from '../../domain/records/vehicleRecord.js';
-import { restore } from '../../server/operations/restore.js';
-import { emptyPlace, switchTo } from '../../server/testing/operations.js';
+import { placeWith, switchTo } from '../../server/testing/operations.js';
 import { serverFor, startTestServer } from '../../server/testing/server.js';
 import { STORED_SERVERS } from '../../server/testing/storedServer.js';
 import { lostConnection, onServer, sorted, startDevice } from '../testing/device.js';
@@ -46,9 +44,7 @@ const released = new URL('../testing/phone-0.1.0.json', import.meta.url);
 
 test('a phone as release 0.1.0 left it opens whole offline, and then syncs', async (t) => {
   const { user, now, entries, files, shown } = JSON.parse(readFileSync(released, 'utf8'));
-  const [place, folder] = [await emptyPlace(t), path.join(STORED_SERVERS, '0.1.0')];
-  if (place.databaseUrl) await restore(place, folder, { exact: true });
-  else await cp(folder, place.dataDir, { recursive: true });
+  const place = await placeWith(t, path.join(STORED_SERVERS, '0.1.0'));
   const server = await startTestServer({ listen: true, now });
   try {
     await switchTo(server, place);

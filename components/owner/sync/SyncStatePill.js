@@ -4,7 +4,7 @@ import { Pill } from '../../ui/Pill';
 const LOOKS = {
   pending: { tone: 'neutral', icon: 'cloud-upload-outline' },
   waiting: { tone: 'warning', icon: 'time-outline' },
-  lost: { tone: 'warning', icon: 'phone-portrait-outline' },
+  lost: { tone: 'warning', icon: 'warning' },
   away: { tone: 'warning', icon: 'cloud-download-outline' },
   refused: { tone: 'bad', icon: 'alert-circle' },
 };
