@@ -20,6 +20,12 @@ async function saveVehicle(page, plate) {
   return page.url().match(/vehicles\/([\w-]+)/)[1];
 }
 
+async function switchTo(page, { user, accessToken, refreshToken }, path) {
+  const session = JSON.stringify({ userId: user.id, accessToken, refreshToken });
+  await page.evaluate((value) => localStorage.setItem('session', value), session);
+  await page.goto(path);
+}
+
 const platesOf = async (owner) =>
   (await owner.get('/vehicles')).body.items.map(({ plate }) => plate).sort();
 
@@ -37,18 +43,13 @@ test('two tabs share one queue, and another account sees none of it', async ({
   await expect(heading(first, 'New vehicle')).toHaveCount(2);
   await second.close();
 
-  async function switchTo({ user, accessToken, refreshToken }, path) {
-    const session = JSON.stringify({ userId: user.id, accessToken, refreshToken });
-    await first.evaluate((value) => localStorage.setItem('session', value), session);
-    await first.goto(path);
-  }
-  await switchTo(stranger, '/app/sync');
+  await switchTo(first, stranger, '/app/sync');
   await expect(first.getByText('Everything is sent')).toBeVisible();
   await releaseSync();
   await first.goto('/app/');
   await expect(first.getByText('Add your first vehicle')).toBeVisible();
 
-  await switchTo(owner, '/app/sync');
+  await switchTo(first, owner, '/app/sync');
   await expect.poll(() => platesOf(owner)).toEqual(['T100AAA', 'T200BBB']);
   expect(await platesOf(stranger)).toEqual([]);
 });
@@ -58,7 +59,7 @@ async function withRefusedVehicle(server, openAs) {
   const page = await openAs(owner);
   const releaseSync = await holdSync(page);
   const vehicleId = await saveVehicle(page, 'T123ABC');
-  await page.goto(`/app/documents/form?vehicleId=${vehicleId}`);
+  await page.goto(`/app/documents/form?vehicleId=${vehicleId}&type=insurance`);
   await pickPhoto(page, await samplePhoto());
   await expect(button(page, 'View file 1')).toBeVisible();
   await press(page, 'Save');
@@ -81,7 +82,7 @@ test('the paper behind a duplicate plate moves to the existing vehicle', async (
   await owner.patch('/me', { language: 'sw' });
   await press(page, 'Hamishia mabadiliko 2 kwenye gari lililopo');
   await expect(page.getByText('Kila kitu kimetumwa')).toBeVisible();
-  expect((await owner.get('/documents')).body.items).toMatchObject([
+  expect((await again.get('/documents')).body.items).toMatchObject([
     { vehicleId: existing.id, fileType: 'image/jpeg' },
   ]);
 });
@@ -105,41 +106,36 @@ async function addInsurance(owner, vehicleId) {
   });
 }
 
-test('papers wait for a yes on mobile data, and go back to a server that lost them', async ({
+test('papers wait for a yes on mobile data, and go back to a server that lost their account', async ({
   server,
   openAs,
 }) => {
-  const owner = await server.signUp();
   const cleanups = [];
   const rewind = await rewindPoint({ after: (step) => cleanups.push(step) }, server);
+  const owner = await server.signUp();
   const { id } = await addVehicle(owner);
   const page = await openAs(owner);
-  await page.context().route(/files\/sizes$/, (route) => {
-    const items = route
-      .request()
-      .postDataJSON()
-      .urls.map((url) => ({ url, bytes: 84 * 2 ** 20 }));
-    return route.fulfill({ json: { items } });
-  });
+  await page
+    .context()
+    .route(/files\/sizes$/, (route) => route.fulfill({ json: { bytes: [84 * 2 ** 20] } }));
   await addInsurance(owner, id);
   await page.goto(`/app/vehicles/${id}`);
   await expect(shown(page, 'Not downloaded yet')).toBeVisible();
-  await page.screenshot({ path: '/tmp/restore-a.png' }); // SHOT
   await press(page, 'Download 84 MB');
   await expect(page.getByText('Not downloaded yet')).toHaveCount(0);
 
   await rewind();
   await page.goto('/app/');
-  await shown(page, 'The server lost recent changes').waitFor();
-  await page.screenshot({ path: '/tmp/restore-b.png' }); // SHOT
+  await expect(page.getByText('The server no longer knows this sign-in')).toBeVisible();
+  const again = await server.signUp({ email: owner.user.email });
+  await switchTo(page, again, '/app/');
   await shown(page, 'The server lost recent changes').click();
   await expect(heading(page, 'New document')).toBeVisible();
   await expect(page.getByText('Everything is sent')).toHaveCount(0);
   await expectAccessible(page);
-  await page.screenshot({ path: '/tmp/restore-c.png' }); // SHOT
   await press(page, 'Send again');
   await expect(page.getByText('Everything is sent')).toBeVisible();
   const [paper] = (await owner.get('/documents')).body.items;
-  expect((await owner.get(paper.fileUrl)).status).toBe(200);
+  expect((await again.get(paper.fileUrl)).status).toBe(200);
   for (const step of cleanups) await step();
 });

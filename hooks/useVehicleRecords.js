@@ -21,9 +21,13 @@ export const useVehicleRecord = (vehicleId) =>
 /** `[{ vehicleId, until }]` for other people's vehicles. */
 export const useSharedVehicles = () => useRecordState(({ shared }) => shared);
 
-/** Whether a current paper has pages that the device cannot show without a network. */
-export const useIsPaperAway = (documentId) =>
-  useRecordState(({ papersAway }) => papersAway.includes(documentId));
+/** Whether this paper, or one of this vehicle's, has pages that cannot be shown without a network. */
+export const useIsPaperAway = (id) =>
+  useRecordState(({ papersAway, records }) => {
+    if (papersAway.length === 0) return false;
+    const papers = records.find(({ vehicle }) => vehicle.id === id)?.documents ?? [{ id }];
+    return papers.some((paper) => papersAway.includes(paper.id));
+  });
 
 /** `{ bytes, isPutOff }` while the papers' files wait for the user's consent or for Wi-Fi. */
 export const useHeldDownload = () => useRecordState(({ download }) => download);

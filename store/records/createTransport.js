@@ -17,8 +17,8 @@ export function createTransport(api, accountId) {
       const sizes = new Map();
       for (let at = 0; at < all.length; at += MAX_IDS_PER_QUESTION) {
         const urls = all.slice(at, at + MAX_IDS_PER_QUESTION);
-        const { items } = await ask('/files/sizes', { urls });
-        items.forEach(({ url, bytes }) => sizes.set(url, bytes));
+        const { bytes } = await ask('/files/sizes', { urls });
+        urls.forEach((url, index) => sizes.set(url, bytes[index]));
       }
       return sizes;
     },

@@ -62,7 +62,7 @@ test('sizes and known entries are told only to those who may see them', async ()
     const urls = [fileUrl, `${fileUrl}/pages/1`, 'nonsense'];
     const sizes = await client.create('/files/sizes', { urls });
     const known = await client.create('/me/sync/known', { ids: [vehicle.id] });
-    return [...sizes.items.map(({ bytes }) => bytes), known.items.length];
+    return [...sizes.bytes, known.items.length];
   }
   assert.deepEqual(await ask(account), [(await account.get(fileUrl)).bytes.length, null, null, 1]);
   assert.deepEqual(await ask(await server.signUp()), [null, null, null, 0]);

@@ -27,9 +27,9 @@ const fileAnswer = z.object({
 });
 
 const sizesSchema = {
-  summary: 'The size of each file or page of a PDF; null for one that cannot be fetched',
+  summary: 'The size of each file or page of a PDF, in order; null for one that cannot be fetched',
   body: z.object({ urls: z.array(fileUrl).max(MAX_IDS_PER_QUESTION) }),
-  response: { 200: z.object({ items: z.array(z.object({ url: string, bytes: numberOrNull })) }) },
+  response: { 200: z.object({ bytes: z.array(numberOrNull) }) },
 };
 
 const encodeName = (name) =>
@@ -88,9 +88,9 @@ async function files(app) {
   }
 
   app.post('/files/sizes', { schema: sizesSchema }, async ({ userId, body }) => {
-    const items = [];
-    for (const url of body.urls) items.push({ url, bytes: await sizeOf(userId, url) });
-    return { items };
+    const bytes = [];
+    for (const url of body.urls) bytes.push(await sizeOf(userId, url));
+    return { bytes };
   });
 
   const upload = {
