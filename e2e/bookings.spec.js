@@ -103,3 +103,13 @@ test('a service reminder opens the form of the usual garage', async ({ server, o
   await expect(radio(page, 'T 123 ABC · IST')).toBeChecked();
   await expect(page.getByText('This vehicle already has a booking')).toBeVisible();
 });
+
+test('deleting a vehicle says which of its jobs are open', async ({ server, openAs }) => {
+  const { owner, vehicle, book } = await createBookingWorld(server);
+  await book({}, 'accepted');
+  const page = await openAs(owner, `/vehicles/form?vehicleId=${vehicle.id}`);
+  await press(page, 'Delete vehicle');
+  await expect(
+    dialog(page).getByText('Still open for this vehicle: 1 garage booking.'),
+  ).toBeVisible();
+});

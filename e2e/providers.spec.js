@@ -46,8 +46,35 @@ test('a driver applies, is rejected, applies again and is approved', async ({ se
   expect((await applicant.must('GET', '/me')).roles).toEqual(['owner', 'driver']);
 });
 
-test("a new name or a withdrawal shuts a role's screens", async ({ server, openAs }) => {
-  const operator = await server.signUp();
+test('a garage is listed with the services and hours that it chose', async ({ server, openAs }) => {
+  const applicant = await server.signUp({ phone: '+255754123456' });
+  const page = await openAs(applicant, '/add-role');
+  await press(page, /Garage/);
+  await page.getByLabel('Business name').fill('Sample Tyres');
+  await page.getByRole('searchbox').fill('moshi');
+  await button(page, /Moshi.*Kilimanjaro/)
+    .first()
+    .click();
+  await pickPhoto(page, await samplePhoto());
+  await press(page, 'Send for approval');
+  await expect(page.getByText('Choose at least one service.')).toBeVisible();
+  await checkbox(page, 'Tyres').click();
+  await page.getByLabel('Saturday: Closes').fill('13:00');
+  await press(page, 'Send for approval');
+  await expect(page.getByText('Waiting for approval')).toBeVisible();
+
+  const [profile] = (await applicant.must('GET', '/providers')).items;
+  await decideAsAdmin(server.app, profile);
+  const { services, hours } = await applicant.must('GET', `/garages/${profile.id}`);
+  expect([services, hours[5]]).toMatchObject([[{ name: 'tyres' }], { closes: '13:00' }]);
+});
+
+test("a rejected new name leaves a role's screens open, and a withdrawal shuts them", async ({
+  server,
+  openAs,
+}) => {
+  const [operator, admin] = [await server.signUp(), await server.signUp()];
+  await addAdmin(server.app, admin.user.email);
   const garage = await addProvider(server.app, operator, 'garage');
   const page = await openAs(operator, '/applications');
   await press(page, 'Open');
@@ -56,10 +83,18 @@ test("a new name or a withdrawal shuts a role's screens", async ({ server, openA
   await page.getByLabel('Business name').fill('Sample Motors');
   await press(page, 'Save');
   await press(page, 'Send for approval');
-  await expect(page.getByText('An admin is checking your licence').last()).toBeVisible();
+  await expect(page.getByText('Sent for approval')).toBeVisible();
 
-  await decideAsAdmin(server.app, garage);
+  const queue = await openAs(admin, '/admin');
+  await press(queue, /Sample garage.*A new name or licence/);
+  await expect(queue.getByText('Sample Motors')).toBeVisible();
+  await press(queue, 'Reject');
+  await expect(queue.getByText('Only the change is rejected.')).toBeVisible();
+  await press(queue, 'The name does not match');
+  await press(queue, 'Confirm');
+  await expect(queue.getByText('Nobody is waiting')).toBeVisible();
   await expect(button(page, 'Add a service')).toBeVisible();
+
   await decideAsAdmin(server.app, garage, 'The licence was cancelled');
   await expect(page.getByText('Why your approval was withdrawn').last()).toBeVisible();
   await expect(button(page, 'Add a service')).toHaveCount(0);

@@ -6,7 +6,8 @@ const PATH = ['requested', 'accepted', 'in_progress', 'completed'];
 
 export function BookingSteps({ booking }) {
   const { t } = useTranslation();
-  const hasLapsed = booking.status === 'declined' && booking.steps.at(-1).by === 'system';
-  const job = hasLapsed ? { ...booking, reason: t('bookings.lapsed') } : booking;
+  const ranOut = booking.endedAt && booking.steps.at(-1).by === 'system';
+  const reason = booking.status === 'declined' ? t('bookings.lapsed') : t('bookings.missed');
+  const job = ranOut ? { ...booking, reason } : booking;
   return <JobSteps kind={BOOKING} job={job} path={PATH} />;
 }

@@ -31,9 +31,21 @@ export function StandingNotice({ provider }) {
   );
 }
 
+/** How an approved profile's new name or licence stands. */
+export function ChangeNotice({ provider: { pendingChange, rejectReason } }) {
+  const { t } = useTranslation();
+  if (pendingChange) {
+    const message = t('providers.changeWaits', { name: pendingChange.businessName });
+    return <Notice tone="neutral" message={message} />;
+  }
+  if (!rejectReason) return null;
+  return <Notice tone="warning" title={t('providers.changeRejected')} message={rejectReason} />;
+}
+
 /** Above a role's jobs, while its new name or licence is checked. */
 export function RecheckNotice({ provider }) {
   const { t } = useTranslation();
-  if (!isBeingRechecked(provider)) return null;
-  return <Notice tone="warning" message={t('providers.rechecked')} />;
+  if (isBeingRechecked(provider))
+    return <Notice tone="warning" message={t('providers.rechecked')} />;
+  return provider.pendingChange ? <ChangeNotice provider={provider} /> : null;
 }

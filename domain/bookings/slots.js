@@ -1,5 +1,5 @@
-// A hold, `{ start, end }`, takes one bay: an open booking's slot, or a block. Holds are counted by
-// overlap, so those made before a change of hours or slot length still count after it.
+// A hold, `{ start, end, vehicleId? }`, takes one bay: an open booking's, or a block. Holds are counted
+// by overlap, so those made before a change of hours or slot length still count after it.
 import { addDays } from '../dates.js';
 import { slotStartsOn } from '../garages/hours.js';
 import { dateInTanzania, later, MINUTE } from '../time.js';
@@ -13,17 +13,24 @@ export const slotAt = ({ slotMinutes }, start) => ({
   end: later(start, slotMinutes * MINUTE),
 });
 
-/** The most bays that are held at any one moment of the window. */
-export function peakUse(holds, { start, end }) {
+export const overlaps = (one, other) => one.start < other.end && one.end > other.start;
+
+/** The most bays that are held at any one moment of the window. Jobs on one vehicle share a bay. */
+export function peakUse(holds, window) {
   const changes = holds
-    .filter((hold) => hold.start < end && hold.end > start)
-    .flatMap((hold) => [
-      { at: hold.start, by: 1 },
-      { at: hold.end, by: -1 },
+    .filter((hold) => overlaps(hold, window))
+    .flatMap((hold, index) => [
+      { at: hold.start, by: 1, holder: hold.vehicleId ?? index },
+      { at: hold.end, by: -1, holder: hold.vehicleId ?? index },
     ])
     .sort((a, b) => (a.at === b.at ? a.by - b.by : a.at < b.at ? -1 : 1));
-  let [used, peak] = [0, 0];
-  for (const { by } of changes) peak = Math.max(peak, (used += by));
+  const held = new Map();
+  let peak = 0;
+  for (const { by, holder } of changes) {
+    held.set(holder, (held.get(holder) ?? 0) + by);
+    if (held.get(holder) === 0) held.delete(holder);
+    peak = Math.max(peak, held.size);
+  }
   return peak;
 }
 

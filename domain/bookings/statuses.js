@@ -1,9 +1,9 @@
 import { statusTable } from '../statusTable.js';
-import { HOUR, millisOf } from '../time.js';
+import { DAY, HOUR, later, millisOf } from '../time.js';
 
 const GARAGE = ['provider'];
 const GARAGE_OR_MECHANIC = ['provider', 'mechanic'];
-// The system ends a booking whose garage is withdrawn, or one of whose parties has left.
+// The system ends a booking that was missed, whose garage is withdrawn, or one of whose parties has left.
 const GARAGE_OR_SYSTEM = ['provider', 'system'];
 
 export const bookingStatuses = statusTable({
@@ -21,8 +21,10 @@ export const STARTED_STATUSES = ['in_progress', 'awaiting_parts'];
 
 const CANCEL_NOTICE = 2 * HOUR;
 const ANSWER_WAIT = HOUR;
+// Long enough for a garage that has the vehicle to press Start after a closed day.
+export const MISSED_AFTER = 2 * DAY;
 
-/** An open booking holds a bay for its slot. */
+/** An open booking holds a bay. */
 export const isOpen = ({ status }) => bookingStatuses.isOpen(status);
 
 /** Unanswered at its slot's start. */
@@ -35,15 +37,31 @@ export const ownerMayCancel = ({ status, slotStart }, now) =>
 export const ownerMayAskToCancel = (booking, now) =>
   isOpen(booking) && !ownerMayCancel(booking, now);
 
-/** Moving gives up a slot as cancelling does, so it has the same deadline. */
+/** Moving one's request gives up a slot as cancelling does, so it has the same deadline. */
 export const mayChangeSlot = ownerMayCancel;
+
+/** Until work begins, either side may propose another time. */
+export const awaitsWork = ({ status }) => status === 'requested' || status === 'accepted';
+
+/** `{ slotStart, by }` while a proposed time can still be agreed, or null. */
+export const proposalOf = ({ proposedStart, proposedBy, ...booking }, now) =>
+  awaitsWork(booking) && proposedStart > now ? { slotStart: proposedStart, by: proposedBy } : null;
+
+/** Accepted, and not begun by the end of its slot. */
+export const isOverdue = ({ status, slotEnd }, now) => status === 'accepted' && slotEnd <= now;
+
+/** An overdue booking ends once neither side has touched it for a while. */
+export const isMissed = (booking, now) =>
+  isOverdue(booking, later(now, -MISSED_AFTER)) &&
+  later(booking.updatedAt, MISSED_AFTER) <= now &&
+  !proposalOf(booking, now);
 
 export const hasWaitedTooLong = ({ status, createdAt }, now) =>
   status === 'requested' && millisOf(now) - millisOf(createdAt) >= ANSWER_WAIT;
 
-/** The garage says why it turns work away; an owner need not. */
-export const needsReason = (from, to) =>
-  to === 'declined' || (to === 'cancelled' && from !== 'requested');
+/** The garage says why it turns work away, unless the owner asked it to; an owner need not. */
+export const needsReason = ({ status, cancelAskedAt }, to) =>
+  !cancelAskedAt && (to === 'declined' || (to === 'cancelled' && status !== 'requested'));
 
 /** Why the clock forbids a move that the table allows, or null. */
 export function moveObstacle(booking, to, now) {

@@ -49,6 +49,15 @@ export function slotStartsOn(schedule, date) {
   );
 }
 
+/** Whether the garage is open from `start` to `end`, within one day. */
+export function isOpenThrough(schedule, { start, end }) {
+  const date = dateInTanzania(start);
+  const day = hoursOn(schedule, date);
+  if (!day) return false;
+  const opening = instantInTanzania(date, day.opens);
+  return start >= opening && end <= later(opening, minutesOpen(day) * MINUTE);
+}
+
 /** Whether some open day is too short to hold one slot. */
 export const hasDayWithoutSlot = ({ hours, slotMinutes }) =>
   hours.some((day) => day !== null && minutesOpen(day) < slotMinutes);

@@ -7,23 +7,32 @@ export const LICENCE_CLASSES = 'A A1 A2 A3 B C C1 C2 C3 D E F G'.split(' ');
 /** Roles with premises. The others are people: their phone and exact position are not published. */
 export const hasPremises = (role) => role !== 'driver' && role !== 'responder';
 
-/** What an admin checked. A change to any of them needs approval again. */
+/** What an admin checked. A change to any of them waits for approval, as `pendingChange`. */
 const CHECKED = ['businessName', 'licencePhotoUrl', 'licenceClasses', 'licenceExpiryDate'];
 
 export const needsApprovalAgain = (profile, changes) =>
   CHECKED.some((name) => name in changes && `${changes[name] ?? ''}` !== `${profile[name] ?? ''}`);
 
+/** The profile as its holder last sent it, which is what an admin decides on. */
+export const asSent = (profile) => ({ ...profile, ...profile.pendingChange });
+
 /** pending, approved or rejected, as in `verification`, or withdrawn: rejected after an approval. */
 export const standingOf = ({ verification, decision }) =>
   verification === 'rejected' && decision === 'withdrawn' ? 'withdrawn' : verification;
 
-/** Approved before, and back in the queue with a new name or licence. */
+/** Its change was stored by 0.1.0, which overwrote the approved licence: unlisted until decided. */
 export const isBeingRechecked = (profile) =>
   profile?.verification === 'pending' && profile.decision === 'approved';
 
 /** A recheck stops new jobs, but owners rely on those that the provider already has. */
 export const mayServeJobs = (profile) =>
   profile?.verification === 'approved' || isBeingRechecked(profile);
+
+/** Whether a rejection leaves the approval. A driver cannot be listed on a licence that is lost. */
+export const onlyChangeIsAtStake = (profile) =>
+  profile.verification === 'approved'
+    ? Boolean(profile.pendingChange)
+    : isBeingRechecked(profile) && profile.role !== 'driver';
 
 const licenceClasses = z
   .array(z.string().trim().toUpperCase().pipe(z.enum(LICENCE_CLASSES)))

@@ -1,7 +1,7 @@
 import { BOOKING } from '../../constants/jobKinds';
 import { MINUTE } from '../../domain/time.js';
 import { useJobList } from '../jobs/useJobs';
-import { useServerCreate, useServerMutation } from '../useServerMutation';
+import { useServerCreate } from '../useServerMutation';
 import { useServerQuery } from '../useServerQuery';
 
 const invalidates = [BOOKING.path, '/garages'];
@@ -19,16 +19,3 @@ export const useSlots = (garageId, date) =>
   });
 
 export const useRequestBooking = () => useServerCreate(BOOKING.path, { invalidates }).mutateAsync;
-
-/** What an owner can do to a booking, other than move its status. */
-export function useBookingActions(id) {
-  const { mutateAsync: send } = useServerMutation(
-    ([method, subpath, body]) => ({ method, path: `${BOOKING.path}/${id}${subpath}`, body }),
-    { invalidates },
-  );
-  return {
-    changeSlot: (slotStart) => send(['patch', '', { slotStart }]),
-    askToCancel: (reason) => send(['post', '/cancel-request', { reason }]),
-    answerQuote: (quoteId, status) => send(['patch', `/quotes/${quoteId}`, { status }]),
-  };
-}

@@ -45,12 +45,17 @@ export default {
     closedDayHint: 'A holiday, or any day when you will not open.',
     addClosedDay: 'Add closed day',
     removeClosedDay: 'Remove {{date}}',
-    bookingsStay: 'Bookings already made stay as they are. Cancel any that you can no longer keep.',
+    servicesLater: 'Tick all that you do. Once approved, you can add prices and your own.',
+    bookingsHit_one: 'Saved. {{count}} booking no longer fits. Answer it under New.',
+    bookingsHit_other: 'Saved. {{count}} bookings no longer fit. Answer them under New.',
+    bookingsStay:
+      'If a change hits bookings, their owners are told to wait, and you keep, move or cancel each.',
   },
   errors: {
     closes_before_opens: 'Closing must be after opening. Write 5 pm as 17:00.',
     slot_longer_than_day: 'A slot must fit in each open day.',
     too_many_services: 'A garage can list up to 40 services.',
+    service_required: 'Choose at least one service.',
     last_service: 'Keep at least one service, so that owners can book.',
     closed_day_past: 'This day has already passed.',
   },

@@ -46,12 +46,17 @@ export default {
     closedDayHint: 'Sikukuu, au siku yoyote ambayo hutafungua.',
     addClosedDay: 'Ongeza siku ya kufunga',
     removeClosedDay: 'Ondoa {{date}}',
-    bookingsStay: 'Miadi iliyokwisha wekwa itabaki ilivyo. Ghairi ile usiyoweza kutimiza.',
+    servicesLater: 'Chagua zote unazotoa. Ukikubaliwa, utaweza kuongeza bei na huduma zako.',
+    bookingsHit_one: 'Imehifadhiwa. Miadi {{count}} imeguswa. Ijibu kwenye Mpya.',
+    bookingsHit_other: 'Imehifadhiwa. Miadi {{count}} imeguswa. Ijibu kwenye Mpya.',
+    bookingsStay:
+      'Badiliko likigusa miadi, wamiliki wataambiwa wasubiri, nawe utaibakiza, kuihamisha au kuighairi.',
   },
   errors: {
     closes_before_opens: 'Kufunga kuwe baada ya kufungua. Andika saa 11 jioni kama 17:00.',
     slot_longer_than_day: 'Muda wa miadi lazima utoshe ndani ya kila siku ya kazi.',
     too_many_services: 'Gereji inaweza kuorodhesha hadi huduma 40.',
+    service_required: 'Chagua angalau huduma moja.',
     last_service: 'Bakiza angalau huduma moja ili wamiliki waweze kuweka miadi.',
     closed_day_past: 'Siku hii imeshapita.',
   },

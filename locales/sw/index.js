@@ -11,6 +11,7 @@ import invitations from './invitations.js';
 import papers from './papers.js';
 import parking from './parking.js';
 import parts from './parts.js';
+import profileChanges from './profileChanges.js';
 import providers from './providers.js';
 import reminders from './reminders.js';
 import repeats from './repeats.js';
@@ -32,6 +33,7 @@ export default [
   papers,
   parking,
   parts,
+  profileChanges,
   providers,
   reminders,
   repeats,

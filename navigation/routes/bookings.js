@@ -39,6 +39,13 @@ export const bookingsRoutes = [
     tour: { id: ':startedBooking' },
   },
   {
+    name: 'GarageBookingTime',
+    path: 'garage/bookings/:id/time',
+    folder: 'owner',
+    file: 'BookingTimeScreen',
+    tour: { as: 'garage', id: ':newBooking' },
+  },
+  {
     name: 'QuoteForm',
     path: 'garage/bookings/:id/quote',
     folder: 'garage',

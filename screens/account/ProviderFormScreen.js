@@ -12,8 +12,9 @@ export default function ProviderFormScreen({ navigation, route }) {
   const query = useMyProvider(role);
   const { provider } = query;
 
-  function leave({ verification }) {
-    toast(verification === 'approved' ? t('common.saved') : t('providers.form.sent'));
+  function leave({ verification, pendingChange }) {
+    const waits = verification !== 'approved' || pendingChange;
+    toast(waits ? t('providers.form.sent') : t('common.saved'));
     if (provider) return navigation.goBack();
     navigation.popToTop();
     return navigation.navigate('MyApplications');

@@ -6,6 +6,7 @@ import {
 import { DecisionButtons } from '../../components/admin/providers/DecisionButtons';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
+import { asSent } from '../../domain/providers/profile.js';
 import { useApplication } from '../../hooks/admin/useApplications';
 
 export default function AdminApplicationScreen({ navigation, route }) {
@@ -14,7 +15,7 @@ export default function AdminApplicationScreen({ navigation, route }) {
   const provider = query.data;
   return (
     <Screen
-      title={provider?.businessName ?? t('admin.title')}
+      title={provider ? asSent(provider).businessName : t('admin.title')}
       subtitle={provider && t(`providers.role.${provider.role}`)}
       footer={
         provider && <DecisionButtons provider={provider} onDecided={() => navigation.goBack()} />

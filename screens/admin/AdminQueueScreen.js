@@ -35,6 +35,7 @@ export default function AdminQueueScreen({ navigation }) {
         <Text variant="caption">
           {t('admin.applied', { date: format.date(provider.appliedAt) })}
         </Text>
+        {provider.pendingChange ? <Text variant="caption">{t('admin.change')}</Text> : null}
         {list === 'rejected' ? <StandingPill standing={standingOf(provider)} /> : null}
       </ListRow>
     </Card>

@@ -9,9 +9,11 @@ function Hours({ garageId, navigation }) {
   const { t } = useTranslation();
   const query = useGarage(garageId);
 
-  function leave() {
-    toast(t('common.saved'));
+  function leave({ bookingsHit: count }) {
     navigation.goBack();
+    if (count === 0) return toast(t('common.saved'));
+    toast(t('garages.bookingsHit', { count }), { tone: 'warning' });
+    return navigation.navigate('GarageDashboard');
   }
 
   return (

@@ -4,15 +4,18 @@ import { Form } from '../../components/ui/Form';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { SubmitButton } from '../../components/ui/SubmitButton';
+import { Text } from '../../components/ui/Text';
 import { BOOKING } from '../../constants/jobKinds';
 import { toast } from '../../context/dialogs';
 import { bookingFields } from '../../domain/bookings/fields.js';
+import { mayChangeSlot } from '../../domain/bookings/statuses.js';
 import { dateInTanzania } from '../../domain/time.js';
+import { useBookingActions } from '../../hooks/bookings/useBookingActions';
 import { useJob } from '../../hooks/jobs/useJobs';
-import { useBookingActions } from '../../hooks/owner/useBookings';
 import { useGarage } from '../../hooks/owner/useGarages';
 import { useSlotForm } from '../../hooks/owner/useSlotForm';
 import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
 
 const schema = bookingFields.pick({ slotStart: true });
 
@@ -24,32 +27,43 @@ function OtherSlots({ booking }) {
   );
 }
 
+/** An owner moves a request outright. Any other new time, theirs or the garage's, is a proposal. */
 export default function BookingTimeScreen({ navigation, route }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { id } = route.params;
   const query = useJob(BOOKING, id);
-  const { changeSlot } = useBookingActions(id);
+  const now = useNow();
+  const isGarage = route.name === 'GarageBookingTime';
+  const isOutright = !isGarage && Boolean(query.data) && mayChangeSlot(query.data, now);
+  const { changeSlot, proposeTime } = useBookingActions(id);
   const form = useSlotForm({
     schema,
     defaults: { slotStart: null },
     guard: false,
     async onSubmit({ slotStart }) {
-      await changeSlot(slotStart);
-      toast(t('bookings.timeChanged'));
-      navigation.popTo('Booking', { id });
+      await (isOutright ? changeSlot : proposeTime)(slotStart);
+      toast(isOutright ? t('bookings.timeChanged') : t('bookings.proposal.sent'));
+      if (isGarage) navigation.goBack();
+      else navigation.popTo('Booking', { id });
     },
   });
   const when = format.dateTime(query.data?.slotStart);
   return (
     <Screen
-      title={t('bookings.changeTime')}
+      title={isOutright ? t('bookings.changeTime') : t('bookings.proposal.make')}
       subtitle={when && t('bookings.bookedFor', { when })}
-      footer={<SubmitButton form={form} />}
+      footer={
+        <SubmitButton
+          form={form}
+          label={isOutright ? t('common.save') : t('bookings.proposal.send')}
+        />
+      }
     >
       <Form form={form}>
         <QueryState query={query}>{(booking) => <OtherSlots booking={booking} />}</QueryState>
       </Form>
+      {isOutright ? null : <Text variant="caption">{t('bookings.proposal.help')}</Text>}
     </Screen>
   );
 }

@@ -33,8 +33,18 @@ export async function createBookingWorld(server, { ownerFields, operatorFields }
   const slotStart = await firstFreeSlot(server.app, owner, garage.id);
   const request = { garageId: garage.id, vehicleId: vehicle.id, serviceName: 'service', slotStart };
 
-  /** A booking that the garage has then moved through `statuses`. */
-  const book = async (fields, ...statuses) =>
-    moveBooking(operator, await owner.create('/bookings', { ...request, ...fields }), ...statuses);
-  return { server, owner, operator, garage, vehicle, request, book };
+  let spares = 0;
+  const addSpare = () =>
+    addVehicle(owner, { plate: `T${(spares += 1) + 100}SPR`, odometerKm: 128_000 });
+
+  /** A booking that the garage has then moved through `statuses`; of another vehicle if this one is busy. */
+  async function book(fields, ...statuses) {
+    const { status, body } = await owner.post('/bookings', { ...request, ...fields });
+    if (body.reason === 'vehicle_booked') {
+      return book({ ...fields, vehicleId: (await addSpare()).id }, ...statuses);
+    }
+    if (status !== 201) throw new Error(`A sample booking was refused: ${JSON.stringify(body)}`);
+    return moveBooking(operator, body, ...statuses);
+  }
+  return { server, owner, operator, garage, vehicle, request, book, addSpare };
 }

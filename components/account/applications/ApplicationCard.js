@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ROLE_ICONS } from '../../../constants/roles';
 import { mayServeJobs, standingOf } from '../../../domain/providers/profile.js';
 import { useActiveRole } from '../../../hooks/account/useProfile';
-import { StandingNotice, StandingPill } from '../../providers/Standing';
+import { ChangeNotice, StandingNotice, StandingPill } from '../../providers/Standing';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
@@ -23,7 +23,11 @@ export function ApplicationCard({ provider }) {
       >
         <StandingPill standing={standingOf(provider)} />
       </ListRow>
-      {verification === 'approved' ? null : <StandingNotice provider={provider} />}
+      {verification === 'approved' ? (
+        <ChangeNotice provider={provider} />
+      ) : (
+        <StandingNotice provider={provider} />
+      )}
       {verification === 'rejected' ? null : (
         <Row>
           <Button

@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { confirm } from '../../../context/dialogs';
 import {
+  asSent,
   hasPremises,
   LICENCE_CLASSES,
   licenceProblems,
@@ -13,6 +15,7 @@ import { useSaveProfile } from '../../../hooks/providers/useMyProvider';
 import { useToday } from '../../../hooks/useToday';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { PositionField } from '../../places/PositionField';
+import { ChangeNotice } from '../../providers/Standing';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { DateField } from '../../ui/DateField';
 import { FileField } from '../../ui/FileField';
@@ -22,14 +25,16 @@ import { PhoneField } from '../../ui/PhoneField';
 import { Screen } from '../../ui/Screen';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { TextField } from '../../ui/TextField';
+import { garageSetupDefaults, GarageSetupFields, garageSetupShape } from './GarageSetupFields';
 
 const CLASS_OPTIONS = LICENCE_CLASSES.map((value) => ({ value, label: value }));
 const present = (message) => z.any().refine(Boolean, message);
 
-const schemaFor = (role, today) =>
+const schemaFor = (role, today, moreFields) =>
   profileFields
     .omit({ lat: true, lng: true, licencePhotoUrl: true })
     .extend({ position: present('position_required'), licence: present('licence_required') })
+    .extend(moreFields)
     .superRefine((values, context) => {
       for (const [name, message] of Object.entries(licenceProblems({ ...values, role }, today))) {
         context.addIssue({ code: 'custom', path: [name], message });
@@ -54,21 +59,25 @@ export function ProfileForm({ role, provider, onSaved }) {
   const save = useSaveProfile(role, provider);
   const isEdit = Boolean(provider) && provider.verification !== 'rejected';
   const kind = hasPremises(role) ? 'business' : 'person';
+  const [isNewGarage] = useState(role === 'garage' && !provider);
 
   function agreesToWait(values) {
     const changes = { ...values, licencePhotoUrl: values.licence.fileUrl };
-    if (provider?.verification !== 'approved' || !needsApprovalAgain(provider, changes))
-      return true;
+    const isApproved = provider?.verification === 'approved' && !provider.pendingChange;
+    if (!isApproved || !needsApprovalAgain(provider, changes)) return true;
     return confirm({
       title: t('providers.form.againTitle'),
-      message: t('providers.form.againHelp'),
+      message: t('providers.changeHelp'),
       confirmLabel: t('providers.form.send'),
     });
   }
 
   const form = useZodForm({
-    schema: schemaFor(role, today),
-    defaults: defaultsOf(provider, ownPhone),
+    schema: schemaFor(role, today, isNewGarage ? garageSetupShape : {}),
+    defaults: {
+      ...defaultsOf(provider && asSent(provider), ownPhone),
+      ...(isNewGarage && garageSetupDefaults()),
+    },
     async onSubmit(values) {
       if (!(await agreesToWait(values))) return false;
       return onSaved(await save(values));
@@ -87,7 +96,8 @@ export function ProfileForm({ role, provider, onSaved }) {
         <SubmitButton form={form} label={isEdit ? t('common.save') : t('providers.form.send')} />
       }
     >
-      {provider?.rejectReason ? (
+      {provider?.verification === 'approved' ? <ChangeNotice provider={provider} /> : null}
+      {provider?.verification === 'rejected' ? (
         <Notice tone="warning" title={t('providers.form.mend')} message={provider.rejectReason} />
       ) : null}
       <Form form={form}>
@@ -130,6 +140,7 @@ export function ProfileForm({ role, provider, onSaved }) {
             <DateField name="licenceExpiryDate" label={t('providers.licenceExpiry')} min={today} />
           </>
         ) : null}
+        {isNewGarage ? <GarageSetupFields form={form} /> : null}
       </Form>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { standingOf } from '../../../domain/providers/profile.js';
+import { asSent, standingOf } from '../../../domain/providers/profile.js';
 import { useFormat } from '../../../hooks/useFormat';
 import { formatPosition } from '../../places/PositionField';
 import { StandingPill } from '../../providers/Standing';
@@ -8,21 +8,29 @@ import { Card } from '../../ui/Card';
 import { DetailRow } from '../../ui/DetailRow';
 import { FileThumbnails } from '../../ui/FileThumbnails';
 import { ListRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
 
-export function ApplicationFacts({ provider }) {
+export function ApplicationFacts({ provider: stored }) {
   const { t } = useTranslation();
+  const provider = asSent(stored);
   const format = useFormat();
   const isDriver = provider.role === 'driver';
   const licence = isDriver ? t('providers.drivingLicence') : t('providers.businessLicence');
   return (
     <>
+      {stored.pendingChange ? (
+        <Notice
+          title={t('admin.change')}
+          message={t('admin.changeHelp', { name: stored.businessName })}
+        />
+      ) : null}
       <Card>
         <Row between wrap>
           <Text variant="heading">{licence}</Text>
-          <StandingPill standing={standingOf(provider)} />
+          <StandingPill standing={stored.pendingChange ? 'pending' : standingOf(provider)} />
         </Row>
         <FileThumbnails files={[{ fileUrl: provider.licencePhotoUrl }]} title={licence} />
         <Text variant="caption">{t('admin.checkLicence')}</Text>

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../../context/dialogs';
-import { mayServeJobs, rejection } from '../../../domain/providers/profile.js';
+import {
+  asSent,
+  mayServeJobs,
+  onlyChangeIsAtStake,
+  rejection,
+} from '../../../domain/providers/profile.js';
 import { useDecide } from '../../../hooks/admin/useApplications';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { Button } from '../../ui/Button';
@@ -18,11 +23,13 @@ export function DecisionButtons({ provider, onDecided }) {
   const { t } = useTranslation();
   const decide = useDecide(provider);
   const [asking, setAsking] = useState(false);
-  const { verification, businessName } = provider;
-  const refuseLabel = verification === 'approved' ? t('admin.withdraw') : t('admin.reject');
+  const { verification, businessName, pendingChange } = asSent(provider);
+  const isDecided = verification === 'approved' && !pendingChange;
+  const consequence = onlyChangeIsAtStake(provider) ? t('admin.keepsJobs') : t('admin.endsJobs');
+  const refuseLabel = isDecided ? t('admin.withdraw') : t('admin.reject');
 
   async function send(action, reason) {
-    const { decision } = await decide(action, reason);
+    const [{ decision }] = (await decide(action, reason)).decisions;
     setAsking(false);
     toast(businessName, { title: t(`providers.standing.${decision}`) });
     onDecided();
@@ -39,7 +46,7 @@ export function DecisionButtons({ provider, onDecided }) {
       {verification === 'rejected' ? null : (
         <Button grow variant="danger" label={refuseLabel} onPress={() => setAsking(true)} />
       )}
-      {verification === 'approved' ? null : (
+      {isDecided ? null : (
         <Button grow label={t('admin.approve')} onPress={() => send('approve')} />
       )}
       <Sheet
@@ -50,7 +57,7 @@ export function DecisionButtons({ provider, onDecided }) {
         subtitle={businessName}
         footer={<SubmitButton form={form} variant="dark" label={t('common.confirm')} />}
       >
-        {mayServeJobs(provider) ? <Notice tone="warning" message={t('admin.endsJobs')} /> : null}
+        {mayServeJobs(provider) ? <Notice tone="warning" message={consequence} /> : null}
         <Form form={form}>
           <TextField
             name="reason"

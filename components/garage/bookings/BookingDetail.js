@@ -3,7 +3,6 @@ import { BookingSteps } from '../../bookings/BookingSteps';
 import { isProvider } from '../../jobs/parties';
 import { Card } from '../../ui/Card';
 import { DetailRow } from '../../ui/DetailRow';
-import { Notice } from '../../ui/Notice';
 import { Plate } from '../../ui/Plate';
 import { StaleNotice } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
@@ -11,6 +10,7 @@ import { SideBySide } from '../../ui/SideBySide';
 import { BookingBill } from './BookingBill';
 import { RequestFacts } from './RequestFacts';
 import { BookingMoves, usualMoves, garageMoves } from './BookingMoves';
+import { BookingQuestions, hasClashToSettle, ProposeTimeButton } from './BookingQuestions';
 import { BookingQuotes } from './BookingQuotes';
 import { useBookingWords } from './bookingWords';
 import { MechanicPicker } from './MechanicPicker';
@@ -31,15 +31,7 @@ export function BookingDetail({ query }) {
       footer={usualMoves(booking).length > 0 && <BookingMoves booking={booking} />}
     >
       <StaleNotice query={query} />
-      {isOpen && booking.cancelAskedAt ? (
-        <Notice
-          tone="warning"
-          title={t('bookings.garage.cancelAsked')}
-          message={booking.cancelAskReason}
-        >
-          <BookingMoves booking={booking} moves={cancelling} />
-        </Notice>
-      ) : null}
+      <BookingQuestions booking={booking} />
       <SideBySide>
         <>
           <BookingSteps booking={booking} />
@@ -58,7 +50,12 @@ export function BookingDetail({ query }) {
         <>
           <BookingQuotes booking={booking} />
           <PastWork booking={booking} />
-          {booking.cancelAskedAt ? null : <BookingMoves booking={booking} moves={cancelling} />}
+          {booking.cancelAskedAt || hasClashToSettle(booking) ? null : (
+            <>
+              <ProposeTimeButton booking={booking} />
+              <BookingMoves booking={booking} moves={cancelling} />
+            </>
+          )}
         </>
       </SideBySide>
     </Screen>

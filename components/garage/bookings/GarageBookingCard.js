@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { isOverdue } from '../../../domain/bookings/statuses.js';
 import { GARAGE_BOOKING } from '../../../hooks/garage/useBookings';
 import { useFormat } from '../../../hooks/useFormat';
+import { useNow } from '../../../hooks/useNow';
 import { QUOTE_TONES } from '../../bookings/QuoteCard';
 import { JobCard } from '../../jobs/JobCard';
 import { Divider } from '../../ui/Divider';
 import { Pill } from '../../ui/Pill';
 import { Row } from '../../ui/Row';
 import { BookingMoves, usualMoves } from './BookingMoves';
+import { BookingQuestions } from './BookingQuestions';
 import { useBookingWords } from './bookingWords';
 
 const NOTES_PREVIEW = 120;
@@ -18,9 +21,10 @@ const preview = (text) =>
 /** What someone running down the list must not miss. */
 function Flags({ booking, showsMechanic }) {
   const { t } = useTranslation();
+  const now = useNow();
   const quote = booking.quotes.at(-1)?.status;
   const flags = [
-    booking.cancelAskedAt && { tone: 'bad', label: t('bookings.garage.cancelAsked') },
+    isOverdue(booking, now) && { tone: 'warning', label: t('bookings.garage.overdue') },
     QUOTE_TONES[quote] && {
       tone: QUOTE_TONES[quote],
       label: t(`bookings.garage.quote.flag.${quote}`),
@@ -60,6 +64,7 @@ export function GarageBookingCard({ booking, forMechanic }) {
       }
     >
       {booking.endedAt ? null : <Flags booking={booking} showsMechanic={!forMechanic} />}
+      <BookingQuestions booking={booking} />
       {usualMoves(booking).length > 0 ? <Divider dashed /> : null}
       <BookingMoves booking={booking} />
     </JobCard>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { holdOf } from '../../../domain/bookings/hold.js';
 import { serviceLabel } from '../../../domain/garages/services.js';
 import { useFormat } from '../../../hooks/useFormat';
 import { customerName } from '../../jobs/parties';
@@ -9,7 +10,7 @@ export function useBookingWords(booking) {
   const format = useFormat();
   return {
     service: serviceLabel(booking.serviceName, t),
-    slot: `${format.day(booking.slotStart)} · ${format.time(booking.slotStart)}`,
+    slot: `${format.day(holdOf(booking).start)} · ${format.time(holdOf(booking).start)}`,
     vehicle: [booking.make, booking.model].filter(Boolean).join(' '),
     customer: customerName(booking.owner, t),
   };

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { date, optional } from '../../../domain/fields.js';
-import { scheduleFields, SLOT_LENGTHS, USUAL_DAY } from '../../../domain/garages/hours.js';
+import { scheduleFields, SLOT_LENGTHS } from '../../../domain/garages/hours.js';
 import { useGarageSettings } from '../../../hooks/garage/useGarageSettings';
 import { useToday } from '../../../hooks/useToday';
 import { useZodForm } from '../../../hooks/useZodForm';
-import { Button } from '../../ui/Button';
+import { BaysField, editedWeek, WeekFields, weekToEdit } from '../../garages/WeekFields';
 import { Card } from '../../ui/Card';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { Form } from '../../ui/Form';
@@ -13,13 +13,11 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { SideBySide } from '../../ui/SideBySide';
 import { SubmitButton } from '../../ui/SubmitButton';
-import { BaysField, ClosedDaysFields, DayFields } from './ScheduleFields';
-
-const LATER_DAYS = [1, 2, 3, 4, 5, 6];
+import { ClosedDaysFields } from './ClosedDaysFields';
 
 const schemaOn = (today) =>
   z.preprocess(
-    (values) => ({ ...values, hours: values.hours.map((day) => (day.isOpen ? day : null)) }),
+    (values) => ({ ...values, hours: editedWeek(values.hours) }),
     scheduleFields.extend({
       nextClosedDay: optional(date.refine((day) => day >= today, 'closed_day_past')),
     }),
@@ -32,7 +30,7 @@ export function ScheduleForm({ garage, onSaved }) {
   const form = useZodForm({
     schema: schemaOn(today),
     defaults: {
-      hours: garage.hours.map((day) => ({ ...(day ?? USUAL_DAY), isOpen: Boolean(day) })),
+      hours: weekToEdit(garage.hours),
       closedDays: garage.closedDays.filter((day) => day >= today),
       nextClosedDay: '',
       slotMinutes: garage.slotMinutes,
@@ -42,14 +40,6 @@ export function ScheduleForm({ garage, onSaved }) {
     onSubmit: ({ nextClosedDay, closedDays, ...rest }) =>
       saveSchedule({ ...rest, closedDays: closedDays.concat(nextClosedDay ?? []) }).then(onSaved),
   });
-
-  function copyMonday() {
-    for (const part of ['opens', 'closes']) {
-      const time = form.getValues(`hours.0.${part}`);
-      for (const day of LATER_DAYS)
-        form.setValue(`hours.${day}.${part}`, time, { shouldDirty: true });
-    }
-  }
 
   const lengths = [...new Set([...SLOT_LENGTHS, garage.slotMinutes])].map((minutes) => ({
     value: minutes,
@@ -64,13 +54,7 @@ export function ScheduleForm({ garage, onSaved }) {
     >
       <Form form={form}>
         <SideBySide>
-          <Card>
-            <DayFields index={0} />
-            <Button variant="link" label={t('garages.copyMonday')} onPress={copyMonday} />
-            {LATER_DAYS.map((index) => (
-              <DayFields key={index} index={index} />
-            ))}
-          </Card>
+          <WeekFields form={form} />
           <>
             <Card>
               <ChoiceField name="slotMinutes" label={t('garages.slotLength')} options={lengths} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BOOKING } from '../../../constants/jobKinds';
 import { prompt } from '../../../context/dialogs';
 import * as rules from '../../../domain/bookings/statuses.js';
-import { useBookingActions } from '../../../hooks/owner/useBookings';
+import { useBookingActions } from '../../../hooks/bookings/useBookingActions';
 import { useNow } from '../../../hooks/useNow';
 import { MoveButtons } from '../../jobs/MoveButtons';
 import { Button } from '../../ui/Button';
@@ -40,11 +40,15 @@ export function BookingActions({ booking }) {
   }
   return (
     <>
-      {rules.mayChangeSlot(booking, now) && (
+      {rules.awaitsWork(booking) && (
         <Button
           variant="quiet"
           icon="time-outline"
-          label={t('bookings.changeTime')}
+          label={
+            rules.mayChangeSlot(booking, now)
+              ? t('bookings.changeTime')
+              : t('bookings.proposal.make')
+          }
           onPress={() => navigation.navigate('BookingTime', { id })}
         />
       )}

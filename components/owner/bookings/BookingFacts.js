@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { holdOf } from '../../../domain/bookings/hold.js';
 import { useFormat } from '../../../hooks/useFormat';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
@@ -14,8 +15,8 @@ export function BookingFacts({ booking }) {
     <Card list>
       <ListRow
         icon="calendar-outline"
-        title={format.longDay(booking.slotStart)}
-        subtitle={format.time(booking.slotStart)}
+        title={format.longDay(holdOf(booking).start)}
+        subtitle={format.time(holdOf(booking).start)}
       />
       <ListRow
         icon="car-outline"

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { billLimit } from '../../../domain/bookings/quotes.js';
-import { useBookingActions } from '../../../hooks/owner/useBookings';
+import { useBookingActions } from '../../../hooks/bookings/useBookingActions';
 import { useFormat } from '../../../hooks/useFormat';
 import { QuoteLines } from '../../bookings/QuoteCard';
 import { Button } from '../../ui/Button';

@@ -7,10 +7,12 @@ import { useVehicleEdits } from '../../../hooks/owner/useVehicleEdits';
 import { useFormat } from '../../../hooks/useFormat';
 import { useVehicleRecord } from '../../../hooks/useVehicleRecords';
 import { Button } from '../../ui/Button';
+import { useOpenJobsWarning } from './useOpenJobsWarning';
 
 export function DeleteVehicleButton({ vehicle, form }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openJobsWarning = useOpenJobsWarning(vehicle.id);
   const edits = useVehicleEdits();
   const plate = useFormat().plate(vehicle.plate);
   const access = useVehicleRecord(vehicle.id)?.access;
@@ -19,7 +21,9 @@ export function DeleteVehicleButton({ vehicle, form }) {
   async function remove() {
     const sure = await confirm({
       title: t('vehicles.deleteTitle', { plate }),
-      message: t('vehicles.deleteHelp', { days: RESTORE_DAYS }),
+      message: [await openJobsWarning(), t('vehicles.deleteHelp', { days: RESTORE_DAYS })]
+        .filter(Boolean)
+        .join('\n\n'),
       confirmLabel: t('common.delete'),
       danger: true,
     });

@@ -10,12 +10,17 @@ export default async ({ server }) => {
   const site = `/garages/${garage.id}`;
   const block = { end: later(server.clock.now(), DAY), note: SECRET };
   const { id: blockId } = await operator.create(`${site}/blocks`, block);
+  const slotStart = later(request.slotStart, DAY);
 
   const hidden = [
     ['POST /bookings', '/bookings', request],
     ['GET /bookings/:id', booking],
     ['PATCH /bookings/:id', booking, { status: 'in_progress' }],
     ['POST /bookings/:id/cancel-request', `${booking}/cancel-request`, {}],
+    ['PATCH /bookings/:id/cancel-request', `${booking}/cancel-request`, { status: 'withdrawn' }],
+    ['POST /bookings/:id/proposal', `${booking}/proposal`, { slotStart }],
+    ['PATCH /bookings/:id/proposal', `${booking}/proposal`, { slotStart, status: 'declined' }],
+    ['POST /bookings/:id/keep', `${booking}/keep`],
     ['POST /bookings/:id/quotes', `${booking}/quotes`, quote],
     [
       'PATCH /bookings/:id/quotes/:quoteId',

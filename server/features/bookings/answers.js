@@ -31,6 +31,9 @@ export const bookingAnswerFields = {
   quotes: z.array(quote),
   cancelAskedAt: stringOrNull,
   cancelAskReason: stringOrNull,
+  cancelRefusal: stringOrNull,
+  proposal: z.object({ slotStart: string, by: string }).nullable(),
+  clash: stringOrNull,
   recordId: stringOrNull,
   ownBusiness: boolean,
 };

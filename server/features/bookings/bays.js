@@ -1,7 +1,15 @@
 // What holds a garage's bays. Writes run under the lock on its `providers` row.
 import { randomUUID } from 'node:crypto';
 import { MAX_BLOCK_DAYS } from '../../../domain/bookings/fields.js';
-import { freeBays, slotAt, slotObstacle, slotsOn } from '../../../domain/bookings/slots.js';
+import { holdOf } from '../../../domain/bookings/hold.js';
+import {
+  freeBays,
+  overlaps,
+  slotAt,
+  slotObstacle,
+  slotsOn,
+} from '../../../domain/bookings/slots.js';
+import { STARTED_STATUSES } from '../../../domain/bookings/statuses.js';
 import { conflict, invalid, notFound } from '../../../domain/refusal.js';
 import { DAY, instantInTanzania, later } from '../../../domain/time.js';
 import { findRepeatedCreate } from '../../database/repeatedCreate.js';
@@ -22,15 +30,27 @@ const blocksAfter = (db, garageId, instant) =>
 export const listBlocks = (db, garageId, now) =>
   blocksAfter(db, garageId, now).orderBy('start').orderBy('id').execute();
 
-async function holdsDuring(db, garageId, { start, end }) {
-  const bookings = await openBookingsOf(db, garageId)
-    .select(['id', 'slotStart as start', 'slotEnd as end'])
-    .where('slotStart', '<', end)
-    .where('slotEnd', '>', start)
+export const holdOfRow = (row) => holdOf({ ...row, steps: JSON.parse(row.steps) });
+
+/** The holds of these open bookings that meet the window. A started one may lie before its slot. */
+async function bookedDuring(open, window) {
+  const rows = await open
+    .select(['id', 'status', 'steps', 'slotStart', 'slotEnd', 'vehicleId'])
+    .where('slotEnd', '>', window.start)
+    .where((eb) => eb('slotStart', '<', window.end).or('status', 'in', STARTED_STATUSES))
     .execute();
+  return rows
+    .map((row) => ({ id: row.id, ...holdOfRow(row) }))
+    .filter((hold) => overlaps(hold, window));
+}
+
+async function holdsDuring(db, garageId, { start, end }) {
+  const bookings = await bookedDuring(openBookingsOf(db, garageId), { start, end });
   const blocks = await blocksAfter(db, garageId, start).where('start', '<', end).execute();
   return [...bookings, ...blocks.map(({ start, end }) => ({ start, end }))];
 }
+
+const refuseSlot = (reason) => conflict(reason, { fields: { slotStart: reason } });
 
 export async function listSlots(db, garageId, date, now) {
   const start = instantInTanzania(date, '00:00');
@@ -38,16 +58,22 @@ export async function listSlots(db, garageId, date, now) {
   return slotsOn(await loadSchedule(db, garageId), holds, date, now);
 }
 
-/** The columns of a slot with a free bay. A booking that moves does not stand in its own way. */
-export async function takeSlot(tx, { id, garageId }, slotStart, now) {
+/**
+ * The columns of a slot with a free bay, at a time when the vehicle is booked nowhere else; the
+ * owner's lock keeps that true. A booking that moves does not stand in its own way.
+ */
+export async function takeSlot(tx, { id, garageId, ownerId, vehicleId }, slotStart, now) {
   const schedule = await loadSchedule(tx, garageId);
   const slot = slotAt(schedule, slotStart);
   const obstacle = slotObstacle(schedule, slotStart, now);
   if (obstacle) throw invalid({ slotStart: obstacle });
-  const others = (await holdsDuring(tx, garageId, slot)).filter((hold) => hold.id !== id);
-  if (freeBays(schedule, others, slot) === 0) {
-    throw conflict('slot_taken', { fields: { slotStart: 'slot_taken' } });
-  }
+  const isOther = (hold) => hold.id !== id;
+  const others = (await holdsDuring(tx, garageId, slot)).filter(isOther);
+  if (freeBays(schedule, others, slot) === 0) throw refuseSlot('slot_taken');
+  const ofVehicle = tx
+    .selectFrom('bookings')
+    .where((eb) => eb.and({ ownerId, endedAt: null, vehicleId }));
+  if ((await bookedDuring(ofVehicle, slot)).some(isOther)) throw refuseSlot('vehicle_booked');
   return { slotStart, slotEnd: slot.end };
 }
 

@@ -8,8 +8,11 @@ import { wholeList } from '../../database/paging.js';
 import { findListedProvider } from '../providers/queries.js';
 import { pastWorkAnswer, slotAnswer } from './answers.js';
 import { listSlots } from './bays.js';
+import { cancelWishes } from './cancelWishes.js';
 import { bookingChanges } from './changes.js';
+import { assertOpen, assertParty } from './checks.js';
 import { listPastWork } from './dashboard.js';
+import { bookingTimes } from './times.js';
 
 const params = z.object({ id });
 const schemas = {
@@ -42,6 +45,19 @@ const schemas = {
     summary: 'Ask the garage to cancel my booking',
     body: z.object({ reason: reasonField }),
   },
+  closeWish: {
+    summary: 'Decline a wish to cancel, with a reason, or withdraw mine',
+    body: z.object({ status: choice(['declined', 'withdrawn']), reason: reasonField }),
+  },
+  propose: {
+    summary: 'Propose another time, which holds once the other side agrees',
+    body: z.object({ slotStart: instant }),
+  },
+  answerProposal: {
+    summary: 'Agree to a proposed time or decline it, or withdraw mine',
+    body: z.object({ slotStart: instant, status: choice(['agreed', 'declined', 'withdrawn']) }),
+  },
+  keep: { summary: 'Keep a booking that no longer fits my hours or bays' },
   quote: {
     summary: 'Send a quote for the whole booking, in place of an unanswered one',
     body: quoteFields.extend({ id: id.optional() }),
@@ -58,8 +74,16 @@ const schemas = {
   },
 };
 
-export default async function bookingRoutes(app, { jobs }) {
-  const changes = bookingChanges(app, jobs);
+export default async function bookingRoutes(app, { jobs, clashes }) {
+  const times = bookingTimes(app, jobs, clashes);
+  const wishes = cancelWishes(app, jobs);
+  const changes = bookingChanges(app, jobs, times);
+
+  function keep(tx, found) {
+    assertParty(found, 'provider');
+    assertOpen(found.job);
+    return clashes.keep(tx, found.job);
+  }
 
   const withBody = (change) => (tx, found, request) => change(tx, found, request.body);
 
@@ -70,10 +94,15 @@ export default async function bookingRoutes(app, { jobs }) {
 
   jobs.serveCreate(schemas.request, (tx, { userId, body }) => changes.request(tx, userId, body));
   jobs.serveChange(schemas.change, withBody(changes.change));
-  jobs.serveChange(schemas.askToCancel, withBody(changes.askToCancel), {
-    method: 'POST',
-    path: '/cancel-request',
-  });
+  for (const [method, path, schema, change] of [
+    ['POST', '/cancel-request', schemas.askToCancel, wishes.ask],
+    ['PATCH', '/cancel-request', schemas.closeWish, wishes.close],
+    ['POST', '/proposal', schemas.propose, times.propose],
+    ['PATCH', '/proposal', schemas.answerProposal, times.answer],
+    ['POST', '/keep', schemas.keep, keep],
+  ]) {
+    jobs.serveChange(schema, withBody(change), { method, path });
+  }
   jobs.serveChange(schemas.quote, withBody(changes.sendQuote), {
     method: 'POST',
     path: '/quotes',

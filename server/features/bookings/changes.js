@@ -4,31 +4,25 @@ import { addQuote, answerQuote, mayQuote } from '../../../domain/bookings/quotes
 import * as rules from '../../../domain/bookings/statuses.js';
 import { currentOdometerKm } from '../../../domain/records/odometer.js';
 import { READING_RESOURCES } from '../../../domain/records/resources.js';
-import { conflict, forbidden, invalid } from '../../../domain/refusal.js';
+import { conflict, invalid } from '../../../domain/refusal.js';
 import { findService } from '../garages/services.js';
 import { findMechanic } from '../mechanics/queries.js';
 import { loadVehicleRecords } from '../records/queries.js';
 import { takeSlot } from './bays.js';
+import { assertOpen, assertParty } from './checks.js';
 import { completeWork } from './complete.js';
 
 const WHILE_QUOTED = ['quotes', 'endedAt'];
 
-function assertParty({ parties }, party) {
-  if (!parties.includes(party)) throw forbidden();
-}
-
-function assertOpen(booking) {
-  if (!rules.isOpen(booking)) throw conflict('move_not_allowed');
-}
-
-export function bookingChanges(app, jobs) {
+export function bookingChanges(app, jobs, times) {
   const now = () => app.clock.now();
 
   const request = (tx, userId, body) =>
     jobs.create(tx, userId, body, async ({ id, provider, vehicle }) => {
       const service = await findService(tx, provider.id, body.serviceName);
       if (!service) throw invalid({ serviceName: 'service_not_offered' });
-      const slot = await takeSlot(tx, { id, garageId: provider.id }, body.slotStart, now());
+      const wanted = { id, garageId: provider.id, ownerId: userId, vehicleId: vehicle.id };
+      const slot = await takeSlot(tx, wanted, body.slotStart, now());
       const [readings] = await loadVehicleRecords(tx, [vehicle], READING_RESOURCES);
       return {
         ...slot,
@@ -46,32 +40,14 @@ export function bookingChanges(app, jobs) {
       const obstacle = rules.moveObstacle(found.job, status, now());
       if (obstacle) throw conflict(obstacle);
       if (status === 'completed') return completeWork(app, tx, found, work);
-      if (!reason && rules.needsReason(found.job.status, status)) {
+      if (!reason && rules.needsReason(found.job, status)) {
         throw invalid({ reason: 'required' });
       }
+      const { clash } = found.job;
+      // To accept a request that no longer fits is to keep it.
+      if (status === 'accepted' && clash) return { clash: null, keptClash: clash };
       return rules.isOpen({ status }) ? {} : { reason };
     });
-
-  async function changeSlot(tx, found, slotStart) {
-    assertParty(found, 'owner');
-    if (found.job.status !== 'requested') throw conflict('move_not_allowed');
-    if (slotStart === found.job.slotStart) return found.job;
-    if (!rules.mayChangeSlot(found.job, now())) throw conflict('too_late_to_move');
-    const slot = await takeSlot(tx, found.job, slotStart, now());
-    const booking = await jobs.update(tx, found.job, {
-      ...slot,
-      cancelAskedAt: null,
-      cancelAskReason: null,
-    });
-    const notice = {
-      type: 'bookingMoved',
-      about: slotStart + now(),
-      expiresAt: slotStart,
-      restsOn: ['status', 'slotStart'],
-    };
-    await jobs.tell(tx, booking, [{ to: ['provider'], ...notice }]);
-    return booking;
-  }
 
   async function assign(tx, found, mechanicId) {
     assertParty(found, 'provider');
@@ -81,6 +57,9 @@ export function bookingChanges(app, jobs) {
       throw invalid({ mechanicId: 'mechanic_not_yours' });
     }
     const booking = await jobs.update(tx, found.job, { mechanicId });
+    // The job is no longer theirs to open, so the notice leads to their list.
+    const takenOff = { type: 'bookingUnassigned', about: now(), link: 'mechanic', restsOn: [] };
+    await jobs.tell(tx, found.job, [{ to: ['mechanic'], ...takenOff }]);
     await jobs.tell(tx, booking, [
       {
         to: ['mechanic'],
@@ -98,27 +77,9 @@ export function bookingChanges(app, jobs) {
     // With a status, the slot is the one that the garage saw: it must not accept another unawares.
     if (slotStart && asked.status && slotStart !== booking.slotStart)
       throw conflict('slot_changed');
-    if (slotStart && !asked.status) booking = await changeSlot(tx, found, slotStart);
+    if (slotStart && !asked.status) booking = await times.changeSlot(tx, found, slotStart);
     if (asked.status) booking = await move(tx, { ...found, job: booking }, asked);
     if (mechanicId !== undefined) await assign(tx, { ...found, job: booking }, mechanicId);
-  }
-
-  async function askToCancel(tx, found, { reason }) {
-    assertParty(found, 'owner');
-    assertOpen(found.job);
-    if (found.job.cancelAskedAt) return;
-    const booking = await jobs.update(tx, found.job, {
-      cancelAskedAt: now(),
-      cancelAskReason: reason,
-    });
-    await jobs.tell(tx, booking, [
-      {
-        to: ['provider'],
-        type: 'bookingCancelAsked',
-        about: now(),
-        restsOn: ['cancelAskedAt', 'endedAt'],
-      },
-    ]);
   }
 
   const saveQuotes = (tx, booking, quotes) =>
@@ -152,5 +113,5 @@ export function bookingChanges(app, jobs) {
     ]);
   }
 
-  return { request, change, askToCancel, sendQuote, answer };
+  return { request, change, sendQuote, answer };
 }

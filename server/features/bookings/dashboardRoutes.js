@@ -43,7 +43,7 @@ async function ownGarageId(db, { userId, params }) {
   return assertMayServeJobs(garage).id;
 }
 
-export default async function dashboardRoutes(app, { jobs }) {
+export default async function dashboardRoutes(app, { jobs, clashes }) {
   const changeBlocks = (request, change) =>
     app.transaction(async (tx) => {
       const garageId = await ownGarageId(tx, request);
@@ -72,9 +72,10 @@ export default async function dashboardRoutes(app, { jobs }) {
     '/garages/:id/blocks/:blockId',
     { schema: schemas.unblock },
     async (request, reply) => {
-      await changeBlocks(request, (tx, garageId) =>
-        removeBlock(tx, garageId, request.params.blockId),
-      );
+      await changeBlocks(request, async (tx, garageId) => {
+        await removeBlock(tx, garageId, request.params.blockId);
+        await clashes.relieve(tx, garageId);
+      });
       return reply.code(204).send();
     },
   );

@@ -1,7 +1,12 @@
 // Bookings as a kind of job: see ../jobs/serveJobs.js.
 import { MAX_OPEN_BOOKINGS } from '../../../domain/bookings/fields.js';
 import { closePending } from '../../../domain/bookings/quotes.js';
-import { bookingStatuses, moveObstacle } from '../../../domain/bookings/statuses.js';
+import {
+  awaitsWork,
+  bookingStatuses,
+  moveObstacle,
+  proposalOf,
+} from '../../../domain/bookings/statuses.js';
 import { choice } from '../../../domain/fields.js';
 import { bookingAnswerFields } from './answers.js';
 import { inView, VIEWS } from './dashboard.js';
@@ -10,19 +15,21 @@ import { mechanicsOf, mechanicStaff, ownerWorksAtGarage } from './staff.js';
 
 async function describeBookings(db, views, now) {
   const mechanics = await mechanicsOf(db, views);
-  return views.map((booking) => {
+  return views.map(({ proposedStart, proposedBy, keptClash, ...booking }) => {
     const quotes = JSON.parse(booking.quotes);
     return {
       ...booking,
       quotes: booking.endedAt ? closePending(quotes, 'withdrawn') : quotes,
       mechanic: mechanics.get(booking.mechanicId) ?? null,
+      proposal: proposalOf({ ...booking, proposedStart, proposedBy }, now),
+      clash: awaitsWork(booking) ? booking.clash : null,
       moves: booking.moves.filter((status) => !moveObstacle(booking, status, now)),
       ownBusiness: Boolean(booking.ownBusiness),
     };
   });
 }
 
-export const bookingKind = (app) => ({
+export const bookingKind = (app, moved) => ({
   type: 'booking',
   table: 'bookings',
   role: 'garage',
@@ -37,6 +44,7 @@ export const bookingKind = (app) => ({
   staff: mechanicStaff,
   isOwnBusiness: async (db, booking) =>
     Boolean(booking.ownBusiness) || ownerWorksAtGarage(db, booking),
+  moved,
   noticesOfMove,
   noticeParams: ({ plate, slotStart }) => ({ plate, slotStart }),
   paths: { provider: 'garage/bookings', mechanic: 'mechanic/jobs' },

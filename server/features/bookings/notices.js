@@ -8,7 +8,10 @@ const TYPE_FOR_OWNER = {
 };
 
 /** Who hears of a change of status, and in which words. */
-export function noticesOfMove({ status, slotStart, reason, costTzs }, { before, by }) {
+export function noticesOfMove(
+  { status, slotStart, reason, costTzs, cancelAskedAt },
+  { before, by },
+) {
   if (!before)
     return [
       {
@@ -20,6 +23,11 @@ export function noticesOfMove({ status, slotStart, reason, costTzs }, { before, 
     ];
   if (by.startsWith('owner')) return [{ to: ['provider', 'mechanic'], type: 'bookingWithdrawn' }];
   if (by === 'provider_gone') return [{ to: ['owner'], type: 'bookingGarageGone' }];
+  if (by === 'system' && status === 'cancelled') {
+    return [
+      { to: ['owner', 'provider', 'mechanic'], type: 'bookingNeverStarted', switch: 'updates' },
+    ];
+  }
   if (by === 'system') {
     return [
       { to: ['owner'], type: 'bookingLapsed' },
@@ -27,7 +35,11 @@ export function noticesOfMove({ status, slotStart, reason, costTzs }, { before, 
     ];
   }
   const isResumed = before.status === 'awaiting_parts' && status === 'in_progress';
-  const type = isResumed ? 'bookingResumed' : TYPE_FOR_OWNER[status];
+  const isGranted = cancelAskedAt && (status === 'cancelled' || status === 'declined');
+  const type =
+    (isResumed && 'bookingResumed') ||
+    (isGranted && 'bookingCancelAgreed') ||
+    TYPE_FOR_OWNER[status];
   return [
     { to: ['owner'], type, params: { reason, costTzs } },
     ...(status === 'cancelled' ? [{ to: ['mechanic'], type: 'bookingCalledOff' }] : []),

@@ -31,8 +31,9 @@ test('50 owners who race for a slot with 2 bays make 2 bookings', async (t) => {
 });
 
 test('new requests, moves and blocks that race for the last bay have one winner', async (t) => {
-  const { owner, operator, garage, request, book } = await worldFor(t);
-  await book();
+  const { owner, operator, garage, request, book, addSpare } = await worldFor(t);
+  await book({ vehicleId: (await addSpare()).id });
+  const { id: vehicleId } = await addSpare();
   const elsewhere = await book({ slotStart: thursday('12:00') });
   const replies = await Promise.all([
     owner.patch(`/bookings/${elsewhere.id}`, { slotStart: request.slotStart }),
@@ -40,7 +41,7 @@ test('new requests, moves and blocks that race for the last bay have one winner'
       start: thursday('08:30'),
       end: thursday('09:00'),
     }),
-    owner.post('/bookings', request),
+    owner.post('/bookings', { ...request, vehicleId }),
   ]);
   assert.deepEqual(replies.map(({ status }) => status === 409).sort(), [false, true, true]);
 });
@@ -108,9 +109,10 @@ test('new hours or fewer bays cancel nothing, and held slots still count', async
 });
 
 test('one owner cannot hold every slot', async (t) => {
-  const { owner, operator, garage, request } = await worldFor(t);
+  const { owner, operator, garage, request, addSpare } = await worldFor(t);
   await operator.must('PATCH', `/garages/${garage.id}`, { bays: 50 });
-  const tries = Array.from({ length: 25 }, () => owner.post('/bookings', request));
+  const vehicles = await Promise.all(Array.from({ length: 25 }, addSpare));
+  const tries = vehicles.map(({ id }) => owner.post('/bookings', { ...request, vehicleId: id }));
   const refused = (await Promise.all(tries)).filter(({ status }) => status !== 201);
   assert.equal(refused.length, 25 - MAX_OPEN_BOOKINGS);
   await assertRefused(refused[0], 409, 'too_many_open_jobs');

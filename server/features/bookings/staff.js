@@ -1,5 +1,6 @@
-// A mechanic's access is read from `mechanics` each time, so it ends with that row.
-const postsWhere = (db, columns) => db.selectFrom('mechanics').where((eb) => eb.and(columns));
+// A mechanic's access is read from `mechanics` each time, so it ends with their post.
+const postsWhere = (db, columns) =>
+  db.selectFrom('mechanics').where((eb) => eb.and({ ...columns, 'mechanics.endedAt': null }));
 
 async function mechanicUserIds(db, { mechanicId }) {
   if (!mechanicId) return [];
@@ -7,7 +8,6 @@ async function mechanicUserIds(db, { mechanicId }) {
   return posts.map(({ userId }) => userId);
 }
 
-// The last decision stays `approved` while a new name or licence is checked.
 export const mechanicStaff = {
   party: 'mechanic',
   userIds: mechanicUserIds,
@@ -25,7 +25,7 @@ export const mechanicStaff = {
 export const ownerWorksAtGarage = async (db, { ownerId, garageId }) =>
   Boolean(await postsWhere(db, { garageId, userId: ownerId }).select('id').executeTakeFirst());
 
-/** `{ id, displayName }` by id, for these bookings' mechanics. */
+/** `{ id, displayName }` by id, for these bookings' mechanics, also those who have left. */
 export async function mechanicsOf(db, bookings) {
   const ids = [...new Set(bookings.map(({ mechanicId }) => mechanicId))].filter(Boolean);
   if (ids.length === 0) return new Map();

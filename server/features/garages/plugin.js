@@ -1,10 +1,13 @@
+// Garages' hours and services. Bookings follow a new schedule through
+//
+//   app.garages.onSchedule(async (tx, garageId) => numberOfBookingsHit);
 import fp from 'fastify-plugin';
 import { z } from 'zod';
 import { id, optional, text } from '../../../domain/fields.js';
 import { scheduleFields } from '../../../domain/garages/hours.js';
 import { serviceFields } from '../../../domain/garages/services.js';
 import { dateInTanzania } from '../../../domain/time.js';
-import { NO_CONTENT, pageOf } from '../../answers.js';
+import { NO_CONTENT, number, pageOf } from '../../answers.js';
 import { nearbyQuery } from '../providers/nearest.js';
 import { findListedProvider, findOwnProvider, lockApprovedProvider } from '../providers/queries.js';
 import { foundGarageAnswer, garageAnswer, serviceAnswer } from './answers.js';
@@ -28,7 +31,7 @@ const schemas = {
     summary: "Change my garage's hours, closed days, slot length or bays",
     params,
     body: scheduleFields.partial(),
-    response: { 200: garageAnswer },
+    response: { 200: garageAnswer.extend({ bookingsHit: number }) },
   },
   addService: {
     summary: 'Add a service, or change its price',
@@ -44,6 +47,9 @@ const schemas = {
 };
 
 async function garages(app) {
+  let followSchedule;
+  app.decorate('garages', { onSchedule: (listener) => (followSchedule = listener) });
+
   /** Runs a change by the garage's operator, holding the lock on its `providers` row. */
   const asOperator = (request, change) =>
     app.transaction(async (tx) => {
@@ -62,7 +68,8 @@ async function garages(app) {
   app.patch('/garages/:id', { schema: schemas.schedule }, (request) =>
     asOperator(request, async (tx, garage) => {
       await changeSchedule(tx, garage.id, request.body, dateInTanzania(app.clock.now()));
-      return describeGarage(tx, garage, app.clock.now());
+      const bookingsHit = await followSchedule(tx, garage.id);
+      return { ...(await describeGarage(tx, garage, app.clock.now())), bookingsHit };
     }),
   );
   app.post('/garages/:id/services', { schema: schemas.addService }, async (request, reply) => {
@@ -77,10 +84,13 @@ async function garages(app) {
     return reply.code(204).send();
   });
 
-  app.providers.onChange(async (tx, provider, before) => {
+  app.providers.onChange(async (tx, provider, before, application) => {
     if (provider.role !== 'garage') return;
-    if (!before) await setUpGarage(tx, provider.id);
-    else if (provider.searchText !== before.searchText) await indexGarage(tx, provider.id);
+    if (application) {
+      const when = { isFirst: !before, today: dateInTanzania(app.clock.now()) };
+      await setUpGarage(tx, provider.id, when, application);
+    }
+    if (provider.searchText !== before?.searchText) await indexGarage(tx, provider.id);
   });
   app.accountData.register('garage', {
     async collect(db, userId) {

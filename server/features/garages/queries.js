@@ -4,7 +4,7 @@ import { DEFAULT_SERVICES } from '../../../domain/garages/services.js';
 import { forgetWords, hasWords, typedWords } from '../../database/wordSearch.js';
 import { nearestProviders } from '../providers/nearest.js';
 import { publicProvider } from '../providers/views.js';
-import { loadSchedule, scheduleColumns } from './schedule.js';
+import { changeSchedule, loadSchedule, scheduleColumns } from './schedule.js';
 import {
   garagesThatMayMatch,
   listServices,
@@ -13,11 +13,18 @@ import {
   summaryColumns,
 } from './services.js';
 
-/** Usual hours and two general services, so that a garage can be booked as soon as it is approved. */
-export async function setUpGarage(tx, garageId) {
-  const columns = { garageId, ...scheduleColumns(DEFAULT_SCHEDULE), ...summaryColumns([]) };
-  await tx.insertInto('garages').values(columns).execute();
-  for (const name of DEFAULT_SERVICES) await saveService(tx, garageId, { name });
+/** Takes the choices of an application. A first one that leaves some out gets the usual ones. */
+export async function setUpGarage(tx, garageId, { isFirst, today }, { services, ...schedule }) {
+  if (isFirst) {
+    const columns = { garageId, ...scheduleColumns(DEFAULT_SCHEDULE), ...summaryColumns([]) };
+    await tx.insertInto('garages').values(columns).execute();
+  }
+  await changeSchedule(tx, garageId, schedule, today);
+  if (!isFirst && !services) return;
+  await tx.deleteFrom('garageServices').where('garageId', '=', garageId).execute();
+  for (const service of services ?? DEFAULT_SERVICES.map((name) => ({ name }))) {
+    await saveService(tx, garageId, service);
+  }
 }
 
 export async function eraseGarage(tx, garageId) {

@@ -17,7 +17,8 @@ import {
 } from '../providers/queries.js';
 import { addRole, removeRole } from '../sessions/users.js';
 import {
-  deleteMechanic,
+  endPost,
+  erasePosts,
   findPost,
   insertMechanic,
   mechanicsOfGarage,
@@ -64,7 +65,7 @@ async function mechanics(app) {
 
   async function remove(tx, mechanic, byUserId) {
     const garage = await lockRow(tx, 'providers', mechanic.garageId);
-    if (!(await deleteMechanic(tx, mechanic.id))) return;
+    if (!(await endPost(tx, mechanic.id, app.clock.now()))) return;
     for (const listener of listeners) await listener(tx, mechanic);
     await updateMechanicRole(tx, mechanic.userId, garage);
     if (mechanic.userId === garage.userId) return;
@@ -74,7 +75,7 @@ async function mechanics(app) {
         : { userId: mechanic.userId, type: 'mechanicRemoved' };
     const name = notice.link ? mechanic.displayName : garage.businessName;
     const params = name ? { name } : { context: 'unnamed' };
-    const key = `mechanic:${mechanic.id}:ended`;
+    const key = `mechanic:${mechanic.id}:ended:${app.clock.now()}`;
     await app.notices.send(tx, [{ ...notice, key, params, fromUserId: byUserId }]);
   }
 
@@ -125,6 +126,7 @@ async function mechanics(app) {
     collect: postsOfUser,
     async erase(tx, userId) {
       for (const post of await postsOfUser(tx, userId)) await remove(tx, post, userId);
+      await erasePosts(tx, userId);
     },
   });
 }

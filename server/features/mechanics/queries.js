@@ -6,9 +6,9 @@ const mechanicsWhere = (db, columns) =>
     .selectFrom('mechanics')
     .innerJoin('users', 'users.id', 'mechanics.userId')
     .innerJoin('providers', 'providers.id', 'mechanics.garageId')
-    .selectAll('mechanics')
+    .select(['mechanics.id', 'garageId', 'mechanics.userId', 'mechanics.createdAt'])
     .select(['users.displayName', 'providers.businessName'])
-    .where((eb) => eb.and(columns))
+    .where((eb) => eb.and({ ...columns, endedAt: null }))
     .orderBy('users.displayName')
     .orderBy('mechanics.id');
 
@@ -46,12 +46,27 @@ export async function withRatings(db, mechanics) {
   });
 }
 
+/** One who comes back has their old post, with its jobs and rating. */
 export const insertMechanic = (tx, row) =>
   tx
     .insertInto('mechanics')
     .values({ id: randomUUID(), ...row })
-    .onConflict((conflict) => conflict.columns(['garageId', 'userId']).doNothing())
+    .onConflict((conflict) =>
+      conflict
+        .columns(['garageId', 'userId'])
+        .doUpdateSet({ endedAt: null, createdAt: row.createdAt })
+        .where('mechanics.endedAt', 'is not', null),
+    )
     .execute();
 
-export const deleteMechanic = (tx, id) =>
-  tx.deleteFrom('mechanics').where('id', '=', id).returning('id').executeTakeFirst();
+/** The row stays, to name who did past jobs. */
+export const endPost = (tx, id, endedAt) =>
+  tx
+    .updateTable('mechanics')
+    .set({ endedAt })
+    .where((eb) => eb.and({ id, endedAt: null }))
+    .returning('id')
+    .executeTakeFirst();
+
+export const erasePosts = (tx, userId) =>
+  tx.deleteFrom('mechanics').where('userId', '=', userId).execute();

@@ -83,6 +83,9 @@ test('parts are on sale only while their supplier is approved', async (t) => {
   const { server, supplier, namesFor } = await openShop(t);
   const { id } = await supplier.addPart();
   await supplier.must('PATCH', `/providers/${supplier.profile.id}`, { businessName: 'Sample new' });
+  assert.deepEqual(await namesFor({}), [SAMPLE_PART.name]);
+  await decideAsAdmin(server.app, supplier.profile);
+  await decideAsAdmin(server.app, supplier.profile, 'Licence expired');
   assert.deepEqual(await namesFor({}), []);
   assert.equal((await supplier.post('/parts', SAMPLE_PART)).status, 403);
   assert.equal((await supplier.patch(`/parts/${id}`, { stock: 9 })).status, 403);

@@ -42,14 +42,14 @@ export default async function adminRoutes(app) {
     return loadApplication(app.db, request.params.id);
   };
   const approve = {
-    summary: 'Approve a provider',
+    summary: 'Approve a provider, or its pending change',
     params,
     body: approval,
     response: { 200: applicationWithDecisions },
   };
   app.post('/admin/providers/:id/approve', { schema: approve }, deciding('approved'));
   const reject = {
-    summary: 'Reject a provider, or withdraw an approval',
+    summary: 'Reject an application or a pending change; with neither, withdraw the approval',
     params,
     body: rejection,
     response: { 200: applicationWithDecisions },

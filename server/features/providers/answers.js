@@ -22,6 +22,14 @@ const application = providerAnswer.extend({
   licencePhotoUrl: stringOrNull,
   licenceClasses: strings,
   licenceExpiryDate: stringOrNull,
+  pendingChange: z
+    .object({
+      businessName: string,
+      licencePhotoUrl: string,
+      licenceClasses: strings,
+      licenceExpiryDate: stringOrNull,
+    })
+    .nullable(),
   verification: string,
   decision: stringOrNull,
   rejectReason: stringOrNull,

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { licenceProblems, needsApprovalAgain } from '../../../domain/providers/profile.js';
+import {
+  asSent,
+  licenceProblems,
+  mayServeJobs,
+  needsApprovalAgain,
+} from '../../../domain/providers/profile.js';
 import { conflict, invalid } from '../../../domain/refusal.js';
 import { searchTextOf } from '../../../domain/searchWords.js';
 import { dateInTanzania } from '../../../domain/time.js';
@@ -8,6 +13,7 @@ import { findRepeatedCreate } from '../../database/repeatedCreate.js';
 import { findOwnFile } from '../files/files.js';
 import { lockLivingUser } from '../sessions/users.js';
 import { positionColumns } from './nearest.js';
+import { asChange, NO_CHANGE, waitsForAdmin } from './pendingChange.js';
 import { findOwnProvider, lockOwnProvider, updateProvider } from './queries.js';
 import { applicationOf, positionToKeep } from './views.js';
 
@@ -23,22 +29,29 @@ function assertLicenceValid(profile, now) {
   if (Object.keys(problems).length > 0) throw invalid(problems);
 }
 
-async function columnsOf(tx, userId, profile) {
-  const { role, businessName, address, phone } = profile;
-  const isDriver = role === 'driver';
+async function checkedColumns(tx, userId, profile) {
+  const isDriver = profile.role === 'driver';
   const licence = await findOwnFile(tx, userId, profile.licencePhotoUrl);
   if (!licence.type.startsWith('image/')) throw invalid({ licencePhotoUrl: 'licence_required' });
   return {
-    businessName,
-    address,
-    phone,
-    searchText: searchTextOf(businessName, address),
-    ...positionColumns(positionToKeep(role, profile)),
+    businessName: profile.businessName,
     licenceFileId: licence.id,
     licenceClasses: isDriver ? profile.licenceClasses.join(' ') : null,
     licenceExpiryDate: isDriver ? profile.licenceExpiryDate : null,
   };
 }
+
+const freeColumns = ({ role, businessName, address, phone, lat, lng }) => ({
+  address,
+  phone,
+  searchText: searchTextOf(businessName, address),
+  ...positionColumns(positionToKeep(role, { lat, lng })),
+});
+
+const columnsOf = async (tx, userId, profile) => ({
+  ...(await checkedColumns(tx, userId, profile)),
+  ...freeColumns(profile),
+});
 
 /** A first application for a role, or a new one after a rejection. */
 export const apply = (app, userId, body) =>
@@ -69,21 +82,37 @@ export const apply = (app, userId, body) =>
           })
           .returningAll()
           .executeTakeFirst();
-    return app.providers.changed(tx, provider, before);
+    return app.providers.changed(tx, provider, before, body);
   });
+
+/** The approved name and licence stand. Sending them again takes back a change that waits. */
+async function editApproved(tx, before, profile, now) {
+  const columns = freeColumns({ ...profile, businessName: before.businessName });
+  if (!needsApprovalAgain(applicationOf(before), profile)) return { ...columns, ...NO_CHANGE };
+  return {
+    ...columns,
+    ...asChange(await checkedColumns(tx, before.userId, profile)),
+    rejectReason: null,
+    ...(!waitsForAdmin(before) && { appliedAt: now }),
+  };
+}
 
 export const editProfile = (app, userId, id, changes) =>
   app.transaction(async (tx) => {
     const now = app.clock.now();
     const before = await lockOwnProvider(tx, userId, id);
-    const profile = { ...applicationOf(before), ...changes };
-    const backToQueue = needsApprovalAgain(applicationOf(before), changes);
-    if (backToQueue) assertLicenceValid(profile, now);
-    const provider = await updateProvider(tx, id, {
-      ...(await columnsOf(tx, userId, profile)),
-      ...(backToQueue && before.verification !== 'pending' && queuedAt(now)),
-      revision: before.revision + 1,
-    });
+    const sent = asSent(applicationOf(before));
+    const profile = { ...sent, ...changes };
+    const isNew = needsApprovalAgain(sent, changes);
+    if (isNew && needsApprovalAgain(applicationOf(before), profile))
+      assertLicenceValid(profile, now);
+    const columns = mayServeJobs(before)
+      ? await editApproved(tx, before, profile, now)
+      : {
+          ...(await columnsOf(tx, userId, profile)),
+          ...(isNew && before.verification === 'rejected' && queuedAt(now)),
+        };
+    const provider = await updateProvider(tx, id, { ...columns, revision: before.revision + 1 });
     return app.providers.changed(tx, provider, before);
   });
 
@@ -98,6 +127,7 @@ export async function eraseProvider(app, tx, before) {
     licenceFileId: null,
     licenceClasses: null,
     licenceExpiryDate: null,
+    ...NO_CHANGE,
     verification: 'rejected',
     rejectReason: null,
     onDuty: 0,

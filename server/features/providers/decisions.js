@@ -1,8 +1,10 @@
+import { onlyChangeIsAtStake } from '../../../domain/providers/profile.js';
 import { conflict, forbidden, notFound } from '../../../domain/refusal.js';
 import { readPage } from '../../database/paging.js';
 import { lockRow } from '../../database/portable.js';
 import { hasWords, typedWords } from '../../database/wordSearch.js';
 import { addRole } from '../sessions/users.js';
+import { changeIn, settleChange } from './pendingChange.js';
 import { updateProvider } from './queries.js';
 import { applicationOf } from './views.js';
 
@@ -12,13 +14,21 @@ const DECISIONS = {
   rejected: { pending: 'rejected', approved: 'withdrawn' },
 };
 
-async function tellApplicant(app, tx, { id, userId, role, revision, decision, rejectReason }) {
+function decisionOn(before, { verification, reason, revision }) {
+  if (onlyChangeIsAtStake(applicationOf(before))) return `change_${verification}`;
+  // The rejection of a change, sent twice, must not go on to withdraw the approval.
+  if (!revision && reason && reason === before.rejectReason) return undefined;
+  return DECISIONS[verification][before.verification];
+}
+
+async function tellApplicant(app, tx, provider, context) {
+  const { id, userId, role, revision, decision, rejectReason } = provider;
   await app.notices.send(tx, [
     {
       userId,
       key: `provider:${id}:${revision}`,
       type: 'providerDecided',
-      params: { context: decision, roleKey: `providers.role.${role}`, reason: rejectReason },
+      params: { context, roleKey: `providers.role.${role}`, reason: rejectReason },
       link: 'applications',
       switch: 'requests',
       trueWhile: { table: 'providers', row: { id, decision } },
@@ -26,22 +36,23 @@ async function tellApplicant(app, tx, { id, userId, role, revision, decision, re
   ]);
 }
 
-/** Sets `verification` to approved or rejected, and records who did and when. */
+/** Decides on an application or a pending change, and records who did and when. */
 export const decide = (app, { adminId, id, verification, reason = null, revision }) =>
   app.transaction(async (tx) => {
     const before = await lockRow(tx, 'providers', id);
     if (!before || before.deletedAt) throw notFound();
     const approves = verification === 'approved';
     if (approves && before.userId === adminId) throw forbidden('own_application');
-    const decision = DECISIONS[verification][before.verification];
+    const decision = decisionOn(before, { verification, reason, revision });
     if (!decision) return before;
     if (revision && revision !== before.revision) throw conflict('application_changed');
 
     const provider = await updateProvider(tx, id, {
-      verification,
-      decision,
+      ...settleChange(before, approves),
+      ...(decision.startsWith('change_')
+        ? { verification: 'approved' }
+        : { verification, decision, onDuty: 0 }),
       rejectReason: reason,
-      onDuty: 0,
       revision: before.revision + 1,
     });
     await tx
@@ -51,7 +62,7 @@ export const decide = (app, { adminId, id, verification, reason = null, revision
         revision: provider.revision,
         decision,
         reason,
-        businessName: provider.businessName,
+        businessName: (changeIn(before) ?? before).businessName,
         decidedBy: adminId,
         at: app.clock.now(),
       })
@@ -61,7 +72,7 @@ export const decide = (app, { adminId, id, verification, reason = null, revision
       await addRole(tx, provider.userId, provider.role);
       app.events.publish(tx, [provider.userId], 'user.updated', { id: provider.userId });
     }
-    await tellApplicant(app, tx, provider);
+    await tellApplicant(app, tx, provider, decision);
     return app.providers.changed(tx, provider, before);
   });
 
@@ -77,7 +88,10 @@ const forAdmin = (row) => ({ ...applicationOf(row), applicantName: row.applicant
 
 /** Those who wait come longest first; the decided, newest first. */
 export async function listApplications(db, { verification, q, ...page }) {
-  let query = applications(db).where('verification', '=', verification);
+  const hasChange = (eb) => (verification === 'pending' ? [eb('nextLicenceFileId', '>', '')] : []);
+  let query = applications(db).where((eb) =>
+    eb.or([eb('verification', '=', verification), ...hasChange(eb)]),
+  );
   if (q) query = query.where(hasWords(['searchText'], typedWords(q)));
   const direction = verification === 'pending' ? 'asc' : 'desc';
   const order = { by: 'appliedAt', id: 'providers.id', direction };

@@ -1,6 +1,6 @@
 // Profiles of the five provider roles. Other features use queries.js, views.js and nearest.js, and
 //
-//   app.providers.onChange(async (tx, provider, before) => …);
+//   app.providers.onChange(async (tx, provider, before, application) => …);
 //
 // which runs inside each application (`before` is undefined for the first), edit, decision and
 // erasure (`provider.deletedAt`, with name, address and phone null).
@@ -8,6 +8,7 @@ import fp from 'fastify-plugin';
 import { z } from 'zod';
 import { flag, id, latitude, longitude, optional } from '../../../domain/fields.js';
 import { dutyChange } from '../../../domain/emergencies/emergency.js';
+import { garageSetup } from '../../../domain/garages/setup.js';
 import { application, profileFields } from '../../../domain/providers/profile.js';
 import { forbidden, notFound, parseOrRefuse } from '../../../domain/refusal.js';
 import { pageOf } from '../../answers.js';
@@ -25,11 +26,11 @@ const listSchema = {
 };
 const applySchema = {
   summary: 'Apply for a provider role, or apply again',
-  body: application,
+  body: application.extend(garageSetup.partial().shape),
   response: { 201: ownProviderAnswer },
 };
 const editSchema = {
-  summary: 'Change my profile; a new name or licence needs approval again',
+  summary: 'Change my profile; a new name or licence waits for approval',
   params: z.object({ id }),
   body: profileFields
     .extend({ onDuty: flag, lastLat: optional(latitude), lastLng: optional(longitude) })
@@ -49,8 +50,8 @@ async function providers(app) {
   const listeners = [];
   app.decorate('providers', {
     onChange: (listener) => listeners.push(listener),
-    async changed(tx, provider, before) {
-      for (const listener of listeners) await listener(tx, provider, before);
+    async changed(tx, provider, before, sent) {
+      for (const listener of listeners) await listener(tx, provider, before, sent);
       await tellAdmins(app, tx, provider, before);
       const concerned = [provider.userId, ...(await adminIds(tx))];
       app.events.publish(tx, concerned, 'provider.updated', { id: provider.id });
@@ -77,11 +78,10 @@ async function providers(app) {
   });
   await app.register(adminRoutes);
 
-  app.files.heldBy({
-    table: 'providers',
-    column: 'licenceFileId',
-    mayRead: (viewerId, fileId) => mayReadLicence(app.db, viewerId, fileId),
-  });
+  for (const column of ['licenceFileId', 'nextLicenceFileId']) {
+    const mayRead = (viewerId, fileId) => mayReadLicence(app.db, column, viewerId, fileId);
+    app.files.heldBy({ table: 'providers', column, mayRead });
+  }
   app.accountData.register('providers', {
     collect: listOwn,
     async erase(tx, userId) {

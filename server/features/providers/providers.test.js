@@ -83,10 +83,9 @@ test('only a new name or licence goes back to the queue', async (t) => {
     { licenceClasses: ['E'] },
     { licenceExpiryDate: '2031-01-01' },
   ]) {
-    assert.equal(
-      (await edit({ ...change, verification: 'approved' })).body.verification,
-      'pending',
-    );
+    const { pendingChange, ...standing } = (await edit(change)).body;
+    const [name] = Object.keys(change);
+    assert.deepEqual([pendingChange[name], standing[name]], [change[name], driver[name]]);
     await decideAsAdmin(app, driver);
   }
   const expired = await edit({ licenceExpiryDate: '2027-01-05' });
@@ -107,6 +106,7 @@ test('a repeated application makes one profile', async (t) => {
 test('a deleted account leaves no listing, name or licence', async (t) => {
   const { app, applicant, admin, decide } = await setUp(t);
   const garage = await addProvider(app, applicant, 'garage', { businessName: 'Leaving' });
+  await applicant.must('PATCH', `/providers/${garage.id}`, { businessName: 'Leaving soon' });
   await applicant.must('DELETE', '/me');
   for (const url of [`/garages/${garage.id}`, garage.licencePhotoUrl]) {
     assert.equal((await admin.get(url)).status, 404);
@@ -116,4 +116,18 @@ test('a deleted account leaves no listing, name or licence', async (t) => {
     const rows = await app.db.selectFrom(table).selectAll().execute();
     assert.doesNotMatch(JSON.stringify(rows), /leaving|sinza/i);
   }
+});
+
+test('a garage is listed with the hours and services that it applied with', async (t) => {
+  const { app, applicant, admin } = await setUp(t);
+  const hours = [null, ...Array(6).fill({ opens: '07:30', closes: '13:00' })];
+  const services = [{ name: 'tyres', priceFromTzs: 140_000 }];
+  const none = await sampleApplication(app, applicant, 'garage', { services: [] });
+  assert.equal((await applicant.post('/providers', none)).status, 400);
+  const { id } = await addApplication(app, applicant, 'garage', { hours, bays: 5, services });
+  await decideAsAdmin(app, { id }, 'Unreadable');
+  await addProvider(app, applicant, 'garage');
+  const listed = await admin.must('GET', `/garages/${id}`);
+  const offers = listed.services.map(({ name, priceFromTzs }) => ({ name, priceFromTzs }));
+  assert.deepEqual([listed.hours, listed.bays, offers], [hours, 5, services]);
 });

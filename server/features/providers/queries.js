@@ -32,7 +32,7 @@ export function assertMayServeJobs(provider) {
   return provider;
 }
 
-/** For work on the jobs in hand, which goes on while a new name or licence is checked. */
+/** For work on the jobs in hand: see `mayServeJobs`. */
 export const requireServingProvider = async (db, userId, role) =>
   assertMayServeJobs(await findOwnProvider(db, userId, role));
 
@@ -75,7 +75,7 @@ export async function adminIds(db) {
   return (await admins.execute()).map(({ userId }) => userId);
 }
 
-export async function mayReadLicence(db, viewerId, fileId) {
-  const holder = await findWhere(db, { licenceFileId: fileId });
+export async function mayReadLicence(db, column, viewerId, fileId) {
+  const holder = await findWhere(db, { [column]: fileId });
   return Boolean(holder) && hasRole(db, viewerId, 'admin');
 }

@@ -1,13 +1,12 @@
+import { waitsForAdmin } from './pendingChange.js';
 import { adminIds } from './queries.js';
-
-const waits = (provider) => provider?.verification === 'pending';
 
 /** Each admin has a notice of an application for as long as it waits. */
 export async function tellAdmins(app, tx, provider, before) {
-  if (waits(provider) === waits(before)) return;
+  if (waitsForAdmin(provider) === waitsForAdmin(before)) return;
   const key = `application:${provider.id}`;
   const admins = (await adminIds(tx)).filter((adminId) => adminId !== provider.userId);
-  if (!waits(provider)) return app.notices.retract(tx, admins, key);
+  if (!waitsForAdmin(provider)) return app.notices.retract(tx, admins, key);
   const notice = {
     key,
     type: 'providerApplied',

@@ -1,6 +1,7 @@
 import { roundPosition } from '../../../domain/geo.js';
 import { hasPremises } from '../../../domain/providers/profile.js';
 import { fileUrlOf } from '../files/files.js';
+import { changeIn } from './pendingChange.js';
 
 /** The columns that `publicProvider` reads. */
 export const PUBLIC_COLUMNS = [
@@ -43,14 +44,20 @@ export const ownProvider = (row) => ({
   lastSeenAt: row.lastSeenAt,
 });
 
+const checkedFields = (row) => ({
+  businessName: row.businessName,
+  licencePhotoUrl: fileUrlOf(row.licenceFileId),
+  licenceClasses: licenceClassesOf(row),
+  licenceExpiryDate: row.licenceExpiryDate,
+});
+
 /** What an admin needs to decide: everything but a responder's whereabouts. */
 export const applicationOf = (row) => ({
   ...publicProvider(row),
   userId: row.userId,
   phone: row.phone,
-  licencePhotoUrl: fileUrlOf(row.licenceFileId),
-  licenceClasses: licenceClassesOf(row),
-  licenceExpiryDate: row.licenceExpiryDate,
+  ...checkedFields(row),
+  pendingChange: changeIn(row) && checkedFields(changeIn(row)),
   verification: row.verification,
   decision: row.decision,
   rejectReason: row.rejectReason,
