@@ -1,5 +1,6 @@
 import { BOOKING } from '../../constants/jobKinds';
 import { MINUTE } from '../../domain/time.js';
+import { byEditing } from '../../utils/corrections.js';
 import { useJobList } from '../jobs/useJobs';
 import { useServerCreate } from '../useServerMutation';
 import { useServerQuery } from '../useServerQuery';
@@ -18,4 +19,8 @@ export const useSlots = (garageId, date) =>
     gcTime: 0,
   });
 
-export const useRequestBooking = () => useServerCreate(BOOKING.path, { invalidates }).mutateAsync;
+const correct = ({ first, names }) =>
+  first.status === 'requested' && names.join() === 'slotStart' ? byEditing() : undefined;
+
+export const useRequestBooking = () =>
+  useServerCreate(BOOKING.path, { invalidates, correct }).mutateAsync;

@@ -251,7 +251,7 @@ export default {
     slot_past: 'That time has passed. Choose another.',
     slot_closed: 'The garage takes no bookings at that time. Choose another.',
     slot_too_far: 'Bookings open 60 days ahead.',
-    slot_changed: 'The customer has changed the time. Check it, then answer again.',
+    slot_changed: 'The booking’s time has changed. Check it, then answer again.',
     slot_unchanged: 'That is the time already booked. Choose another.',
     vehicle_booked: 'This vehicle already has a booking at that time. Choose another.',
     proposal_changed: 'That proposal no longer stands. Check the booking again.',

@@ -251,7 +251,7 @@ export default {
     slot_past: 'Muda huo umepita. Chagua mwingine.',
     slot_closed: 'Gereji haipokei miadi muda huo. Chagua mwingine.',
     slot_too_far: 'Miadi huwekwa hadi siku 60 mbele.',
-    slot_changed: 'Mteja amebadilisha muda. Uangalie, kisha ujibu tena.',
+    slot_changed: 'Muda wa miadi umebadilika. Uangalie, kisha ujibu tena.',
     slot_unchanged: 'Huo ndio muda uliopo sasa. Chagua mwingine.',
     vehicle_booked: 'Gari hili tayari lina miadi muda huo. Chagua mwingine.',
     proposal_changed: 'Pendekezo hilo halipo tena. Angalia miadi upya.',

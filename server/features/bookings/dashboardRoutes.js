@@ -5,6 +5,7 @@ import { notFound } from '../../../domain/refusal.js';
 import { NO_CONTENT, pageOf } from '../../answers.js';
 import { wholeList } from '../../database/paging.js';
 import { lockRow } from '../../database/portable.js';
+import { refuseChangedCreate } from '../../database/repeats.js';
 import { jobPageQuery } from '../jobs/reads.js';
 import { assertMayServeJobs, findOwnProvider } from '../providers/queries.js';
 import { blockAnswer, countsAnswer } from './answers.js';
@@ -65,7 +66,10 @@ export default async function dashboardRoutes(app, { jobs, clashes }) {
     wholeList(await listBlocks(app.db, await ownGarageId(app.db, request), app.clock.now())),
   );
   app.post('/garages/:id/blocks', { schema: schemas.block }, async (request, reply) => {
-    const add = (tx, garageId) => addBlock(tx, garageId, request.body, app.clock.now());
+    async function add(tx, garageId) {
+      await refuseChangedCreate(tx, request.userId, 'bayBlocks', request.body);
+      return addBlock(tx, garageId, request.body, app.clock.now());
+    }
     return reply.code(201).send(await changeBlocks(request, add));
   });
   app.delete(

@@ -10,6 +10,7 @@ import { searchTextOf } from '../../../domain/searchWords.js';
 import { dateInTanzania } from '../../../domain/time.js';
 import { lockRow } from '../../database/portable.js';
 import { findRepeatedCreate } from '../../database/repeatedCreate.js';
+import { refuseChangedCreate } from '../../database/repeats.js';
 import { findOwnFile } from '../files/files.js';
 import { lockLivingUser } from '../sessions/users.js';
 import { positionColumns } from './nearest.js';
@@ -58,6 +59,7 @@ export const apply = (app, userId, body) =>
   app.transaction(async (tx) => {
     const now = app.clock.now();
     const user = await lockLivingUser(tx, userId);
+    await refuseChangedCreate(tx, userId, 'providers', body);
     const repeated = await findRepeatedCreate(tx, 'providers', body.id, ['userId', userId]);
     if (repeated && repeated.role !== body.role) throw conflict('id_taken');
     const earlier = await findOwnProvider(tx, userId, body.role);
