@@ -1,6 +1,7 @@
 import { COUNTDOWN_SECONDS } from '../domain/emergencies/emergency.js';
-import { SECOND } from '../domain/time.js';
+import { MINUTE, SECOND } from '../domain/time.js';
 import { addResponder, askForHelp, kmNorth } from '../server/samples/emergencies.js';
+import { shareVehicle } from '../server/samples/sharing.js';
 import { addVehicle } from '../server/samples/vehicles.js';
 import { SMALL_IN_SWAHILI } from './support/devices.js';
 import { button, dialog, press, radio } from './support/page.js';
@@ -28,14 +29,26 @@ async function waitOutCountdown(page) {
 
 const requestsOf = async (owner) => (await owner.must('GET', '/emergencies')).items;
 
-test('offline, the red button offers the call', async ({ server, openAs }) => {
-  const page = await openAs(await server.signUp(), '/');
+test('offline, the red button offers the call, and the request goes when the network returns', async ({
+  server,
+  openAs,
+}) => {
+  const page = await openAs(await server.signUp(), '/', at(0));
   await expect(redButton(page)).toBeVisible();
   await page.context().setOffline(true);
   await redButton(page).click();
   await expect(button(page, 'Call the police: 112')).toBeVisible();
   await expect(page.getByText('Asking for a responder needs a connection.')).toBeVisible();
   await expectAccessible(page);
+
+  await page.context().setOffline(false);
+  await expect(button(page, 'Send now')).toBeVisible();
+  await page.context().setOffline(true);
+  await press(page, 'Send now');
+  await expect(page.getByText('your request goes when the network returns')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(page.getByText('No responder is available')).toBeVisible();
+  await expect(button(page, 'Fire and rescue: 114')).toBeVisible();
 });
 
 test('acceptance check 7: with no responder, the request is unassigned', async ({
@@ -140,6 +153,61 @@ test('with the socket down, a responder polls, accepts and pings', async ({ serv
   expect((await request.read()).status).toBe('assigned');
 });
 
+test('a stalled socket does not stop an accept, and a stale responder is told', async ({
+  server,
+  openAs,
+}) => {
+  const page = await openAs(await addResponder(server, 2), '/', at(2));
+  await page.routeWebSocket(/\/ws/, (socket) => {
+    socket.connectToServer();
+    socket.onMessage(() => {});
+  });
+  await page.goto('/app/responder');
+  await expect(page.getByText('Waiting for a request')).toBeVisible();
+  const request = await askForHelp(server);
+  await press(page, 'Accept');
+  await expect(button(page, 'I am on my way')).toBeVisible();
+  await page.context().setGeolocation({ ...coordinatesAt(2), accuracy: 2000 });
+  await request.move(request.owner, 'cancelled');
+  await expect(page.getByText('Your location is not being shared')).toBeVisible();
+  await server.clock.advance(6 * MINUTE);
+  await page.clock.fastForward(30 * SECOND);
+  await expect(page.getByText('You are not getting requests')).toBeVisible();
+});
+
+test('a driver with an approximate position confirms a place, then corrects the request', async ({
+  server,
+  openAs,
+}) => {
+  const responder = await addResponder(server, 1);
+  const [boss, driver] = [await server.signUp(), await server.signUp()];
+  await addVehicle(driver, { plate: 'T333CCC' });
+  await shareVehicle(boss, driver, await addVehicle(boss, { plate: 'T111AAA' }));
+  const page = await openAs(driver, '/emergency', {
+    geolocation: { ...coordinatesAt(2), accuracy: 2000 },
+  });
+  await press(page, 'Ask for help');
+  await press(page, 'Send now');
+  await expect(page.getByText('only an approximate location')).toBeVisible();
+  await page.getByLabel('Landmark').fill('Morogoro Road near Ubungu');
+  await page.getByRole('button', { name: /^Did you mean Ubungo\?.*Dar es Salaam/ }).click();
+  await press(page, 'Send request');
+  await expect(page.getByText('Looking for a responder')).toBeVisible();
+  const [{ id, ...sent }] = await requestsOf(driver);
+  expect(sent).toMatchObject({ plate: null, placeName: 'Ubungo' });
+
+  await press(page, 'Add a number');
+  await page.getByLabel('Number to call you on').fill('0754123456');
+  await radio(page, 'T 111 AAA').click();
+  await press(page, 'Save');
+  await expect(button(page, 'Add a number')).toHaveCount(0);
+  expect(await requestsOf(driver)).toMatchObject([
+    { plate: 'T111AAA', placeName: 'Ubungo', owner: { phone: '+255754123456' } },
+  ]);
+  await responder.must('POST', `/emergencies/${id}/decline`);
+  await expect(page.getByText('Nobody on duty can come')).toBeVisible();
+});
+
 test.describe('the demo', () => {
   test.use({ serverOptions: { demo: true } });
 
@@ -154,6 +222,7 @@ test.describe('the demo', () => {
     await expect(button(page, 'Tuma sasa')).toBeVisible();
     await waitOutCountdown(page);
     await page.getByLabel('Alama ya mahali').fill('Kituo cha mafuta Morogoro');
+    await page.getByRole('button', { name: /^Morogoro/ }).click();
     await press(page, 'Tuma ombi');
     await expect(page.getByText('Tunatafuta mtoa msaada')).toBeVisible();
     await server.clock.advance(3000);

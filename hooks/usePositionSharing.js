@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { SECOND, toInstant } from '../domain/time.js';
 import { currentMillis } from '../store/clock';
 import { useConnection } from '../store/connection';
+import { refreshPaths } from '../store/queryClient';
 import { api } from '../utils/api';
 import { currentPosition } from '../utils/location';
 import { sendRealtime } from './useRealtimeEvent';
@@ -23,15 +24,19 @@ async function send(requestId, position) {
 
 function share(requestId) {
   let stopped = false;
+  // Without reports a responder drops out of the search, which the console must then say.
+  const recheckDuty = () => !requestId && refreshPaths(['/responder']);
   async function report() {
     try {
       const position = await currentPosition({ quiet: true, timeoutMs: PING_EVERY });
       if (stopped) return;
       useSharingState.setState({ problem: null });
       // A failed report is not repeated: the next one is fresher.
-      if (useConnection.getState().online) send(requestId, position).catch(() => {});
+      if (useConnection.getState().online) send(requestId, position).catch(recheckDuty);
     } catch (problem) {
-      if (!stopped) useSharingState.setState({ problem });
+      if (stopped) return;
+      useSharingState.setState({ problem });
+      recheckDuty();
     }
   }
   report();

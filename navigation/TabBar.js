@@ -12,9 +12,10 @@ import { useSession } from '../store/session';
 import { tabsOf } from './registry';
 
 const RISE = 26;
+const hasEmergencyButton = (role) => role === 'owner' || role === 'driver';
 
 /** How far a role's bar reaches up over the screen. */
-export const clearanceOf = (role) => (role === 'owner' ? RISE : 0);
+export const clearanceOf = (role) => (hasEmergencyButton(role) ? RISE : 0);
 
 function Label({ selected, children }) {
   return (
@@ -61,7 +62,7 @@ export function TabBar({ role, current, onOpen }) {
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
       <View style={styles.column}>
-        {role === 'owner' ? (
+        {hasEmergencyButton(role) ? (
           <>
             {group(items.slice(0, half))}
             <Touchable

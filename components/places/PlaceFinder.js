@@ -4,38 +4,12 @@ import { usePlacesNamed } from '../../hooks/providers/usePlaces';
 import { errorText } from '../../utils/i18n';
 import { currentPosition } from '../../utils/location';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { Column } from '../ui/Column';
-import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
 import { SearchBox } from '../ui/SearchBox';
-import { Text } from '../ui/Text';
 import { LocationNotice } from './LocationNotice';
-
-const areaOf = ({ name, district, region }) =>
-  [...new Set([district, region])].filter((part) => part && part !== name).join(', ');
-
-function Matches({ places, onChoose }) {
-  const { t } = useTranslation();
-  if (places.length === 0) return <Notice tone="neutral" message={t('places.none')} />;
-  return (
-    <>
-      <Card list>
-        {places.map((place) => (
-          <ListRow
-            key={`${place.name} ${place.lat} ${place.lng}`}
-            icon="location-outline"
-            title={place.name}
-            subtitle={areaOf(place)}
-            onPress={() => onChoose(place)}
-          />
-        ))}
-      </Card>
-      <Text variant="caption">{t('places.credit')}</Text>
-    </>
-  );
-}
+import { PlaceRows } from './PlaceRows';
 
 /** `onChoose` gets `{ lat, lng }`, with a `name` for a typed place. `problem` is a failure so far. */
 export function PlaceFinder({ onChoose, problem, precise = false }) {
@@ -63,7 +37,13 @@ export function PlaceFinder({ onChoose, problem, precise = false }) {
       <SearchBox label={t('places.search')} value={text} onChange={setText} />
       {matches && text ? (
         <QueryState query={matches}>
-          {({ items }) => <Matches places={items} onChoose={choose} />}
+          {({ items }) =>
+            items.length > 0 ? (
+              <PlaceRows places={items} onChoose={choose} />
+            ) : (
+              <Notice tone="neutral" message={t('places.none')} />
+            )
+          }
         </QueryState>
       ) : null}
       <Button

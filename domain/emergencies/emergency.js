@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { choice, flag, id, latitude, longitude, optional, text } from '../fields.js';
+import { businessPhone, choice, flag, id, latitude, longitude, optional, text } from '../fields.js';
 import { statusTable } from '../statusTable.js';
 import { HOUR } from '../time.js';
 
@@ -36,17 +36,30 @@ const hasHalfPosition = ({ lat, lng }) => (lat == null) !== (lng == null);
 
 const landmark = text(200);
 
+// `place` is a known place that the owner has confirmed the landmark to be in.
+const details = {
+  vehicleId: optional(id),
+  landmark: optional(landmark),
+  place: optional(z.object({ name: text(300), lat: latitude, lng: longitude })),
+  callbackPhone: optional(businessPhone),
+};
+
+/** What the owner can correct while a request is open. */
+export const emergencyDetails = z.object(details);
+
 /** A landmark is needed only where the phone gives no position. */
-export const landmarkForm = (isLocated) =>
-  z.object({ landmark: isLocated ? optional(landmark) : landmark });
+export const detailsForm = (isLocated) =>
+  isLocated ? emergencyDetails : emergencyDetails.extend({ landmark });
+
+/** Whether the request's own position came from the phone, and not from a landmark. */
+export const isLocatedByPhone = (request) => hasPosition(request) && !request.placeName;
 
 export const newEmergency = z
   .object({
     id: id.optional(),
-    vehicleId: optional(id),
     type: choice(INCIDENT_TYPES).default(DEFAULT_INCIDENT),
     ...maybePosition,
-    landmark: optional(landmark),
+    ...details,
   })
   .superRefine((body, context) => {
     if (hasHalfPosition(body)) requirePosition(body, context);

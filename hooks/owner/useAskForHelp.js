@@ -1,35 +1,44 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { EMERGENCY } from '../../constants/jobKinds';
-import { useAccountId } from '../../store/session';
+import { formatPlate } from '../../domain/plate.js';
 import { currentPosition } from '../../utils/location';
 import { useJobList } from '../jobs/useJobs';
 import { useUnsentEdits } from '../useRecordEdits';
-import { useServerCreate } from '../useServerMutation';
+import { useServerCreate, useServerMutation } from '../useServerMutation';
 import { useVehicleRecords } from '../useVehicleRecords';
 
-/** The owner's vehicles that the server knows of: naming another would get the request refused. */
-function useNameableVehicles() {
-  const accountId = useAccountId();
+/** Own and shared vehicles that the server knows of: naming another would get the request refused. */
+export function useVehicleChoices() {
   const unsent = useUnsentEdits();
+  const isUnsent = (id) => unsent.some((edit) => edit.recordId === id && edit.action === 'create');
   return useVehicleRecords()
-    .map(({ vehicle }) => vehicle)
-    .filter(({ id, ownerId }) => ownerId === accountId && !unsent.some((e) => e.recordId === id));
+    .map(({ vehicle }) => ({ value: vehicle.id, label: formatPlate(vehicle.plate) }))
+    .filter(({ value }) => !isUnsent(value));
 }
+
+export const useCorrectRequest = (id) =>
+  useServerMutation(
+    (body) => ({ method: 'patch', path: `${EMERGENCY.path}/${id}/details`, body }),
+    {
+      invalidates: [EMERGENCY.path],
+    },
+  ).mutateAsync;
 
 /** The draft of a request, the reading of the position, and `openId` once there is a request. */
 export function useAskForHelp(defaultType) {
   const open = useJobList(EMERGENCY, { as: 'owner', state: 'open' }, { gcTime: 0 });
   const create = useServerCreate(EMERGENCY.path);
   const reading = useMutation({ mutationFn: () => currentPosition() });
-  const vehicles = useNameableVehicles();
+  const vehicles = useVehicleChoices();
   const [type, setType] = useState(defaultType);
-  const [chosenId, setVehicleId] = useState(null);
-  const vehicleId = vehicles.length === 1 ? vehicles[0].id : chosenId;
+  const [chosenId, setVehicleId] = useState();
+  const onlyId = vehicles.length === 1 ? vehicles[0].value : null;
+  const vehicleId = chosenId === undefined ? onlyId : chosenId;
   return {
     draft: { type, setType, vehicles, vehicleId, setVehicleId },
     reading,
-    send: ({ landmark }) => create.mutateAsync({ type, vehicleId, landmark, ...reading.data }),
+    send: (details) => create.mutateAsync({ ...details, type, vehicleId, ...reading.data }),
     openId: create.data?.id ?? open.items[0]?.id,
   };
 }

@@ -8,7 +8,7 @@ const PATH = '/responder';
 const invalidates = [PATH];
 const refreshOn = ['emergency.offer', EMERGENCY.event, 'responder.updated', 'provider.updated'];
 
-/** `{ onDuty, offer, requestId }` */
+/** `{ onDuty, getsOffers, offer, requestId }` */
 export const useDuty = (options) =>
   useServerQuery(PATH, { refreshOn, keepOffline: true, ...options });
 
@@ -21,11 +21,14 @@ export const useSetOnDuty = () =>
     { invalidates },
   );
 
-/** Answers over the socket, whose refusals come as `error` events, or by request while it is down. */
+/** A socket can stall unnoticed, so an answer goes by request too. The server counts it once. */
 export function useAnswerOffer(requestId) {
   const { mutateAsync } = useServerMutation((request) => request, { invalidates });
   const path = `${EMERGENCY.path}/${requestId}`;
-  const answer = (type, request) => () => sendRealtime(type, { requestId }) || mutateAsync(request);
+  const answer = (type, request) => () => {
+    sendRealtime(type, { requestId });
+    return mutateAsync(request);
+  };
   return {
     accept: answer('offer.accept', { method: 'patch', path, body: { status: 'assigned' } }),
     decline: answer('offer.decline', { path: `${path}/decline` }),

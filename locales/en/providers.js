@@ -110,6 +110,7 @@ export default {
     typeInstead: 'Type the name of a place near you.',
     locating: 'Finding where you are. You can also type a place.',
     none: 'No place has that name. Try the nearest town or district.',
+    didYouMean: 'Did you mean {{place}}?',
     credit: 'Towns from GeoNames, CC BY 4.0',
     where: 'Search near where?',
     nearMe: 'Near me',
@@ -182,6 +183,8 @@ export default {
     position_required: 'Choose a place from the list, or use your location.',
     licence_required: 'Add a photo of the licence.',
     location_denied: 'This app may not use your location.',
+    location_approximate:
+      'Your phone gives only an approximate location. Turn on precise location.',
     location_timeout: 'Finding your location is taking too long.',
     location_unavailable: 'Your location is not available. Is it switched on?',
   },

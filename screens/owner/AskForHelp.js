@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DEFAULT_INCIDENT } from '../../domain/emergencies/emergency.js';
@@ -11,12 +11,15 @@ import { CountdownSheet } from '../../components/owner/emergencies/CountdownShee
 import { SendRequest } from '../../components/owner/emergencies/SendRequest';
 
 /** From the countdown to the request's own screen. An open request is shown in place of a new one. */
-export default function AskForHelp({ startsAtOnce, online }) {
+export default function AskForHelp({ wasTapped, online, foreground }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { draft, reading, send, openId: knownId } = useAskForHelp(DEFAULT_INCIDENT);
   const [followedId] = useFollowedEmergencyId();
-  const [stage, setStage] = useState(startsAtOnce && online ? 'countdown' : 'idle');
+  const [stage, setStage] = useState(wasTapped ? 'waiting' : 'idle');
+  // A tap with no network waits for it. The countdown never runs unseen, as during a call to 112.
+  const isFocused = useIsFocused();
+  if (stage === 'waiting' && online && foreground && isFocused) setStage('countdown');
   const openId = knownId ?? followedId;
   const isCounting = stage === 'countdown' && !openId;
 
@@ -34,10 +37,11 @@ export default function AskForHelp({ startsAtOnce, online }) {
     navigation.goBack();
   }
 
-  if (stage === 'confirmed') return <SendRequest reading={reading} send={send} />;
+  if (stage === 'confirmed') return <SendRequest reading={reading} send={send} online={online} />;
   if (isCounting) {
     return <CountdownSheet draft={draft} onCancel={cancel} onDone={() => setStage('confirmed')} />;
   }
+  if (stage === 'waiting' && !openId) return <Text>{t('emergencies.sendsWhenOnline')}</Text>;
   if (!online || openId) return null;
   return (
     <Card>

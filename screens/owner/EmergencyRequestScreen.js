@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { FireCall } from '../../components/emergencies/FireCall';
 import { PoliceCall } from '../../components/emergencies/PoliceCall';
 import { OwnRequest } from '../../components/owner/emergencies/OwnRequest';
 import { ResponderEmergency } from '../../components/responder/emergencies/ResponderEmergency';
@@ -18,7 +19,12 @@ export default function EmergencyRequestScreen({ navigation, route }) {
     <Screen
       title={t('common.emergency')}
       subtitle={facts.filter(Boolean).join(' · ')}
-      footer={<PoliceCall />}
+      footer={
+        <>
+          <PoliceCall />
+          <FireCall />
+        </>
+      }
     >
       <QueryState query={query}>
         {(request) =>

@@ -36,7 +36,7 @@ export default fp(async (app) => {
 
   app.decorate('sockets', {
     handlers,
-    /** `handle(data, { userId })`. A Refusal goes back as an `error` message. */
+    /** `handle(data, { userId, sessionId })`. A Refusal goes back as an `error` message. */
     onMessage: (type, schema, handle) => handlers.set(type, { schema, handle }),
   });
 
@@ -59,7 +59,8 @@ export default fp(async (app) => {
       const handler = handlers.get(message.type);
       if (!handler) throw new Refusal(400, 'bad_request');
       type = message.type;
-      await handler.handle(parseOrRefuse(handler.schema, message.data ?? message), { userId });
+      const sender = { userId, sessionId: socket.sessionId };
+      await handler.handle(parseOrRefuse(handler.schema, message.data ?? message), sender);
     } catch (error) {
       if (!(error instanceof Refusal)) app.log.error({ err: error }, `${type} failed`);
       const data = { about: type, reason: error.reason ?? 'server_error' };

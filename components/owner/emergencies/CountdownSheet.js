@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COUNTDOWN_SECONDS, INCIDENT_TYPES } from '../../../domain/emergencies/emergency.js';
-import { formatPlate } from '../../../domain/plate.js';
 import { useCountdown } from '../../../hooks/useCountdown';
 import { PoliceCall } from '../../emergencies/PoliceCall';
 import { Button } from '../../ui/Button';
@@ -41,17 +40,14 @@ export function CountdownSheet({ draft, onCancel, onDone }) {
         value={draft.type}
         onChange={draft.setType}
       />
-      {draft.vehicles.length > 1 && (
+      {draft.vehicles.length > 0 && (
         <>
           <Text variant="strong">{t('emergencies.vehicle')}</Text>
           <ChipGroup
             scroll
             clearable
             label={t('emergencies.vehicle')}
-            options={draft.vehicles.map(({ id, plate }) => ({
-              value: id,
-              label: formatPlate(plate),
-            }))}
+            options={draft.vehicles}
             value={draft.vehicleId}
             onChange={draft.setVehicleId}
           />

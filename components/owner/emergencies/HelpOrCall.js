@@ -2,19 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '../../../store/connection';
 import { navigationRef } from '../../../utils/links';
-import { CallButton } from '../../ui/CallButton';
+import { FireCall } from '../../emergencies/FireCall';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
-
-const FIRE_AND_RESCUE = '114';
 
 /** The calls, which need no download, under `AskForHelp`, which may still be on its way. */
 export function HelpOrCall({ AskForHelp }) {
   const { t } = useTranslation();
   const online = useConnection((connection) => connection.online);
-  // Only a tap starts the countdown: not a reloaded page, nor the network coming back.
-  const [startsAtOnce] = useState(() => online && navigationRef.isReady());
+  const foreground = useConnection((connection) => connection.foreground);
+  // Only a tap starts the countdown, and not a reloaded page.
+  const [wasTapped] = useState(() => navigationRef.isReady());
   return (
     <>
       {!online && (
@@ -25,13 +24,10 @@ export function HelpOrCall({ AskForHelp }) {
           message={t('emergencies.needsConnection')}
         />
       )}
-      <AskForHelp startsAtOnce={startsAtOnce} online={online} />
+      <AskForHelp wasTapped={wasTapped} online={online} foreground={foreground} />
       <Card>
         <Text>{t('emergencies.callHelp')}</Text>
-        <CallButton
-          phone={FIRE_AND_RESCUE}
-          label={t('emergencies.fire', { phone: FIRE_AND_RESCUE })}
-        />
+        <FireCall />
       </Card>
     </>
   );

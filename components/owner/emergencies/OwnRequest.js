@@ -16,6 +16,7 @@ import { CallButton } from '../../ui/CallButton';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
+import { RequestDetails } from './RequestDetails';
 
 function NobodyFound({ request }) {
   const { t } = useTranslation();
@@ -39,6 +40,15 @@ function Progress({ request }) {
   if (request.status === 'unassigned') return <NobodyFound request={request} />;
   if (request.status !== 'searching') {
     return <JobSteps kind={EMERGENCY} job={request} path={RESPONDER_STEPS} />;
+  }
+  if (request.allDeclined) {
+    return (
+      <Notice
+        tone="bad"
+        title={t('emergencies.allDeclined')}
+        message={t('emergencies.allDeclinedHelp')}
+      />
+    );
   }
   return (
     <Notice
@@ -86,6 +96,7 @@ export function OwnRequest({ request }) {
       {request.provider ? <Responder request={request} /> : null}
       {!endedAt && (
         <>
+          <RequestDetails request={request} />
           <MoveButtons
             kind={EMERGENCY}
             job={request}

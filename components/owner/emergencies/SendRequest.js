@@ -1,6 +1,6 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { landmarkForm } from '../../../domain/emergencies/emergency.js';
+import { detailsForm } from '../../../domain/emergencies/emergency.js';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { errorText } from '../../../utils/i18n';
 import { LocationNotice } from '../../places/LocationNotice';
@@ -8,19 +8,35 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Form } from '../../ui/Form';
 import { SubmitButton } from '../../ui/SubmitButton';
-import { TextField } from '../../ui/TextField';
+import { Text } from '../../ui/Text';
+import { LandmarkField } from './LandmarkField';
 
 /** Sends as soon as the phone has a position. Until then, or without one, it takes a landmark. */
-export function SendRequest({ reading, send }) {
+export function SendRequest({ reading, send, online }) {
   const { t } = useTranslation();
   const isLocated = reading.isSuccess;
-  const schema = landmarkForm(isLocated);
-  const form = useZodForm({ schema, defaults: { landmark: '' }, onSubmit: send });
+  const schema = detailsForm(isLocated);
+  const [wasTried, setWasTried] = useState(false);
+  const form = useZodForm({
+    schema,
+    defaults: { landmark: '', place: null },
+    onSubmit(details) {
+      setWasTried(true);
+      return send(details);
+    },
+  });
 
   const submit = useEffectEvent(() => form.submit());
   useEffect(() => {
     if (isLocated) submit();
   }, [isLocated]);
+
+  const sendAgain = useEffectEvent(() => wasTried && form.submit());
+  useEffect(() => {
+    if (online) sendAgain();
+  }, [online]);
+
+  if (wasTried && !online) return <Text>{t('emergencies.sendsWhenOnline')}</Text>;
 
   return (
     <Card>
@@ -32,12 +48,7 @@ export function SendRequest({ reading, send }) {
             message={t('emergencies.needLandmark')}
           />
           <Form form={form}>
-            <TextField
-              name="landmark"
-              label={t('emergencies.landmark')}
-              hint={t('emergencies.landmarkHint')}
-              submitOnEnter
-            />
+            <LandmarkField asksForPlace />
           </Form>
         </>
       )}

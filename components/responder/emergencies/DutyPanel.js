@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { showError } from '../../../context/dialogs';
 import { useDuty, useSetOnDuty } from '../../../hooks/responder/useDuty';
 import { useEmergency } from '../../../hooks/useEmergency';
-import { useRealtimeEvent } from '../../../hooks/useRealtimeEvent';
+import { useConnection } from '../../../store/connection';
 import { SharingNotice } from '../../emergencies/SharingNotice';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
+import { Notice } from '../../ui/Notice';
 import { QueryState } from '../../ui/QueryState';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { OfferCard } from './OfferCard';
@@ -28,9 +29,10 @@ function DutySwitch({ onDuty }) {
   );
 }
 
-function OnDuty({ duty: { offer, requestId }, receivedAt }) {
+function OnDuty({ duty: { offer, requestId, getsOffers }, receivedAt }) {
   const { t } = useTranslation();
   const job = useEmergency(requestId);
+  const online = useConnection((connection) => connection.online);
   // A screen that sleeps puts the app in the background.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   if (requestId) {
@@ -39,6 +41,15 @@ function OnDuty({ duty: { offer, requestId }, receivedAt }) {
     );
   }
   if (offer) return <OfferCard key={offer.expiresAt} offer={offer} receivedAt={receivedAt} />;
+  if (!getsOffers || !online) {
+    return (
+      <Notice
+        tone="bad"
+        title={t('emergencies.noOffers')}
+        message={t('emergencies.noOffersHelp')}
+      />
+    );
+  }
   return (
     <EmptyState
       icon="radio-outline"
@@ -51,7 +62,6 @@ function OnDuty({ duty: { offer, requestId }, receivedAt }) {
 export function DutyPanel() {
   const { t } = useTranslation();
   const query = useDuty();
-  useRealtimeEvent('error', (refusal) => refusal.about?.startsWith('offer.') && showError(refusal));
   return (
     <QueryState query={query}>
       {(duty) => (

@@ -60,6 +60,7 @@ export function ResponderEmergency({ request, onDropped }) {
           moves={request.moves.filter((status) => status !== 'searching')}
         />
         <CallButton phone={owner.phone} label={t('emergencies.callOwner')} />
+        {!endedAt && !owner.phone && <Text color="secondary">{t('emergencies.noPhone')}</Text>}
       </Card>
       {spot ? (
         <PinMap

@@ -13,6 +13,7 @@ test('with location denied, the request warns and goes with a landmark', async (
   await server.clock.advance(5000);
   await screen.findByText('This app may not use your location.');
   fireEvent.changeText(screen.getByLabelText('Landmark'), 'Bus stand in Morogoro');
+  await press(/^Morogoro/);
   await press('Send request');
   await screen.findByText('No responder is available');
   await screen.findByText('Your location is not being shared');

@@ -8,9 +8,20 @@ export default async ({ server, vehicle }) => {
   return [
     { route: 'GET /emergencies', stranger: 200 },
     { route: 'GET /emergencies/:id', url, stranger: 404 },
-    { route: 'POST /emergencies', body: { ...SINZA, vehicleId: vehicle.id }, stranger: 404 },
+    {
+      route: 'POST /emergencies',
+      body: { ...SINZA, vehicleId: vehicle.id },
+      stranger: 404,
+      driver: 201,
+    },
     { route: 'PATCH /emergencies/:id', url, body: cancel, stranger: 404 },
     { route: 'PATCH /emergencies/:id', url, body: { status: 'assigned' }, stranger: 403 },
+    {
+      route: 'PATCH /emergencies/:id/details',
+      url: `${url}/details`,
+      body: { landmark: 'Sinza' },
+      stranger: 404,
+    },
     { route: 'POST /emergencies/:id/decline', url: `${url}/decline`, stranger: 403 },
     { route: 'POST /emergencies/:id/pings', url: `${url}/pings`, body: SINZA, stranger: 404 },
     { route: 'GET /responder', stranger: 403 },

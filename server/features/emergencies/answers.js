@@ -13,6 +13,7 @@ export const emergencyAnswerFields = {
   responderPosition: position,
   distanceKm: numberOrNull,
   declines: number,
+  allDeclined: boolean,
   searchEndsAt: stringOrNull,
   // For the owner alone.
   offeredTo: strings.optional(),
@@ -31,6 +32,7 @@ const offer = z.object({
 
 export const dutyAnswer = z.object({
   onDuty: boolean,
+  getsOffers: boolean,
   lastSeenAt: stringOrNull,
   offer: offer.nullable(),
   requestId: stringOrNull,

@@ -32,7 +32,7 @@ export const emergencyKind = (app) => ({
   fields: emergencyAnswerFields,
   abandonedStatus: (job, party) => (party === 'owner' ? 'cancelled' : undefined),
   noticesOfMove,
-  personalColumns: ['lat', 'lng', 'landmark', 'placeName'],
+  personalColumns: ['lat', 'lng', 'landmark', 'placeName', 'callbackPhone'],
   reviewedAt: 'resolved',
   finishViews: describeEmergencies,
   async moved(tx, job, before) {

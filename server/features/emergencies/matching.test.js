@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { HOUR, MINUTE, SECOND } from '../../../domain/time.js';
 import { addResponder, askForHelp } from '../../samples/emergencies.js';
+import { clientFor } from '../../samples/localClient.js';
 import { decideAsAdmin, SINZA } from '../../samples/providers.js';
 import { serverFor } from '../../testing/server.js';
 
@@ -78,6 +79,38 @@ test('a missed offer comes round again, newcomers join, and ten minutes end it',
   assert.equal(await statusOf(request), 'cancelled');
 });
 
+test('the owner hears when all on duty have declined, and the search stays open', async (t) => {
+  const server = await serverFor(t);
+  const [first, second, late] = await addResponders(server, 1, 2, undefined);
+  const request = await askForHelp(server);
+  const state = async () => {
+    const { status, allDeclined } = await request.read();
+    return [status, allDeclined];
+  };
+  await request.decline(first);
+  assert.deepEqual(await state(), ['searching', false]);
+  await request.decline(second);
+  assert.deepEqual(await state(), ['searching', true]);
+  await late.goOnDuty(3);
+  await server.clock.advance(SECOND);
+  assert.deepEqual(await state(), ['searching', false]);
+  assert.equal((await late.offer()).requestId, request.id);
+});
+
+test('duty outlives a sign-out on another device, and says when it is stale', async (t) => {
+  const server = await serverFor(t);
+  const responder = await addResponder(server, 1);
+  const getsOffers = async () => (await responder.must('GET', '/responder')).getsOffers;
+  const { refreshToken } = await clientFor(server.app, responder.user);
+  await responder.must('POST', '/auth/sign-out', { refreshToken });
+  await server.clock.advance(5 * MINUTE);
+  assert.equal(await getsOffers(), true);
+  await server.clock.advance(SECOND);
+  assert.equal(await getsOffers(), false);
+  await responder.must('PATCH', '/responder', SINZA);
+  assert.equal(await getsOffers(), true);
+});
+
 test('a busy responder gets no second offer until free', async (t) => {
   const server = await serverFor(t);
   const responder = await addResponder(server, 1);
@@ -130,6 +163,9 @@ test('an offer survives a restart, and one that ran out meanwhile moves on', asy
 for (const [how, leave] of Object.entries({
   'hands it back': (responder, request) => request.move(responder, 'searching'),
   'goes off duty': (responder) => responder.patch('/responder', { onDuty: false }),
+  'signs out': (responder) =>
+    responder.post('/auth/sign-out', { refreshToken: responder.refreshToken }),
+  'signs out everywhere': (responder) => responder.post('/auth/sign-out-everywhere'),
   'is withdrawn': ({ profile }, _, server) => decideAsAdmin(server.app, profile, 'Withdrawn'),
   'deletes their account': (responder) => responder.delete('/me'),
 })) {
@@ -148,17 +184,23 @@ for (const [how, leave] of Object.entries({
   });
 }
 
-test('a landmark is resolved to a place; failing that, the latest seen is first', async (t) => {
+test('a landmark counts as a place once confirmed; until then the latest seen is first', async (t) => {
   const server = await serverFor(t);
   const responders = await addResponders(server, 1, 380);
   await server.clock.advance(SECOND);
   responders.push(await addResponder(server, -50));
-  const known = await askForHelp(server, { landmark: 'Fuel station in Moshi' });
+  const known = await askForHelp(server, {
+    landmark: 'Fuel station in Moshi',
+    place: { name: 'Moshi', lat: -3.35, lng: 37.33 },
+  });
   assert.equal(known.placeName, 'Moshi');
   assert.deepEqual(await holders(responders), [1]);
-  const unknown = await askForHelp(server, { landmark: 'By the big baobab' });
+  const unknown = await askForHelp(server, { landmark: 'Morogoro Road near Ubungo' });
   const { requestId, distanceKm, landmark } = await responders[2].offer();
-  assert.deepEqual([requestId, distanceKm, landmark], [unknown.id, null, 'By the big baobab']);
+  assert.deepEqual(
+    [requestId, distanceKm, landmark],
+    [unknown.id, null, 'Morogoro Road near Ubungo'],
+  );
   const fieldsOf = async (body) => (await known.owner.post('/emergencies', body)).body.fields;
   assert.deepEqual(await fieldsOf({ landmark: ' ' }), { landmark: 'required' });
   assert.deepEqual(await fieldsOf({ lat: -6 }), { lng: 'required' });

@@ -9,6 +9,7 @@ import { assertApproved, requireApprovedProvider } from '../providers/queries.js
 import {
   findEmergency,
   freeCandidates,
+  haveAllDeclined,
   savePing,
   saveSearch,
   userIdOfResponder,
@@ -24,6 +25,7 @@ export const newSearch = (now, droppedBy) => ({
   missedBy: '[]',
   refusedBy: JSON.stringify(droppedBy ? [droppedBy] : []),
   declines: 0,
+  allDeclined: 0,
   searchEndsAt: later(now, SEARCH_LASTS),
   dueAt: now,
 });
@@ -72,7 +74,18 @@ export function createOffers(app, jobs) {
     const offered = await saveSearch(tx, job, { offeredId: responderId, offeredTo, dueAt });
     const view = await describeOffer(tx, offered, responder, now);
     app.events.publish(tx, [responder.userId], 'emergency.offer', view);
+    if (job.allDeclined) await jobs.update(tx, offered, { allDeclined: 0 });
     return true;
+  }
+
+  /** With nobody to ask, tells the owner when that comes to be because all have declined. */
+  async function noteDeclines(job) {
+    const declinedNow = async (db, row) => Number(await haveAllDeclined(db, row, app.clock.now()));
+    if ((await declinedNow(app.db, job)) === job.allDeclined) return;
+    await app.transaction(async (tx) => {
+      const locked = await lockRow(tx, 'emergencies', job.id);
+      await jobs.update(tx, locked, { allDeclined: await declinedNow(tx, locked) });
+    });
   }
 
   /** Does whatever is due for a request. Call it outside any transaction. */
@@ -83,6 +96,7 @@ export function createOffers(app, jobs) {
     for (const responder of await rankResponders(app, job)) {
       if (await app.transaction((tx) => offer(tx, id, responder.id))) return;
     }
+    await noteDeclines(job);
   }
 
   async function lockOffer(tx, userId, id) {

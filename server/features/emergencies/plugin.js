@@ -5,7 +5,7 @@ import { serveJobs } from '../jobs/serveJobs.js';
 import { createDuty } from './duty.js';
 import { emergencyKind } from './kind.js';
 import { createOffers } from './offers.js';
-import { deletePings, dueEmergencies, pingsOfUser } from './queries.js';
+import { deletePings, dueEmergencies, pingsOfUser, signedOutResponders } from './queries.js';
 import { createRequests } from './requests.js';
 import { addRoutes } from './routes.js';
 
@@ -21,6 +21,11 @@ async function emergencies(app) {
   app.providers.onChange(async (tx, provider) => {
     if (provider.role !== 'responder' || provider.verification === 'approved') return;
     await duty.standDown(tx, provider, 'provider_gone');
+  });
+
+  app.timedWork.addForRows('signed-out responders', {
+    due: () => signedOutResponders(app.db),
+    handle: duty.endSignedOut,
   });
 
   // Side by side, so that a slow Valhalla delays each search once.

@@ -35,9 +35,33 @@ const candidates = (db, ownerId, now) =>
     .where((eb) => eb.and({ role: 'responder', verification: 'approved' }))
     .where('userId', '!=', ownerId);
 
+/** Duty lasts as long as the sign-in that last gave a position or, where that is unknown, any. */
+export const signedOutResponders = (db) =>
+  db
+    .selectFrom('providers')
+    .select('id')
+    .where('onDuty', '=', sql.lit(1))
+    .where((eb) => {
+      const holding = eb
+        .selectFrom('sessions')
+        .select('sessions.id')
+        .whereRef('sessions.userId', '=', 'providers.userId')
+        .where('sessions.id', '=', sql`coalesce(${sql.ref('dutySessionId')}, sessions.id)`)
+        .where('revokedAt', 'is', null);
+      return eb.not(eb.exists(holding));
+    });
+
 /** A busy one counts, since they may soon be free. */
 export const hasCandidates = async (db, ownerId, now) =>
   Boolean(await candidates(db, ownerId, now).limit(1).executeTakeFirst());
+
+/** Whether everyone on duty has declined this search, which stays open for newcomers. */
+export async function haveAllDeclined(db, job, now) {
+  const refusedBy = JSON.parse(job.refusedBy);
+  if (job.status !== 'searching' || job.offeredId || refusedBy.length === 0) return false;
+  const others = candidates(db, job.ownerId, now).where('id', 'not in', refusedBy);
+  return !(await others.limit(1).executeTakeFirst());
+}
 
 /** The candidates with no job and no offer who have not refused this request; or `only` that one. */
 export async function freeCandidates(db, job, now, only) {

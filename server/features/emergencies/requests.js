@@ -1,16 +1,26 @@
-import { hasPosition } from '../../../domain/emergencies/emergency.js';
-import { conflict } from '../../../domain/refusal.js';
+import { hasPosition, isLocatedByPhone } from '../../../domain/emergencies/emergency.js';
+import { conflict, invalid, notFound } from '../../../domain/refusal.js';
 import { lockRow } from '../../database/portable.js';
 import { updateProvider } from '../providers/queries.js';
+import { requireVehicle } from '../records/access.js';
+import { loadVehicleRecords } from '../records/queries.js';
 import { newSearch, noSearch } from './offers.js';
-import { findOpen, hasCandidates, savePing } from './queries.js';
+import { findOpen, hasCandidates, savePing, userIdOfResponder } from './queries.js';
+
+const columnsOfPlace = (place) => ({
+  lat: place?.lat ?? null,
+  lng: place?.lng ?? null,
+  placeName: place?.name ?? null,
+});
 
 /** What the owner and the assigned responder do with a request. */
 export function createRequests(app, jobs, offers) {
-  async function placeOf({ lat, lng, landmark }) {
-    if (hasPosition({ lat, lng })) return { lat, lng, landmark };
-    const place = await app.places.findLandmark(landmark);
-    return { lat: place?.lat, lng: place?.lng, landmark, placeName: place?.name };
+  /** Unlike in other jobs, whoever only drives a vehicle may name it too. */
+  async function columnsOfVehicle(tx, userId, vehicleId) {
+    if (!vehicleId) return { vehicleId: null, plate: null, make: null, model: null };
+    const row = await requireVehicle(tx, { userId, now: app.clock.now() }, vehicleId);
+    const [{ vehicle }] = await loadVehicleRecords(tx, [row], []);
+    return { vehicleId, plate: vehicle.plate, make: vehicle.make, model: vehicle.model };
   }
 
   /** A request that found nobody gives way to a new one. */
@@ -22,20 +32,39 @@ export function createRequests(app, jobs, offers) {
     await jobs.force(tx, job, 'cancelled', {}, 'owner');
   }
 
-  async function create(userId, body) {
-    const place = await placeOf(body);
+  async function create(userId, { vehicleId, ...body }) {
+    const { type, lat, lng, landmark, place, callbackPhone } = body;
+    const position = hasPosition(body) ? { lat, lng } : columnsOfPlace(place);
     const { id } = await app.transaction((tx) =>
       jobs.create(tx, userId, body, async () => {
+        const vehicle = await columnsOfVehicle(tx, userId, vehicleId);
         await makeRoom(tx, userId);
         const now = app.clock.now();
         const search = (await hasCandidates(tx, userId, now))
           ? { status: 'searching', ...newSearch(now) }
           : { status: 'unassigned', ...noSearch(now) };
-        return { type: body.type, ...place, ...search };
+        return { type, landmark, callbackPhone, ...vehicle, ...position, ...search };
       }),
     );
     await offers.advance(id);
     return id;
+  }
+
+  /** Changes the details that are given. A confirmed place goes with the landmark that it was for. */
+  async function correct(tx, { job, parties }, { vehicleId, place, ...columns }) {
+    if (!parties.includes('owner')) throw notFound();
+    if (job.endedAt) throw conflict('emergency_ended');
+    if (vehicleId !== undefined && vehicleId !== job.vehicleId) {
+      Object.assign(columns, await columnsOfVehicle(tx, job.ownerId, vehicleId));
+    }
+    const { landmark = job.landmark } = columns;
+    if (!isLocatedByPhone(job) && (place !== undefined || landmark !== job.landmark)) {
+      if (!landmark) throw invalid({ landmark: 'required' });
+      Object.assign(columns, columnsOfPlace(place));
+    }
+    await jobs.update(tx, job, columns);
+    if (!job.offeredId) return;
+    app.events.publish(tx, [await userIdOfResponder(tx, job.offeredId)], 'responder.updated');
   }
 
   async function move(userId, id, status) {
@@ -53,7 +82,7 @@ export function createRequests(app, jobs, offers) {
     return offers.advance(id);
   }
 
-  const ping = (userId, { requestId, lat, lng }) =>
+  const ping = ({ userId, sessionId }, { requestId, lat, lng }) =>
     app.transaction(async (tx) => {
       const { job, provider, parties } = await jobs.lock(tx, userId, requestId);
       if (job.endedAt) throw conflict('emergency_ended');
@@ -61,11 +90,11 @@ export function createRequests(app, jobs, offers) {
       await savePing(tx, reading);
       if (parties.includes('provider')) {
         const seen = { lastLat: lat, lastLng: lng, lastSeenAt: reading.at };
-        await updateProvider(tx, provider.id, seen);
+        await updateProvider(tx, provider.id, { ...seen, dutySessionId: sessionId });
       }
       const other = parties.includes('owner') ? provider?.userId : job.ownerId;
       app.events.publish(tx, [other], 'location.ping', reading);
     });
 
-  return { create, move, ping };
+  return { create, correct, move, ping };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   dutyChange,
+  emergencyDetails,
   emergencyMove,
   newEmergency,
   position,
@@ -24,6 +25,12 @@ export function addRoutes(app, { jobs, requests, offers, duty }) {
   };
   app.post('/emergencies', { schema: ask }, async ({ userId, body }, reply) =>
     reply.code(201).send(await jobs.load(userId, await requests.create(userId, body))),
+  );
+
+  jobs.serveChange(
+    { summary: "Correct my request's vehicle, landmark or number to call", body: emergencyDetails },
+    (tx, found, { body }) => requests.correct(tx, found, body),
+    { path: '/details' },
   );
 
   const move = aboutOne('Move a request; `assigned` accepts its offer', emergencyMove, {
@@ -51,12 +58,12 @@ export function addRoutes(app, { jobs, requests, offers, duty }) {
   );
 
   const ping = aboutOne('Share my position with the other party', position);
-  app.post('/emergencies/:id/pings', ping, async ({ userId, params, body }, reply) => {
-    await requests.ping(userId, { requestId: params.id, ...body });
+  app.post('/emergencies/:id/pings', ping, async (request, reply) => {
+    await requests.ping(request, { requestId: request.params.id, ...request.body });
     return reply.code(204).send();
   });
-  app.sockets.onMessage('location.ping', aboutRequest.merge(position), (reading, { userId }) =>
-    requests.ping(userId, reading),
+  app.sockets.onMessage('location.ping', aboutRequest.merge(position), (reading, sender) =>
+    requests.ping(sender, reading),
   );
 
   const mine = {
@@ -69,8 +76,8 @@ export function addRoutes(app, { jobs, requests, offers, duty }) {
     body: dutyChange,
     response: { 200: dutyAnswer },
   };
-  app.patch('/responder', { schema: change }, async ({ userId, body }) => {
-    await duty.change(userId, body);
+  app.patch('/responder', { schema: change }, async ({ userId, sessionId, body }) => {
+    await duty.change(userId, body, sessionId);
     return duty.load(userId);
   });
 }

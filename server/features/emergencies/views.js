@@ -2,7 +2,7 @@ import { distanceKm } from '../../../domain/geo.js';
 import { millisOf } from '../../../domain/time.js';
 import { positionsOf } from './queries.js';
 
-const SEARCH_COLUMNS = ['offeredId', 'missedBy', 'refusedBy', 'dueAt'];
+const UNSENT_COLUMNS = ['offeredId', 'missedBy', 'refusedBy', 'dueAt', 'callbackPhone'];
 const NO_POSITIONS = { ownerPosition: null, responderPosition: null };
 const NO_PLACE = { lat: null, lng: null, landmark: null, placeName: null };
 
@@ -13,9 +13,11 @@ async function describeEmergency(db, job) {
   const isOwner = job.parties.includes('owner');
   const positions = job.endedAt ? NO_POSITIONS : await positionsOf(db, job);
   return {
-    ...Object.fromEntries(Object.entries(job).filter(([name]) => !SEARCH_COLUMNS.includes(name))),
+    ...Object.fromEntries(Object.entries(job).filter(([name]) => !UNSENT_COLUMNS.includes(name))),
     ...(job.endedAt && !isOwner && NO_PLACE),
     ...positions,
+    owner: { ...job.owner, phone: job.endedAt ? null : (job.callbackPhone ?? job.owner.phone) },
+    allDeclined: job.status === 'searching' && Boolean(job.allDeclined),
     distanceKm: kmBetween(positions.responderPosition, positions.ownerPosition, 3),
     offeredTo: isOwner ? JSON.parse(job.offeredTo) : undefined,
   };

@@ -4,8 +4,8 @@ import { distanceKm } from '../../../domain/geo.js';
 import {
   byImportance,
   entryOf,
-  QUALITY,
   qualityOf,
+  roadNamesIn,
   scoreOf,
   soundOf,
   wordsOf,
@@ -58,11 +58,11 @@ export function createGazetteer() {
     return match;
   }
 
-  function* entriesNamedBy(match, addressLimit) {
-    let addressesLeft = addressLimit;
+  function* entriesNamedBy(match, isRoad) {
+    let addressesLeft = ADDRESSES_PER_WORD;
     for (const [word] of [...match].sort((a, b) => b[1] - a[1])) {
       const { places, addresses } = vocabulary.get(word);
-      yield* places;
+      if (!isRoad) yield* places;
       for (const address of addresses) {
         if (addressesLeft === 0) break;
         addressesLeft -= 1;
@@ -71,16 +71,19 @@ export function createGazetteer() {
     }
   }
 
-  function rank(text, { whileTyping }) {
+  function rank(text) {
     const words = [...new Set(wordsOf(text))].slice(0, MAX_QUERY_WORDS);
     const matches = words.map((word, index) =>
-      matchesOf(word, whileTyping && index === words.length - 1 && word.length > 1),
+      matchesOf(word, index === words.length - 1 && word.length > 1),
     );
-    const addressLimit = whileTyping ? ADDRESSES_PER_WORD : Infinity;
-    const entries = new Set(matches.flatMap((match) => [...entriesNamedBy(match, addressLimit)]));
-    return [...entries]
+    const roads = roadNamesIn(text);
+    const entries = new Set(
+      matches.flatMap((match, index) => [...entriesNamedBy(match, roads.has(words[index]))]),
+    );
+    const ranked = [...entries]
       .map((entry) => scoreOf(entry, matches))
       .sort((a, b) => b.score - a.score || byImportance(a.place, b.place));
+    return ranked[0]?.saysAll ? ranked.filter(({ nearMiss }) => !nearMiss) : ranked;
   }
 
   return {
@@ -95,20 +98,14 @@ export function createGazetteer() {
       }
       gone.forEach(remove);
     },
-    /** The best matches for what has been typed so far, each place once. */
+    /** The best matches for what has been typed so far, each place once and with `nearMiss`. */
     search(text, limit) {
       const found = [];
-      for (const { place } of rank(text, { whileTyping: true })) {
-        if (!found.some((other) => isSamePlace(other, place))) found.push(place);
+      for (const { place, nearMiss } of rank(text)) {
+        if (!found.some((other) => isSamePlace(other, place))) found.push({ ...place, nearMiss });
         if (found.length === limit) break;
       }
       return found;
-    },
-    /** The place whose whole name is in a sentence, or null: a wrong guess is worse than none. */
-    findIn(sentence) {
-      const needed = wordsOf(sentence).length === 1 ? QUALITY.slip : QUALITY.spelling;
-      const named = rank(sentence, { whileTyping: false });
-      return named.find(({ complete }) => complete >= needed)?.place ?? null;
     },
   };
 }

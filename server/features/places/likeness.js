@@ -12,7 +12,8 @@ const FILLERS = new Set(
     ' ',
   ),
 );
-export const QUALITY = { exact: 1, spelling: 0.9, start: 0.8, slip: 0.7, twoSlips: 0.55 };
+const ROAD = new Set(['road', 'rd', 'highway']);
+const QUALITY = { exact: 1, spelling: 0.9, start: 0.8, slip: 0.7, twoSlips: 0.55 };
 const AREA_WEIGHT = 0.7;
 const ADDRESS_WEIGHT = 0.95;
 
@@ -25,12 +26,20 @@ export function wordsOf(text) {
   return telling.length > 0 ? telling : words;
 }
 
+/** The words that name a road. Morogoro Road, or Barabara ya Morogoro, is far from Morogoro. */
+export function roadNamesIn(text) {
+  const words = searchWords(text);
+  const namesRoad = (_, at) =>
+    ROAD.has(words[at + 1]) || (words[at - 2] === 'barabara' && words[at - 1] === 'ya');
+  return new Set(words.filter(namesRoad));
+}
+
 const sorted = (word) => [...word].sort().join('');
 
 export function qualityOf(typed, known) {
   if (typed.word === known.word) return QUALITY.exact;
-  if (typed.sound === known.sound) return QUALITY.spelling;
   if (typed.mayBeUnfinished && known.word.startsWith(typed.word)) return QUALITY.start;
+  if (typed.sound === known.sound) return QUALITY.spelling;
   const { length } = typed.sound;
   if (length < 4 || Math.abs(length - known.sound.length) > 2) return 0;
   const slips = editDistance(typed.sound, known.sound);
@@ -54,6 +63,9 @@ export function entryOf(place) {
   return { place, names: [...names, ...joined], area };
 }
 
+const isAsTyped = (quality) => quality === QUALITY.exact || quality === QUALITY.start;
+
+/** A `nearMiss` has no word of its name typed rightly. One that `saysAll` has every typed word. */
 export function scoreOf({ place, names, area }, matches) {
   const best = (words, match) => largest(words, (word) => match.get(word) ?? 0);
   const named = (match) => largest(names, (words) => best(words, match));
@@ -63,5 +75,10 @@ export function scoreOf({ place, names, area }, matches) {
   const heard = (word) => largest(matches, (match) => match.get(word) ?? 0);
   const complete = largest(names, (words) => sum(words, heard) / words.length);
   const weight = place.kind === 'address' ? ADDRESS_WEIGHT : 1;
-  return { place, complete, score: weight * (explained + complete) };
+  return {
+    place,
+    score: weight * (explained + complete),
+    nearMiss: !matches.some((match) => isAsTyped(named(match))),
+    saysAll: matches.every((match) => Math.max(named(match), best(area, match)) === QUALITY.exact),
+  };
 }

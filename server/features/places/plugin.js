@@ -1,13 +1,11 @@
-// Place names to positions. For a landmark in someone's own words, outside any transaction:
-//
-//   const place = await app.places.findLandmark('near the Shell at Sinza'); // { name, lat, lng } or null
+// Place names to positions. The server only offers matches: a person chooses among them.
 import fp from 'fastify-plugin';
 import { z } from 'zod';
 import { text } from '../../../domain/fields.js';
-import { number, pageOf, string, stringOrNull } from '../../answers.js';
+import { boolean, number, pageOf, string, stringOrNull } from '../../answers.js';
 import { createGazetteer } from './gazetteer.js';
 import { markPlacesChanged, placesVersion, storedPlaces } from './queries.js';
-import { loadTowns } from './towns.js';
+import { loadShippedPlaces, regionAround } from './shippedPlaces.js';
 
 const MAX_RESULTS = 10;
 const placeAnswer = z.object({
@@ -17,6 +15,7 @@ const placeAnswer = z.object({
   region: stringOrNull,
   lat: number,
   lng: number,
+  nearMiss: boolean,
 });
 
 const schema = {
@@ -25,14 +24,18 @@ const schema = {
   response: { 200: pageOf(placeAnswer) },
 };
 
-const describePlace = ({ name, kind, district = null, region = null, lat, lng }) => ({
-  name,
-  kind,
-  district,
-  region,
-  lat,
-  lng,
-});
+const describePlace = (place, shipped) => {
+  const { name, kind, district = null, region, lat, lng, nearMiss } = place;
+  return {
+    name,
+    kind,
+    district,
+    region: region ?? regionAround(place, shipped),
+    lat,
+    lng,
+    nearMiss,
+  };
+};
 
 const listedAddress = (provider) =>
   provider?.verification === 'approved'
@@ -46,7 +49,7 @@ async function places(app) {
 
   async function update(version) {
     if (version === knownVersion) return;
-    await known.update([...(await storedPlaces(app.db)), ...(await loadTowns())]);
+    await known.update([...(await storedPlaces(app.db)), ...(await loadShippedPlaces())]);
     knownVersion = version;
   }
 
@@ -59,17 +62,11 @@ async function places(app) {
     return known;
   }
 
-  app.decorate('places', {
-    async findLandmark(description) {
-      const place = (await gazetteer()).findIn(description);
-      return place && describePlace(place);
-    },
+  app.get('/geo/resolve', { schema }, async ({ query }) => {
+    const found = (await gazetteer()).search(query.q, MAX_RESULTS);
+    const shipped = await loadShippedPlaces();
+    return { items: found.map((place) => describePlace(place, shipped)), nextCursor: null };
   });
-
-  app.get('/geo/resolve', { schema }, async ({ query }) => ({
-    items: (await gazetteer()).search(query.q, MAX_RESULTS).map(describePlace),
-    nextCursor: null,
-  }));
 
   app.providers.onChange(async (tx, provider, before) => {
     if (listedAddress(provider) !== listedAddress(before)) await markPlacesChanged(tx);
