@@ -36,6 +36,7 @@ import { z } from 'zod';
 import { choice, id } from '../../../domain/fields.js';
 import { keepDeclared, pageOf } from '../../answers.js';
 import { inChunks, lockRow } from '../../database/portable.js';
+import { refuseChangedCreate, refuseChangedMove } from '../../database/repeats.js';
 import { jobAnswer } from './answers.js';
 import { jobPageQuery, jobReads } from './reads.js';
 import { jobWrites } from './writes.js';
@@ -84,10 +85,14 @@ export function serveJobs(app, kind) {
       url: `/${table}/:id${path}`,
       schema: { params: oneSchema.params, ...schema, response: { [status]: answer } },
       async handler(request, reply) {
-        const { userId, params } = request;
-        await app.transaction(async (tx) =>
-          change(tx, await writes.lock(tx, userId, params.id), request),
-        );
+        const { userId, params, body } = request;
+        await app.transaction(async (tx) => {
+          const found = await writes.lock(tx, userId, params.id);
+          if (method === 'POST' && body)
+            await refuseChangedCreate(tx, userId, params.id + path, body);
+          if (!path && body?.status) await refuseChangedMove(tx, userId, found.job, body);
+          await change(tx, found, request);
+        });
         return reply.code(status).send(await load(userId, params.id));
       },
     });
