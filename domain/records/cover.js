@@ -32,11 +32,11 @@ export function papersBySeries(documents) {
 
 /** Whether a dated paper has since taken the place of this undated one. Last year's, filed late, has not. */
 function isOvertaken(undated, dated) {
+  const enteredOn = undated.createdAt && dateInTanzania(undated.createdAt);
   return dated.some((paper) =>
     undated.issueDate && paper.issueDate
       ? paper.issueDate >= undated.issueDate
-      : paper.createdAt > undated.createdAt &&
-        paper.expiryDate >= dateInTanzania(undated.createdAt),
+      : paper.createdAt > undated.createdAt && paper.expiryDate >= enteredOn,
   );
 }
 

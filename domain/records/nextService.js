@@ -1,5 +1,6 @@
 import { addDays, addMonths, daysBetween } from '../dates.js';
-import { isRoutine, kindsOf } from '../history/guessKinds.js';
+import { kindsOf } from '../history/guessKinds.js';
+import { isRoutineKind } from '../workKinds.js';
 import * as odometer from './odometer.js';
 
 /** The day the vehicle had travelled `dueAt`, or is expected to have, if that is before `limit`. */
@@ -17,12 +18,25 @@ function dateAtDistance(distances, { start, dueAt }, limit) {
 }
 
 /**
+ * What an entry is to the next service, beyond its reading: `routine`, `unknown` work, a
+ * `replacement` of the odometer, or null. The server stores this, so a change to it, or to the kinds
+ * guessed from words, needs a migration that sets `records.landmark` to `unread`.
+ */
+export function landmarkOf(resource, entry) {
+  if (resource !== 'service-records') return odometer.isReplacement(entry) ? 'replacement' : null;
+  const kinds = kindsOf(entry);
+  if (kinds.length === 0) return 'unknown';
+  return kinds.some(isRoutineKind) ? 'routine' : null;
+}
+
+/**
  * The record that the wait for the next service counts from, or null: the last routine service.
  * Until there is one, the first work of no known kind stands in, so that no later work postpones it.
  */
 export function startOfServiceWait(serviceRecords) {
   const records = [...serviceRecords].sort(odometer.byDate);
-  return records.findLast(isRoutine) ?? records.find((one) => kindsOf(one).length === 0) ?? null;
+  const is = (landmark) => (record) => landmarkOf('service-records', record) === landmark;
+  return records.findLast(is('routine')) ?? records.find(is('unknown')) ?? null;
 }
 
 /** The reading closest in time to `date`, the earlier of two as close; undefined with none. */
@@ -37,7 +51,7 @@ function nearestReading(readings, date) {
 function distanceLimit(vehicleRecord, service) {
   const { serviceEveryKm } = vehicleRecord.vehicle;
   if (serviceEveryKm === null) return null;
-  const readings = odometer.readingsOf(vehicleRecord);
+  const readings = odometer.recentReadingsOf(vehicleRecord);
   const reading = service.odometerKm === null ? nearestReading(readings, service.date) : service;
   if (!reading) return null;
   const travelledKm = odometer.distanceTravelled(readings)(reading);

@@ -8,6 +8,11 @@ import { recordsOf } from './vehicleRecord.js';
 // More than a long-haul lorry covers, which is what a slipped digit looks like.
 const LEAP = { km: 5000, kmPerDay: 1000 };
 
+/** How many of the latest readings and replacements say how a vehicle is driven now. */
+export const RECENT = { readings: 500, replacements: 100 };
+// A service is put before at most this many higher readings of its day.
+const MOST_PASSED = 50;
+
 const compareText = (a = '', b = '') => (a < b ? -1 : Number(a > b));
 
 /** Service records, oldest first; within one day the odometer tells the order. */
@@ -48,8 +53,17 @@ const carriedOver = (replacements) =>
  */
 export function distanceTravelled(readings) {
   const replacements = replacementsIn(readings);
-  return (reading) =>
-    reading.odometerKm + carriedOver(replacements.filter((one) => !isBefore(one, reading)));
+  const carried = [0];
+  for (const one of replacements) carried.push(carried.at(-1) + carriedOver([one]));
+  return (reading) => {
+    let [fitted, most] = [0, replacements.length];
+    while (fitted < most) {
+      const middle = (fitted + most) >> 1;
+      if (isBefore(replacements[middle], reading)) most = middle;
+      else fitted = middle + 1;
+    }
+    return reading.odometerKm + carried[fitted];
+  };
 }
 
 /** Each reading as `{ date, travelledKm }`. */
@@ -86,21 +100,34 @@ function inOrder(readings) {
   for (const reading of sorted) {
     const staysAfter = (one) =>
       !isFromService(reading) || isReplacement(one) || !wasDrivenOnTo(reading, one);
-    ordered.splice(ordered.findLastIndex(staysAfter) + 1, 0, reading);
+    const earliest = Math.max(0, ordered.length - MOST_PASSED);
+    let at = ordered.length;
+    while (at > earliest && !staysAfter(ordered[at - 1])) at -= 1;
+    ordered.splice(at, 0, reading);
   }
   return ordered;
 }
 
-/** Every known reading of a VehicleRecord, whichever kind of entry carries it, oldest first. */
-export const readingsOf = (vehicleRecord) =>
-  inOrder(
-    READING_RESOURCES.flatMap((resource) => recordsOf(vehicleRecord, resource)).filter(
-      ({ odometerKm }) => odometerKm !== null,
-    ),
+const entriesWithReading = (vehicleRecord) =>
+  READING_RESOURCES.flatMap((resource) => recordsOf(vehicleRecord, resource)).filter(
+    ({ odometerKm }) => odometerKm !== null,
   );
 
+/** Every known reading of a VehicleRecord, whichever kind of entry carries it, oldest first. */
+export const readingsOf = (vehicleRecord) => inOrder(entriesWithReading(vehicleRecord));
+
+const byArrival = (a, b) =>
+  compareText(a.date, b.date) || compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id);
+
+/** The RECENT part of `readingsOf`. Reminders use no more, so the server need read no more. */
+export function recentReadingsOf(vehicleRecord) {
+  const all = entriesWithReading(vehicleRecord);
+  const replacements = all.filter(isReplacement).sort(byDate).slice(-RECENT.replacements);
+  return inOrder([...new Set([...replacements, ...all.sort(byArrival).slice(-RECENT.readings)])]);
+}
+
 export const currentOdometerKm = (vehicleRecord) =>
-  readingsOf(vehicleRecord).at(-1)?.odometerKm ?? null;
+  recentReadingsOf(vehicleRecord).at(-1)?.odometerKm ?? null;
 
 /**
  * The reading that a new one of `date` takes the place of: its author's own, if nothing was entered
@@ -155,9 +182,9 @@ export function dailyKm(distances) {
   const last = distances.at(-1);
   if (!last) return null;
   const yearBefore = addDays(last.date, -365);
+  const latestUsable = addDays(last.date, -MIN_DAYS_FOR_A_PACE);
   const usable = distances.filter(
-    ({ date, travelledKm }) =>
-      travelledKm < last.travelledKm && daysBetween(date, last.date) >= MIN_DAYS_FOR_A_PACE,
+    ({ date, travelledKm }) => travelledKm < last.travelledKm && date <= latestUsable,
   );
   const first = usable.find(({ date }) => date >= yearBefore) ?? usable.at(-1);
   return first ? (last.travelledKm - first.travelledKm) / daysBetween(first.date, last.date) : null;

@@ -47,6 +47,8 @@ export default {
     server_storage_full: 'The server has no space left. Try again later.',
     server_error: 'Something went wrong on the server. Try again.',
     too_many_vehicles: 'An account can hold at most 500 vehicles.',
+    too_many_papers:
+      'A vehicle can hold at most 1,000 papers and 1,000 reminders. Delete some old ones first.',
     too_many_records: 'An account can hold at most 200,000 records.',
     file_required: 'Choose a file.',
     file_missing: 'The file is no longer on the server. Add it again.',

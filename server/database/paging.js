@@ -56,9 +56,14 @@ export async function readPage(source, { limit, cursor }, options = {}) {
 /** The same shape for a list that is always short. */
 export const wholeList = (items) => ({ items, nextCursor: null });
 
+const startOf = (cursor) => (cursor ? decodeCursor(cursor, wholeNumber(0, 1e9)) : 0);
+
+/** How many of a list's first items `slicePage` needs. */
+export const neededFor = ({ limit, cursor }) => startOf(cursor) + limit + 1;
+
 /** The same shape for a list that is worked out in memory. */
 export function slicePage(items, { limit, cursor }) {
-  const start = cursor ? decodeCursor(cursor, wholeNumber(0, 1e9)) : 0;
+  const start = startOf(cursor);
   const end = start + limit;
   return {
     items: items.slice(start, end),

@@ -42,7 +42,8 @@ export default fp(async (app) => {
 
   /**
    * `due(now)` is a query for rows with an `id`, and `handle(tx, row, now)` locks one and makes it no
-   * longer due. A row that fails is set aside for a while, so that it holds up no other.
+   * longer due, or does a part and gives true. A row that fails is set aside for a while, so
+   * that it holds up no other.
    */
   function addForRows(name, { due, handle, ...options }) {
     const retryAt = new Map();
@@ -50,16 +51,17 @@ export default fp(async (app) => {
       for (const [id, at] of retryAt) if (at <= now) retryAt.delete(id);
       const limit = BATCH + retryAt.size;
       const rows = await due(now).limit(limit).execute();
+      let isUnfinished = false;
       for (const row of rows.filter(({ id }) => !retryAt.has(id))) {
         try {
-          await app.transaction((tx) => handle(tx, row, now));
+          if ((await app.transaction((tx) => handle(tx, row, now))) === true) isUnfinished = true;
         } catch (error) {
           if (isUnavailable(error) || isDiskFull(error)) throw error;
           retryAt.set(row.id, later(now, RETRY_AFTER));
           app.log.error({ err: error, id: row.id }, `${name} failed for one row`);
         }
       }
-      return rows.length === limit;
+      return isUnfinished || rows.length === limit;
     }
     add(name, run, options);
   }

@@ -11,4 +11,28 @@ export default {
     made: 'Made with {{app}} on {{date}}',
     page: 'Page {{page}} of {{pages}}',
   },
+  recordsFile: {
+    column: {
+      plate: 'Plate',
+      entry: 'Entry',
+      date: 'Date',
+      ends: 'Expires or due',
+      description: 'Description',
+      odometerKm: 'Odometer (km)',
+      amountTzs: 'Amount (TSh)',
+      number: 'Number',
+      from: 'Issuer or garage',
+      note: 'Note',
+      file: 'File',
+    },
+    entry: {
+      vehicles: 'Vehicle',
+      'document-pages': 'Further page',
+      'service-records': 'Service',
+      receipts: 'Receipt',
+      'odometer-readings': 'Odometer reading',
+      reminders: 'Reminder',
+    },
+    page: 'page {{page}}',
+  },
 };

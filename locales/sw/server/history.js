@@ -11,4 +11,28 @@ export default {
     made: 'Imetolewa na {{app}} tarehe {{date}}',
     page: 'Ukurasa {{page}} kati ya {{pages}}',
   },
+  recordsFile: {
+    column: {
+      plate: 'Namba ya gari',
+      entry: 'Kumbukumbu',
+      date: 'Tarehe',
+      ends: 'Tarehe ya mwisho',
+      description: 'Maelezo',
+      odometerKm: 'Kilomita (km)',
+      amountTzs: 'Kiasi (TSh)',
+      number: 'Namba',
+      from: 'Mtoaji au gereji',
+      note: 'Dokezo',
+      file: 'Faili',
+    },
+    entry: {
+      vehicles: 'Gari',
+      'document-pages': 'Ukurasa wa ziada',
+      'service-records': 'Huduma',
+      receipts: 'Risiti',
+      'odometer-readings': 'Kipimo cha kilomita',
+      reminders: 'Kikumbusho',
+    },
+    page: 'ukurasa {{page}}',
+  },
 };

@@ -3,18 +3,24 @@ import { DAY, later } from '../../../domain/time.js';
 import { inChunks, lockRow } from '../../database/portable.js';
 import { removeStoredFile } from '../files/fileStore.js';
 import { unheldFiles } from '../files/unheld.js';
+import { eraseMore } from '../records/removal.js';
 import { endSessions } from '../sessions/sessions.js';
 
 const RETRIED_FOR = 30 * DAY;
 
-/** Nothing names these files any more, so the bytes go first: a row that is left marks work to finish. */
-async function removeFiles(app, userId) {
+/**
+ * Removes the records that one transaction had no time for, and gives true if some are left. Then the
+ * files: nothing names them any more, so the bytes go first, and a row that is left marks work to finish.
+ */
+async function clearAway(app, userId) {
+  if (await eraseMore(app, userId)) return true;
   const unheld = unheldFiles(app, app.db).where('ownerId', '=', userId);
   for (const files of inChunks(await unheld.execute())) {
     for (const file of files) await removeStoredFile(app.config.dataDir, file);
     const ids = files.map(({ id }) => id);
     await app.db.deleteFrom('files').where('id', 'in', ids).execute();
   }
+  return false;
 }
 
 /** The `users` row stays, empty, so that other people's bookings and payments stay whole. */
@@ -52,20 +58,26 @@ export async function eraseAccount(app, tx, userId) {
 
 export async function deleteAccount(app, userId) {
   await app.transaction((tx) => eraseAccount(app, tx, userId));
-  await removeFiles(app, userId).catch((error) =>
-    app.log.error({ err: error }, 'files of a deleted account are left for the next sweep'),
+  await clearAway(app, userId).catch((error) =>
+    app.log.error({ err: error }, 'the rest of a deleted account is left for the next sweep'),
   );
 }
 
-/** Finishes deletions that a crash or a disk error cut short. */
+/** Finishes deletions that were too large for one request, or that a crash or a disk error cut short. */
 export async function finishDeletions(app, now) {
   const unfinished = await app.db
     .selectFrom('users')
     .select('id')
     .where('deletedAt', '>', later(now, -RETRIED_FOR))
-    .where(({ exists, selectFrom }) =>
-      exists(selectFrom('files').select('files.id').whereRef('ownerId', '=', 'users.id')),
+    .where(({ or, exists, selectFrom }) =>
+      or(
+        ['records', 'purgedIds', 'files'].map((table) =>
+          exists(selectFrom(table).select('ownerId').whereRef('ownerId', '=', 'users.id')),
+        ),
+      ),
     )
     .execute();
-  for (const { id } of unfinished) await removeFiles(app, id);
+  let isSomeLeft = false;
+  for (const { id } of unfinished) if (await clearAway(app, id)) isSomeLeft = true;
+  return isSomeLeft;
 }

@@ -2,12 +2,10 @@
 import { randomUUID } from 'node:crypto';
 import { addQuote, answerQuote, mayQuote } from '../../../domain/bookings/quotes.js';
 import * as rules from '../../../domain/bookings/statuses.js';
-import { currentOdometerKm } from '../../../domain/records/odometer.js';
-import { READING_RESOURCES } from '../../../domain/records/resources.js';
 import { conflict, invalid } from '../../../domain/refusal.js';
 import { findService } from '../garages/services.js';
 import { findMechanic } from '../mechanics/queries.js';
-import { loadVehicleRecords } from '../records/queries.js';
+import { odometerKmOf } from '../records/derived.js';
 import { takeSlot } from './bays.js';
 import { assertOpen, assertParty } from './checks.js';
 import { completeWork } from './complete.js';
@@ -23,7 +21,6 @@ export function bookingChanges(app, jobs, times) {
       if (!service) throw invalid({ serviceName: 'service_not_offered' });
       const wanted = { id, garageId: provider.id, ownerId: userId, vehicleId: vehicle.id };
       const slot = await takeSlot(tx, wanted, body.slotStart, now());
-      const [readings] = await loadVehicleRecords(tx, [vehicle], READING_RESOURCES);
       return {
         ...slot,
         status: 'requested',
@@ -31,7 +28,7 @@ export function bookingChanges(app, jobs, times) {
         notes: body.notes,
         year: vehicle.year,
         fuel: vehicle.fuel,
-        lastOdometerKm: currentOdometerKm(readings),
+        lastOdometerKm: await odometerKmOf(tx, vehicle),
       };
     });
 

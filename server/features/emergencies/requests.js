@@ -3,7 +3,7 @@ import { conflict, invalid, notFound } from '../../../domain/refusal.js';
 import { lockRow } from '../../database/portable.js';
 import { updateProvider } from '../providers/queries.js';
 import { requireVehicle } from '../records/access.js';
-import { loadVehicleRecords } from '../records/queries.js';
+import { loadVehicleEntry } from '../records/queries.js';
 import { newSearch, noSearch } from './offers.js';
 import { findOpen, hasCandidates, savePing, userIdOfResponder } from './queries.js';
 
@@ -19,7 +19,7 @@ export function createRequests(app, jobs, offers) {
   async function columnsOfVehicle(tx, userId, vehicleId) {
     if (!vehicleId) return { vehicleId: null, plate: null, make: null, model: null };
     const row = await requireVehicle(tx, { userId, now: app.clock.now() }, vehicleId);
-    const [{ vehicle }] = await loadVehicleRecords(tx, [row], []);
+    const vehicle = await loadVehicleEntry(tx, row.id);
     return { vehicleId, plate: vehicle.plate, make: vehicle.make, model: vehicle.model };
   }
 

@@ -1,15 +1,14 @@
 import { z } from 'zod';
 import { choice, flag, id, text } from '../../../domain/fields.js';
-import { READING_RESOURCES, RESOURCES } from '../../../domain/records/resources.js';
-import { Refusal } from '../../../domain/refusal.js';
+import { RESOURCES } from '../../../domain/records/resources.js';
 import { dateInTanzania } from '../../../domain/time.js';
 import { asStored, fileOf, number, string, stringOrNull, strings } from '../../answers.js';
 import { readUpload } from '../files/readUpload.js';
 import { requireVehicle } from '../records/access.js';
-import { loadVehicleRecords } from '../records/queries.js';
+import { historyCsv } from './export/historyCsv.js';
+import { historyPdf } from './export/historyPdf.js';
 import { findNewRecords, storeImport } from './import/storeImport.js';
 
-const MAX_PDF_RECORDS = 10_000;
 const problem = z.object({
   line: number,
   reason: string,
@@ -57,16 +56,15 @@ export default async function history(app) {
 
   const exportAs = (extension, type, render) => async (request, reply) => {
     const vehicle = await vehicleOf(request);
-    const [vehicleRecord] = await loadVehicleRecords(app.db, [vehicle], READING_RESOURCES);
-    if (extension === 'pdf' && vehicleRecord.serviceRecords.length > MAX_PDF_RECORDS) {
-      throw new Refusal(413, 'history_too_long');
-    }
-    const input = { ...request.query, vehicleRecord, today: dateInTanzania(app.clock.now()) };
-    const file = await inWorker(request, `export/${render}.js`, render, input);
+    const file = await render(app.db, vehicle.id, {
+      ...request.query,
+      today: dateInTanzania(app.clock.now()),
+      inWorker: (...job) => inWorker(request, ...job),
+    });
     return reply
       .type(type)
       .header('content-disposition', `attachment; filename="${vehicle.plate}.${extension}"`)
-      .send(Buffer.from(file));
+      .send(file);
   };
 
   const schema = (summary, query, response) => ({
@@ -94,7 +92,7 @@ export default async function history(app) {
   app.get(
     '/vehicles/:id/history.csv',
     { schema: schema('The service history as CSV', { language }, fileOf('text/csv')) },
-    exportAs('csv', 'text/csv; charset=utf-8', 'renderCsv'),
+    exportAs('csv', 'text/csv; charset=utf-8', historyCsv),
   );
   app.get(
     '/vehicles/:id/history.pdf',
@@ -105,6 +103,6 @@ export default async function history(app) {
         fileOf('application/pdf'),
       ),
     },
-    exportAs('pdf', 'application/pdf', 'renderPdf'),
+    exportAs('pdf', 'application/pdf', historyPdf),
   );
 }

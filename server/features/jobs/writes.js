@@ -4,7 +4,7 @@ import { countRows, lockRow } from '../../database/portable.js';
 import { findRepeatedCreate } from '../../database/repeatedCreate.js';
 import { refuseChangedCreate } from '../../database/repeats.js';
 import { requireVehicle } from '../records/access.js';
-import { loadVehicleRecords } from '../records/queries.js';
+import { loadVehicleEntry } from '../records/queries.js';
 import { lockLivingUser } from '../sessions/users.js';
 import { tellParties } from './notices.js';
 import { peopleOf, requireParties } from './parties.js';
@@ -15,7 +15,7 @@ const MAX_STEPS = 100;
 
 async function loadKeptVehicle(tx, viewer, vehicleId) {
   const row = await requireVehicle(tx, viewer, vehicleId, 'keep');
-  const [{ vehicle }] = await loadVehicleRecords(tx, [row], []);
+  const vehicle = await loadVehicleEntry(tx, row.id);
   return { ...vehicle, access: row.access };
 }
 

@@ -1,8 +1,8 @@
 // Drivers do not see the history, yet an entry in it may hold the newest odometer reading. They get
 // that reading and its date alone, under the vehicle's id, so that odometers agree.
-import { readingsOf } from '../../../domain/records/odometer.js';
+import { readingsOf, RECENT } from '../../../domain/records/odometer.js';
 import { READING_RESOURCES, withDefaults } from '../../../domain/records/resources.js';
-import { livingRecords, vehicleRecordOf } from './queries.js';
+import { vehicleRecordOf } from './queries.js';
 import { BODY } from './rows.js';
 
 const resource = 'odometer-readings';
@@ -12,11 +12,14 @@ const CARRIERS = READING_RESOURCES.filter((name) => name !== resource);
 export async function latestHiddenReading(db, vehicleId) {
   const rows = [];
   for (const carrier of CARRIERS) {
-    const withReading = livingRecords(db)
+    const withReading = db
+      .selectFrom('records')
       .where((eb) => eb.and({ vehicleId, resource: carrier }))
-      .where('body', 'not like', '%"odometerKm":null%');
+      .where('odometerKm', 'is not', null);
     const lastDay = withReading.select('sortKey').orderBy('sortKey', 'desc').limit(1);
-    rows.push(...(await withReading.select(BODY).where('sortKey', '=', lastDay).execute()));
+    const ofThatDay = withReading.select(BODY).where('sortKey', '=', lastDay);
+    const newest = ofThatDay.orderBy('createdAt', 'desc').orderBy('id', 'desc');
+    rows.push(...(await newest.limit(RECENT.readings).execute()));
   }
   const latest = readingsOf(vehicleRecordOf(rows)).at(-1);
   if (!latest) return null;

@@ -1,16 +1,18 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { compare } from '../../../domain/records/cover.js';
 import { encodeCursor, readPosition } from '../../database/paging.js';
 import { precompiled } from '../../database/precompiled.js';
 import { seenBy, sightOf } from './access.js';
 import { livingRecords } from './queries.js';
-import { jsonIn, sortKeyOf } from './rows.js';
+import { jsonIn } from './rows.js';
 
 const NEWEST = ['9999', ''];
 
 const readBodies = precompiled(
   (db, { vehicleId, resource, userId, audience, sortKey, id, limit }) =>
     livingRecords(db)
-      .select(['shape', 'body'])
+      .select(['sortKey', 'id', 'shape', 'body'])
       .where((eb) => eb.and({ vehicleId, resource }))
       .where(seenBy({ userId, audience }))
       .where(sql`("sortKey", "id") < (${sortKey}, ${id})`)
@@ -19,26 +21,20 @@ const readBodies = precompiled(
       .limit(limit),
 );
 
-function positionOf(body) {
-  const record = JSON.parse(body);
-  return [sortKeyOf(record), record.id];
-}
-
-function newestFirst(bodies) {
-  const keyed = bodies.map((body) => ({ body, key: positionOf(body).join(' ') }));
-  return keyed.sort((a, b) => (a.key < b.key ? 1 : -1)).map(({ body }) => body);
-}
+const positionOf = ({ sortKey, id }) => [sortKey, id];
+const newestFirst = (a, b) => compare(b.sortKey, a.sortKey) || compare(b.id, a.id);
 
 /** A page of one resource across `vehicles`, as JSON text made of the stored bodies. */
 export async function listRecordsJson(db, vehicles, resource, { limit, cursor }) {
   const [sortKey, id] = cursor ? readPosition(cursor) : NEWEST;
-  let bodies = [];
+  let rows = [];
   for (const vehicle of vehicles) {
+    if (vehicle !== vehicles[0]) await letOthersRun();
     const values = { vehicleId: vehicle.id, ...sightOf(vehicle.access), limit: limit + 1 };
-    const rows = await readBodies(db, { ...values, resource, sortKey, id });
-    for (const { shape, body } of rows) bodies.push(jsonIn({ resource, shape, body }));
+    const own = await readBodies(db, { ...values, resource, sortKey, id });
+    rows = rows.length === 0 ? own : [...rows, ...own].sort(newestFirst).slice(0, limit + 1);
   }
-  if (vehicles.length > 1) bodies = newestFirst(bodies);
-  const nextCursor = bodies.length > limit ? encodeCursor(positionOf(bodies[limit - 1])) : null;
-  return `{"items":[${bodies.slice(0, limit)}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+  const nextCursor = rows.length > limit ? encodeCursor(positionOf(rows[limit - 1])) : null;
+  const bodies = rows.slice(0, limit).map(({ shape, body }) => jsonIn({ resource, shape, body }));
+  return `{"items":[${bodies}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { isAmong } from '../../../domain/records/access.js';
 import { resourcesWhere, TIERS } from '../../../domain/records/resources.js';
 import { seenBy, sightOf } from './access.js';
@@ -5,8 +6,11 @@ import { changedHiddenReadings } from './hiddenReading.js';
 import { BODY, jsonIn } from './rows.js';
 import { streamsFor } from './streams.js';
 import { startOf, writeSyncCursor } from './syncCursor.js';
+import { assertNothingMissed } from './tombstones.js';
 
 const PAGE_SIZE = 500;
+// One query looks through no more versions than this, however few of them it finds to send.
+const MOST_SEARCHED = 2000;
 const RESOURCES_OF_TIER = Object.fromEntries(
   TIERS.map((name) => [name, resourcesWhere(({ tier }) => tier === name)]),
 );
@@ -64,18 +68,28 @@ function accessLists(streams) {
 export async function pull(app, viewer, seen, { fromStart }) {
   const streams = await streamsFor(app, viewer);
   const positions = new Map(streams.map((one) => [one.key, startOf(one, seen, fromStart)]));
+  const starts = new Map([...positions].map(([key, at]) => [key, { ...at }]));
   const isBehind = (tier) => (stream) => positions.get(stream.key)[tier] < stream.latest;
   const changes = [];
   for (const tier of TIERS) {
     for (const stream of streams.filter(isBehind(tier))) {
-      const room = PAGE_SIZE - changes.length;
-      if (room <= 0) break;
       const at = positions.get(stream.key);
-      const page = await pullTier(app.db, stream, tier, at, room);
-      changes.push(...page.changes);
-      at[tier] = page.reached;
+      while (changes.length < PAGE_SIZE && at[tier] < stream.latest) {
+        const latest = Math.min(stream.latest, at[tier] + MOST_SEARCHED);
+        const page = await pullTier(
+          app.db,
+          { ...stream, latest },
+          tier,
+          at,
+          PAGE_SIZE - changes.length,
+        );
+        changes.push(...page.changes);
+        at[tier] = page.reached;
+        if (latest < stream.latest) await letOthersRun();
+      }
     }
   }
+  for (const stream of streams) await assertNothingMissed(app.db, stream, starts.get(stream.key));
   const hasSameStreams =
     seen && Object.keys(seen).length === streams.length && streams.every(({ key }) => key in seen);
   return {

@@ -1,7 +1,7 @@
-import { groupBy } from '../../../domain/groupBy.js';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { sql } from 'kysely';
 import { emptyVehicleRecord, withChanges } from '../../../domain/records/vehicleRecord.js';
 import { precompiled } from '../../database/precompiled.js';
-import { seenBy, sightOf } from './access.js';
 import { BODY, recordIn } from './rows.js';
 
 export const livingRecords = (db) => db.selectFrom('records').where('body', 'is not', null);
@@ -17,8 +17,6 @@ export async function findRows(db, ids) {
   return rows;
 }
 
-export const rowsByVehicle = (rows) => groupBy(rows, ({ vehicleId }) => vehicleId);
-
 /** The VehicleRecord that these rows of one vehicle make. */
 export function vehicleRecordOf(rows) {
   const changes = rows.map((row) => {
@@ -28,29 +26,37 @@ export function vehicleRecordOf(rows) {
   return withChanges(emptyVehicleRecord(), changes);
 }
 
-const visibleIn = (vehicles) => (eb) =>
-  eb.or(
-    [...groupBy(vehicles, ({ access }) => access.role).values()].map((alike) =>
-      eb(
-        'vehicleId',
-        'in',
-        alike.map(({ id }) => id),
-      ).and(seenBy(sightOf(alike[0].access))),
-    ),
-  );
+const readVehicleEntry = precompiled((db, { id }) =>
+  livingRecords(db)
+    .select(BODY)
+    .where((eb) => eb.and({ id, resource: 'vehicles' })),
+);
 
-/**
- * A VehicleRecord for each of one viewer's `vehicles` (rows from access.js), in order, holding what
- * they may see of `resources`.
- */
-export async function loadVehicleRecords(db, vehicles, resources) {
-  const rows = await livingRecords(db)
-    .select(['vehicleId', ...BODY])
-    .where(visibleIn(vehicles))
-    .where('resource', 'in', ['vehicles', ...resources])
-    .execute();
-  const byVehicle = rowsByVehicle(rows);
-  return vehicles
-    .map(({ id }) => vehicleRecordOf(byVehicle.get(id) ?? []))
-    .filter(({ vehicle }) => vehicle);
+/** The vehicle's own entry, or undefined. */
+export const loadVehicleEntry = async (db, id) =>
+  (await readVehicleEntry(db, { id })).map(recordIn)[0];
+
+const PAGE = 250;
+
+// Deleted rows count towards a page, so that no query has to pass over any number of them.
+const readAfter = precompiled((db, { vehicleId, resource, sortKey, id }) =>
+  db
+    .selectFrom('records')
+    .select(['sortKey', 'id', ...BODY])
+    .where((eb) => eb.and({ vehicleId, resource }))
+    .where(sql`("sortKey", "id") > (${sortKey}, ${id})`)
+    .orderBy('sortKey')
+    .orderBy('id')
+    .limit(PAGE),
+);
+
+/** A vehicle's living rows of one resource, a page at a time, with others served between pages. */
+export async function* pagesOf(db, vehicleId, resource, fromDate = '') {
+  let after = { sortKey: fromDate, id: '' };
+  while (after) {
+    const rows = await readAfter(db, { ...after, vehicleId, resource });
+    yield rows.filter(({ body }) => body);
+    after = rows[PAGE - 1];
+    await letOthersRun();
+  }
 }

@@ -5,7 +5,7 @@ import { isAmong } from '../../../domain/records/access.js';
 import { RESOURCES } from '../../../domain/records/resources.js';
 import { notFound } from '../../../domain/refusal.js';
 import { NO_CONTENT, pageOf } from '../../answers.js';
-import { pageQuery, slicePage } from '../../database/paging.js';
+import { neededFor, pageQuery, slicePage } from '../../database/paging.js';
 import { refuseChangedCreate } from '../../database/repeats.js';
 import { listVehiclesFor, requireVehicle } from './access.js';
 import { recordAnswer } from './answers.js';
@@ -47,7 +47,10 @@ export default async function restRoutes(app, { resource }) {
       ? [await requireVehicle(db, viewer, query.vehicleId)]
       : await listVehiclesFor(db, viewer, query);
     if (resource === 'reminders')
-      return slicePage(await listReminders(db, viewer, vehicles), query);
+      return slicePage(
+        await listReminders(db, viewer, vehicles, { most: neededFor(query) }),
+        query,
+      );
     if (isVehicles) {
       const page = slicePage(vehicles, query);
       return { ...page, items: await describeVehicles(db, page.items) };

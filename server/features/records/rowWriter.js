@@ -15,6 +15,10 @@ const REWRITTEN = [
   'widestAudience',
   'driverId',
   'fileId',
+  'createdAt',
+  'odometerKm',
+  'amountTzs',
+  'landmark',
   'shape',
   'body',
 ];
@@ -39,7 +43,7 @@ const lockCounters = precompiled((db, { ownerId }) =>
     .updateTable('users')
     .set({ recordVersion: sql.ref('recordVersion') })
     .where('id', '=', ownerId)
-    .returning(['id', 'recordVersion', 'recordCount', 'lastEditAt', 'deletedAt']),
+    .returning(['id', 'recordVersion', 'recordCount', 'lastEditAt', 'purgedUpTo', 'deletedAt']),
 );
 const saveCounters = precompiled((db, { id, recordVersion, recordCount, lastEditAt }) =>
   db.updateTable('users').set({ recordVersion, recordCount, lastEditAt }).where('id', '=', id),

@@ -1,6 +1,7 @@
 // A row of `records` holds its record as the JSON that the API sends, and beside it what queries need.
 import { createHash } from 'node:crypto';
 import { readersOf, widerOf } from '../../../domain/records/access.js';
+import { landmarkOf } from '../../../domain/records/nextService.js';
 import { RESOURCES, vehicleIdOf, withDefaults } from '../../../domain/records/resources.js';
 import { fileIdOf } from '../files/files.js';
 
@@ -34,16 +35,34 @@ function readerColumns(resource, record, { parentRow, previousRow }) {
   return { ...readers, widestAudience: widerOf(readers.audience, seenBefore) };
 }
 
+/** What the rules look records up by, so that none has to read a whole history. */
+export function ruleColumns(resource, record) {
+  if (!record) return { createdAt: '', odometerKm: null, amountTzs: null, landmark: null };
+  const { hasReading, amount } = RESOURCES[resource];
+  return {
+    createdAt: record.createdAt ?? '',
+    odometerKm: hasReading ? record.odometerKm : null,
+    amountTzs: amount ? record[amount] : null,
+    landmark: landmarkOf(resource, record),
+  };
+}
+
 export const rowFor = (resource, record, related = {}) => ({
   vehicleId: vehicleIdOf(resource, record),
   resource,
   sortKey: sortKeyOf(record),
   id: record.id,
   ...readerColumns(resource, record, related),
+  ...ruleColumns(resource, record),
   fileId: fileIdOf(record.fileUrl),
   shape: SHAPES[resource],
   body: JSON.stringify(record),
 });
 
 /** A deleted record keeps its row, so that other phones hear of it and no late edit revives it. */
-export const tombstoneFor = (row) => ({ ...row, fileId: null, body: null });
+export const tombstoneFor = (row) => ({
+  ...row,
+  ...ruleColumns(row.resource, null),
+  fileId: null,
+  body: null,
+});

@@ -5,12 +5,7 @@ import { kilometres, optional } from '../../../domain/fields.js';
 import { isAmong } from '../../../domain/records/access.js';
 import { applyEdit, parseEditFields, referencedIds } from '../../../domain/records/applyEdit.js';
 import { readingsOf, readingToOverwrite } from '../../../domain/records/odometer.js';
-import {
-  childResourcesOf,
-  parentIdOf,
-  READING_RESOURCES,
-  RESOURCES,
-} from '../../../domain/records/resources.js';
+import { childResourcesOf, parentIdOf, RESOURCES } from '../../../domain/records/resources.js';
 import { childrenOf } from '../../../domain/records/vehicleRecord.js';
 import { conflict, notFound, parseOrRefuse } from '../../../domain/refusal.js';
 import { dateInTanzania } from '../../../domain/time.js';
@@ -19,8 +14,10 @@ import { attachFile } from './attachFile.js';
 import { closingFields } from './derived.js';
 import { findRows, livingRecords, vehicleRecordOf } from './queries.js';
 import { editsFollowingPaper } from './replacedPapers.js';
-import { BODY, recordIn, rowFor, tombstoneFor } from './rows.js';
-import { assertVehicleFits, saveVehicleRow } from './vehicleRows.js';
+import { recordIn, rowFor, tombstoneFor } from './rows.js';
+import { loadReadingsOn } from './ruleInputs.js';
+import { assertNotPurged } from './tombstones.js';
+import { assertEntryFits, assertVehicleFits, saveVehicleRow } from './vehicleRows.js';
 
 /** A vehicle's `odometerKm` is derived; setting it records a reading for today. */
 export const odometerInput = z.object({ odometerKm: optional(kilometres) });
@@ -69,12 +66,8 @@ async function childRows(tx, before, after) {
 
 async function setTodaysReading(writer, viewer, vehicleId, odometerKm) {
   const date = dateInTanzania(viewer.now);
-  const rows = await livingRecords(writer.tx)
-    .select(BODY)
-    .where((eb) => eb.and({ vehicleId, sortKey: date }))
-    .where('resource', 'in', READING_RESOURCES)
-    .execute();
-  const existing = readingToOverwrite(readingsOf(vehicleRecordOf(rows)), { ...viewer, date });
+  const readings = readingsOf(await loadReadingsOn(writer.tx, vehicleId, date));
+  const existing = readingToOverwrite(readings, { ...viewer, date });
   await storeEdit(writer, viewer, {
     resource: 'odometer-readings',
     action: existing ? 'update' : 'create',
@@ -106,6 +99,10 @@ export async function storeEdit(writer, viewer, given, { isFollowing = false } =
   const record = applyEdit(edit, { access, find, now });
   // An id is taken across resources, because derived reminders borrow their sources' ids.
   if (action === 'create' && rows.some(({ id }) => id === recordId)) throw conflict('id_taken');
+  if (action === 'create') {
+    await assertNotPurged(writer, ownerId, recordId);
+    await assertEntryFits(tx, vehicle.id, resource);
+  }
   if (resource === 'vehicles') await assertVehicleFits(tx, record);
   if (record && resource === 'reminders') {
     Object.assign(record, await closingFields(tx, viewer, vehicle, edit, before));

@@ -1,7 +1,9 @@
 import { RESTORE_DAYS } from '../../../domain/records/resources/vehicles.js';
 import { conflict, Refusal } from '../../../domain/refusal.js';
 import { DAY, HOUR, later } from '../../../domain/time.js';
-import { findRows } from './queries.js';
+import { countOf } from '../../database/portable.js';
+import { findRows, livingRecords } from './queries.js';
+import { removeSomeRows } from './removal.js';
 import { tombstoneFor } from './rows.js';
 import { withRowWriter } from './rowWriter.js';
 
@@ -24,6 +26,16 @@ export async function assertVehicleFits(tx, { id, ownerId, plate, deletedAt }) {
   if (others.length >= MAX_VEHICLES) throw new Refusal(413, 'too_many_vehicles');
 }
 
+// Reminders are worked out from all of these at once.
+const MAX_OF_A_VEHICLE = { documents: 1000, reminders: 1000 };
+
+/** Call under the owner's lock, before adding an entry. */
+export async function assertEntryFits(tx, vehicleId, resource) {
+  const most = MAX_OF_A_VEHICLE[resource];
+  const alike = most && livingRecords(tx).where((eb) => eb.and({ vehicleId, resource }));
+  if (most && (await countOf(alike)) >= most) throw new Refusal(413, 'too_many_papers');
+}
+
 export const saveVehicleRow = (tx, { id, ownerId, plate, deletedAt }) =>
   tx
     .insertInto('vehicles')
@@ -33,21 +45,23 @@ export const saveVehicleRow = (tx, { id, ownerId, plate, deletedAt }) =>
     )
     .execute();
 
+/** True while there is more of it to remove. */
 async function purge({ tx, lockOwner, write }, { id, ownerId }, cutoff) {
   await lockOwner(ownerId);
-  const stillDeleted = tx
-    .deleteFrom('vehicles')
-    .where('id', '=', id)
-    .where('deletedAt', '<=', cutoff);
-  if (!(await stillDeleted.returning('id').executeTakeFirst())) return;
-  const removed = await tx
-    .deleteFrom('records')
-    .where('vehicleId', '=', id)
-    .where('resource', '!=', 'vehicles')
-    .returning((eb) => eb('body', 'is not', null).as('wasLiving'))
-    .execute();
-  const [row] = await findRows(tx, [id]);
-  await write(ownerId, [tombstoneFor(row)], -1 - removed.filter((r) => r.wasLiving).length);
+  const stillDeleted = (query) => query.where('id', '=', id).where('deletedAt', '<=', cutoff);
+  if (!(await countOf(stillDeleted(tx.selectFrom('vehicles'))))) return false;
+  const { living, isAll } = await removeSomeRows(tx, (eb) =>
+    eb('vehicleId', '=', id).and('resource', '!=', 'vehicles'),
+  );
+  if (isAll) {
+    await stillDeleted(tx.deleteFrom('vehicles')).execute();
+    const [row] = await findRows(tx, [id]);
+    await write(ownerId, [tombstoneFor(row)], -1 - living);
+    return false;
+  }
+  const owner = tx.updateTable('users').where('id', '=', ownerId);
+  await owner.set((eb) => ({ recordCount: eb('recordCount', '-', living) })).execute();
+  return true;
 }
 
 const purgeCutoff = (now) => later(now, -RESTORE_DAYS * DAY);

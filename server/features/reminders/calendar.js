@@ -1,7 +1,6 @@
 import { addDays } from '../../../domain/dates.js';
 import { NOTICE_HOUR } from '../../../domain/noticeHours.js';
 import { formatPlate } from '../../../domain/plate.js';
-import { isOpen } from '../../../domain/records/reminders.js';
 import { reminderHeading } from '../../../domain/records/reminderWords.js';
 import { dueDatesOf } from '../../../domain/records/repeats.js';
 import { DAY, HOUR, millisOf, MINUTE, SECOND } from '../../../domain/time.js';
@@ -9,7 +8,7 @@ import { Refusal } from '../../../domain/refusal.js';
 import { textsIn } from '../../texts.js';
 
 const MONTHS_AHEAD = 24;
-const MAX_EVENTS = 5000;
+export const MAX_EVENTS = 5000;
 
 // Each time is an event of its own, since a monthly RRULE for the 31st skips the shorter months.
 function eventsOf(reminder, summary, now) {
@@ -29,11 +28,12 @@ function eventsOf(reminder, summary, now) {
   }));
 }
 
+/** `reminders` are the open ones. */
 export async function calendarOf(reminders, { vehicles, language, now }) {
   const t = textsIn(language);
   const plates = new Map(vehicles.map(({ id, plate }) => [id, formatPlate(plate)]));
   const events = [];
-  for (const reminder of reminders.filter(isOpen)) {
+  for (const reminder of reminders) {
     const summary = `${plates.get(reminder.vehicleId)}: ${reminderHeading(reminder, t)}`;
     events.push(...eventsOf(reminder, summary, now));
     if (events.length > MAX_EVENTS) throw new Refusal(413, 'calendar_too_large');

@@ -8,15 +8,17 @@
 //
 //   { userId, topic, said: { type, params, link }, due: { key, stage, at } or null }
 //
+// Given a fourth argument, `hasTime()`, it may leave out the ids that it had no time for.
 // A `key` is told once. A `topic` that is no longer given settles all that was said of it.
 import fp from 'fastify-plugin';
 import { z } from 'zod';
 import { id } from '../../../domain/fields.js';
+import { isOpen } from '../../../domain/records/reminders.js';
 import { fileOf } from '../../answers.js';
 import { listVehiclesFor, requireVehicle } from '../records/access.js';
 import { listReminders } from '../records/derived.js';
 import { loadUser } from '../sessions/users.js';
-import { calendarOf } from './calendar.js';
+import { calendarOf, MAX_EVENTS } from './calendar.js';
 import { DEADLINES, wordDeadlines } from './messages.js';
 import { tellDueReminders } from './tellDue.js';
 import { erase, itemOf, rowsOfUser } from './told.js';
@@ -49,7 +51,10 @@ async function reminders(app) {
       ? [await requireVehicle(db, viewer, query.vehicleId)]
       : await listVehiclesFor(db, viewer);
     const { language } = await loadUser(db, userId);
-    const deadlines = await listReminders(db, viewer, vehicles);
+    const deadlines = await listReminders(db, viewer, vehicles, {
+      most: MAX_EVENTS + 1,
+      matches: isOpen,
+    });
     reply.type('text/calendar; charset=utf-8');
     reply.header('content-disposition', 'attachment; filename="deadlines.ics"');
     return calendarOf(deadlines, { vehicles, language, now: viewer.now });

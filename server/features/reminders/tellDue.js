@@ -6,6 +6,8 @@ import { noteDeadlines } from './note.js';
 import { claimDueSubjects, dueSubjects, storeNextNotices } from './queries.js';
 
 const BATCH = 200;
+// On SQLite nobody else is served during a batch.
+const BATCH_MS = 40;
 // A server that is never without a vehicle to look at must still tell.
 const LONGEST_WAIT_FOR_OTHERS = 5 * MINUTE;
 
@@ -17,12 +19,15 @@ async function followBatch(app, tx, source, now) {
   const claimed = await claimDueSubjects(tx, source, { now, limit: BATCH, isPostgres });
   if (claimed.length === 0) return false;
   const ids = claimed.map(({ id }) => id);
-  const standing = await source.load(tx, ids, now);
-  const subjects = claimed.map((subject) => ({ ...subject, ...standing.get(subject.id) }));
+  const end = performance.now() + BATCH_MS;
+  const standing = await source.load(tx, ids, now, () => performance.now() < end);
+  const subjects = claimed
+    .filter(({ id }) => standing.has(id))
+    .map((subject) => ({ ...subject, ...standing.get(subject.id) }));
   const understood = subjects.filter(({ deadlines }) => deadlines);
   await noteDeadlines(app, tx, { source: source.table, subjects: understood, now });
   await storeNextNotices(tx, source, subjects);
-  return claimed.length === BATCH;
+  return claimed.length === BATCH || subjects.length < claimed.length;
 }
 
 /** One batch. True while more may be due. */

@@ -6,13 +6,16 @@ import {
   remindersToTell,
 } from '../../../domain/records/reminderNotices.js';
 import { HOUR, later } from '../../../domain/time.js';
-import { loadForReminders, loadViewers } from './queries.js';
+import { isUnavailable } from '../../database/portable.js';
+import { loadForReminders } from '../records/ruleInputs.js';
+import { loadViewers } from './queries.js';
 
-function standingOf(viewers, recordFor, now) {
+async function standingOf(tx, viewers, now) {
   const [deadlines, times] = [[], []];
   for (const viewer of viewers) {
     const { userId, leadDays } = viewer;
-    for (const reminder of remindersToTell(recordFor(viewer), { leadDays, now })) {
+    const record = await loadForReminders(tx, { id: viewer.vehicleId, access: viewer });
+    for (const reminder of remindersToTell(record, { leadDays, now })) {
       deadlines.push(...deadlinesOf(reminder, now).map((deadline) => ({ ...deadline, userId })));
       times.push(nextNoticeAt(reminder, now));
     }
@@ -25,11 +28,9 @@ export const vehicleDeadlines = (app) => ({
   idColumn: 'id',
   // So that a batch writes its rows to a few pages and not hundreds.
   orderColumn: 'ownerId',
-  async load(tx, ids, now) {
-    const recordOf = await loadForReminders(tx, ids);
-    const recordFor = (viewer) => recordOf(viewer.vehicleId, viewer);
+  async load(tx, ids, now, hasTime = () => true) {
     const viewers = groupBy(await loadViewers(tx, ids, now), ({ vehicleId }) => vehicleId);
-    const standing = (vehicleId) => {
+    const standing = async (vehicleId) => {
       // A manager may also drive, and the wider role comes first.
       const people = new Map(
         viewers
@@ -38,13 +39,19 @@ export const vehicleDeadlines = (app) => ({
           .reverse(),
       );
       try {
-        return standingOf(people.values(), recordFor, now);
+        return await standingOf(tx, people.values(), now);
       } catch (error) {
+        if (isUnavailable(error)) throw error;
         // One damaged record must not hold up everyone else's reminders.
         app.log.error({ err: error, vehicleId }, 'could not work out reminders');
         return { nextAt: later(now, HOUR) };
       }
     };
-    return new Map(ids.map((id) => [id, standing(id)]));
+    const loaded = new Map();
+    for (const id of ids) {
+      loaded.set(id, await standing(id));
+      if (!hasTime()) break;
+    }
+    return loaded;
   },
 });

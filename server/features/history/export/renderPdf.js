@@ -11,6 +11,7 @@ import {
   readingsOf,
   replacementsIn,
 } from '../../../../domain/records/odometer.js';
+import { emptyVehicleRecord, withChanges } from '../../../../domain/records/vehicleRecord.js';
 import { textsIn } from '../../../texts.js';
 import { drawOdometer } from './pdfChart.js';
 import { INK, newDocument, PAGE, write } from './pdfPage.js';
@@ -85,8 +86,11 @@ function finishPages(doc, options) {
 }
 
 /** A worker's job. */
-export function renderPdf({ vehicleRecord, language, costs, today }) {
-  const { vehicle } = vehicleRecord;
+export function renderPdf({ vehicle, pages, language, costs, today }) {
+  const changes = pages.flatMap(({ resource, json }) =>
+    JSON.parse(json).map((record) => ({ resource, id: record.id, record })),
+  );
+  const vehicleRecord = withChanges(emptyVehicleRecord(vehicle), changes);
   const t = textsIn(language);
   const options = { t, vehicle, language, costs, today };
   const records = timelineOf([vehicleRecord]);

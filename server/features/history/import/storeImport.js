@@ -4,7 +4,7 @@ import { tidy } from '../../../../domain/numbers.js';
 import { applyEdit } from '../../../../domain/records/applyEdit.js';
 import { inChunks } from '../../../database/portable.js';
 import { requireVehicle } from '../../records/access.js';
-import { livingRecords } from '../../records/queries.js';
+import { pagesOf } from '../../records/queries.js';
 import { rowFor } from '../../records/rows.js';
 import { withRowWriter } from '../../records/rowWriter.js';
 
@@ -13,22 +13,52 @@ const resource = 'service-records';
 const factsOf = ({ date, odometerKm, costTzs, description }) =>
   [date, odometerKm, costTzs, tidy(description)].join('/');
 
-/** Each stored record accounts for one equal row, so two equal rows in a file are both kept, once. */
-export async function findNewRecords(db, vehicleId, records) {
-  if (records.length === 0) return [];
+/** By id, the facts of each stored record that equals one of `records`. */
+async function findEqual(db, vehicleId, records) {
+  const wanted = new Set(records.map(factsOf));
   const dates = records.map(({ date }) => date).sort();
-  const stored = await livingRecords(db)
-    .select('body')
-    .where((eb) => eb.and({ vehicleId, resource }))
-    .where((eb) => eb.between('sortKey', dates[0], dates.at(-1)))
-    .execute();
+  const equal = new Map();
+  for await (const rows of dates.length > 0 ? pagesOf(db, vehicleId, resource, dates[0]) : []) {
+    if (rows[0]?.sortKey > dates.at(-1)) break;
+    for (const { id, body } of rows) {
+      const facts = factsOf(JSON.parse(body));
+      if (wanted.has(facts)) equal.set(id, facts);
+    }
+  }
+  return equal;
+}
+
+/** Each stored record accounts for one equal row, so two equal rows in a file are both kept, once. */
+function withoutEqual(records, equal) {
   const unmatched = new Map();
   const count = (facts, change) => unmatched.set(facts, (unmatched.get(facts) ?? 0) + change);
-  for (const { body } of stored) count(factsOf(JSON.parse(body)), 1);
+  for (const facts of equal.values()) count(facts, 1);
   return records.filter((record) => {
     const facts = factsOf(record);
     return count(facts, -1).get(facts) < 0;
   });
+}
+
+export const findNewRecords = async (db, vehicleId, records) =>
+  withoutEqual(records, await findEqual(db, vehicleId, records));
+
+/** Searches outside any transaction, and gives the function that catches up under the owner's lock. */
+async function searchAhead(db, { id: vehicleId, ownerId }, records) {
+  const owner = db.selectFrom('users').select('recordVersion').where('id', '=', ownerId);
+  const { recordVersion } = await owner.executeTakeFirstOrThrow();
+  const equal = await findEqual(db, vehicleId, records);
+  return async (tx) => {
+    const since = tx
+      .selectFrom('records')
+      .where('ownerId', '=', ownerId)
+      .where('version', '>', recordVersion);
+    for (const row of await since.select(['vehicleId', 'resource', 'id', 'body']).execute()) {
+      if (row.vehicleId !== vehicleId || row.resource !== resource) continue;
+      if (row.body) equal.set(row.id, factsOf(JSON.parse(row.body)));
+      else equal.delete(row.id);
+    }
+    return withoutEqual(records, equal);
+  };
 }
 
 /** Stores those of `records` that are new, together or not at all, and gives them. */
@@ -49,11 +79,12 @@ export async function storeImport(app, viewer, vehicle, records) {
     await letOthersRun();
   }
 
+  const findFresh = await searchAhead(app.db, vehicle, drafts);
   const added = await app.transaction((tx) =>
     withRowWriter(app, tx, async ({ lockOwner, write }) => {
       await lockOwner(ownerId);
       await requireVehicle(tx, viewer, vehicleId, 'keep');
-      const fresh = await findNewRecords(tx, vehicleId, drafts);
+      const fresh = await findFresh(tx);
       for (const rows of inChunks(fresh.map(({ row }) => row))) {
         await write(ownerId, rows, rows.length);
         await letOthersRun();
