@@ -69,8 +69,6 @@ export default {
       sent: 'Sent for approval',
       mend: 'Put this right first',
       againTitle: 'This needs approval again',
-      againHelp:
-        'An admin has to check a new name or licence. Until then owners cannot find you, so no new jobs come.',
     },
   },
   admin: {

@@ -70,8 +70,6 @@ export default {
       sent: 'Ombi limetumwa',
       mend: 'Rekebisha hili kwanza',
       againTitle: 'Hili linahitaji idhini tena',
-      againHelp:
-        'Jina jipya au leseni mpya lazima ikaguliwe na msimamizi. Hadi hapo wamiliki hawatakuona, kwa hiyo hutapata kazi mpya.',
     },
   },
   admin: {
