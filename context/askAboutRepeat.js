@@ -7,7 +7,13 @@ import { confirm } from './dialogs';
 const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:/;
 const DATE = /^\d{4}-\d\d-\d\d$/;
 const UNREADABLE = /(^id|Id|Url|^lat|^lng)$/;
-const CHOICE_TEXTS = { method: 'payments.method', delivery: 'orders.delivery', kinds: 'work' };
+const CHOICE_TEXTS = {
+  method: 'payments.method',
+  delivery: 'orders.delivery',
+  kinds: 'work',
+  type: 'emergencies.type',
+  category: 'parts.category',
+};
 
 /** A value in words, going by what its name and shape say that it is. */
 function wordsFor(name, value) {
@@ -23,7 +29,10 @@ function wordsFor(name, value) {
   if (name === 'qty') return `${value} ×`;
   if (INSTANT.test(value)) return formatInstant(value, i18n.language);
   if (DATE.test(value)) return formatDate(value, i18n.language);
-  return name in CHOICE_TEXTS ? i18n.t(`${CHOICE_TEXTS[name]}.${value}`) : String(value);
+  const typed = String(value);
+  return name in CHOICE_TEXTS
+    ? i18n.t(`${CHOICE_TEXTS[name]}.${value}`, { defaultValue: typed })
+    : typed;
 }
 
 function describeChange(name, arrived, now) {

@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { EMERGENCY } from '../../constants/jobKinds';
+import { emergencyDetails } from '../../domain/emergencies/emergency.js';
 import { formatPlate } from '../../domain/plate.js';
+import { byEditing } from '../../utils/corrections.js';
 import { currentPosition } from '../../utils/location';
 import { useJobList } from '../jobs/useJobs';
 import { useUnsentEdits } from '../useRecordEdits';
@@ -25,10 +27,15 @@ export const useCorrectRequest = (id) =>
     },
   ).mutateAsync;
 
+const correct = ({ first, names }) =>
+  !first.endedAt && names.every((name) => name in emergencyDetails.shape)
+    ? byEditing('/details')
+    : undefined;
+
 /** The draft of a request, the reading of the position, and `openId` once there is a request. */
 export function useAskForHelp(defaultType) {
   const open = useJobList(EMERGENCY, { as: 'owner', state: 'open' }, { gcTime: 0 });
-  const create = useServerCreate(EMERGENCY.path);
+  const create = useServerCreate(EMERGENCY.path, { correct });
   const reading = useMutation({ mutationFn: () => currentPosition() });
   const vehicles = useVehicleChoices();
   const [type, setType] = useState(defaultType);
