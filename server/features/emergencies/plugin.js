@@ -10,7 +10,8 @@ import { createRequests } from './requests.js';
 import { addRoutes } from './routes.js';
 
 async function emergencies(app) {
-  const jobs = serveJobs(app, emergencyKind(app));
+  // Unlike in other jobs, whoever only drives a vehicle may name it too.
+  const jobs = serveJobs(app, { ...emergencyKind(app), driversMayAsk: true });
   const offers = createOffers(app, jobs);
   const requests = createRequests(app, jobs, offers);
   const duty = createDuty(app, jobs);

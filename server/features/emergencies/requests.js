@@ -2,8 +2,6 @@ import { hasPosition, isLocatedByPhone } from '../../../domain/emergencies/emerg
 import { conflict, invalid, notFound } from '../../../domain/refusal.js';
 import { lockRow } from '../../database/portable.js';
 import { updateProvider } from '../providers/queries.js';
-import { requireVehicle } from '../records/access.js';
-import { loadVehicleEntry } from '../records/queries.js';
 import { newSearch, noSearch } from './offers.js';
 import { findOpen, hasCandidates, savePing, userIdOfResponder } from './queries.js';
 
@@ -15,14 +13,6 @@ const columnsOfPlace = (place) => ({
 
 /** What the owner and the assigned responder do with a request. */
 export function createRequests(app, jobs, offers) {
-  /** Unlike in other jobs, whoever only drives a vehicle may name it too. */
-  async function columnsOfVehicle(tx, userId, vehicleId) {
-    if (!vehicleId) return { vehicleId: null, plate: null, make: null, model: null };
-    const row = await requireVehicle(tx, { userId, now: app.clock.now() }, vehicleId);
-    const vehicle = await loadVehicleEntry(tx, row.id);
-    return { vehicleId, plate: vehicle.plate, make: vehicle.make, model: vehicle.model };
-  }
-
   /** A request that found nobody gives way to a new one. */
   async function makeRoom(tx, ownerId) {
     const open = await findOpen(tx, 'ownerId', ownerId);
@@ -32,18 +22,17 @@ export function createRequests(app, jobs, offers) {
     await jobs.force(tx, job, 'cancelled', {}, 'owner');
   }
 
-  async function create(userId, { vehicleId, ...body }) {
+  async function create(userId, body) {
     const { type, lat, lng, landmark, place, callbackPhone } = body;
     const position = hasPosition(body) ? { lat, lng } : columnsOfPlace(place);
     const { id } = await app.transaction((tx) =>
       jobs.create(tx, userId, body, async () => {
-        const vehicle = await columnsOfVehicle(tx, userId, vehicleId);
         await makeRoom(tx, userId);
         const now = app.clock.now();
         const search = (await hasCandidates(tx, userId, now))
           ? { status: 'searching', ...newSearch(now) }
           : { status: 'unassigned', ...noSearch(now) };
-        return { type, landmark, callbackPhone, ...vehicle, ...position, ...search };
+        return { type, landmark, callbackPhone, ...position, ...search };
       }),
     );
     await offers.advance(id);
@@ -55,7 +44,9 @@ export function createRequests(app, jobs, offers) {
     if (!parties.includes('owner')) throw notFound();
     if (job.endedAt) throw conflict('emergency_ended');
     if (vehicleId !== undefined && vehicleId !== job.vehicleId) {
-      Object.assign(columns, await columnsOfVehicle(tx, job.ownerId, vehicleId));
+      const vehicle = vehicleId && (await jobs.loadVehicle(tx, job.ownerId, vehicleId));
+      const { plate = null, make = null, model = null } = vehicle ?? {};
+      Object.assign(columns, { vehicleId, plate, make, model });
     }
     const { landmark = job.landmark } = columns;
     if (!isLocatedByPhone(job) && (place !== undefined || landmark !== job.landmark)) {

@@ -13,12 +13,6 @@ export const MAX_OPEN = 20;
 // A job can go back and forth, so only its latest steps are kept.
 const MAX_STEPS = 100;
 
-async function loadKeptVehicle(tx, viewer, vehicleId) {
-  const row = await requireVehicle(tx, viewer, vehicleId, 'keep');
-  const vehicle = await loadVehicleEntry(tx, row.id);
-  return { ...vehicle, access: row.access };
-}
-
 /** All run under the provider's lock, so a check of its bays, spaces, stock or hires holds. */
 export function jobWrites(app, kind) {
   const { type, table, role, providerColumn, statuses, maxOpen = MAX_OPEN } = kind;
@@ -43,6 +37,13 @@ export function jobWrites(app, kind) {
       notices.map((notice) => ({ ...notice, about })),
     );
     return announce(tx, job, before);
+  }
+
+  async function loadVehicle(tx, userId, vehicleId) {
+    const act = kind.driversMayAsk ? undefined : 'keep';
+    const row = await requireVehicle(tx, { userId, now: app.clock.now() }, vehicleId, act);
+    const vehicle = await loadVehicleEntry(tx, row.id);
+    return { ...vehicle, access: row.access };
   }
 
   async function assertRoomForMore(tx, ownerId) {
@@ -73,7 +74,7 @@ export function jobWrites(app, kind) {
     const provider = providerId && (await lockRow(tx, 'providers', providerId));
     const isListed = provider?.role === role && provider.verification === 'approved';
     if (providerId && !isListed) throw notFound();
-    const vehicle = body.vehicleId && (await loadKeptVehicle(tx, { userId, now }, body.vehicleId));
+    const vehicle = body.vehicleId && (await loadVehicle(tx, userId, body.vehicleId));
     await assertRoomForMore(tx, userId);
 
     const id = body.id ?? randomUUID();
@@ -140,5 +141,5 @@ export function jobWrites(app, kind) {
     return force(tx, job, status, typeof columns === 'function' ? await columns() : columns, by);
   }
 
-  return { create, lock, lockAsSystem, update, move, force, tell };
+  return { create, loadVehicle, lock, lockAsSystem, update, move, force, tell };
 }
