@@ -82,7 +82,7 @@ test('the paper behind a duplicate plate moves to the existing vehicle', async (
   await owner.patch('/me', { language: 'sw' });
   await press(page, 'Hamishia mabadiliko 2 kwenye gari lililopo');
   await expect(page.getByText('Kila kitu kimetumwa')).toBeVisible();
-  expect((await again.get('/documents')).body.items).toMatchObject([
+  expect((await owner.get('/documents')).body.items).toMatchObject([
     { vehicleId: existing.id, fileType: 'image/jpeg' },
   ]);
 });
@@ -124,7 +124,7 @@ test('papers wait for a yes on mobile data, and go back to a server that lost th
   await press(page, 'Download 84 MB');
   await expect(page.getByText('Not downloaded yet')).toHaveCount(0);
 
-  await rewind();
+  await rewind({ exact: false });
   await page.goto('/app/');
   await expect(page.getByText('The server no longer knows this sign-in')).toBeVisible();
   const again = await server.signUp({ email: owner.user.email });
@@ -135,7 +135,7 @@ test('papers wait for a yes on mobile data, and go back to a server that lost th
   await expectAccessible(page);
   await press(page, 'Send again');
   await expect(page.getByText('Everything is sent')).toBeVisible();
-  const [paper] = (await owner.get('/documents')).body.items;
+  const [paper] = (await again.get('/documents')).body.items;
   expect((await again.get(paper.fileUrl)).status).toBe(200);
   for (const step of cleanups) await step();
 });

@@ -1,6 +1,7 @@
 import { cp, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { millisOf } from '../../domain/time.js';
 import { withConnection } from '../database/open.js';
 import { fileIdOf } from '../features/files/files.js';
 import { filePath, filesFolderIn } from '../features/files/fileStore.js';
@@ -59,12 +60,12 @@ export async function contentsOf(place) {
   return { tables, files };
 }
 
-/** Backs a test server up. The function that it gives puts the server back, sign-ins included. */
+/** Backs a test server up. The function that it gives puts the server back, sign-ins too if `exact`. */
 export async function rewindPoint(t, server) {
   const [place, folder] = [await emptyPlace(t), await freePath(t)];
   await backUp(server.config, folder);
-  return async () => {
-    await restore(place, folder, { exact: true });
+  return async ({ exact = true } = {}) => {
+    await restore(place, folder, { exact, millis: () => millisOf(server.clock.now()) });
     await switchTo(server, place);
   };
 }

@@ -4,6 +4,7 @@ import { may } from '../../../domain/records/access.js';
 import { filesOf } from '../../../domain/records/papers.js';
 import { paperIcon, usePaperWords } from '../../../hooks/owner/usePaperWords';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsPaperAway } from '../../../hooks/useVehicleRecords';
 import { ListRow } from '../../ui/ListRow';
 import { Pill } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
@@ -16,6 +17,7 @@ export function PaperRow({ standing, series }) {
   const format = useFormat();
   const words = usePaperWords();
   const { shown, onShow, next, openGap } = series;
+  const badged = useIsPaperAway(shown.id) ? shown : (next?.paper ?? shown);
   return (
     <ListRow
       icon={paperIcon(shown)}
@@ -35,7 +37,7 @@ export function PaperRow({ standing, series }) {
             {t('papers.addPhoto')}
           </Text>
         )}
-      <SyncBadge recordId={(next?.paper ?? shown).id} />
+      <SyncBadge recordId={badged.id} />
     </ListRow>
   );
 }
