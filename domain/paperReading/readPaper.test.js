@@ -1,0 +1,16 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import { readPaper } from './readPaper.js';
+
+const load = (path) => JSON.parse(readFileSync(new URL(path, import.meta.url)));
+
+for (const { today, cases } of [load('../cases/paper-texts.json')]) {
+  for (const { case: name, text, fields } of cases) {
+    test(`reads a text: ${name}`, () => {
+      const reading = readPaper({ text }, { today });
+      const read = Object.fromEntries(Object.keys(fields).map((field) => [field, reading[field]]));
+      assert.deepEqual(read, fields);
+    });
+  }
+}

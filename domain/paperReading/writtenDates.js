@@ -1,0 +1,113 @@
+// Finds the dates and lengths of time that are written on a sheet, without asking what they mean.
+import { readDate } from '../dates.js';
+import { asDigits, DIGIT } from './phrases.js';
+import { confidenceOf } from './sheet.js';
+
+const SMALL = `(${DIGIT}{1,2})`;
+const FULL_YEAR = `(?:[2Z] ?[0Oo]|19) ?${DIGIT} ?${DIGIT}`;
+const YEAR = `(${FULL_YEAR}|\\d\\d)`;
+const MARK = ' ?[-/.][ \\n]?';
+const GAP = "[-/., \\n']{0,3}";
+const ORDINAL = '(?: ?(?:st|nd|rd|th|ST|ND|RD|TH))?';
+const OF = '(?:\\s(?:day of|of|ya|mwezi wa|mwezi))?';
+const MONTH = '([A-Za-z05][A-Za-z0][A-Za-z1|]{1,7}?)';
+
+// Each with the order of its day, month and year.
+const SPELLINGS = [
+  [`${SMALL}${MARK}${SMALL}${MARK}${YEAR}`, [1, 2, 3]],
+  [`(\\d\\d) (\\d\\d) (20\\d\\d)`, [1, 2, 3]],
+  [`(${FULL_YEAR})${MARK}${SMALL}${MARK}${SMALL}`, [3, 2, 1]],
+  [`${SMALL}${ORDINAL}${OF}${GAP}${MONTH}${GAP}(?:mwaka )?${YEAR}`, [1, 2, 3]],
+  [`${MONTH}${GAP}${SMALL}${ORDINAL}[-/, \\n]{1,2}(${FULL_YEAR})`, [2, 1, 3]],
+  [`(20\\d\\d)[-/ ]([A-Za-z]{3,9})[-/ ](\\d\\d)`, [3, 2, 1]],
+].map(([pattern, order]) => [new RegExp(pattern, 'g'), order]);
+
+// What shows that the digits are part of something longer, such as a policy number or a split day.
+const RUNS_IN = /(?:\d|\w\/|(?:^|\s)[0-3] (?=$))$/;
+const RUNS_ON = /^(?:\d(?!\d?:\d\d)|\/\w|:\d\d)/;
+const ENDS_IN_A_YEAR = /20\d\d-$/;
+const OPENS_A_DATE = /^-\d\d?[-/. ]\w|^-20\d\d-/;
+
+function standsAlone(text, start, end, day) {
+  const [before, after] = [text.slice(Math.max(0, start - 6), start), text.slice(end, end + 8)];
+  if (RUNS_IN.test(day.length === 1 ? before : before.replace(/ $/, '_'))) return false;
+  if (/[a-z]$/i.test(before) && !/\d/.test(text[start])) return false;
+  if (/\d-$/.test(before) && !ENDS_IN_A_YEAR.test(before)) return false;
+  return !RUNS_ON.test(after) && (!/^-\d/.test(after) || OPENS_A_DATE.test(after));
+}
+
+const monthName = (word) =>
+  word
+    .toLowerCase()
+    .replace(/0/g, 'o')
+    .replace(/5/g, 's')
+    .replace(/^ju[1i|]/, 'jul');
+
+function dateOf(sheet, match, order) {
+  const [day, month, year] = order.map((group) => match[group].replace(/ /g, ''));
+  const range = { start: match.index, end: match.index + match[0].length };
+  if (!standsAlone(sheet.text, range.start, range.end, day)) return null;
+  const isNamed = month.length > 2;
+  const digits = `${day}${isNamed ? '' : month}${year}`;
+  const slips = digits.replace(/\d/g, '').length;
+  if (slips > 3 || (slips && year.length === 2)) return null;
+  const written = `${asDigits(day)} ${isNamed ? monthName(month) : asDigits(month)} ${asDigits(year)}`;
+  const value = readDate(written).value;
+  const monthFirst =
+    !isNamed && order[0] === 1 ? readDate(written, { monthFirst: true }).value : null;
+  if (!value && !monthFirst) return null;
+  // A lone digit may have lost its neighbour, and a short year its end.
+  const mayBeCut =
+    sheet.isScanned && (year.length === 2 || (day.length === 1 && !/ /.test(match[0])));
+  const confidence = Math.min(
+    confidenceOf(sheet, range),
+    mayBeCut || /[QZSB]/.test(digits) ? 0.5 : 1,
+  );
+  return { ...range, value, monthFirst, confidence };
+}
+
+/** `{ value, monthFirst, confidence, start, end }` in order; `monthFirst` is what an American would mean. */
+export function findDates(sheet) {
+  const found = [];
+  for (const [pattern, order] of SPELLINGS) {
+    pattern.lastIndex = 0;
+    for (let match; (match = pattern.exec(sheet.text));) {
+      const date = dateOf(sheet, match, order);
+      if (date) found.push(date);
+      else pattern.lastIndex = match.index + 1;
+    }
+  }
+  const dates = [];
+  for (const date of found.sort((a, b) => a.start - b.start || b.end - a.end)) {
+    if (!dates.length || date.start >= dates[dates.length - 1].end) dates.push(date);
+  }
+  return dates;
+}
+
+const COUNTS = {
+  ...{ one: 1, two: 2, three: 3, five: 5, six: 6, nine: 9, twelve: 12, thirty: 30, a: 1 },
+  ...{ 'kumi na miwili': 12, mmoja: 1, miwili: 2, mitatu: 3, mitano: 5, sita: 6, tisa: 9 },
+};
+const COUNT = `(\\d{1,3}|${Object.keys(COUNTS).join('|')})(?: ?\\(\\w{1,6}\\))?`;
+const LENGTH = new RegExp(
+  `\\b(?:period|duration|validity|term|valid|cover(?:ed)?|insured|muda|kipindi|halali|itadumu|for|kwa|ya)` +
+    `(?: (?:of|for|a|is|cover|insurance|validity|wa|cha|ni|bima)){0,3}[\\s:]{1,4}` +
+    `(?:${COUNT}[ -]?(?:calendar )?(year|month|day)s?|(mwaka|miaka|mwezi|miezi|siku) ${COUNT})\\b`,
+  'gi',
+);
+
+/** `{ months, days, start, end }` for each "valid for 12 months" or "muda wa mwaka mmoja". */
+export function findLengths(sheet) {
+  return [...sheet.text.matchAll(LENGTH)].map((match) => {
+    const written = (match[1] ?? match[4]).toLowerCase();
+    const count = COUNTS[written] ?? Number(written);
+    const unit = (match[2] ?? match[3]).toLowerCase();
+    const inDays = unit === 'day' || unit === 'siku';
+    return {
+      months: inDays ? 0 : count * (/year|aka/.test(unit) ? 12 : 1),
+      days: inDays ? count : 0,
+      start: match.index,
+      end: match.index + match[0].length,
+    };
+  });
+}
