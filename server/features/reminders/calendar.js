@@ -28,8 +28,8 @@ function eventsOf(reminder, summary, now) {
   }));
 }
 
-/** `reminders` are the open ones. */
-export async function calendarOf(reminders, { vehicles, language, now }) {
+/** A worker's job, since thousands of events take seconds to write. `reminders` are the open ones. */
+export async function calendarOf({ reminders, vehicles, language, now }) {
   const t = textsIn(language);
   const plates = new Map(vehicles.map(({ id, plate }) => [id, formatPlate(plate)]));
   const events = [];

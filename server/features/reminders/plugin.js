@@ -18,12 +18,13 @@ import { fileOf } from '../../answers.js';
 import { listVehiclesFor, requireVehicle } from '../records/access.js';
 import { listReminders } from '../records/derived.js';
 import { loadUser } from '../sessions/users.js';
-import { calendarOf, MAX_EVENTS } from './calendar.js';
+import { MAX_EVENTS } from './calendar.js';
 import { DEADLINES, wordDeadlines } from './messages.js';
 import { tellDueReminders } from './tellDue.js';
 import { erase, itemOf, rowsOfUser } from './told.js';
 import { vehicleDeadlines } from './vehicleDeadlines.js';
 
+const CALENDAR = new URL('calendar.js', import.meta.url);
 const calendarSchema = {
   summary: 'The open deadlines of one vehicle, or of all, as an iCalendar file',
   querystring: z.object({ vehicleId: id.optional() }),
@@ -55,9 +56,11 @@ async function reminders(app) {
       most: MAX_EVENTS + 1,
       matches: isOpen,
     });
+    const input = { reminders: deadlines, vehicles, language, now: viewer.now };
+    const calendar = await app.inWorker(CALENDAR, 'calendarOf', input, { accountId: userId });
     reply.type('text/calendar; charset=utf-8');
     reply.header('content-disposition', 'attachment; filename="deadlines.ics"');
-    return calendarOf(deadlines, { vehicles, language, now: viewer.now });
+    return calendar;
   });
 }
 
