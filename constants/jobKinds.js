@@ -9,7 +9,12 @@ export const BOOKING = {
 };
 export const EMERGENCY = { path: '/emergencies', event: 'emergency.updated', texts: 'emergencies' };
 export const HIRE = { path: '/hires', event: 'hire.updated', texts: 'hires' };
-export const ORDER = { path: '/orders', event: 'order.updated', texts: 'orders' };
+export const ORDER = {
+  path: '/orders',
+  event: 'order.updated',
+  texts: 'orders',
+  mayEndUnpaid: true,
+};
 export const RESERVATION = {
   path: '/reservations',
   event: 'reservation.updated',

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { askAboutRepeat } from '../context/askAboutRepeat';
 import { deviceMillis } from '../store/clock';
 import { requireConnection } from '../store/connection';
+import { followWrite } from '../store/keptJobs';
 import { refreshPaths } from '../store/queryClient';
 import { api } from '../utils/api';
 import { failAsWrite } from '../utils/ApiError.js';
@@ -27,7 +28,9 @@ function useSender({ invalidates = [], correct, besides, kept }) {
     requireConnection();
     try {
       const config = { method, url: path, data: body, params, ...(timeout && { timeout }) };
-      return (await api.request(config)).data;
+      const { data } = await api.request(config);
+      await followWrite(path, data).catch(console.warn);
+      return data;
     } catch (error) {
       return method === 'get' ? Promise.reject(error) : failAsWrite(error);
     } finally {

@@ -1,22 +1,18 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { requireConnection } from '../store/connection';
-import { asFirstPage } from '../store/createKeptAnswers.js';
-import { keepAnswer, readKeptAnswer } from '../store/keptAnswers';
+import { readStandIn } from '../store/keptJobs';
 import { queryClient, refreshQueries } from '../store/queryClient';
-import { currentAccountId, useAccountId } from '../store/session';
+import { useAccountId } from '../store/session';
 import { api } from '../utils/api';
 import { isUnanswered } from '../utils/ApiError.js';
 import { useRealtimeEvent } from './useRealtimeEvent';
-
-const keyTextOf = (kind, path, params, accountId) =>
-  JSON.stringify([path, params ?? {}, kind, accountId]);
 
 /** The part that single and paged queries share. */
 function useServerSource(kind, path, options) {
   const { params, refreshOn = [], keepOffline, keepPrevious, enabled = true, ...rest } = options;
   const accountId = useAccountId();
-  const keyText = keyTextOf(kind, path, params, accountId);
+  const keyText = JSON.stringify([path, params ?? {}, kind, accountId]);
   const queryKey = useMemo(() => JSON.parse(keyText), [keyText]);
   const active = Boolean(enabled && path && accountId);
 
@@ -24,11 +20,14 @@ function useServerSource(kind, path, options) {
 
   useEffect(() => {
     if (!keepOffline || !active) return;
-    readKeptAnswer(queryKey).then((kept) => {
-      const state = queryClient.getQueryState(queryKey);
+    readStandIn(queryKey).then((kept) => {
+      const query = queryClient.getQueryCache().find({ queryKey });
+      const state = query?.state;
       const refused = state?.error && !isUnanswered(state.error);
       if (!kept || !state || state.data !== undefined || refused) return;
       queryClient.setQueryData(queryKey, kept.data, { updatedAt: kept.dataUpdatedAt });
+      // A fetch that has failed stays failed, so that the screen says how old its copy is.
+      if (state.error) query.setState({ status: 'error', error: state.error });
     }, console.warn);
   }, [keepOffline, active, queryKey]);
 
@@ -77,15 +76,4 @@ export function useServerList(path, options = {}) {
       if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
     },
   };
-}
-
-/** Adds a record just made to a `keepOffline` list, in case the network goes before the next fetch. */
-export async function keepInList(path, params, record) {
-  const accountId = currentAccountId();
-  if (!accountId) return;
-  const queryKey = JSON.parse(keyTextOf('pages', path, params, accountId));
-  const kept = (await readKeptAnswer(queryKey))?.data.pages[0].items ?? [];
-  const items = [...kept.filter(({ id }) => id !== record.id), record];
-  queryClient.setQueryData(queryKey, asFirstPage({ items, nextCursor: null }));
-  await keepAnswer({ queryKey, state: queryClient.getQueryState(queryKey) });
 }

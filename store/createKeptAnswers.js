@@ -10,7 +10,7 @@ const KEPT_AFTER_EVICTION = 80;
 
 export const asFirstPage = (answer) => ({ pages: [answer], pageParams: [null] });
 
-const isList = ([, , kind]) => kind === 'pages';
+export const isList = ([, , kind]) => kind === 'pages';
 
 /** An entry holds the answer alone, and of a list only its first page. */
 function serialize({ state: { data, dataUpdatedAt }, ...query }) {
@@ -87,6 +87,13 @@ export function createKeptAnswers({ storage, accountId, isSignedIn }) {
           .retrieveQuery(hashKey(queryKey), ({ state }) => resolve(state))
           .then((data) => data === undefined && resolve(), reject);
       });
+    },
+
+    /** The keys of the stored queries whose path starts with `path`. */
+    async keysUnder(path) {
+      await carriedOver;
+      const keys = await storage.keys(`${prefix}-["${path}`);
+      return keys.map((key) => JSON.parse(key.slice(prefix.length + 1)));
     },
 
     async keep({ queryKey, state }) {

@@ -5,7 +5,7 @@ import { currentAccountId } from './session';
 
 let open = null;
 
-function answersOf([, , , accountId]) {
+function answersOf(accountId) {
   if (open?.accountId !== accountId) {
     const isSignedIn = () => accountId === currentAccountId();
     open = { accountId, ...createKeptAnswers({ storage, accountId, isSignedIn }) };
@@ -14,9 +14,11 @@ function answersOf([, , , accountId]) {
 }
 
 /** The stored `{ data, dataUpdatedAt }` of a `keepOffline` query, if there is one. */
-export const readKeptAnswer = (queryKey) => answersOf(queryKey).read(queryKey);
+export const readKeptAnswer = (queryKey) => answersOf(queryKey[3]).read(queryKey);
 
-export const keepAnswer = (query) => answersOf(query.queryKey).keep(query);
+export const keepAnswer = (query) => answersOf(query.queryKey[3]).keep(query);
+
+export const keptKeysUnder = (path, accountId) => answersOf(accountId).keysUnder(path);
 
 // The persister's own `persisterFn` is not used: it would pass a stored answer off as a fresh one.
 queryClient.getQueryCache().subscribe(({ query, action }) => {

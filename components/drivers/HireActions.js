@@ -17,7 +17,6 @@ export function HireMoves({ hire }) {
   const now = useNow();
   const move = useMoveJob(HIRE);
 
-  // Neither move can be taken back.
   const askFirst = (status, message) => async () => {
     const confirmLabel = t(`hires.move.${status}`);
     if (await confirm({ title: `${confirmLabel}?`, message, confirmLabel })) {

@@ -5,7 +5,6 @@ import { EmergencyCard } from './EmergencyCard';
 export function EmergencyList({ as, empty }) {
   return (
     <JobList
-      keepOffline={as === 'owner'}
       kind={EMERGENCY}
       as={as}
       renderJob={(request) => <EmergencyCard request={request} as={as} />}

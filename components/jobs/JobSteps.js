@@ -5,13 +5,14 @@ import { useToday } from '../../hooks/useToday';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { StepTracker } from '../ui/StepTracker';
+import { JobCorrections } from './JobCorrections';
 
 /**
  * A job's way along `path`, its usual statuses in order. A status beside the path takes the place of
  * the last one reached, and one that ends the job says why. `step.<status>` texts, where a kind has
  * them, are shorter words that fit side by side.
  */
-export function JobSteps({ kind, job, path }) {
+function Progress({ kind, job, path }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -44,5 +45,14 @@ export function JobSteps({ kind, job, path }) {
     <Card>
       <StepTracker steps={steps} current={job.endedAt ? path.length : reached} />
     </Card>
+  );
+}
+
+export function JobSteps({ kind, job, path }) {
+  return (
+    <>
+      <Progress kind={kind} job={job} path={path} />
+      <JobCorrections kind={kind} job={job} />
+    </>
   );
 }

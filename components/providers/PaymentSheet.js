@@ -13,12 +13,20 @@ import { SubmitButton } from '../ui/SubmitButton';
 const schema = z.object({ method: paymentMethod });
 
 /** Asks how `amountTzs` was paid, awaits `onRecord(method)` and closes. Children go above the total. */
-export function PaymentSheet({ amountTzs, onRecord, onClose, confirmLabel, children, ...sheet }) {
+export function PaymentSheet({
+  amountTzs,
+  recorded = 'cash',
+  onRecord,
+  onClose,
+  confirmLabel,
+  children,
+  ...sheet
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const form = useZodForm({
     schema,
-    defaults: { method: 'cash' },
+    defaults: { method: recorded },
     guard: false,
     async onSubmit({ method }, { reset }) {
       await onRecord(method);

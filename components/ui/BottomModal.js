@@ -10,6 +10,7 @@ import {
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, space } from '../../constants/theme';
+import { oncePerTap } from '../../utils/doubleTap.js';
 import { IconButton } from './IconButton';
 import { Surface, useNarrow } from './layout';
 import { Row } from './Row';
@@ -50,7 +51,7 @@ export function BottomModal({
       backdropTransitionOutTiming={SLIDE_MS}
       statusBarTranslucent
       navigationBarTranslucent
-      onBackdropPress={onClose}
+      onBackdropPress={oncePerTap(onClose)}
       onBackButtonPress={onClose}
       onModalHide={onHidden}
       style={styles.modal}

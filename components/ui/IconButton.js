@@ -9,7 +9,7 @@ export function IconButton({ icon, color, filled, badge, style, ...rest }) {
   const onDark = useSurface() === 'dark';
   const fill = filled && { backgroundColor: onDark ? colors.inkRaised : colors.track };
   return (
-    <Touchable style={[styles.button, fill, style]} {...rest}>
+    <Touchable repeats style={[styles.button, fill, style]} {...rest}>
       <Icon name={icon} size={22} color={color ?? (onDark ? 'onInk' : 'ink')} />
       {badge > 0 && (
         <View style={styles.badge}>

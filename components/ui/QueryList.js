@@ -2,10 +2,11 @@ import { isValidElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
+import { useIsOldCopy } from '../../hooks/useIsOldCopy';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { useContentStyle } from './layout';
-import { QueryFallback, StaleNotice } from './QueryState';
+import { OldCopyNotice, QueryFallback } from './QueryState';
 
 const byId = (item) => String(item.id);
 
@@ -24,7 +25,7 @@ export function QueryList({
 
   const rows = items ?? query.items ?? query.data?.items ?? [];
   const waiting = Boolean(query) && query.data === undefined;
-  const stale = !waiting && Boolean(query?.error);
+  const stale = useIsOldCopy(query);
   const more = Boolean(query?.hasNextPage);
   const nothing = isValidElement(empty) ? (
     empty
@@ -54,7 +55,7 @@ export function QueryList({
         header || stale ? (
           <>
             {header}
-            {stale && <StaleNotice query={query} />}
+            {stale && <OldCopyNotice query={query} />}
           </>
         ) : null
       }
@@ -73,7 +74,7 @@ export function QueryList({
           {footer}
         </>
       }
-      onEndReached={stale || query?.isOffline ? undefined : loadMore}
+      onEndReached={stale ? undefined : loadMore}
       refreshing={refreshing}
       onRefresh={query?.refetch ? refresh : undefined}
       {...rest}

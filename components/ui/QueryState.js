@@ -1,4 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { toInstant } from '../../domain/time.js';
+import { useFormat } from '../../hooks/useFormat';
+import { useIsOldCopy } from '../../hooks/useIsOldCopy';
+import { useClockOffset } from '../../store/clock';
 import { useConnection } from '../../store/connection';
 import { errorText } from '../../utils/i18n';
 import { EmptyState } from './EmptyState';
@@ -36,11 +40,20 @@ export function QueryFallback({ query }) {
   );
 }
 
-/** Says that what is shown could not be refreshed. */
-export function StaleNotice({ query }) {
+/** Says when an old copy is from, and why it could not be refreshed if the network is not the cause. */
+export function OldCopyNotice({ query: { error, dataUpdatedAt } }) {
   const { t } = useTranslation();
-  if (!query?.error) return null;
-  return <Notice tone="warning" title={t('common.stale')} message={errorText(query.error)} />;
+  const format = useFormat();
+  const offset = useClockOffset();
+  const at = dataUpdatedAt > 0 && format.dateTime(toInstant(dataUpdatedAt + offset));
+  const age = at && t('jobs.asOf', { at });
+  if (!error) return <Notice tone="neutral" icon="time-outline" message={age} />;
+  const message = [errorText(error), age].filter(Boolean).join('\n');
+  return <Notice tone="warning" title={t('common.stale')} message={message} />;
+}
+
+export function StaleNotice({ query }) {
+  return useIsOldCopy(query) || query?.error ? <OldCopyNotice query={query} /> : null;
 }
 
 export function QueryState({ query, children }) {

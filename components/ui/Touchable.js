@@ -1,4 +1,6 @@
+import { useId } from 'react';
 import { Platform, Pressable, StyleSheet } from 'react-native';
+import { oncePerTap } from '../../utils/doubleTap.js';
 
 // A browser gives the space bar to buttons alone, but chips, tabs and switches need it too.
 function pressOnSpace(event) {
@@ -7,13 +9,18 @@ function pressOnSpace(event) {
   if (!event.repeat) event.currentTarget.click();
 }
 
-/** The base of everything that is tapped: it has a role and shows that it is pressed. */
-export function Touchable({ role = 'button', label, disabled, style, ...rest }) {
+/**
+ * The base of everything that is tapped: it has a role, shows that it is pressed, and takes a double
+ * tap as one. A control that `repeats`, such as a stepper's, takes every tap while its label stays.
+ */
+export function Touchable({ role = 'button', label, disabled, repeats, onPress, style, ...rest }) {
+  const id = useId();
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={Boolean(disabled)}
+      onPress={oncePerTap(onPress, repeats && `${id} ${label}`)}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown: pressOnSpace })}
       {...rest}

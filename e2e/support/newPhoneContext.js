@@ -8,6 +8,20 @@ function storeSessionOnce({ origin, session }) {
   localStorage.setItem('session', JSON.stringify(session));
 }
 
+// Runs in the page. A test clicks faster than anyone can, which the app would take for double taps,
+// so each single click is dated a second later. `dblclick` and `tap` keep their own times.
+function clickAtHumanPace() {
+  let delay = 0;
+  function postdate(event) {
+    if (event.pointerType === 'mouse' && event.detail === 1) delay += 1000;
+    Object.defineProperty(event, 'timeStamp', {
+      value: event.timeStamp + delay,
+      configurable: true,
+    });
+  }
+  addEventListener('click', postdate, true);
+}
+
 /**
  * A browser context like a small phone in Tanzania, signed in if there is an `account`.
  * Options other than `language` are Playwright's own for a context.
@@ -24,6 +38,7 @@ export async function newPhoneContext(browser, server, account, { language, ...o
     permissions: options.geolocation ? ['geolocation'] : [],
     ...options,
   });
+  await context.addInitScript(clickAtHumanPace);
   if (account) {
     const { user, accessToken, refreshToken } = account;
     const session = { userId: user.id, accessToken, refreshToken };

@@ -9,7 +9,7 @@ export const useJobList = (kind, params, options) =>
   useServerList(kind.path, { ...liveFor(kind), params, ...options });
 
 export const useJob = (kind, id, options) =>
-  useServerQuery(id && `${kind.path}/${id}`, { ...liveFor(kind), ...options });
+  useServerQuery(id && `${kind.path}/${id}`, { ...liveFor(kind), keepOffline: true, ...options });
 
 /** Gives `move(id, { status, … })`, which resolves to the job. A kind's `alsoChanges` paths are refetched too. */
 export function useMoveJob({ path, alsoChanges = [] }) {

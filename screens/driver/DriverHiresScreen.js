@@ -21,7 +21,6 @@ export default function DriverHiresScreen() {
           actions={[<NoticeBell key="bell" />]}
         >
           <JobList
-            keepOffline
             kind={HIRE}
             as="driver"
             header={

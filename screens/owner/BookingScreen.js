@@ -46,7 +46,7 @@ function Booking({ booking }) {
 
 export default function BookingScreen({ route }) {
   const { t } = useTranslation();
-  const query = useJob(BOOKING, route.params.id, { keepOffline: true });
+  const query = useJob(BOOKING, route.params.id);
   const booking = query.data;
   return (
     <Screen

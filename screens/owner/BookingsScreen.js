@@ -14,7 +14,6 @@ export default function BookingsScreen({ navigation }) {
   return (
     <Screen title={t('bookings.title')} scroll={false} actions={[{ ...findGarage, icon: 'add' }]}>
       <JobList
-        keepOffline
         kind={BOOKING}
         as="owner"
         renderJob={(booking) => <BookingCard booking={booking} />}

@@ -48,7 +48,7 @@ function Details({ hire }) {
 /** One hire, for its owner or its driver. */
 export default function HireScreen({ route }) {
   const { t } = useTranslation();
-  const query = useJob(HIRE, route.params.id, { keepOffline: true });
+  const query = useJob(HIRE, route.params.id);
   const hire = query.data;
   return (
     <Screen

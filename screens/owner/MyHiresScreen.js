@@ -10,7 +10,6 @@ export default function MyHiresScreen({ navigation }) {
   return (
     <Screen title={t('hires.mine')} scroll={false} actions={[{ ...action, icon: 'add' }]}>
       <JobList
-        keepOffline
         kind={HIRE}
         as="owner"
         renderJob={(hire) => <HireCard hire={hire} />}

@@ -13,7 +13,6 @@ export default function MyOrdersScreen({ navigation }) {
   return (
     <Screen title={t('orders.mine')} scroll={false} actions={[{ ...action, icon: 'add' }]}>
       <JobList
-        keepOffline
         kind={ORDER}
         as="owner"
         renderJob={(order) => <OrderCard order={order} />}

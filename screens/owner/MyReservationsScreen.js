@@ -10,7 +10,6 @@ export default function MyReservationsScreen({ navigation }) {
   return (
     <Screen title={t('parking.mine')} scroll={false} actions={[{ ...action, icon: 'add' }]}>
       <JobList
-        keepOffline
         kind={RESERVATION}
         as="owner"
         renderJob={(reservation) => <MyReservationCard reservation={reservation} />}

@@ -11,7 +11,7 @@ import { useJob } from '../../hooks/jobs/useJobs';
 /** For the buyer and the supplier alike. */
 export default function OrderScreen({ route }) {
   const { t } = useTranslation();
-  const query = useJob(ORDER, route.params.id, { keepOffline: true });
+  const query = useJob(ORDER, route.params.id);
   const order = query.data;
   return (
     <Screen

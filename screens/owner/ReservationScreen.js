@@ -8,11 +8,11 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { RESERVATION } from '../../constants/jobKinds';
 import { reservationStatuses } from '../../domain/parking/reservations.js';
-import { useMyReservation } from '../../hooks/owner/useParking';
+import { useJob } from '../../hooks/jobs/useJobs';
 
 export default function ReservationScreen({ route }) {
   const { t } = useTranslation();
-  const query = useMyReservation(route.params.id);
+  const query = useJob(RESERVATION, route.params.id);
   const { provider, payment } = query.data ?? {};
   return (
     <Screen

@@ -30,13 +30,13 @@ export default function YardDashboardScreen({ navigation }) {
           <JobList
             kind={RESERVATION}
             as="yard"
-            header={
+            header={(reservations) => (
               <>
                 <RecheckNotice provider={yard} />
                 <Occupancy showSpaces={showSpaces} />
-                <CodeFinder onFound={open} />
+                <CodeFinder known={reservations} onFound={open} />
               </>
-            }
+            )}
             renderJob={(reservation) => (
               <ReservationCard
                 reservation={reservation}

@@ -4,6 +4,7 @@ import { ReservationFacts } from '../../components/parking/ReservationFacts';
 import { CallButton } from '../../components/ui/CallButton';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
+import { CorrectCheckOut } from '../../components/yard/parking/CorrectCheckOut';
 import { GateButtons } from '../../components/yard/parking/GateButtons';
 import { RESERVATION } from '../../constants/jobKinds';
 import { useJob } from '../../hooks/jobs/useJobs';
@@ -22,7 +23,12 @@ export default function YardReservationScreen({ route }) {
       actions={owner?.phone ? [<CallButton key="call" iconOnly phone={owner.phone} />] : []}
     >
       <QueryState query={query}>
-        {(reservation) => <ReservationFacts reservation={reservation} />}
+        {(reservation) => (
+          <>
+            <ReservationFacts reservation={reservation} />
+            {reservation.checkedOutAt ? <CorrectCheckOut reservation={reservation} /> : null}
+          </>
+        )}
       </QueryState>
     </Screen>
   );

@@ -1,9 +1,10 @@
-import { Fragment } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenJobs } from '../../../hooks/owner/useOpenJobs';
 import { EmergencyCard } from '../../emergencies/EmergencyCard';
 import { HireCard } from '../../drivers/HireCard';
 import { OrderCard } from '../../parts/OrderCard';
+import { Button } from '../../ui/Button';
 import { Loading } from '../../ui/Loading';
 import { Notice } from '../../ui/Notice';
 import { StaleNotice } from '../../ui/QueryState';
@@ -11,7 +12,6 @@ import { SectionTitle } from '../../ui/SectionTitle';
 import { BookingCard } from '../bookings/BookingCard';
 import { MyReservationCard } from '../parking/MyReservationCard';
 
-// The rest are in each kind's own list.
 const FEW_OF_A_KIND = 3;
 
 const KINDS = [
@@ -20,6 +20,7 @@ const KINDS = [
   ['reservations', 'providers.role.yard', (job) => <MyReservationCard reservation={job} />],
   ['hires', 'providers.role.driver', (job) => <HireCard hire={job} />],
   ['orders', 'parts.shop', (job) => <OrderCard order={job} />],
+  ['unpaid', 'jobs.unpaid', (job) => <OrderCard order={job} />],
 ];
 
 function NoneShown({ queries }) {
@@ -29,23 +30,46 @@ function NoneShown({ queries }) {
   return unknown.some(({ error }) => !error) ? <Loading /> : null;
 }
 
+function JobsOfKind({ query: { items, hasNextPage, loadMore }, title, card }) {
+  const { t } = useTranslation();
+  const [isWhole, setIsWhole] = useState(false);
+  const shown = isWhole ? items : items.slice(0, FEW_OF_A_KIND);
+  const hidden = items.length - shown.length;
+  return (
+    <>
+      <SectionTitle>{title}</SectionTitle>
+      {shown.map((job) => (
+        <Fragment key={job.id}>{card(job)}</Fragment>
+      ))}
+      {hidden > 0 && (
+        <Button
+          variant="quiet"
+          label={t('jobs.showMore', { hidden })}
+          onPress={() => setIsWhole(true)}
+        />
+      )}
+      {hidden === 0 && hasNextPage && (
+        <Button variant="quiet" label={t('common.loadMore')} onPress={loadMore} />
+      )}
+    </>
+  );
+}
+
 /** Whatever the owner has under way, an emergency first. */
 export function OpenJobs() {
   const { t } = useTranslation();
   const open = useOpenJobs();
   const queries = Object.values(open);
+  const [oldest] = queries
+    .filter(({ data }) => data)
+    .sort((a, b) => a.dataUpdatedAt - b.dataUpdatedAt);
   const shown = KINDS.filter(([kind]) => open[kind].items.length > 0);
   return (
     <>
-      <StaleNotice query={queries.find(({ error }) => error)} />
+      <StaleNotice query={queries.find(({ error }) => error) ?? oldest} />
       {shown.length === 0 && <NoneShown queries={queries} />}
       {shown.map(([kind, title, card]) => (
-        <Fragment key={kind}>
-          <SectionTitle>{t(title)}</SectionTitle>
-          {open[kind].items.slice(0, FEW_OF_A_KIND).map((job) => (
-            <Fragment key={job.id}>{card(job)}</Fragment>
-          ))}
-        </Fragment>
+        <JobsOfKind key={kind} query={open[kind]} title={t(title)} card={card} />
       ))}
     </>
   );

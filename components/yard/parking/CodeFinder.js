@@ -10,7 +10,8 @@ import { TextField } from '../../ui/TextField';
 
 const schema = z.object({ code: reservationCode });
 
-export function CodeFinder({ onFound }) {
+/** The server is asked only for a code that is not among the `known` reservations. */
+export function CodeFinder({ known, onFound }) {
   const { t } = useTranslation();
   const find = useFindByCode();
   const form = useZodForm({
@@ -18,7 +19,7 @@ export function CodeFinder({ onFound }) {
     defaults: { code: '' },
     guard: false,
     async onSubmit(values, { reset }) {
-      onFound(await find(values));
+      onFound(known.find(({ code }) => code === values.code) ?? (await find(values)));
       reset();
     },
   });

@@ -15,6 +15,7 @@ export default async ({ server }) => {
   const hidden = [
     ['POST /bookings', '/bookings', request],
     ['GET /bookings/:id', booking],
+    ['POST /bookings/:id/undo', `${booking}/undo`, { status: 'accepted' }],
     ['PATCH /bookings/:id', booking, { status: 'in_progress' }],
     ['POST /bookings/:id/cancel-request', `${booking}/cancel-request`, {}],
     ['PATCH /bookings/:id/cancel-request', `${booking}/cancel-request`, { status: 'withdrawn' }],

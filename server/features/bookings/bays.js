@@ -58,23 +58,38 @@ export async function listSlots(db, garageId, date, now) {
   return slotsOn(await loadSchedule(db, garageId), holds, date, now);
 }
 
+/** Why a booking cannot hold this time, or null. */
+async function roomObstacle(tx, schedule, { id, garageId, ownerId, vehicleId }, slot) {
+  const isOther = (hold) => hold.id !== id;
+  const others = (await holdsDuring(tx, garageId, slot)).filter(isOther);
+  if (freeBays(schedule, others, slot) === 0) return 'slot_taken';
+  const ofVehicle = tx
+    .selectFrom('bookings')
+    .where((eb) => eb.and({ ownerId, endedAt: null, vehicleId }));
+  return (await bookedDuring(ofVehicle, slot)).some(isOther) ? 'vehicle_booked' : null;
+}
+
 /**
  * The columns of a slot with a free bay, at a time when the vehicle is booked nowhere else; the
  * owner's lock keeps that true. A booking that moves does not stand in its own way.
  */
-export async function takeSlot(tx, { id, garageId, ownerId, vehicleId }, slotStart, now) {
-  const schedule = await loadSchedule(tx, garageId);
+export async function takeSlot(tx, booking, slotStart, now) {
+  const schedule = await loadSchedule(tx, booking.garageId);
   const slot = slotAt(schedule, slotStart);
   const obstacle = slotObstacle(schedule, slotStart, now);
   if (obstacle) throw invalid({ slotStart: obstacle });
-  const isOther = (hold) => hold.id !== id;
-  const others = (await holdsDuring(tx, garageId, slot)).filter(isOther);
-  if (freeBays(schedule, others, slot) === 0) throw refuseSlot('slot_taken');
-  const ofVehicle = tx
-    .selectFrom('bookings')
-    .where((eb) => eb.and({ ownerId, endedAt: null, vehicleId }));
-  if ((await bookedDuring(ofVehicle, slot)).some(isOther)) throw refuseSlot('vehicle_booked');
+  const taken = await roomObstacle(tx, schedule, booking, slot);
+  if (taken) throw refuseSlot(taken);
   return { slotStart, slotEnd: slot.end };
+}
+
+/** For a step that is taken back: whatever time the booking has let go of must still be free. */
+export async function assertBayStillFree(tx, booking, restored, now) {
+  const hold = holdOfRow(restored);
+  const isHeld = !booking.endedAt && holdOfRow(booking).start === hold.start;
+  if (isHeld || hold.end <= now) return;
+  const schedule = await loadSchedule(tx, booking.garageId);
+  if (await roomObstacle(tx, schedule, booking, hold)) throw conflict('undo_taken');
 }
 
 export async function addBlock(tx, garageId, { id, end, note, ...asked }, now) {

@@ -12,6 +12,7 @@ import { bookingAnswerFields } from './answers.js';
 import { inView, VIEWS } from './dashboard.js';
 import { noticesOfMove } from './notices.js';
 import { mechanicsOf, mechanicStaff, ownerWorksAtGarage } from './staff.js';
+import { undoBookingStep } from './undo.js';
 
 async function describeBookings(db, views, now) {
   const mechanics = await mechanicsOf(db, views);
@@ -46,6 +47,7 @@ export const bookingKind = (app, moved) => ({
     Boolean(booking.ownBusiness) || ownerWorksAtGarage(db, booking),
   moved,
   noticesOfMove,
+  undo: (tx, step) => undoBookingStep(app, tx, step),
   noticeParams: ({ plate, slotStart }) => ({ plate, slotStart }),
   paths: { provider: 'garage/bookings', mechanic: 'mechanic/jobs' },
   finishViews: (db, views) => describeBookings(db, views, app.clock.now()),

@@ -14,6 +14,12 @@ export default async ({ server, vehicle }) => {
       stranger: 404,
       driver: 201,
     },
+    {
+      route: 'POST /emergencies/:id/undo',
+      url: `${url}/undo`,
+      body: { status: 'en_route' },
+      stranger: 404,
+    },
     { route: 'PATCH /emergencies/:id', url, body: cancel, stranger: 404 },
     { route: 'PATCH /emergencies/:id', url, body: { status: 'assigned' }, stranger: 403 },
     {

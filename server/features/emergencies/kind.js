@@ -3,6 +3,7 @@ import { emergencyStatuses } from '../../../domain/emergencies/emergency.js';
 import { emergencyAnswerFields } from './answers.js';
 import { endOffer } from './offers.js';
 import { deletePings, userIdOfResponder } from './queries.js';
+import { undoResponderStep } from './undo.js';
 import { describeEmergencies } from './views.js';
 
 /** What a move tells the owner, unless they made it. Only news that changes what to do goes by SMS. */
@@ -32,6 +33,7 @@ export const emergencyKind = (app) => ({
   fields: emergencyAnswerFields,
   abandonedStatus: (job, party) => (party === 'owner' ? 'cancelled' : undefined),
   noticesOfMove,
+  undo: undoResponderStep,
   personalColumns: ['lat', 'lng', 'landmark', 'placeName', 'callbackPhone'],
   reviewedAt: 'resolved',
   finishViews: describeEmergencies,

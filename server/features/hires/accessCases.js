@@ -11,6 +11,12 @@ export default async ({ server, owner, vehicle }) => {
     { route: 'GET /hires', url: '/hires?as=driver', stranger: 403 },
     { route: 'GET /hires/:id', url, stranger: 404 },
     { route: 'POST /hires', body, stranger: 404 },
+    {
+      route: 'POST /hires/:id/undo',
+      url: `${url}/undo`,
+      body: { status: 'accepted' },
+      stranger: 404,
+    },
     { route: 'PATCH /hires/:id', url, body: { status: 'cancelled' }, stranger: 404 },
     { route: 'PATCH /hires/:id', url, body: { sharePapers: true }, stranger: 404 },
   ];

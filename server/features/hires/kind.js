@@ -3,6 +3,7 @@ import { AGREED, hireStatuses, isPayable } from '../../../domain/drivers/hire.js
 import { boolean, number, string, stringOrNull } from '../../answers.js';
 import { otherParty } from '../jobs/notices.js';
 import { updateGrantAndDeadline } from './grantAndDeadline.js';
+import { assertDriverFree } from './requests.js';
 
 const mayCall = ({ status }) => AGREED.includes(status);
 
@@ -46,5 +47,8 @@ export const hireKind = (app) => ({
   bill: (hire) => ({ amountTzs: hire.priceTzs, payable: isPayable(hire) }),
   mayCall,
   finishViews: (db, views) => views.map(describeHire),
+  async undo(tx, { job, restored, provider }) {
+    if (job.endedAt && AGREED.includes(restored.status)) await assertDriverFree(tx, provider, job);
+  },
   moved: (tx, hire) => updateGrantAndDeadline(app, tx, hire),
 });

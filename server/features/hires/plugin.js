@@ -3,7 +3,8 @@ import { z } from 'zod';
 import * as rules from '../../../domain/drivers/hire.js';
 import { choice, id, money, optional, text } from '../../../domain/fields.js';
 import { conflict, forbidden } from '../../../domain/refusal.js';
-import { SECOND } from '../../../domain/time.js';
+import { later, SECOND } from '../../../domain/time.js';
+import { UNDO_WITHIN } from '../../../domain/undo.js';
 import { serveJobs } from '../jobs/serveJobs.js';
 import { hireKind } from './kind.js';
 import { assertDriverFree, newRequest } from './requests.js';
@@ -71,14 +72,16 @@ async function hires(app) {
   });
 
   app.decorate('hires', {
-    /** So that no open hire gives this person the vehicle's papers again. */
+    /** So that no hire that is open, or may be opened again, gives this person the vehicle's papers again. */
     async withholdPapers(tx, { ownerId, vehicleId, userId }) {
       const open = await tx
         .selectFrom('hires')
         .innerJoin('providers', 'providers.id', 'hires.driverId')
         .select('hires.id')
         .where((eb) => eb.and({ ownerId, vehicleId, userId, sharePapers: 1 }))
-        .where('endedAt', 'is', null)
+        .where((eb) =>
+          eb('endedAt', 'is', null).or('endedAt', '>', later(app.clock.now(), -UNDO_WITHIN)),
+        )
         .execute();
       for (const hire of open) {
         await setSharePapers(tx, (await jobs.lockAsSystem(tx, hire.id)).job, false);

@@ -32,3 +32,21 @@ export async function tellParties(app, tx, kind, job, notices) {
     );
   await app.notices.send(tx, notices.flatMap(address));
 }
+
+/** Tells the notices of a job's last step from those of its other steps. */
+export function aboutLastStep(job) {
+  const steps = JSON.parse(job.steps);
+  return `${steps.length}:${steps.at(-1).at}`;
+}
+
+/** Takes back what the parties were told of a job's last step, and so any SMS that has not left. */
+export async function retractNoticesOfStep(app, tx, kind, job) {
+  const userIds = Object.values((await peopleOf(tx, kind, job)).userIds).flat();
+  const told = await tx
+    .selectFrom('notices')
+    .select('key')
+    .where('userId', 'in', userIds)
+    .where('key', 'like', `${kind.type}:${job.id}:%:${aboutLastStep(job)}`)
+    .execute();
+  for (const { key } of told) await app.notices.retract(tx, userIds, key);
+}

@@ -1,5 +1,6 @@
 import { mayServeJobs } from '../../../domain/providers/profile.js';
 import { notFound } from '../../../domain/refusal.js';
+import { finalSteps, undoOf } from '../../../domain/undo.js';
 import { pageQueryOf, readPage } from '../../database/paging.js';
 import { inChunks } from '../../database/portable.js';
 import { paymentsFor } from '../payments/payments.js';
@@ -20,7 +21,7 @@ async function rowsById(query, ids) {
 
 const isOpen = (job) => !job.endedAt;
 
-export function jobReads(kind) {
+export function jobReads(app, kind) {
   const { type, table, role, providerColumn, statuses, staff, mayCall = isOpen } = kind;
   const jobs = (db) => db.selectFrom(table).selectAll();
   const find = (db, id) => jobs(db).where('id', '=', id).executeTakeFirst();
@@ -42,16 +43,21 @@ export function jobReads(kind) {
       const { displayName, phone } = owners.get(job.ownerId);
       const parties = await findParties(db, kind, { job, provider }, userId);
       const canCall = mayCall(job);
+      const steps = JSON.parse(job.steps);
       views.push({
         ...job,
-        steps: JSON.parse(job.steps),
+        steps: finalSteps(steps),
+        undo: undoOf(steps, parties, app.clock.now()),
         owner: { displayName, phone: canCall ? phone : null },
         provider: provider
           ? { ...publicProvider(provider), ...(canCall && { phone: provider.phone }) }
           : null,
         parties,
         moves: statuses.movesFor(job.status, parties),
-        ...(payments && { payment: payments.get(job.id) ?? null }),
+        ...(payments && {
+          payment: payments.get(job.id) ?? null,
+          isPayable: kind.bill(job).payable,
+        }),
       });
     }
     return kind.finishViews ? kind.finishViews(db, views, userId) : views;
@@ -79,7 +85,16 @@ export function jobReads(kind) {
   const ORDERS = {
     open: { by: kind.openOrder ?? 'createdAt', direction: 'asc' },
     ended: { by: 'endedAt' },
+    unpaid: { by: 'endedAt' },
   };
+
+  function isUnpaid(eb) {
+    const paid = eb.selectFrom('payments').select('id').where('subjectType', '=', type);
+    const billedAt = statuses.statuses.filter((status) => kind.bill({ status }).payable);
+    return eb('status', 'in', billedAt).and(
+      eb.not(eb.exists(paid.whereRef('subjectId', '=', `${table}.id`))),
+    );
+  }
 
   return {
     find,
@@ -92,6 +107,7 @@ export function jobReads(kind) {
       const { as: party, state } = params;
       let query = jobs(db);
       if (state) query = query.where('endedAt', state === 'open' ? 'is' : 'is not', null);
+      if (state === 'unpaid') query = query.where(isUnpaid);
       query = query.where((eb) => kind.listFilter?.where(eb, params) ?? eb.and([]));
       const sides = (await sidesOf(db, userId, party)).map((side) => query.where(side));
       const { items, nextCursor } = await readPage(sides, params, ORDERS[state]);

@@ -20,6 +20,8 @@
 //     bill: (job) => ({ amountTzs, payable }),             // adds `payment`, and lets POST /payments record it
 //     mayCall: (job) => …,                  // whether the two see each other's phones; default: while open
 //     moved: async (tx, job, before, party) => …,          // after each change of status, whoever made it
+//     undo: async (tx, { job, restored, provider, now }) => columns,   // see undo.js; may refuse
+//     texts: 'parking',                     // where the locales hold `status.<status>`; default: the table
 //     finishViews: async (db, views, userId) => views,     // adds or removes fields, a page at a time
 //     listFilter: { shape, where: (eb, params) => … },     // more of the list's query; `where` may give undefined
 //     staff: { party: 'mechanic', where: async (db, userId) => (eb) => …, userIds: async (db, job) => […] },
@@ -27,7 +29,8 @@
 //     isOwnBusiness: async (db, job) => …,                 // the owner works for the provider
 //   });
 //
-// It serves GET /<table> and /<table>/:id, and gives writes.js with a shell for the other routes:
+// It serves GET /<table> and /<table>/:id and POST /<table>/:id/undo, and gives writes.js with a
+// shell for the other routes:
 //
 //   jobs.serveCreate(schema, (tx, { userId, body }) =>
 //     jobs.create(tx, userId, body, async ({ provider, vehicle }) => ({ status: 'requested', notes })));
@@ -39,11 +42,12 @@ import { inChunks, lockRow } from '../../database/portable.js';
 import { refuseChangedCreate, refuseChangedMove } from '../../database/repeats.js';
 import { jobAnswer } from './answers.js';
 import { jobPageQuery, jobReads } from './reads.js';
+import { undoSchema, undoStep } from './undo.js';
 import { jobWrites } from './writes.js';
 
 export function serveJobs(app, kind) {
   const { type, table, role, providerColumn, staff, listFilter, reviewedAt } = kind;
-  const reads = jobReads(kind);
+  const reads = jobReads(app, kind);
   const writes = jobWrites(app, kind);
   const answer = jobAnswer(kind);
   const load = (userId, jobId) => reads.load(app.db, userId, jobId);
@@ -52,7 +56,7 @@ export function serveJobs(app, kind) {
     summary: `My ${table}, in any of my roles`,
     querystring: jobPageQuery.extend({
       as: choice(['owner', role, ...(staff ? [staff.party] : [])]).optional(),
-      state: choice(['open', 'ended']).optional(),
+      state: choice(['open', 'ended', ...(kind.bill ? ['unpaid'] : [])]).optional(),
       ...listFilter?.shape,
     }),
     response: { 200: pageOf(answer) },
@@ -97,6 +101,12 @@ export function serveJobs(app, kind) {
       },
     });
   }
+
+  serveChange(
+    undoSchema(kind),
+    (tx, found, { body }) => undoStep({ app, kind, writes }, tx, found, body.status),
+    { method: 'POST', path: '/undo' },
+  );
 
   /** Timed work: `handle(tx, found, now)` for each job that `due(jobs, now)` picks. */
   const whenDue = (name, { due, handle, ...options }) =>

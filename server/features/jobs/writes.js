@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { conflict, notFound } from '../../../domain/refusal.js';
+import { finalSteps, SERVING_PARTIES } from '../../../domain/undo.js';
 import { countRows, lockRow } from '../../database/portable.js';
 import { findRepeatedCreate } from '../../database/repeatedCreate.js';
 import { refuseChangedCreate } from '../../database/repeats.js';
 import { requireVehicle } from '../records/access.js';
 import { loadVehicleEntry } from '../records/queries.js';
 import { lockLivingUser } from '../sessions/users.js';
-import { tellParties } from './notices.js';
+import { aboutLastStep, tellParties } from './notices.js';
 import { peopleOf, requireParties } from './parties.js';
 
 export const MAX_OPEN = 20;
@@ -29,7 +30,7 @@ export function jobWrites(app, kind) {
 
   async function afterMove(tx, job, before, by) {
     await kind.moved?.(tx, job, before, by);
-    const about = `${JSON.parse(job.steps).length}:${job.updatedAt}`;
+    const about = aboutLastStep(job);
     const notices = await kind.noticesOfMove(job, { tx, before, by });
     await tell(
       tx,
@@ -52,9 +53,12 @@ export function jobWrites(app, kind) {
     }
   }
 
-  const progress = (earlier, status, by) => {
+  const progress = (earlier, status, by, replaced) => {
     const at = app.clock.now();
-    const steps = JSON.stringify([...earlier.slice(1 - MAX_STEPS), { status, at, by }]);
+    const steps = JSON.stringify([
+      ...finalSteps(earlier.slice(1 - MAX_STEPS)),
+      { status, at, by, replaced },
+    ]);
     return { status, steps, updatedAt: at, endedAt: statuses.isOpen(status) ? null : at };
   };
 
@@ -120,13 +124,22 @@ export function jobWrites(app, kind) {
     tx.updateTable(table).set(columns).where('id', '=', id).returningAll().executeTakeFirst();
 
   /** Changes columns other than the status, and tells those concerned. */
-  const update = async (tx, job, columns) =>
-    announce(tx, await save(tx, job, { ...columns, updatedAt: app.clock.now() }), job);
+  async function update(tx, job, columns) {
+    const steps = JSON.parse(job.steps);
+    // Taking the last step back would now overwrite a later change.
+    const isFinal = Object.keys(steps.at(-1).replaced ?? {}).some((name) => name in columns);
+    const final = isFinal && { steps: JSON.stringify(finalSteps(steps)) };
+    return announce(
+      tx,
+      await save(tx, job, { ...final, ...columns, updatedAt: app.clock.now() }),
+      job,
+    );
+  }
 
   /** A change of status that the table need not list. `by` goes into the step and to `moved`. */
-  async function force(tx, before, status, columns = {}, by = 'system') {
+  async function force(tx, before, status, columns = {}, by = 'system', replaced) {
     const steps = JSON.parse(before.steps);
-    const job = await save(tx, before, { ...columns, ...progress(steps, status, by) });
+    const job = await save(tx, before, { ...columns, ...progress(steps, status, by, replaced) });
     return afterMove(tx, job, before, by);
   }
 
@@ -138,7 +151,11 @@ export function jobWrites(app, kind) {
     const last = JSON.parse(job.steps).at(-1);
     if (job.status === status && parties.includes(last.by)) return job;
     const by = statuses.assertMove(job.status, status, parties);
-    return force(tx, job, status, typeof columns === 'function' ? await columns() : columns, by);
+    const changes = typeof columns === 'function' ? await columns() : columns;
+    // A step that hands the job on is no longer its provider's to take back.
+    const mayUndo = SERVING_PARTIES.includes(by) && !(providerColumn in changes);
+    const replaced = Object.fromEntries(Object.keys(changes).map((name) => [name, job[name]]));
+    return force(tx, job, status, changes, by, mayUndo ? replaced : undefined);
   }
 
   return { create, loadVehicle, lock, lockAsSystem, update, move, force, tell };

@@ -11,6 +11,12 @@ export default async ({ server, owner }) => {
     { route: 'GET /orders', url: '/orders?as=supplier', stranger: 403 },
     { route: 'GET /orders/:id', url, stranger: 404 },
     { route: 'POST /orders', body: { ...body, id }, stranger: 409 },
+    {
+      route: 'POST /orders/:id/undo',
+      url: `${url}/undo`,
+      body: { status: 'confirmed' },
+      stranger: 404,
+    },
     { route: 'PATCH /orders/:id', url, body: { status: 'cancelled' }, stranger: 404 },
   ];
 };

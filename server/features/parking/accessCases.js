@@ -30,6 +30,18 @@ export default async ({ server, vehicle }) => {
       stranger: 403,
     },
     { route: 'GET /reservations/:id', url, stranger: 404 },
+    {
+      route: 'POST /reservations/:id/undo',
+      url: `${url}/undo`,
+      body: { status: 'checked_in' },
+      stranger: 404,
+    },
+    {
+      route: 'PATCH /reservations/:id/check-out',
+      url: `${url}/check-out`,
+      body: { checkedOutAt: server.clock.now() },
+      stranger: 404,
+    },
     { route: 'PATCH /reservations/:id', url, body: { status: 'checked_in', code }, stranger: 404 },
     { route: 'POST /reservations', body: { ...stay, vehicleId: vehicle.id }, stranger: 404 },
   ];

@@ -8,6 +8,7 @@ import { otherParty } from '../jobs/notices.js';
 import { findProvider } from '../providers/queries.js';
 import { reservationAnswerFields } from './answers.js';
 import { publishOccupancy } from './availability.js';
+import { undoGateStep } from './corrections.js';
 
 const NOTICES = {
   reserved: 'reservationMade',
@@ -42,6 +43,8 @@ export const parkingKind = (app) => ({
   maxOpen: MAX_OPEN_RESERVATIONS,
   openOrder: 'start',
   noticesOfMove,
+  texts: 'parking',
+  undo: (tx, step) => undoGateStep(app, tx, step),
   paths: { provider: 'yard/reservations' },
   // Check-out records the payment, so POST /payments can only repeat it.
   bill: (job) => ({ amountTzs: chargeOf(job)?.amountTzs, payable: job.status === 'completed' }),
@@ -50,7 +53,8 @@ export const parkingKind = (app) => ({
   outlivesApproval: ({ checkedInAt }) => Boolean(checkedInAt),
   finishViews: (db, views) =>
     views.map((view) => ({ ...view, charge: chargeOf(view, app.clock.now()) })),
-  async moved(tx, { checkedInAt, yardId }) {
-    if (checkedInAt) await publishOccupancy(app, tx, await findProvider(tx, yardId));
+  async moved(tx, { checkedInAt, yardId }, before) {
+    if (checkedInAt ?? before?.checkedInAt)
+      await publishOccupancy(app, tx, await findProvider(tx, yardId));
   },
 });

@@ -1,6 +1,6 @@
 import fp from 'fastify-plugin';
 import { z } from 'zod';
-import { choice, id, money, optional, text } from '../../../domain/fields.js';
+import { choice, id, instant, money, optional, text } from '../../../domain/fields.js';
 import { reservationCode } from '../../../domain/parking/code.js';
 import { NO_SHOW_AFTER, reservationStatuses } from '../../../domain/parking/reservations.js';
 import { windowFields } from '../../../domain/parking/window.js';
@@ -15,6 +15,7 @@ import { nearbyQuery } from '../providers/nearest.js';
 import { findOwnProvider, requireServingProvider } from '../providers/queries.js';
 import { insideAnswer, yardAnswer } from './answers.js';
 import { hadSpaceAllAlong, vehiclesInside } from './availability.js';
+import { correctCheckOut } from './corrections.js';
 import { parkingKind } from './kind.js';
 import { moveReservation } from './moves.js';
 import { findByCode, reserve } from './reserve.js';
@@ -57,6 +58,10 @@ const schemas = {
       amountTzs: optional(money),
     }),
   },
+  checkOut: {
+    summary: 'Correct the time that a vehicle left, and so its payment',
+    body: z.object({ checkedOutAt: instant }),
+  },
   byCode: {
     summary: "My yard's reservation with this code",
     querystring: z.object({ code: reservationCode }),
@@ -81,6 +86,9 @@ async function parking(app) {
 
   jobs.serveCreate(schemas.reserve, (tx, { userId, body }) => reserve(context, tx, userId, body));
   jobs.serveChange(schemas.move, (...change) => moveReservation(context, ...change));
+  jobs.serveChange(schemas.checkOut, (...change) => correctCheckOut(context, ...change), {
+    path: '/check-out',
+  });
   const byCode = { ...schemas.byCode, response: { 200: jobs.answer } };
   app.get('/reservations/by-code', { schema: byCode }, async ({ userId, query }) => {
     const yard = await requireServingProvider(app.db, userId, 'yard');

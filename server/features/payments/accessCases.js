@@ -17,6 +17,12 @@ export default async ({ server, owner }) => {
       stranger: 403,
     },
     { route: 'GET /payments/:id', url: `/payments/${id}`, stranger: 404 },
+    {
+      route: 'PATCH /payments/:id',
+      url: `/payments/${id}`,
+      body: { method: 'card' },
+      stranger: 404,
+    },
     { route: 'POST /payments', body, stranger: 404 },
   ];
 };

@@ -16,6 +16,15 @@ export const paymentAnswer = z.object({
   method: z.enum(PAYMENT_METHODS),
   recordedBy: string,
   at: string,
+  // Each holds when it was made, and the values that it replaced.
+  corrections: z.array(
+    z.object({
+      at: string,
+      amountTzs: number,
+      method: z.enum(PAYMENT_METHODS),
+      checkedOutAt: string.optional(),
+    }),
+  ),
 });
 
 export const takingsAnswer = z.object({

@@ -10,8 +10,12 @@ import { findAbout } from '../jobs/subjects.js';
 import { paymentAnswer } from './answers.js';
 
 /** Names the job as the data model does: `reservationId`, `orderId` or `hireId`. */
-const describePayment = (row) =>
-  keepDeclared(paymentAnswer, { ...row, [`${row.subjectType}Id`]: row.subjectId });
+export const describePayment = (row) =>
+  keepDeclared(paymentAnswer, {
+    ...row,
+    [`${row.subjectType}Id`]: row.subjectId,
+    corrections: JSON.parse(row.corrections),
+  });
 
 /** Records a job's one payment. A repeat gives the first, unless it names another method. */
 export async function recordPayment(app, tx, payment) {

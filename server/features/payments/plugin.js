@@ -16,10 +16,12 @@ import { pageOf } from '../../answers.js';
 import { pageQuery } from '../../database/paging.js';
 import { refuseChangedCreate } from '../../database/repeats.js';
 import { assertMayServeJobs, providersOfUser } from '../providers/queries.js';
-import { createSubjects } from '../jobs/subjects.js';
+import { createSubjects, findAbout } from '../jobs/subjects.js';
 import { PAID_JOBS, paymentAnswer, takingsAnswer } from './answers.js';
+import { correctPayment } from './corrections.js';
 import {
   collectPayments,
+  describePayment,
   listPayments,
   loadPayment,
   recordPayment,
@@ -51,6 +53,12 @@ const schemas = {
     response: { 200: takingsAnswer },
   },
   one: { summary: 'A payment', params: z.object({ id }), response: { 200: paymentAnswer } },
+  correct: {
+    summary: 'Correct, as the provider, how a payment was made; the old method stays as a trace',
+    params: z.object({ id }),
+    body: z.object({ method: paymentMethod }),
+    response: { 200: paymentAnswer },
+  },
   create: {
     summary: 'Record, as the provider, that a job was paid; the amount comes from the job',
     body: jobFields.extend({
@@ -81,6 +89,21 @@ async function payments(app) {
     return recordPayment(app, tx, { ...body, ...parties, amountTzs });
   }
 
+  async function correctMethod(tx, userId, paymentId, method) {
+    const seen = await loadPayment(tx, userId, paymentId);
+    if (seen.recordedBy !== userId) throw forbidden();
+    // Read again under its job's lock, since a check-out may just have been taken back.
+    await subjects.load(tx, seen);
+    const row = await findAbout(tx, 'payments', seen);
+    if (row?.id !== paymentId) throw notFound();
+    return describePayment(
+      row.method === method ? row : await correctPayment(app, tx, row, { method }),
+    );
+  }
+
+  app.patch('/payments/:id', { schema: schemas.correct }, ({ userId, params, body }) =>
+    app.transaction((tx) => correctMethod(tx, userId, params.id, body.method)),
+  );
   app.get('/payments', { schema: schemas.list }, ({ userId, query }) =>
     listPayments(app.db, userId, withSubject(query)),
   );
