@@ -44,6 +44,8 @@ export default {
     unsupported_type: 'The request is of a kind that the server does not accept.',
     rate_limited: 'Too many requests. Wait a minute and try again.',
     unavailable: 'The server is unavailable for a moment. Try again shortly.',
+    reading_queue_full: 'Many papers are waiting to be read. Try again in a minute.',
+    too_many_readings: 'At most {{max}} papers can be read in an hour. Try again later.',
     server_storage_full: 'The server has no space left. Try again later.',
     server_error: 'Something went wrong on the server. Try again.',
     too_many_vehicles: 'An account can hold at most 500 vehicles.',

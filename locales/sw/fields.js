@@ -44,6 +44,8 @@ export default {
     unsupported_type: 'Seva haipokei ombi la aina hii.',
     rate_limited: 'Maombi ni mengi mno. Subiri dakika moja kisha ujaribu tena.',
     unavailable: 'Seva haipatikani kwa muda. Jaribu tena baada ya muda mfupi.',
+    reading_queue_full: 'Nyaraka nyingi zinasubiri kusomwa. Jaribu tena baada ya dakika moja.',
+    too_many_readings: 'Nyaraka zisizozidi {{max}} zinaweza kusomwa kwa saa. Jaribu tena baadaye.',
     server_storage_full: 'Seva haina nafasi. Jaribu tena baadaye.',
     server_error: 'Hitilafu imetokea kwenye seva. Jaribu tena.',
     too_many_vehicles: 'Akaunti haiwezi kuzidi magari 500.',

@@ -23,6 +23,7 @@ async function startThread() {
 function createLane(timeLimit) {
   const queue = createFairQueue();
   let thread;
+  let isOwnThread = false;
 
   async function endThread() {
     const ending = thread;
@@ -61,7 +62,12 @@ function createLane(timeLimit) {
 
   async function inTurn(job, work) {
     if (!job.isBackground) assertRoomFor(job.accountId);
-    return queue.add(job, () => work(run));
+    const { needsOwnThread = false } = job;
+    return queue.add(job, async () => {
+      if (needsOwnThread !== isOwnThread) await endThread();
+      isOwnThread = needsOwnThread;
+      return work(run);
+    });
   }
 
   return { inTurn, endThread };
@@ -72,7 +78,8 @@ function createLane(timeLimit) {
  *
  * `app.inWorker(moduleUrl, exportName, input, job)` waits for a turn and gives the result. It throws
  * the job's own Refusal, a 503 when the queue is full, or TooHeavy; waiting is never on the clock.
- * `job` is `{ accountId, lane: 'quick' | 'heavy', expectedMs }`.
+ * `job` is `{ accountId, lane: 'quick' | 'heavy', expectedMs, needsOwnThread }`. Jobs with the last share
+ * a thread only with each other, so that their memory never adds to what other jobs have left behind.
  *
  * `app.inTurn(job, async (run) => …)` holds a turn around `run(moduleUrl, exportName, input, signal)`,
  * for work that claims a row first. With `isBackground` it is never refused and takes no caller's place.

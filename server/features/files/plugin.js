@@ -44,6 +44,8 @@ async function files(app) {
   const holders = [];
   app.decorate('files', {
     holders,
+    /** The row of a file that this user may see, or a 404. */
+    findReadable,
     /**
      * Names a column that holds file ids. `mayRead(viewerId, fileId)` lets in others than the uploader,
      * and `onPreviews(tx, file)` hears when a PDF's pages change.
