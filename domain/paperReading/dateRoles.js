@@ -8,16 +8,18 @@ const CUES = vocabulary({
     itaanza, imeanza, ilianza, inayoanza, mwanzo`,
   end: `expiry, expires, expire, expiring, expired, expiration, exp, end date, ends, ending, end, valid until,
     valid till, valid to, valid up to, valid through, valid thru, effective to, effective until, to date, date to,
-    next inspection, 4b, kuisha, kwisha, itaisha, inaisha, itakwisha, inakwisha, imeisha, utaisha, unaisha,
+    next inspection, next inspection due, inspection due, next test, next test due, 4b,
+    kuisha, kwisha, itaisha, inaisha, itakwisha, inakwisha, imeisha, utaisha, unaisha,
     kumalizika, itamalizika, inamalizika, mwisho, ukomo, halali hadi, halali mpaka, itatumika hadi, ukaguzi ujao`,
   issued: `issue, issued, inspection date, date of inspection, inspected, date of test, test date, granted, 4a,
     date of registration, registration date, registered on, kutolewa, imetolewa, ilitolewa, tarehe ya ukaguzi,
     limekaguliwa, imekaguliwa, tarehe ya usajili, tarehe ya kusajiliwa`,
   from: 'from, tangu, toka, kutoka, between',
-  to: 'to, until, till, upto, up to, through, hadi, mpaka',
+  to: 'to, upto, up to, through',
+  until: 'until, till, hadi, mpaka',
   period: 'period, validity, valid, duration, muda, kipindi',
   other: `birth, dob, born, printed, print, printing, generated, paid, payment, pay, received, receipt, due, dated,
-    signed, first issue, first issued, first registration, act, deadline, accident, kuzaliwa, malipo, kulipa,
+    signed, first issue, first issued, first registration, act of, deadline, accident, kuzaliwa, malipo, kulipa,
     kulipia, imelipwa, umelipa, imechapishwa, kuchapishwa, imepokelewa, yamepokelewa, risiti, sheria`,
   elsewhere: `previous, prior, old policy, old cover, last policy, expiring policy, control number, control no, offer, bill,
     instalment, installment, warranty, loan, passport, permit holder, password, link, grace, ya awali, ya zamani,
@@ -31,9 +33,9 @@ const CUES = vocabulary({
 const SUBJECTS = ['insurance', 'licence', 'inspection', 'extinguisher'];
 const SUBJECT_OF = { comesa_card: 'insurance', fire_extinguisher: 'extinguisher' };
 const NAMED_ROLES = ['start', 'end', 'issued', 'other'];
-const SHORT_ROLES = { from: 'start', to: 'end' };
+const SHORT_ROLES = { from: 'start', to: 'end', until: 'end' };
 
-const CLAUSE_LENGTH = 110;
+const CLAUSE_LENGTH = 120;
 const LABEL_REACH = 50;
 const TIME = /\d{1,2}[:.]\d\d(?::\d\d)?(?: ?[ap]\.?m\b)?|\d{4} ?(?:hrs|hours)|\d\d? ?[ap]m\b/gi;
 const FILLER =
@@ -62,12 +64,13 @@ function roleIn({ sheet, cues, subject }, clause) {
     if (meaning in SHORT_ROLES && isBlank(rest)) {
       const opensClause = isBlank(textOf(sheet, { start: clause.start, end }).replace(/\w+$/, ''));
       const spans = found.some((cue) => ['from', 'start', 'period', subject].includes(cue.meaning));
-      if (opensClause || spans || meaning === 'from') return SHORT_ROLES[meaning];
+      const isFree = meaning === 'until' && found.every((cue) => cue.meaning !== 'other');
+      if (opensClause || spans || isFree || meaning === 'from') return SHORT_ROLES[meaning];
     }
     if (!NAMED_ROLES.includes(meaning)) continue;
     // Digits in between are the label's own date, which could not be read.
     const isSpent = /\d/.test(rest.replace(TIME, '').replace(PLATE, ''));
-    if (isSpent || rest.length > LABEL_REACH) return null;
+    if (isSpent || rest.length > LABEL_REACH * (/:\s?$/.test(rest) ? 2 : 1)) return null;
     // "Mwisho wa kulipa" and "Payment expires" name a payment's last day.
     const before = found[found.findIndex((cue) => cue.end === end) - 1];
     const isQualified =
@@ -137,10 +140,11 @@ function roleAbove(context, date, previous) {
     const byOrder = !sheet.hasPages && headings.length === line.cells.length;
     const column = byOrder ? line.cells.indexOf(cell) : overlaps.indexOf(Math.max(...overlaps));
     if (!byOrder && overlaps[column] <= 0) continue;
-    if (roles[column]) return roles[column];
+
     // The next row of a table is of the same kind as the row before it.
-    const upper = within(dates, headings[column])[0];
+    const upper = within(dates, cellAt(sheet, headings[column].start))[0];
     if (upper) return upper.isInColumn ? upper.role : null;
+    if (roles[column]) return roles[column];
     if (/\d/.test(textOf(sheet, headings[column]))) break;
   }
   return null;

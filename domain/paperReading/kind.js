@@ -4,7 +4,7 @@ import { findPhrases, vocabulary } from './phrases.js';
 import { cellAt } from './sheet.js';
 
 const TITLES = vocabulary({
-  insurance: `cover note, certificate of insurance, insurance certificate, certificate of motor insurance,
+  insurance: `cover note, motor cover note, certificate of insurance, insurance certificate, certificate of motor insurance,
     motor insurance, vehicle insurance, car insurance, motor cover, motor policy, policy schedule,
     insurance policy, insurance cover, insurance sticker, your insurance, your cover, your policy, risk note,
     bima ya, bima yako, bima ndogo, bima kubwa, hati ya bima, cheti cha bima, stika ya bima`,
@@ -24,7 +24,7 @@ const TITLES = vocabulary({
 });
 
 const HINTS = vocabulary({
-  insurance: `insurance, insurer, insured, assurance company, bima, tira, policy no, policy number, premium,
+  insurance: `insurance, insurer, insured, assurance company, bima, tira, policy no, policy number,
     cover period, comprehensive, third party, motor cover, cover for`,
   registration_card: 'date of registration, first registration, registered owner, title holder',
   inspection_sticker:
@@ -34,7 +34,8 @@ const HINTS = vocabulary({
 
 const STANDING = vocabulary({
   granted: `cover note, certificate, licence, license, registration card, policy schedule, yellow card,
-    hati ya bima, cheti, leseni, has been issued, has been renewed, is active, is now active, is valid,
+    hati ya bima, cheti, leseni`,
+  confirmed: `has been issued, has been renewed, is active, is now active, is valid,
     is covered, is insured, imesajiliwa, imetolewa, imehuishwa, imekamilika`,
   asked: `invoice, proforma, pro forma, quotation, quote, debit note, renewal notice, renewal invitation,
     renewal reminder, renewal advice, renewal offer, demand note, proposal form, claim form,
@@ -61,22 +62,35 @@ const COVERS = vocabulary({
 const MESSAGE_LENGTH = 500;
 const HEADING_LENGTH = 40;
 
+function isHeading(sheet, phrase) {
+  const { start, end, line } = cellAt(sheet, phrase.start);
+  const isAlone = end - start < HEADING_LENGTH && end - phrase.end < 2;
+  return isAlone && line.cells.length < 3 && line.index < 6 && line.end === end;
+}
+
+const OTHER_INSURANCE =
+  /\b(?:health|medical|life|travel|home|house|funeral|nhif|afya|maisha|nyumba)\b/i;
+const OF_A_VEHICLE =
+  /\b(?:motor|vehicle|car|gari|chombo|pikipiki|bajaji|chassis|(?:T|MC) ?\d{3}\w*)s?\b/i;
+
 /** True for a paper that asks for money or ends a cover: its dates are not ones to rely on. */
 function grantsNothing(sheet) {
   const phrases = findPhrases(sheet, STANDING);
-  const granted = phrases.find(({ meaning }) => meaning === 'granted');
+  const granted = phrases.find(({ meaning }) => meaning === 'granted' || meaning === 'confirmed');
+  const isConfirmed = phrases.some(({ meaning }) => meaning === 'confirmed');
+  const isTitled = phrases.some(
+    (phrase) => phrase.meaning === 'granted' && isHeading(sheet, phrase),
+  );
   const isMessage = sheet.text.length < MESSAGE_LENGTH && sheet.lines.length < 6;
-  return phrases.some(({ meaning, start, end }) => {
-    const cell = cellAt(sheet, start);
+  return phrases.some((phrase) => {
+    const { meaning, start, end } = phrase;
     const leads = !granted || start < granted.start;
-    const isHeading =
-      cell.end - cell.start < HEADING_LENGTH &&
-      cell.end - end < 2 &&
-      cell.line.cells.length === 1 &&
-      cell.line.index < 6;
-    if (meaning === 'asked') return leads || isHeading;
-    if (meaning === 'receipt') return leads && isHeading;
-    if (meaning === 'demanded' || meaning === 'ended') return isMessage || leads;
+    const isReference =
+      isTitled && /^ (?:no|number|date|ref)\b/i.test(sheet.text.slice(end, end + 8));
+    if (meaning === 'asked') return (leads && !isReference) || isHeading(sheet, phrase);
+    if (meaning === 'receipt') return leads && isHeading(sheet, phrase);
+    if (meaning === 'demanded') return (isMessage && !isConfirmed) || leads;
+    if (meaning === 'ended') return isMessage || leads;
     return meaning === 'denied';
   });
 }
@@ -106,7 +120,8 @@ export function findKind(sheet) {
   const title = findPhrases(sheet, TITLES)[0] ?? hintedKind(sheet);
   if (!title || grantsNothing(sheet)) return null;
   const { meaning, start, end } = title;
-  return meaning === 'insurance'
-    ? { type: 'insurance', preset: coverPreset(sheet), start, end }
-    : { type: PAPER_PRESETS[meaning].type, preset: meaning, start, end };
+  if (meaning !== 'insurance')
+    return { type: PAPER_PRESETS[meaning].type, preset: meaning, start, end };
+  if (OTHER_INSURANCE.test(sheet.text) && !OF_A_VEHICLE.test(sheet.text)) return null;
+  return { type: 'insurance', preset: coverPreset(sheet), start, end };
 }

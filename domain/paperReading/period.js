@@ -3,7 +3,7 @@ import { addDays, addMonths, daysBetween } from '../dates.js';
 import { groupBy } from '../groupBy.js';
 import { neverExpires, PAPER_PRESETS } from '../records/paperPresets.js';
 import { withRoles } from './dateRoles.js';
-import { confidenceOf } from './sheet.js';
+import { cellAt, confidenceOf } from './sheet.js';
 import { findDates, findLengths } from './writtenDates.js';
 
 // More dates than these make a statement or a list, not one paper.
@@ -62,6 +62,9 @@ function fromLength(sheet, start, { stated }) {
     ...groupBy(stated, ({ months, days }) => `${months} ${days}`).values(),
   ])?.[0];
   if (!length || Math.min(start.confidence, confidenceOf(sheet, length)) < SURE) return null;
+  // Small print counts days for many things.
+  const linesApart = cellAt(sheet, length.start).line.index - cellAt(sheet, start.start).line.index;
+  if (Math.abs(linesApart) > (length.days ? 1 : 3)) return null;
   return { start: length.start, end: length.end, value: lastDayOf(start.value, length) };
 }
 

@@ -5,7 +5,7 @@ import { readPaper } from './readPaper.js';
 
 const load = (path) => JSON.parse(readFileSync(new URL(path, import.meta.url)));
 
-for (const { today, cases } of [load('../cases/paper-texts.json')]) {
+for (const { today, cases } of ['../cases/paper-texts.json', './wordings.json'].map(load)) {
   for (const { case: name, text, fields } of cases) {
     test(`reads a text: ${name}`, () => {
       const reading = readPaper({ text }, { today });

@@ -58,11 +58,9 @@ function dateOf(sheet, match, order) {
   if (!value && !monthFirst) return null;
   // A lone digit may have lost its neighbour, and a short year its end.
   const mayBeCut =
-    sheet.isScanned && (year.length === 2 || (day.length === 1 && !/ /.test(match[0])));
-  const confidence = Math.min(
-    confidenceOf(sheet, range),
-    mayBeCut || /[QZSB]/.test(digits) ? 0.5 : 1,
-  );
+    (day.length === 1 && !match[0].includes(' ')) || month.length === 1 || /[QZSB]/.test(digits);
+  const ceiling = mayBeCut ? 0.5 : year.length === 2 ? 0.7 : 1;
+  const confidence = sheet.isScanned ? Math.min(confidenceOf(sheet, range), ceiling) : 1;
   return { ...range, value, monthFirst, confidence };
 }
 
@@ -96,9 +94,13 @@ const LENGTH = new RegExp(
   'gi',
 );
 
+const OTHER_PERIOD = /\b(?:grace|payment|notice|warranty|waiting|offer|keep|kept|retain)/i;
+
 /** `{ months, days, start, end }` for each "valid for 12 months" or "muda wa mwaka mmoja". */
 export function findLengths(sheet) {
-  return [...sheet.text.matchAll(LENGTH)].map((match) => {
+  const isOfPaper = ({ index }) =>
+    !OTHER_PERIOD.test(sheet.text.slice(Math.max(0, index - 20), index));
+  return [...sheet.text.matchAll(LENGTH)].filter(isOfPaper).map((match) => {
     const written = (match[1] ?? match[4]).toLowerCase();
     const count = COUNTS[written] ?? Number(written);
     const unit = (match[2] ?? match[3]).toLowerCase();
