@@ -1,4 +1,5 @@
 // A `kind` is one of constants/jobKinds.js.
+import { byEditing } from '../../utils/corrections.js';
 import { useServerMutation } from '../useServerMutation';
 import { useServerList, useServerQuery } from '../useServerQuery';
 
@@ -22,4 +23,7 @@ export function useMoveJob({ path, alsoChanges = [] }) {
 
 /** Gives `record({ subjectType, subjectId, method })`. */
 export const useRecordPayment = ({ path }) =>
-  useServerMutation((body) => ({ path: '/payments', body }), { invalidates: [path] }).mutateAsync;
+  useServerMutation((body) => ({ path: '/payments', body }), {
+    invalidates: [path],
+    correct: () => byEditing(),
+  }).mutateAsync;
