@@ -11,5 +11,6 @@ export const papersRoutes = [
     folder: 'owner',
     tour: { documentId: ':document' },
   },
+  { name: 'CheckPapers', path: 'documents/check', folder: 'owner' },
   { name: 'DocumentDetail', path: 'documents/:documentId', folder: 'owner' },
 ];
