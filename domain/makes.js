@@ -60,7 +60,7 @@ const SPELLINGS = new Map(
 /** A known make or model in its usual letter case; any other stays as it was typed. */
 export const usualSpelling = (name) => SPELLINGS.get(name.toLowerCase()) ?? name;
 
-export const modelsOf = (make = '') => {
-  const name = usualSpelling(make.trim());
+export const modelsOf = (make) => {
+  const name = usualSpelling(make?.trim() ?? '');
   return MAKES.includes(name) ? MODELS[name] : [];
 };

@@ -16,7 +16,7 @@ test('acceptance check 1: add a vehicle', async ({ server, openAs }) => {
   await press(page, 'Add vehicle');
   await fillVehicle(page, 't 123 abc');
   await press(page, 'Save');
-  await expect(page.getByText('2012 · Petrol · 128,400 km')).toBeVisible();
+  await expect(page.getByText('2012 · 128,400 km')).toBeVisible();
   await expect
     .poll(async () => (await owner.get('/vehicles')).body.items)
     .toMatchObject([{ plate: 'T123ABC', make: 'Toyota', model: 'IST', odometerKm: 128_400 }]);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatPlate } from '../../domain/plate.js';
+import { vehicleLine } from '../../domain/vehicleName.js';
 import { useSharedVehicles, useVehicleRecords } from '../../hooks/useVehicleRecords';
 import { Button } from '../ui/Button';
 import { ChoiceField } from '../ui/ChoiceField';
@@ -35,7 +35,7 @@ export function VehicleField({ form: { resetField }, label, wantedId }) {
     .filter(({ vehicle }) => !shared.includes(vehicle.id))
     .map(({ vehicle: { id, plate, model } }) => ({
       value: id,
-      label: `${formatPlate(plate)} · ${model}`,
+      label: vehicleLine({ plate, model }),
     }));
   const onlyId = options.length === 1 ? options[0].value : null;
   const defaultId = wantedId ? options.find(({ value }) => value === wantedId)?.value : onlyId;

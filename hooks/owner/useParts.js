@@ -12,4 +12,4 @@ export function usePartSearch(text, filters, options) {
 export const usePart = (id) => useServerQuery(id && `/parts/${id}`);
 
 export const useMyMakes = () =>
-  distinctMakes(useVehicleRecords().map(({ vehicle }) => vehicle.make));
+  distinctMakes(useVehicleRecords().flatMap(({ vehicle }) => vehicle.make ?? []));

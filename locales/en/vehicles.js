@@ -27,6 +27,8 @@ export default {
     gone: 'This vehicle is no longer here',
     goHome: 'Go to Home',
     plate: 'Plate',
+    plateHelp: 'Only the plate is needed',
+    chassisNumber: 'Chassis number',
     make: 'Make',
     model: 'Model',
     year: 'Year',

@@ -27,6 +27,8 @@ export default {
     gone: 'Gari hili halipo tena',
     goHome: 'Rudi Nyumbani',
     plate: 'Namba ya gari',
+    plateHelp: 'Namba ya gari pekee inatosha',
+    chassisNumber: 'Namba ya chesisi',
     make: 'Aina ya gari',
     model: 'Modeli',
     year: 'Mwaka',

@@ -8,6 +8,7 @@ import { Screen } from '../../components/ui/Screen';
 import { toast } from '../../context/dialogs';
 import { restorableUntil } from '../../domain/records/applyEdit.js';
 import { RESTORE_DAYS } from '../../domain/records/resources/vehicles.js';
+import { vehicleName } from '../../domain/vehicleName.js';
 import { useVehicleEdits } from '../../hooks/owner/useVehicleEdits';
 import { useFormat } from '../../hooks/useFormat';
 import { useDeletedVehicleRecords } from '../../hooks/useVehicleRecords';
@@ -36,7 +37,7 @@ export default function DeletedVehiclesScreen({ navigation }) {
         renderItem={(vehicle) => (
           <Card>
             <ListRow
-              title={`${vehicle.make} ${vehicle.model}`}
+              title={vehicleName(vehicle)}
               subtitle={t('vehicles.restoreUntil', { date: format.date(restorableUntil(vehicle)) })}
               right={<Plate plate={vehicle.plate} />}
             />

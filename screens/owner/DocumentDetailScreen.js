@@ -12,6 +12,7 @@ import { Screen } from '../../components/ui/Screen';
 import { confirm } from '../../context/dialogs';
 import { may } from '../../domain/records/access.js';
 import { editsBeforeDeleting } from '../../domain/records/replacements.js';
+import { vehicleName } from '../../domain/vehicleName.js';
 import { usePaper } from '../../hooks/owner/usePapers';
 import { usePaperWords } from '../../hooks/owner/usePaperWords';
 import { useFormat } from '../../hooks/useFormat';
@@ -44,7 +45,7 @@ export default function DocumentDetailScreen({ navigation, route }) {
 
   return (
     <Screen
-      subtitle={`${vehicle.make} ${vehicle.model}`}
+      subtitle={vehicleName(vehicle)}
       title={name}
       right={<Plate plate={vehicle.plate} />}
       actions={[mayEdit && { icon: 'create-outline', label: t('papers.edit'), onPress: edit }]}

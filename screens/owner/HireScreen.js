@@ -13,6 +13,7 @@ import { Plate } from '../../components/ui/Plate';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { HIRE } from '../../constants/jobKinds';
+import { vehicleName } from '../../domain/vehicleName.js';
 import { useJob } from '../../hooks/jobs/useJobs';
 import { useFormat } from '../../hooks/useFormat';
 
@@ -53,7 +54,7 @@ export default function HireScreen({ route }) {
   return (
     <Screen
       title={hire ? otherPartyName(hire, t) : t('hires.one')}
-      subtitle={hire && `${hire.make} ${hire.model}`}
+      subtitle={hire && vehicleName(hire)}
       right={hire && <Plate plate={hire.plate} />}
       footer={hire?.moves.length > 0 && <HireMoves hire={hire} />}
     >

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { CostCard } from '../../components/owner/history/CostCard';
 import { CostTable } from '../../components/owner/history/CostTable';
-import { vehicleLine } from '../../components/owner/history/vehicleLine';
 import { DetailRow } from '../../components/ui/DetailRow';
 import { Divider } from '../../components/ui/Divider';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -9,6 +8,7 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import * as costs from '../../domain/history/costs.js';
+import { vehicleLine } from '../../domain/vehicleName.js';
 import { useHistory } from '../../hooks/owner/useHistory';
 import { useFormat } from '../../hooks/useFormat';
 

@@ -13,6 +13,7 @@ import { Screen } from '../../components/ui/Screen';
 import { SearchBox } from '../../components/ui/SearchBox';
 import { space } from '../../constants/theme';
 import { normalisePlate } from '../../domain/plate.js';
+import { vehicleName } from '../../domain/vehicleName.js';
 import { useVehicleStandings } from '../../hooks/owner/usePapers';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
@@ -21,8 +22,8 @@ import { useToday } from '../../hooks/useToday';
 const FEW = 3;
 
 const draw = (sections) => sections.map((Section, index) => <Section key={index} />);
-const matches = ({ plate, make, model }, wanted) =>
-  plate.includes(wanted) || normalisePlate(make + model).includes(wanted);
+const matches = (vehicle, wanted) =>
+  vehicle.plate.includes(wanted) || normalisePlate(vehicleName(vehicle)).includes(wanted);
 
 export default function HomeScreen() {
   const { t } = useTranslation();

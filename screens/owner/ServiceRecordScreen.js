@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { MissingRecord } from '../../components/owner/history/MissingRecord';
 import { RecordFacts } from '../../components/owner/history/RecordFacts';
-import { vehicleLine } from '../../components/owner/history/vehicleLine';
 import { Button } from '../../components/ui/Button';
 import { FileThumbnails } from '../../components/ui/FileThumbnails';
 import { Screen } from '../../components/ui/Screen';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { confirm, toast } from '../../context/dialogs';
+import { vehicleLine } from '../../domain/vehicleName.js';
 import { useServiceRecord } from '../../hooks/owner/useHistory';
 import { useRecordEdits } from '../../hooks/useRecordEdits';
 

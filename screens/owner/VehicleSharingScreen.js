@@ -11,6 +11,7 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { may } from '../../domain/records/access.js';
+import { vehicleName } from '../../domain/vehicleName.js';
 import { useVehicleStanding } from '../../hooks/owner/usePapers';
 import { useVehicleAccess } from '../../hooks/owner/useSharing';
 
@@ -41,7 +42,7 @@ export default function VehicleSharingScreen({ route }) {
   return (
     <Screen
       title={t('sharing.title')}
-      subtitle={`${vehicle.make} ${vehicle.model}`}
+      subtitle={vehicleName(vehicle)}
       right={<Plate plate={vehicle.plate} />}
     >
       {may(access, 'keep') ? (

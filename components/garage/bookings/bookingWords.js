@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { holdOf } from '../../../domain/bookings/hold.js';
 import { serviceLabel } from '../../../domain/garages/services.js';
+import { makeAndModel } from '../../../domain/vehicleName.js';
 import { useFormat } from '../../../hooks/useFormat';
 import { customerName } from '../../jobs/parties';
 
@@ -11,7 +12,7 @@ export function useBookingWords(booking) {
   return {
     service: serviceLabel(booking.serviceName, t),
     slot: `${format.day(holdOf(booking).start)} · ${format.time(holdOf(booking).start)}`,
-    vehicle: [booking.make, booking.model].filter(Boolean).join(' '),
+    vehicle: makeAndModel(booking),
     customer: customerName(booking.owner, t),
   };
 }

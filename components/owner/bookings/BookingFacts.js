@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { holdOf } from '../../../domain/bookings/hold.js';
+import { vehicleName } from '../../../domain/vehicleName.js';
 import { useFormat } from '../../../hooks/useFormat';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
@@ -20,7 +21,7 @@ export function BookingFacts({ booking }) {
       />
       <ListRow
         icon="car-outline"
-        title={`${booking.make} ${booking.model}`}
+        title={vehicleName(booking)}
         right={<Plate plate={booking.plate} />}
       />
       {provider.businessName ? (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { vehicleLine } from '../../../domain/vehicleName.js';
 import { useHistoryExport } from '../../../hooks/owner/useHistoryExport';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -10,7 +11,6 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { vehicleLine } from './vehicleLine';
 
 const LANGUAGES = [
   { value: 'en', label: 'English' },

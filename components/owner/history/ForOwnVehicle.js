@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { vehicleLine } from '../../../domain/vehicleName.js';
 import { useHistory } from '../../../hooks/owner/useHistory';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
-import { vehicleLine } from './vehicleLine';
 
 /** Draws `children(vehicleRecord)`, after asking which vehicle if there are several and no `vehicleId`. */
 export function ForOwnVehicle({ vehicleId, title, children }) {

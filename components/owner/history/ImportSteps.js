@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../../context/dialogs';
+import { vehicleLine } from '../../../domain/vehicleName.js';
 import { useHistoryImport } from '../../../hooks/owner/useHistoryImport';
 import { errorText } from '../../../utils/i18n';
 import { Button } from '../../ui/Button';
@@ -10,7 +11,6 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { ImportPreview } from './ImportPreview';
-import { vehicleLine } from './vehicleLine';
 
 export function ImportSteps({ vehicleRecord }) {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { sizes, space } from '../../../constants/theme';
 import { may } from '../../../domain/records/access.js';
 import { currentOdometerKm } from '../../../domain/records/odometer.js';
 import { isInForce } from '../../../domain/records/papers.js';
+import { vehicleName } from '../../../domain/vehicleName.js';
 import { usePaperWords } from '../../../hooks/owner/usePaperWords';
 import { useFormat } from '../../../hooks/useFormat';
 import { Button } from '../../ui/Button';
@@ -54,7 +55,7 @@ export function VehicleCard({ standing }) {
         <Row align="flex-start">
           <View style={styles.names}>
             <Text variant="heading" numberOfLines={2}>
-              {vehicle.make} {vehicle.model}
+              {vehicleName(vehicle)}
             </Text>
             <Text variant="caption">{format.km(currentOdometerKm(standing)) || vehicle.year}</Text>
             <SyncBadge recordId={vehicle.id} />

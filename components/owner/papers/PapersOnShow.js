@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, space } from '../../../constants/theme';
 import { may } from '../../../domain/records/access.js';
 import { filesOf, isInForce, stateOfPaper } from '../../../domain/records/papers.js';
+import { makeAndModel } from '../../../domain/vehicleName.js';
 import { usePaperWords } from '../../../hooks/owner/usePaperWords';
 import { useConnection } from '../../../store/connection';
 import { EmptyState } from '../../ui/EmptyState';
@@ -114,7 +115,7 @@ export function PapersOnShow({ standing, extraPapers = [] }) {
             <Plate large={!isLow} plate={vehicle.plate} />
             {!isLow && (
               <Text variant="caption" color="onInkSecondary" align="center">
-                {vehicle.make} {vehicle.model} · {vehicle.year}
+                {[makeAndModel(vehicle), vehicle.year].filter(Boolean).join(' · ')}
               </Text>
             )}
           </View>

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { kilometres, optional } from '../../../domain/fields.js';
-import { MAKES, modelsOf } from '../../../domain/makes.js';
 import { RESOURCES } from '../../../domain/records/resources.js';
 import { FUELS, VEHICLE_USES } from '../../../domain/records/resources/vehicles.js';
 import { useVehicleEdits } from '../../../hooks/owner/useVehicleEdits';
@@ -11,12 +9,12 @@ import { useZodForm } from '../../../hooks/useZodForm';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { Form } from '../../ui/Form';
 import { NumberField } from '../../ui/NumberField';
-import { PlateField } from '../../ui/PlateField';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { TextField } from '../../ui/TextField';
 import { DeleteVehicleButton } from './DeleteVehicleButton';
+import { ChassisField, VehicleNameFields } from './VehicleNameFields';
 
 const details = RESOURCES.vehicles.fields.omit({ serviceEveryMonths: true, serviceEveryKm: true });
 const withOdometer = details.extend({ odometerKm: optional(kilometres) });
@@ -26,7 +24,8 @@ const BLANK = {
   model: '',
   year: '',
   odometerKm: '',
-  fuel: 'petrol',
+  chassisNumber: '',
+  fuel: null,
   use: 'private',
 };
 
@@ -46,7 +45,6 @@ export function VehicleForm({ vehicle, onSaved }) {
       else navigation[opened ? 'popTo' : 'replace']('VehicleDetail', { vehicleId });
     },
   });
-  const make = useWatch({ control: form.control, name: 'make' });
 
   return (
     <Screen
@@ -54,21 +52,7 @@ export function VehicleForm({ vehicle, onSaved }) {
       footer={<SubmitButton form={form} />}
     >
       <Form form={form}>
-        <PlateField name="plate" label={t('vehicles.plate')} />
-        <TextField
-          name="make"
-          label={t('vehicles.make')}
-          suggestions={MAKES}
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-        <TextField
-          name="model"
-          label={t('vehicles.model')}
-          suggestions={modelsOf(make)}
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
+        <VehicleNameFields form={form} />
         <Row align="flex-start">
           <TextField grow name="year" label={t('vehicles.year')} keypad="number" maxLength={4} />
           {!opened && (
@@ -76,6 +60,7 @@ export function VehicleForm({ vehicle, onSaved }) {
           )}
         </Row>
         <ChoiceField
+          clearable
           name="fuel"
           label={t('vehicles.fuel')}
           options={FUELS.map((value) => ({ value, label: t(`fuel.${value}`) }))}
@@ -86,6 +71,7 @@ export function VehicleForm({ vehicle, onSaved }) {
           hint={t('vehicles.useHelp')}
           options={VEHICLE_USES.map((value) => ({ value, label: t(`vehicles.uses.${value}`) }))}
         />
+        <ChassisField />
       </Form>
       {opened && <DeleteVehicleButton vehicle={opened} form={form} />}
     </Screen>

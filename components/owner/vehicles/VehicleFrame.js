@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { may } from '../../../domain/records/access.js';
+import { vehicleName } from '../../../domain/vehicleName.js';
 import { UpdateOdometerSheet } from '../history/UpdateOdometerSheet';
 import { Plate } from '../../ui/Plate';
 import { Screen } from '../../ui/Screen';
@@ -16,7 +17,11 @@ export function VehicleFrame({ standing, children }) {
   // Null until first asked for, so that the sheet's form does not slow the screen's opening.
   const [updating, setUpdating] = useState(null);
   const { vehicle, access } = standing;
-  const facts = [vehicle.year, t(`fuel.${vehicle.fuel}`), format.km(currentOdometerKm(standing))];
+  const facts = [
+    vehicle.year,
+    vehicle.fuel && t(`fuel.${vehicle.fuel}`),
+    format.km(currentOdometerKm(standing)),
+  ];
   const link = (icon, label, screen) => ({
     icon,
     label,
@@ -26,7 +31,7 @@ export function VehicleFrame({ standing, children }) {
   return (
     <Screen
       scroll={false}
-      title={`${vehicle.make} ${vehicle.model}`}
+      title={vehicleName(vehicle)}
       subtitle={facts.filter(Boolean).join(' · ')}
       right={<Plate plate={vehicle.plate} />}
       actions={[

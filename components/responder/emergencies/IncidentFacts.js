@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { makeAndModel } from '../../../domain/vehicleName.js';
 import { DetailRow } from '../../ui/DetailRow';
 
 export function IncidentFacts({ incident: { type, make, model, landmark } }) {
   const { t } = useTranslation();
-  const vehicle = [make, model].filter(Boolean).join(' ');
+  const vehicle = makeAndModel({ make, model });
   return (
     <>
       <DetailRow label={t('emergencies.whatHappened')} value={t(`emergencies.type.${type}`)} />

@@ -26,7 +26,7 @@ test('a new owner adds a vehicle', async () => {
   await type('Year', '2012');
   await type('Odometer', '128400');
   await press('Save');
-  await screen.findByText('2012 · Petrol · 128,400 km');
+  await screen.findByText('2012 · 128,400 km');
   await waitFor(async () => expect(await listOf(owner, '/vehicles')).toMatchObject([VEHICLE]));
   await press('Back');
   await screen.findByRole('button', { name: 'Show papers' });

@@ -3,6 +3,7 @@ import { garageNameOf } from '../../../domain/history/timeline.js';
 import { formatPlate } from '../../../domain/plate.js';
 import { reminderName } from '../../../domain/records/reminderWords.js';
 import { parentIdOf, RESOURCE_NAMES, RESOURCES } from '../../../domain/records/resources.js';
+import { makeAndModel } from '../../../domain/vehicleName.js';
 import { csvOf } from '../../spreadsheet.js';
 import { fileIdOf } from '../files/files.js';
 import { findRows, livingRecords, pagesOf } from './queries.js';
@@ -56,12 +57,12 @@ const lineOf = (resource, entry, { t, pathOf }) => ({
   entry: nameOfEntry(resource, entry, t),
   date: entry.date ?? entry.issueDate,
   ends: entry.expiryDate ?? entry.dueDate,
-  description: entry.make
-    ? `${entry.make} ${entry.model} ${entry.year}`
+  description: entry.plate
+    ? [makeAndModel(entry), entry.year].filter(Boolean).join(' ')
     : (entry.description ?? entry.title),
   odometerKm: entry.odometerKm,
   amountTzs: entry[RESOURCES[resource].amount],
-  number: entry.number,
+  number: entry.number ?? entry.chassisNumber,
   from: entry.issuer ?? garageNameOf(entry),
   note: entry.note,
   file: pathOf(fileIdOf(entry.fileUrl)),

@@ -1,6 +1,7 @@
 // Carriers give an idle number to someone else, who then gets its codes and its reminders. So after
 // a long pause the number alone no longer opens the account.
 import { Refusal } from '../../../domain/refusal.js';
+import { makeAndModel } from '../../../domain/vehicleName.js';
 import { isUnused } from '../sessions/lastUse.js';
 import { checkCode } from './codes.js';
 
@@ -19,14 +20,23 @@ export const proofCodeOf = ({ id, email }) => ({
 const saveTries = (tx, user, proofTries) =>
   tx.updateTable('users').set({ proofTries }).where('id', '=', user.id).execute();
 
-const vehiclesOf = (db, user) =>
-  db.selectFrom('vehicles').select('id').where('ownerId', '=', user.id);
+/** The user's vehicles that can be asked about: one may have only its plate. */
+async function describedVehicles(db, user) {
+  const rows = await db
+    .selectFrom('records')
+    .select('body')
+    .where('resource', '=', 'vehicles')
+    .where('id', 'in', db.selectFrom('vehicles').select('id').where('ownerId', '=', user.id))
+    .where('body', 'is not', null)
+    .execute();
+  return rows.map(({ body }) => JSON.parse(body)).filter(({ model, year }) => model && year);
+}
 
 /** `email`, `vehicle` or `none`. A business has no secret to ask for: its details are listed. */
 export async function proofMethodOf(db, user) {
   if (user.proofTries >= MAX_TRIES) return 'none';
   if (user.email) return 'email';
-  const vehicle = await vehiclesOf(db, user).limit(1).executeTakeFirst();
+  const [vehicle] = await describedVehicles(db, user);
   return vehicle && user.displayName ? 'vehicle' : 'none';
 }
 
@@ -50,20 +60,12 @@ const modelKey = (model) => wordsOf(model).join('');
  * ties the guess to one vehicle, as a fleet has most common models.
  */
 async function knowsAccount(tx, user, { displayName, plate, model, year }) {
-  const rows = await tx
-    .selectFrom('records')
-    .select('body')
-    .where('resource', '=', 'vehicles')
-    .where('id', 'in', vehiclesOf(tx, user).where('plate', '=', plate))
-    .where('body', 'is not', null)
-    .execute();
+  const vehicles = await describedVehicles(tx, user);
   const fits = (vehicle) =>
+    vehicle.plate === plate &&
     vehicle.year === year &&
-    [vehicle.model, `${vehicle.make} ${vehicle.model}`].map(modelKey).includes(modelKey(model));
-  return (
-    nameKey(displayName) === nameKey(user.displayName) &&
-    rows.some(({ body }) => fits(JSON.parse(body)))
-  );
+    [vehicle.model, makeAndModel(vehicle)].map(modelKey).includes(modelKey(model));
+  return nameKey(displayName) === nameKey(user.displayName) && vehicles.some(fits);
 }
 
 /** Nothing if the proof holds. Otherwise the refusal, which never says which answer was wrong. */

@@ -12,6 +12,7 @@ import {
   replacementsIn,
 } from '../../../../domain/records/odometer.js';
 import { emptyVehicleRecord, withChanges } from '../../../../domain/records/vehicleRecord.js';
+import { vehicleLine } from '../../../../domain/vehicleName.js';
 import { textsIn } from '../../../texts.js';
 import { drawOdometer } from './pdfChart.js';
 import { INK, newDocument, PAGE, write } from './pdfPage.js';
@@ -20,12 +21,16 @@ import { drawHeadings, drawRecord, HEADINGS_HEIGHT } from './pdfTable.js';
 const note = { size: 8, color: INK.grey };
 
 function drawSummary(doc, { records, readings }, { t, vehicle, language, costs }) {
-  const { plate, make, model, year, fuel } = vehicle;
+  const { year, fuel } = vehicle;
   const last = readings.at(-1);
   write(doc, t('history.title'), { y: 44, bold: true, size: 11, color: INK.grey });
-  write(doc, `${formatPlate(plate)} · ${make} ${model}`, { bold: true, size: 20 });
+  write(doc, vehicleLine(vehicle), { bold: true, size: 20 });
   const reading = last && { km: formatKm(last.odometerKm), date: formatDate(last.date, language) };
-  const facts = [year, t(`fuel.${fuel}`), reading && t('history.odometer.reading', reading)];
+  const facts = [
+    year,
+    fuel && t(`fuel.${fuel}`),
+    reading && t('history.odometer.reading', reading),
+  ];
   const confirmed = records.filter((record) => isConfirmed(record, vehicle)).length;
   const counts = [
     t('history.records', { count: records.length }),

@@ -1,3 +1,0 @@
-import { formatPlate } from '../../../domain/plate.js';
-
-export const vehicleLine = ({ make, model, plate }) => `${formatPlate(plate)} · ${make} ${model}`;
