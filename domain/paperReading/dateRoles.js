@@ -1,6 +1,6 @@
 // Says what each date is, from the words before it or the heading above it.
 import { findPhrases, vocabulary } from './phrases.js';
-import { cellAt, overlapOf, sidesOf, textOf, within } from './sheet.js';
+import { cellAt, confidenceOf, LONGEST_LINE, overlapOf, sidesOf, textOf, within } from './sheet.js';
 
 const CUES = vocabulary({
   start: `start, starts, starting, started, commencement, commencing, commences, commence, inception, effective,
@@ -73,9 +73,9 @@ function roleIn({ sheet, cues, subject }, clause) {
     if (isSpent || rest.length > LABEL_REACH * (/:\s?$/.test(rest) ? 2 : 1)) return null;
     // "Mwisho wa kulipa" and "Payment expires" name a payment's last day.
     const before = found[found.findIndex((cue) => cue.end === end) - 1];
-    const isQualified =
+    const isOfPayment =
       before?.meaning === 'other' && /^ \w+$/.test(sheet.text.slice(before.end, end));
-    return isQualified ? 'other' : meaning;
+    return isOfPayment ? 'other' : meaning;
   }
   return null;
 }
@@ -87,12 +87,11 @@ function clauseBefore(sheet, date, earliest) {
   return { start: stop ? start + stop.index + stop[0].length : start, end: date.start };
 }
 
-function roleBeside(context, date, previous) {
-  const { sheet } = context;
+function clauseBeside(sheet, date, previous) {
   const cell = cellAt(sheet, date.start);
   const opensCell = isBlank(sheet.text.slice(Math.max(cell.start, date.start - 30), date.start));
   const left = opensCell && cell.start > cell.line.start ? cellAt(sheet, cell.start - 2) : cell;
-  return roleIn(context, clauseBefore(sheet, date, Math.max(left.start, previous?.end ?? 0)));
+  return clauseBefore(sheet, date, Math.max(left.start, previous?.end ?? 0));
 }
 
 /** The headings of a line: its cells, and parts of one where dates' labels stand too close to tell apart. */
@@ -111,13 +110,23 @@ function headingsOf({ sheet, cues }, line) {
   });
 }
 
+/** True for the second line of a heading such as "Previous policy expiry". */
+function isQualified(context, line, heading) {
+  const top = context.sheet.lines[line.index - 1];
+  if (!top || top.cells.length < 2 || line.cells.length < 2) return false;
+  const cell = top.cells.find((each) => overlapOf(each, heading) > 0);
+  return (
+    Boolean(cell) && !/\d/.test(textOf(context.sheet, cell)) && roleIn(context, cell) === 'other'
+  );
+}
+
 function roleAbove(context, date, previous) {
   const { sheet, dates } = context;
   const cell = cellAt(sheet, date.start);
   const { line } = cell;
   const lead = sheet.text.slice(Math.max(cell.start, previous?.end ?? 0), date.start);
   const above = sheet.lines[line.index - 1];
-  if (!above || above.page !== line.page || above.end - above.start > 400) return null;
+  if (!above || above.page !== line.page || above.end - above.start > LONGEST_LINE) return null;
   const isProse = above.cells.length === 1 && line.cells.length === 1;
   const row = within(dates, line);
   const wrapped = () =>
@@ -126,14 +135,15 @@ function roleAbove(context, date, previous) {
       : null;
   if (lead.length > 30 || !isBlank(lead.replace(PLATE, ''))) return isProse ? wrapped() : null;
 
-  // A heading may take two lines, or be given in both languages.
-  for (const over of [above, sheet.lines[line.index - 2]]) {
-    if (over?.page !== line.page || !over || over.end - over.start > 400) break;
+  // A heading may take several lines, or be given in both languages.
+  for (const over of sheet.lines.slice(Math.max(0, line.index - 3), line.index).reverse()) {
+    if (over.page !== line.page || over.end - over.start > LONGEST_LINE) break;
     const headings = headingsOf(context, over);
     const roles = headings.map((heading) => roleIn(context, heading));
     const given = roles.filter(Boolean);
     const isBare = !within(dates, over).length;
-    if (isBare && given.length === row.length && row.length > 1) return given[row.indexOf(date)];
+    if (isProse && isBare && given.length === row.length && row.length > 1)
+      return given[row.indexOf(date)];
     if (isProse && over === above && (!isBare || given.length < 2) && wrapped()) return wrapped();
     const sides = sidesOf(sheet, date);
     const overlaps = headings.map((heading) => overlapOf(heading, sides));
@@ -144,7 +154,8 @@ function roleAbove(context, date, previous) {
     // The next row of a table is of the same kind as the row before it.
     const upper = within(dates, cellAt(sheet, headings[column].start))[0];
     if (upper) return upper.isInColumn ? upper.role : null;
-    if (roles[column]) return roles[column];
+    if (roles[column])
+      return isQualified(context, over, headings[column]) ? 'other' : roles[column];
     if (/\d/.test(textOf(sheet, headings[column]))) break;
   }
   return null;
@@ -160,11 +171,14 @@ export function withRoles(sheet, found, { type, preset }) {
     if (previous && joinsARange(sheet.text.slice(previous.end, date.start))) {
       if (previous.role !== 'other') previous.role = 'start';
       date.role = previous.role === 'other' ? 'other' : 'end';
+      date.labelConfidence = 1;
       return;
     }
-    const beside = roleBeside(context, date, previous);
+    const clause = clauseBeside(sheet, date, previous);
+    const beside = roleIn(context, clause);
+    date.labelConfidence = beside ? confidenceOf(sheet, clause) : 1;
     date.role = beside ?? roleAbove(context, date, previous);
-    date.isInColumn = !beside;
+    date.isInColumn = !beside && date.role !== null;
   });
   return dates;
 }

@@ -1,6 +1,6 @@
 // Finds the value of a labelled field: beside its label, or under it in a table.
 import { findPhrases, vocabulary } from './phrases.js';
-import { cellAt, overlapOf, sidesOf, textOf, within } from './sheet.js';
+import { cellAt, LONGEST_LINE, overlapOf, sidesOf, textOf, within } from './sheet.js';
 
 /** Each name alone, and with each way to write "number". */
 const numbered = (names) =>
@@ -47,7 +47,7 @@ const LABELS = vocabulary({
 // A real paper repeats a label a few times at most; these keep a strange one from taking long.
 const MOST_LABELS = 12;
 const LONGEST_VALUE = 90;
-const LONGEST_LINE = 400;
+
 const LEAD = /^[ .:#=)/-]{0,6}(?:\([^)\n]{1,24}\)[ :]{0,3})?(?:(?:is|ni) )?\t?(?::\s?)?/;
 
 export const findLabels = (sheet) => findPhrases(sheet, LABELS);

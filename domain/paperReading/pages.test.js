@@ -77,11 +77,25 @@ test('a place is the value’s box on its page, or its offsets in a text', () =>
   assert.equal(text.slice(expiryDate.start, expiryDate.end), '03/09/2027');
 });
 
+test('a date that wraps in its column is put together from that column', () => {
+  const { issueDate, expiryDate } = read([
+    'COVER NOTE',
+    'Receipt       Inception    Previous policy   Date of      Date',
+    'date          date         expiry            expiry       printed',
+    '28 December   2 January    1 January         1 January    5 January',
+    '2026          2027         2027              2028         2027',
+  ]);
+  assert.deepEqual([issueDate, expiryDate], ['2027-01-02', '2028-01-01']);
+  const wrapped = ['COVER NOTE', 'Period   From 18-Oct-2026 To 17-Oct-   Agent', '         2027'];
+  assert.equal(read(wrapped).expiryDate, '2027-10-17');
+});
+
 test('an expiry that OCR doubts needs something to bear it out', () => {
   const expiryOf = (...lines) => read(['COVER NOTE', ...lines], { confidence: 0.55 }).expiryDate;
   assert.equal(expiryOf('Expiry date 03/09/2027'), null);
   assert.equal(expiryOf('From 04/09/2026 To 03/03/2027'), null);
   assert.equal(expiryOf('From 04/09/2026 To 03/09/2027'), '2027-09-03');
+  assert.equal(expiryOf('Fnxm 04/09/2026', 'Unxl 03/09/2027'), '2027-09-03');
   assert.equal(expiryOf('Expiry date 03/09/2027', 'Valid until 3 Sep 2027'), '2027-09-03');
 });
 
@@ -120,7 +134,21 @@ test('any period is read in any spelling and wording, whatever other date is nea
       const { issueDate, expiryDate } = readPaper({ text }, { today });
       assert.deepEqual([issueDate, expiryDate], [start, end]);
     }),
-    SEEDED,
+    {
+      ...SEEDED,
+      examples: [
+        [
+          {
+            start: today,
+            other: '2027-02-10',
+            months: 3,
+            spelling: SPELLINGS[0],
+            wording: WORDINGS[3],
+            label: '',
+          },
+        ],
+      ],
+    },
   );
 });
 

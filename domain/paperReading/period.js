@@ -68,6 +68,21 @@ function fromLength(sheet, start, { stated }) {
   return { start: length.start, end: length.end, value: lastDayOf(start.value, length) };
 }
 
+/** Where labels are lost, two dates that span the usual length to the day can only be the period. */
+function unlabelledPeriod(dates, { months }) {
+  const among = (...roles) => roles.flatMap((role) => distinct(dates, role));
+  const ends = among('end').length ? among('end') : among(null);
+  const starts = among('start').length ? among('start') : among('issued', null);
+  const pairs = starts.flatMap((issueDate) => {
+    const lastDay = lastDayOf(issueDate.value, { months });
+    const expiryDate = ends.find(
+      ({ value, role }) => value === lastDay && !(role && issueDate.role),
+    );
+    return expiryDate ? { issueDate, expiryDate } : [];
+  });
+  return among('end').length > 1 ? null : only(pairs);
+}
+
 function choose(sheet, dates, kind, rules) {
   const [named, ends, issues] = ['start', 'end', 'issued'].map((role) => distinct(dates, role));
   // Cover is often bought days before it starts; other papers run from their issue.
@@ -86,6 +101,8 @@ function choose(sheet, dates, kind, rules) {
     ends.every((other) => other === expiryDate || (sheet.isScanned && !sure(other)));
   if (pairs.length)
     return end || only(pairs.filter(isExplained)) ? (only(pairs) ?? { expiryDate: end }) : {};
+  const unlabelled = unlabelledPeriod(dates, rules);
+  if (unlabelled) return unlabelled;
   if (start && end && isBelievable(start, end, rules)) return { issueDate: start, expiryDate: end };
   if (start && !ends.length) {
     return { issueDate: sure(start), expiryDate: fromLength(sheet, start, rules) };
@@ -97,7 +114,9 @@ function choose(sheet, dates, kind, rules) {
   }
   const isBorneOut = issues.some(({ value }) => lasts(value, end.value, { months: rules.months }));
   if (issues.some(({ value }) => value > end.value)) return {};
-  return { expiryDate: isBorneOut ? end : sure(end) };
+  // A smudged label may be that of another paper's expiry.
+  const isClear = sure(end) && end.labelConfidence >= LIKELY;
+  return { expiryDate: isBorneOut || end.isRepeated || isClear ? end : null };
 }
 
 /** `{ issueDate, expiryDate }`, each `{ value, start, end }` or missing. */

@@ -9,6 +9,9 @@ const JOINED_GAP = 0.12;
 const BANDS_PER_PAGE = 250;
 const NOT_A_SPECK = /[a-z\d:/&()–—-]/i;
 
+// A longer line is no row of a table, and is not searched as one.
+export const LONGEST_LINE = 400;
+
 const clean = (word) =>
   withoutInvisible(word)
     .replace(/[‐-―−]/g, '-')
@@ -94,11 +97,15 @@ const linesOfPage = ({ words }, index) =>
     (runs) => runs.flatMap((run, at) => wordsOfRun(run, runs[at - 1], index + 1)),
   );
 
+/** OCR makes lines of stray letters out of a table's rules. */
+const isPrint = (row) =>
+  row.some((word) => word.confidence == null || /[a-z]{3}|\d\w|^to$/i.test(word.text));
+
 export function toSheet({ text: typed, pages }) {
   const rows = pages ? pages.flatMap(linesOfPage) : linesOfText(typed ?? '');
   const [words, cells, lines] = [[], [], []];
   let text = '';
-  for (const row of rows.filter(({ length }) => length)) {
+  for (const row of rows.filter(isPrint)) {
     const line = { index: lines.length, start: text.length, page: row[0].page, cells: [] };
     let cell = null;
     for (const word of row) {

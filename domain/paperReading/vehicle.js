@@ -5,13 +5,15 @@ import { agreed, isSetAsLabel, valuesOf } from './labels.js';
 import { asDigits, DIGIT, findPhrases, vocabulary } from './phrases.js';
 import { cellAt, confidenceOf, textOf, within } from './sheet.js';
 
+// OCR reads a table's rule before a plate as a letter.
 const USUAL_PLATE = new RegExp(
-  `(^|[^A-Za-z\\d/-])(?:(T|MC)[ .-]{0,2}(${DIGIT} ?${DIGIT} ?${DIGIT})[ .\\n-]{0,2}([A-Z0158][A-Z0158l]{2})` +
+  `((?:^|[^A-Za-z\\d/-])[Il]?)(?:(T|MC)[ .\\n-]{0,2}(${DIGIT} ?${DIGIT} ?${DIGIT})[ .\\n-]{0,2}([A-Z0158][A-Z0158l]{2})` +
     `|(t|mc|T|Mc) ?(\\d{3})([a-z]{3})|(Z)[ .-]{0,2}(\\d{3})[ -]?([A-Z]{2}))(?![A-Za-z\\d])`,
   'g',
 );
 const OTHER_PLATE =
   /^(?:(?:T|MC|Z) ?\d{3} ?[A-Z]{2,3}|T ?\d{2,3} ?CD ?\d{1,3}|(?!MC)[A-Z]{2,4}[ -]?\d{3,5})\b/i;
+const LEGIBLE = 0.6;
 const LETTER_FOR = { 0: 'O', 1: 'I', l: 'I', 5: 'S', 8: 'B' };
 
 const KNOWN_MAKES = vocabulary(Object.fromEntries(MAKES.map((make) => [make, make])));
@@ -90,8 +92,7 @@ function findMakeAndModel(sheet, labels) {
       [labelled, together].some((range) => range && within([each], range).length),
     ) ??
     known.find((each) => modelsOf(each.value).includes(modelAfter(sheet, labels, each)?.value)) ??
-    labelled ??
-    together;
+    [labelled, together].find((each) => each && confidenceOf(sheet, each) >= LEGIBLE);
   if (!make) return {};
   const model = valuesOf(sheet, labels, 'model', (text, label) => {
     const name = named(text, label);
@@ -110,8 +111,7 @@ function readChassis(text) {
   return value.replace(/-[\dOIL]+$/, asDigits);
 }
 
-const CHASSIS = /^[A-Z\d]{2,9} ?- ?[A-Z\d]{5,9}\b|^[A-Z\d]{9,19}\b/i;
-const LEGIBLE = 0.5;
+const CHASSIS = /^[A-Z\d]{2,9} ?- ?(?:[A-Z\d]{5,9}|\d{1,4} \d{3,6})\b|^[A-Z\d]{9,19}\b/i;
 
 /** `{ plate, make, model, year, chassisNumber }`; nothing for a paper that lists several vehicles. */
 export function findVehicle(sheet, labels, today) {

@@ -1,7 +1,7 @@
 // Finds the dates and lengths of time that are written on a sheet, without asking what they mean.
 import { readDate } from '../dates.js';
 import { asDigits, DIGIT } from './phrases.js';
-import { confidenceOf } from './sheet.js';
+import { cellAt, confidenceOf, LONGEST_LINE, overlapOf, sidesOf, within } from './sheet.js';
 
 const SMALL = `(${DIGIT}{1,2})`;
 const FULL_YEAR = `(?:[2Z] ?[0Oo]|19) ?${DIGIT} ?${DIGIT}`;
@@ -9,7 +9,7 @@ const YEAR = `(${FULL_YEAR}|\\d\\d)`;
 const MARK = ' ?[-/.][ \\n]?';
 const GAP = "[-/., \\n']{0,3}";
 const ORDINAL = '(?: ?(?:st|nd|rd|th|ST|ND|RD|TH))?';
-const OF = '(?:\\s(?:day of|of|ya|mwezi wa|mwezi))?';
+const OF = '(?:\\s(?:day\\sof|of|ya|mwezi wa|mwezi))?';
 const MONTH = '([A-Za-z05][A-Za-z0][A-Za-z1|]{1,7}?)';
 
 // Each with the order of its day, month and year.
@@ -28,6 +28,9 @@ const RUNS_ON = /^(?:\d(?!\d?:\d\d)|\/\w|:\d\d)/;
 const ENDS_IN_A_YEAR = /20\d\d-$/;
 const OPENS_A_DATE = /^-\d\d?[-/. ]\w|^-20\d\d-/;
 
+const MONTH_NEXT =
+  /^(?:st|nd|rd|th)?[ -](?:jan|feb|ma[rcy]|apr|mei|ju[nl]|a[ug]|sep|o[ck]t|nov|d[ei][cs])/i;
+
 function standsAlone(text, start, end, day) {
   const [before, after] = [text.slice(Math.max(0, start - 6), start), text.slice(end, end + 8)];
   if (RUNS_IN.test(day.length === 1 ? before : before.replace(/ $/, '_'))) return false;
@@ -43,10 +46,12 @@ const monthName = (word) =>
     .replace(/5/g, 's')
     .replace(/^ju[1i|]/, 'jul');
 
-function dateOf(sheet, match, order) {
+function dateOf(sheet, match, order, range) {
   const [day, month, year] = order.map((group) => match[group].replace(/ /g, ''));
-  const range = { start: match.index, end: match.index + match[0].length };
+
   if (!standsAlone(sheet.text, range.start, range.end, day)) return null;
+  // In "15 October 18 October" the 18 is no year.
+  if (year.length === 2 && MONTH_NEXT.test(sheet.text.slice(range.end, range.end + 8))) return null;
   const isNamed = month.length > 2;
   const digits = `${day}${isNamed ? '' : month}${year}`;
   const slips = digits.replace(/\d/g, '').length;
@@ -64,13 +69,56 @@ function dateOf(sheet, match, order) {
   return { ...range, value, monthFirst, confidence };
 }
 
+/** In a table, what follows the end of a line belongs to another column. */
+function jumpsColumns(sheet, { start, end }) {
+  const [first, last] = [cellAt(sheet, start), cellAt(sheet, end - 1)];
+  return first.line !== last.line && first.line.cells.length + last.line.cells.length > 2;
+}
+
+const FIRST_HALF =
+  /\b\d\d?(?:st|nd|rd|th)?(?:[ -][A-Za-z]{3,9}[-,]?(?=\s)|[-/]\d\d[-/](?=\s)|-?(?=[\t\n]))/g;
+const MOST_HALVES = 100;
+
+/** A date that a narrow column breaks in two: its other half stands below. */
+function wrappedDate(sheet, { 0: head, index: start }, whole) {
+  const range = { start, end: start + head.length };
+  if (within(whole, range).length) return null;
+  const cell = cellAt(sheet, start);
+  const sides = sidesOf(sheet, range);
+  const below = sheet.lines
+    .slice(cell.line.index + 1, cell.line.index + 3)
+    .filter((line) => line.page === cell.line.page && line.end - line.start < LONGEST_LINE)
+    .flatMap((line) => within(sheet.words, line))
+    .map((word) => ({ ...word, ...sidesOf(sheet, word) }))
+    .filter(
+      (word) =>
+        overlapOf(word, range.end === cell.end ? cell : sides) > 0 && !within(whole, word).length,
+    )
+    .sort((a, b) => overlapOf(b, sides) - overlapOf(a, sides));
+  for (const word of below) {
+    const written = `${head} ${sheet.text.slice(word.start, word.start + 15)}`;
+    for (const [pattern, order] of SPELLINGS) {
+      pattern.lastIndex = 0;
+      const match = pattern.exec(written);
+      const isWhole =
+        match?.index === 0 &&
+        match[order[2]].length === 4 &&
+        !/^[\w/]/.test(written.slice(match[0].length));
+      const date = isWhole && dateOf(sheet, match, order, range);
+      if (date) return { ...date, confidence: Math.min(date.confidence, word.confidence ?? 1) };
+    }
+  }
+  return null;
+}
+
 /** `{ value, monthFirst, confidence, start, end }` in order; `monthFirst` is what an American would mean. */
 export function findDates(sheet) {
   const found = [];
   for (const [pattern, order] of SPELLINGS) {
     pattern.lastIndex = 0;
     for (let match; (match = pattern.exec(sheet.text));) {
-      const date = dateOf(sheet, match, order);
+      const range = { start: match.index, end: match.index + match[0].length };
+      const date = !jumpsColumns(sheet, range) && dateOf(sheet, match, order, range);
       if (date) found.push(date);
       else pattern.lastIndex = match.index + 1;
     }
@@ -79,7 +127,9 @@ export function findDates(sheet) {
   for (const date of found.sort((a, b) => a.start - b.start || b.end - a.end)) {
     if (!dates.length || date.start >= dates[dates.length - 1].end) dates.push(date);
   }
-  return dates;
+  const halves = sheet.hasPages ? [...sheet.text.matchAll(FIRST_HALF)].slice(0, MOST_HALVES) : [];
+  const wrapped = halves.map((half) => wrappedDate(sheet, half, dates)).filter(Boolean);
+  return [...dates, ...wrapped].sort((a, b) => a.start - b.start);
 }
 
 const COUNTS = {
