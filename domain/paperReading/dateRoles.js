@@ -8,10 +8,10 @@ const CUES = vocabulary({
     itaanza, imeanza, ilianza, inayoanza, mwanzo`,
   end: `expiry, expires, expire, expiring, expired, expiration, exp, end date, ends, ending, end, valid until,
     valid till, valid to, valid up to, valid through, valid thru, effective to, effective until, to date, date to,
-    next inspection, next inspection due, inspection due, next test, next test due, 4b,
+    next inspection, next inspection due, inspection due, next test, next test due, next service due, lapses, last day, 4b,
     kuisha, kwisha, itaisha, inaisha, itakwisha, inakwisha, imeisha, utaisha, unaisha,
     kumalizika, itamalizika, inamalizika, mwisho, ukomo, halali hadi, halali mpaka, itatumika hadi, ukaguzi ujao`,
-  issued: `issue, issued, inspection date, date of inspection, inspected, date of test, test date, granted, 4a,
+  issued: `iss, issue, issued, inspection date, date of inspection, inspected, date of test, test date, granted, 4a,
     date of registration, registration date, registered on, kutolewa, imetolewa, ilitolewa, tarehe ya ukaguzi,
     limekaguliwa, imekaguliwa, tarehe ya usajili, tarehe ya kusajiliwa`,
   from: 'from, tangu, toka, kutoka, between',
@@ -21,7 +21,7 @@ const CUES = vocabulary({
   other: `birth, dob, born, printed, print, printing, generated, paid, payment, pay, received, receipt, due, dated,
     signed, first issue, first issued, first registration, act of, deadline, accident, kuzaliwa, malipo, kulipa,
     kulipia, imelipwa, umelipa, imechapishwa, kuchapishwa, imepokelewa, yamepokelewa, risiti, sheria`,
-  elsewhere: `previous, prior, old policy, old cover, last policy, expiring policy, control number, control no, offer, bill,
+  elsewhere: `previous, prior, old policy, old cover, old expiry, last policy, expiring policy, control number, control no, offer, bill,
     instalment, installment, warranty, loan, passport, permit holder, password, link, grace, ya awali, ya zamani,
     iliyopita, namba ya malipo, ofa, mkopo`,
   insurance: 'insurance, policy, cover, bima',
@@ -87,6 +87,12 @@ function clauseBefore(sheet, date, earliest) {
   return { start: stop ? start + stop.index + stop[0].length : start, end: date.start };
 }
 
+/** The label in "03/09/2027 (expiry)". */
+function bracketAfter(sheet, { end }) {
+  const label = /^ \((?:start|end|expiry|issue)(?: date)?\)/i.exec(sheet.text.slice(end, end + 15));
+  return label && { start: end, end: end + label[0].length };
+}
+
 function clauseBeside(sheet, date, previous) {
   const cell = cellAt(sheet, date.start);
   const opensCell = isBlank(sheet.text.slice(Math.max(cell.start, date.start - 30), date.start));
@@ -116,7 +122,7 @@ function isQualified(context, line, heading) {
   if (!top || top.cells.length < 2 || line.cells.length < 2) return false;
   const cell = top.cells.find((each) => overlapOf(each, heading) > 0);
   return (
-    Boolean(cell) && !/\d/.test(textOf(context.sheet, cell)) && roleIn(context, cell) === 'other'
+    Boolean(cell) && !/\d/.test(textOf(context.sheet, top)) && roleIn(context, cell) === 'other'
   );
 }
 
@@ -174,7 +180,7 @@ export function withRoles(sheet, found, { type, preset }) {
       date.labelConfidence = 1;
       return;
     }
-    const clause = clauseBeside(sheet, date, previous);
+    const clause = bracketAfter(sheet, date) ?? clauseBeside(sheet, date, previous);
     const beside = roleIn(context, clause);
     date.labelConfidence = beside ? confidenceOf(sheet, clause) : 1;
     date.role = beside ?? roleAbove(context, date, previous);

@@ -1,5 +1,6 @@
 // What kind of paper a sheet is. Small print names other papers, so the first title counts.
 import { PAPER_PRESETS } from '../records/paperPresets.js';
+import { findStickerNumbers } from './particulars.js';
 import { findPhrases, vocabulary } from './phrases.js';
 import { cellAt } from './sheet.js';
 
@@ -25,7 +26,7 @@ const TITLES = vocabulary({
 
 const HINTS = vocabulary({
   insurance: `insurance, insurer, insured, assurance company, bima, tira, policy no, policy number,
-    cover period, comprehensive, third party, motor cover, cover for`,
+    cover period, comprehensive, third party, cover for, policy for, is covered, now covered`,
   registration_card: 'date of registration, first registration, registered owner, title holder',
   inspection_sticker:
     'inspection, inspected, inspector, ukaguzi, mkaguzi, limekaguliwa, imekaguliwa',
@@ -43,6 +44,9 @@ const STANDING = vocabulary({
     maombi ya, notisi ya, taarifa ya kuhuisha`,
   demanded: `due for renewal, to renew, please renew, kindly renew, renew now, renew today, please pay,
     kindly pay, pay now, amount due, to activate, once paid, lipa, lipia, ili kuhuisha, huisha`,
+  offered: 'off, discount, promo, promotion, offer, buy now, punguzo, ofa, nunua',
+  // Here so that their last words are not taken alone.
+  harmless: 'please quote, always quote, must quote, how to renew',
   receipt: 'receipt, payment receipt, official receipt, premium receipt, risiti, stakabadhi',
   ended: `has been cancelled, was cancelled, is cancelled, has been suspended, has been revoked, is not valid,
     imefutwa, imesitishwa, imebatilishwa, haijalipwa`,
@@ -90,6 +94,7 @@ function grantsNothing(sheet) {
     if (meaning === 'asked') return (leads && !isReference) || isHeading(sheet, phrase);
     if (meaning === 'receipt') return leads && isHeading(sheet, phrase);
     if (meaning === 'demanded') return (isMessage && !isConfirmed) || leads;
+    if (meaning === 'offered') return isMessage && !isConfirmed && !isTitled;
     if (meaning === 'ended') return isMessage || leads;
     return meaning === 'denied';
   });
@@ -117,7 +122,11 @@ function coverPreset(sheet) {
 
 /** `{ type, preset, start, end }`, or null for what is not a vehicle's paper. */
 export function findKind(sheet) {
-  const title = findPhrases(sheet, TITLES)[0] ?? hintedKind(sheet);
+  const sticker = findStickerNumbers(sheet)[0];
+  const title =
+    findPhrases(sheet, TITLES)[0] ??
+    hintedKind(sheet) ??
+    (sticker && { ...sticker, meaning: 'insurance' });
   if (!title || grantsNothing(sheet)) return null;
   const { meaning, start, end } = title;
   if (meaning !== 'insurance')

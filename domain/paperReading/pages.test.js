@@ -94,9 +94,16 @@ test('an expiry that OCR doubts needs something to bear it out', () => {
   const expiryOf = (...lines) => read(['COVER NOTE', ...lines], { confidence: 0.55 }).expiryDate;
   assert.equal(expiryOf('Expiry date 03/09/2027'), null);
   assert.equal(expiryOf('From 04/09/2026 To 03/03/2027'), null);
+  assert.equal(expiryOf('From 05/09/2026 To 05/09/2027'), null);
   assert.equal(expiryOf('From 04/09/2026 To 03/09/2027'), '2027-09-03');
   assert.equal(expiryOf('Fnxm 04/09/2026', 'Unxl 03/09/2027'), '2027-09-03');
   assert.equal(expiryOf('Expiry date 03/09/2027', 'Valid until 3 Sep 2027'), '2027-09-03');
+});
+
+test('a number or a plate that OCR doubts is left out', () => {
+  const lines = ['COVER NOTE', 'Sticker No 26001-20455-71802', 'Vehicle T 224 DOR'];
+  const { number, plate } = read(lines, { confidence: 0.6 });
+  assert.deepEqual([number, plate], [null, null]);
 });
 
 const MONTHS = 'Januari February Machi Apr Mei June Jul Agosti Sept October Nov Desemba'.split(' ');

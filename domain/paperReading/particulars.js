@@ -25,12 +25,20 @@ function readNumber(text) {
   return isNumber && !isCut && !DATE_LIKE.test(value) ? { value, length: value.length } : null;
 }
 
+/** Three groups of five digits tell an insurance sticker or cover note, even with no label. */
+export const findStickerNumbers = (sheet) =>
+  [...sheet.text.matchAll(/\b\d{5}-\d{5}-\d{5}\b/g)].map(({ 0: value, index: start }) => ({
+    value,
+    start,
+    end: start + value.length,
+  }));
+
 function findNumber(sheet, labels, { type }) {
   for (const meaning of NUMBER_LABELS[type]) {
     const found = valuesOf(sheet, labels, meaning, readNumber);
     if (found.length) return agreed(found);
   }
-  return null;
+  return type === 'insurance' ? agreed(findStickerNumbers(sheet)) : null;
 }
 
 const AUTHORITIES = vocabulary({

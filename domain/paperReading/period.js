@@ -17,7 +17,7 @@ const OLDEST_MONTHS = 15 * 12;
 
 const lastDayOf = (start, { months, days = 0 }) => addDays(addMonths(start, months), days - 1);
 
-/** Papers end on the day before the anniversary, or on it. */
+/** Most papers end on the day before the anniversary, and some on it. */
 const lasts = (start, end, length) => [0, 1].includes(daysBetween(lastDayOf(start, length), end));
 
 const differInOneDigit = (a, b) => [...a].filter((digit, at) => digit !== b[at]).length === 1;
@@ -34,7 +34,11 @@ function distinct(dates, role) {
 const only = (items) => (items.length === 1 ? items[0] : null);
 
 function isUsual(start, end, { months, stated }) {
-  const fits = (length) => lasts(start.value, end.value, length);
+  // The anniversary is also what a misread last digit gives.
+  const fits = (length) =>
+    end.confidence >= LIKELY
+      ? lasts(start.value, end.value, length)
+      : lastDayOf(start.value, length) === end.value;
   if (fits({ months }) || stated.some(fits)) return true;
   const isShorter = SHORTER_MONTHS[months].some((shorter) => fits({ months: shorter }));
   return isShorter && Math.min(start.confidence, end.confidence) >= LIKELY;
@@ -99,8 +103,8 @@ function choose(sheet, dates, kind, rules) {
   // Only OCR excuses a second, different expiry: in exact text it is another vehicle's or paper's.
   const isExplained = ({ expiryDate }) =>
     ends.every((other) => other === expiryDate || (sheet.isScanned && !sure(other)));
-  if (pairs.length)
-    return end || only(pairs.filter(isExplained)) ? (only(pairs) ?? { expiryDate: end }) : {};
+  if (pairs.length > 1) return { expiryDate: end };
+  if (pairs.length) return isExplained(pairs[0]) ? pairs[0] : {};
   const unlabelled = unlabelledPeriod(dates, rules);
   if (unlabelled) return unlabelled;
   if (start && end && isBelievable(start, end, rules)) return { issueDate: start, expiryDate: end };
@@ -112,8 +116,10 @@ function choose(sheet, dates, kind, rules) {
     const outweighs = sheet.isScanned && end.isRepeated && !starts.some(sure);
     return { expiryDate: outweighs ? end : null };
   }
-  const isBorneOut = issues.some(({ value }) => lasts(value, end.value, { months: rules.months }));
   if (issues.some(({ value }) => value > end.value)) return {};
+  const isBorneOut = [...issues, ...distinct(dates, null)].some((date) =>
+    isUsual(date, end, rules),
+  );
   // A smudged label may be that of another paper's expiry.
   const isClear = sure(end) && end.labelConfidence >= LIKELY;
   return { expiryDate: isBorneOut || end.isRepeated || isClear ? end : null };

@@ -2,7 +2,7 @@ import { findKind } from './kind.js';
 import { findLabels } from './labels.js';
 import { findParticulars } from './particulars.js';
 import { findPeriod } from './period.js';
-import { placeOf, toSheet } from './sheet.js';
+import { confidenceOf, placeOf, toSheet } from './sheet.js';
 import { findVehicle } from './vehicle.js';
 
 const FIELDS = [
@@ -20,6 +20,10 @@ const FIELDS = [
   'premiumTzs',
   'holderName',
 ];
+
+// Nothing else on a paper can show that these were misread, so OCR must trust them itself.
+const UNCHECKED = ['number', 'chassisNumber', 'premiumTzs'];
+const CLEAR = 0.65;
 
 function findFields(sheet, today) {
   const kind = findKind(sheet);
@@ -49,7 +53,9 @@ export function readPaper(source, { today }) {
   const reading = {};
   const places = {};
   for (const field of FIELDS) {
-    reading[field] = found[field]?.value ?? null;
+    const isSmudged =
+      found[field] && UNCHECKED.includes(field) && confidenceOf(sheet, found[field]) < CLEAR;
+    reading[field] = isSmudged ? null : (found[field]?.value ?? null);
     if (reading[field] !== null) places[field] = placeOf(sheet, found[field]);
   }
   return { ...reading, places };

@@ -124,8 +124,10 @@ export function findVehicle(sheet, labels, today) {
   );
   // "Mwaka 2027" in a sentence is part of a date.
   const isOfManufacture = (label) => label.end - label.start > 5 || isSetAsLabel(sheet, label);
+  // From OCR, an I or an O in a plate is mostly a misread J, Q or D.
+  const isMisread = plate && /[IO]/.test(plate.value) && confidenceOf(sheet, plate) < 0.9;
   return {
-    plate,
+    plate: isMisread ? null : plate,
     ...findMakeAndModel(sheet, labels),
     year: agreed(
       valuesOf(sheet, labels, 'year', (text, label) => isOfManufacture(label) && readYear(text)),

@@ -39,12 +39,15 @@ function standsAlone(text, start, end, day) {
   return !RUNS_ON.test(after) && (!/^-\d/.test(after) || OPENS_A_DATE.test(after));
 }
 
-const monthName = (word) =>
-  word
+function monthName(word, { isScanned }) {
+  const name = word
     .toLowerCase()
     .replace(/0/g, 'o')
     .replace(/5/g, 's')
     .replace(/^ju[1i|]/, 'jul');
+  // The first letters tell a long name, whatever OCR made of the rest.
+  return isScanned && name.length > 6 ? name.slice(0, 3) : name;
+}
 
 function dateOf(sheet, match, order, range) {
   const [day, month, year] = order.map((group) => match[group].replace(/ /g, ''));
@@ -56,15 +59,15 @@ function dateOf(sheet, match, order, range) {
   const digits = `${day}${isNamed ? '' : month}${year}`;
   const slips = digits.replace(/\d/g, '').length;
   if (slips > 3 || (slips && year.length === 2)) return null;
-  const written = `${asDigits(day)} ${isNamed ? monthName(month) : asDigits(month)} ${asDigits(year)}`;
+  const written = `${asDigits(day)} ${isNamed ? monthName(month, sheet) : asDigits(month)} ${asDigits(year)}`;
   const value = readDate(written).value;
   const monthFirst =
     !isNamed && order[0] === 1 ? readDate(written, { monthFirst: true }).value : null;
   if (!value && !monthFirst) return null;
-  // A lone digit may have lost its neighbour, and a short year its end.
-  const mayBeCut =
-    (day.length === 1 && !match[0].includes(' ')) || month.length === 1 || /[QZSB]/.test(digits);
-  const ceiling = mayBeCut ? 0.5 : year.length === 2 ? 0.7 : 1;
+  // A lone digit may have lost its neighbour, and a short year its end. With a month, that can still look right.
+  const isDoubtful = /^[12]$/.test(asDigits(isNamed ? '' : month)) || /[QZSB]/.test(digits);
+  const mayBeCut = day.length === 1 || year.length === 2;
+  const ceiling = isDoubtful ? 0.5 : mayBeCut ? 0.7 : 1;
   const confidence = sheet.isScanned ? Math.min(confidenceOf(sheet, range), ceiling) : 1;
   return { ...range, value, monthFirst, confidence };
 }
