@@ -1,4 +1,5 @@
 // The kinds of entry that a vehicle's record is made of, each under its name in the API.
+import { assignments, faults, offeredPapers } from './resources/drivers.js';
 import { odometerReadings, receipts, serviceRecords } from './resources/history.js';
 import { documentPages, documents } from './resources/papers.js';
 import { reminders } from './resources/reminders.js';
@@ -12,6 +13,9 @@ export const RESOURCES = {
   receipts,
   'odometer-readings': odometerReadings,
   reminders,
+  assignments,
+  faults,
+  'offered-papers': offeredPapers,
 };
 
 export const RESOURCE_NAMES = Object.keys(RESOURCES);

@@ -27,6 +27,9 @@ export default {
     },
     entry: {
       vehicles: 'Vehicle',
+      assignments: 'Driver',
+      faults: 'Fault',
+      'offered-papers': 'Paper sent by a driver',
       'document-pages': 'Further page',
       'service-records': 'Service',
       receipts: 'Receipt',

@@ -27,6 +27,9 @@ export default {
     },
     entry: {
       vehicles: 'Gari',
+      assignments: 'Dereva',
+      faults: 'Hitilafu',
+      'offered-papers': 'Hati iliyotumwa na dereva',
       'document-pages': 'Ukurasa wa ziada',
       'service-records': 'Huduma',
       receipts: 'Risiti',

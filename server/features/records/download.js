@@ -55,14 +55,14 @@ function nameOfEntry(resource, entry, t) {
 
 const lineOf = (resource, entry, { t, pathOf }) => ({
   entry: nameOfEntry(resource, entry, t),
-  date: entry.date ?? entry.issueDate,
-  ends: entry.expiryDate ?? entry.dueDate,
+  date: entry.date ?? entry.issueDate ?? entry.since,
+  ends: entry.expiryDate ?? entry.dueDate ?? entry.licenceExpiryDate,
   description: entry.plate
     ? [makeAndModel(entry), entry.year].filter(Boolean).join(' ')
-    : (entry.description ?? entry.title),
+    : (entry.description ?? entry.title ?? entry.name),
   odometerKm: entry.odometerKm,
   amountTzs: entry[RESOURCES[resource].amount],
-  number: entry.number ?? entry.chassisNumber,
+  number: entry.number ?? entry.chassisNumber ?? entry.phone,
   from: entry.issuer ?? garageNameOf(entry),
   note: entry.note,
   file: pathOf(fileIdOf(entry.fileUrl)),

@@ -12,6 +12,8 @@ import { purgingTombstones } from './tombstones.js';
 import { purgingVehicles } from './vehicleRows.js';
 
 async function records(app) {
+  // Each is `(writer, ownerId, rows)`, and runs in the transaction that wrote those rows.
+  app.decorate('recordFollowers', []);
   await fillColumns(app);
   for (const resource of RESOURCE_NAMES) await app.register(restRoutes, { resource });
   await app.register(syncRoute);

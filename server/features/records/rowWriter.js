@@ -66,6 +66,7 @@ export async function withRowWriter(app, tx, work) {
   let owners = new Map();
   // For each changed vehicle, the widest audience that has news.
   const audiences = new Map();
+  const written = new Map();
 
   /** Call before reading anything that the write depends on. */
   async function lockOwner(ownerId) {
@@ -98,7 +99,9 @@ export async function withRowWriter(app, tx, work) {
       const numbered = chunk.map((row) => ({ ...row, ownerId, version: ++owner.recordVersion }));
       await (numbered.length === 1 ? upsertOne(tx, numbered[0]) : upsert(tx, numbered).execute());
     }
+    if (!written.has(ownerId)) written.set(ownerId, []);
     for (const row of rows) {
+      written.get(ownerId).push(row);
       audiences.set(
         row.vehicleId,
         widerOf(audiences.get(row.vehicleId) ?? 'owner', concerned(row)),
@@ -120,7 +123,11 @@ export async function withRowWriter(app, tx, work) {
     await sql`release together`.execute(tx);
   }
 
-  const result = await work({ app, tx, lockOwner, nextInstant, write, together });
+  const writer = { app, tx, lockOwner, nextInstant, write, together };
+  const result = await work(writer);
+  for (const [ownerId, rows] of written) {
+    for (const follow of app.recordFollowers) await follow(writer, ownerId, [...rows]);
+  }
   if (audiences.size === 0) return result;
 
   const now = app.clock.now();

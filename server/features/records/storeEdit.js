@@ -12,6 +12,7 @@ import { dateInTanzania } from '../../../domain/time.js';
 import { accessToFleet, findVehicleFor } from './access.js';
 import { attachFile } from './attachFile.js';
 import { closingFields } from './derived.js';
+import { accountOfDriver } from './driverLink.js';
 import { findRows, livingRecords, vehicleRecordOf } from './queries.js';
 import { editsFollowingPaper } from './replacedPapers.js';
 import { recordIn, rowFor, tombstoneFor } from './rows.js';
@@ -106,6 +107,9 @@ export async function storeEdit(writer, viewer, given, { isFollowing = false } =
   if (resource === 'vehicles') await assertVehicleFits(tx, record);
   if (record && resource === 'reminders') {
     Object.assign(record, await closingFields(tx, viewer, vehicle, edit, before));
+  }
+  if (record && resource === 'assignments') {
+    record.driverUserId = await accountOfDriver(tx, before, record);
   }
   const following =
     resource === 'documents' && !isFollowing

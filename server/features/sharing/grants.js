@@ -1,4 +1,5 @@
 // The only writer of `vehicleGrants`. What a grant lets its holder do is decided in records/access.js.
+import { linkDriver } from '../driving/linkDriver.js';
 
 function announce(app, tx, { vehicleId, userId }, ownerId) {
   app.events.publish(tx, [userId], 'record.changed');
@@ -7,6 +8,8 @@ function announce(app, tx, { vehicleId, userId }, ownerId) {
 
 /** `grant` is `{ id, vehicleId, userId, until?, contact? }`. A repeat, or a purged vehicle, adds none. */
 export async function addGrant(app, tx, grant) {
+  // First, since a writer locks the owner before the vehicle.
+  if (!grant.until) await linkDriver(app, tx, grant);
   // The newcomer is told of any paper that is already due.
   const vehicle = await tx
     .updateTable('vehicles')

@@ -1,0 +1,1 @@
+export default () => [{ route: 'GET /me/owners', stranger: 200 }];
