@@ -3,16 +3,19 @@ import { coverOf, gapBetween, papersBySeries, seriesIdOf } from './cover.js';
 import { isOneAtATime, kindOf } from './paperPresets.js';
 import { paperSeries } from './papers.js';
 
+const bare = (number) => number?.toUpperCase().replace(/[^A-Z0-9]/g, '');
+export const isSameNumber = (a, b) => Boolean(bare(a.number)) && bare(a.number) === bare(b.number);
+
 const seriesWith = (others, paper) =>
   [...papersBySeries([...others, paper]).values()].find((papers) => papers.includes(paper));
 
-/** Of a kind that a vehicle can need several of: the paper it renews, or else the first to end. */
+/** Of a kind that a vehicle can need several of: the paper it renews, one of its number, or the first to end. */
 function findRenewable(others, paper, today) {
   if (isOneAtATime(paper)) return null;
   const fellows = seriesWith(others, paper).filter((other) => other !== paper);
   // The first paper of a series renews none.
   if (fellows.length > 0) return paper.seriesId ? fellows[0] : null;
-  const end = ({ expiryDate }) => expiryDate ?? '9999';
+  const end = (other) => (isSameNumber(other, paper) ? '' : (other.expiryDate ?? '9999'));
   return paperSeries(others, { today })
     .map(({ latest }) => latest)
     .filter((latest) => kindOf(latest) === kindOf(paper))

@@ -9,6 +9,8 @@ export default {
     inOrder: 'Nothing to renew',
     first: 'Add your first vehicle',
     firstHelp: 'Keep its papers ready for any checkpoint, and be reminded before they expire.',
+    addInsurance: 'Add your insurance',
+    addInsuranceHelp: 'From its PDF, photo or SMS. The vehicle is filled in for you.',
     search: 'Search by plate',
     noMatch: 'No vehicle matches',
     noMatchHelp: 'Try fewer letters of the plate.',

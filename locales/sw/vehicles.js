@@ -9,6 +9,8 @@ export default {
     inOrder: 'Hakuna cha kukata upya',
     first: 'Ongeza gari lako la kwanza',
     firstHelp: 'Nyaraka zake zitakuwa tayari ukisimamishwa, na utakumbushwa kabla hazijaisha.',
+    addInsurance: 'Weka bima yako',
+    addInsuranceHelp: 'Kutoka PDF, picha au SMS yake. Taarifa za gari zinajazwa zenyewe.',
     search: 'Tafuta kwa namba ya gari',
     noMatch: 'Hakuna gari linalolingana',
     noMatchHelp: 'Jaribu herufi chache za namba ya gari.',

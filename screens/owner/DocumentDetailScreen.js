@@ -62,7 +62,7 @@ export default function DocumentDetailScreen({ navigation, route }) {
           message={t('papers.renewedFrom', { date: format.date(series.next.startsOn) })}
         />
       )}
-      {series.undated.includes(document) && <UndatedNotice paper={document} access={access} />}
+      {series.undated.includes(document) && <UndatedNotice paper={document} standing={standing} />}
       <PaperFacts series={series} document={document} />
       <PaperFiles standing={standing} document={document} onAdd={mayEdit && edit} />
       <OtherYears series={series} document={document} />

@@ -22,7 +22,7 @@ export default function DocumentFormScreen({ route }) {
   return (
     <DocumentForm
       key={sourceId ?? vehicleId}
-      standing={standing ?? opened.standing}
+      vehicleId={opened.standing.vehicle.id}
       edited={documentId ? opened.paper : undefined}
       renewed={renewId ? opened.paper : undefined}
       kind={{ type, preset }}

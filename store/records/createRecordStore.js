@@ -3,6 +3,7 @@ import { withRecords } from '../../domain/records/vehicleRecord.js';
 import { ApiError } from '../../utils/ApiError.js';
 import { accountLock, OWN_LICENCE, valueKey } from '../accountKeys.js';
 import { createCache } from './createCache.js';
+import { createEarlyUploads } from './createEarlyUploads.js';
 import { createFileKeeper } from './createFileKeeper.js';
 import { createPaperFetcher } from './createPaperFetcher.js';
 import { createQueue } from './createQueue.js';
@@ -61,6 +62,7 @@ export function createRecordStore(platform) {
   const cache = createCache({ accountId, storage, newId });
   const queue = createQueue({ accountId, storage });
   const keeper = createFileKeeper({ accountId, files, transport, withLock, now, isClosed });
+  const earlyUploads = createEarlyUploads(transport);
   const overlay = createOverlay(cache.accessTo);
   // Ids that the server has applied. Their edits are still shown until the pull brings the result.
   const applied = new Set();
@@ -175,6 +177,7 @@ export function createRecordStore(platform) {
         await removeFiles(edits);
         throw error instanceof ApiError ? error : storageFull();
       }
+      drafts.forEach(({ edit, picked }) => picked && earlyUploads.queuedAs(edit.file.name, picked));
       return drafts.map(({ record }) => record);
     });
 
@@ -198,7 +201,7 @@ export function createRecordStore(platform) {
     if (formerIds.length > 0) await recoverLost();
     // What fails here is tried again after the sync.
     const onPapers = () => fetcher.fetch().catch(() => {});
-    await exchange({ ...device, recover: recoverLost, onPapers });
+    await exchange({ ...device, recover: recoverLost, onPapers, earlyUploads });
     // Another tab may have finished what this one began.
     publish({ recovering: false });
   }
@@ -251,6 +254,7 @@ export function createRecordStore(platform) {
     opened,
     getState: () => state,
     save,
+    uploadEarly: earlyUploads.start,
     retry: changeQueue(rules.retry),
     discard: changeQueue(rules.discard),
     moveToVehicle: changeQueue(rules.moveToVehicle),

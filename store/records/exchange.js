@@ -33,7 +33,7 @@ function firstBatch(groups, size) {
 
 export async function exchange(device) {
   const { cache, queue, files, transport, applied, newId } = device;
-  const { locked, writeQueue, writeCache, recover, onPapers } = device;
+  const { locked, writeQueue, writeCache, recover, onPapers, earlyUploads } = device;
   const isApplied = ({ id }) => applied.has(id);
   // Edits whose upload failed for a passing reason: the others go on without them.
   const postponed = new Map();
@@ -67,9 +67,9 @@ export async function exchange(device) {
     const uploads = uploadedKeys.filter((key) => key === edit.key).length;
     if (uploads === MAX_UPLOADS_PER_RUN) return refuse(edit, { reason: 'file_missing' });
     if (!(await files.has(name))) return refuse(edit, { reason: 'file_lost' });
-    let uploaded;
+    let uploaded = await earlyUploads.take(name);
     try {
-      uploaded = await transport.upload(await files.formPart(name, type));
+      uploaded ??= await transport.upload(await files.formPart(name, type));
     } catch (error) {
       if (error.reason === 'file_quota' && mayWaitForRoom && queue.edits().some(isDelete)) {
         return waitingForRoom.add(edit.key);

@@ -22,6 +22,14 @@ export function HomeActions({ hasVehicles }) {
       {hasVehicles && (
         <Button
           variant="quiet"
+          icon="camera-outline"
+          label={t('reading.add')}
+          onPress={open('CheckPapers')}
+        />
+      )}
+      {hasVehicles && (
+        <Button
+          variant="quiet"
           icon="add"
           label={t('vehicles.add')}
           onPress={open('VehicleForm')}

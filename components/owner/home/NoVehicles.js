@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useRecordsStatus } from '../../../hooks/useVehicleRecords';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loading } from '../../ui/Loading';
 import { QueryFallback } from '../../ui/QueryState';
+import { Text } from '../../ui/Text';
 
 export function NoVehicles() {
   const { t } = useTranslation();
@@ -24,6 +26,15 @@ export function NoVehicles() {
           onPress: () => navigation.navigate('VehicleForm'),
         }}
       />
+      <Button
+        variant="dark"
+        icon="camera-outline"
+        label={t('home.addInsurance')}
+        onPress={() => navigation.navigate('CheckPapers')}
+      />
+      <Text variant="caption" align="center">
+        {t('home.addInsuranceHelp')}
+      </Text>
     </Card>
   );
 }

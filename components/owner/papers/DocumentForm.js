@@ -3,140 +3,159 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../../context/dialogs';
-import { readDate } from '../../../domain/dates.js';
 import { placePaper } from '../../../domain/records/paperPlace.js';
-import { isPersonal, kindOf, neverExpires } from '../../../domain/records/paperPresets.js';
+import { kindOf, neverExpires } from '../../../domain/records/paperPresets.js';
+import { documentsOf, findCopy, vehicleFor } from '../../../domain/records/readPapers.js';
+import { useFilledByReading } from '../../../hooks/owner/useFilledByReading';
+import { usePaperReading } from '../../../hooks/owner/usePaperReadings';
 import { usePaperWords } from '../../../hooks/owner/usePaperWords';
-import { useSavePaper } from '../../../hooks/owner/useSavePaper';
-import { useFormat } from '../../../hooks/useFormat';
+import { useRecordsForPapers, useSavePaper } from '../../../hooks/owner/useSavePaper';
 import { useToday } from '../../../hooks/useToday';
 import { useZodForm } from '../../../hooks/useZodForm';
-import { Card } from '../../ui/Card';
-import { DateField } from '../../ui/DateField';
+import { Button } from '../../ui/Button';
+import { Column } from '../../ui/Column';
 import { FileField } from '../../ui/FileField';
 import { Form } from '../../ui/Form';
-import { Notice } from '../../ui/Notice';
 import { Plate } from '../../ui/Plate';
 import { Screen } from '../../ui/Screen';
 import { SubmitButton } from '../../ui/SubmitButton';
-import { SwitchField } from '../../ui/SwitchField';
-import { TextField } from '../../ui/TextField';
 import { ExpiryField } from './ExpiryField';
-import { firstPaper, paperDefaults, paperSchema } from './paperForm';
-import { PaperKindFields, PaperNameFields } from './PaperKindFields';
+import { CopyNotice, GapNotice, LinkQuestion, OptionalFields } from './PaperFields';
+import { asTyped, firstPaper, paperDefaults, paperSchema, sourceToRead } from './paperForm';
+import { PaperKindFields } from './PaperKindFields';
+import { NewVehicle, OtherPlate, PaperVehicle } from './reading/PaperVehicle';
+import { PlaceInText } from './reading/PlaceInText';
+import { ReadingOffer, ReadingState } from './reading/ReadingState';
+import { ReadSummary } from './reading/ReadSummary';
 
-const WATCHED = [
-  'type',
-  'preset',
-  'title',
-  'issueDate',
-  'expiryDate',
-  'renews',
-  'replaces',
-  'personal',
-];
-const dateIn = (text) => (text ? (readDate(text).value ?? null) : null);
-
-/** Asks whether the paper `renews` or `replaces` this other one. */
-function LinkQuestion({ name, other }) {
-  const { t } = useTranslation();
-  const words = usePaperWords();
-  return (
-    <Card>
-      <SwitchField
-        name={name}
-        label={t(`papers.${name}`, { name: words.shortName(other) })}
-        hint={t(`papers.${name}Help`, { validity: words.validity(other) })}
-      />
-    </Card>
-  );
-}
-
-/** `edited` and `renewed` come from `usePaper`; with neither, a paper of `kind` is added. */
-export function DocumentForm({ standing, edited, renewed, kind }) {
+/**
+ * `edited` and `renewed` come from `usePaper`. With neither, a paper of `kind` is added, or the
+ * `{ file }` or `{ text }` that `arrived`. Once a reading fills the form, it shrinks to a summary.
+ */
+export function DocumentForm({ vehicleId, edited, renewed, kind = {}, arrived, onSaved }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const format = useFormat();
   const words = usePaperWords();
   const today = useToday();
-  const savePaper = useSavePaper(standing);
+  const savePaper = useSavePaper();
+  const liveRecords = useRecordsForPapers();
+  // While it is being saved, a paper would find itself and offer to renew it.
+  const [recordsAtSave, setRecordsAtSave] = useState(null);
+  const records = recordsAtSave ?? liveRecords;
   const [first] = useState(() => firstPaper({ edited, renewed, kind, today }));
-  const [defaults] = useState(() => paperDefaults(first, edited));
-  // The list as it was, or a new paper would offer to renew itself while it is being saved.
-  const [documents] = useState(standing.documents);
+  const [defaults] = useState(() =>
+    paperDefaults(first, { edited, arrived, vehicleId: vehicleFor(null, records, vehicleId) }),
+  );
+  const [isChanging, setIsChanging] = useState(false);
+  const isFixed = Boolean(edited ?? renewed);
 
-  function placeOf({ type, preset, title, issueDate, expiryDate, renews, replaces }) {
-    const dates = { issueDate: dateIn(issueDate), expiryDate: dateIn(expiryDate) };
-    const paper = { id: 'new', ...first, type, preset, title, ...dates };
-    return placePaper(documents, paper, { renews, replaces, today });
+  const form = useZodForm({ schema: paperSchema, defaults, onSubmit: (values) => save(values) });
+  const typed = asTyped(useWatch({ control: form.control }));
+  const source = sourceToRead(typed, { arrived, edited });
+  const state = usePaperReading(source);
+  const { reading } = state;
+  const isRead = useFilledByReading(form, edited ? null : reading, { defaults, records, isFixed });
+  const isBrief = isRead && !isChanging;
+  const once = isRead || Boolean(arrived);
+
+  async function save(values) {
+    const options = { first, before: edited?.document, filesBefore: edited && defaults.files };
+    setRecordsAtSave(records);
+    const savedId = await savePaper(values, { ...options, once }).catch((error) => {
+      setRecordsAtSave(null);
+      if (error.fields) setIsChanging(true);
+      throw error;
+    });
+    if (!values.expiryDate && !neverExpires(values)) toast(t('papers.savedUndated'));
+    if (onSaved) onSaved(savedId);
+    else if (savedId === vehicleId) navigation.goBack();
+    else navigation.replace('VehicleDetail', { vehicleId: savedId });
   }
 
-  const form = useZodForm({
-    schema: paperSchema,
-    defaults,
-    async onSubmit(values) {
-      const { files, renews, replaces, ...fields } = values;
-      const { links, replaced } = placeOf(values);
-      await savePaper({
-        fields: { ...fields, ...links },
-        files,
-        replaced,
-        before: edited?.document,
-        filesBefore: defaults.files,
-      });
-      if (!fields.expiryDate && !neverExpires(fields)) toast(t('papers.savedUndated'));
-      navigation.goBack();
-    },
-  });
-  const watched = useWatch({ control: form.control, name: WATCHED });
-  const typed = Object.fromEntries(WATCHED.map((name, index) => [name, watched[index]]));
-  const { renewable, replaceable, gap, startsOn } = placeOf(typed);
-  const issueHint =
-    startsOn && !typed.issueDate
-      ? t('papers.assumedStart', { date: format.date(startsOn) })
-      : t('papers.issueDateHelp');
+  const vehicleOf = (id) => records.find(({ vehicle }) => vehicle.id === id)?.vehicle;
+  const vehicle = vehicleOf(typed.vehicleId);
+  const plate = vehicle?.plate ?? (isBrief && reading.plate);
+  const documents = documentsOf(records, typed.vehicleId);
+  const paper = { id: 'new', ...first, ...typed };
+  const { renewable, replaceable, ...place } = placePaper(documents, paper, { ...typed, today });
+  const copy = once && findCopy(documents, typed);
+  const mayChooseVehicle = !isFixed && Boolean(arrived ?? reading?.type);
+  const shared = { form, typed, records, reading };
+
+  const otherPlate = (
+    <OtherPlate
+      form={form}
+      plate={reading?.plate}
+      vehicle={vehicle}
+      opened={vehicleOf(vehicleId)}
+    />
+  );
+  const copyNotice = copy && <CopyNotice copy={copy} hasFile={typed.files.length > 0} />;
+  const questions = (!copy || typed.again) && (
+    <>
+      {renewable && !(renewed && kindOf(typed) === kindOf(first)) && (
+        <LinkQuestion name="renews" other={renewable} />
+      )}
+      {replaceable && <LinkQuestion name="replaces" other={replaceable} />}
+    </>
+  );
+  const pages = (
+    <FileField multiple name="files" label={t('papers.pages')} hint={t('papers.pagesHelp')} />
+  );
   const adding = renewed
     ? t('papers.renewNamed', { name: words.shortName(renewed.document) })
     : t('papers.add');
+  const title = edited ? t('papers.edit') : adding;
 
   return (
     <Screen
-      title={edited ? t('papers.edit') : adding}
-      right={<Plate plate={standing.vehicle.plate} />}
-      footer={<SubmitButton form={form} />}
+      // A new key, so that the other face starts at its top.
+      key={String(isBrief)}
+      title={isBrief ? t('reading.title') : title}
+      right={plate ? <Plate plate={plate} /> : null}
+      footer={
+        <Column gap="sm">
+          {isBrief && <NewVehicle typed={typed} />}
+          <SubmitButton form={form} />
+        </Column>
+      }
     >
-      <Form form={form}>
-        <PaperKindFields form={form} fixedType={Boolean(renewed)} />
-        <ExpiryField form={form} />
-        {renewable && !(renewed && kindOf(typed) === kindOf(first)) && (
-          <LinkQuestion name="renews" other={renewable} />
-        )}
-        {replaceable && <LinkQuestion name="replaces" other={replaceable} />}
-        <FileField multiple name="files" label={t('papers.pages')} hint={t('papers.pagesHelp')} />
-        <DateField name="issueDate" label={t('papers.issueDate')} hint={issueHint} />
-        {gap && <Notice tone="warning" title={t('papers.gap')} message={words.gap(gap)} />}
-        <PaperNameFields form={form} />
-        <TextField
-          name="number"
-          label={t('papers.number')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-        <TextField name="issuer" label={t('papers.issuer')} autoCapitalize="words" />
-        <TextField
-          multiline
-          name="note"
-          label={t('papers.note')}
-          hint={t(isPersonal(typed) ? 'papers.noteHidden' : 'papers.noteShared')}
-        />
-        {typed.preset !== 'driving_licence' && (
-          <SwitchField
-            name="personal"
-            label={t('papers.personal')}
-            hint={t('papers.personalHelp')}
+      {isBrief ? (
+        <Form form={form}>
+          {otherPlate}
+          {copyNotice}
+          <ReadSummary
+            {...{ form, paper, reading, source, documents }}
+            onChange={() => setIsChanging(true)}
           />
-        )}
-      </Form>
+          {mayChooseVehicle && <PaperVehicle brief {...shared} />}
+          {questions}
+          <GapNotice gap={place.gap} />
+          {pages}
+        </Form>
+      ) : (
+        <Form form={form}>
+          {arrived?.text && <PlaceInText text={arrived.text} />}
+          {arrived && <ReadingState state={state} />}
+          <PaperKindFields form={form} fixedType={Boolean(renewed)} />
+          <ExpiryField form={form} />
+          {!isRead && <ReadingOffer {...shared} />}
+          {otherPlate}
+          {copyNotice}
+          {questions}
+          {pages}
+          {!arrived && <ReadingState state={state} />}
+          {!arrived && !isFixed && !source && (
+            <Button
+              variant="link"
+              label={t('reading.pasteInstead')}
+              onPress={() => navigation.replace('CheckPapers', { vehicleId })}
+            />
+          )}
+          {mayChooseVehicle && <PaperVehicle {...shared} />}
+          <OptionalFields form={form} typed={typed} {...place} />
+        </Form>
+      )}
     </Screen>
   );
 }

@@ -36,7 +36,7 @@ export function UrgentPaperCard({ standing, series }) {
         />
       ) : null}
       {openGap && <Notice tone="warning" title={t('papers.gap')} message={words.gap(openGap)} />}
-      {undated.length > 0 && <UndatedNotice paper={undated.at(-1)} access={standing.access} />}
+      {undated.length > 0 && <UndatedNotice paper={undated.at(-1)} standing={standing} />}
       {may(standing.access, 'keep') && needsRenewal(series) && !next && (
         <>
           <Divider dashed />
