@@ -3,18 +3,23 @@ const accent = '#FA6205';
 const appId = 'tz.garilangu.app';
 const mapsKey = process.env.ANDROID_MAPS_API_KEY;
 
+const sharedFileTypes = ['application/pdf', 'image/*'];
+const MOST_SHARED_FILES = 50;
+
 const permissionTexts = {
   en: {
     NSCameraUsageDescription: 'Take photos of your vehicle papers, receipts and licences.',
     NSPhotoLibraryUsageDescription: 'Choose photos of your vehicle papers, receipts and licences.',
     NSLocationWhenInUseUsageDescription:
       'Find garages and parking near you, and show a responder where you are in an emergency.',
+    NSMotionUsageDescription: 'Gari Langu does not read your motion, and never asks to.',
   },
   sw: {
     NSCameraUsageDescription: 'Piga picha za nyaraka za gari lako, risiti na leseni.',
     NSPhotoLibraryUsageDescription: 'Chagua picha za nyaraka za gari lako, risiti na leseni.',
     NSLocationWhenInUseUsageDescription:
       'Tafuta gereji na maegesho karibu nawe, na umwonyeshe mtoa msaada ulipo wakati wa dharura.',
+    NSMotionUsageDescription: 'Gari Langu haisomi mwendo wako, wala haiombi kufanya hivyo.',
   },
 };
 
@@ -72,7 +77,29 @@ export default {
         locationWhenInUsePermission: permissionTexts.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links the motion API regardless, and Apple rejects an upload without a text.
+        motionUsagePermission: permissionTexts.en.NSMotionUsageDescription,
+      },
+    ],
+    // Built for iOS 27, an app without the scene life cycle dies at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-sharing',
+      {
+        android: {
+          enabled: true,
+          singleShareMimeTypes: [...sharedFileTypes, 'text/plain'],
+          multipleShareMimeTypes: sharedFileTypes,
+        },
+        ios: {
+          enabled: true,
+          appGroupId: `group.${appId}`,
+          activationRule: {
+            supportsText: true,
+            supportsImageWithMaxCount: MOST_SHARED_FILES,
+            supportsFileWithMaxCount: MOST_SHARED_FILES,
+          },
+        },
       },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: accent }],

@@ -1,4 +1,4 @@
-/** The server's address. Expo writes EXPO_PUBLIC_API_URL into the bundle when it is built. */
+/** The server's address, written into the bundle. metro.config.cjs refuses a release without one. */
 export const API_URL = (process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000').replace(
   /\/+$/,
   '',

@@ -1,7 +1,18 @@
 import { ApiError } from './ApiError.js';
 
-// A browser asks by itself, at the first reading.
-export const askForLocation = async () => true;
+/** Waits for the answer to the browser's question, if it has one to ask. */
+export async function askForLocation({ quiet }) {
+  const permission = await navigator.permissions?.query({ name: 'geolocation' });
+  if (quiet || permission?.state !== 'prompt') return true;
+  // Only a reading brings up the question, and its `timeout` starts with the answer.
+  return new Promise((resolve) =>
+    navigator.geolocation.getCurrentPosition(
+      () => resolve(true),
+      (error) => resolve(error.code !== error.PERMISSION_DENIED),
+      { timeout: 0, maximumAge: Infinity },
+    ),
+  );
+}
 
 export const readDevicePosition = ({ precise }) =>
   new Promise((resolve, reject) =>

@@ -7,6 +7,10 @@ export function exportForPhone(platform) {
   // Hermes ships its Linux compiler for x64 only.
   const hasCompiler = process.platform !== 'linux' || process.arch === 'x64';
   if (!hasCompiler) console.warn(`No Hermes compiler here: exporting ${platform} as JavaScript.`);
-  expoExport({ platform, folder, shake: true, flags: hasCompiler ? [] : ['--no-bytecode'] });
+  // This export is only checked and weighed, so it needs no real server.
+  const env = {
+    EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? 'https://gari.example.com',
+  };
+  expoExport({ platform, folder, env, shake: true, flags: hasCompiler ? [] : ['--no-bytecode'] });
   return folder;
 }
