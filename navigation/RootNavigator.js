@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { lazyComponent } from '../components/ui/lazyComponent';
 import { colors } from '../constants/theme';
 import { ROLES } from '../domain/roles.js';
+import { useIncoming } from '../hooks/useIncoming';
+import { useReturnToForm } from '../hooks/useKeptForm';
 import { useSession } from '../store/session';
 import { followLinksWith, navigationRef } from '../utils/links';
 import { AppFrame } from './AppFrame';
@@ -74,6 +76,9 @@ export function RootNavigator({ onReady }) {
     () => (ready && signedIn ? loadAhead(activeRole) : undefined),
     [ready, signedIn, activeRole],
   );
+
+  useIncoming({ ready, signedIn });
+  useReturnToForm({ ready, signedIn });
 
   function start() {
     adoptShownRole();

@@ -1,10 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { EXPORTS, FOLDERS_OF_COPIES } from '../constants/cacheFolders';
 import { ApiError } from './ApiError.js';
-
-const EXPORTS = 'exports';
-// Each picker leaves a copy of what was picked in a cache folder of its own.
-const FOLDERS_OF_COPIES = [EXPORTS, 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 
 const exportFolder = () => new Directory(Paths.cache, EXPORTS);
 const folderOf = (accountId) => new Directory(Paths.document, 'files', accountId);

@@ -60,6 +60,8 @@ export function installWebApp() {
   for (const type of ['pointerdown', 'keydown', 'input']) {
     window.addEventListener(type, noteTouch, { capture: true, passive: true });
   }
+  // A share that has just been opened is in use before any touch.
+  if (window.location.hash === '#shared') noteTouch();
   let isControlled = navigator.serviceWorker.controller !== null;
   navigator.serviceWorker.addEventListener('controllerchange', () => {
     if (isControlled) whenIdle(() => window.location.reload());

@@ -9,6 +9,7 @@ import {
 } from 'expo-image-picker';
 import { HEAD_BYTES, PDF } from '../domain/fileContent.js';
 import { ApiError } from './ApiError.js';
+import { isStuck, openPicker } from './openPicker.js';
 import { assertSaneDimensions, prepareFile } from './prepareFile.js';
 
 const PHOTOS = { mediaTypes: ['images'], quality: 1 };
@@ -17,9 +18,10 @@ const PICKERS = {
   async camera() {
     const { granted } = await requestCameraPermissionsAsync();
     if (!granted) throw new ApiError({ reason: 'camera_denied' });
-    return launchCameraAsync(PHOTOS).catch(({ code }) => {
+    return launchCameraAsync(PHOTOS).catch((error) => {
+      if (isStuck(error)) throw error;
       // Up to Android 9 the camera asks for storage as well.
-      const isRefused = code === 'ERR_USER_REJECTED_PERMISSIONS';
+      const isRefused = error.code === 'ERR_USER_REJECTED_PERMISSIONS';
       throw new ApiError({ reason: isRefused ? 'camera_denied' : 'camera_unavailable' });
     });
   },
@@ -63,7 +65,8 @@ async function openPicture(asset) {
   };
 }
 
-async function prepareAsset(asset, options) {
+/** A file that was picked or shared, ready to keep. */
+export async function readyFile(asset, options) {
   const file = new File(asset.uri);
   const name = asset.name ?? asset.fileName ?? 'photo';
   const picked = { uri: asset.uri, name, size: file.size, head: readHead(file) };
@@ -75,12 +78,12 @@ async function prepareAsset(asset, options) {
 
 /** A file from the `camera`, the `gallery` or a `pdf` picker, ready to keep; null if cancelled. */
 export async function pickFile(source, options) {
-  const { canceled, assets } = await PICKERS[source]();
-  return canceled ? null : prepareAsset(assets[0], options);
+  const { canceled, assets } = await openPicker(PICKERS[source]);
+  return canceled ? null : readyFile(assets[0], options);
 }
 
-/** The photo that came back after Android had closed the app's window behind the camera, or null. */
+/** The photo that came back after Android had ended the app behind the camera. Often null. */
 export async function takeInterruptedPhoto() {
   const asset = (await getPendingResultAsync())?.assets?.[0];
-  return asset ? prepareAsset(asset) : null;
+  return asset ? readyFile(asset) : null;
 }

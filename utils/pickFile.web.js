@@ -43,14 +43,18 @@ async function openPicture(uri) {
   };
 }
 
+/** A file that was picked, shared, dropped or pasted, ready to keep. */
+export async function readyFile(file, options) {
+  const head = new Uint8Array(await file.slice(0, HEAD_BYTES).arrayBuffer());
+  const uri = URL.createObjectURL(file);
+  const picked = { uri, name: file.name, size: file.size, head };
+  return prepareFile(picked, () => openPicture(uri), options);
+}
+
 /** A file from the `camera`, the `gallery` or a `pdf` picker, ready to keep; null if cancelled. */
 export async function pickFile(source, options) {
   const file = await chooseFile(INPUTS[source]);
-  if (!file) return null;
-  const uri = URL.createObjectURL(file);
-  const head = new Uint8Array(await file.slice(0, HEAD_BYTES).arrayBuffer());
-  const picked = { uri, name: file.name, size: file.size, head };
-  return prepareFile(picked, () => openPicture(uri), options);
+  return file ? readyFile(file, options) : null;
 }
 
 /** A browser hands a photo to the page that asked for it, or to nobody. */

@@ -1,9 +1,13 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
+import { showError, toast } from '../../context/dialogs';
+import { useDropTarget } from '../../hooks/useIncoming';
+import { useKeptForm } from '../../hooks/useKeptForm';
 import { errorText } from '../../utils/i18n';
-import { pickFile, takeInterruptedPhoto } from '../../utils/pickFile';
+import { pickFile } from '../../utils/pickFile';
+import { readyFiles } from '../../utils/readyFiles';
 import { Button } from './Button';
 import { FieldFrame } from './FieldFrame';
 import { FileThumbnails } from './FileThumbnails';
@@ -22,29 +26,29 @@ const SOURCES = [
  */
 export function FileField({ name, label, hint, multiple, max = 10, pdf = true }) {
   const { t } = useTranslation();
-  const { value, onChange, error, waitFor } = useField(name);
+  const { form, value, onChange, error, waitFor } = useField(name);
   const [refusal, setRefusal] = useState(null);
   const files = [value ?? []].flat();
   // Another page may be added or removed while a photo is being shrunk.
-  const latest = useRef(files);
-  useEffect(() => {
-    latest.current = files;
-  });
+  const add = (file) => onChange(multiple ? [...(form.getValues(name) ?? []), file] : file);
+  const keepDuring = useKeptForm({ form, field: name, onFile: add });
 
-  async function add(picking) {
-    const file = await picking.catch(setRefusal);
-    if (file) onChange(multiple ? [...latest.current, file] : file);
-  }
-
-  function pick(source) {
+  async function pick(source) {
     setRefusal(null);
-    return add(pickFile(source, { pdf }));
+    const file = await keepDuring(() => pickFile(source, { pdf })).catch(setRefusal);
+    if (file) add(file);
   }
 
-  const addInterrupted = useEffectEvent(() => add(takeInterruptedPhoto()));
-  useEffect(() => {
-    addInterrupted();
-  }, []);
+  async function addDropped(dropped) {
+    setRefusal(null);
+    if (multiple ? files.length + dropped.length > max : dropped.length > 1) {
+      return showError({ reason: multiple ? 'too_many_files' : 'one_file_only', params: { max } });
+    }
+    const ready = await readyFiles(dropped, { pdf });
+    ready.files.forEach(add);
+    if (ready.refusal) toast(ready.refusal, { tone: 'bad' });
+  }
+  useDropTarget((dropped) => waitFor(addDropped(dropped)));
 
   const remove = (file) => onChange(multiple ? files.filter((other) => other !== file) : null);
   const isFull = multiple && files.length >= max;

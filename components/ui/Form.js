@@ -22,6 +22,7 @@ export function useField(name) {
   const { field, fieldState } = useController({ name, control: form.control });
   const problem = fieldState.error;
   return {
+    form,
     value: field.value,
     onChange: field.onChange,
     onBlur: field.onBlur,

@@ -6,6 +6,7 @@ import emergencies from './emergencies.js';
 import fields from './fields.js';
 import garages from './garages.js';
 import history from './history.js';
+import incoming from './incoming.js';
 import jobs from './jobs.js';
 import invitations from './invitations.js';
 import papers from './papers.js';
@@ -28,6 +29,7 @@ export default [
   fields,
   garages,
   history,
+  incoming,
   jobs,
   invitations,
   papers,

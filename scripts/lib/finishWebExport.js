@@ -27,6 +27,7 @@ async function writeServiceWorker(folder, { quick }) {
     // The default leaves out node_modules, which is where libraries' images are exported to.
     globIgnores: [],
     swDest: path.join(folder, 'sw.js'),
+    importScripts: ['shareTarget.js'],
     navigateFallback: `${base}/index.html`,
     // Names with a content hash may come from the browser's cache, and are not fetched twice.
     dontCacheBustURLsMatching: /[.-][\da-f]{32}[.@]/,

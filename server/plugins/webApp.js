@@ -40,6 +40,9 @@ export default async function webApp(app) {
     compress: false,
   };
   for (const url of ['/', '/app']) app.get(url, page, (request, reply) => reply.redirect('/app/'));
+  // The service worker takes shares. One gets here only before that is installed, and is not read.
+  const shareFailed = async (request, reply) => reply.redirect('/app/#share-failed', 303);
+  app.post('/app/share', { ...page, onRequest: shareFailed }, shareFailed);
   app.get('/app/*', page, (request, reply) => {
     if (!hasWebApp(app.config)) throw notFound();
     const wanted = request.params['*'];

@@ -36,6 +36,7 @@ const SHARED_ROWS = [
     route: `GET ${url}`,
     public: true,
   })),
+  { route: 'POST /app/share', public: true },
   { route: 'GET /ws', stranger: 401 },
 ];
 

@@ -3,6 +3,7 @@ import { AppState, DeviceEventEmitter, Linking } from 'react-native';
 import App from '../../../App';
 import appConfig from '../../../app.config';
 import { signIn, useSession } from '../../../store/session';
+import { reloadIfPickerLeftOpen } from '../../../utils/openPicker.js';
 import { device, publish } from './device';
 import { server } from './server';
 
@@ -44,6 +45,26 @@ export const phone = {
   moveTo(position) {
     device.position = position;
     return happens(() => publish('position'));
+  },
+  /** Shares texts, or files as `{ name, type, bytes }`, from another app into the running one. */
+  async share(...items) {
+    device.incoming = items;
+    await phone.setAppState('active');
+  },
+  /** Android makes the window anew. The JavaScript lives on, and the pickers are left broken. */
+  async replaceWindow() {
+    await screen.unmountAsync();
+    device.picker.isRegistered = false;
+    await renderApp();
+  },
+  /** The app starts again with its native modules new. Unlike on a phone, its own modules stay. */
+  async restartApp() {
+    await screen.unmountAsync();
+    // This empties the app's list of open pickers, as a real start does.
+    const { reloads } = device;
+    await reloadIfPickerLeftOpen();
+    Object.assign(device, { reloads, picker: { isOpen: false, isRegistered: true } });
+    await renderApp();
   },
   tapNotification: (request) => happens(() => publish('notificationTap', request)),
   /** Android's back button; iOS ignores it. */

@@ -7,8 +7,16 @@ const freshDevice = () => ({
   secrets: new Map(),
   /** Files that the next pickers return, as `{ name, type, bytes }`. With none, a picker is cancelled. */
   picks: [],
-  /** The photo that came back while Android had closed the app's window. */
+  /** Keeps the next camera or gallery in front of the app, so that it does not answer. */
+  staysInPicker: false,
+  /** The library's own state, which lasts until the app is loaded again. */
+  picker: { isOpen: false, isRegistered: true },
+  /** The photo that the library hands to an app that was ended behind the camera. */
   interruptedPick: null,
+  /** How often the app has asked to be loaded again. */
+  reloads: 0,
+  /** What another app has shared: texts, and files as `{ name, type, bytes }`. */
+  incoming: [],
   /** What went to the share sheet, as `{ uri, bytes, ...options }`. */
   shared: [],
   /** Pending system notifications by their identifier. */

@@ -10,6 +10,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('@react-native-community/datetimepicker', () => require('./modules/dateTimePicker'));
 jest.mock('@react-native-community/netinfo', () => require('./modules/netInfo'));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: () => false,
+  reloadAppAsync: async () => void (require('./device').device.reloads += 1),
+}));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,

@@ -7,8 +7,22 @@ async function resultOf({ name, type, bytes }) {
   return { canceled: false, assets: [{ ...file, type: 'image', width, height }] };
 }
 
-const pick = async () =>
-  device.picks.length > 0 ? resultOf(device.picks.shift()) : { canceled: true, assets: null };
+// As launchContract in ImagePickerModule.kt.
+async function pick() {
+  const canceled = { canceled: true, assets: null };
+  if (device.picker.isOpen) return canceled;
+  if (!device.picker.isRegistered) {
+    throw new Error(
+      'Call to function has been rejected.\n→ Caused by: java.lang.IllegalStateException: Attempting to launch an unregistered ActivityResultLauncher',
+    );
+  }
+  if (device.staysInPicker) {
+    device.staysInPicker = false;
+    device.picker.isOpen = true;
+    return new Promise(() => {});
+  }
+  return device.picks.length > 0 ? resultOf(device.picks.shift()) : canceled;
+}
 
 export async function launchCameraAsync() {
   if (!device.permissions.camera) throw new Error('Missing camera permission');

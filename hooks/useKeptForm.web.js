@@ -1,0 +1,4 @@
+// Only the phone app keeps a form behind the camera; see its twin.
+export function useReturnToForm() {}
+
+export const useKeptForm = () => (pick) => pick();
