@@ -63,3 +63,17 @@ export const reminderHolder = (turns) =>
   [...turns]
     .sort(ascending((one) => `${one.lastDay ?? '9'} ${Number(Boolean(one.driverUserId))}`))
     .at(-1);
+
+/** The viewer's own present or coming time with a vehicle, or undefined. */
+export const ownTurn = (vehicleRecord, today) =>
+  turnsOf(vehicleRecord).find(
+    (turn) => turn.driverUserId === vehicleRecord.access.userId && !isOver(turn, today),
+  );
+
+/** An assignment's licence in the shape of a document, for all that shows papers. */
+export const licenceAsPaper = (assignment) => ({
+  ...assignment,
+  type: 'licence',
+  preset: 'driving_licence',
+  expiryDate: assignment.licenceExpiryDate,
+});

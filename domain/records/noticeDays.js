@@ -7,7 +7,7 @@ import { dueDatesOf } from './repeats.js';
 const DAYS_AFTER_LAPSE = [1, 7];
 
 function lapseDaysOf({ source, resumesOn }, dueDate) {
-  if (source !== 'document') return [];
+  if (source !== 'document' && source !== 'licence') return [];
   return DAYS_AFTER_LAPSE.map((days) => ({
     stage: 'lapsed',
     dueDate,

@@ -8,8 +8,8 @@ import { DEFAULT_LEAD_DAYS, isOpen, nameOf, remindersOf } from './reminders.js';
 
 const DAYS_WORTH_TELLING_LATE = 30;
 
-export const linkOf = ({ id, documentId }) =>
-  documentId ? `documents/${documentId}` : `reminders/${id}`;
+const PATHS = { document: 'documents', licence: 'assignments' };
+export const linkOf = ({ id, source }) => `${PATHS[source] ?? 'reminders'}/${id}`;
 
 function serviceRound(vehicleRecord, { cycle, dueDate, dueKm, leadDays }) {
   const enteredOn = dateInTanzania(startOfServiceWait(vehicleRecord.serviceRecords).createdAt);

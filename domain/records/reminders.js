@@ -1,6 +1,7 @@
 // Reminders are derived from a VehicleRecord, so they appear offline at once and device and server agree.
-// One that follows a document has the document's id, and the service reminder has the vehicle's.
+// One that follows a document or a driver has that entry's id, and the service reminder has the vehicle's.
 import { addDays, daysBetween } from '../dates.js';
+import { licenceDeadlines } from '../drivers/licenceDeadlines.js';
 import { NOTICE_HOUR } from '../noticeHours.js';
 import { dateInTanzania, HOUR, millisOf } from '../time.js';
 import { nextService } from './nextService.js';
@@ -44,6 +45,7 @@ export function remindersOf(vehicleRecord, { leadDays = DEFAULT_LEAD_DAYS, now }
   const service = nextService(vehicleRecord);
   const deadlines = [
     ...paperDeadlines(documents, storedById, dateInTanzania(now)),
+    ...licenceDeadlines(vehicleRecord, dateInTanzania(now)),
     ...(service ? [{ id: vehicle.id, source: 'service', kind: 'service', ...service }] : []),
     ...reminders
       .filter(({ derived }) => !derived)

@@ -21,8 +21,11 @@ async function findRecords(as) {
   const bookings = await itemsOf(owner, '/bookings');
   const supplier = await profileOf('supplier');
   const parts = await itemsOf(owner, `/parts?supplierId=${supplier.id}`);
+  const [assignment] = await itemsOf(await as('driver'), '/assignments');
   return {
     vehicle,
+    assignment,
+    drivenVehicle: { id: assignment.vehicleId },
     document: documents.find(({ type }) => type === 'inspection'),
     serviceRecord: services.find(({ bookingId }) => bookingId),
     startedBooking: bookings.find(({ status }) => status === 'in_progress'),
@@ -37,7 +40,7 @@ async function findRecords(as) {
 }
 
 /** What the demo leaves for its owner to try. */
-async function addRecords({ app }, owner, { vehicle, garage, yard, part }) {
+async function addRecords({ app }, owner, { vehicle, garage, yard, part, assignment }) {
   const vehicleId = vehicle.id;
   const slotStart = await firstFreeSlot(app, owner, garage.id, 3);
   const booking = { garageId: garage.id, vehicleId, serviceName: 'service', slotStart };
@@ -46,6 +49,12 @@ async function addRecords({ app }, owner, { vehicle, garage, yard, part }) {
     newBooking: await owner.create('/bookings', booking),
     reservation: await owner.create('/reservations', { yardId: yard.id, vehicleId, ...stay }),
     order: await owner.create('/orders', orderOf([part, 1])),
+    fault: await owner.create('/faults', {
+      vehicleId,
+      date: assignment.since,
+      description: 'Sample fault',
+    }),
+    offeredPaper: await owner.create('/offered-papers', { vehicleId, fileUrl: assignment.fileUrl }),
     emergency: await owner.create('/emergencies', SINZA),
   };
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { licenceAsPaper, ownTurn } from '../../domain/drivers/assignments.js';
 import { paperSeries } from '../../domain/records/papers.js';
 import { OWN_LICENCE } from '../../store/accountKeys.js';
 import { useAccountValue } from '../useAccountValue';
@@ -9,13 +10,25 @@ export const useOwnLicence = () => useAccountValue(OWN_LICENCE);
 
 const KIND = { id: OWN_LICENCE, type: 'licence', preset: 'driving_licence' };
 
-/** That licence as the `extraPapers` of a vehicle that holds none. It never asks the server. */
+/**
+ * The user's licence as the `extraPapers` of a vehicle: the one that its owner keeps for them or the
+ * verified one, whichever lasts longer. It never asks the server.
+ */
 export function useOwnLicencePapers(standing) {
   const { t } = useTranslation();
   const today = useToday();
-  const [licence] = useOwnLicence();
-  if (!licence || standing?.documents.some(({ preset }) => preset === KIND.preset)) return [];
-  const number = t('drivers.classes', { classes: licence.classes });
-  const paper = { ...KIND, ...licence, number, title: t('sharing.myLicence') };
-  return [{ series: paperSeries([paper], { today })[0], files: [paper] }];
+  const [verified] = useOwnLicence();
+  if (!standing) return [];
+  const turn = ownTurn(standing, today);
+  const holdsOne = standing.documents.some(({ preset }) => preset === KIND.preset);
+  const number = verified && t('drivers.classes', { classes: verified.classes });
+  const [best] = [
+    verified && !holdsOne && { ...KIND, ...verified, number },
+    (turn?.fileUrl || turn?.licenceExpiryDate) && { ...licenceAsPaper(turn), vehicleId: null },
+  ]
+    .filter(Boolean)
+    .sort((a, b) => (b.expiryDate ?? '').localeCompare(a.expiryDate ?? ''));
+  if (!best) return [];
+  const paper = { ...best, title: t('sharing.myLicence') };
+  return [{ series: paperSeries([paper], { today })[0], files: paper.fileUrl ? [paper] : [] }];
 }

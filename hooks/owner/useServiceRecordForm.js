@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { z } from 'zod';
+import { repairEdit } from '../../domain/drivers/reports.js';
 import { kindsOf } from '../../domain/history/guessKinds.js';
 import { RESOURCES } from '../../domain/records/resources.js';
 import { invalid } from '../../domain/refusal.js';
 import { newId } from '../../utils/newId';
+import { useEntry } from '../useDriving';
 import { useRecordEdits } from '../useRecordEdits';
 import { useToday } from '../useToday';
 import { useZodForm } from '../useZodForm';
@@ -28,11 +30,12 @@ function receiptEdits(stored, wanted, owners) {
   ];
 }
 
-/** The form for a new service of `vehicleId`, or for `record` with its `receipts`. */
-export function useServiceRecordForm({ vehicleId, record, receipts = [], onSaved }) {
+/** The form for a new service of `vehicleId`, or for `record` with its `receipts`. It closes `faultId`. */
+export function useServiceRecordForm({ vehicleId, record, receipts = [], faultId, onSaved }) {
   const today = useToday();
   const { save } = useRecordEdits();
   const { vehicleRecord, readings, acceptReading } = useOdometer(vehicleId);
+  const { entry: fault } = useEntry('faults', faultId);
   const [opened] = useState({ record, receipts });
   const before = opened.record;
 
@@ -47,12 +50,19 @@ export function useServiceRecordForm({ vehicleId, record, receipts = [], onSaved
     await save([
       { resource, action, recordId, fields: { ...fields, kinds, vehicleId }, before },
       ...receiptEdits(opened.receipts, wanted, { vehicleId, serviceRecordId: recordId }),
+      ...(fault ? [repairEdit(fault, { id: recordId, date: fields.date })] : []),
     ]);
     onSaved();
     return true;
   }
 
-  const defaults = { ...blankRecord, date: today, ...before, receipts: opened.receipts };
+  const defaults = {
+    ...blankRecord,
+    date: today,
+    description: fault?.description ?? null,
+    ...before,
+    receipts: opened.receipts,
+  };
   return {
     form: useZodForm({ schema, defaults, onSubmit }),
     today,

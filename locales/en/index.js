@@ -2,6 +2,7 @@ import account from './account.js';
 import bookings from './bookings.js';
 import common from './common.js';
 import drivers from './drivers.js';
+import driving from './driving.js';
 import emergencies from './emergencies.js';
 import fields from './fields.js';
 import garages from './garages.js';
@@ -25,6 +26,7 @@ export default [
   bookings,
   common,
   drivers,
+  driving,
   emergencies,
   fields,
   garages,

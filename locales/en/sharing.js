@@ -31,28 +31,12 @@ export default {
     myLicence: 'My licence',
   },
   invitations: { accepted: { vehicle: 'This vehicle’s papers are on their way to your phone.' } },
-  sync: {
-    edit: {
-      assignments: { create: 'New driver', update: 'Driver changed', delete: 'Driver deleted' },
-      faults: { create: 'Fault reported', update: 'Fault changed', delete: 'Fault deleted' },
-      'offered-papers': {
-        create: 'Photo of a paper',
-        update: 'Photo of a paper answered',
-        delete: 'Photo of a paper deleted',
-      },
-    },
-  },
   notices: {
-    faultReported: '{{name}} has reported a fault on {{plate}}.',
-    paperOffered: '{{name}} has sent a photo of a paper for {{plate}}. Check it to accept it.',
-    paperAnswered_accepted: 'The paper that you sent for {{plate}} was accepted.',
-    paperAnswered_declined: 'The paper that you sent for {{plate}} was not accepted.',
     invited_vehicle: '{{inviter}} wants to share the papers of {{plate}} with you.',
     accessEnded: '{{plate}} is no longer shared with you.',
     shareLeft: '{{name}} has given up access to {{plate}}.',
   },
   errors: {
-    until_before_since: 'The last day cannot be before the first.',
     shares_full: 'A vehicle can be shared with {{max}} people. Remove one first.',
   },
 };

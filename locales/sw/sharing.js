@@ -32,36 +32,12 @@ export default {
     myLicence: 'Leseni yangu',
   },
   invitations: { accepted: { vehicle: 'Nyaraka za gari hili zinakuja kwenye simu yako.' } },
-  sync: {
-    edit: {
-      assignments: {
-        create: 'Dereva mpya',
-        update: 'Dereva amebadilishwa',
-        delete: 'Dereva amefutwa',
-      },
-      faults: {
-        create: 'Hitilafu imeripotiwa',
-        update: 'Hitilafu imebadilishwa',
-        delete: 'Hitilafu imefutwa',
-      },
-      'offered-papers': {
-        create: 'Picha ya hati',
-        update: 'Picha ya hati imejibiwa',
-        delete: 'Picha ya hati imefutwa',
-      },
-    },
-  },
   notices: {
-    faultReported: '{{name}} ameripoti hitilafu kwenye {{plate}}.',
-    paperOffered: '{{name}} ametuma picha ya hati ya {{plate}}. Ikague ili uikubali.',
-    paperAnswered_accepted: 'Hati uliyotuma ya {{plate}} imekubaliwa.',
-    paperAnswered_declined: 'Hati uliyotuma ya {{plate}} haikukubaliwa.',
     invited_vehicle: '{{inviter}} anataka kukushirikisha nyaraka za {{plate}}.',
     accessEnded: 'Huna tena ruhusa ya gari {{plate}}.',
     shareLeft: '{{name}} amejiondoa kwenye gari {{plate}}.',
   },
   errors: {
-    until_before_since: 'Siku ya mwisho haiwezi kuwa kabla ya siku ya kwanza.',
     shares_full: 'Gari linaweza kushirikishwa na watu {{max}}. Ondoa mmoja kwanza.',
   },
 };

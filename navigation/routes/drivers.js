@@ -16,6 +16,32 @@ export const driversRoutes = [
   { name: 'Hire', path: 'hires/:id', folder: 'owner', tour: { id: ':hire' } },
   { name: 'VehicleSharing', path: 'sharing/:vehicleId', folder: 'owner' },
   {
+    name: 'AssignmentForm',
+    path: 'assignments/form',
+    folder: 'owner',
+    tour: { vehicleId: ':vehicle' },
+  },
+  { name: 'Assignment', path: 'assignments/:id', folder: 'owner', tour: { id: ':assignment' } },
+  {
+    name: 'FaultForm',
+    path: 'faults/form',
+    folder: 'driver',
+    tour: { vehicleId: ':drivenVehicle' },
+  },
+  { name: 'Fault', path: 'faults/:id', folder: 'owner', tour: { id: ':fault' } },
+  {
+    name: 'OfferedPaperForm',
+    path: 'offered-papers/form',
+    folder: 'driver',
+    tour: { vehicleId: ':drivenVehicle' },
+  },
+  {
+    name: 'OfferedPaper',
+    path: 'offered-papers/:id',
+    folder: 'owner',
+    tour: { id: ':offeredPaper' },
+  },
+  {
     name: 'DriverHires',
     path: 'driver',
     folder: 'driver',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ListingNotices } from '../../components/driver/drivers/ListingNotices';
+import { AssignedVehicles } from '../../components/driver/driving/AssignedVehicles';
 import { HireCard } from '../../components/drivers/HireCard';
 import { JobList } from '../../components/jobs/JobList';
 import { NoticeBell } from '../../components/owner/reminders/NoticeBell';
@@ -25,6 +26,7 @@ export default function DriverHiresScreen() {
             as="driver"
             header={
               <>
+                <AssignedVehicles />
                 <RecheckNotice provider={provider} />
                 <ListingNotices provider={provider} />
               </>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { VehicleCard } from '../../components/owner/home/VehicleCard';
+import { DrivenVehicle } from '../../components/driver/driving/DrivenVehicle';
 import { QueryList } from '../../components/ui/QueryList';
 import { Screen } from '../../components/ui/Screen';
 import { may } from '../../domain/records/access.js';
@@ -17,7 +17,7 @@ export default function DriverPapersScreen({ navigation }) {
         query={{ data: isLoading || error ? undefined : shared, error, refetch }}
         items={shared}
         keyOf={({ vehicle }) => vehicle.id}
-        renderItem={(standing) => <VehicleCard standing={standing} />}
+        renderItem={(standing) => <DrivenVehicle standing={standing} />}
         empty={{
           icon: 'id-card-outline',
           title: t('sharing.noneWithMe'),

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { WhoseLicence } from '../../components/owner/driving/WhoseLicence';
 import { OtherYears } from '../../components/owner/papers/OtherYears';
 import { PaperFacts } from '../../components/owner/papers/PaperFacts';
 import { PaperFiles } from '../../components/owner/papers/PaperFiles';
@@ -65,6 +66,7 @@ export default function DocumentDetailScreen({ navigation, route }) {
       {series.undated.includes(document) && <UndatedNotice paper={document} standing={standing} />}
       <PaperFacts series={series} document={document} />
       <PaperFiles standing={standing} document={document} onAdd={mayEdit && edit} />
+      {mayEdit && <WhoseLicence standing={standing} document={document} />}
       <OtherYears series={series} document={document} />
       {mayEdit && (
         <Button variant="danger" icon="trash-outline" label={t('papers.delete')} onPress={remove} />

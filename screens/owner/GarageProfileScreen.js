@@ -54,14 +54,15 @@ function Profile({ garage, onBook }) {
 
 export default function GarageProfileScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { garageId, vehicleId, service: wanted } = route.params;
+  const { garageId, vehicleId, faultId, service: wanted } = route.params;
   const query = useGarage(garageId);
   const garage = query.data;
 
-  const book = (service) => navigation.navigate('BookingForm', { garageId, vehicleId, service });
+  const book = (service) =>
+    navigation.navigate('BookingForm', { garageId, vehicleId, faultId, service });
 
   if (query.error?.reason === 'not_found') {
-    return <GarageNotListed wanted={{ vehicleId, service: wanted }} />;
+    return <GarageNotListed wanted={{ vehicleId, faultId, service: wanted }} />;
   }
   return (
     <Screen

@@ -15,7 +15,7 @@ import { useSearchPlace } from '../../hooks/providers/usePlaces';
 
 export default function GarageSearchScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { vehicleId, service: wanted } = route.params ?? {};
+  const { vehicleId, faultId, service: wanted } = route.params ?? {};
   const [service, setService] = useState(wanted ?? null);
   const [text, setText] = useState('');
   const [onMap, setOnMap] = useState(false);
@@ -27,7 +27,7 @@ export default function GarageSearchScreen({ navigation, route }) {
   const options = names.map((value) => ({ value, label: serviceLabel(value, t) }));
 
   function card(garage) {
-    const params = { garageId: garage.id, vehicleId, service: service ?? undefined };
+    const params = { garageId: garage.id, vehicleId, faultId, service: service ?? undefined };
     const open = () => navigation.navigate('GarageProfile', params);
     return <GarageCard garage={garage} service={service} onPress={open} />;
   }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { DrivenVehicle } from '../../components/driver/driving/DrivenVehicle';
 import { headlineOf } from '../../components/owner/home/headlineOf';
 import { HomeActions } from '../../components/owner/home/HomeActions';
 import { sectionsAbove, sectionsBelow } from '../../components/owner/home/homeSections';
@@ -12,7 +13,9 @@ import { QueryList } from '../../components/ui/QueryList';
 import { Screen } from '../../components/ui/Screen';
 import { SearchBox } from '../../components/ui/SearchBox';
 import { space } from '../../constants/theme';
+import { ownTurn } from '../../domain/drivers/assignments.js';
 import { normalisePlate } from '../../domain/plate.js';
+import { may } from '../../domain/records/access.js';
 import { vehicleName } from '../../domain/vehicleName.js';
 import { useVehicleStandings } from '../../hooks/owner/usePapers';
 import { useFormat } from '../../hooks/useFormat';
@@ -21,6 +24,7 @@ import { useToday } from '../../hooks/useToday';
 // A fleet shows its most urgent few, so that what lies under the list stays within reach.
 const FEW = 3;
 
+const isDriven = ({ access }) => !may(access, 'keep');
 const draw = (sections) => sections.map((Section, index) => <Section key={index} />);
 const matches = (vehicle, wanted) =>
   vehicle.plate.includes(wanted) || normalisePlate(vehicleName(vehicle)).includes(wanted);
@@ -29,7 +33,9 @@ export default function HomeScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const standings = useVehicleStandings();
+  const leads = (standing) => Number(isDriven(standing) && Boolean(ownTurn(standing, today)));
+  const standings = [...useVehicleStandings()].sort((a, b) => leads(b) - leads(a));
+  const onlyDrives = standings.length === 1 && isDriven(standings[0]);
   const [search, setSearch] = useState('');
   const [showsAll, setShowsAll] = useState(false);
 
@@ -46,14 +52,20 @@ export default function HomeScreen() {
     <Screen
       scroll={false}
       eyebrow={format.longDay(today)}
-      title={headlineOf(standings, t)}
+      title={onlyDrives ? t('driving.myVehicle') : headlineOf(standings, t)}
       actions={[<NoticeBell key="bell" />]}
       top={isFleet && <SearchBox label={t('home.search')} value={search} onChange={setSearch} />}
     >
       <QueryList
         items={showsAll || wanted ? found : found.slice(0, FEW)}
         keyOf={({ vehicle }) => vehicle.id}
-        renderItem={(standing) => <VehicleCard standing={standing} />}
+        renderItem={(standing) =>
+          isDriven(standing) ? (
+            <DrivenVehicle standing={standing} />
+          ) : (
+            <VehicleCard standing={standing} />
+          )
+        }
         initialNumToRender={FEW}
         windowSize={7}
         empty={wanted ? noMatch : <NoVehicles />}

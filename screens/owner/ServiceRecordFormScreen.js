@@ -7,7 +7,7 @@ import { useServiceRecord } from '../../hooks/owner/useHistory';
 
 export default function ServiceRecordFormScreen({ route }) {
   const { t } = useTranslation();
-  const { vehicleId, recordId } = route.params ?? {};
+  const { vehicleId, recordId, faultId } = route.params ?? {};
   const found = useServiceRecord(recordId);
   // Once open, the form stays, so that a deletion on another phone cannot take what was typed.
   const [opened, setOpened] = useState(null);
@@ -15,7 +15,7 @@ export default function ServiceRecordFormScreen({ route }) {
   if (!recordId) {
     return (
       <ForOwnVehicle vehicleId={vehicleId} title={t('history.add')}>
-        {({ vehicle }) => <ServiceRecordForm vehicle={vehicle} />}
+        {({ vehicle }) => <ServiceRecordForm vehicle={vehicle} faultId={faultId} />}
       </ForOwnVehicle>
     );
   }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { InviteButton } from '../../components/invitations/InviteButton';
 import { SentInvitations } from '../../components/invitations/SentInvitations';
+import { VehicleDrivers } from '../../components/owner/driving/VehicleDrivers';
 import { MyAccess } from '../../components/owner/sharing/MyAccess';
 import { PeopleWithAccess } from '../../components/owner/sharing/PeopleWithAccess';
 import { WhatIsShared } from '../../components/owner/sharing/WhatIsShared';
@@ -52,6 +53,7 @@ export default function VehicleSharingScreen({ route }) {
           {(access) => <MyAccess vehicleId={vehicleId} access={access} />}
         </QueryState>
       )}
+      {may(access, 'keep') && <VehicleDrivers standing={standing} />}
       <SectionTitle>{t('sharing.whatIsShared')}</SectionTitle>
       <WhatIsShared standing={standing} />
     </Screen>

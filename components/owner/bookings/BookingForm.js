@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { showError } from '../../../context/dialogs';
 import { bookingFields } from '../../../domain/bookings/fields.js';
+import { faultEdit } from '../../../domain/drivers/reports.js';
 import { serviceLabel } from '../../../domain/garages/services.js';
 import { useOpenBookings, useRequestBooking } from '../../../hooks/owner/useBookings';
 import { useSlotForm } from '../../../hooks/owner/useSlotForm';
+import { useEntry } from '../../../hooks/useDriving';
 import { useFormat } from '../../../hooks/useFormat';
+import { useRecordEdits } from '../../../hooks/useRecordEdits';
 import { VehicleField } from '../../jobs/VehicleField';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { Form } from '../../ui/Form';
@@ -24,6 +28,8 @@ export function BookingForm({ garage, wanted }) {
   const priceText = usePriceText();
   const navigation = useNavigation();
   const request = useRequestBooking();
+  const { save } = useRecordEdits();
+  const { entry: fault } = useEntry('faults', wanted.faultId);
   const serviceOptions = garage.services.map(({ name }) => ({
     value: name,
     label: serviceLabel(name, t),
@@ -36,10 +42,13 @@ export function BookingForm({ garage, wanted }) {
       vehicleId: null,
       serviceName: serviceNamed(wanted.service)?.name ?? null,
       slotStart: null,
-      notes: '',
+      notes: fault?.description ?? '',
     },
     async onSubmit(values) {
       const { id } = await request({ ...values, garageId: garage.id });
+      if (fault?.vehicleId === values.vehicleId) {
+        await save([faultEdit(fault, { bookingId: id })]).catch(showError);
+      }
       navigation.replace('Booking', { id });
     },
   });
@@ -56,6 +65,7 @@ export function BookingForm({ garage, wanted }) {
     onPress: () =>
       navigation.popTo('GarageSearch', {
         vehicleId: vehicleId ?? undefined,
+        faultId: fault?.id,
         service: serviceName ?? undefined,
       }),
   };

@@ -19,7 +19,7 @@ import { ConfirmationWarning } from './ConfirmationWarning';
 import { GarageField } from './GarageField';
 import { ReminderEffect } from './ReminderEffect';
 
-export function ServiceRecordForm({ vehicle, record, receipts }) {
+export function ServiceRecordForm({ vehicle, record, receipts, faultId }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -27,6 +27,7 @@ export function ServiceRecordForm({ vehicle, record, receipts }) {
     vehicleId: vehicle.id,
     record,
     receipts,
+    faultId,
     onSaved() {
       toast(t('history.form.saved'), { tone: 'good' });
       navigation.goBack();

@@ -23,7 +23,10 @@ function pillOf(reminder, days, t) {
   }
   if (days > leadDays) return null;
   if (days < 0) {
-    return { tone: 'bad', label: t(`reminders.${source === 'document' ? 'expired' : 'overdue'}`) };
+    return {
+      tone: 'bad',
+      label: t(`reminders.${['document', 'licence'].includes(source) ? 'expired' : 'overdue'}`),
+    };
   }
   const label = [t('common.today'), t('common.tomorrow')][days] ?? t('reminders.days', { days });
   return { tone: 'warning', label };
@@ -38,6 +41,7 @@ function deadlineText({ dueDate, dueKm, dueByKm }, t, format) {
 /** The screen where a reminder is dealt with, as the arguments of `navigate`. */
 export function destinationOf({ id, source, vehicleId, documentId }) {
   if (source === 'document') return ['DocumentDetail', { documentId }];
+  if (source === 'licence') return ['Assignment', { id }];
   if (source === 'service') return ['BookService', { vehicleId }];
   return ['ReminderForm', { reminderId: id }];
 }

@@ -45,7 +45,11 @@ export function RemindersTab({ vehicleId }) {
       {reminder === closed[0] && <SectionTitle>{t('reminders.closed')}</SectionTitle>}
       <ReminderCard
         reminder={reminder}
-        onEdit={mayEdit ? () => openForm({ reminderId: reminder.id }) : undefined}
+        onEdit={
+          mayEdit && reminder.source !== 'licence'
+            ? () => openForm({ reminderId: reminder.id })
+            : undefined
+        }
       />
     </Column>
   );

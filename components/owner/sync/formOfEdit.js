@@ -4,6 +4,9 @@ export function formOfEdit({ resource, recordId, vehicleId, fields }) {
   const serviceId = resource === 'service-records' ? recordId : fields.serviceRecordId;
   if (resource === 'vehicles') return ['VehicleForm', { vehicleId }];
   if (resource === 'reminders') return ['ReminderForm', { vehicleId, reminderId: recordId }];
+  if (resource === 'assignments') return ['AssignmentForm', { vehicleId, id: recordId }];
+  if (resource === 'faults') return ['Fault', { id: recordId }];
+  if (resource === 'offered-papers') return ['OfferedPaper', { id: recordId }];
   if (documentId) return ['DocumentForm', { vehicleId, documentId }];
   if (serviceId) return ['ServiceRecordForm', { vehicleId, recordId: serviceId }];
   return ['VehicleDetail', { vehicleId }];

@@ -52,7 +52,7 @@ const readPapers = precompiled((db, values) =>
   livingRecords(db)
     .select(BODY)
     .where('vehicleId', '=', values.vehicleId)
-    .where('resource', 'in', ['vehicles', 'documents', 'reminders'])
+    .where('resource', 'in', ['vehicles', 'documents', 'reminders', 'assignments'])
     .where(seenBy(values)),
 );
 

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { handoverEdits } from '../../domain/drivers/assignments.js';
+import { RESOURCES } from '../../domain/records/resources.js';
+import { withFile } from '../../store/withFile';
+import { useRecordEdits } from '../useRecordEdits';
+import { useToday } from '../useToday';
+import { useZodForm } from '../useZodForm';
+
+const resource = 'assignments';
+const { fields: assignmentFields, defaults: blank } = RESOURCES[resource];
+const schema = assignmentFields.omit({ fileUrl: true }).extend({ licence: z.any() });
+
+/** A licence that was kept as a vehicle's document stays so, but is no longer reminded of twice. */
+export function handedOnEdits({ id, expiryDate }) {
+  const fields = { status: 'dismissed', closedFor: expiryDate };
+  return expiryDate ? [{ resource: 'reminders', action: 'update', recordId: id, fields }] : [];
+}
+
+/** The form for `before`, or for a new driver, whose licence may be one of the vehicle's documents. */
+export function useAssignmentForm({ record, before, document, onSaved }) {
+  const { save } = useRecordEdits();
+  const today = useToday();
+
+  async function onSubmit({ licence, ...values }) {
+    const fields = { ...values, vehicleId: record.vehicle.id };
+    const action = before ? 'update' : 'create';
+    await save([
+      ...(before ? [] : handoverEdits(record, values.since)),
+      await withFile({ resource, action, recordId: before?.id, fields, before }, licence),
+      ...(document && values.licenceExpiryDate ? handedOnEdits(document) : []),
+    ]);
+    onSaved();
+  }
+
+  const defaults = {
+    ...blank,
+    since: today,
+    licenceExpiryDate: document?.expiryDate ?? null,
+    ...before,
+    licence: [before, document].find((one) => one?.fileUrl) ?? null,
+  };
+  return useZodForm({ schema, defaults, onSubmit });
+}
