@@ -16,7 +16,7 @@ async function startThread() {
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: 60 * SECOND,
-    resourceLimits: { maxOldGenerationSizeMb: 512 },
+    resourceLimits: { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 8 },
   });
 }
 

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { PDFiumLibrary } from '@hyzyla/pdfium';
 import { createCanvas, ImageData } from '@napi-rs/canvas';
+import { free } from '../../free.js';
 import { TooHeavy } from '../../runJob.js';
 import { MAX_PAGES } from './fileStore.js';
 
@@ -16,11 +17,6 @@ const canvas = createCanvas(1, 1);
 let library;
 let memoryLimit;
 let isOutOfMemory = false;
-
-// Bytes sent to a closed port are freed at once. Left to the collector, they cost a thread 70 MB.
-const { port1: closedPort } = new MessageChannel();
-closedPort.close();
-const free = ({ buffer }) => closedPort.postMessage(null, [buffer]);
 
 /** PDFium asks before it takes more memory. Told no, it would leave a picture out and say nothing. */
 async function startLibrary() {

@@ -1,5 +1,7 @@
 import sharp from 'sharp';
 
+/** In an evened picture, what is darker than this is print. */
+export const INK = 170;
 const LONGEST_SIDE = 2400;
 // The paper's own shade is the median of a window several letters wide, found on a small copy.
 const SMALL_SIDE = 400;

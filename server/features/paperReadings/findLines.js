@@ -1,12 +1,24 @@
 // Finds how the lines of print lie in a picture from evenLight.js, without reading them.
+import { free } from '../../free.js';
+import { INK } from './evenLight.js';
 
-export const INK = 170;
 // A blot is a letter, or a few that run together, if its size in pixels is within these.
 const [SMALLEST, THICKEST, LONGEST] = [7, 110, 300];
+// What is thinner, whichever way it lies, is a piece of a rule or of a pattern.
+const THINNEST = 1.5;
 const MAX_BLOTS = 8000;
 const FEWEST_BLOTS = 8;
 const MAX_POINTS = 30_000;
 const DEGREE = Math.PI / 180;
+
+/** The standard deviation of the points across their longest direction. */
+function thicknessOf(points) {
+  const mean = (of) => points.reduce((sum, point) => sum + of(point), 0) / points.length;
+  const middle = [0, 1].map((axis) => mean((point) => point[axis]));
+  const moment = (a, b) => mean((point) => (point[a] - middle[a]) * (point[b] - middle[b]));
+  const [xx, yy, xy] = [moment(0, 0), moment(1, 1), moment(0, 1)];
+  return Math.sqrt((xx + yy) / 2 - Math.hypot((xx - yy) / 2, xy));
+}
 
 /** Each run of touching ink that may be print, as a few of its points. */
 function findBlots({ pixels, width, height }) {
@@ -40,8 +52,10 @@ function findBlots({ pixels, width, height }) {
         Math.floor(spread[next] / width) - height / 2,
       ]);
     }
-    blots.push(points);
+    if (thicknessOf(points) > THINNEST) blots.push(points);
   }
+  free(seen);
+  free(spread);
   return blots;
 }
 

@@ -2,6 +2,8 @@
 import { createRequire } from 'node:module';
 import { dirname } from 'node:path';
 import { createWorker, OEM, PSM } from 'tesseract.js';
+import { free } from '../../free.js';
+import { eraseGround } from './eraseGround.js';
 import { asImage, evenLight } from './evenLight.js';
 import { findLines } from './findLines.js';
 import { quarterTurn } from './geometry.js';
@@ -10,6 +12,8 @@ import { straighten } from './straighten.js';
 
 // Swahili has no letters that English lacks, so one model reads both.
 const MODEL = '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz';
+// What is left of a table's rules and a page's edges.
+const RULE_MARKS = /^[|[\]{}_~‘“]+|[|[\]{}_~]+$/g;
 const TRIAL_HEIGHT = 160;
 const SURE = 0.8;
 const CLEARLY_UPRIGHT = 15;
@@ -23,6 +27,7 @@ async function startEngine() {
   });
   await worker.setParameters({
     tessedit_pageseg_mode: PSM.SINGLE_BLOCK,
+    debug_file: '/dev/null',
     tessedit_do_invert: '0',
     user_defined_dpi: '300',
   });
@@ -30,12 +35,14 @@ async function startEngine() {
 }
 
 async function wordsIn(image, { width, height }) {
-  const png = await image.toColourspace('b-w').png({ compressionLevel: 0 }).toBuffer();
+  const png = await image.toColourspace('b-w').png({ compressionLevel: 1 }).toBuffer();
   const { data } = await (await engine).recognize(png, {}, { text: false, blocks: true });
   return (data.blocks ?? [])
     .flatMap(({ paragraphs }) => paragraphs)
     .flatMap(({ lines }) => lines)
     .flatMap(({ words }) => words)
+    .map((word) => ({ ...word, text: word.text.replace(RULE_MARKS, '') }))
+    .filter(({ text }) => text)
     .map(({ text, confidence, bbox: { x0, y0, x1, y1 } }) => ({
       text,
       confidence: confidence / 100,
@@ -63,14 +70,17 @@ async function isUpsideDown(page) {
 
 export async function uprightPage(path) {
   const picture = await evenLight(path);
+  eraseGround(picture);
   const lines = findLines(picture);
   if (!lines) return { words: [], turn: 0 };
   engine ??= startEngine();
   const page = straighten(picture, lines);
   const flip = (await isUpsideDown(page)) ? 180 : 0;
   const quarters = Math.round(lines.slant.angle / (Math.PI / 2));
+  const words = await wordsIn(asImage(page).rotate(flip), page);
+  free(page.pixels);
   return {
-    words: await wordsIn(asImage(page).rotate(flip), page),
+    words,
     turn: (360 + flip - quarters * 90) % 360,
     toShown: (point) => page.toShown(quarterTurn(flip)(point)),
   };

@@ -1,26 +1,34 @@
-import { INK, straightening } from './findLines.js';
+import { free } from '../../free.js';
+import { straightening } from './findLines.js';
 
 // OCR reads best at about this many pixels to a letter's height, and its time grows with the page.
 const LETTER_HEIGHT = 22;
 const MAX_PIXELS = 5_000_000;
+// A rule is a long, thin ridge: darker than what lies this far to both of its sides, but for short gaps.
+const [RULE_SIDE, RULE_DEPTH, RULE_GAP] = [5, 10, 2];
 const SHORTEST_RULE = 4 * LETTER_HEIGHT;
 
 /** Whitens the rules of tables, which OCR takes for letters or lets hide the words beside them. */
 function eraseRules({ pixels, width, height }) {
   const before = pixels.slice();
-  function erase(first, step, length) {
-    for (let at = 0, run = 0; at <= length; at += 1) {
-      if (at < length && before[first + at * step] < INK + 30) run += 1;
-      else {
-        for (let back = run >= SHORTEST_RULE ? run : 0; back > 0; back -= 1) {
-          pixels[first + (at - back) * step] = 255;
+  function eraseAlong(first, step, length, aside) {
+    const isRidge = (at) =>
+      Math.min(before[at - aside], before[at], before[at + aside]) + RULE_DEPTH <
+      Math.min(before[at - RULE_SIDE * aside], before[at + RULE_SIDE * aside]);
+    for (let next = 0, start = 0, last = -Infinity; next <= length + RULE_GAP; next += 1) {
+      if (next < length && isRidge(first + next * step)) {
+        if (next - last > RULE_GAP + 1) start = next;
+        last = next;
+      } else if (next - last === RULE_GAP + 1 && last - start >= SHORTEST_RULE) {
+        for (let on = start; on <= last; on += 1) {
+          for (let off = -2; off <= 2; off += 1) pixels[first + on * step + off * aside] = 255;
         }
-        run = 0;
       }
     }
   }
-  for (let y = 0; y < height; y += 1) erase(y * width, 1, width);
-  for (let x = 0; x < width; x += 1) erase(x, width, height);
+  for (let y = RULE_SIDE; y < height - RULE_SIDE; y += 1) eraseAlong(y * width, 1, width, width);
+  for (let x = RULE_SIDE; x < width - RULE_SIDE; x += 1) eraseAlong(x, width, height, 1);
+  free(before);
 }
 
 function shadeAt({ pixels, width, height }, x, y) {
