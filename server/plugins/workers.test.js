@@ -21,3 +21,13 @@ test('a full queue refuses callers at once, and background work never fills it',
   letGo('b');
   assert.deepEqual(new Set(await Promise.all(jobs)), new Set(['b']));
 });
+
+test('jobs that need their own thread share one only with each other', async (t) => {
+  const { app } = await serverFor(t);
+  const counter = 'data:text/javascript,let count = 0; export const next = () => ++count';
+  const counts = [];
+  for (const needsOwnThread of [false, false, true, true, false]) {
+    counts.push(await app.inWorker(counter, 'next', null, { needsOwnThread }));
+  }
+  assert.deepEqual(counts, [1, 2, 1, 2, 1]);
+});

@@ -64,6 +64,7 @@ export async function readPdfText({ path, pageCount, today }) {
   // What pdf.js cannot parse has still been drawn, so OCR can read it.
   const pages = await pagesOf(await readFile(path), pageCount).catch(() => []);
   const reading = readPages(pages, today);
-  const isScan = (pages[0]?.words.length ?? 0) < FEWEST_WORDS;
+  // Some fonts give nonsense for a text layer, though their pages look right.
+  const isScan = reading.problem || pages[0].words.length < FEWEST_WORDS;
   return isScan && !reading.expiryDate ? null : reading;
 }
