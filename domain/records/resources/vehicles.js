@@ -1,5 +1,6 @@
 import { choice, id, kilometres, optional, plate, text, wholeNumber } from '../../fields.js';
 import { usualSpelling } from '../../makes.js';
+import { BODIES } from '../../vehicleBody.js';
 import { defineResource } from './defineResource.js';
 
 export const FUELS = ['petrol', 'diesel', 'hybrid', 'electric', 'cng', 'petrol_cng'];
@@ -16,6 +17,7 @@ export const vehicles = defineResource({
     make: optional(text(40).transform(usualSpelling)),
     model: optional(text(40).transform(usualSpelling)),
     year: optional(wholeNumber(1900, 2100, 'year_range')),
+    body: optional(choice(BODIES)),
     fuel: optional(choice(FUELS)),
     chassisNumber: optional(text(40).transform((number) => number.toUpperCase())),
     use: choice(VEHICLE_USES).optional(),
