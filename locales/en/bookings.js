@@ -195,7 +195,7 @@ export default {
         odometer: 'Odometer',
         whenBooked: '{{km}} when booked',
         description: 'Work done',
-        help: 'This goes into the vehicle’s service history. You cannot change it afterwards.',
+        help: 'This goes into the vehicle’s service history. You can take it back for five minutes.',
         submit: 'Finish and record',
         done: 'Job finished',
         doubt: 'The vehicle had {{km}} when it was booked.',

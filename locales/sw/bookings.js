@@ -195,7 +195,7 @@ export default {
         odometer: 'Kilomita',
         whenBooked: '{{km}} wakati wa kuweka miadi',
         description: 'Kazi iliyofanyika',
-        help: 'Haya yanaingia kwenye historia ya gari. Huwezi kuyabadilisha baadaye.',
+        help: 'Haya yanaingia kwenye historia ya gari. Unaweza kuyatengua ndani ya dakika tano.',
         submit: 'Maliza na uhifadhi',
         done: 'Kazi imekamilika',
         doubt: 'Gari lilikuwa na {{km}} wakati wa kuweka miadi.',

@@ -27,6 +27,7 @@ test('a garage applies with its position, moved by a pin where there is a map', 
   });
   await press('Gallery');
   await screen.findByRole('button', { name: /^Remove/ });
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Tyres' }));
   await press('Send for approval');
   await screen.findByText('Waiting for approval');
   const { latitude, longitude } = hasMap ? coordinate : device.position;

@@ -25,7 +25,9 @@ test('a new owner adds a vehicle', async () => {
   await type('Odometer', '128400');
   await press('Save');
   await screen.findByText('2012 · 128,400 km');
-  await waitFor(async () => expect(await listOf(owner, '/vehicles')).toMatchObject([VEHICLE]));
+  await waitFor(async () =>
+    expect(await listOf(owner, '/vehicles')).toMatchObject([{ ...VEHICLE, fuel: null }]),
+  );
   await press('Back');
   await screen.findByRole('button', { name: 'Show papers' });
   expect(screen.queryByText('Add your first vehicle')).toBeNull();

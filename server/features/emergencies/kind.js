@@ -29,6 +29,7 @@ export const emergencyKind = (app) => ({
   table: 'emergencies',
   role: 'responder',
   providerColumn: 'responderId',
+  driversMayAsk: true,
   statuses: emergencyStatuses,
   fields: emergencyAnswerFields,
   abandonedStatus: (job, party) => (party === 'owner' ? 'cancelled' : undefined),

@@ -11,7 +11,7 @@ import { addRoutes } from './routes.js';
 
 async function emergencies(app) {
   // Unlike in other jobs, whoever only drives a vehicle may name it too.
-  const jobs = serveJobs(app, { ...emergencyKind(app), driversMayAsk: true });
+  const jobs = serveJobs(app, emergencyKind(app));
   const offers = createOffers(app, jobs);
   const requests = createRequests(app, jobs, offers);
   const duty = createDuty(app, jobs);
