@@ -39,7 +39,7 @@ export function handoverEdits(vehicleRecord, since) {
 export function peopleAmong(assignments) {
   const contactOf = ({ id, name, phone, licenceExpiryDate }) =>
     `${searchTextOf(name)}/${phone ?? licenceExpiryDate ?? id}`;
-  const linked = assignments.filter(({ phone, driverUserId }) => phone && driverUserId);
+  const linked = assignments.filter(({ driverUserId }) => driverUserId);
   const accounts = new Map(linked.map((one) => [contactOf(one), one.driverUserId]));
   const personOf = (one) => one.driverUserId ?? accounts.get(contactOf(one)) ?? contactOf(one);
   return [...groupBy(assignments, personOf).values()];

@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { handoverEdits } from '../../domain/drivers/assignments.js';
+import { handoverEdits, isOver, peopleAmong, turnsOf } from '../../domain/drivers/assignments.js';
 import { RESOURCES } from '../../domain/records/resources.js';
 import { withFile } from '../../store/withFile';
 import { useRecordEdits } from '../useRecordEdits';
 import { useToday } from '../useToday';
+import { useVehicleRecords } from '../useVehicleRecords';
 import { useZodForm } from '../useZodForm';
 
 const resource = 'assignments';
@@ -20,12 +21,28 @@ export function handedOnEdits({ id, expiryDate }) {
 export function useAssignmentForm({ record, before, document, onSaved }) {
   const { save } = useRecordEdits();
   const today = useToday();
+  const fleet = useVehicleRecords().filter((one) => one.vehicle.ownerId === record.vehicle.ownerId);
+
+  /** A renewal reaches the person's other vehicles at once, also with no network. */
+  function renewalsElsewhere({ name, licenceExpiryDate }) {
+    if (name !== before.name || licenceExpiryDate === before.licenceExpiryDate) return [];
+    const isThis = ({ id }) => id === before.id;
+    const theirs = peopleAmong(fleet.flatMap(turnsOf)).find((all) => all.some(isThis)) ?? [];
+    return theirs
+      .filter((turn) => !isThis(turn) && !isOver(turn, today))
+      .map(({ id }) => ({
+        resource,
+        action: 'update',
+        recordId: id,
+        fields: { licenceExpiryDate },
+      }));
+  }
 
   async function onSubmit({ licence, ...values }) {
     const fields = { ...values, vehicleId: record.vehicle.id };
     const action = before ? 'update' : 'create';
     await save([
-      ...(before ? [] : handoverEdits(record, values.since)),
+      ...(before ? renewalsElsewhere(values) : handoverEdits(record, values.since)),
       await withFile({ resource, action, recordId: before?.id, fields, before }, licence),
       ...(document && values.licenceExpiryDate ? handedOnEdits(document) : []),
     ]);

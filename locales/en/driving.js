@@ -67,6 +67,7 @@ export default {
     headingPast: { licence: '{{name}}: driving licence expired' },
   },
   sync: {
+    field: { name: 'Name', phone: 'Phone', licenceExpiryDate: 'Licence expires', since: 'Since' },
     edit: {
       assignments: { create: 'New driver', update: 'Driver changed', delete: 'Driver deleted' },
       faults: { create: 'Fault reported', update: 'Fault changed', delete: 'Fault deleted' },

@@ -16,7 +16,8 @@ export default {
     whatIsShared: 'What is shared',
     papers: 'Papers, offline too',
     reminders: 'Expiry reminders and the odometer',
-    remindersHelp: 'A driver can add a reading, and change nothing else.',
+    remindersHelp:
+      'A driver can add a reading, report a fault, send you a paper and call your number.',
     private: 'Kept private',
     privateHelp: 'Costs, service history and personal papers',
     sharedBy: 'Shared by {{name}}',

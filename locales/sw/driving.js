@@ -67,6 +67,7 @@ export default {
     headingPast: { licence: '{{name}}: leseni ya udereva imeisha' },
   },
   sync: {
+    field: { name: 'Jina', phone: 'Simu', licenceExpiryDate: 'Leseni inaisha', since: 'Tangu' },
     edit: {
       assignments: {
         create: 'Dereva mpya',

@@ -16,7 +16,8 @@ export default {
     whatIsShared: 'Kinachoshirikishwa',
     papers: 'Nyaraka, hata bila mtandao',
     reminders: 'Vikumbusho vya nyaraka, na kilomita',
-    remindersHelp: 'Dereva anaweza kuongeza kilomita, hawezi kubadili kingine.',
+    remindersHelp:
+      'Dereva anaweza kuongeza kilomita, kuripoti hitilafu, kukutumia hati na kukupigia simu.',
     private: 'Havishirikishwi',
     privateHelp: 'Gharama, historia ya matengenezo na nyaraka binafsi',
     sharedBy: 'Umeshirikishwa na {{name}}',

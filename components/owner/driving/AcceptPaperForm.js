@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { acceptEdits, answerEdit, renewedBy } from '../../../domain/drivers/reports.js';
 import { choice, date, optional } from '../../../domain/fields.js';
+import { renewalOf } from '../../../domain/records/paperEdits.js';
 import { DOCUMENT_TYPES, shouldExpire } from '../../../domain/records/paperPresets.js';
 import { invalid } from '../../../domain/refusal.js';
 import { useRecordEdits } from '../../../hooks/useRecordEdits';
@@ -25,10 +26,11 @@ export function AcceptPaperForm({ record, offer }) {
   const { save } = useRecordEdits();
   const { document, assignment } = renewedBy(record, offer);
   const type = assignment ? 'licence' : (document?.type ?? null);
+  const issueDate = document?.expiryDate ? renewalOf(document, today).issueDate : null;
   const form = useZodForm({
     schema,
     guard: false,
-    defaults: { type, issueDate: null, expiryDate: offer.expiryDate },
+    defaults: { type, issueDate, expiryDate: offer.expiryDate },
     async onSubmit(values) {
       if (!values.expiryDate && shouldExpire(document ?? values)) {
         throw invalid({ expiryDate: 'required' });

@@ -59,9 +59,12 @@ function AccountField({ form, vehicleId }) {
   if (shares.length === 0) return null;
   const options = shares.map(({ userId, displayName }) => ({ value: userId, label: displayName }));
 
-  function suggestName(userId) {
+  function suggest(userId) {
     const share = shares.find((one) => one.userId === userId);
-    if (share && !form.getValues('name')) form.setValue('name', share.displayName);
+    if (!share) return;
+    if (!form.getValues('name')) form.setValue('name', share.displayName);
+    if (!form.getValues('phone') && share.contact?.startsWith('+'))
+      form.setValue('phone', share.contact);
   }
 
   return (
@@ -70,7 +73,7 @@ function AccountField({ form, vehicleId }) {
       label={t('driving.account')}
       hint={t('driving.accountHint')}
       options={[...options, { value: '', label: t('driving.noAccount') }]}
-      onChange={suggestName}
+      onChange={suggest}
     />
   );
 }

@@ -19,7 +19,7 @@ export async function accountOfDriver(db, before, after) {
   if (!isChosen && phone === (before?.phone ?? null)) return driverUserId;
   const shares = await sharesOf(db, vehicleId);
   const named = shares.find(({ userId }) => userId === driverUserId);
-  if (isChosen) return named?.userId ?? null;
+  if (isChosen && (named || !driverUserId)) return driverUserId;
   const withNumber = shares.find((share) => hasNumber(share, phone));
   // A link that came by a number goes with it.
   return (withNumber ?? (named && !hasNumber(named, before.phone) ? named : null))?.userId ?? null;
