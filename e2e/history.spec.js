@@ -140,7 +140,7 @@ test('a file is previewed, imported and exported in Swahili', async ({ server, o
   const page = await openAs(owner, '/history', SMALL_IN_SWAHILI);
   await press(page, 'Pakua au ingiza');
   await press(page, /Ingiza kutoka faili/);
-  await pickFile(page, 'Chagua faili', 'server/features/history/cases/two-bad-rows.csv');
+  await pickFile(page, 'Chagua faili', 'server/features/imports/cases/two-bad-rows.csv');
   await expect(shown(page, 'Mstari wa 4 · Cost · $20')).toBeVisible();
   expect(await stored()).toHaveLength(1);
   await press(page, 'Ingiza rekodi 1');

@@ -5,6 +5,7 @@ import { driversRoutes } from './routes/drivers.js';
 import { emergenciesRoutes } from './routes/emergencies.js';
 import { garagesRoutes } from './routes/garages.js';
 import { historyRoutes } from './routes/history.js';
+import { importsRoutes } from './routes/imports.js';
 import { invitationsRoutes } from './routes/invitations.js';
 import { papersRoutes } from './routes/papers.js';
 import { parkingRoutes } from './routes/parking.js';
@@ -28,6 +29,7 @@ const entries = [
   ...partsRoutes,
   ...driversRoutes,
   ...historyRoutes,
+  ...importsRoutes,
   ...emergenciesRoutes,
   ...providersRoutes,
   ...syncRoutes,

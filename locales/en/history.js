@@ -111,50 +111,8 @@ export default {
       unsent:
         'Some changes to this vehicle have not been sent yet, and will be missing from the file.',
     },
-    import: {
-      title: 'Import from a file',
-      help: 'A CSV or Excel (.xlsx) file: your own spreadsheet, or an export from LubeLogger or Drivvo.',
-      columnsHelp:
-        'It needs headings such as Date, Odometer, Description and Cost, in English or Swahili. At most 5,000 rows and 10 MB. You see what was understood before anything is saved.',
-      choose: 'Choose a file',
-      chooseAnother: 'Choose another file',
-      sheet: 'Sheet',
-      toAdd: 'To add',
-      problems: 'Problems',
-      alreadyStored: 'Already here',
-      line: 'Line {{line}}',
-      skipped:
-        'Rows with a problem are left out. Correct them and import again: nothing is added twice.',
-      ignored: 'Columns not read: {{names}}',
-      dateOrder: 'Dates such as 05/03/2026 are read',
-      dayFirst: 'Day first',
-      monthFirst: 'Month first',
-      outOfOrder: 'Odometer out of order',
-      confirm_one: 'Import {{count}} record',
-      confirm_other: 'Import {{count}} records',
-      nothingNew: 'This file has nothing new to add',
-      done_one: '{{count}} record imported',
-      done_other: '{{count}} records imported',
-    },
   },
   errors: {
-    import_too_many_rows: 'A file can have at most 5,000 rows. Split it into smaller files.',
-    import_workbook_too_large:
-      'This workbook is too large once unpacked. Copy the history to a new one, or save it as CSV.',
-    import_workbook_unreadable: 'This workbook cannot be read. Save it again as .xlsx or CSV.',
-    import_not_text:
-      'This is neither an .xlsx workbook without a password nor UTF-8 text. Save it as .xlsx or “CSV UTF-8”.',
-    import_open_quote: 'A quotation mark at or after line {{line}} is never closed.',
-    import_line_too_long: 'Line {{line}} is too long to be a service record.',
-    import_no_headings:
-      'No headings were found. Add a row with Date, Odometer, Description and Cost above the records.',
-    import_no_services: 'This Drivvo file has no Service section.',
-    import_rival_columns:
-      'The columns “{{first}}” and “{{second}}” could mean the same. Rename or remove one, or add a column “Total” for costs.',
-    import_extra_cells:
-      'This row has more cells than there are headings. Put text or amounts that contain a comma in quotation marks.',
-    import_scaled_amounts: 'These amounts are in thousands or millions. Write them out in full.',
-    import_other_vehicle: 'This row is for another plate.',
     history_too_long: 'A PDF can hold at most 10,000 records. Export a spreadsheet instead.',
   },
 };

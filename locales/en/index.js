@@ -8,6 +8,7 @@ import fields from './fields.js';
 import garages from './garages.js';
 import history from './history.js';
 import incoming from './incoming.js';
+import imports from './imports.js';
 import jobs from './jobs.js';
 import invitations from './invitations.js';
 import papers from './papers.js';
@@ -31,6 +32,7 @@ export default [
   fields,
   garages,
   history,
+  imports,
   incoming,
   jobs,
   invitations,

@@ -111,51 +111,8 @@ export default {
       unsent:
         'Baadhi ya mabadiliko ya gari hili hayajatumwa bado, hivyo hayatakuwemo kwenye faili.',
     },
-    import: {
-      title: 'Ingiza kutoka faili',
-      help: 'Faili la CSV au Excel (.xlsx): jedwali lako mwenyewe, au kutoka LubeLogger au Drivvo.',
-      columnsHelp:
-        'Liwe na vichwa kama Tarehe, Kilomita, Maelezo na Gharama, kwa Kiswahili au Kiingereza. Lisizidi mistari 5,000 wala MB 10. Utaona kilichosomwa kabla ya chochote kuhifadhiwa.',
-      choose: 'Chagua faili',
-      chooseAnother: 'Chagua faili jingine',
-      sheet: 'Laha',
-      toAdd: 'Mpya',
-      problems: 'Matatizo',
-      alreadyStored: 'Zipo tayari',
-      line: 'Mstari wa {{line}}',
-      skipped:
-        'Mistari yenye tatizo itaachwa. Isahihishe kisha ingiza tena: hakuna kitakachoongezwa mara mbili.',
-      ignored: 'Safu zisizosomwa: {{names}}',
-      dateOrder: 'Tarehe kama 05/03/2026 zinasomwa',
-      dayFirst: 'Siku kwanza',
-      monthFirst: 'Mwezi kwanza',
-      outOfOrder: 'Kilomita hazifuatani',
-      confirm_one: 'Ingiza rekodi {{count}}',
-      confirm_other: 'Ingiza rekodi {{count}}',
-      nothingNew: 'Faili hili halina kipya cha kuongeza',
-      done_one: 'Rekodi {{count}} imeingizwa',
-      done_other: 'Rekodi {{count}} zimeingizwa',
-    },
   },
   errors: {
-    import_too_many_rows: 'Faili lisizidi mistari 5,000. Ligawe katika mafaili madogo.',
-    import_workbook_too_large:
-      'Faili hili la Excel ni kubwa mno likifunguliwa. Nakili historia kwenye jipya, au lihifadhi kama CSV.',
-    import_workbook_unreadable: 'Faili hili la Excel halisomeki. Lihifadhi tena kama .xlsx au CSV.',
-    import_not_text:
-      'Hili si faili la .xlsx lisilo na nenosiri wala maandishi ya UTF-8. Lihifadhi kama .xlsx au “CSV UTF-8”.',
-    import_open_quote: 'Alama ya kunukuu kwenye mstari wa {{line}} au baada yake haijafungwa.',
-    import_line_too_long: 'Mstari wa {{line}} ni mrefu mno kuwa rekodi ya sevisi.',
-    import_no_headings:
-      'Vichwa vya safu havikupatikana. Weka mstari wenye Tarehe, Kilomita, Maelezo na Gharama juu ya rekodi.',
-    import_no_services: 'Faili hili la Drivvo halina sehemu ya Service.',
-    import_rival_columns:
-      'Safu “{{first}}” na “{{second}}” zinaweza kuwa na maana moja. Badilisha jina au ondoa mojawapo, au ongeza safu ya “Jumla” kwa gharama.',
-    import_extra_cells:
-      'Mstari huu una visanduku vingi kuliko vichwa. Weka maandishi au kiasi chenye koma ndani ya alama za kunukuu.',
-    import_scaled_amounts:
-      'Kiasi hiki kimeandikwa kwa maelfu au mamilioni. Kiandike kwa ukamilifu.',
-    import_other_vehicle: 'Mstari huu ni wa gari lenye namba nyingine.',
     history_too_long: 'PDF haiwezi kuzidi rekodi 10,000. Pakua jedwali badala yake.',
   },
 };

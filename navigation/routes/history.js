@@ -13,12 +13,6 @@ export const historyRoutes = [
     tour: { vehicleId: ':vehicle' },
   },
   {
-    name: 'HistoryImport',
-    path: 'history/import',
-    folder: 'owner',
-    tour: { vehicleId: ':vehicle' },
-  },
-  {
     name: 'ServiceRecordForm',
     path: 'history/form',
     folder: 'owner',

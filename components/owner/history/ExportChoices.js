@@ -51,8 +51,8 @@ export function ExportChoices({ vehicle }) {
       <Card>
         <ListRow
           icon="cloud-upload-outline"
-          title={t('history.import.title')}
-          subtitle={t('history.import.help')}
+          title={t('imports.history.title')}
+          subtitle={t('imports.history.help')}
           onPress={() => navigation.replace('HistoryImport', { vehicleId: vehicle.id })}
         />
       </Card>

@@ -33,7 +33,7 @@ export function Timeline({ vehicleId }) {
       return { ...state, message: t('history.needsVehicle'), action };
     }
     const importing = (
-      <Button variant="link" label={t('history.import.title')} onPress={open('HistoryImport')} />
+      <Button variant="link" label={t('imports.history.title')} onPress={open('HistoryImport')} />
     );
     return { ...state, message: t('history.emptyHelp'), action: add, children: importing };
   }

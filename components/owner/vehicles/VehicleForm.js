@@ -6,6 +6,7 @@ import { RESOURCES } from '../../../domain/records/resources.js';
 import { FUELS, VEHICLE_USES } from '../../../domain/records/resources/vehicles.js';
 import { useVehicleEdits } from '../../../hooks/owner/useVehicleEdits';
 import { useZodForm } from '../../../hooks/useZodForm';
+import { Button } from '../../ui/Button';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { Form } from '../../ui/Form';
 import { NumberField } from '../../ui/NumberField';
@@ -73,6 +74,13 @@ export function VehicleForm({ vehicle, onSaved }) {
         />
         <ChassisField />
       </Form>
+      {!opened && !onSaved && (
+        <Button
+          variant="link"
+          label={t('imports.fleet.offer')}
+          onPress={() => navigation.replace('FleetImport')}
+        />
+      )}
       {opened && <DeleteVehicleButton vehicle={opened} form={form} />}
     </Screen>
   );

@@ -7,7 +7,7 @@ import { removeSomeRows } from './removal.js';
 import { tombstoneFor } from './rows.js';
 import { withRowWriter } from './rowWriter.js';
 
-const MAX_VEHICLES = 500;
+export const MAX_VEHICLES = 500;
 
 /** Call under the owner's lock. */
 export async function assertVehicleFits(tx, { id, ownerId, plate, deletedAt }) {
@@ -27,7 +27,7 @@ export async function assertVehicleFits(tx, { id, ownerId, plate, deletedAt }) {
 }
 
 // Reminders are worked out from all of these at once.
-const MAX_OF_A_VEHICLE = { documents: 1000, reminders: 1000, assignments: 1000 };
+export const MAX_OF_A_VEHICLE = { documents: 1000, reminders: 1000, assignments: 1000 };
 
 /** Call under the owner's lock, before adding an entry. */
 export async function assertEntryFits(tx, vehicleId, resource) {

@@ -1,5 +1,5 @@
 import { CsvError, parse } from 'csv-parse/sync';
-import { countHeadings } from './columns.js';
+import { fieldsNamedBy } from './columns.js';
 import { MAX_LINES, tooManyRows, unreadable } from './limits.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -21,19 +21,21 @@ function decode(bytes) {
   }
 }
 
-/** The separator that splits one of the first lines into the most known headings. */
-function delimiterOf(text) {
+/** The separator that splits one of the first lines into the most known headings, or else words. */
+function delimiterOf(text, target) {
   const lines = text.slice(0, 20_000).split(/[\r\n]+/, 50);
+  const scoreOf = (cells) =>
+    fieldsNamedBy(target, cells).size * 1000 + cells.filter((cell) => /^\D+$/.test(cell)).length;
   const scores = DELIMITERS.map((mark) =>
-    Math.max(...lines.map((line) => countHeadings(line.split(mark)))),
+    Math.max(...lines.map((line) => scoreOf(line.split(mark)))),
   );
   return DELIMITERS[scores.indexOf(Math.max(...scores))];
 }
 
 /** One sheet: `{ delimiter, rows: [{ line, cells }] }`. */
-export function readCsv(bytes) {
+export function readCsv(bytes, target) {
   const text = decode(bytes);
-  const delimiter = delimiterOf(text);
+  const delimiter = delimiterOf(text, target);
   let line = 1;
   function numbered(cells, { records }) {
     if (records > MAX_LINES) throw tooManyRows();
