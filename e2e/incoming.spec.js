@@ -104,4 +104,5 @@ test('dropped files join the open form, and elsewhere are checked as papers', as
   await expect(other.getByText('big.pdf: A file can be at most 10 MB.')).toBeVisible();
   await give(other, 'paste', { text: SMS });
   await expect(other).toHaveURL(new RegExp(`documents/check.*vehicleId=${id}`));
+  await expect(other.getByText(/14 Mar(ch)? 2027/).first()).toBeVisible();
 });

@@ -1,13 +1,12 @@
 // Android may end the app, or only its window, while the camera or another picker is in front.
 import { NavigationRouteContext } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent, useRef } from 'react';
+import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import { showError, toast } from '../context/dialogs';
 import { HOUR } from '../domain/time.js';
 import { valueKey } from '../store/accountKeys.js';
 import { deviceMillis } from '../store/clock';
-import { openPapers } from '../store/paperIntake';
 import { useAccountId } from '../store/session';
 import { navigationRef } from '../utils/links';
 import { reloadIfPickerLeftOpen } from '../utils/openPicker.js';
@@ -20,21 +19,40 @@ const KEPT_FOR = HOUR;
 const keyOf = (accountId) => valueKey(accountId, 'keptForm');
 const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
 
-/** `{ accountId, route, field, changes, file }`, from start-up until its form has opened. */
+/** `{ accountId, route, state, field, changes, file }`, from start-up until its form has opened. */
 const useReturning = create(() => null);
 
 async function returnToForm(accountId) {
   if (await reloadIfPickerLeftOpen()) return;
   const kept = await storage.get(keyOf(accountId));
   if (kept) await storage.remove(keyOf(accountId));
-  const file = kept?.file ?? (await takeInterruptedPhoto().catch(showError));
-  if (kept && deviceMillis() - kept.at < KEPT_FOR) {
-    useReturning.setState({ ...kept, accountId, file }, true);
-    navigationRef.navigate(kept.route.name, kept.route.params);
-  } else if (file && !kept) {
-    // Outside a form, a photo is taken only to add a paper.
-    openPapers({ files: [file] });
-  }
+  if (!kept || deviceMillis() - kept.at > KEPT_FOR) return;
+  const file = kept.file ?? (await takeInterruptedPhoto().catch(showError));
+  useReturning.setState({ ...kept, accountId, file }, true);
+  navigationRef.navigate(kept.route.name, kept.route.params);
+}
+
+/** The screen's `route` and `routeKey`, and what is `returning` to it, if anything. */
+function useOwnReturn() {
+  const accountId = useAccountId();
+  const { key, name, params } = useContext(NavigationRouteContext) ?? {};
+  const route = { name, params };
+  const kept = useReturning();
+  const isOwn = kept?.accountId === accountId && isSame(kept?.route, route);
+  return { accountId, route, routeKey: key, returning: isOwn ? kept : null };
+}
+
+const screenStates = new Map();
+
+/** `useState` for the one value, besides its params, by which a screen decides which form to show. */
+export function useKeptState(initial) {
+  const { routeKey, returning } = useOwnReturn();
+  const [state, setState] = useState(returning?.state ?? initial);
+  useEffect(() => {
+    screenStates.set(routeKey, state);
+    return () => screenStates.delete(routeKey);
+  }, [routeKey, state]);
+  return [state, setState];
 }
 
 /** For the navigator: reopens the form that was behind a picker when the app was ended. */
@@ -46,15 +64,13 @@ export function useReturnToForm({ ready, signedIn }) {
 }
 
 /**
- * For the file field named `field`. Gives `keepDuring(pick)`, which stores the form while `pick`
- * runs. A form that returns gets its values back, and `onFile` gets the file if that came too.
+ * For the file field named `field`, of a `form` if there is one. Gives `keepDuring(pick)`,
+ * which stores the form while `pick` runs. A form that returns gets its values back, and
+ * `onFile` gets the file if that came too.
  */
 export function useKeptForm({ form, field, onFile }) {
   const { t } = useTranslation();
-  const accountId = useAccountId();
-  const { name, params } = useContext(NavigationRouteContext) ?? {};
-  const route = { name, params };
-  const returning = useReturning();
+  const { accountId, route, routeKey, returning } = useOwnReturn();
   const isOpen = useRef(false);
   useEffect(() => {
     isOpen.current = true;
@@ -67,10 +83,7 @@ export function useKeptForm({ form, field, onFile }) {
     if (file) onFile(file);
     else toast(t('incoming.formIsBack'), { icon: 'camera-outline' });
   });
-  const isMine =
-    returning?.field === field &&
-    returning.accountId === accountId &&
-    isSame(returning.route, route);
+  const isMine = returning?.field === field;
   useEffect(() => {
     if (!isMine) return undefined;
     // The fields after this one have yet to join the form.
@@ -80,11 +93,11 @@ export function useKeptForm({ form, field, onFile }) {
 
   return async function keepDuring(pick) {
     // Untouched fields are left out, so that they show what others may have changed meanwhile.
-    const changes = Object.entries(form.getValues()).filter(
+    const changes = Object.entries(form?.getValues() ?? {}).filter(
       ([key, value]) => !isSame(value, form.formState.defaultValues[key]),
     );
     const key = keyOf(accountId);
-    const kept = { at: deviceMillis(), route, field, changes };
+    const kept = { at: deviceMillis(), route, state: screenStates.get(routeKey), field, changes };
     // A full phone still opens its camera.
     await storage.set(key, kept).catch(console.warn);
     const file = await pick().catch(async (error) => {

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DocumentForm } from '../../components/owner/papers/DocumentForm';
 import { PaperSources } from '../../components/owner/papers/reading/PaperSources';
@@ -7,13 +6,13 @@ import { Button } from '../../components/ui/Button';
 import { Loading } from '../../components/ui/Loading';
 import { Screen } from '../../components/ui/Screen';
 import { useArrival } from '../../hooks/owner/useArrival';
+import { useKeptState } from '../../hooks/useKeptForm';
 import { useRecordsStatus } from '../../hooks/useVehicleRecords';
 
 function CheckPapers({ navigation, arrivalId, vehicleId }) {
   const { t } = useTranslation();
   const arrival = useArrival(arrivalId);
-  const [papers, setPapers] = useState(arrival?.papers ?? []);
-  const [isTyping, setIsTyping] = useState(false);
+  const [{ papers = [], isTyping }, show] = useKeptState({ papers: arrival?.papers });
   // Before the vehicles are in, every plate would look new.
   const { isLoading } = useRecordsStatus();
 
@@ -33,8 +32,12 @@ function CheckPapers({ navigation, arrivalId, vehicleId }) {
         <Loading />
       ) : (
         <>
-          <PaperSources onPapers={setPapers} />
-          <Button variant="link" label={t('reading.type')} onPress={() => setIsTyping(true)} />
+          <PaperSources onPapers={(brought) => show({ papers: brought })} />
+          <Button
+            variant="link"
+            label={t('reading.type')}
+            onPress={() => show({ isTyping: true })}
+          />
         </>
       )}
     </Screen>

@@ -18,9 +18,9 @@ async function startPaper() {
   return owner;
 }
 
-async function stayInCamera() {
+async function stayInCamera(button = 'Camera') {
   device.staysInPicker = true;
-  await press('Camera');
+  await press(button);
   await waitFor(() => expect(device.picker.isOpen).toBe(true));
 }
 
@@ -70,4 +70,24 @@ test('a camera that a change of font size has broken reloads the app, and keeps 
   await phone.restartApp();
   await screen.findByText(FORM_IS_BACK);
   expect(screen.getByRole('radio', { name: 'Insurance' })).toBeChecked();
+});
+
+test('the screen that checks a paper comes back too, before and after it has one', async () => {
+  const owner = await server.signUp();
+  await owner.create('/vehicles', VEHICLE);
+  await renderApp({ account: owner, path: '/documents/check' });
+  await screen.findByRole('button', { name: /^Take a photo/ });
+  await phone.setOnline(false);
+  await stayInCamera(/^Take a photo/);
+  device.interruptedPick = await samplePhoto();
+  await phone.restartApp();
+  await firstFile();
+
+  await type(/^Number/, 'CN-4471');
+  await stayInCamera();
+  await phone.restartApp();
+  await screen.findByText(FORM_IS_BACK);
+  await firstFile();
+  expect(screen.getByLabelText(/^Number/)).toHaveDisplayValue('CN-4471');
+  await phone.setOnline(true);
 });

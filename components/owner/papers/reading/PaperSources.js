@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeptForm } from '../../../../hooks/useKeptForm';
 import { papersIn } from '../../../../store/paperIntake';
 import { pickFile } from '../../../../utils/pickFile';
 import { Button } from '../../../ui/Button';
@@ -20,6 +21,7 @@ export function PaperSources({ onPapers }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const bring = (what) => onPapers(papersIn(what));
+  const keepDuring = useKeptForm({ field: 'source', onFile: (file) => bring({ files: [file] }) });
 
   function type(next) {
     setText(next);
@@ -36,7 +38,9 @@ export function PaperSources({ onPapers }) {
             variant="quiet"
             icon={icon}
             label={t(label)}
-            onPress={async () => bring({ files: [(await pickFile(source)) ?? []].flat() })}
+            onPress={async () =>
+              bring({ files: [(await keepDuring(() => pickFile(source))) ?? []].flat() })
+            }
           />
         ))}
       </Card>
