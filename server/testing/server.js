@@ -66,7 +66,7 @@ export async function startTestServer(options = {}) {
     async close() {
       for (const app of [...server.others, server.app]) await app.close();
       await database?.drop();
-      await rm(dataDir, { recursive: true, force: true });
+      await rm(dataDir, { recursive: true, force: true, maxRetries: 3 });
     },
   };
   // Clients outlive a restart.
