@@ -12,7 +12,7 @@ const READINGS_AN_HOUR = 200;
 const READINGS_REMEMBERED = 2000;
 const TEXT_PAGES = 4;
 const SCANNED_PAGES = 2;
-const WAIT_FOR_PAGES = 20 * SECOND;
+const WAIT_FOR_PAGES = 45 * SECOND;
 const OCR_JOB = { lane: 'heavy', expectedMs: 5 * SECOND, needsOwnThread: true };
 const PDF_READER = new URL('./readPdfText.js', import.meta.url);
 const PICTURE_READER = new URL('./readPictures.js', import.meta.url);
@@ -24,35 +24,46 @@ export function fileReader(app) {
   const readings = new LruMap(READINGS_REMEMBERED, HOUR);
   const countReading = app.createRateLimit({ max: READINGS_AN_HOUR, timeWindow: HOUR });
 
-  async function withFirstPages(file, viewerId) {
+  const pathOf = ({ id }, page) => filePath(app.config.dataDir, id, page);
+
+  const readPictures = (paths, { today, accountId }) =>
+    app.inWorker(PICTURE_READER, 'readPictures', { paths, today }, { accountId, ...OCR_JOB });
+
+  async function withPages(file, count, { accountId }) {
     const deadline = performance.now() + WAIT_FOR_PAGES;
-    while (file.previewProblem === PREPARING && file.previewCount < SCANNED_PAGES) {
+    while (file.previewProblem === PREPARING && file.previewCount < count) {
       if (performance.now() > deadline) throw queueFull();
       await sleep(SECOND / 4);
-      file = await app.files.findReadable(viewerId, file.id);
+      file = await app.files.findReadable(accountId, file.id);
     }
     return file;
   }
 
-  async function read(stored, today, accountId) {
-    const pathOf = (page) => filePath(app.config.dataDir, stored.id, page);
-    const readPictures = (paths) =>
-      app.inWorker(PICTURE_READER, 'readPictures', { paths, today }, { accountId, ...OCR_JOB });
-    if (stored.type !== PDF) return readPictures([pathOf()]);
-
-    // Only pages that were drawn are read: drawing has shown that they fit in memory.
-    const { previewCount, previewProblem } = await withFirstPages(stored, accountId);
-    if (previewProblem === 'pdf_too_heavy' && previewCount === 0) throw new TooHeavy();
-    if (previewCount === 0) return unreadable(previewProblem ?? 'pdf_damaged', today);
-
-    const input = { path: pathOf(), pageCount: Math.min(previewCount, TEXT_PAGES), today };
-    const readLayer = (lane) => app.inWorker(PDF_READER, 'readPdfText', input, { accountId, lane });
-    const fromText = await readLayer('quick').catch((error) => {
-      if (error instanceof TooHeavy) return readLayer('heavy');
+  /** Only pages that were drawn are read: drawing has shown that they fit in memory. */
+  function readTextLayer(file, { today, accountId }) {
+    const input = { path: pathOf(file), pageCount: Math.min(file.previewCount, TEXT_PAGES), today };
+    const readIn = (lane) => app.inWorker(PDF_READER, 'readPdfText', input, { accountId, lane });
+    return readIn('quick').catch((error) => {
+      if (error instanceof TooHeavy) return readIn('heavy');
       throw error;
     });
-    const scanned = Math.min(previewCount, SCANNED_PAGES);
-    return fromText ?? readPictures(Array.from({ length: scanned }, (_, at) => pathOf(at + 1)));
+  }
+
+  async function readPdf(stored, asked) {
+    const begun = await withPages(stored, 1, asked);
+    if (begun.previewCount === 0) {
+      if (begun.previewProblem === 'pdf_too_heavy') throw new TooHeavy();
+      return unreadable(begun.previewProblem ?? 'pdf_damaged', asked.today);
+    }
+    const early = await readTextLayer(begun, asked);
+    // Later pages may be waiting behind photos, and the first usually says all.
+    if (early?.expiryDate) return early;
+
+    const file = await withPages(begun, early ? TEXT_PAGES : SCANNED_PAGES, asked);
+    const fromText = file === begun ? early : await readTextLayer(file, asked);
+    const length = Math.min(file.previewCount, SCANNED_PAGES);
+    const scans = Array.from({ length }, (_, at) => pathOf(file, at + 1));
+    return fromText ?? readPictures(scans, asked);
   }
 
   async function readWithinLimit(file, today, request, reply) {
@@ -62,7 +73,8 @@ export function fileReader(app) {
       throw new Refusal(429, 'too_many_readings', { params: { max: READINGS_AN_HOUR } });
     }
     try {
-      return await read(file, today, request.userId);
+      const asked = { today, accountId: request.userId };
+      return await (file.type === PDF ? readPdf(file, asked) : readPictures([pathOf(file)], asked));
     } catch (error) {
       if (error.status !== 503) throw error;
       await countReading(request, { refund: true });

@@ -78,6 +78,8 @@ test('a text is read, with the place of each fact in it', async () => {
 test('a PDF is read by its positions, also on its side, while photos hold the other lane', async () => {
   const files = [await upload(await coverNote()), await upload(await coverNote(90))];
   const letGo = fillLane('heavy', owner, 8);
+  // As when a second page still waits to be drawn there.
+  await server.app.db.updateTable('files').set({ previewProblem: 'pdf_preparing' }).execute();
   const [upright, sideways] = [(await ask(files[0])).body, (await ask(files[1])).body];
   await letGo();
   assert.deepEqual([factsOf(upright), upright.turn], [FACTS, 0]);
