@@ -58,8 +58,8 @@ export function useImport({ path, list, managedFor }) {
 
   /** The field leaves any column that the user gave it before. */
   function setColumn(index, field) {
-    const others = Object.entries(state.choices.columns ?? {}).filter(
-      ([, given]) => !given || given !== field || state.preview.repeatable.includes(field),
+    const others = Object.entries(state.choices?.columns ?? {}).filter(
+      ([, given]) => !given || given !== field || state.preview?.repeatable.includes(field),
     );
     return reread({ columns: { ...Object.fromEntries(others), [index]: field } });
   }
@@ -77,7 +77,7 @@ export function useImport({ path, list, managedFor }) {
       refreshPaths(['/imports']);
     });
     // What has been stored since the preview came from a try whose reply was lost.
-    const earlier = Math.max(answer.alreadyStored - state.preview.alreadyStored, 0);
+    const earlier = Math.max(answer.alreadyStored - state.preview?.alreadyStored, 0);
     return { importId: answer.importId, count: answer[list].length + earlier };
   }
 

@@ -60,6 +60,7 @@ export default {
     partlyUndone: 'Si vyote vimetenguliwa',
     kept_one: 'Rekodi {{count}} imebaki, kwa sababu imebadilishwa au kutumika tangu iingizwe.',
     kept_other: 'Rekodi {{count}} zimebaki, kwa sababu zimebadilishwa au kutumika tangu ziingizwe.',
+    body: { car: 'Gari', motorcycle: 'Pikipiki', bajaji: 'Bajaji', bus: 'Basi', lorry: 'Lori' },
     // The fleet's are also the headings of its export, and must stay ones that the import knows.
     field: {
       date: 'Tarehe',
@@ -82,6 +83,7 @@ export default {
       year: 'Mwaka',
       fuel: 'Mafuta',
       use: 'Matumizi',
+      body: 'Umbo',
       chassisNumber: 'Namba ya chesisi',
       insurance: 'Bima inaisha',
       inspection: 'Ukaguzi unaisha',

@@ -23,7 +23,7 @@ export function ImportColumns({ preview: { columns, fields, missing, rivals }, o
 
   function answer(value) {
     close();
-    onChange(column.index, value === NOT_READ ? '' : value);
+    onChange(column?.index, value === NOT_READ ? '' : value);
   }
 
   const question = rivals

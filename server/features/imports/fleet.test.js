@@ -4,6 +4,7 @@ import { after, test } from 'node:test';
 import fc from 'fast-check';
 import readExcelFile from 'read-excel-file/node';
 import { FUELS } from '../../../domain/records/resources/vehicles.js';
+import { BODIES } from '../../../domain/vehicleBody.js';
 import { fileForm } from '../../samples/localClient.js';
 import { startTestServer } from '../../testing/server.js';
 import { PAPERS } from './targets/fleet/fields.js';
@@ -198,6 +199,7 @@ for (const language of ['en', 'sw']) {
         year: fc.option(fc.constant(2015)),
         fuel: fc.option(fc.constantFrom(...FUELS)),
         use: fc.constantFrom('private', 'commercial'),
+        body: fc.option(fc.constantFrom(...BODIES)),
         chassisNumber: fc.option(words),
       }),
       papers: fc.subarray(Object.values(PAPERS)),

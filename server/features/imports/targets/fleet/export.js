@@ -5,7 +5,7 @@ import { textsIn } from '../../../../texts.js';
 import { CHOICES, DATES, DETAILS, DRIVER, PAPERS } from './fields.js';
 import { coverEnds, loadFleet } from './loadFleet.js';
 
-const RARE_PAPERS = ['zanzibar_road_licence', 'fire_extinguisher', 'comesa_card'];
+const ONLY_IF_FILLED = ['body', 'zanzibar_road_licence', 'fire_extinguisher', 'comesa_card'];
 
 function rowOf(record, today, t) {
   const { vehicle, documents } = record;
@@ -30,7 +30,7 @@ export async function fleetSheet(db, { ownerId, access, language, today }) {
     .sort((a, b) => a.plate.localeCompare(b.plate));
   const typeOf = (key) => (DATES.includes(key) ? 'date' : { year: 'number' }[key]);
   const columns = ['plate', ...DETAILS, ...Object.keys(PAPERS), ...Object.keys(DRIVER)]
-    .filter((key) => !RARE_PAPERS.includes(key) || rows.some((row) => row[key]))
+    .filter((key) => !ONLY_IF_FILLED.includes(key) || rows.some((row) => row[key]))
     .map((key) => ({ key, heading: t(`imports.field.${key}`), type: typeOf(key) }));
   return { name: t('imports.sheetName'), columns, rows };
 }

@@ -1,13 +1,15 @@
 // A fleet sheet's columns, for the import and the export alike.
 import { PAPER_PRESETS } from '../../../../../domain/records/paperPresets.js';
 import { FUELS, VEHICLE_USES } from '../../../../../domain/records/resources/vehicles.js';
+import { BODIES } from '../../../../../domain/vehicleBody.js';
 
-export const DETAILS = ['make', 'model', 'year', 'fuel', 'use', 'chassisNumber'];
+export const DETAILS = ['make', 'model', 'year', 'fuel', 'use', 'body', 'chassisNumber'];
 
 /** The details that are one of a few `values`, whose labels are the texts under `labels`. */
 export const CHOICES = {
   fuel: { values: FUELS, labels: 'fuel' },
   use: { values: VEHICLE_USES, labels: 'vehicles.uses' },
+  body: { values: BODIES, labels: 'imports.body' },
 };
 
 const paper = (preset) => ({ type: PAPER_PRESETS[preset].type, preset });

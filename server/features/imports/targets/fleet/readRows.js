@@ -42,7 +42,7 @@ function partedMake(name) {
 function readVehicle(row, plate, table) {
   const [values, places, problems] = [{}, {}, []];
   for (const [field, [column]] of table.byField) {
-    const text = textAt(row.cells, column).replaceAll('\u00a0', ' ');
+    const text = textAt(row.cells, column).replace(/[^\S ]+/g, ' ');
     places[field] = problemAt(row, column);
     if (field === 'plate' || isUnknown(text)) continue;
     const { value, problem } = readCell(field, text, table);

@@ -40,6 +40,7 @@ export default {
     year: { headings: [/^(?:year|mwaka|yom)(?: of manufacture| wa kutengenezwa)?$/] },
     fuel: { headings: [/^(?:fuel(?: type)?|(?:aina ya )?mafuta)$/] },
     use: { headings: [/^(?:use|usage|matumizi(?: ya gari)?)$/] },
+    body: { headings: [/^(?:body(?: type)?|umbo|bodi)$/] },
     chassisNumber: { headings: [/\b(?:chassis|chasis|chesisi|chasisi|vin)\b/] },
     insurance: expiryOf('insurance|bima'),
     inspection: expiryOf('inspection|ukaguzi|usalama'),
