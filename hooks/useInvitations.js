@@ -1,11 +1,13 @@
 import { useServerMutation } from './useServerMutation';
-import { useServerList } from './useServerQuery';
+import { useServerList, useServerQuery } from './useServerQuery';
 
 const refreshOn = ['invitation.updated'];
 const invalidates = ['/invitations'];
 
 export const useReceivedInvitations = (options) =>
   useServerList('/invitations', { refreshOn, ...options });
+
+export const useInvitation = (id) => useServerQuery(`/invitations/${encodeURIComponent(id)}`);
 
 /** `subject` is `{ kind, subjectId }`. */
 export const useSentInvitations = (subject) =>

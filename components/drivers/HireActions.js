@@ -64,6 +64,11 @@ export function HireAftermath({ hire }) {
   }
   if (!isDone) return null;
   return (
-    <AskForReview subjectType="hire" subjectId={hire.id} subtitle={hire.provider.businessName} />
+    <AskForReview
+      subjectType="hire"
+      subjectId={hire.id}
+      ownerId={hire.ownerId}
+      subtitle={hire.provider.businessName}
+    />
   );
 }

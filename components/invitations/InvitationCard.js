@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { confirm, toast } from '../../context/dialogs';
-import { noticeText } from '../../domain/noticeText.js';
 import { openNewRole } from '../../hooks/account/useProfile';
 import { useFormat } from '../../hooks/useFormat';
 import { useAnswerInvitation } from '../../hooks/useInvitations';
@@ -9,17 +8,14 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Row } from '../ui/Row';
+import { offerText } from './offerText';
 
 export function InvitationCard({ invitation: { id, kind, params, expiresAt } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const answer = useAnswerInvitation();
-  const offer = noticeText(
-    { type: 'invited', params: { ...params, context: kind } },
-    t,
-    format.language,
-  );
+  const offer = offerText({ kind, params }, t, format.language);
 
   async function accept() {
     await answer({ id, status: 'accepted' });

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { toast } from '../../context/dialogs';
 import { CONTACT_KINDS } from '../../domain/account.js';
 import { email, phone } from '../../domain/fields.js';
-import { INVITATION_LIFE_DAYS } from '../../domain/invitations.js';
+import { INVITATION_LIFE_DAYS, subjectIds } from '../../domain/invitations.js';
 import { useInvite } from '../../hooks/useInvitations';
 import { useZodForm } from '../../hooks/useZodForm';
 import { Button } from '../ui/Button';
@@ -14,23 +13,27 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet } from '../ui/Sheet';
 import { SubmitButton } from '../ui/SubmitButton';
 import { TextField } from '../ui/TextField';
+import { MoreVehiclesField } from './MoreVehiclesField';
+import { SendLinkSheet } from './SendLinkSheet';
 
 const CONTACTS = { phone: { phone }, email: { email } };
-const BLANK = { phone: '', email: '' };
+const BLANK = { phone: '', email: '', subjectIds: [] };
 
-/** A button that opens the invitation form. */
+/** A button that opens the invitation form, and then offers to send its link. */
 export function InviteButton({ kind, subjectId, label, help }) {
   const { t } = useTranslation();
   const invite = useInvite();
   const [visible, setVisible] = useState(false);
   const [by, setBy] = useState('phone');
+  const [made, setMade] = useState(null);
+  const [isSending, setSending] = useState(false);
   const form = useZodForm({
-    schema: z.object(CONTACTS[by]),
+    schema: z.object({ ...CONTACTS[by], subjectIds }),
     defaults: BLANK,
     async onSubmit(values) {
-      await invite({ kind, subjectId, ...values });
+      setMade(await invite({ kind, subjectId, ...values }));
       setVisible(false);
-      toast(t('invitations.sent'));
+      setSending(true);
     },
   });
 
@@ -70,8 +73,12 @@ export function InviteButton({ kind, subjectId, label, help }) {
         />
         <Form form={form}>
           {by === 'phone' ? <PhoneField {...field} /> : <TextField keypad="email" {...field} />}
+          {kind === 'vehicle' && <MoreVehiclesField name="subjectIds" vehicleId={subjectId} />}
         </Form>
       </Sheet>
+      {made && (
+        <SendLinkSheet invitation={made} visible={isSending} onClose={() => setSending(false)} />
+      )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showError, toast } from '../../context/dialogs';
 import { useFormat } from '../../hooks/useFormat';
@@ -7,6 +8,7 @@ import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { StaleNotice } from '../ui/QueryState';
 import { SectionTitle } from '../ui/SectionTitle';
+import { SendLinkSheet } from './SendLinkSheet';
 
 /** My invitations to one subject that wait for an answer; nothing while there are none. */
 export function SentInvitations({ kind, subjectId }) {
@@ -14,11 +16,25 @@ export function SentInvitations({ kind, subjectId }) {
   const format = useFormat();
   const query = useSentInvitations({ kind, subjectId });
   const withdraw = useWithdrawInvitation();
+  const [chosen, setChosen] = useState(null);
+  const [isSending, setSending] = useState(false);
   if (query.items.length === 0) return query.error ? <StaleNotice query={query} /> : null;
 
   const contactOf = ({ email, phone }) => email ?? format.phone(phone);
   const takeBack = (invitation) =>
     withdraw(invitation).then(() => toast(t('invitations.withdrawn')), showError);
+  function send(invitation) {
+    setChosen(invitation);
+    setSending(true);
+  }
+  const aboutOf = ({ params, expiresAt }) =>
+    [
+      params.plates,
+      t('invitations.openUntil', { date: format.date(expiresAt) }),
+      t('invitations.tapToSend'),
+    ]
+      .filter(Boolean)
+      .join(' · ');
   return (
     <>
       <SectionTitle>{t('invitations.waiting')}</SectionTitle>
@@ -29,7 +45,8 @@ export function SentInvitations({ kind, subjectId }) {
             icon="hourglass-outline"
             tone="warning"
             title={contactOf(invitation)}
-            subtitle={t('invitations.openUntil', { date: format.date(invitation.expiresAt) })}
+            subtitle={aboutOf(invitation)}
+            onPress={() => send(invitation)}
             action={
               <IconButton
                 icon="close"
@@ -41,6 +58,9 @@ export function SentInvitations({ kind, subjectId }) {
           />
         ))}
       </Card>
+      {chosen && (
+        <SendLinkSheet invitation={chosen} visible={isSending} onClose={() => setSending(false)} />
+      )}
     </>
   );
 }

@@ -42,7 +42,8 @@ function assertMay({ access }, action, resource, record) {
   if (!may(access, action, resource, record)) throw forbidden();
 }
 
-function checked({ resource, action }, record, context) {
+function checked({ resource, action }, given, context) {
+  const record = { ...given, ...RESOURCES[resource].asSavedBy(given, context.access) };
   assertMay(context, action, resource, record);
   const problems = RESOURCES[resource].check(record, dateInTanzania(context.now));
   if (problems) throw invalid(problems);

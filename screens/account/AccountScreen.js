@@ -13,6 +13,7 @@ const LINKS = [
   { screen: 'Settings', icon: 'settings-outline', title: 'account.settings.title' },
   { screen: 'MyApplications', icon: 'document-text-outline', title: 'account.applications' },
   { screen: 'Invitations', icon: 'mail-open-outline', title: 'invitations.title' },
+  { screen: 'Managers', icon: 'briefcase-outline', title: 'managers.title' },
   { screen: 'DeletedVehicles', icon: 'trash-outline', title: 'account.deletedVehicles' },
   { screen: 'Credits', icon: 'information-circle-outline', title: 'account.credits.title' },
 ];

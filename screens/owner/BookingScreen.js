@@ -32,7 +32,11 @@ function Booking({ booking }) {
       {!booking.endedAt && <WhatNext booking={booking} />}
       {isCompleted && <FinishedWork booking={booking} />}
       {isCompleted && !booking.ownBusiness && (
-        <AskForReview {...subject} subtitle={summary.filter(Boolean).join(' · ')} />
+        <AskForReview
+          {...subject}
+          ownerId={booking.ownerId}
+          subtitle={summary.filter(Boolean).join(' · ')}
+        />
       )}
       <BookingFacts booking={booking} />
       {settledQuotes.length > 0 && <SectionTitle>{t('bookings.quote.all')}</SectionTitle>}

@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
+import { inviteAndAccept } from '../samples/invitations.js';
 import { addVehicle, uploadPhoto } from '../samples/vehicles.js';
 
 /** Put this in each private text: no reply to an outsider may hold it. */
 export const SECRET = 'private-7f3a';
+/** The same for what a manager must not see either. */
+export const PERSONAL = `${SECRET}-personal`;
 
 /** An owner's vehicle with a paper, and the people who try to reach it. */
 export async function createAccessWorld(server) {
-  const [owner, stranger, driver, formerDriver] = await Promise.all(
-    Array.from({ length: 4 }, () => server.signUp()),
+  const [owner, stranger, driver, formerDriver, manager, formerManager] = await Promise.all(
+    Array.from({ length: 6 }, () => server.signUp()),
   );
   const vehicle = await addVehicle(owner, { odometerKm: 1000 });
   const document = await owner.create('/documents', {
@@ -27,7 +30,13 @@ export async function createAccessWorld(server) {
     .insertInto('vehicleGrants')
     .values([grant(driver, null), grant(formerDriver, server.clock.now())])
     .execute();
-  return { server, owner, stranger, driver, formerDriver, vehicle, document };
+  const deed = { type: 'other', title: PERSONAL, number: PERSONAL, expiryDate: '2027-02-01' };
+  await owner.create('/documents', { vehicleId: vehicle.id, ...deed });
+  for (const one of [manager, formerManager])
+    await inviteAndAccept(owner, one, { kind: 'manager' });
+  await owner.must('DELETE', `/managers/${owner.user.id}/${formerManager.user.id}`);
+  const people = { owner, stranger, driver, formerDriver, manager, formerManager };
+  return { server, ...people, vehicle, document };
 }
 
 const FEATURES = new URL('../features/', import.meta.url);

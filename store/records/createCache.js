@@ -15,6 +15,8 @@ const NO_POSITION = {
   lastCursor: null,
   shared: [],
   managed: [],
+  // By id, the names of the others who made entries, and of the owners in `managed`.
+  people: {},
   endedShares: [],
   skipped: null,
   caughtUp: false,
@@ -169,7 +171,8 @@ export function createCache({ accountId, storage, newId }) {
 
   function takePage(answer) {
     const changes = [...(heldBack?.changes ?? []), ...answer.changes];
-    const page = { ...heldBack, ...answer, changes };
+    const people = (heldBack?.people || answer.people) && { ...heldBack?.people, ...answer.people };
+    const page = { ...heldBack, ...answer, changes, people };
     heldBack = answer.morePapers ? page : null;
     if (heldBack) return;
 
@@ -193,6 +196,7 @@ export function createCache({ accountId, storage, newId }) {
     const unknown = changes.map(({ resource }) => resource).filter((name) => !isKnown(name));
     position = {
       ...position,
+      people: people ? { ...position.people, ...people } : position.people,
       cursor: page.cursor,
       lastCursor: page.cursor,
       skipped: [...new Set([...(isFromStart ? [] : position.skipped), ...unknown])],

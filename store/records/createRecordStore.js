@@ -20,6 +20,8 @@ export const EMPTY_STATE = {
   records: [],
   edits: [],
   shared: [],
+  managed: [],
+  people: {},
   hasPapers: false,
   hasHistory: false,
   caughtUp: false,
@@ -87,7 +89,7 @@ export function createRecordStore(platform) {
 
   function publish(changes) {
     const ended = cache.endedShares(now());
-    const { shared, caughtUp, arriving } = cache.position();
+    const { shared, managed, people, caughtUp, arriving } = cache.position();
     const shown = overlay(withoutPartialHistory(cache.byVehicle, arriving), queue.edits()).filter(
       ({ vehicle }) => !ended.includes(vehicle.id),
     );
@@ -98,7 +100,7 @@ export function createRecordStore(platform) {
     unsent = nowUnsent;
     const edits = isUnchanged ? state.edits : describeEdits(unsent, records);
     const hasHistory = isLoaded && arriving.length === 0;
-    state = { ...state, records, edits, shared, caughtUp, hasHistory, ...changes };
+    state = { ...state, records, edits, shared, managed, people, caughtUp, hasHistory, ...changes };
     if (!closed) onState(state);
   }
 

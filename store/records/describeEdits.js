@@ -14,6 +14,8 @@ export function describeEdits(edits, vehicleRecords) {
     const isShown = shown && !shown.vehicle.deletedAt && findRecord(shown, resource, recordId);
     return {
       state: 'refused',
+      // The server no longer admits to a vehicle that has left this account.
+      ...(!shown && refusal.reason === 'not_found' && { refusal: { reason: 'access_ended' } }),
       waitingCount: blockerKeys.filter((blocker) => blocker === key).length,
       correctable: Boolean(isShown) && (action === 'create' || action === 'update'),
       existingVehicleId: isTwin ? plateHolder(vehicleRecords, shown.vehicle)?.id : undefined,

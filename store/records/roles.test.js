@@ -37,14 +37,28 @@ test('a manager gets all but personal papers, and a driver only the papers', asy
   assert.equal((await manager.account.delete(`/documents/${licence.id}`)).status, 404);
 });
 
+test('a personal paper that a manager adds is hidden from drivers only', async () => {
+  const { phone, vehicle } = await withVehicle();
+  const [manager, driver] = [await join(vehicle, 'manager'), await join(vehicle, 'driver')];
+  const paper = await manager.phone.addPaper(vehicle, { type: 'other', title: 'Deed' }, photo);
+  const phones = [manager.phone, phone, driver.phone];
+  async function papersHeld() {
+    for (const one of [phone, ...phones]) await one.sync();
+    return phones.map((one) => one.records()[0].documents.length);
+  }
+  assert.deepEqual(await papersHeld(), [1, 1, 0]);
+  await phone.update('documents', paper, { personal: false });
+  assert.deepEqual(await papersHeld(), [1, 1, 1]);
+  await phone.update('documents', paper, { personal: true });
+  assert.deepEqual(await papersHeld(), [0, 1, 0]);
+});
+
 test('phone and server refuse the same things', async () => {
   const { vehicle, insurance } = await withPapers();
   const [manager, driver] = [await join(vehicle, 'manager'), await join(vehicle, 'driver')];
   const paper = { vehicleId: vehicle.id, type: 'insurance', expiryDate: '2027-09-01' };
   const attempts = [
     [manager, 'vehicles', 'delete', vehicle.id],
-    [manager, 'documents', 'update', insurance.id, { personal: true }],
-    [manager, 'documents', 'create', crypto.randomUUID(), { ...paper, ...LICENCE }],
     [driver, 'documents', 'create', crypto.randomUUID(), paper],
     [driver, 'documents', 'delete', insurance.id],
     [driver, 'vehicles', 'update', vehicle.id, { model: 'Vitz' }],

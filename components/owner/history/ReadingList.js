@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { backwardSteps, isFromService, isReplacement } from '../../../domain/records/odometer.js';
 import { useFormat } from '../../../hooks/useFormat';
+import { useByline } from '../../../hooks/usePeople';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
@@ -12,9 +13,10 @@ import { SectionTitle } from '../../ui/SectionTitle';
 const FIRST_SHOWN = 4;
 const MORE_SHOWN = 20;
 
-export function ReadingList({ readings, ownerId, mayCorrect, onCorrect }) {
+export function ReadingList({ vehicleId, readings, mayCorrect, onCorrect }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const bylineOf = useByline(vehicleId);
   const [count, setCount] = useState(FIRST_SHOWN);
   if (readings.length === 0) return null;
 
@@ -24,7 +26,7 @@ export function ReadingList({ readings, ownerId, mayCorrect, onCorrect }) {
       return t('history.odometer.replacedAt', { km: format.km(reading.oldOdometerKm) });
     }
     if (isFromService(reading)) return t('history.odometer.fromService');
-    return (reading.updatedBy ?? ownerId) !== ownerId && t('history.odometer.fromDriver');
+    return bylineOf(reading);
   };
   const newest = readings.slice(-count).reverse();
   return (

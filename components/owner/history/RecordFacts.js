@@ -5,6 +5,7 @@ import { Card } from '../../ui/Card';
 import { DetailRow } from '../../ui/DetailRow';
 import { Divider } from '../../ui/Divider';
 import { Text } from '../../ui/Text';
+import { Byline } from '../managers/Byline';
 import { SyncBadge } from '../sync/SyncBadge';
 import { ConfirmedMark } from './ConfirmedMark';
 
@@ -31,6 +32,7 @@ export function RecordFacts({ record, vehicle }) {
         total={record.costTzs !== null}
         {...fact('costTzs', format.money(record.costTzs))}
       />
+      <Byline entry={record} />
     </Card>
   );
 }

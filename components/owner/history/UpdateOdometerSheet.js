@@ -116,7 +116,7 @@ export function UpdateOdometerSheet({ vehicleId, visible, onClose }) {
         </Row>
       ) : (
         <ReadingList
-          ownerId={vehicleRecord?.vehicle.ownerId}
+          vehicleId={vehicleId}
           readings={readings}
           mayCorrect={mayCorrect}
           onCorrect={correct}

@@ -7,6 +7,7 @@ import { DetailRow } from '../../ui/DetailRow';
 import { Pill } from '../../ui/Pill';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { Byline } from '../managers/Byline';
 import { SyncBadge } from '../sync/SyncBadge';
 
 export function PaperFacts({ series, document }) {
@@ -36,6 +37,7 @@ export function PaperFacts({ series, document }) {
           {document.note}
         </Text>
       ) : null}
+      <Byline entry={document} />
     </Card>
   );
 }

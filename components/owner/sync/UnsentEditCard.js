@@ -8,14 +8,9 @@ import { Plate } from '../../ui/Plate';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { EditedFields } from './EditedFields';
+import { entryName } from './entryName';
 import { RefusalActions } from './RefusalActions';
 import { SyncStatePill } from './SyncStatePill';
-
-function recordName({ name, preset, type }, t) {
-  if (name) return name;
-  if (preset) return t(`preset.${preset}`);
-  return type ? t(`documentType.${type}`) : null;
-}
 
 function reasonText(refusal) {
   const codes = new Set(Object.values(refusal.fields ?? {}));
@@ -26,7 +21,7 @@ export function UnsentEditCard({ edit }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { resource, action, about, state, madeAt } = edit;
-  const name = recordName(about, t);
+  const name = entryName(about, t);
 
   return (
     <Card>

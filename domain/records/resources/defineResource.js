@@ -22,6 +22,7 @@ export const NO_FILE = { fileType: null, previews: [], previewProblem: null };
  *   driverMayEnter  `(entry)`: whether a driver may add it, and change it until someone else has
  *   driverOf        `(entry)`: the one driver who sees it outside its audience; by default its maker
  *   afterChange     `({ before, after, fields, changed })`: further fields that a change sets
+ *   asSavedBy       `(entry, access)`: further fields that follow from who saves it
  *   implied         `(id, find)`: the entry that an id stands for before any is stored
  *   upgrade         `(stored)`: an entry of an earlier release in today's form
  */
@@ -35,6 +36,7 @@ export function defineResource({ fields, defaults, audience, createOnly, ...decl
   return {
     check: () => null,
     afterChange: () => null,
+    asSavedBy: () => null,
     upgrade: (stored) => stored,
     driverOf: ({ createdBy }) => (driverMayEnter ? createdBy : null),
     ...declared,

@@ -7,7 +7,15 @@ const { choice, optional, text } = field;
 
 export const documents = defineResource({
   list: 'documents',
-  audience: (paper) => (isPersonal(paper) ? 'owner' : 'drivers'),
+  audience: (paper) => {
+    if (!isPersonal(paper)) return 'drivers';
+    return paper.seenByManagers ? 'managers' : 'owner';
+  },
+  // What a manager hides from drivers is not one of the owner's own papers, so managers keep it.
+  asSavedBy(paper, { role }) {
+    if (!isPersonal(paper)) return paper.seenByManagers && { seenByManagers: false };
+    return role === 'manager' && { seenByManagers: true };
+  },
   tier: 'papers',
   fields: {
     type: choice(DOCUMENT_TYPES),

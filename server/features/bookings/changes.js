@@ -19,7 +19,7 @@ export function bookingChanges(app, jobs, times) {
     jobs.create(tx, userId, body, async ({ id, provider, vehicle }) => {
       const service = await findService(tx, provider.id, body.serviceName);
       if (!service) throw invalid({ serviceName: 'service_not_offered' });
-      const wanted = { id, garageId: provider.id, ownerId: userId, vehicleId: vehicle.id };
+      const wanted = { id, garageId: provider.id, ownerId: vehicle.ownerId, vehicleId: vehicle.id };
       const slot = await takeSlot(tx, wanted, body.slotStart, now());
       return {
         ...slot,

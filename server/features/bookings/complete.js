@@ -5,6 +5,7 @@ import { guessKinds, kindsBooked, kindsIfRoutine } from '../../../domain/history
 import { newRecord } from '../../../domain/records/applyEdit.js';
 import { conflict, parseOrRefuse } from '../../../domain/refusal.js';
 import { dateInTanzania } from '../../../domain/time.js';
+import { managerIdsOf } from '../managers/queries.js';
 import { rowFor } from '../records/rows.js';
 import { withRowWriter } from '../records/rowWriter.js';
 import { ownerWorksAtGarage } from './staff.js';
@@ -39,7 +40,9 @@ export async function completeWork(app, tx, { job, provider }, body) {
   const { kinds, ...facts } = parseOrRefuse(completionFieldsFor(quotes), body);
 
   const now = app.clock.now();
-  const ownBusiness = provider.userId === job.ownerId || (await ownerWorksAtGarage(tx, job));
+  // A manager's own garage vouches for the record no more than the owner's would.
+  const keepers = [job.ownerId, ...(await managerIdsOf(tx, job.ownerId))];
+  const ownBusiness = keepers.includes(provider.userId) || (await ownerWorksAtGarage(tx, job));
   const garage = { garageId: provider.id, garageName: provider.businessName };
   const fields = {
     ...facts,

@@ -36,6 +36,7 @@ export const bookingKind = (app, moved) => ({
   role: 'garage',
   providerColumn: 'garageId',
   statuses: bookingStatuses,
+  managersAct: true,
   fields: bookingAnswerFields,
   abandonedStatus: () => 'cancelled',
   maxOpen: MAX_OPEN_BOOKINGS,

@@ -14,9 +14,9 @@ const removeRecord = (app, tx, { recordId: id, ownerId }) =>
       .where((eb) => eb.and({ id, resource: 'service-records' }))
       .executeTakeFirst();
     if (!row?.body) return;
-    const { createdAt, updatedAt } = JSON.parse(row.body);
+    const { createdBy, createdAt, updatedAt } = JSON.parse(row.body);
     if (updatedAt !== createdAt || row.ownerId !== ownerId) throw conflict('undo_record_changed');
-    await write(ownerId, [tombstoneFor(row)], -1);
+    await write(ownerId, [tombstoneFor(row, createdBy)], -1);
   });
 
 export async function undoBookingStep(app, tx, { job, restored, now }) {

@@ -16,6 +16,7 @@ export default async ({ server, owner, vehicle }) => {
       url: `${url}/undo`,
       body: { status: 'accepted' },
       stranger: 404,
+      manager: 403,
     },
     { route: 'PATCH /hires/:id', url, body: { status: 'cancelled' }, stranger: 404 },
     { route: 'PATCH /hires/:id', url, body: { sharePapers: true }, stranger: 404 },

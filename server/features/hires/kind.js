@@ -30,6 +30,7 @@ export const hireKind = (app) => ({
   table: 'hires',
   role: 'driver',
   providerColumn: 'driverId',
+  managersAct: true,
   statuses: hireStatuses,
   fields: {
     start: string,

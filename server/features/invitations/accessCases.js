@@ -12,6 +12,7 @@ export default async ({ server }) => {
     { route: 'POST /invitations', body, stranger: 404 },
     { route: 'GET /invitations', stranger: 200 },
     { route: 'GET /invitations/sent', url: sent, stranger: 200 },
+    { route: 'GET /invitations/:id', url, stranger: 404 },
     { route: 'PATCH /invitations/:id', url, body: { status: 'accepted' }, stranger: 404 },
     { route: 'DELETE /invitations/:id', url, stranger: 404 },
   ];

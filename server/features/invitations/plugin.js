@@ -6,7 +6,12 @@
 //                                                     // asked again just before an acceptance
 //     accept(tx, invitation, userId) {},
 //     linkOf: (invitation) => 'garage/mechanics',     // where the inviter sees who accepted
-//     mayInviteSelf: true,                            // optional
+//
+//     // Optional:
+//     mayInviteSelf: true,
+//     isAboutInviter: true,                           // the subject is the inviter's account, unless named
+//     paramsOfSeveral: (paramsOfEach) => ({ context }),   // lets one invitation have several subjects
+//     oversees: async (db, { userId, subjectId }) => …,   // may see and withdraw what others sent
 //   });
 import fp from 'fastify-plugin';
 import { z } from 'zod';
@@ -14,16 +19,18 @@ import { id } from '../../../domain/fields.js';
 import { invitationAnswer, invitationSubject, newInvitation } from '../../../domain/invitations.js';
 import { notFound } from '../../../domain/refusal.js';
 import { HOUR } from '../../../domain/time.js';
-import { NO_CONTENT, pageOf, string, textParams } from '../../answers.js';
+import { NO_CONTENT, pageOf, string, strings, textParams } from '../../answers.js';
 import { pageQuery, readPage } from '../../database/paging.js';
 import { loadUser } from '../sessions/users.js';
-import { answer, closeInvitations, closeInvitationsTo } from './answer.js';
+import { answer, closeInvitations, closeInvitationsTo, gone } from './answer.js';
 import { invite, noticeOf } from './invite.js';
 import {
+  describeGroups,
   describeInvitation,
   forgetExpiredInvitations,
   invitationsFrom,
   invitationsTo,
+  onePerGroup,
 } from './queries.js';
 
 const params = z.object({ id });
@@ -32,6 +39,7 @@ const invitation = z.object({
   id: string,
   kind: string,
   subjectId: string,
+  subjectIds: strings.optional().describe('Every subject, when there are several'),
   inviterId: string,
   phone: string.optional(),
   email: string.optional(),
@@ -51,8 +59,13 @@ const schemas = {
     querystring: pageQuery,
     response: { 200: pageOf(invitation) },
   },
+  one: {
+    summary: 'An invitation to one of my contacts, as its link opens it',
+    params,
+    response: { 200: invitation },
+  },
   sent: {
-    summary: 'My invitations to one garage or vehicle that wait for an answer',
+    summary: 'The invitations to my garage, vehicle or fleet that wait for an answer',
     querystring: pageQuery.merge(invitationSubject),
     response: { 200: pageOf(invitation) },
   },
@@ -65,23 +78,36 @@ const schemas = {
   withdraw: { summary: 'Withdraw my invitation', params, response: NO_CONTENT },
 };
 
-async function listPage(query, page) {
-  const { items, nextCursor } = await readPage(query, page);
-  return { items: items.map(describeInvitation), nextCursor };
-}
-
 async function invitations(app) {
   const kinds = new Map();
   const sentBy = (db, columns) => invitationsFrom(db, app.clock.now(), columns);
   const sentTo = async (db, userId, use) =>
     use(invitationsTo(db, app.clock.now(), await loadUser(db, userId)));
+  const oversees = (db, userId, { kind, subjectId }) =>
+    kinds.get(kind)?.oversees?.(db, { userId, subjectId });
+
+  async function pageOfReceived(query, page) {
+    const { items, nextCursor } = await readPage(onePerGroup(query), page);
+    return { items: await describeGroups(app.db, kinds, items), nextCursor };
+  }
+
+  async function withdraw(tx, userId, id) {
+    const row = await sentBy(tx, { id }).executeTakeFirst();
+    if (!row || !(row.inviterId === userId || (await oversees(tx, userId, row)))) throw notFound();
+    // Another's invitation may also name subjects that are none of this user's.
+    const mine = row.inviterId === userId ? { groupId: row.groupId } : { id };
+    const [withdrawn] = await closeInvitations(app, tx, mine);
+    if (!withdrawn) throw notFound();
+  }
 
   app.decorate('invitations', {
     register: (kind, rules) => kinds.set(kind, rules),
     /** For an account that has just gained a contact. */
     async tellWaiting(tx, userId) {
-      const rows = await sentTo(tx, userId, (query) => query.limit(MOST_TOLD_AT_ONCE).execute());
-      const notices = rows.map((row) => noticeOf(userId, row));
+      const rows = await sentTo(tx, userId, (query) =>
+        onePerGroup(query).limit(MOST_TOLD_AT_ONCE).execute(),
+      );
+      const notices = (await describeGroups(tx, kinds, rows)).map((one) => noticeOf(userId, one));
       await app.notices.send(tx, notices);
     },
   });
@@ -90,19 +116,29 @@ async function invitations(app) {
     reply.code(201).send(await invite(app, kinds, userId, body)),
   );
   app.get('/invitations', { schema: schemas.received }, ({ userId, query }) =>
-    sentTo(app.db, userId, (received) => listPage(received, query)),
+    sentTo(app.db, userId, (received) => pageOfReceived(received, query)),
   );
-  app.get('/invitations/sent', { schema: schemas.sent }, ({ userId, query }) => {
+  app.get('/invitations/:id', { schema: schemas.one }, async ({ userId, params }) => {
+    const rows = await sentTo(app.db, userId, (mine) => mine.where('id', '=', params.id).execute());
+    if (rows.length === 0) throw gone(404);
+    return (await describeGroups(app.db, kinds, rows))[0];
+  });
+  app.get('/invitations/sent', { schema: schemas.sent }, async ({ userId, query }) => {
     const { kind, subjectId } = query;
-    return listPage(sentBy(app.db, { kind, subjectId, inviterId: userId }), query);
+    const seesAll = await oversees(app.db, userId, query);
+    const rows = sentBy(app.db, { kind, subjectId, ...(!seesAll && { inviterId: userId }) });
+    const { items, nextCursor } = await readPage(rows, query);
+    const whole = await describeGroups(app.db, kinds, items);
+    const shown = items.map((row, at) =>
+      row.inviterId === userId ? whole[at] : describeInvitation(row),
+    );
+    return { items: shown, nextCursor };
   });
   app.patch('/invitations/:id', { schema: schemas.answer }, (request) =>
     answer(app, kinds, { userId: request.userId, ...request.params, ...request.body }),
   );
   app.delete('/invitations/:id', { schema: schemas.withdraw }, async (request, reply) => {
-    const mine = { id: request.params.id, inviterId: request.userId };
-    const [withdrawn] = await app.transaction((tx) => closeInvitations(app, tx, mine));
-    if (!withdrawn) throw notFound();
+    await app.transaction((tx) => withdraw(tx, request.userId, request.params.id));
     return reply.code(204).send();
   });
 

@@ -1,3 +1,5 @@
+import { groupBy } from '../../../domain/groupBy.js';
+
 const waitingInvitations = (db, now) =>
   db.selectFrom('invitations').selectAll().where('expiresAt', '>', now);
 
@@ -24,17 +26,19 @@ export async function findHolderId(db, contact) {
 }
 
 /** Inviting the same contact again renews the invitation that waits. */
-export const saveInvitation = (tx, row) =>
-  tx
+export function saveInvitation(tx, row) {
+  const { inviterId, groupId, params, expiresAt } = row;
+  return tx
     .insertInto('invitations')
     .values(row)
     .onConflict((conflict) =>
       conflict
         .columns(['subjectId', 'kind', 'contact'])
-        .doUpdateSet({ params: row.params, expiresAt: row.expiresAt }),
+        .doUpdateSet({ inviterId, groupId, params, expiresAt }),
     )
     .returningAll()
     .executeTakeFirstOrThrow();
+}
 
 export const deleteInvitations = (tx, columns) =>
   tx
@@ -46,7 +50,44 @@ export const deleteInvitations = (tx, columns) =>
 export const forgetExpiredInvitations = (db, now) =>
   db.deleteFrom('invitations').where('expiresAt', '<=', now).execute();
 
-export const describeInvitation = ({ contact, params, ...row }) => ({
+/** An invitation to several subjects is a row for each, and goes by the lowest of their ids. */
+export const onePerGroup = (query) =>
+  query.where(({ not, exists, selectFrom }) =>
+    not(
+      exists(
+        selectFrom('invitations as other')
+          .select('other.id')
+          .whereRef('other.groupId', '=', 'invitations.groupId')
+          .whereRef('other.id', '<', 'invitations.id'),
+      ),
+    ),
+  );
+
+export const rowsOfGroups = (db, rows) =>
+  db
+    .selectFrom('invitations')
+    .selectAll()
+    .where('groupId', 'in', ['', ...rows.map(({ groupId }) => groupId)])
+    .orderBy('id')
+    .execute();
+
+/** Each of `rows` as its whole invitation. */
+export async function describeGroups(db, kinds, rows) {
+  const groups = groupBy(await rowsOfGroups(db, rows), ({ groupId }) => groupId);
+  return rows.map((row) => {
+    const members = (groups.get(row.groupId) ?? [row]).map(describeInvitation);
+    const invitation = describeInvitation(row);
+    if (members.length === 1) return invitation;
+    const together = kinds.get(row.kind).paramsOfSeveral(members.map(({ params }) => params));
+    return {
+      ...invitation,
+      subjectIds: members.map(({ subjectId }) => subjectId),
+      params: { ...invitation.params, ...together },
+    };
+  });
+}
+
+export const describeInvitation = ({ contact, params, groupId: _groupId, ...row }) => ({
   ...row,
   ...contactFields(contact),
   params: JSON.parse(params),

@@ -3,6 +3,7 @@ import { notFound } from '../../../domain/refusal.js';
 import { finalSteps, undoOf } from '../../../domain/undo.js';
 import { pageQueryOf, readPage } from '../../database/paging.js';
 import { inChunks } from '../../database/portable.js';
+import { ownerIdsManagedBy } from '../managers/queries.js';
 import { paymentsFor } from '../payments/payments.js';
 import { findOwnProvider, requireServingProvider } from '../providers/queries.js';
 import { publicProvider } from '../providers/views.js';
@@ -64,19 +65,22 @@ export function jobReads(app, kind) {
   }
 
   /** A condition for each side that the viewer may be on. */
-  async function sidesOf(db, userId, party) {
-    const asOwner = (eb) => eb('ownerId', '=', userId);
+  async function sidesOf(db, userId, party, { withManaged } = {}) {
+    const mayManage = withManaged && kind.managersAct && (!party || party === 'owner');
+    const asOwner = [userId, ...(mayManage ? await ownerIdsManagedBy(db, userId) : [])].map(
+      (ownerId) => (eb) => eb('ownerId', '=', ownerId),
+    );
     const asProvider =
       ({ id }) =>
       (eb) =>
         eb(providerColumn, '=', id);
-    if (party === 'owner') return [asOwner];
+    if (party === 'owner') return asOwner;
     if (party === role) return [asProvider(await requireServingProvider(db, userId, role))];
     if (party) return [await staff.where(db, userId)];
     const provider = await findOwnProvider(db, userId, role);
     const isStaff = staff && (await hasRole(db, userId, staff.party));
     return [
-      asOwner,
+      ...asOwner,
       ...(mayServeJobs(provider) ? [asProvider(provider)] : []),
       ...(isStaff ? [await staff.where(db, userId)] : []),
     ];
@@ -109,7 +113,9 @@ export function jobReads(app, kind) {
       if (state) query = query.where('endedAt', state === 'open' ? 'is' : 'is not', null);
       if (state === 'unpaid') query = query.where(isUnpaid);
       query = query.where((eb) => kind.listFilter?.where(eb, params) ?? eb.and([]));
-      const sides = (await sidesOf(db, userId, party)).map((side) => query.where(side));
+      const sides = (await sidesOf(db, userId, party, { withManaged: true })).map((side) =>
+        query.where(side),
+      );
       const { items, nextCursor } = await readPage(sides, params, ORDERS[state]);
       return { items: await describeJobs(db, items, userId), nextCursor };
     },

@@ -13,6 +13,7 @@
 //     // Optional:
 //     paths: { provider: 'garage/bookings' },              // where a party's notice leads; default: the table
 //     noticeParams: (job) => ({ plate }),   // given to each of its notices
+//     managersAct: true,                    // it is the job of the vehicle's owner, whose managers act as the owner
 //     maxOpen: 20,                          // for one owner
 //     openOrder: 'slotStart',               // open jobs are listed by this column, earliest first
 //     personalColumns: ['notes'],           // nullable; cleared when the owner's account is deleted

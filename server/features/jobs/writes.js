@@ -4,7 +4,7 @@ import { finalSteps, SERVING_PARTIES } from '../../../domain/undo.js';
 import { countRows, lockRow } from '../../database/portable.js';
 import { findRepeatedCreate } from '../../database/repeatedCreate.js';
 import { refuseChangedCreate } from '../../database/repeats.js';
-import { requireVehicle } from '../records/access.js';
+import { findVehicleFor, requireVehicle } from '../records/access.js';
 import { loadVehicleEntry } from '../records/queries.js';
 import { lockLivingUser } from '../sessions/users.js';
 import { aboutLastStep, tellParties } from './notices.js';
@@ -47,6 +47,16 @@ export function jobWrites(app, kind) {
     return { ...vehicle, access: row.access };
   }
 
+  /** What a manager asks for a vehicle is its owner's job, so that it stays when the manager goes. */
+  async function lockOwnerOfNew(tx, userId, vehicleId) {
+    const viewer = { userId, now: app.clock.now() };
+    const vehicle = kind.managersAct && vehicleId && (await findVehicleFor(tx, viewer, vehicleId));
+    const ownerId = vehicle?.access?.role === 'manager' ? vehicle.ownerId : userId;
+    await lockLivingUser(tx, userId);
+    if (ownerId !== userId) await lockRow(tx, 'users', ownerId);
+    return ownerId;
+  }
+
   async function assertRoomForMore(tx, ownerId) {
     if ((await countRows(tx, table, { ownerId, endedAt: null })) >= maxOpen) {
       throw conflict('too_many_open_jobs', { params: { limit: maxOpen } });
@@ -69,9 +79,9 @@ export function jobWrites(app, kind) {
    */
   async function create(tx, userId, body, build) {
     const now = app.clock.now();
-    await lockLivingUser(tx, userId);
+    const ownerId = await lockOwnerOfNew(tx, userId, body.vehicleId);
     await refuseChangedCreate(tx, userId, table, body);
-    const repeated = await findRepeatedCreate(tx, table, body.id, ['ownerId', userId]);
+    const repeated = await findRepeatedCreate(tx, table, body.id, ['ownerId', ownerId]);
     if (repeated) return repeated;
 
     const providerId = body[providerColumn];
@@ -79,7 +89,7 @@ export function jobWrites(app, kind) {
     const isListed = provider?.role === role && provider.verification === 'approved';
     if (providerId && !isListed) throw notFound();
     const vehicle = body.vehicleId && (await loadVehicle(tx, userId, body.vehicleId));
-    await assertRoomForMore(tx, userId);
+    await assertRoomForMore(tx, ownerId);
 
     const id = body.id ?? randomUUID();
     const columns = await build({ id, provider, vehicle });
@@ -87,7 +97,7 @@ export function jobWrites(app, kind) {
     const job = await tx
       .insertInto(table)
       .values({
-        ...{ id, ownerId: userId, [providerColumn]: providerId, createdAt: now },
+        ...{ id, ownerId, [providerColumn]: providerId, createdAt: now },
         ...{ vehicleId: body.vehicleId, plate, make, model },
         ...columns,
         ...progress([], columns.status, 'owner'),

@@ -23,12 +23,12 @@ async function addPrivateRecords(owner, vehicleId) {
   return records;
 }
 
-function oneRecord(resource, id, { read = 404, write = 404 } = {}) {
+function oneRecord(resource, id, { read = 404, write = 404, managerDeletes } = {}) {
   const target = { url: `/${resource}/${id}`, stranger: 404 };
   return [
     { ...target, route: `GET /${resource}/:id`, driver: read },
     { ...target, route: `PATCH /${resource}/:id`, body: {}, driver: write },
-    { ...target, route: `DELETE /${resource}/:id`, driver: write },
+    { ...target, route: `DELETE /${resource}/:id`, driver: write, manager: managerDeletes },
   ];
 }
 
@@ -64,6 +64,7 @@ export default async function accessCases({ owner, vehicle, document }) {
       route: 'POST /vehicles/:id/restore',
       url: `/vehicles/${vehicleId}/restore`,
       stranger: 404,
+      manager: 403,
       driver: 403,
     },
     {
@@ -73,14 +74,21 @@ export default async function accessCases({ owner, vehicle, document }) {
       driver: 400,
     },
     { route: 'POST /me/sync/known', body: { ids: [vehicleId] }, stranger: 200 },
-    ...oneRecord('vehicles', vehicleId, readOnly),
+    ...oneRecord('vehicles', vehicleId, { ...readOnly, managerDeletes: 403 }),
     ...oneRecord('documents', document.id, readOnly),
     ...oneRecord('odometer-readings', reading.id, readOnly),
     ...oneRecord('reminders', document.id, readOnly),
     ...oneRecord('reminders', hidden[0].id),
     ...hidden.flatMap(({ resource, id, body, fileUrl }) => [
       ...oneRecord(resource, id),
-      { route: `POST /${resource}`, body, stranger: 404, driver: 403 },
+      // The licence's photo is not a manager's to use.
+      {
+        route: `POST /${resource}`,
+        body,
+        stranger: 404,
+        driver: 403,
+        manager: resource === 'documents' ? 400 : undefined,
+      },
       ...(fileUrl ? [{ route: 'GET /files/:id', url: fileUrl, stranger: 404 }] : []),
     ]),
     ...RESOURCE_NAMES.map((resource) => ({ route: `GET /${resource}`, stranger: 200 })),

@@ -47,6 +47,10 @@ export const syncAnswer = asStored(
     cursor: string,
     more: boolean,
     morePapers: boolean.optional(),
+    people: z
+      .record(stringOrNull)
+      .optional()
+      .describe('By id, the names of others who made these changes'),
     managed: z.array(string).optional(),
     shared: z.array(z.object({ vehicleId: string }).passthrough()).optional(),
   }),

@@ -2,6 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { isAmong } from '../../../domain/records/access.js';
 import { resourcesWhere, TIERS } from '../../../domain/records/resources.js';
 import { seenBy, sightOf } from './access.js';
+import { peopleIn } from './authors.js';
 import { changedHiddenReadings } from './hiddenReading.js';
 import { BODY, jsonIn } from './rows.js';
 import { streamsFor } from './streams.js';
@@ -92,11 +93,13 @@ export async function pull(app, viewer, seen, { fromStart }) {
   for (const stream of streams) await assertNothingMissed(app.db, stream, starts.get(stream.key));
   const hasSameStreams =
     seen && Object.keys(seen).length === streams.length && streams.every(({ key }) => key in seen);
+  const lists = hasSameStreams ? undefined : accessLists(streams);
   return {
     changes,
     cursor: writeSyncCursor(positions),
     more: TIERS.some((tier) => streams.some(isBehind(tier))),
     ...(streams.some(isBehind('papers')) && { morePapers: true }),
-    ...(!hasSameStreams && accessLists(streams)),
+    ...lists,
+    ...(await peopleIn(app.db, viewer.userId, changes, lists?.managed)),
   };
 }

@@ -30,10 +30,8 @@ async function removeSomePurgedIds(tx, ownerId) {
 
 /** With its vehicles gone, nobody can reach the account's records. */
 export async function erase(tx, userId) {
-  for (const table of ['vehicles', 'managers']) {
-    await tx.deleteFrom(table).where('ownerId', '=', userId).execute();
-  }
-  for (const table of ['vehicleGrants', 'managers', 'editResults']) {
+  await tx.deleteFrom('vehicles').where('ownerId', '=', userId).execute();
+  for (const table of ['vehicleGrants', 'editResults']) {
     await tx.deleteFrom(table).where('userId', '=', userId).execute();
   }
   await removeSomeRows(tx, (eb) => eb('ownerId', '=', userId));

@@ -112,12 +112,14 @@ export async function withRowWriter(app, tx, work) {
   /** Undoes what `steps` wrote if it throws, and lets the transaction go on. */
   async function together(steps) {
     const before = structuredClone(owners);
+    const counts = new Map([...written].map(([ownerId, rows]) => [ownerId, rows.length]));
     await sql`savepoint together`.execute(tx);
     try {
       await steps();
     } catch (error) {
       await sql`rollback to together`.execute(tx).catch(() => Promise.reject(error));
       owners = before;
+      for (const [ownerId, rows] of written) rows.length = counts.get(ownerId) ?? 0;
       throw error;
     }
     await sql`release together`.execute(tx);

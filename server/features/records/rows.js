@@ -59,9 +59,13 @@ export const rowFor = (resource, record, related = {}) => ({
   body: JSON.stringify(record),
 });
 
-/** A deleted record keeps its row, so that other phones hear of it and no late edit revives it. */
-export const tombstoneFor = (row) => ({
+/**
+ * A deleted record keeps its row, so that other phones hear of it and no late edit revives it.
+ * With `userId`, the deletion shows among the owner's recent changes.
+ */
+export const tombstoneFor = (row, userId) => ({
   ...row,
+  deletion: { userId, body: row.body },
   ...ruleColumns(row.resource, null),
   fileId: null,
   body: null,

@@ -123,7 +123,7 @@ export async function storeEdit(writer, viewer, given, { isFollowing = false } =
     record && findRow(RESOURCES[resource].parent?.resource, parentIdOf(resource, record));
   const row = record
     ? rowFor(resource, record, { parentRow, previousRow })
-    : tombstoneFor(previousRow);
+    : tombstoneFor(previousRow, viewer.userId);
   const children = await childRows(tx, previousRow, row);
   const added = record ? Number(!previousRow) : -Number(Boolean(before)) - children.length;
   await writer.write(ownerId, [row, ...children], added);

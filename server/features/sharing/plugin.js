@@ -2,12 +2,13 @@
 import fp from 'fastify-plugin';
 import { z } from 'zod';
 import { id } from '../../../domain/fields.js';
+import { formatPlate } from '../../../domain/plate.js';
 import { may } from '../../../domain/records/access.js';
 import { conflict, notFound } from '../../../domain/refusal.js';
 import { NO_CONTENT, pageOf, string, stringOrNull } from '../../answers.js';
 import { lockRow } from '../../database/portable.js';
 import { closeInvitationsTo } from '../invitations/answer.js';
-import { requireVehicle } from '../records/access.js';
+import { findVehicleFor, requireVehicle } from '../records/access.js';
 import { loadUser } from '../sessions/users.js';
 import { addGrant, endGrants } from './grants.js';
 import { collectShares, peopleWithAccess } from './people.js';
@@ -49,10 +50,21 @@ async function sharing(app) {
         throw conflict('shares_full', { params: { max: MAX_PEOPLE } });
       return { plate };
     },
+    paramsOfSeveral: (each) => ({
+      context: 'vehicles',
+      plates: each
+        .map(({ plate }) => formatPlate(plate))
+        .sort()
+        .join(', '),
+    }),
+    async oversees(db, { userId, subjectId }) {
+      return may((await findVehicleFor(db, viewerOf({ userId }), subjectId))?.access, 'keep');
+    },
     async accept(tx, { id: shareId, subjectId: vehicleId, inviterId, phone, email }, userId) {
-      // The contact may have become the owner's own since the invitation.
-      if (userId === inviterId) throw conflict('invitation_gone');
-      await endGrants(app, tx, { vehicleId, userId, until: null }, inviterId);
+      const { ownerId } = await requireVehicle(tx, viewerOf({ userId: inviterId }), vehicleId);
+      // The contact may be the owner's, or have become the inviter's own since.
+      if (userId === inviterId || userId === ownerId) throw conflict('invitation_gone');
+      await endGrants(app, tx, { vehicleId, userId, until: null }, ownerId);
       await addGrant(app, tx, { id: shareId, vehicleId, userId, contact: phone ?? email });
     },
     linkOf: ({ subjectId }) => `sharing/${subjectId}`,
