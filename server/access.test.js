@@ -2,7 +2,7 @@
 // Each feature's accessCases.js gives rows of `{ route, url?, body?, stranger, driver?, manager? }`, the
 // last three being statuses, or `{ route, public: true }`. A route with no row fails the test.
 // Unless a row says otherwise, a manager is let in where it names a booking, hire or entry of the owner's
-// that is not personal, and is a stranger elsewhere.
+// that is not personal, or the fleet as `managedFor`, and is a stranger elsewhere.
 // A row with `endsSignIn` is tried on accounts of its own.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
@@ -71,7 +71,10 @@ test('nobody reaches what is not theirs, by any route', async (t) => {
   for (const row of inManagersOrder(guarded)) {
     await t.test(`${row.route} as a manager`, async () => {
       const { status, bytes, body } = await send(world.manager, row);
-      const isLetIn = !row.manager && names(row, fleet) && !names(row, personal);
+      const isLetIn =
+        !row.manager &&
+        (names(row, fleet) || row.url?.includes('managedFor=')) &&
+        !names(row, personal);
       const said = `${status} for ${row.url}: ${JSON.stringify(body)}`;
       if (isLetIn) assert.ok(status < 500 && ![401, 403, 404].includes(status), said);
       else assert.equal(status, row.manager ?? row.stranger, said);
