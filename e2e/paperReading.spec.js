@@ -134,3 +134,31 @@ test('a reading leaves what was typed, and a file saved offline has its date off
     .poll(() => itemsOf(owner, '/documents'))
     .toMatchObject([{ expiryDate: '2027-09-03' }]);
 });
+
+test('a stack for many vehicles is one list, saved in one tap', async ({ server, openAs }) => {
+  const owner = await server.signUp();
+  await addVehicle(owner);
+  const page = await openAs(owner);
+  const notes = await Promise.all(['T123ABC', 'T456DEF', 'T456DEF'].map(coverNote));
+  const damaged = { ...notes[0], name: 'cut.pdf', buffer: Buffer.from('%PDF-1.7 cut short') };
+  await press(page, 'Add papers');
+  await pickFile(page, 'Choose a PDF', [...notes, damaged]);
+  await expect(shown(page, 'This PDF is damaged, so it cannot be read.')).toBeVisible();
+  await expect(shown(page, 'Already here')).toHaveCount(1);
+  await expectAccessible(page);
+  //SHOT
+  await press(page, 'Save 2 papers');
+  await expect.poll(() => itemsOf(owner, '/documents')).toHaveLength(2);
+  expect(await itemsOf(owner, '/vehicles')).toHaveLength(2);
+
+  await press(page, /^cut.pdf/);
+  await radio(page, 'Inspection').click();
+  await field(page, 'Expiry date').fill('1/5/2027');
+  await radio(page, 'T 456 DEF · Toyota Vitz').click();
+  await press(page, 'Save');
+  await expect(button(page, 'Close')).toBeVisible();
+  //SHOT
+  await press(page, 'Close');
+  await expect(button(page, 'Add papers')).toBeVisible();
+  await expect.poll(() => itemsOf(owner, '/documents')).toHaveLength(3);
+});

@@ -26,8 +26,8 @@ const PICKERS = {
     });
   },
   // The system's photo picker needs no permission.
-  gallery: () => launchImageLibraryAsync(PHOTOS),
-  pdf: () => getDocumentAsync({ type: PDF, copyToCacheDirectory: true }),
+  gallery: (multiple) => launchImageLibraryAsync({ ...PHOTOS, allowsMultipleSelection: multiple }),
+  pdf: (multiple) => getDocumentAsync({ type: PDF, multiple, copyToCacheDirectory: true }),
 };
 
 function readHead(file) {
@@ -76,10 +76,16 @@ export async function readyFile(asset, options) {
   return prepared;
 }
 
+/** What the user chooses from a source, for `readyFile`. The camera gives one file at most. */
+export async function chooseFiles(source, { multiple = false } = {}) {
+  const { canceled, assets } = await openPicker(() => PICKERS[source](multiple));
+  return canceled ? [] : assets;
+}
+
 /** A file from the `camera`, the `gallery` or a `pdf` picker, ready to keep; null if cancelled. */
 export async function pickFile(source, options) {
-  const { canceled, assets } = await openPicker(PICKERS[source]);
-  return canceled ? null : readyFile(assets[0], options);
+  const [asset] = await chooseFiles(source);
+  return asset ? readyFile(asset, options) : null;
 }
 
 /** The photo that came back after Android had ended the app behind the camera. Often null. */

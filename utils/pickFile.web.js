@@ -9,15 +9,17 @@ const INPUTS = {
   pdf: { accept: PDF },
 };
 
-function chooseFile(attributes) {
+/** What the user chooses from a source, for `readyFile`. The camera gives one file at most. */
+export function chooseFiles(source, { multiple = false } = {}) {
   const input = document.createElement('input');
-  Object.entries({ type: 'file', hidden: '', ...attributes }).forEach(([name, value]) =>
+  Object.entries({ type: 'file', hidden: '', ...INPUTS[source] }).forEach(([name, value]) =>
     input.setAttribute(name, value),
   );
+  input.multiple = multiple && source !== 'camera';
   // Safari loses the answer of an input that is not in the page.
   document.body.append(input);
   return new Promise((resolve) => {
-    input.onchange = input.oncancel = () => resolve(input.files[0]);
+    input.onchange = input.oncancel = () => resolve([...input.files]);
     input.click();
   }).finally(() => input.remove());
 }
@@ -53,7 +55,7 @@ export async function readyFile(file, options) {
 
 /** A file from the `camera`, the `gallery` or a `pdf` picker, ready to keep; null if cancelled. */
 export async function pickFile(source, options) {
-  const file = await chooseFile(INPUTS[source]);
+  const [file] = await chooseFiles(source);
   return file ? readyFile(file, options) : null;
 }
 
