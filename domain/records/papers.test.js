@@ -20,7 +20,7 @@ const paper = (id, from, to, more) => ({
   seriesId: 'line',
   issueDate: day(from),
   expiryDate: day(to),
-  createdAt: id,
+  createdAt: '2020-01-01T09:00:00.000Z',
   ...more,
 });
 const seriesOn = (offset, papers) => paperSeries(papers, { today: day(offset) })[0];
