@@ -46,7 +46,6 @@ test('a newcomer has a vehicle and its insurance in three taps, and a second cop
   await expect(shown(page, 'You will be reminded on 20 Aug 2027.')).toBeVisible();
   await expect(shown(page, 'New vehicle: Toyota Vitz 2009')).toBeVisible();
   await expectAccessible(page);
-  //SHOT
   expect(await itemsOf(owner, '/vehicles')).toEqual([]);
   await press(page, 'Save');
 
@@ -62,7 +61,6 @@ test('a newcomer has a vehicle and its insurance in three taps, and a second cop
   await press(page, 'Add document');
   await pickFile(page, 'PDF', await coverNote('T123ABC'));
   await expect(shown(page, 'Already here')).toBeVisible();
-  //SHOT
   await press(page, 'Save');
   await expect(shown(page, 'Expires 3 Sep 2027')).toBeVisible();
   expect(await itemsOf(owner, '/documents')).toHaveLength(1);
@@ -78,20 +76,16 @@ test('an SMS is read offline, its other plate is pointed out, and anything can b
   await press(page, 'Add document');
   await page.context().setOffline(true);
   await press(page, 'Paste an SMS instead');
-  //SHOT
   await field(page, 'Or paste the SMS here').fill(SMS);
   await expect(shown(page, 'This paper is for MC 456 DEF, not T 123 ABC.')).toBeVisible();
-  //SHOT
   await press(page, 'Change');
   await field(page, 'Expiry date').fill('5/6/2027');
   await field(page, 'Year').fill('20');
   await press(page, 'Save');
   await expect(field(page, 'Year')).toHaveAttribute('aria-invalid', 'true');
-  //SHOT
   await field(page, 'Year').fill('');
   await press(page, 'Save');
   await expect(heading(page, 'MC 456 DEF')).toBeVisible();
-  //SHOT
   await page.context().setOffline(false);
   await expect
     .poll(() => itemsOf(owner, '/documents'))
@@ -121,13 +115,11 @@ test('a reading leaves what was typed, and a file saved offline has its date off
   await page.context().setOffline(true);
   await pickFile(page, 'Choose a PDF', await coverNote('T123ABC'));
   await expect(shown(page, /^No connection. Save it now/)).toBeVisible();
-  //SHOT
   await radio(page, 'Insurance').click();
   await press(page, 'Save');
   await expect(button(page, 'Add the expiry date')).toBeVisible();
   await page.context().setOffline(false);
   await expect(shown(page, /runs from 4 Sep 2026 to 3 Sep 2027/)).toBeVisible();
-  //SHOT
   expect(await itemsOf(owner, '/documents')).toMatchObject([{ expiryDate: null }]);
   await press(page, 'That is right');
   await expect
@@ -146,7 +138,6 @@ test('a stack for many vehicles is one list, saved in one tap', async ({ server,
   await expect(shown(page, 'This PDF is damaged, so it cannot be read.')).toBeVisible();
   await expect(shown(page, 'Already here')).toHaveCount(1);
   await expectAccessible(page);
-  //SHOT
   await press(page, 'Save 2 papers');
   await expect.poll(() => itemsOf(owner, '/documents')).toHaveLength(2);
   expect(await itemsOf(owner, '/vehicles')).toHaveLength(2);
@@ -157,7 +148,6 @@ test('a stack for many vehicles is one list, saved in one tap', async ({ server,
   await radio(page, 'T 456 DEF · Toyota Vitz').click();
   await press(page, 'Save');
   await expect(button(page, 'Close')).toBeVisible();
-  //SHOT
   await press(page, 'Close');
   await expect(button(page, 'Add papers')).toBeVisible();
   await expect.poll(() => itemsOf(owner, '/documents')).toHaveLength(3);

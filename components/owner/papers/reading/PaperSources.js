@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toast } from '../../../../context/dialogs';
 import { useKeptForm } from '../../../../hooks/useKeptForm';
 import { papersIn } from '../../../../store/paperIntake';
-import { pickFile } from '../../../../utils/pickFile';
+import { chooseFiles } from '../../../../utils/pickFile';
+import { readyFiles } from '../../../../utils/readyFiles';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Input } from '../../../ui/Input';
@@ -16,12 +18,20 @@ const SOURCES = [
 // No keyboard types this many letters at a stroke.
 const PASTED_LENGTH = 30;
 
+async function pickSeveral(source) {
+  const { files, refusal } = await readyFiles(await chooseFiles(source, { multiple: true }));
+  if (refusal) toast(refusal, { tone: 'bad' });
+  return files;
+}
+
 /** The ways to bring papers in. `onPapers` gets `[{ file }]` or `[{ text }]`. */
 export function PaperSources({ onPapers }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const bring = (what) => onPapers(papersIn(what));
-  const keepDuring = useKeptForm({ field: 'source', onFile: (file) => bring({ files: [file] }) });
+  // A photo that comes back after Android ended the app is one file, and no list.
+  const bringFiles = (files) => bring({ files: [files].flat() });
+  const keepDuring = useKeptForm({ field: 'source', onFile: bringFiles });
 
   function type(next) {
     setText(next);
@@ -38,9 +48,7 @@ export function PaperSources({ onPapers }) {
             variant="quiet"
             icon={icon}
             label={t(label)}
-            onPress={async () =>
-              bring({ files: [(await keepDuring(() => pickFile(source))) ?? []].flat() })
-            }
+            onPress={async () => bringFiles(await keepDuring(() => pickSeveral(source)))}
           />
         ))}
       </Card>
