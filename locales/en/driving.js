@@ -12,6 +12,7 @@ export default {
     noAccount: 'None of these',
     licenceExpiry: 'Licence expires',
     licencePhoto: 'Photo of the licence',
+    useDate: 'Use this date',
     since: 'Drives it since',
     until: 'Last day',
     sinceDate: 'Since {{since}}',

@@ -12,6 +12,7 @@ export default {
     noAccount: 'Hakuna kati ya hawa',
     licenceExpiry: 'Leseni inaisha',
     licencePhoto: 'Picha ya leseni',
+    useDate: 'Tumia tarehe hii',
     since: 'Anaendesha tangu',
     until: 'Siku ya mwisho',
     sinceDate: 'Tangu {{since}}',

@@ -40,7 +40,7 @@ export function BookingForm({ garage, wanted }) {
     schema: bookingFields,
     defaults: {
       vehicleId: null,
-      serviceName: serviceNamed(wanted.service)?.name ?? null,
+      serviceName: serviceNamed(wanted.service ?? (fault && 'repairs'))?.name ?? null,
       slotStart: null,
       notes: fault?.description ?? '',
     },

@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { readDate } from '../../../domain/dates.js';
 import { licenceHolder, peopleAmong } from '../../../domain/drivers/assignments.js';
 import { useAssignmentForm } from '../../../hooks/owner/useAssignmentForm';
+import { usePaperReading } from '../../../hooks/owner/usePaperReadings';
 import { useVehicleAccess } from '../../../hooks/owner/useSharing';
 import { useFormat } from '../../../hooks/useFormat';
 import { useVehicleRecords } from '../../../hooks/useVehicleRecords';
@@ -12,6 +15,7 @@ import { DateField } from '../../ui/DateField';
 import { FieldFrame } from '../../ui/FieldFrame';
 import { FileField } from '../../ui/FileField';
 import { Form } from '../../ui/Form';
+import { Notice } from '../../ui/Notice';
 import { PhoneField } from '../../ui/PhoneField';
 import { Plate } from '../../ui/Plate';
 import { Screen } from '../../ui/Screen';
@@ -78,6 +82,23 @@ function AccountField({ form, vehicleId }) {
   );
 }
 
+/** The date that a newly picked licence shows, offered until the form has it. */
+function LicenceReading({ form }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [file, typed] = useWatch({ control: form.control, name: ['licence', 'licenceExpiryDate'] });
+  const { reading } = usePaperReading(file?.uri ? { file } : undefined);
+  const date = reading?.preset === 'driving_licence' && reading.expiryDate;
+  if (!date || (typed && readDate(typed).value === date)) return null;
+  const fill = () => form.setValue('licenceExpiryDate', date, { shouldDirty: true });
+  return (
+    <Notice
+      message={t('reading.saysExpiry', { date: format.date(date) })}
+      action={{ label: t('driving.useDate'), onPress: fill }}
+    />
+  );
+}
+
 export function AssignmentForm({ record, assignment, document }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -95,8 +116,9 @@ export function AssignmentForm({ record, assignment, document }) {
         <TextField name="name" label={t('driving.name')} autoCapitalize="words" />
         <PhoneField name="phone" label={t('driving.phone')} autoComplete="off" />
         <AccountField form={form} vehicleId={vehicleId} />
-        <DateField name="licenceExpiryDate" label={t('driving.licenceExpiry')} />
         <FileField name="licence" label={t('driving.licencePhoto')} />
+        <LicenceReading form={form} />
+        <DateField name="licenceExpiryDate" label={t('driving.licenceExpiry')} />
         <DateField name="since" label={t('driving.since')} />
         {before && <DateField name="until" label={t('driving.until')} />}
       </Form>
