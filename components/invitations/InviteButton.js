@@ -20,7 +20,7 @@ const CONTACTS = { phone: { phone }, email: { email } };
 const BLANK = { phone: '', email: '', subjectIds: [] };
 
 /** A button that opens the invitation form, and then offers to send its link. */
-export function InviteButton({ kind, subjectId, label, help }) {
+export function InviteButton({ kind, subjectId, label, help, suggestedPhone }) {
   const { t } = useTranslation();
   const invite = useInvite();
   const [visible, setVisible] = useState(false);
@@ -38,7 +38,7 @@ export function InviteButton({ kind, subjectId, label, help }) {
   });
 
   function open() {
-    form.reset(BLANK);
+    form.reset({ ...BLANK, phone: suggestedPhone ?? '' });
     setVisible(true);
   }
 

@@ -59,7 +59,7 @@ export default function AssignmentScreen({ navigation, route }) {
         <InviteButton
           kind="vehicle"
           subjectId={vehicleId}
-          phone={phone}
+          suggestedPhone={phone}
           label={t('sharing.invite')}
           help={t('driving.inviteHelp')}
         />
