@@ -44,6 +44,7 @@ export const ICON_NAMES = [
   'documents-outline',
   'download-outline',
   'ellipse-outline',
+  'ellipsis-horizontal',
   'exit-outline',
   'file-tray-outline',
   'flame-outline',
@@ -81,6 +82,7 @@ export const ICON_NAMES = [
   'person-outline',
   'person-remove-outline',
   'power',
+  'print-outline',
   'radio-button-on',
   'radio-outline',
   'receipt-outline',
@@ -109,3 +111,12 @@ export const ICON_NAMES = [
   'warning-outline',
   'water-outline',
 ];
+
+/** Ionicons has no motorcycle or bajaji, so vehicles are drawn with these Material Design glyphs. */
+export const BODY_GLYPHS = {
+  car: 'car-side',
+  motorcycle: 'motorbike',
+  bajaji: 'rickshaw',
+  bus: 'bus-side',
+  lorry: 'truck',
+};

@@ -48,7 +48,7 @@ export const radii = {
   pill: 999,
 };
 
-export const sizes = { touch: 48, narrow: 340, column: 560, wideColumn: 1080 };
+export const sizes = { touch: 48, narrow: 340, column: 560, wideColumn: 1080, table: 1480 };
 
 export const shadows = {
   card: { boxShadow: '0 6px 16px rgba(28, 28, 30, 0.06)' },

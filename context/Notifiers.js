@@ -6,6 +6,11 @@ import { useInAppNotifier } from '../hooks/useInAppNotifier';
 import { useToday } from '../hooks/useToday';
 import { useSystemNotifier } from '../hooks/useSystemNotifier';
 import { useRecordsStatus, useVehicleRecords } from '../hooks/useVehicleRecords';
+import { perRecord } from '../utils/perRecord.js';
+
+const toTell = perRecord((record, leadDays, today) =>
+  remindersToTell(record, { leadDays, now: instantInTanzania(today, '00:00') }),
+);
 
 /** Hands the open reminders to both Notifiers while someone is signed in. */
 export default function Notifiers() {
@@ -17,8 +22,7 @@ export default function Notifiers() {
   const isLoaded = hasHistory && (records.length > 0 || caughtUp);
 
   const reminders = useMemo(() => {
-    const viewer = { leadDays, now: instantInTanzania(today, '00:00') };
-    return isLoaded ? records.flatMap((record) => remindersToTell(record, viewer)) : null;
+    return isLoaded ? records.flatMap((record) => toTell(record, leadDays, today)) : null;
   }, [isLoaded, records, leadDays, today]);
 
   useSystemNotifier(reminders);

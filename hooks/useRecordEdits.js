@@ -45,6 +45,13 @@ export function useSyncState(recordId) {
   );
 }
 
+/** A Map from the id of each vehicle with unsent edits to the worst of their states. */
+export function useSyncStatesByVehicle() {
+  const rank = ({ state }) => WORST_FIRST.indexOf(state);
+  const worstLast = [...useUnsentEdits()].sort((a, b) => rank(b) - rank(a));
+  return new Map(worstLast.map(({ vehicleId, state }) => [vehicleId, state]));
+}
+
 /** Counts of the queue. It `isStalled` while there is no network, or after a failed attempt. */
 export function useSyncSummary() {
   const online = useConnection((connection) => connection.online);

@@ -18,6 +18,14 @@ export const useDeletedVehicleRecords = () =>
 export const useVehicleRecord = (vehicleId) =>
   useRecordState(({ records }) => records.find(({ vehicle }) => vehicle.id === vehicleId));
 
+export const useIsCommercial = (plate) =>
+  useRecordState(({ records }) =>
+    records.some(
+      ({ vehicle }) =>
+        vehicle.plate === plate && vehicle.use === 'commercial' && !vehicle.deletedAt,
+    ),
+  );
+
 /** `[{ vehicleId, until }]` for other people's vehicles. */
 export const useSharedVehicles = () => useRecordState(({ shared }) => shared);
 

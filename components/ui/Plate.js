@@ -1,14 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, space } from '../../constants/theme';
 import { formatPlate } from '../../domain/plate.js';
+import { useIsCommercial } from '../../hooks/useVehicleRecords';
 import { useNarrow } from './layout';
 import { Text } from './Text';
 
+/** Yellow, or white where the device knows the vehicle to be commercial. */
 export function Plate({ plate, large, style }) {
+  const isWhite = useIsCommercial(plate);
   const largeVariant = useNarrow() ? 'title' : 'display';
   return (
     <View style={[styles.holder, style]}>
-      <View style={[styles.plate, large && styles.large]}>
+      <View style={[styles.plate, large && styles.large, isWhite && styles.white]}>
         <Text variant={large ? largeVariant : 'strong'} align="center" maxFontSizeMultiplier={1.3}>
           {formatPlate(plate)}
         </Text>
@@ -28,5 +31,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.small,
     backgroundColor: colors.plate,
   },
+  white: { backgroundColor: colors.card },
   large: { paddingHorizontal: space.lg, paddingVertical: space.sm, borderRadius: 10 },
 });

@@ -21,8 +21,9 @@ export function Screen({
   ...headerProps
 }) {
   const clearance = useBottomClearance();
+  const width = wide ? sizes.wideColumn : sizes.column;
   return (
-    <ColumnWidth value={wide ? sizes.wideColumn : sizes.column}>
+    <ColumnWidth value={wide === 'table' ? sizes.table : width}>
       <Surface value={dark ? 'dark' : 'page'}>
         <View style={[styles.screen, dark && styles.dark]}>
           {header === undefined ? (

@@ -1,9 +1,10 @@
 // Reminders are derived from a VehicleRecord, so they appear offline at once and device and server agree.
 // One that follows a document or a driver has that entry's id, and the service reminder has the vehicle's.
-import { addDays, daysBetween } from '../dates.js';
+import { addDays } from '../dates.js';
 import { licenceDeadlines } from '../drivers/licenceDeadlines.js';
 import { NOTICE_HOUR } from '../noticeHours.js';
 import { dateInTanzania, HOUR, millisOf } from '../time.js';
+import { compare } from './cover.js';
 import { nextService } from './nextService.js';
 import { noticeDaysOf } from './noticeDays.js';
 import { paperDeadlines } from './paperDeadlines.js';
@@ -34,7 +35,7 @@ export function statusFields({ cycle, repeatMonths }, status) {
   return { status, closedFor: repeatMonths ? addDays(cycle, -1) : null };
 }
 
-export const bySoonest = (a, b) => daysBetween(b.dueDate, a.dueDate) || (a.id < b.id ? -1 : 1);
+export const bySoonest = (a, b) => compare(a.dueDate, b.dueDate) || (a.id < b.id ? -1 : 1);
 
 /** Every reminder of a VehicleRecord, soonest first. `leadDays` is the viewer's setting. */
 export function remindersOf(vehicleRecord, { leadDays = DEFAULT_LEAD_DAYS, now }) {

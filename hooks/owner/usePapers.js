@@ -1,18 +1,12 @@
 import { mostUrgentFirst, paperStanding } from '../../domain/records/papers.js';
+import { perRecord } from '../../utils/perRecord.js';
 import { useToday } from '../useToday';
 import { useVehicleRecord, useVehicleRecords } from '../useVehicleRecords';
 import { useLeadDays } from './useReminders';
 
-// An unchanged VehicleRecord keeps its identity, so an edit works out one vehicle and not fifty.
-const known = new WeakMap();
-
-function standingOf(record, today, leadDays) {
-  const inputs = [today, leadDays].join();
-  if (known.get(record)?.inputs !== inputs) {
-    known.set(record, { inputs, standing: paperStanding(record, { today, leadDays }) });
-  }
-  return known.get(record).standing;
-}
+export const standingOf = perRecord((record, today, leadDays) =>
+  paperStanding(record, { today, leadDays }),
+);
 
 function useStandingOf() {
   const today = useToday();

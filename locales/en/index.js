@@ -5,6 +5,7 @@ import drivers from './drivers.js';
 import driving from './driving.js';
 import emergencies from './emergencies.js';
 import fields from './fields.js';
+import fleet from './fleet.js';
 import garages from './garages.js';
 import history from './history.js';
 import incoming from './incoming.js';
@@ -30,6 +31,7 @@ export default [
   driving,
   emergencies,
   fields,
+  fleet,
   garages,
   history,
   imports,

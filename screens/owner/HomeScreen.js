@@ -2,23 +2,23 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DrivenVehicle } from '../../components/driver/driving/DrivenVehicle';
+import { FleetLinks } from '../../components/owner/fleet/FleetLinks';
 import { headlineOf } from '../../components/owner/home/headlineOf';
 import { HomeActions } from '../../components/owner/home/HomeActions';
 import { sectionsAbove, sectionsBelow } from '../../components/owner/home/homeSections';
 import { NoVehicles } from '../../components/owner/home/NoVehicles';
 import { VehicleCard } from '../../components/owner/home/VehicleCard';
 import { NoticeBell } from '../../components/owner/reminders/NoticeBell';
-import { Button } from '../../components/ui/Button';
 import { QueryList } from '../../components/ui/QueryList';
 import { Screen } from '../../components/ui/Screen';
 import { SearchBox } from '../../components/ui/SearchBox';
 import { space } from '../../constants/theme';
 import { ownTurn } from '../../domain/drivers/assignments.js';
-import { normalisePlate } from '../../domain/plate.js';
+import { matchesSearch } from '../../domain/fleet/rows.js';
 import { may } from '../../domain/records/access.js';
-import { vehicleName } from '../../domain/vehicleName.js';
 import { useVehicleStandings } from '../../hooks/owner/usePapers';
 import { useFormat } from '../../hooks/useFormat';
+import { useManagedFleets } from '../../hooks/usePeople';
 import { useToday } from '../../hooks/useToday';
 
 // A fleet shows its most urgent few, so that what lies under the list stays within reach.
@@ -26,8 +26,12 @@ const FEW = 3;
 
 const isDriven = ({ access }) => !may(access, 'keep');
 const draw = (sections) => sections.map((Section, index) => <Section key={index} />);
-const matches = (vehicle, wanted) =>
-  vehicle.plate.includes(wanted) || normalisePlate(vehicleName(vehicle)).includes(wanted);
+
+/** Every vehicle that the user drives, and the most urgent of their own. The rest are in the tables. */
+function atHome(standings) {
+  const own = standings.filter((one) => may(one.access, 'dispose')).slice(0, FEW);
+  return standings.filter((one) => isDriven(one) || own.includes(one));
+}
 
 export default function HomeScreen() {
   const { t } = useTranslation();
@@ -37,11 +41,11 @@ export default function HomeScreen() {
   const standings = [...useVehicleStandings()].sort((a, b) => leads(b) - leads(a));
   const onlyDrives = standings.length === 1 && isDriven(standings[0]);
   const [search, setSearch] = useState('');
-  const [showsAll, setShowsAll] = useState(false);
 
   const isFleet = standings.length > FEW;
-  const wanted = isFleet ? normalisePlate(search) : '';
-  const found = standings.filter(({ vehicle }) => matches(vehicle, wanted));
+  const wanted = isFleet ? search.trim() : '';
+  const shown = wanted ? standings.filter((one) => matchesSearch(one, wanted)) : atHome(standings);
+  const manages = useManagedFleets().length > 0;
   const noMatch = {
     icon: 'search-outline',
     title: t('home.noMatch'),
@@ -57,7 +61,7 @@ export default function HomeScreen() {
       top={isFleet && <SearchBox label={t('home.search')} value={search} onChange={setSearch} />}
     >
       <QueryList
-        items={showsAll || wanted ? found : found.slice(0, FEW)}
+        items={shown}
         keyOf={({ vehicle }) => vehicle.id}
         renderItem={(standing) =>
           isDriven(standing) ? (
@@ -68,20 +72,18 @@ export default function HomeScreen() {
         }
         initialNumToRender={FEW}
         windowSize={7}
-        empty={wanted ? noMatch : <NoVehicles />}
-        header={draw(sectionsAbove)}
+        empty={wanted ? noMatch : manages ? <></> : <NoVehicles />}
+        header={
+          <>
+            {draw(sectionsAbove)}
+            {!wanted && <FleetLinks />}
+          </>
+        }
         ListHeaderComponentStyle={styles.above}
         footer={
           <>
-            {isFleet && !wanted && (
-              <Button
-                variant="quiet"
-                label={showsAll ? t('home.showFewer') : t('home.showAll', { count: found.length })}
-                onPress={() => setShowsAll(!showsAll)}
-              />
-            )}
             {draw(sectionsBelow)}
-            <HomeActions hasVehicles={standings.length > 0} />
+            <HomeActions hasVehicles={standings.length > 0 || manages} />
           </>
         }
       />

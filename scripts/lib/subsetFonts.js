@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import subsetFont from 'subset-font';
-import { ICON_NAMES } from '../../constants/icons.js';
+import { BODY_GLYPHS, ICON_NAMES } from '../../constants/icons.js';
 import { hashFiles, inRoot, readIfThere } from './project.js';
 
 const montserratCuts = { 400: '400Regular', 600: '600SemiBold', 800: '800ExtraBold' };
@@ -13,29 +13,33 @@ const charactersFrom = (first, last) =>
 const latin = `${charactersFrom(0x20, 0x7e)}${charactersFrom(0xa0, 0xff)}ĨĩŨũ–—‘’“”•…€−→≈`;
 
 const inPackage = (name) => fileURLToPath(import.meta.resolve(name));
-const iconFont = inPackage('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
-const iconNames = inPackage('@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json');
+
+const FORMATS = { ttf: 'truetype', woff2: 'woff2' };
 
 const output = (name) => inRoot('assets/fonts', name);
 
-function listedIcons() {
-  const codes = JSON.parse(readFileSync(iconNames, 'utf8'));
-  const unknown = ICON_NAMES.filter((name) => !(name in codes));
-  if (unknown.length > 0) throw new Error(`constants/icons.js: Ionicons has no ${unknown}.`);
-  return Object.fromEntries(ICON_NAMES.map((name) => [name, codes[name]]));
-}
-
-async function writeSubset(name, source, characters) {
+async function writeSubset(name, source, characters, formats = FORMATS) {
   const recipe = hashFiles([source, fileURLToPath(import.meta.url)]) + characters;
-  const isWritten = existsSync(output(`${name}.ttf`)) && existsSync(output(`${name}.woff2`));
+  const isWritten = Object.keys(formats).every((type) => existsSync(output(`${name}.${type}`)));
   if (isWritten && readIfThere(output(`${name}.recipe`)) === recipe) return;
 
   const font = readFileSync(source);
-  for (const [extension, targetFormat] of Object.entries({ ttf: 'truetype', woff2: 'woff2' })) {
+  for (const [extension, targetFormat] of Object.entries(formats)) {
     const subset = await subsetFont(font, characters, { targetFormat, noLayoutClosure: true });
     writeFileSync(output(`${name}.${extension}`), subset);
   }
   writeFileSync(output(`${name}.recipe`), recipe);
+}
+
+async function writeIcons(name, { library, font, names, formats }) {
+  const file = (path) => inPackage(`@react-native-vector-icons/${library}/${path}`);
+  const codes = JSON.parse(readFileSync(file(`glyphmaps/${font}.json`), 'utf8'));
+  const unknown = names.filter((icon) => !(icon in codes));
+  if (unknown.length > 0) throw new Error(`constants/icons.js: ${font} has no ${unknown}.`);
+  const icons = Object.fromEntries(names.map((icon) => [icon, codes[icon]]));
+  const glyphs = String.fromCodePoint(...Object.values(icons));
+  await writeSubset(name, file(`fonts/${font}.ttf`), glyphs, formats);
+  writeFileSync(output(`${name}.json`), JSON.stringify(icons));
 }
 
 /** Cuts the fonts down to what the app draws, into the git-ignored assets/fonts. */
@@ -45,8 +49,11 @@ export async function subsetFonts() {
     const source = inPackage(`@expo-google-fonts/montserrat/${cut}/Montserrat_${cut}.ttf`);
     await writeSubset(`Montserrat${weight}`, source, latin);
   }
-  const icons = listedIcons();
-  const glyphs = String.fromCodePoint(...Object.values(icons));
-  await writeSubset('Ionicons', iconFont, glyphs);
-  writeFileSync(output('Ionicons.json'), JSON.stringify(icons));
+  await writeIcons('Ionicons', { library: 'ionicons', font: 'Ionicons', names: ICON_NAMES });
+  await writeIcons('Bodies', {
+    library: 'material-design-icons',
+    font: 'MaterialDesignIcons',
+    names: Object.values(BODY_GLYPHS),
+    formats: { ttf: FORMATS.ttf },
+  });
 }

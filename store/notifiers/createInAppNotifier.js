@@ -1,5 +1,6 @@
 import { asOneNotice, itemsOf } from '../../domain/noticeGroups.js';
-import { noticeDue } from '../../domain/records/reminderNotices.js';
+import { nextNoticeAt, noticeDue } from '../../domain/records/reminderNotices.js';
+import { toInstant } from '../../domain/time.js';
 
 const MOST_REMEMBERED = 2000;
 const SHOWN = 'shown';
@@ -12,6 +13,7 @@ const LEFT_TO_SERVER = 'left';
  */
 export function createInAppNotifier({ show, connection, wasShownElsewhere, memory, now }) {
   const reminders = new Map();
+  const lastChecks = new WeakMap();
   let handled = null;
   let loading;
 
@@ -19,6 +21,14 @@ export function createInAppNotifier({ show, connection, wasShownElsewhere, memor
     if (notices.length === 0) return;
     for (const { key } of notices) handled.set(key, how);
     memory.save([...handled].slice(-MOST_REMEMBERED));
+  }
+
+  /** A fleet has a thousand reminders, so each is looked at again only when its next notice is due. */
+  function newlyDue(reminder, instant) {
+    const last = lastChecks.get(reminder);
+    if (last?.at <= instant && (last.next === null || instant < last.next)) return null;
+    lastChecks.set(reminder, { at: instant, next: nextNoticeAt(reminder, instant) });
+    return noticeDue(reminder, instant);
   }
 
   function registerDevice() {
@@ -35,8 +45,9 @@ export function createInAppNotifier({ show, connection, wasShownElsewhere, memor
       await registerDevice();
       const { online, socketOpen, foreground } = connection();
       if (!foreground || (online && !socketOpen)) return;
+      const instant = toInstant(now());
       const due = [...reminders.values()]
-        .map((reminder) => noticeDue(reminder, now()))
+        .map((reminder) => newlyDue(reminder, instant))
         .filter((notice) => notice && !handled.has(notice.key));
       if (online) return remember(due, LEFT_TO_SERVER);
       const unseen = due.filter((notice) => !wasShownElsewhere(notice));

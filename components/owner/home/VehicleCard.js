@@ -5,6 +5,7 @@ import { sizes, space } from '../../../constants/theme';
 import { may } from '../../../domain/records/access.js';
 import { currentOdometerKm } from '../../../domain/records/odometer.js';
 import { isInForce } from '../../../domain/records/papers.js';
+import { bodyOf } from '../../../domain/vehicleBody.js';
 import { vehicleName } from '../../../domain/vehicleName.js';
 import { usePaperWords } from '../../../hooks/owner/usePaperWords';
 import { useFormat } from '../../../hooks/useFormat';
@@ -17,6 +18,7 @@ import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { SyncBadge } from '../sync/SyncBadge';
+import { BodyIcon } from '../vehicles/BodyIcon';
 
 // A missing date is asked for even beside a more urgent matter.
 const concernsOf = (alert) =>
@@ -53,6 +55,7 @@ export function VehicleCard({ standing }) {
     <Card role="group" aria-label={format.plate(vehicle.plate)}>
       <Touchable onPress={open('VehicleDetail')} style={styles.summary}>
         <Row align="flex-start">
+          {bodyOf(vehicle) !== 'car' && <BodyIcon vehicle={vehicle} />}
           <View style={styles.names}>
             <Text variant="heading" numberOfLines={2}>
               {vehicleName(vehicle)}

@@ -46,19 +46,26 @@ export function destinationOf({ id, source, vehicleId, documentId }) {
   return ['ReminderForm', { reminderId: id }];
 }
 
-export function ReminderRow({ reminder, withPlate, ...rest }) {
+export function ReminderRow({ reminder, withPlate, plateFirst, ...rest }) {
   const { t } = useTranslation();
   const format = useFormat();
   const days = daysBetween(useToday(), reminder.dueDate);
   const pill = pillOf(reminder, days, t);
   // A plate is never broken across lines.
   const plate = withPlate && format.plate(reminder.vehicle.plate).replaceAll(' ', '\u00a0');
+  const heading = isOpen(reminder)
+    ? reminderHeading(reminder, t, days < 0)
+    : reminderName(reminder, t);
+  const deadline = deadlineText(reminder, t, format);
+  const details = plateFirst
+    ? `${heading}\n${deadline}`
+    : [deadline, plate].filter(Boolean).join(' · ');
   return (
     <ListRow
       icon={iconOf(reminder)}
       tone={isOpen(reminder) ? undefined : 'neutral'}
-      title={isOpen(reminder) ? reminderHeading(reminder, t, days < 0) : reminderName(reminder, t)}
-      subtitle={[deadlineText(reminder, t, format), plate].filter(Boolean).join(' · ')}
+      title={plateFirst ? plate : heading}
+      subtitle={details}
       right={pill && <Pill {...pill} />}
       {...rest}
     />
