@@ -8,7 +8,7 @@ const platesOf = async (owner) =>
 test('a fleet is imported without one row, and the import undone', async ({ server, openAs }) => {
   const owner = await server.signUp();
   const page = await openAs(owner, '/');
-  await press(page, /Add (your first|a)? ?vehicle/);
+  await press(page, 'Add vehicle');
   await press(page, 'Many vehicles? Import a sheet');
   await pickFile(page, 'Choose a file', 'server/features/imports/cases/fleet.csv');
   await expect(shown(page, 'Line 8 · Bima inaisha · imeisha')).toBeVisible();
@@ -16,6 +16,7 @@ test('a fleet is imported without one row, and the import undone', async ({ serv
   await expectAccessible(page);
   await press(page, 'Import 3 vehicles');
   await expect(shown(page, '3 vehicles imported')).toBeVisible();
+  await expect(shown(page, 'Add your first vehicle')).toHaveCount(0);
   expect(await platesOf(owner)).toEqual(['T101DAA', 'T262DXA', 'T330DZB']);
 
   await page.goto('/app/import');

@@ -73,9 +73,10 @@ export function useImport({ path, list, managedFor }) {
     requireConnection();
     const sending = send(state.file, state.choices, { skip: leftOut.join() });
     const answer = await sending.catch(failAsWrite).finally(() => {
-      refetch();
       refreshPaths(['/imports']);
     });
+    // The screen behind must not say that there are no vehicles yet.
+    await refetch();
     // What has been stored since the preview came from a try whose reply was lost.
     const earlier = Math.max(answer.alreadyStored - state.preview?.alreadyStored, 0);
     return { importId: answer.importId, count: answer[list].length + earlier };

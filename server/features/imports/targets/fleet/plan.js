@@ -48,8 +48,9 @@ function planDetails(item, { plate, details, values }, { vehicle }, { ownerId })
   for (const [field, value] of changed) item.show(field, value, vehicle?.[field]);
   const keys = changed.map(([field]) => field);
   if (!vehicle) {
-    const use = values.latra_licence ? 'commercial' : 'private';
-    const fields = { managedFor: ownerId, plate, use, ...details };
+    const implied = values.latra_licence && !details.use && { use: 'commercial' };
+    if (implied) item.show('use', implied.use);
+    const fields = { managedFor: ownerId, plate, ...implied, ...details };
     item.create('vehicles', fields, [`plate/${plate}`, ...keys], item.vehicleId);
   } else if (changed.length > 0) {
     item.update('vehicles', vehicle.id, Object.fromEntries(changed), keys);
