@@ -41,3 +41,11 @@ export function useLikelyOwnerId() {
   if (managed.length === 0) return accountId;
   return managed.length === 1 && !ownsAny ? managed[0] : null;
 }
+
+/** `[{ value, label }]`: the owners for whom the user may add vehicles, themselves last. */
+export function useOwnerChoices() {
+  const { t } = useTranslation();
+  const accountId = useAccountId();
+  const fleets = useManagedFleets().map(({ ownerId, name }) => ({ value: ownerId, label: name }));
+  return [...fleets, { value: accountId, label: t('managers.myOwn') }];
+}

@@ -96,6 +96,13 @@ export function createKeptAnswers({ storage, accountId, isSignedIn }) {
       return keys.map((key) => JSON.parse(key.slice(prefix.length + 1)));
     },
 
+    async forgetUnder(path) {
+      await carriedOver;
+      const keys = await storage.keys(`${prefix}-["${path}`);
+      await storage.removeMany(keys);
+      keys.forEach((key) => storedKeys.delete(key));
+    },
+
     async keep({ queryKey, state }) {
       await carriedOver;
       await (firstEviction ??= evict().catch(console.warn));

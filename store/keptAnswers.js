@@ -20,6 +20,12 @@ export const keepAnswer = (query) => answersOf(query.queryKey[3]).keep(query);
 
 export const keptKeysUnder = (path, accountId) => answersOf(accountId).keysUnder(path);
 
+/** Drops every copy, stored or in memory, of the answers under `path`. */
+export async function forgetAnswersUnder(path, accountId) {
+  await answersOf(accountId).forgetUnder(path);
+  await queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[0].startsWith(path) });
+}
+
 // The persister's own `persisterFn` is not used: it would pass a stored answer off as a fresh one.
 queryClient.getQueryCache().subscribe(({ query, action }) => {
   const wasFetched = action?.type === 'success' && !action.manual;

@@ -1,5 +1,6 @@
 // The signed-in account's record store, as zustand state, and when it syncs.
 import { create } from 'zustand';
+import { BOOKING, HIRE } from '../constants/jobKinds';
 import { ENDING } from '../domain/sessionEndings.js';
 import { MINUTE, SECOND, millisOf } from '../domain/time.js';
 import { api } from '../utils/api';
@@ -11,6 +12,7 @@ import { storage } from '../utils/storage';
 import { tabs } from '../utils/tabs';
 import { currentMillis, restoreClock, useClockOffset } from './clock';
 import { useConnection } from './connection';
+import { forgetAnswersUnder } from './keptAnswers';
 import { RESYNC, onRealtime } from './realtime';
 import { EMPTY_STATE, createRecordStore } from './records/createRecordStore.js';
 import { createTransport } from './records/createTransport.js';
@@ -77,6 +79,12 @@ function openAccount(accountId) {
       shareTimer = setTimeout(followShares, Math.min(MINUTE, ...waits));
   }
 
+  // A fleet's bookings and hires leave with it. The user's own are fetched again.
+  const forgetManagedJobs = () =>
+    Promise.all([BOOKING, HIRE].map(({ path }) => forgetAnswersUnder(path, accountId))).catch(
+      console.warn,
+    );
+
   const stops = [
     onRealtime('record.changed', sync),
     onRealtime(RESYNC, sync),
@@ -90,6 +98,7 @@ function openAccount(accountId) {
     useClockOffset.subscribe(() => followShares().then(sync)),
     useRecordState.subscribe((now, before) => {
       if (now.shared !== before.shared && now.shared.length > 0) followShares();
+      if (before.managed.some((ownerId) => !now.managed.includes(ownerId))) forgetManagedJobs();
     }),
   ];
   sync();

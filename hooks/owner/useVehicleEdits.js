@@ -1,3 +1,4 @@
+import { useAccountId } from '../../store/session';
 import { newId } from '../../utils/newId';
 import { useRecordEdits } from '../useRecordEdits';
 import { useToday } from '../useToday';
@@ -5,10 +6,12 @@ import { useToday } from '../useToday';
 /** `add` and `update` resolve to the vehicle's id. */
 export function useVehicleEdits() {
   const { save } = useRecordEdits();
+  const accountId = useAccountId();
   const today = useToday();
   const edit = (action, recordId, more) => ({ resource: 'vehicles', action, recordId, ...more });
 
-  async function add({ odometerKm = null, ...fields }) {
+  async function add({ ownerId, odometerKm = null, ...details }) {
+    const fields = { ...details, ...(ownerId !== accountId && { managedFor: ownerId }) };
     const vehicleId = newId();
     const reading = {
       resource: 'odometer-readings',

@@ -77,7 +77,6 @@ export default {
       reading: '{{km}} on {{date}}',
       readings: 'Earlier readings',
       fromService: 'At a service',
-      fromDriver: 'By a driver',
       outOfOrder: 'Out of order',
       saved: 'Odometer saved',
       deleteTitle: 'Delete this reading?',

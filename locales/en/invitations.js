@@ -56,6 +56,8 @@ export default {
     unsent_other:
       '{{count}} changes of yours have not reached the owner, and will not if you leave.',
     whose: 'Whose vehicle?',
+    whoseSheet: 'Whose vehicles are in the sheet?',
+    forOwner: 'For {{name}}',
     myOwn: 'My own',
     addedBy: 'Added by {{name}}',
     addedBy_me: 'Added by you',

@@ -77,7 +77,6 @@ export default {
       reading: '{{km}} tarehe {{date}}',
       readings: 'Vipimo vya awali',
       fromService: 'Wakati wa sevisi',
-      fromDriver: 'Kutoka kwa dereva',
       outOfOrder: 'Hazifuatani',
       saved: 'Kilomita zimehifadhiwa',
       deleteTitle: 'Ufute kipimo hiki?',

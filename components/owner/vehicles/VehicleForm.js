@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { kilometres, optional } from '../../../domain/fields.js';
+import { id, kilometres, optional } from '../../../domain/fields.js';
 import { RESOURCES } from '../../../domain/records/resources.js';
 import { FUELS, VEHICLE_USES } from '../../../domain/records/resources/vehicles.js';
 import { useVehicleEdits } from '../../../hooks/owner/useVehicleEdits';
+import { useLikelyOwnerId } from '../../../hooks/usePeople';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { Button } from '../../ui/Button';
 import { ChoiceField } from '../../ui/ChoiceField';
@@ -14,11 +15,12 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { TextField } from '../../ui/TextField';
+import { FleetField } from '../managers/FleetField';
 import { DeleteVehicleButton } from './DeleteVehicleButton';
 import { ChassisField, VehicleNameFields } from './VehicleNameFields';
 
 const details = RESOURCES.vehicles.fields.omit({ serviceEveryMonths: true, serviceEveryKm: true });
-const withOdometer = details.extend({ odometerKm: optional(kilometres) });
+const newVehicle = details.extend({ ownerId: id, odometerKm: optional(kilometres) });
 const BLANK = {
   plate: '',
   make: '',
@@ -35,11 +37,12 @@ export function VehicleForm({ vehicle, onSaved }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const edits = useVehicleEdits();
+  const ownerId = useLikelyOwnerId() ?? '';
   const [opened] = useState(vehicle);
 
   const form = useZodForm({
-    schema: opened ? details : withOdometer,
-    defaults: opened ?? BLANK,
+    schema: opened ? details : newVehicle,
+    defaults: opened ?? { ...BLANK, ownerId },
     async onSubmit(values) {
       const vehicleId = await (opened ? edits.update(opened, values) : edits.add(values));
       if (onSaved) onSaved();
@@ -53,6 +56,7 @@ export function VehicleForm({ vehicle, onSaved }) {
       footer={<SubmitButton form={form} />}
     >
       <Form form={form}>
+        {!opened && <FleetField />}
         <VehicleNameFields form={form} />
         <Row align="flex-start">
           <TextField grow name="year" label={t('vehicles.year')} keypad="number" maxLength={4} />
@@ -78,7 +82,9 @@ export function VehicleForm({ vehicle, onSaved }) {
         <Button
           variant="link"
           label={t('imports.fleet.offer')}
-          onPress={() => navigation.replace('FleetImport')}
+          onPress={() =>
+            navigation.replace('FleetImport', { ownerId: form.getValues('ownerId') || undefined })
+          }
         />
       )}
       {opened && <DeleteVehicleButton vehicle={opened} form={form} />}

@@ -51,7 +51,7 @@ async function idsInUse(db, { ownerId, version }, leaving, vehicleIds) {
 }
 
 function undoneRow({ resource, before }, previousRow, { userId, now }) {
-  if (!before && resource !== 'vehicles') return tombstoneFor(previousRow);
+  if (!before && resource !== 'vehicles') return tombstoneFor(previousRow, userId);
   const updatedAt = toInstant(now);
   const fields = { ...(before ?? { deletedAt: updatedAt }), updatedBy: userId, updatedAt };
   return rowFor(resource, { ...recordIn(previousRow), ...fields }, { previousRow });
