@@ -37,7 +37,7 @@ export default {
     inviteHelp: 'Kwa magari yako yote, hata utakayoongeza baadaye.',
     can: 'Meneja anaweza',
     canHelp:
-      'Kuongeza magari, kuhuisha nyaraka, kutunza historia na gharama, kuingiza jedwali, kushirikisha madereva na kuweka miadi ya gereji. Anapata vikumbusho pia.',
+      'Kuongeza magari, kukata upya nyaraka, kutunza historia na gharama, kuingiza jedwali, kushirikisha madereva na kuweka miadi ya gereji. Anapata vikumbusho pia.',
     cannot: 'Mmiliki pekee anaweza',
     cannotHelp: 'Kufuta au kuuza gari, kuchagua mameneja, na kuona nyaraka zake binafsi.',
     remove: {
