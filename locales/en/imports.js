@@ -58,7 +58,6 @@ export default {
     partlyUndone: 'Not everything was undone',
     kept_one: '{{count}} entry stays, because it has been changed or used since the import.',
     kept_other: '{{count}} entries stay, because they have been changed or used since the import.',
-    body: { car: 'Car', motorcycle: 'Motorcycle', bajaji: 'Bajaji', bus: 'Bus', lorry: 'Lorry' },
     // The fleet's are also the headings of its export, and must stay ones that the import knows.
     field: {
       date: 'Date',

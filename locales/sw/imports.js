@@ -60,7 +60,6 @@ export default {
     partlyUndone: 'Si vyote vimetenguliwa',
     kept_one: 'Rekodi {{count}} imebaki, kwa sababu imebadilishwa au kutumika tangu iingizwe.',
     kept_other: 'Rekodi {{count}} zimebaki, kwa sababu zimebadilishwa au kutumika tangu ziingizwe.',
-    body: { car: 'Gari', motorcycle: 'Pikipiki', bajaji: 'Bajaji', bus: 'Basi', lorry: 'Lori' },
     // The fleet's are also the headings of its export, and must stay ones that the import knows.
     field: {
       date: 'Tarehe',

@@ -14,7 +14,7 @@ export function ImportedVehicle({ row: { plate, isNew, changes } }) {
   const formats = {
     driverPhone: format.phone,
     fuel: (value) => t(`fuel.${value}`),
-    body: (value) => t(`imports.body.${value}`),
+    body: (value) => t(`vehicles.bodies.${value}`),
     use: (value) => t(`vehicles.uses.${value}`),
   };
 

@@ -9,7 +9,7 @@ export const DETAILS = ['make', 'model', 'year', 'fuel', 'use', 'body', 'chassis
 export const CHOICES = {
   fuel: { values: FUELS, labels: 'fuel' },
   use: { values: VEHICLE_USES, labels: 'vehicles.uses' },
-  body: { values: BODIES, labels: 'imports.body' },
+  body: { values: BODIES, labels: 'vehicles.bodies' },
 };
 
 const paper = (preset) => ({ type: PAPER_PRESETS[preset].type, preset });
