@@ -41,4 +41,5 @@ export function readMoney(typed) {
   return value > MAX_TZS ? { problem: 'money_too_large' } : { value };
 }
 
-export const formatMoney = (amountTzs) => `TSh ${groupThousands(amountTzs)}`;
+export const formatMoney = (amountTzs) =>
+  `${amountTzs < 0 ? '−' : ''}TSh ${groupThousands(Math.abs(amountTzs))}`;

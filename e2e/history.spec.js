@@ -98,6 +98,7 @@ test('correcting a mistyped reading corrects the vehicle and its cost per km', a
   const { owner, vehicleId } = await ownerWithService(server, { odometerKm: 301464 });
   await owner.create('/odometer-readings', { vehicleId, date: '2026-08-01', odometerKm: 125146 });
   const page = await openAs(owner, `/vehicles/${vehicleId}/history`);
+  await press(page, /^Costs/);
   await expect(shown(page, 'TSh 1 / km')).toBeVisible();
   await press(page, /odometer/i);
   await press(page, 'Correct 301,464 km');
@@ -106,7 +107,7 @@ test('correcting a mistyped reading corrects the vehicle and its cost per km', a
   await expect(shown(page, 'TSh 22 / km')).toBeVisible();
   const vehicle = () => owner.must('GET', `/vehicles/${vehicleId}`);
   await expect.poll(vehicle).toMatchObject({ odometerKm: 130146 });
-  await press(page, /^Costs/);
+  await press(page, 'Costs of all years');
   await expect(shown(page, 'By kind of work')).toBeVisible();
 });
 

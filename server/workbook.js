@@ -1,6 +1,6 @@
 export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
-const NUMBER_FORMATS = { money: '#,##0', number: '0' };
+const NUMBER_FORMATS = { money: '#,##0', number: '0', decimal: '0.00' };
 
 function cellOf(value, { type = 'text' }) {
   if (value === null || value === undefined) return null;
@@ -12,7 +12,7 @@ function cellOf(value, { type = 'text' }) {
 
 /**
  * An .xlsx file; a job for `app.inWorker`. A sheet is `{ name, columns, rows }`, and a column
- * `{ key, heading, type, width }`, its type being `text` (the default), `date`, `money` or `number`.
+ * `{ key, heading, type, width }`, its type being `text` (the default), `date`, `money`, `number` or `decimal`.
  */
 export async function workbookOf(sheets) {
   const { default: writeExcelFile } = await import('write-excel-file/node');

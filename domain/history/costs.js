@@ -1,4 +1,5 @@
-import { addMonths } from '../dates.js';
+import { addDays, addMonths } from '../dates.js';
+import { linesOf } from '../money/ledger.js';
 import { readingsOf, withDistances } from '../records/odometer.js';
 
 // Over a shorter distance one bill decides the figure.
@@ -47,8 +48,8 @@ function sharesOfKinds({ kinds, costTzs }) {
 export const costsByKind = (records) => dearestFirst(addUp(records.flatMap(sharesOfKinds)));
 
 /**
- * Shillings a kilometre from the first reading since `since` to the last, or null when the readings
- * cannot tell. Work done at the first reading paid for earlier driving, and is left out.
+ * Shillings a kilometre, of all costs, from the first reading since `since` to the last, or null when the readings
+ * cannot tell. What was spent on the first reading's day paid for earlier driving, and is left out.
  */
 export function costPerKm(vehicleRecord, since = '') {
   const readings = withDistances(readingsOf(vehicleRecord)).filter(({ date }) => date >= since);
@@ -57,8 +58,6 @@ export function costPerKm(vehicleRecord, since = '') {
   const isOutside = ({ travelledKm }) =>
     travelledKm < first.travelledKm || travelledKm > last.travelledKm;
   if (readings.some(isOutside)) return null;
-  const spent = totalCost(
-    vehicleRecord.serviceRecords.filter(({ date }) => date > first.date && date <= last.date),
-  );
+  const spent = totalCost(linesOf(vehicleRecord, { from: addDays(first.date, 1), to: last.date }));
   return spent > 0 ? spent / (last.travelledKm - first.travelledKm) : null;
 }

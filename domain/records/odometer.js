@@ -25,9 +25,17 @@ export const byDate = (a, b) =>
 const byEntry = (a, b) =>
   compareText(a.date, b.date) || compareText(a.createdAt, b.createdAt) || byDate(a, b);
 
-/** A service record is a reading too. A driver's copy of one has the vehicle's id. */
-export const isFromService = (reading) =>
-  'description' in reading || (Boolean(reading.id) && reading.id === reading.vehicleId);
+/** A driver gets the reading of an entry that they do not see as a copy, under the vehicle's id. */
+const isCopy = ({ id, vehicleId }) => Boolean(id) && id === vehicleId;
+
+/** The kind of entry that a reading is, since a service or an expense can carry one. */
+export function resourceOfReading(reading) {
+  if ('description' in reading) return 'service-records';
+  return 'amountTzs' in reading ? 'expenses' : 'odometer-readings';
+}
+
+export const isCarried = (reading) =>
+  isCopy(reading) || resourceOfReading(reading) !== 'odometer-readings';
 
 export const isReplacement = ({ oldOdometerKm }) => typeof oldOdometerKm === 'number';
 
@@ -79,7 +87,7 @@ export function odometerKmAt(readings, travelledKm) {
   return travelledKm - carriedOver(fitted);
 }
 
-/** A service is often written down after the drive home, and then came before that higher reading. */
+/** A service or a fill is often written down after the drive home, and then came before that higher reading. */
 const wasDrivenOnTo = (service, { date, odometerKm }) =>
   date === service.date &&
   odometerKm > service.odometerKm &&
@@ -99,7 +107,7 @@ function inOrder(readings) {
   const ordered = [];
   for (const reading of sorted) {
     const staysAfter = (one) =>
-      !isFromService(reading) || isReplacement(one) || !wasDrivenOnTo(reading, one);
+      !isCarried(reading) || isReplacement(one) || !wasDrivenOnTo(reading, one);
     const earliest = Math.max(0, ordered.length - MOST_PASSED);
     let at = ordered.length;
     while (at > earliest && !staysAfter(ordered[at - 1])) at -= 1;
@@ -108,10 +116,16 @@ function inOrder(readings) {
   return ordered;
 }
 
-const entriesWithReading = (vehicleRecord) =>
-  READING_RESOURCES.flatMap((resource) => recordsOf(vehicleRecord, resource)).filter(
+function entriesWithReading(vehicleRecord) {
+  const all = READING_RESOURCES.flatMap((resource) => recordsOf(vehicleRecord, resource)).filter(
     ({ odometerKm }) => odometerKm !== null,
   );
+  // The copy may be of the driver's own fill, which they do see.
+  const copy = all.find(isCopy);
+  const hasOriginal =
+    copy && vehicleRecord.expenses?.some(({ createdAt }) => createdAt === copy.createdAt);
+  return hasOriginal ? all.filter((one) => one !== copy) : all;
+}
 
 /** Every known reading of a VehicleRecord, whichever kind of entry carries it, oldest first. */
 export const readingsOf = (vehicleRecord) => inOrder(entriesWithReading(vehicleRecord));
@@ -138,7 +152,7 @@ export function readingToOverwrite(readings, { date, userId }) {
     .filter((reading) => reading.date === date)
     .sort((a, b) => byEntry(b, a));
   if (!last || last.createdAt === previous?.createdAt) return null;
-  return last.updatedBy === userId && !isFromService(last) && !isReplacement(last) ? last : null;
+  return last.updatedBy === userId && !isCarried(last) && !isReplacement(last) ? last : null;
 }
 
 // Sorts after every instant.

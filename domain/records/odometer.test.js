@@ -18,8 +18,8 @@ const work = (date, odometerKm, description = 'Oil change') =>
   reading(date, odometerKm, { description, kinds: [], costTzs: 50_000 });
 const recordOf = (...all) => ({
   vehicle: { serviceEveryMonths: 6, serviceEveryKm: 5000 },
-  serviceRecords: all.filter(odometer.isFromService),
-  odometerReadings: all.filter((one) => !odometer.isFromService(one)),
+  serviceRecords: all.filter(odometer.isCarried),
+  odometerReadings: all.filter((one) => !odometer.isCarried(one)),
 });
 const due = (...all) => {
   const { dueDate, dueKm } = nextService(recordOf(...all));

@@ -1,6 +1,7 @@
 // The kinds of entry that a vehicle's record is made of, each under its name in the API.
 import { assignments, faults, offeredPapers } from './resources/drivers.js';
 import { odometerReadings, receipts, serviceRecords } from './resources/history.js';
+import { expenses, handIns } from './resources/money.js';
 import { documentPages, documents } from './resources/papers.js';
 import { reminders } from './resources/reminders.js';
 import { vehicles } from './resources/vehicles.js';
@@ -16,6 +17,8 @@ export const RESOURCES = {
   assignments,
   faults,
   'offered-papers': offeredPapers,
+  expenses,
+  'hand-ins': handIns,
 };
 
 export const RESOURCE_NAMES = Object.keys(RESOURCES);

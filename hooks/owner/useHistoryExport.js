@@ -4,7 +4,7 @@ import { useFileTransfers } from '../useFileTransfers';
 import { useUnsentEdits } from '../useRecordEdits';
 
 export function useHistoryExport({ id, plate }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { downloadFile } = useFileTransfers();
   const online = useConnection((connection) => connection.online);
   const hasUnsent = useUnsentEdits().some(({ vehicleId }) => vehicleId === id);
@@ -13,5 +13,10 @@ export function useHistoryExport({ id, plate }) {
       name: `${plate} ${t('history.title')}.${extension}`,
       params,
     });
-  return { online, hasUnsent, download };
+  const downloadMoney = () =>
+    downloadFile(`/vehicles/${id}/money.xlsx`, {
+      name: `${plate} ${t('money.title')}.xlsx`,
+      params: { language: i18n.language },
+    });
+  return { online, hasUnsent, download, downloadMoney };
 }

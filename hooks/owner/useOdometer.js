@@ -4,16 +4,15 @@ import { confirm } from '../../context/dialogs';
 import { may } from '../../domain/records/access.js';
 import {
   doubtAbout,
-  isFromService,
   readingsOf,
   readingToOverwrite,
+  resourceOfReading,
 } from '../../domain/records/odometer.js';
 import { useFormat } from '../useFormat';
 import { useRecordEdits } from '../useRecordEdits';
 import { useVehicleRecord } from '../useVehicleRecords';
 
 const resource = 'odometer-readings';
-const resourceOf = (reading) => (isFromService(reading) ? 'service-records' : resource);
 
 /** A vehicle's readings, oldest first, and the ways to question and change them. */
 export function useOdometer(vehicleId) {
@@ -24,7 +23,7 @@ export function useOdometer(vehicleId) {
   const readings = useMemo(() => (vehicleRecord ? readingsOf(vehicleRecord) : []), [vehicleRecord]);
   const access = vehicleRecord?.access;
 
-  const mayCorrect = (reading) => may(access, 'update', resourceOf(reading), reading);
+  const mayCorrect = (reading) => may(access, 'update', resourceOfReading(reading), reading);
 
   /** Whether to save `{ id, date, odometerKm }`: asks when it disagrees with the other readings. */
   async function acceptReading(reading) {
@@ -53,7 +52,7 @@ export function useOdometer(vehicleId) {
     if (!(await acceptReading({ id: before?.id, ...fields }))) return false;
     const edit = before
       ? {
-          resource: resourceOf(before),
+          resource: resourceOfReading(before),
           action: 'update',
           recordId: before.id,
           fields,

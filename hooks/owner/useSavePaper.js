@@ -4,6 +4,7 @@ import { localUriOf } from '../../store/fileTransfers';
 import { isQueuedUrl } from '../../store/records/fileNames.js';
 import { useRecordState } from '../../store/vehicleRecords';
 import { newId } from '../../utils/newId';
+import { usePremiumOffer } from '../money/usePremiumOffer';
 import { useRecordEdits } from '../useRecordEdits';
 import { useToday } from '../useToday';
 import { useVehicleRecords } from '../useVehicleRecords';
@@ -24,11 +25,12 @@ async function asFront(file, documentId, records) {
 
 /**
  * `savePaper(values, options)`, as for `editsOfForm`, stores a paper with its pages and a new vehicle,
- * all or nothing. It resolves to the vehicle's id.
+ * all or nothing. It resolves to the vehicle's id. A new paper's `premiumTzs` is offered as a cost.
  */
 export function useSavePaper() {
   const { save } = useRecordEdits();
   const today = useToday();
+  const offerPremium = usePremiumOffer();
   return async ({ files: [first, ...further], ...values }, options) => {
     // Not those of the last render: a stack saves one paper after another.
     const records = useRecordState.getState().records.filter(takesPapers);
@@ -36,6 +38,11 @@ export function useSavePaper() {
     const paper = { ...values, files: front ? [front, ...further] : [] };
     const { vehicleId, edits } = editsOfForm(records, paper, { ...options, today, newId });
     if (edits.length > 0) await save(edits);
+    const added = edits.find(
+      ({ resource, action }) => resource === 'documents' && action === 'create',
+    );
+    if (added && options.premiumTzs)
+      offerPremium({ vehicleId, documentId: added.recordId, amountTzs: options.premiumTzs });
     return vehicleId;
   };
 }

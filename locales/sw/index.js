@@ -12,6 +12,7 @@ import incoming from './incoming.js';
 import imports from './imports.js';
 import jobs from './jobs.js';
 import invitations from './invitations.js';
+import money from './money.js';
 import papers from './papers.js';
 import parking from './parking.js';
 import parts from './parts.js';
@@ -38,6 +39,7 @@ export default [
   incoming,
   jobs,
   invitations,
+  money,
   papers,
   parking,
   parts,

@@ -5,7 +5,8 @@ export const historyRoutes = [
     folder: 'owner',
     service: { label: 'history.title', icon: 'time-outline', hint: 'history.hint' },
   },
-  { name: 'HistoryCosts', path: 'history/costs', folder: 'owner', tour: { vehicleId: ':vehicle' } },
+  { name: 'AllMoney', path: 'history/costs', folder: 'owner' },
+  { name: 'MoneyForm', path: 'money/form', folder: 'owner', tour: { vehicleId: ':vehicle' } },
   {
     name: 'HistoryExport',
     path: 'history/export',

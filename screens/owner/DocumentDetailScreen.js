@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { WhoseLicence } from '../../components/owner/driving/WhoseLicence';
+import { PaperCost } from '../../components/owner/money/PaperCost';
 import { OtherYears } from '../../components/owner/papers/OtherYears';
 import { PaperFacts } from '../../components/owner/papers/PaperFacts';
 import { PaperFiles } from '../../components/owner/papers/PaperFiles';
@@ -67,6 +68,7 @@ export default function DocumentDetailScreen({ navigation, route }) {
       <PaperFacts series={series} document={document} />
       <PaperFiles standing={standing} document={document} onAdd={mayEdit && edit} />
       {mayEdit && <WhoseLicence standing={standing} document={document} />}
+      {mayEdit && <PaperCost record={standing} document={document} />}
       <OtherYears series={series} document={document} />
       {mayEdit && (
         <Button variant="danger" icon="trash-outline" label={t('papers.delete')} onPress={remove} />

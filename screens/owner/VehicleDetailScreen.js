@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { Timeline } from '../../components/owner/history/Timeline';
+import { MoneyTab } from '../../components/owner/money/MoneyTab';
 import { DocumentsTab } from '../../components/owner/papers/DocumentsTab';
 import { RemindersTab } from '../../components/owner/reminders/RemindersTab';
 import { RecordNotHere } from '../../components/owner/vehicles/RecordNotHere';
@@ -21,6 +22,8 @@ export default function VehicleDetailScreen({ route }) {
   const openReminders = useReminders(vehicleId).filter(isOpen);
   if (!standing) return <RecordNotHere title={t('vehicles.gone')} />;
 
+  const keeps = may(standing.access, 'keep');
+  // Four tabs leave a small phone room for one count.
   const tab = (name, Content, title, count) => (
     <Tabs.Screen name={name} options={{ title, tabBarBadge: count }}>
       {() => <Content vehicleId={vehicleId} />}
@@ -33,9 +36,9 @@ export default function VehicleDetailScreen({ route }) {
         screenOptions={screenOptions}
         tabBar={(props) => <SegmentedTabBar {...props} />}
       >
-        {tab('Documents', DocumentsTab, t('vehicles.tabs.documents'), standing.series.length)}
-        {may(standing.access, 'keep') &&
-          tab('History', Timeline, t('vehicles.tabs.history'), standing.serviceRecords.length)}
+        {tab('Documents', DocumentsTab, t('vehicles.tabs.documents'))}
+        {keeps && tab('History', Timeline, t('vehicles.tabs.history'))}
+        {keeps && tab('Money', MoneyTab, t('money.title'))}
         {tab('Reminders', RemindersTab, t('vehicles.tabs.reminders'), openReminders.length)}
       </Tabs.Navigator>
     </VehicleFrame>

@@ -1,6 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { backwardSteps, isFromService, isReplacement } from '../../../domain/records/odometer.js';
+import {
+  backwardSteps,
+  isReplacement,
+  resourceOfReading,
+} from '../../../domain/records/odometer.js';
 import { useFormat } from '../../../hooks/useFormat';
 import { useByline } from '../../../hooks/usePeople';
 import { Button } from '../../ui/Button';
@@ -25,7 +29,9 @@ export function ReadingList({ vehicleId, readings, mayCorrect, onCorrect }) {
     if (isReplacement(reading)) {
       return t('history.odometer.replacedAt', { km: format.km(reading.oldOdometerKm) });
     }
-    if (isFromService(reading)) return t('history.odometer.fromService');
+    const resource = resourceOfReading(reading);
+    if (resource === 'service-records') return t('history.odometer.fromService');
+    if (resource === 'expenses') return t(`money.kind.${reading.kind}`);
     return bylineOf(reading);
   };
   const newest = readings.slice(-count).reverse();

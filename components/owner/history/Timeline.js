@@ -40,7 +40,7 @@ export function Timeline({ vehicleId }) {
 
   const header = records.length > 0 && (
     <>
-      {!filter && <CostCard history={history} onPress={open('HistoryCosts')} />}
+      {!filter && <CostCard history={history} onPress={open(vehicleId ? 'Money' : 'AllMoney')} />}
       <Row>
         <Button grow {...add} />
         <IconButton

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { confirm, toast } from '../../../context/dialogs';
 import * as field from '../../../domain/fields.js';
 import { may } from '../../../domain/records/access.js';
-import { isFromService, isReplacement } from '../../../domain/records/odometer.js';
+import { isCarried, isReplacement } from '../../../domain/records/odometer.js';
 import { useOdometer } from '../../../hooks/owner/useOdometer';
 import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useToday';
@@ -103,14 +103,14 @@ export function UpdateOdometerSheet({ vehicleId, visible, onClose }) {
           suffix="km"
           submitOnEnter
         />
-        {may(vehicleRecord?.access, 'keep') && !(corrected && isFromService(corrected)) && (
+        {may(vehicleRecord?.access, 'keep') && !(corrected && isCarried(corrected)) && (
           <ReplacementFields today={today} onTurnOn={suggestReplacement} />
         )}
       </Form>
       {corrected ? (
         <Row>
           <Button grow variant="quiet" label={t('common.back')} onPress={() => correct(null)} />
-          {!isFromService(corrected) && (
+          {!isCarried(corrected) && (
             <Button grow variant="danger" label={t('common.delete')} onPress={remove} />
           )}
         </Row>

@@ -12,6 +12,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
+import { IconButton } from '../../ui/IconButton';
 import { Pill } from '../../ui/Pill';
 import { Plate } from '../../ui/Plate';
 import { Row } from '../../ui/Row';
@@ -67,7 +68,12 @@ export function VehicleCard({ standing }) {
         </Row>
         <Glance standing={standing} />
       </Touchable>
-      <Divider dashed />
+      <Row style={styles.rule}>
+        <View style={styles.names}>
+          <Divider dashed />
+        </View>
+        <IconButton icon="cash-outline" label={t('money.add')} onPress={open('MoneyForm')} />
+      </Row>
       <Row>
         <Button
           grow
@@ -91,5 +97,7 @@ export function VehicleCard({ standing }) {
 
 const styles = StyleSheet.create({
   summary: { minHeight: sizes.touch, gap: space.sm },
+  // The button shares the rule's line, so that the card stays as short as it can.
+  rule: { marginVertical: -space.md },
   names: { flex: 1, gap: 2 },
 });

@@ -61,7 +61,8 @@ export function DocumentForm({ vehicleId, edited, renewed, kind = {}, arrived, o
   async function save(values) {
     const options = { first, before: edited?.document, filesBefore: edited && defaults.files };
     setRecordsAtSave(records);
-    const savedId = await savePaper(values, { ...options, once }).catch((error) => {
+    const premiumTzs = reading?.premiumTzs;
+    const savedId = await savePaper(values, { ...options, once, premiumTzs }).catch((error) => {
       setRecordsAtSave(null);
       if (error.fields) setIsChanging(true);
       throw error;

@@ -23,6 +23,8 @@ const SHOWN_FIELDS = {
   dueDate: 'date',
   odometerKm: 'km',
   costTzs: 'money',
+  amountTzs: 'money',
+  litres: null,
   garageName: null,
   note: null,
 };

@@ -7,6 +7,7 @@ export function formOfEdit({ resource, recordId, vehicleId, fields }) {
   if (resource === 'assignments') return ['AssignmentForm', { vehicleId, id: recordId }];
   if (resource === 'faults') return ['Fault', { id: recordId }];
   if (resource === 'offered-papers') return ['OfferedPaper', { id: recordId }];
+  if (resource === 'expenses' || resource === 'hand-ins') return ['MoneyForm', { id: recordId }];
   if (documentId) return ['DocumentForm', { vehicleId, documentId }];
   if (serviceId) return ['ServiceRecordForm', { vehicleId, recordId: serviceId }];
   return ['VehicleDetail', { vehicleId }];

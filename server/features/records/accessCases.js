@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { RESOURCE_NAMES } from '../../../domain/records/resources.js';
 import { SAMPLE_VEHICLE, uploadPhoto } from '../../samples/vehicles.js';
 import { SECRET } from '../../testing/accessWorld.js';
@@ -20,6 +21,14 @@ async function addPrivateRecords(owner, vehicleId) {
   await add('assignments', { name: SECRET, since: '2026-12-01', ...(await photo()) });
   await add('faults', { date: '2026-12-01', description: SECRET, closedOn: '2026-12-02' });
   await add('offered-papers', { status: 'declined', ...(await photo()) });
+  const paid = { date: '2026-12-01', amountTzs: 1000, note: SECRET };
+  await add('expenses', {
+    ...paid,
+    kind: 'licence',
+    documentId: randomUUID(),
+    ...(await photo()),
+  });
+  await add('hand-ins', { ...paid, received: true, ...(await photo()) });
   return records;
 }
 

@@ -1,0 +1,76 @@
+// Every sum of a vehicle's money is made from its lines, so that no two totals can disagree.
+import { groupBy } from '../groupBy.js';
+import { countedHandIns, turnOfEntry } from './handIns.js';
+
+export const HAND_IN = 'hand_in';
+export const SERVICE = 'service';
+
+const placeOf = ({ date, createdAt, id }) => `${date} ${createdAt} ${id}`;
+export const inEntryOrder = (a, b) => (placeOf(a) < placeOf(b) ? -1 : 1);
+
+/** A paper's cost that two phones both added counts once. */
+function countedExpenses({ expenses = [] }) {
+  const ofPapers = expenses.filter(({ documentId }) => documentId).sort(inEntryOrder);
+  const last = new Map(ofPapers.map((expense) => [expense.documentId, expense]));
+  return expenses.filter((one) => !one.documentId || last.get(one.documentId) === one);
+}
+
+/**
+ * A VehicleRecord's money from one date to another, both included, in no order. Each line is
+ * `{ resource, entry, vehicleId, date, kind, incomeTzs, costTzs, assignmentId }`.
+ */
+export function linesOf(vehicleRecord, { from, to } = {}) {
+  const turnOf = turnOfEntry(vehicleRecord);
+  const lines = (resource, entries, moneyOf) =>
+    entries
+      .filter(({ date }) => (!from || date >= from) && (!to || date <= to))
+      .map((entry) => ({
+        resource,
+        entry,
+        vehicleId: entry.vehicleId,
+        date: entry.date,
+        assignmentId: turnOf(entry)?.id ?? null,
+        incomeTzs: 0,
+        costTzs: 0,
+        ...moneyOf(entry),
+      }));
+  const bills = vehicleRecord.serviceRecords.filter(({ costTzs }) => costTzs);
+  return [
+    ...lines('hand-ins', countedHandIns(vehicleRecord), ({ amountTzs }) => ({
+      kind: HAND_IN,
+      incomeTzs: amountTzs,
+    })),
+    ...lines('expenses', countedExpenses(vehicleRecord), ({ kind, amountTzs }) => ({
+      kind,
+      costTzs: amountTzs,
+    })),
+    ...lines('service-records', bills, ({ costTzs }) => ({ kind: SERVICE, costTzs })),
+  ];
+}
+
+export function sumsOf(lines) {
+  const sum = (name) => lines.reduce((total, line) => total + line[name], 0);
+  const [incomeTzs, costTzs] = [sum('incomeTzs'), sum('costTzs')];
+  return { incomeTzs, costTzs, netTzs: incomeTzs - costTzs };
+}
+
+export const monthOf = (date) => date.slice(0, 7);
+
+const KEYS = {
+  month: ({ date }) => monthOf(date),
+  kind: ({ kind }) => kind,
+  vehicle: ({ vehicleId }) => vehicleId,
+  driver: ({ assignmentId }) => assignmentId,
+};
+
+/** `sumsOf` with a `key` for each `month`, `kind`, `vehicle` or `driver` (an assignment's id, or null). */
+export const sumsBy = (lines, what) =>
+  [...groupBy(lines, KEYS[what])].map(([key, own]) => ({ key, ...sumsOf(own) }));
+
+/** The cost that was entered for a paper, or undefined. */
+export const costOfPaper = (vehicleRecord, documentId) =>
+  countedExpenses(vehicleRecord).find((expense) => expense.documentId === documentId);
+
+/** The kind of expense that paying for a paper is. */
+export const kindOfPaperCost = ({ type }) =>
+  ({ insurance: 'insurance', other: 'other' })[type] ?? 'licence';

@@ -1,0 +1,19 @@
+export default {
+  moneyFile: {
+    entries: 'Entries',
+    months: 'Months',
+    key: 'Month',
+    date: 'Date',
+    plate: 'Plate',
+    kind: 'Kind',
+    incomeTzs: 'Income (TSh)',
+    costTzs: 'Cost (TSh)',
+    netTzs: 'Left (TSh)',
+    litre: 'Litres',
+    kg: 'Gas (kg)',
+    odometerKm: 'Odometer (km)',
+    driver: 'Driver',
+    note: 'Note',
+  },
+  recordsFile: { entry: { expenses: 'Cost', 'hand-ins': 'Hand-in' } },
+};

@@ -1,0 +1,19 @@
+export default {
+  moneyFile: {
+    entries: 'Rekodi',
+    months: 'Miezi',
+    key: 'Mwezi',
+    date: 'Tarehe',
+    plate: 'Namba ya gari',
+    kind: 'Aina',
+    incomeTzs: 'Mapato (TSh)',
+    costTzs: 'Matumizi (TSh)',
+    netTzs: 'Baki (TSh)',
+    litre: 'Lita',
+    kg: 'Gesi (kg)',
+    odometerKm: 'Kilomita (km)',
+    driver: 'Dereva',
+    note: 'Maelezo',
+  },
+  recordsFile: { entry: { expenses: 'Matumizi', 'hand-ins': 'Hesabu' } },
+};
