@@ -119,7 +119,7 @@ test('a refusal keeps its reason and fields, also when bytes were asked for', as
   const { account, api } = await signedIn();
   const refusal = await api.post('/vehicles', {}).catch((error) => error);
   assert.deepEqual(
-    [refusal.status, refusal.reason, refusal.fields.make],
+    [refusal.status, refusal.reason, refusal.fields.plate],
     [400, 'invalid', 'required'],
   );
   const download = api.get(`/files/${account.user.id}`, { responseType: 'arraybuffer' });
