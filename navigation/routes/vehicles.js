@@ -5,7 +5,7 @@ export const vehiclesRoutes = [
     bundled: () => require('../../screens/owner/HomeScreen'),
     tab: { role: 'owner', order: 1, icon: 'home-outline', label: 'common.home' },
   },
-  { name: 'Fleet', path: 'fleet', folder: 'owner' },
+  { name: 'Fleet', path: 'fleet', folder: 'owner', tour: { as: 'fleet' } },
   { name: 'VehicleForm', path: 'vehicles/form', folder: 'owner' },
   { name: 'DeletedVehicles', path: 'vehicles/deleted', folder: 'owner' },
   {

@@ -5,8 +5,9 @@ import { create } from 'zustand';
 import { groupedByTime } from '../../domain/noticeGroups.js';
 import { noticeText } from '../../domain/noticeText.js';
 import { noticesAhead } from '../../domain/records/reminderNotices.js';
-import { millisOf } from '../../domain/time.js';
+import { dateInTanzania, instantInTanzania, millisOf, toInstant } from '../../domain/time.js';
 import { i18n } from '../../utils/i18n';
+import { perRecord } from '../../utils/perRecord.js';
 import { currentMillis, useClockOffset } from '../clock';
 import { useConnection } from '../connection';
 
@@ -37,13 +38,18 @@ function inTurn(work) {
   return queue;
 }
 
+const noticesFrom = perRecord((reminder, day) =>
+  noticesAhead(reminder, instantInTanzania(day, '00:00'), REPEATS_AHEAD),
+);
+
 function wantedRequests() {
   const now = currentMillis();
   // The system fires an alarm by the phone's own clock.
   const offset = useClockOffset.getState();
-  const notices = [...reminders.values()].flatMap((reminder) =>
-    noticesAhead(reminder, now, REPEATS_AHEAD),
-  );
+  const [today, instant] = [dateInTanzania(now), toInstant(now)];
+  const notices = [...reminders.values()]
+    .flatMap((reminder) => noticesFrom(reminder, today))
+    .filter(({ at }) => at > instant);
   return groupedByTime(notices)
     .slice(0, MOST_PENDING)
     .map((notice) => ({
