@@ -11,5 +11,12 @@ export default function VehicleFormScreen({ navigation, route }) {
   if (vehicleId && !may(standing?.access, 'keep'))
     return <RecordNotHere title={t('vehicles.gone')} />;
   const onSaved = route.params?.after === 'back' ? navigation.goBack : undefined;
-  return <VehicleForm key={vehicleId} vehicle={standing?.vehicle} onSaved={onSaved} />;
+  return (
+    <VehicleForm
+      key={vehicleId}
+      vehicle={standing?.vehicle}
+      fleetOwnerId={route.params?.ownerId}
+      onSaved={onSaved}
+    />
+  );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { id, kilometres, optional } from '../../../domain/fields.js';
 import { RESOURCES } from '../../../domain/records/resources.js';
 import { FUELS, VEHICLE_USES } from '../../../domain/records/resources/vehicles.js';
+import { BODIES } from '../../../domain/vehicleBody.js';
 import { useVehicleEdits } from '../../../hooks/owner/useVehicleEdits';
 import { useLikelyOwnerId } from '../../../hooks/usePeople';
 import { useZodForm } from '../../../hooks/useZodForm';
@@ -33,11 +34,12 @@ const BLANK = {
 };
 
 /** Adds a vehicle, or edits the one given. `onSaved` takes the place of opening it. */
-export function VehicleForm({ vehicle, onSaved }) {
+export function VehicleForm({ vehicle, fleetOwnerId, onSaved }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const edits = useVehicleEdits();
-  const ownerId = useLikelyOwnerId() ?? '';
+  const likelyOwnerId = useLikelyOwnerId();
+  const ownerId = fleetOwnerId ?? likelyOwnerId ?? '';
   const [opened] = useState(vehicle);
 
   const form = useZodForm({
@@ -76,6 +78,14 @@ export function VehicleForm({ vehicle, onSaved }) {
           hint={t('vehicles.useHelp')}
           options={VEHICLE_USES.map((value) => ({ value, label: t(`vehicles.uses.${value}`) }))}
         />
+        {opened && (
+          <ChoiceField
+            clearable
+            name="body"
+            label={t('vehicles.body')}
+            options={BODIES.map((value) => ({ value, label: t(`vehicles.bodies.${value}`) }))}
+          />
+        )}
         <ChassisField />
       </Form>
       {!opened && !onSaved && (
