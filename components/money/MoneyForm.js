@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../context/dialogs';
@@ -11,6 +10,7 @@ import { may } from '../../domain/records/access.js';
 import { EXPENSE_KINDS } from '../../domain/records/resources/money.js';
 import { useMoneyForm } from '../../hooks/money/useMoneyForm';
 import { useFormat } from '../../hooks/useFormat';
+import { useKeptState } from '../../hooks/useKeptForm';
 import { DeleteEntryButton } from '../driving/DeleteEntryButton';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/ChipGroup';
@@ -68,7 +68,7 @@ export function MoneyForm({ record, resource, entry, start }) {
     },
   });
   const kind = useWatch({ control: form.control, name: 'kind' });
-  const [showsMore, setShowsMore] = useState(Boolean(entry || start.documentId));
+  const [showsMore, setShowsMore] = useKeptState(Boolean(entry || start.documentId));
   const keeps = may(record.access, 'keep');
   const isLocked = Boolean(entry) && !may(record.access, 'update', resource, entry);
   const offersHandIn = !entry && !start.documentId && (earns(record) || start.kind === HAND_IN);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { lastPrice, unitOf, usualUnit } from '../../domain/money/fuel.js';
 import { HAND_IN } from '../../domain/money/ledger.js';
 import { RESOURCES } from '../../domain/records/resources.js';
-import { parseOrRefuse, invalid } from '../../domain/refusal.js';
+import { invalid } from '../../domain/refusal.js';
 import { withFile } from '../../store/withFile';
 import { newId } from '../../utils/newId';
 import { useOdometer } from '../owner/useOdometer';
@@ -26,10 +26,18 @@ const resourceOf = (kind) => (kind === HAND_IN ? 'hand-ins' : 'expenses');
 function fieldsOf(values, before) {
   const { fileUrl, received, ...fields } = values;
   if (values.kind === HAND_IN) return before ? { ...fields, received } : fields;
-  return values.kind === 'fuel'
-    ? fields
-    : { ...fields, ...NO_FUEL, odometerKm: before?.odometerKm };
+  if (values.kind !== 'fuel') return { ...fields, ...NO_FUEL, odometerKm: before?.odometerKm };
+  // Litres that were typed say the price themselves.
+  return fields.litres ? { ...fields, pricePerLitreTzs: null } : fields;
 }
+
+const schemaFor = (before) =>
+  z.any().transform(({ receipt, ...values }, context) => {
+    const resource = resourceOf(values.kind);
+    const { data, error } = RESOURCES[resource].fields.safeParse(fieldsOf(values, before));
+    error?.issues.forEach((issue) => context.addIssue(issue));
+    return { resource, kind: values.kind, fields: data, receipt };
+  });
 
 /** The form for a new expense or hand-in of `record`'s vehicle that begins with `start`, or for `entry`. */
 export function useMoneyForm({ record, entry, start, onSaved }) {
@@ -39,26 +47,22 @@ export function useMoneyForm({ record, entry, start, onSaved }) {
   const { readings, acceptReading } = useOdometer(vehicle.id);
   const [before] = useState(entry);
 
-  async function onSubmit({ receipt, ...values }) {
-    const resource = resourceOf(values.kind);
-    const fields = parseOrRefuse(RESOURCES[resource].fields, fieldsOf(values, before));
+  async function onSubmit({ resource, kind, fields, receipt }) {
     const problems = RESOURCES[resource].check(fields, today);
     if (problems) throw invalid(problems);
     const recordId = before?.id ?? newId();
     const isNewReading = fields.odometerKm !== before?.odometerKm || fields.date !== before?.date;
     if (isNewReading && !(await acceptReading({ id: recordId, ...fields }))) return false;
-    // Litres that were typed say the price themselves.
-    const price = fields.litres && { pricePerLitreTzs: null };
     const action = before ? 'update' : 'create';
     const edit = {
       resource,
       action,
       recordId,
       before,
-      fields: { ...fields, ...price, vehicleId: vehicle.id },
+      fields: { ...fields, vehicleId: vehicle.id },
     };
     await save([await withFile(edit, receipt)]);
-    onSaved({ ...fields, kind: values.kind });
+    onSaved({ ...fields, kind });
     return true;
   }
 
@@ -75,6 +79,5 @@ export function useMoneyForm({ record, entry, start, onSaved }) {
     ...(opened ?? fresh),
     receipt: before?.fileUrl ? before : null,
   };
-  const schema = z.object({ amountTzs: expenses.fields.shape.amountTzs }).passthrough();
-  return { form: useZodForm({ schema, defaults, onSubmit }), today, lastReading: readings.at(-1) };
+  return { form: useZodForm({ schema: schemaFor(before), defaults, onSubmit }), today, lastReading: readings.at(-1) };
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '../../../constants/theme';
+import { earns } from '../../../domain/money/handIns.js';
 import { may } from '../../../domain/records/access.js';
 import { currentOdometerKm } from '../../../domain/records/odometer.js';
 import { isInForce } from '../../../domain/records/papers.js';
@@ -12,7 +13,6 @@ import { useFormat } from '../../../hooks/useFormat';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
-import { IconButton } from '../../ui/IconButton';
 import { Pill } from '../../ui/Pill';
 import { Plate } from '../../ui/Plate';
 import { Row } from '../../ui/Row';
@@ -72,7 +72,13 @@ export function VehicleCard({ standing }) {
         <View style={styles.names}>
           <Divider dashed />
         </View>
-        <IconButton icon="cash-outline" label={t('money.add')} onPress={open('MoneyForm')} />
+        <Button
+          variant="link"
+          icon="add"
+          label={earns(standing) ? t('money.addEarning') : t('money.add')}
+          style={styles.add}
+          onPress={open('MoneyForm')}
+        />
       </Row>
       <Row>
         <Button
@@ -99,5 +105,6 @@ const styles = StyleSheet.create({
   summary: { minHeight: sizes.touch, gap: space.sm },
   // The button shares the rule's line, so that the card stays as short as it can.
   rule: { marginVertical: -space.md },
+  add: { flexShrink: 1, paddingHorizontal: 0 },
   names: { flex: 1, gap: 2 },
 });

@@ -7,6 +7,7 @@ import { useMoney } from '../../../hooks/money/useMoney';
 import { useHistoryExport } from '../../../hooks/owner/useHistoryExport';
 import { useFormat } from '../../../hooks/useFormat';
 import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
 import { QueryState } from '../../ui/QueryState';
 import { Row } from '../../ui/Row';
 import { ScrollBody } from '../../ui/ScrollBody';
@@ -59,11 +60,16 @@ function ExportButton({ vehicle }) {
 
 /** What one vehicle earns and costs or, with no `vehicleId`, all the owner's. */
 export function MoneyTab({ vehicleId }) {
+  const { t } = useTranslation();
   const format = useFormat();
   const money = useMoney(vehicleId);
   const { vehicleRecords, vehicles, hasIncome, lines } = money;
   const only = vehicleRecords.length === 1 ? vehicleRecords[0] : null;
   const plateOf = (entry) => !only && format.plate(vehicles.get(entry.vehicleId).plate);
+  if (money.query.data && vehicles.size === 0) {
+    const title = vehicleId ? t('history.ownerOnly') : t('history.needsVehicle');
+    return <EmptyState icon="cash-outline" title={title} />;
+  }
   return (
     <ScrollBody>
       <QueryState query={money.query}>
