@@ -79,5 +79,9 @@ export function useMoneyForm({ record, entry, start, onSaved }) {
     ...(opened ?? fresh),
     receipt: before?.fileUrl ? before : null,
   };
-  return { form: useZodForm({ schema: schemaFor(before), defaults, onSubmit }), today, lastReading: readings.at(-1) };
+  return {
+    form: useZodForm({ schema: schemaFor(before), defaults, onSubmit }),
+    today,
+    lastReading: readings.at(-1),
+  };
 }

@@ -15,5 +15,8 @@ export default {
     driver: 'Driver',
     note: 'Note',
   },
-  recordsFile: { entry: { expenses: 'Cost', 'hand-ins': 'Hand-in' } },
+  recordsFile: {
+    notReceived: 'Hand-in, not received',
+    entry: { expenses: 'Cost', 'hand-ins': 'Hand-in' },
+  },
 };

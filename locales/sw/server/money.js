@@ -15,5 +15,8 @@ export default {
     driver: 'Dereva',
     note: 'Maelezo',
   },
-  recordsFile: { entry: { expenses: 'Matumizi', 'hand-ins': 'Hesabu' } },
+  recordsFile: {
+    notReceived: 'Hesabu, haijapokelewa',
+    entry: { expenses: 'Matumizi', 'hand-ins': 'Hesabu' },
+  },
 };

@@ -49,6 +49,8 @@ async function* recordsJson(db, userId) {
 }
 
 function nameOfEntry(resource, entry, t) {
+  if (resource === 'expenses') return t(`money.kind.${entry.kind}`);
+  if (resource === 'hand-ins' && !entry.received) return t('recordsFile.notReceived');
   if (resource !== 'documents') return t(`recordsFile.entry.${resource}`);
   return reminderName({ ...entry, source: 'document', documentType: entry.type }, t);
 }
