@@ -129,8 +129,7 @@ test('a mechanic is invited, assigned and removed', async ({ server, openAs }) =
   await press(desk, 'Invite a mechanic');
   await dialog(desk).getByRole('textbox').fill('0700000202');
   await press(desk, 'Invite');
-  await expect(button(desk, 'Send by SMS')).toBeVisible();
-  await press(desk, 'Close');
+  await press(desk.getByRole('dialog', { name: 'Send the link' }), 'Close');
   await expect(button(desk, 'Withdraw the invitation to 0700 000 202')).toBeVisible();
   await press(phone, 'Accept');
   await expect(button(desk, 'Remove Sample mechanic')).toBeVisible();

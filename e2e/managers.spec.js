@@ -23,7 +23,7 @@ test('a clerk follows the link, works for the owner, and is removed', async ({
 
   const desk = await openAs(clerk, link);
   await press(desk, 'Accept');
-  await expect(shown(desk, /T 123 ABC/).first()).toBeVisible();
+  await expect(button(desk, /Mmiliki: 1 vehicle/)).toBeVisible();
   await desk.goto(desk.url().replace(/\/app.*/, '/app/vehicles/form'));
   await expect(desk.getByRole('radio', { name: 'Mmiliki' })).toBeChecked();
   await field(desk, /plate/i).fill('T777MGR');

@@ -2,6 +2,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { parentIdOf } from '../domain/records/resources.js';
 import { useConnection } from '../store/connection';
 import { currentRecords, useRecordState } from '../store/vehicleRecords';
+import { withOwnersChosen } from './withOwnersChosen';
 
 const thenSync =
   (action) =>
@@ -13,7 +14,7 @@ const thenSync =
   };
 
 const actions = {
-  save: thenSync('save'),
+  save: async (requests) => thenSync('save')(await withOwnersChosen(requests)),
   retry: thenSync('retry'),
   discard: thenSync('discard'),
   moveToVehicle: thenSync('moveToVehicle'),

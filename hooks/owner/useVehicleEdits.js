@@ -1,4 +1,3 @@
-import { useAccountId } from '../../store/session';
 import { newId } from '../../utils/newId';
 import { useRecordEdits } from '../useRecordEdits';
 import { useToday } from '../useToday';
@@ -6,12 +5,11 @@ import { useToday } from '../useToday';
 /** `add` and `update` resolve to the vehicle's id. */
 export function useVehicleEdits() {
   const { save } = useRecordEdits();
-  const accountId = useAccountId();
   const today = useToday();
   const edit = (action, recordId, more) => ({ resource: 'vehicles', action, recordId, ...more });
 
   async function add({ ownerId, odometerKm = null, ...details }) {
-    const fields = { ...details, ...(ownerId !== accountId && { managedFor: ownerId }) };
+    const fields = { ...details, managedFor: ownerId };
     const vehicleId = newId();
     const reading = {
       resource: 'odometer-readings',

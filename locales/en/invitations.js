@@ -58,6 +58,10 @@ export default {
     whose: 'Whose vehicle?',
     whoseSheet: 'Whose vehicles are in the sheet?',
     forOwner: 'For {{name}}',
+    whoseNamed: 'Whose is {{plate}}?',
+    another: 'Someone else',
+    noDriver:
+      'No driver yet. The owner and the managers have this vehicle. Share it with whoever drives it, so that they have its papers at a checkpoint.',
     myOwn: 'My own',
     addedBy: 'Added by {{name}}',
     addedBy_me: 'Added by you',
@@ -85,6 +89,7 @@ export default {
   },
   errors: {
     managers_full: 'An owner can have {{max}} managers. Remove one first.',
+    owner_not_chosen: 'Not saved. Save again, and say whose vehicle it is.',
     fleets_full: 'You can manage for {{max}} owners. Leave one first.',
     access_ended:
       'You no longer have access to this vehicle, so its owner did not get this change. Tell them, or try again if they invite you back.',

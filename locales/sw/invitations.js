@@ -57,6 +57,10 @@ export default {
     whose: 'Gari ni la nani?',
     whoseSheet: 'Magari ya jedwali hili ni ya nani?',
     forOwner: 'Ya {{name}}',
+    whoseNamed: '{{plate}} ni la nani?',
+    another: 'Mtu mwingine',
+    noDriver:
+      'Hakuna dereva bado. Mmiliki na mameneja wana gari hili. Mshirikishe anayeliendesha, ili awe na nyaraka zake akisimamishwa na trafiki.',
     myOwn: 'Mimi mwenyewe',
     addedBy: 'Imeongezwa na {{name}}',
     addedBy_me: 'Imeongezwa na wewe',
@@ -83,6 +87,7 @@ export default {
   },
   errors: {
     managers_full: 'Mmiliki anaweza kuwa na mameneja {{max}}. Ondoa mmoja kwanza.',
+    owner_not_chosen: 'Haijahifadhiwa. Hifadhi tena, useme gari ni la nani.',
     fleets_full: 'Unaweza kuwasimamia wamiliki {{max}}. Acha mmoja kwanza.',
     access_ended:
       'Huna tena ruhusa ya gari hili, kwa hiyo mmiliki hakupata badiliko hili. Mjulishe, au jaribu tena akikualika upya.',

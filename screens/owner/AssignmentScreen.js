@@ -3,6 +3,7 @@ import { DeleteEntryButton } from '../../components/driving/DeleteEntryButton';
 import { LicencePill } from '../../components/driving/LicencePill';
 import { InviteButton } from '../../components/invitations/InviteButton';
 import { useTurnText } from '../../components/owner/driving/VehicleDrivers';
+import { Byline } from '../../components/owner/managers/Byline';
 import { SyncBadge } from '../../components/owner/sync/SyncBadge';
 import { RecordNotHere } from '../../components/owner/vehicles/RecordNotHere';
 import { Button } from '../../components/ui/Button';
@@ -53,6 +54,7 @@ export default function AssignmentScreen({ navigation, route }) {
           right={<LicencePill assignment={entry} />}
         />
         <FileThumbnails files={fileUrl ? [entry] : []} title={words.name(licence)} />
+        <Byline entry={entry} />
       </Card>
       {keeps && <CallButton phone={phone} label={format.phone(phone)} />}
       {keeps && !driverUserId && !isOver(turn, today) && (

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { DeleteEntryButton } from '../../components/driving/DeleteEntryButton';
 import { ReportPill, reportsOf } from '../../components/driving/ReportRow';
 import { FaultActions } from '../../components/owner/driving/FaultActions';
+import { Byline } from '../../components/owner/managers/Byline';
 import { RecordNotHere } from '../../components/owner/vehicles/RecordNotHere';
 import { Card } from '../../components/ui/Card';
 import { FileThumbnails } from '../../components/ui/FileThumbnails';
@@ -32,6 +33,7 @@ export default function FaultScreen({ route }) {
         </Row>
         {fault.description ? <Text variant="paragraph">{fault.description}</Text> : null}
         <FileThumbnails files={fault.fileUrl ? [fault] : []} title={t('driving.fault')} />
+        <Byline entry={fault} />
       </Card>
       {may(record.access, 'keep') ? (
         <FaultActions record={record} fault={fault} />

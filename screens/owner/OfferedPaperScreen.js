@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { DeleteEntryButton } from '../../components/driving/DeleteEntryButton';
 import { ReportPill } from '../../components/driving/ReportRow';
 import { AcceptPaperForm } from '../../components/owner/driving/AcceptPaperForm';
+import { Byline } from '../../components/owner/managers/Byline';
 import { RecordNotHere } from '../../components/owner/vehicles/RecordNotHere';
 import { Card } from '../../components/ui/Card';
 import { FileThumbnails } from '../../components/ui/FileThumbnails';
@@ -36,6 +37,7 @@ export default function OfferedPaperScreen({ route }) {
         />
         <FileThumbnails files={[offer]} title={name} />
         {isWaiting && <Text variant="caption">{t('driving.noCoverYet')}</Text>}
+        <Byline entry={offer} />
       </Card>
       {isWaiting && may(record.access, 'keep') ? (
         <AcceptPaperForm key={offer.id} record={record} offer={offer} />

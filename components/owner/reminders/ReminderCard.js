@@ -5,12 +5,14 @@ import { isOpen } from '../../../domain/records/reminders.js';
 import { reminderName, repeatText } from '../../../domain/records/reminderWords.js';
 import { useStatusButton } from '../../../hooks/owner/useStatusButton';
 import { useFormat } from '../../../hooks/useFormat';
+import { useVehicleRecord } from '../../../hooks/useVehicleRecords';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { Byline } from '../managers/Byline';
 import { SyncBadge } from '../sync/SyncBadge';
 import { destinationOf, ReminderRow } from './ReminderRow';
 
@@ -41,11 +43,13 @@ export function ReminderCard({ reminder, onEdit, children }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, source, notifyOn, repeatMonths } = reminder;
+  const stored = useVehicleRecord(reminder.vehicleId)?.reminders.find((one) => one.id === id);
   return (
     <Card>
       <ReminderRow reminder={reminder}>
         {repeatMonths ? <Text variant="caption">{repeatText(repeatMonths, t)}</Text> : null}
         {source === 'custom' && <SyncBadge recordId={id} />}
+        {source === 'custom' && stored && <Byline entry={stored} />}
       </ReminderRow>
       {notifyOn ? (
         <Text variant="caption">{t('reminders.nextNotice', { date: format.date(notifyOn) })}</Text>

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { confirm, toast } from '../../../context/dialogs';
+import { useManagers } from '../../../hooks/owner/useManagers';
 import { useEndAccess } from '../../../hooks/owner/useSharing';
 import { useFormat } from '../../../hooks/useFormat';
+import { useVehicleRecord } from '../../../hooks/useVehicleRecords';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
@@ -11,10 +13,12 @@ export function PeopleWithAccess({ vehicleId, people }) {
   const { t } = useTranslation();
   const format = useFormat();
   const endAccess = useEndAccess(vehicleId);
+  const isManager = useVehicleRecord(vehicleId)?.access.role === 'manager';
+  const hasManagers = useManagers().mine.length > 0 || isManager;
   if (people.length === 0) {
     return (
       <Card>
-        <Text color="secondary">{t('sharing.nobody')}</Text>
+        <Text color="secondary">{t(hasManagers ? 'managers.noDriver' : 'sharing.nobody')}</Text>
       </Card>
     );
   }
