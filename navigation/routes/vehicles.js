@@ -11,7 +11,7 @@ export const vehiclesRoutes = [
   {
     name: 'VehicleDetail',
     path: 'vehicles/:vehicleId',
-    screens: { Documents: '', History: 'history', Reminders: 'reminders' },
+    screens: { Documents: '', History: 'history', Money: 'money', Reminders: 'reminders' },
     folder: 'owner',
     withTabBar: true,
     ahead: 'owner',
