@@ -1,3 +1,4 @@
+import { inviteAndAccept } from '../server/samples/invitations.js';
 import { addVehicle } from '../server/samples/vehicles.js';
 import { heading, press } from './support/page.js';
 import { expect, expectAccessible, test } from './support/test.js';
@@ -66,4 +67,28 @@ test('on a phone the rows are grouped by month, and a missing paper is added', a
   await page.getByRole('textbox', { name: 'Expiry date' }).fill('3/11/2027');
   await press(page, 'Save');
   await expect(cell(page, 'LATRA, T 102 ABC: 3 Nov')).toBeVisible();
+});
+
+test('a managed fleet stays apart from one’s own car, and exports to Excel', async ({
+  server,
+  openAs,
+}) => {
+  const [owner, manager] = [await addFleet(server, 3), await server.signUp()];
+  await inviteAndAccept(owner, manager, { kind: 'manager' });
+  await addVehicle(manager, { plate: 'T999OWN' });
+  const page = await openAs(manager, '/', LAPTOP);
+  await expect(page.getByRole('group', { name: /^T \d+/ })).toHaveText([/T 999 OWN/]);
+  await cell(page, /: 3 vehicles/).click();
+  await expect(page.getByRole('rowheader')).toHaveText([/T 102/, /T 101/, /T 100/]);
+  const download = page.waitForEvent('download');
+  await press(page, 'Excel');
+  expect((await download).suggestedFilename()).toBe('Vehicles 2027-01-06.xlsx');
+
+  await cell(page, 'T 102 ABC · Toyota IST').click();
+  await press(page, 'Edit vehicle');
+  await page.getByRole('radio', { name: 'Bajaji' }).click();
+  await press(page, 'Save');
+  await expect(heading(page, 'Edit vehicle')).toBeHidden();
+  await press(page, 'Back');
+  await expect(page.getByRole('rowheader').getByRole('img', { name: 'Bajaji' })).toBeVisible();
 });
