@@ -28,6 +28,9 @@ export const addMonths = (date, months) =>
 
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
+/** Days since 1970, for rules that walk through many dates. */
+export const dayNumber = (date) => Date.parse(date) / DAY_MS;
+
 /** 1 is Monday, 7 is Sunday. */
 export const weekdayOf = (date) => new Date(date).getUTCDay() || 7;
 

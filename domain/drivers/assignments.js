@@ -7,9 +7,10 @@ const ascending = (keyOf) => (a, b) => Number(keyOf(a) > keyOf(b)) - Number(keyO
 const byStart = ascending(({ since, createdAt, id }) => `${since} ${createdAt} ${id}`);
 
 /** A vehicle's assignments, oldest first, each with its `lastDay`: the next driver ends it too. */
-export function turnsOf({ assignments = [] }) {
+export function turnsOf({ assignments = [], access }) {
   return [...assignments].sort(byStart).map((assignment, index, all) => {
-    const handover = all[index + 1] && addDays(all[index + 1].since, -1);
+    const next = (access?.role === 'driver' && assignment.nextSince) || all[index + 1]?.since;
+    const handover = next && addDays(next, -1);
     const [lastDay = null] = [assignment.until, handover].filter(Boolean).sort();
     return { ...assignment, lastDay };
   });

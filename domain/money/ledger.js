@@ -1,12 +1,11 @@
 // Every sum of a vehicle's money is made from its lines, so that no two totals can disagree.
 import { groupBy } from '../groupBy.js';
-import { countedHandIns, turnOfEntry } from './handIns.js';
+import { countedHandIns, inEntryOrder, turnOfEntry } from './handIns.js';
+
+export { inEntryOrder };
 
 export const HAND_IN = 'hand_in';
 export const SERVICE = 'service';
-
-const placeOf = ({ date, createdAt, id }) => `${date} ${createdAt} ${id}`;
-export const inEntryOrder = (a, b) => (placeOf(a) < placeOf(b) ? -1 : 1);
 
 /** A paper's cost that two phones both added counts once. */
 function countedExpenses({ expenses = [] }) {

@@ -1,5 +1,6 @@
 // The kinds of entry that a vehicle's record is made of, each under its name in the API.
 import { assignments, faults, offeredPapers } from './resources/drivers.js';
+import { excusedDays, rates } from './resources/hesabu.js';
 import { odometerReadings, receipts, serviceRecords } from './resources/history.js';
 import { expenses, handIns } from './resources/money.js';
 import { documentPages, documents } from './resources/papers.js';
@@ -19,6 +20,8 @@ export const RESOURCES = {
   'offered-papers': offeredPapers,
   expenses,
   'hand-ins': handIns,
+  rates,
+  'excused-days': excusedDays,
 };
 
 export const RESOURCE_NAMES = Object.keys(RESOURCES);

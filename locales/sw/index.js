@@ -7,6 +7,7 @@ import emergencies from './emergencies.js';
 import fields from './fields.js';
 import fleet from './fleet.js';
 import garages from './garages.js';
+import hesabu from './hesabu.js';
 import history from './history.js';
 import incoming from './incoming.js';
 import imports from './imports.js';
@@ -34,6 +35,7 @@ export default [
   fields,
   fleet,
   garages,
+  hesabu,
   history,
   imports,
   incoming,

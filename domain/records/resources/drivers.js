@@ -19,7 +19,8 @@ export const assignments = defineResource({
     driverUserId: optional(id),
   },
   // `remindedElsewhere`: another assignment of the same person carries the licence's reminder.
-  defaults: { licenceChangedAt: null, remindedElsewhere: false },
+  // `nextSince`: when the next driver began, for this one, who cannot see that assignment.
+  defaults: { licenceChangedAt: null, remindedElsewhere: false, nextSince: null },
   driverOf: ({ driverUserId }) => driverUserId,
   check: ({ since, until }) => (until && until < since ? { until: 'until_before_since' } : null),
   afterChange: ({ after, changed }) =>

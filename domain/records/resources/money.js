@@ -58,6 +58,9 @@ export const handIns = defineResource({
     received: flag.optional(),
     // Whose it is, when not the driver's of that date: arrears paid after a handover.
     assignmentId: optional(field.id),
+    // On a driver's entry: the owner's entry that is the same money, or that only looks it.
+    sameAsId: optional(field.id),
+    apartFromId: optional(field.id),
   },
   // `driverUserId` is the account that sees it: the driver who entered it, or else whose it is.
   defaults: { byDriver: false, driverUserId: null },
@@ -66,6 +69,7 @@ export const handIns = defineResource({
     role === 'driver'
       ? { received: received ?? false, byDriver: true, driverUserId: userId }
       : { received: received ?? true },
-  driverMayEnter: ({ received, assignmentId }) => !received && !assignmentId,
+  driverMayEnter: ({ received, assignmentId, sameAsId, apartFromId }) =>
+ !(received || assignmentId || sameAsId || apartFromId),
   driverOf: ({ driverUserId }) => driverUserId,
 });

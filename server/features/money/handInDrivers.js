@@ -22,11 +22,11 @@ export async function followHandIns({ tx, write }, ownerId, written) {
   for (const [vehicleId, own] of groupBy(rows, (row) => row.vehicleId)) {
     const assignments = await entriesOf(tx, 'assignments', [vehicleId]);
     const turnOf = turnOfEntry({ assignments: assignments.map(({ record }) => record) });
-    const changed = (await handInsTouchedBy(tx, vehicleId, own))
-      .filter(({ record }) => !record.byDriver)
-      .flatMap((entry) =>
-        rowsWith(entry, { driverUserId: turnOf(entry.record)?.driverUserId ?? null }),
-      );
+    const accountOf = (handIn) =>
+      handIn.byDriver && !handIn.assignmentId ? handIn.createdBy : turnOf(handIn)?.driverUserId;
+    const changed = (await handInsTouchedBy(tx, vehicleId, own)).flatMap((entry) =>
+      rowsWith(entry, { driverUserId: accountOf(entry.record) ?? null }),
+    );
     if (changed.length > 0) await write(ownerId, changed);
   }
 }

@@ -11,6 +11,7 @@ import { requireVehicle } from '../records/access.js';
 import { followHandIns } from './handInDrivers.js';
 import { loadForSums } from './queries.js';
 import { moneySheets } from './sheets.js';
+import { followTurns } from './turnTerms.js';
 
 const WORKBOOK = new URL('../../workbook.js', import.meta.url);
 const params = z.object({ id });
@@ -32,7 +33,7 @@ const workbookSchema = {
 };
 
 async function money(app) {
-  app.recordFollowers.push(followHandIns);
+  app.recordFollowers.push(followTurns, followHandIns);
 
   function vehicleOf({ userId, params: { id: vehicleId }, query: { from, to } }) {
     if (from && to && to < from) throw invalid({ to: 'until_before_since' });

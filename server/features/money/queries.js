@@ -34,6 +34,6 @@ export async function loadForSums(db, vehicleId, { from, to }) {
     .orderBy('sortKey', 'desc')
     .limit(RECENT.replacements)
     .execute();
-  const record = await loadEntries(db, vehicleId, ['expenses', 'hand-ins'], forSums);
+  const record = await loadEntries(db, vehicleId, ['expenses', 'hand-ins', 'assignments'], forSums);
   return { ...record, serviceRecords, odometerReadings: replacements.map(recordIn) };
 }
