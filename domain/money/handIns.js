@@ -57,7 +57,9 @@ export function isCountedAsTwin(handIn, twins) {
 /** The hand-ins that count as income. Every sum and balance starts from these. */
 export function countedHandIns(vehicleRecord) {
   const twins = twinsOf(vehicleRecord);
-  return (vehicleRecord.handIns ?? []).filter((one) => one.received && !isCountedAsTwin(one, twins));
+  return (vehicleRecord.handIns ?? []).filter(
+    (one) => one.received && !isCountedAsTwin(one, twins),
+  );
 }
 
 /** Those that wait for the owner: not yet received, or with a `twin` that may be the same money. */
@@ -88,9 +90,11 @@ export function turnOfEntry(vehicleRecord) {
   return ({ date, assignmentId, byDriver, createdBy }) =>
     turns.find(({ id }) => id === assignmentId) ??
     turns.findLast((turn) => byDriver && turn.driverUserId === createdBy && turn.since <= date) ??
-    turns.find((turn) => !(byDriver && turn.driverUserId) && turn.since <= date && !isOver(turn, date));
+    turns.find(
+      (turn) => !(byDriver && turn.driverUserId) && turn.since <= date && !isOver(turn, date),
+    );
 }
 
 /** Whether a vehicle's money has an income side. A private owner sees only costs. */
-export const earns = ({ vehicle, handIns = [] }) =>
-  vehicle.use === 'commercial' || handIns.length > 0;
+export const earns = ({ vehicle, handIns = [], rates = [] }) =>
+  vehicle.use === 'commercial' || handIns.length > 0 || rates.length > 0;

@@ -24,7 +24,11 @@ const recordOf = ({ rates = [], excused = [], paid = [], handover }) => ({
     ...(handover ? [{ id: 'next', since: day(handover) }] : []),
   ]),
   rates: entries('rates', rates, own),
-  excusedDays: entries('excused-days', excused.map(({ on, more }) => ({ on, until: day(on + more) })), own),
+  excusedDays: entries(
+    'excused-days',
+    excused.map(({ on, more }) => ({ on, until: day(on + more) })),
+    own,
+  ),
   handIns: entries('hand-ins', paid, { received: true, amountTzs: 10_000 }),
 });
 function balanceOn(story, today) {
@@ -48,7 +52,8 @@ function notebook({ rates, excused, paid, handover = Infinity }, today) {
   for (let on = 0; on <= today; on += 1) {
     const next = on < handover && rates.find((one) => one.on === on);
     if (open.length > 0 && (next || on === handover)) close();
-    if (next) [rate, start, underMkataba] = [next, start ?? on, next.totalTzs ? (underMkataba ?? 0) : null];
+    if (next)
+      [rate, start, underMkataba] = [next, start ?? on, next.totalTzs ? (underMkataba ?? 0) : null];
     if (!rate || on >= handover) continue;
     for (const one of paid) cash += one.on === on ? one.amountTzs : 0;
     open.push(!excused.some((one) => one.on <= on && on <= one.on + one.more));
@@ -57,7 +62,8 @@ function notebook({ rates, excused, paid, handover = Infinity }, today) {
   if (!rate) return null;
   let [left, daysBehind] = [cash, 0];
   for (const { amount, days } of debts) {
-    for (let nth = 1; nth <= days; nth += 1) daysBehind += amount > 0 && left * days < amount * nth ? 1 : 0;
+    for (let nth = 1; nth <= days; nth += 1)
+      daysBehind += amount > 0 && left * days < amount * nth ? 1 : 0;
     left -= amount;
   }
   const towards = rate.totalTzs ? Math.max(0, cash - (due - underMkataba)) : undefined;
@@ -111,7 +117,12 @@ for (const [name, paid, counted, asked] of [
   ['equal, a week apart', [{ on: 7 }, sent()], 2, 0],
   ['two by the owner', [{}, {}], 2, 0],
   ['two by the driver, one also by the owner', [{}, sent(), sent()], 2, 1],
-  ['told from yesterday’s, then entered again', [{}, sent({ on: 1, apartFromId: 'hand-ins0' }), { on: 1 }], 2, 1],
+  [
+    'told from yesterday’s, then entered again',
+    [{}, sent({ on: 1, apartFromId: 'hand-ins0' }), { on: 1 }],
+    2,
+    1,
+  ],
 ]) {
   test(`hand-ins: ${name}`, () => {
     const record = recordOf({ paid });
@@ -123,7 +134,7 @@ for (const [name, paid, counted, asked] of [
 test('a statement carries the earlier debt into its period', () => {
   const rates = [{ amountTzs: 10_000, per: 'day', totalTzs: 3_000_000 }];
   const record = recordOf({ rates, excused: [{ on: 4, more: 1 }], paid: [{}, { on: 3 }] });
-  const t = createTranslator({ en: { translation: en } }).getFixedT('en');
+  const t = createTranslator({ en: [en] }).getFixedT('en');
   const period = { from: day(3), to: day(6) };
   const text = statementOf(record, turnsOf(record)[0], period, { t, language: 'en' });
   assert.equal(

@@ -27,12 +27,16 @@ export function statementOf(vehicleRecord, turn, { from, to }, { t, language }) 
   const inPeriod = (name) => closing[name] - (opening?.[name] ?? 0);
   const { rates, excusedDays } = termsOf(vehicleRecord, turn);
   const held = rates.filter(
-    (rate, index) => rate.date <= to && !(rates[index + 1]?.date <= (rate.date > start ? rate.date : start)),
+    (rate, index) =>
+      rate.date <= to && !(rates[index + 1]?.date <= (rate.date > start ? rate.date : start)),
   );
   return [
     `${t('hesabu.title')}: ${turn.name}, ${formatPlate(vehicleRecord.vehicle.plate)}`,
     daysText({ date: start, until: to }, language),
-    ...held.map((rate) => `${rateText(rate, t)}, ${t('hesabu.from', { date: formatDate(rate.date, language) })}`),
+    ...held.map(
+      (rate) =>
+        `${rateText(rate, t)}, ${t('hesabu.from', { date: formatDate(rate.date, language) })}`,
+    ),
     ...excusedDays
       .filter(({ date, until }) => date <= to && (until ?? date) >= start)
       .map((days) => `${t('hesabu.excused')}: ${daysText(days, language)}`),

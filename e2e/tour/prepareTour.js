@@ -21,7 +21,8 @@ async function findRecords(as) {
   const bookings = await itemsOf(owner, '/bookings');
   const supplier = await profileOf('supplier');
   const parts = await itemsOf(owner, `/parts?supplierId=${supplier.id}`);
-  const [assignment] = await itemsOf(await as('driver'), '/assignments');
+  const turns = await itemsOf(await as('driver'), '/assignments');
+  const assignment = turns.find(({ fileUrl }) => fileUrl);
   return {
     vehicle,
     assignment,

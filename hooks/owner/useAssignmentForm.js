@@ -6,6 +6,7 @@ import { useRecordEdits } from '../useRecordEdits';
 import { useToday } from '../useToday';
 import { useVehicleRecords } from '../useVehicleRecords';
 import { useZodForm } from '../useZodForm';
+import { useHandover } from './useHandover';
 
 const resource = 'assignments';
 const { fields: assignmentFields, defaults: blank } = RESOURCES[resource];
@@ -21,6 +22,7 @@ export function handedOnEdits({ id, expiryDate }) {
 export function useAssignmentForm({ record, before, document, onSaved }) {
   const { save } = useRecordEdits();
   const today = useToday();
+  const offerToEndShare = useHandover(record);
   const fleet = useVehicleRecords().filter((one) => one.vehicle.ownerId === record.vehicle.ownerId);
 
   /** A renewal reaches the person's other vehicles at once, also with no network. */
@@ -46,6 +48,7 @@ export function useAssignmentForm({ record, before, document, onSaved }) {
       await withFile({ resource, action, recordId: before?.id, fields, before }, licence),
       ...(document && values.licenceExpiryDate ? handedOnEdits(document) : []),
     ]);
+    if (!before) await offerToEndShare(values);
     onSaved();
   }
 

@@ -22,6 +22,10 @@ export const driversRoutes = [
     tour: { vehicleId: ':vehicle' },
   },
   { name: 'Assignment', path: 'assignments/:id', folder: 'owner', tour: { id: ':assignment' } },
+  { name: 'Hesabu', path: 'hesabu/:id', folder: 'owner', tour: { id: ':assignment' } },
+  { name: 'Statement', path: 'hesabu/:id/statement', folder: 'owner', tour: { id: ':assignment' } },
+  { name: 'Terms', path: 'hesabu-terms', folder: 'owner', tour: { assignmentId: ':assignment' } },
+  { name: 'FleetMoney', path: 'fleet-money', folder: 'owner', tour: { as: 'fleet' } },
   {
     name: 'FaultForm',
     path: 'faults/form',

@@ -56,6 +56,13 @@ export default function AssignmentScreen({ navigation, route }) {
         <FileThumbnails files={fileUrl ? [entry] : []} title={words.name(licence)} />
         <Byline entry={entry} />
       </Card>
+      <Card list>
+        <ListRow
+          icon="cash-outline"
+          title={t('hesabu.title')}
+          onPress={() => navigation.navigate('Hesabu', { id })}
+        />
+      </Card>
       {keeps && <CallButton phone={phone} label={format.phone(phone)} />}
       {keeps && !driverUserId && !isOver(turn, today) && (
         <InviteButton

@@ -63,6 +63,7 @@ export function FleetActions({ rows, ownerId, wide, onPrint }) {
   const actions = [
     { icon: 'add', label: t('vehicles.add'), onPress: open('VehicleForm') },
     { icon: 'cloud-upload-outline', label: t('fleet.import'), onPress: open('FleetImport') },
+    hasRows && { icon: 'cash-outline', label: t('money.title'), onPress: open('FleetMoney') },
     hasRows && { icon: 'download-outline', label: t('fleet.excel'), onPress: download },
     hasRows && { icon: 'print-outline', label: t('fleet.print'), onPress: onPrint },
     { icon: 'people-outline', label: t('managers.title'), onPress: open('Managers') },

@@ -14,6 +14,7 @@ import { SyncStatePill } from '../sync/SyncStatePill';
 import { BodyIcon } from '../vehicles/BodyIcon';
 import { cellsIn } from './columns';
 import { DeadlineCell } from './DeadlineCell';
+import { ResultCell } from './ResultCell';
 
 function Vehicle({ vehicle, syncState }) {
   const navigation = useNavigation();
@@ -47,7 +48,7 @@ function Driver({ row: { vehicle, driver }, named, style }) {
     <Touchable
       label={`${heading}, ${formatPlate(vehicle.plate)}: ${name}`}
       onPress={open}
-      style={[styles.driver, style]}
+      style={[styles.cell, style]}
     >
       {named ? <Text variant="caption">{heading}</Text> : null}
       <Text numberOfLines={2} color={driver ? 'ink' : 'accentText'}>
@@ -61,7 +62,7 @@ export function TableHead({ columns }) {
   const { t } = useTranslation();
   return (
     <View role="row" style={[styles.row, styles.head]}>
-      {['vehicle', 'driver', ...columns].map((name) => (
+      {['vehicle', 'driver', ...columns, 'result'].map((name) => (
         <View
           key={name}
           role="columnheader"
@@ -92,6 +93,9 @@ export const TableRow = memo(function TableRow({ row, columns, syncState, isLast
           ))}
         </View>
       ))}
+      <View role="cell" style={styles.column}>
+        <ResultCell vehicle={row.vehicle} style={styles.cell} />
+      </View>
     </View>
   );
 });
@@ -109,6 +113,7 @@ export const RowCard = memo(function RowCard({ row, columns, syncState }) {
             <DeadlineCell named key={cell.id} cell={cell} {...shared} />
           ))}
         <Driver named row={row} style={styles.half} />
+        <ResultCell named vehicle={row.vehicle} style={[styles.cell, styles.half]} />
       </View>
     </Card>
   );
@@ -133,7 +138,7 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   vehicle: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   name: { flex: 1 },
-  driver: { minHeight: sizes.touch, justifyContent: 'center' },
+  cell: { minHeight: sizes.touch, justifyContent: 'center' },
   card: { gap: 0, paddingVertical: space.sm },
   halves: { flexDirection: 'row', flexWrap: 'wrap' },
   half: { width: '50%', paddingRight: space.xs },

@@ -6,6 +6,7 @@ import { HAND_IN } from '../../../domain/money/ledger.js';
 import { useMoney } from '../../../hooks/money/useMoney';
 import { useHistoryExport } from '../../../hooks/owner/useHistoryExport';
 import { useFormat } from '../../../hooks/useFormat';
+import { Balances } from '../../money/Balances';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryState } from '../../ui/QueryState';
@@ -74,6 +75,7 @@ export function MoneyTab({ vehicleId }) {
     <ScrollBody>
       <QueryState query={money.query}>
         <MonthCard money={money} />
+        {only && <Balances record={only} />}
         {only && <AddButtons vehicleId={only.vehicle.id} hasIncome={hasIncome} />}
         <WaitingHandIns handIns={money.waiting} plateOf={plateOf} />
         {only && <FuelEconomy record={only} />}

@@ -8,6 +8,8 @@ export function formOfEdit({ resource, recordId, vehicleId, fields }) {
   if (resource === 'faults') return ['Fault', { id: recordId }];
   if (resource === 'offered-papers') return ['OfferedPaper', { id: recordId }];
   if (resource === 'expenses' || resource === 'hand-ins') return ['MoneyForm', { id: recordId }];
+  if (resource === 'rates' || resource === 'excused-days')
+    return ['Terms', { resource, id: recordId }];
   if (documentId) return ['DocumentForm', { vehicleId, documentId }];
   if (serviceId) return ['ServiceRecordForm', { vehicleId, recordId: serviceId }];
   return ['VehicleDetail', { vehicleId }];

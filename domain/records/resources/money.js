@@ -70,6 +70,6 @@ export const handIns = defineResource({
       ? { received: received ?? false, byDriver: true, driverUserId: userId }
       : { received: received ?? true },
   driverMayEnter: ({ received, assignmentId, sameAsId, apartFromId }) =>
- !(received || assignmentId || sameAsId || apartFromId),
+    !(received || assignmentId || sameAsId || apartFromId),
   driverOf: ({ driverUserId }) => driverUserId,
 });

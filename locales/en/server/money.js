@@ -17,6 +17,11 @@ export default {
   },
   recordsFile: {
     notReceived: 'Hand-in, not received',
-    entry: { expenses: 'Cost', 'hand-ins': 'Hand-in' },
+    entry: {
+      rates: 'Hand-in rate',
+      'excused-days': 'Excused days',
+      expenses: 'Cost',
+      'hand-ins': 'Hand-in',
+    },
   },
 };

@@ -17,6 +17,11 @@ export default {
   },
   recordsFile: {
     notReceived: 'Hesabu, haijapokelewa',
-    entry: { expenses: 'Matumizi', 'hand-ins': 'Hesabu' },
+    entry: {
+      rates: 'Kiwango cha hesabu',
+      'excused-days': 'Siku zilizosamehewa',
+      expenses: 'Matumizi',
+      'hand-ins': 'Hesabu',
+    },
   },
 };

@@ -16,7 +16,10 @@ async function seenBy(account, role) {
     handIns: await list('hand-ins'),
   };
   const owed = turnsOf(record).map((turn) => balanceOf(record, turn, '2026-12-20').owedTzs);
-  return { owed, entries: [record.rates, record.excusedDays, record.handIns].map((all) => all.length) };
+  return {
+    owed,
+    entries: [record.rates, record.excusedDays, record.handIns].map((all) => all.length),
+  };
 }
 
 test('each driver sees the owner’s balance for them, and nothing of the other’s', async (t) => {
@@ -27,7 +30,11 @@ test('each driver sees the owner’s balance for them, and nothing of the other�
   const add = (account, resource, fields) =>
     account.create(`/${resource}`, { vehicleId: vehicle.id, date: '2026-12-01', ...fields });
   await shareVehicle(owner, juma, vehicle);
-  const first = await add(owner, 'assignments', { name: 'Juma', since: '2026-12-01', driverUserId: juma.user.id });
+  const first = await add(owner, 'assignments', {
+    name: 'Juma',
+    since: '2026-12-01',
+    driverUserId: juma.user.id,
+  });
   const daily = { assignmentId: first.id, amountTzs: 10_000, per: 'day' };
   const rate = await add(owner, 'rates', daily);
   await add(owner, 'excused-days', { assignmentId: first.id, date: '2026-12-03' });
@@ -42,8 +49,17 @@ test('each driver sees the owner’s balance for them, and nothing of the other�
   assert.equal((await owner.must('GET', `/vehicles/${vehicle.id}/money`)).incomeTzs, 50_000);
 
   // Asha's terms are set before she has the vehicle on her phone.
-  const second = await add(owner, 'assignments', { name: 'Asha', since: '2026-12-11', phone: '0754 123 456' });
-  await add(owner, 'rates', { assignmentId: second.id, amountTzs: 84_000, per: 'week', date: '2026-12-11' });
+  const second = await add(owner, 'assignments', {
+    name: 'Asha',
+    since: '2026-12-11',
+    phone: '0754 123 456',
+  });
+  await add(owner, 'rates', {
+    assignmentId: second.id,
+    amountTzs: 84_000,
+    per: 'week',
+    date: '2026-12-11',
+  });
   await shareVehicle(owner, asha, vehicle);
   await add(owner, 'hand-ins', { amountTzs: 80_000, date: '2026-12-17' });
   const late = await add(juma, 'hand-ins', { amountTzs: 3000, date: '2026-12-18' });

@@ -18,7 +18,11 @@ async function addPrivateRecords(owner, vehicleId) {
   const serviceRecordId = await add('service-records', { date: '2026-12-01', description: SECRET });
   await add('receipts', { serviceRecordId, ...(await photo()) });
   await add('reminders', { title: SECRET, dueDate: '2027-05-01' });
-  const assignmentId = await add('assignments', { name: SECRET, since: '2026-12-01', ...(await photo()) });
+  const assignmentId = await add('assignments', {
+    name: SECRET,
+    since: '2026-12-01',
+    ...(await photo()),
+  });
   await add('rates', { assignmentId, date: '2026-12-01', amountTzs: 10_000, per: 'day' });
   await add('excused-days', { assignmentId, date: '2026-12-02', note: SECRET });
   await add('faults', { date: '2026-12-01', description: SECRET, closedOn: '2026-12-02' });
