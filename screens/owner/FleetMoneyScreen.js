@@ -7,10 +7,11 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { peopleAmong } from '../../domain/drivers/assignments.js';
-import { sumsBy } from '../../domain/money/ledger.js';
+import { groupBy } from '../../domain/groupBy.js';
+import { sumsBy, sumsOf } from '../../domain/money/ledger.js';
 import { useMoney } from '../../hooks/money/useMoney';
+import { useFleet } from '../../hooks/owner/useFleet';
 import { useFormat } from '../../hooks/useFormat';
-import { useAccountId } from '../../store/session';
 
 /** A person's several vehicles and turns make one row. */
 function driverRows(lines, vehicleRecords, nobody) {
@@ -29,12 +30,11 @@ function driverRows(lines, vehicleRecords, nobody) {
 export default function FleetMoneyScreen({ navigation, route }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const accountId = useAccountId();
-  const ownerId = route.params?.ownerId ?? accountId;
+  const ofFleet = new Set(useFleet(route.params?.ownerId).rows.map(({ id }) => id));
   const [by, setBy] = useState('vehicle');
   const money = useMoney();
   const { vehicles, vehicleRecords } = money;
-  const lines = money.monthLines.filter((line) => vehicles.get(line.vehicleId).ownerId === ownerId);
+  const lines = money.monthLines.filter((line) => ofFleet.has(line.vehicleId));
   const rows =
     by === 'driver'
       ? driverRows(lines, vehicleRecords, t('hesabu.result.noDriver'))

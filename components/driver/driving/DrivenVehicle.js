@@ -4,7 +4,6 @@ import { ownTurn } from '../../../domain/drivers/assignments.js';
 import { earns } from '../../../domain/money/handIns.js';
 import { useOwnerPhone } from '../../../hooks/useDriving';
 import { useToday } from '../../../hooks/useToday';
-import { loadEntry } from '../../../navigation/loadEntry';
 import { LicencePill } from '../../driving/LicencePill';
 import { isUnanswered, ReportRow, reportsOf } from '../../driving/ReportRow';
 import { VehicleCard } from '../../owner/home/VehicleCard';
@@ -18,7 +17,7 @@ import { Row } from '../../ui/Row';
 import { SectionTitle } from '../../ui/SectionTitle';
 
 const RECENT = 3;
-const DriverMoney = lazyComponent(() => loadEntry({ folder: 'owner', file: 'DriverMoney' }), {
+const DriverMoney = lazyComponent(() => import('./DriverMoney'), {
   silent: true,
 });
 

@@ -19,7 +19,7 @@ export const assignments = defineResource({
     driverUserId: optional(id),
   },
   // `remindedElsewhere`: another assignment of the same person carries the licence's reminder.
-  // `nextSince`: when the next driver began, for this one, who cannot see that assignment.
+  // `nextSince`: the next driver's first day if it ends this one's time, since they cannot see that.
   defaults: { licenceChangedAt: null, remindedElsewhere: false, nextSince: null },
   driverOf: ({ driverUserId }) => driverUserId,
   check: ({ since, until }) => (until && until < since ? { until: 'until_before_since' } : null),

@@ -9,8 +9,8 @@ export async function followTurns({ tx, write }, ownerId, written) {
     const entries = await entriesOf(tx, 'assignments', [vehicleId]);
     const byId = new Map(entries.map((entry) => [entry.row.id, entry]));
     const changed = turnsOf({ assignments: entries.map(({ record }) => record) }).flatMap(
-      ({ id }, index, turns) =>
-        rowsWith(byId.get(id), { nextSince: turns[index + 1]?.since ?? null }),
+      ({ id, until, lastDay }, index, turns) =>
+        rowsWith(byId.get(id), { nextSince: lastDay === until ? null : turns[index + 1].since }),
     );
     // Accepting a share links an account with no edit, and so without the assignment's own entries.
     for (const resource of ['rates', 'excused-days']) {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Balances } from '../../components/money/Balances';
-import { OwnEntries } from '../../components/money/OwnEntries';
-import { useRecordsStatus } from '../../hooks/useVehicleRecords';
+import { useRecordsStatus } from '../../../hooks/useVehicleRecords';
+import { Balances } from '../../money/Balances';
+import { OwnEntries } from '../../money/OwnEntries';
 
-/** The money of a vehicle on its driver's Home. It is here to be fetched with these screens, not before. */
+/** The money of a vehicle on its driver's Home. */
 export default function DriverMoney({ record }) {
   const { t } = useTranslation();
   const { hasHistory, isLoading } = useRecordsStatus();
