@@ -16,12 +16,8 @@ export function filterRecords(records, { query, kind }, textOf) {
   });
 }
 
-/** A garage vouched for work on one plate: the mark does not follow a vehicle to another. */
-export const isConfirmed = ({ confirmation }, vehicle) =>
-  Boolean(confirmation) && confirmation.plate === vehicle.plate;
-
-export const garageNameOf = ({ garageName, confirmation }) =>
-  garageName ?? confirmation?.garageName ?? null;
+export const garageNameOf = ({ garageName, attestation }) =>
+  garageName ?? attestation?.garageName ?? null;
 
 /** Each garage of a timeline once, as `{ garageId, garageName }`, the last used first. */
 export function garagesUsed(timeline) {

@@ -3,8 +3,8 @@ import { RESOURCE_NAMES } from './resources.js';
 import { recordsOf } from './vehicleRecord.js';
 
 /** `{ maker, changer }`, each `{ userId }`, a garage's `{ name }`, or null. */
-export function authorsOf({ createdBy, updatedBy, bookingId, garageName, confirmation }) {
-  const garage = bookingId && (confirmation?.garageName ?? garageName);
+export function authorsOf({ createdBy, updatedBy, bookingId, garageName, attestation }) {
+  const garage = bookingId && (attestation?.garageName ?? garageName);
   return {
     maker: garage ? { name: garage } : createdBy ? { userId: createdBy } : null,
     changer: updatedBy && updatedBy !== createdBy ? { userId: updatedBy } : null,

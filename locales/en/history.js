@@ -14,7 +14,6 @@ export default {
     closeSearch: 'Close search',
     records_one: '{{count}} record',
     records_other: '{{count}} records',
-    confirmed: 'Confirmed by garage',
     field: {
       vehicle: 'Vehicle',
       date: 'Date',
@@ -30,8 +29,6 @@ export default {
       saved: 'Service saved',
       lastReading: 'Last reading: {{km}}. Leave empty if unknown.',
       listedGarage: 'A garage in this app: you can book it again from the record.',
-      losesMark:
-        '{{garage}} confirmed this record. Changing any detail removes the mark “Confirmed by garage”. Adding a receipt does not.',
     },
     effect: {
       counts: 'Counts as a routine service',
@@ -112,6 +109,36 @@ export default {
     },
   },
   errors: {
+    not_attested: 'This job is not finished, so it has no record yet.',
+    already_in_a_record: 'This job is already in a vehicle’s record.',
+    too_many_corrections: 'This record has been corrected too often to be corrected again.',
     history_too_long: 'A PDF can hold at most 10,000 records. Export a spreadsheet instead.',
+  },
+  attestations: {
+    mark: {
+      confirmed: 'Confirmed by garage',
+      changed: 'Differs from the garage’s record',
+      otherVehicle: 'Not confirmed for this vehicle',
+    },
+    someGarage: 'The garage',
+    recorded: '{{garage}} recorded: {{facts}}',
+    recordedBy: '{{garage}} recorded this work.',
+    forVehicle: '{{garage}} recorded this work on {{vehicle}}.',
+    warning:
+      '{{garage}} recorded this work. If you change the date, the reading or its words, its own are shown beside yours. You can correct the cost or add a note freely.',
+    corrected: 'Corrected by the garage on {{date}}.',
+    withdrawn: 'A finish was taken back on {{date}}.',
+    before: 'Before: {{facts}}',
+    reason: 'Reason: {{reason}}',
+    amend: {
+      open: 'Correct the record',
+      help: 'The earlier version stays on record, and the owner is told.',
+      reason: 'Reason (optional)',
+      done: 'Record corrected',
+      unchanged: 'Nothing was changed',
+    },
+  },
+  notices: {
+    attestationAmended: '{{garage}} corrected its record of the work on {{plate}} of {{workDate}}.',
   },
 };

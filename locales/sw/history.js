@@ -14,7 +14,6 @@ export default {
     closeSearch: 'Funga utafutaji',
     records_one: 'Rekodi {{count}}',
     records_other: 'Rekodi {{count}}',
-    confirmed: 'Imethibitishwa na gereji',
     field: {
       vehicle: 'Gari',
       date: 'Tarehe',
@@ -30,8 +29,6 @@ export default {
       saved: 'Sevisi imehifadhiwa',
       lastReading: 'Mara ya mwisho: {{km}}. Acha wazi kama hujui.',
       listedGarage: 'Gereji hii ipo kwenye programu: unaweza kuweka miadi tena kupitia rekodi hii.',
-      losesMark:
-        '{{garage}} ilithibitisha rekodi hii. Ukibadilisha taarifa yoyote, alama ya “Imethibitishwa na gereji” itaondolewa. Kuongeza risiti hakuiondoi.',
     },
     effect: {
       counts: 'Ihesabiwe kama sevisi ya kawaida',
@@ -112,6 +109,37 @@ export default {
     },
   },
   errors: {
+    not_attested: 'Kazi hii haijakamilika, kwa hiyo bado haina rekodi.',
+    already_in_a_record: 'Kazi hii tayari iko kwenye rekodi ya gari.',
+    too_many_corrections: 'Rekodi hii imesahihishwa mara nyingi mno. Haiwezi kusahihishwa tena.',
     history_too_long: 'PDF haiwezi kuzidi rekodi 10,000. Pakua jedwali badala yake.',
+  },
+  attestations: {
+    mark: {
+      confirmed: 'Imethibitishwa na gereji',
+      changed: 'Ni tofauti na rekodi ya gereji',
+      otherVehicle: 'Haijathibitishwa kwa gari hili',
+    },
+    someGarage: 'Gereji',
+    recorded: '{{garage}} iliandika: {{facts}}',
+    recordedBy: '{{garage}} ndiyo iliyoandika kazi hii.',
+    forVehicle: '{{garage}} iliandika kazi hii kwa {{vehicle}}.',
+    warning:
+      '{{garage}} iliandika kazi hii. Ukibadilisha tarehe, kilomita au maneno yake, ilichoandika kitaonekana pembeni. Unaweza kusahihisha gharama au kuongeza maelezo.',
+    corrected: 'Gereji ilisahihisha tarehe {{date}}.',
+    withdrawn: 'Ukamilishaji ulitenguliwa tarehe {{date}}.',
+    before: 'Awali: {{facts}}',
+    reason: 'Sababu: {{reason}}',
+    amend: {
+      open: 'Sahihisha rekodi',
+      help: 'Toleo la awali linabaki kwenye rekodi, na mmiliki anajulishwa.',
+      reason: 'Sababu (si lazima)',
+      done: 'Rekodi imesahihishwa',
+      unchanged: 'Hakuna kilichobadilishwa',
+    },
+  },
+  notices: {
+    attestationAmended:
+      '{{garage}} imesahihisha rekodi ya kazi ya {{plate}} ya tarehe {{workDate}}.',
   },
 };

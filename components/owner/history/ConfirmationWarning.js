@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { isConfirmed } from '../../../domain/history/timeline.js';
 import { Notice } from '../../ui/Notice';
 
-export function ConfirmationWarning({ record, vehicle }) {
+export function ConfirmationWarning({ record: { attestation } }) {
   const { t } = useTranslation();
-  if (!isConfirmed(record, vehicle)) return null;
-  const garage = record.confirmation.garageName;
-  return <Notice tone="warning" message={t('history.form.losesMark', { garage })} />;
+  if (!attestation) return null;
+  const garage = attestation.garageName ?? t('attestations.someGarage');
+  return <Notice tone="neutral" message={t('attestations.warning', { garage })} />;
 }

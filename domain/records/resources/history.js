@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { choice, date, id, kilometres, money, optional, text } from '../../fields.js';
+import { confirmationOf, withAttestation } from '../../history/attestation.js';
 import { rejudgedKinds } from '../../history/guessKinds.js';
 import { WORK_KINDS } from '../../workKinds.js';
 import { defineFilesOf, defineResource, notInFuture } from './defineResource.js';
@@ -18,13 +19,14 @@ export const serviceRecords = defineResource({
     garageId: optional(id),
     garageName: optional(text(120)),
   },
-  defaults: { kinds: [], bookingId: null, confirmation: null },
+  defaults: { kinds: [], bookingId: null, attestation: null, confirmation: null },
   check: notInFuture,
-  // The garage vouched for the facts as they were.
-  afterChange: ({ changed }) => changed.length > 0 && { confirmation: null },
+  afterChange: ({ after }) => ({ confirmation: confirmationOf(after) }),
   // An entry with no stamps has not been saved since release 0.1.0.
   upgrade: (stored) =>
-    stored.updatedAt || !stored.kinds ? stored : { ...stored, kinds: rejudgedKinds(stored) },
+    withAttestation(
+      stored.updatedAt || !stored.kinds ? stored : { ...stored, kinds: rejudgedKinds(stored) },
+    ),
 });
 
 export const receipts = defineFilesOf(

@@ -1,13 +1,14 @@
 export default {
   historyFile: {
     garageId: 'Kitambulisho cha gereji',
+    attested: 'Uthibitisho',
     odometer: 'Mwenendo wa kilomita',
     travelled: 'Mwendo wote',
     replaced:
       'Mmiliki anasema odomita ilibadilishwa tarehe {{date}} ikiwa na {{old}}, na mpya ilianza na {{km}}.',
     backwards: 'Kilomita za tarehe {{date}} ni chini ya zilizotangulia.',
     source:
-      'Rekodi yenye alama ya “Imethibitishwa na gereji” iliandikwa na gereji iliyofanya kazi hiyo, na haijabadilishwa. Nyingine zote zimeandikwa na mmiliki.',
+      'Rekodi yenye alama ya “Imethibitishwa na gereji” ina tarehe, kilomita na kazi ambazo gereji iliandika. Za mmiliki zikitofautiana, za gereji ziko pembeni. Gharama na rekodi nyingine zote ni za mmiliki mwenyewe.',
     made: 'Imetolewa na {{app}} tarehe {{date}}',
     page: 'Ukurasa {{page}} kati ya {{pages}}',
   },

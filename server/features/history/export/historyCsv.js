@@ -1,6 +1,7 @@
 // A history may be larger than memory, so it is read twice: for its order, and then to be sent.
 import { Readable } from 'node:stream';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { attestedWords } from '../../../../domain/history/attestedWords.js';
 import { garageNameOf } from '../../../../domain/history/timeline.js';
 import {
   distanceTravelled,
@@ -10,7 +11,7 @@ import {
 import { inChunks } from '../../../database/portable.js';
 import { csvOf } from '../../../spreadsheet.js';
 import { textsIn } from '../../../texts.js';
-import { livingRecords, pagesOf } from '../../records/queries.js';
+import { livingRecords, loadVehicleEntry, pagesOf } from '../../records/queries.js';
 import { BODY, recordIn } from '../../records/rows.js';
 
 const resource = 'service-records';
@@ -19,12 +20,14 @@ const resource = 'service-records';
 async function survey(db, vehicleId) {
   const places = [];
   let hasListedGarage = false;
+  let isAttested = false;
   for await (const rows of pagesOf(db, vehicleId, resource)) {
     const records = rows.map(recordIn);
     places.push(JSON.stringify(records, ['id', 'date', 'odometerKm', 'createdAt']));
     hasListedGarage ||= records.some(({ garageId }) => garageId);
+    isAttested ||= records.some(({ attestation }) => attestation);
   }
-  return { places, hasListedGarage };
+  return { places, hasListedGarage, isAttested };
 }
 
 async function loadReplacements(db, vehicleId) {
@@ -53,7 +56,7 @@ async function* recordsInOrder(db, ids) {
 export async function historyCsv(db, vehicleId, { language, inWorker }) {
   const t = textsIn(language);
   const field = (name) => t(`history.field.${name}`);
-  const { places, hasListedGarage } = await survey(db, vehicleId);
+  const { places, hasListedGarage, isAttested } = await survey(db, vehicleId);
   const ids = await inWorker('export/sortServices.js', 'sortServices', places);
   const replacements = await loadReplacements(db, vehicleId);
   const travelledAt = distanceTravelled(replacements);
@@ -66,12 +69,19 @@ export async function historyCsv(db, vehicleId, { language, inWorker }) {
     kinds: field('kinds'),
     garageName: field('garageName'),
     ...(hasListedGarage && { garageId: t('historyFile.garageId') }),
+    ...(isAttested && { attested: t('historyFile.attested') }),
   };
+  const vehicle = await loadVehicleEntry(db, vehicleId);
+  function attestedText(record) {
+    const words = attestedWords(record, vehicle, { t, language });
+    return words && [words.mark, words.detail].filter(Boolean).join('. ');
+  }
   const lineOf = (record) => ({
     ...record,
     travelledKm: record.odometerKm === null ? null : travelledAt(record),
     kinds: record.kinds.map((kind) => t(`work.${kind}`)).join(', '),
     garageName: garageNameOf(record),
+    attested: attestedText(record),
   });
   async function* pages() {
     for await (const records of recordsInOrder(db, ids)) yield records.map(lineOf);

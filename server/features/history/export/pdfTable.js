@@ -1,6 +1,7 @@
 import { formatKm } from '../../../../domain/distance.js';
 import { formatDate } from '../../../../domain/formatDate.js';
-import { garageNameOf, isConfirmed } from '../../../../domain/history/timeline.js';
+import { attestedWords } from '../../../../domain/history/attestedWords.js';
+import { garageNameOf } from '../../../../domain/history/timeline.js';
 import { formatMoney } from '../../../../domain/money.js';
 import { INK, PAGE, rule, styled, write } from './pdfPage.js';
 
@@ -24,17 +25,18 @@ export function drawHeadings(doc, y, { t, costs }) {
   doc.y = y + HEADINGS_HEIGHT;
 }
 
-function paragraphsOf(record, { t, vehicle }) {
+function paragraphsOf(record, { t, vehicle, language }) {
   const kinds = record.kinds.map((kind) => t(`work.${kind}`)).join(', ');
   const details = [kinds !== record.description && kinds, garageNameOf(record)].filter(Boolean);
+  const { standing, mark, detail } = attestedWords(record, vehicle, { t, language }) ?? {};
   return [
-    [record.description.replace(/\r\n?/g, '\n').replace(/\t/g, ' '), {}],
+    [record.description, {}],
     [details.join(' · '), { size: 8, color: INK.grey }],
-    [
-      isConfirmed(record, vehicle) && t('history.confirmed'),
-      { size: 8, bold: true, color: INK.good },
-    ],
-  ].filter(([text]) => text);
+    [mark, { size: 8, bold: true, ...(standing === 'confirmed' && { color: INK.good }) }],
+    [detail, { size: 8 }],
+  ]
+    .filter(([text]) => text)
+    .map(([text, style]) => [text.replace(/\r\n?/g, '\n').replace(/\t/g, ' '), style]);
 }
 
 /** A record stays on one page, unless it is longer than a page. */

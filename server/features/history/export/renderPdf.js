@@ -1,8 +1,9 @@
 import { buffer } from 'node:stream/consumers';
 import { formatKm } from '../../../../domain/distance.js';
 import { formatDate } from '../../../../domain/formatDate.js';
+import { isConfirmed } from '../../../../domain/history/attestation.js';
 import { totalCost } from '../../../../domain/history/costs.js';
-import { isConfirmed, timelineOf } from '../../../../domain/history/timeline.js';
+import { timelineOf } from '../../../../domain/history/timeline.js';
 import { formatMoney } from '../../../../domain/money.js';
 import { formatPlate } from '../../../../domain/plate.js';
 import {
@@ -34,7 +35,7 @@ function drawSummary(doc, { records, readings }, { t, vehicle, language, costs }
   const confirmed = records.filter((record) => isConfirmed(record, vehicle)).length;
   const counts = [
     t('history.records', { count: records.length }),
-    `${t('history.confirmed')}: ${confirmed}`,
+    `${t('attestations.mark.confirmed')}: ${confirmed}`,
     costs && `${t('history.costs.total')}: ${formatMoney(totalCost(records))}`,
   ];
   for (const line of [facts, counts]) {
