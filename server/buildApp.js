@@ -7,6 +7,7 @@ import { string } from './answers.js';
 import { SERVER_TIME_HEADER } from '../domain/time.js';
 import { openDatabase } from './database/open.js';
 import { randomCode } from './features/signIn/codes.js';
+import { withoutPageToken } from './pages/servePages.js';
 import accountData from './plugins/accountData.js';
 import authentication from './plugins/authentication.js';
 import errors, { sendError } from './plugins/errors.js';
@@ -25,7 +26,7 @@ const healthAnswer = z.object({ status: string, demo: z.object({ code: string })
 
 // A query may hold a token or a position, and a database error's details may quote a document.
 const logSerializers = {
-  req: ({ method, url }) => ({ method, path: url.split('?')[0] }),
+  req: ({ method, url }) => ({ method, path: withoutPageToken(url.split('?')[0]) }),
   err: ({ name, code, message, stack }) => ({ type: name, code, message, stack }),
 };
 

@@ -27,9 +27,15 @@ function asRefusal(error) {
   return new Refusal(500, 'server_error');
 }
 
+/** What the caller is told of an error. One that is the server's own is logged. */
+export function refusalFor(error, request) {
+  const refusal = asRefusal(error);
+  if (refusal.status >= 500) request.log.error({ err: error, req: request }, 'request failed');
+  return refusal;
+}
+
 export function sendError(error, request, reply) {
-  const { status, reason, fields, params } = asRefusal(error);
-  if (status >= 500) request.log.error({ err: error, req: request }, 'request failed');
+  const { status, reason, fields, params } = refusalFor(error, request);
   const message = english(`errors.${reason}`, { replace: params });
   return reply.code(status).type('application/json').send({ reason, message, fields, params });
 }

@@ -1,0 +1,5 @@
+export default {
+  pages: {
+    gone: 'This link does not open anything. Check that it is whole, or ask for a new one.',
+  },
+};

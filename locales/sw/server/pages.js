@@ -1,0 +1,3 @@
+export default {
+  pages: { gone: 'Kiungo hiki hakifungui chochote. Hakikisha ni kizima, au omba kipya.' },
+};
