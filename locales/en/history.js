@@ -111,7 +111,7 @@ export default {
   errors: {
     not_attested: 'This job is not finished, so it has no record yet.',
     already_in_a_record: 'This job is already in a vehicle’s record.',
-    too_many_corrections: 'This record has been corrected too often to be corrected again.',
+    too_many_amendments: 'This record has been corrected too often to be corrected again.',
     history_too_long: 'A PDF can hold at most 10,000 records. Export a spreadsheet instead.',
   },
   attestations: {
@@ -127,7 +127,6 @@ export default {
     warning:
       '{{garage}} recorded this work. If you change the date, the reading or its words, its own are shown beside yours. You can correct the cost or add a note freely.',
     corrected: 'Corrected by the garage on {{date}}.',
-    withdrawn: 'A finish was taken back on {{date}}.',
     before: 'Before: {{facts}}',
     reason: 'Reason: {{reason}}',
     amend: {
@@ -135,7 +134,6 @@ export default {
       help: 'The earlier version stays on record, and the owner is told.',
       reason: 'Reason (optional)',
       done: 'Record corrected',
-      unchanged: 'Nothing was changed',
     },
   },
   notices: {

@@ -111,7 +111,7 @@ export default {
   errors: {
     not_attested: 'Kazi hii haijakamilika, kwa hiyo bado haina rekodi.',
     already_in_a_record: 'Kazi hii tayari iko kwenye rekodi ya gari.',
-    too_many_corrections: 'Rekodi hii imesahihishwa mara nyingi mno. Haiwezi kusahihishwa tena.',
+    too_many_amendments: 'Rekodi hii imesahihishwa mara nyingi mno. Haiwezi kusahihishwa tena.',
     history_too_long: 'PDF haiwezi kuzidi rekodi 10,000. Pakua jedwali badala yake.',
   },
   attestations: {
@@ -127,7 +127,6 @@ export default {
     warning:
       '{{garage}} iliandika kazi hii. Ukibadilisha tarehe, kilomita au maneno yake, ilichoandika kitaonekana pembeni. Unaweza kusahihisha gharama au kuongeza maelezo.',
     corrected: 'Gereji ilisahihisha tarehe {{date}}.',
-    withdrawn: 'Ukamilishaji ulitenguliwa tarehe {{date}}.',
     before: 'Awali: {{facts}}',
     reason: 'Sababu: {{reason}}',
     amend: {
@@ -135,7 +134,6 @@ export default {
       help: 'Toleo la awali linabaki kwenye rekodi, na mmiliki anajulishwa.',
       reason: 'Sababu (si lazima)',
       done: 'Rekodi imesahihishwa',
-      unchanged: 'Hakuna kilichobadilishwa',
     },
   },
   notices: {

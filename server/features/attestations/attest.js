@@ -8,7 +8,7 @@ import { withRowWriter } from '../records/rowWriter.js';
 import { addCopy, correctCopy, FACTS, isSame, removeCopy } from './ownersCopy.js';
 import { addVersion, findJoin, versionsOf } from './queries.js';
 
-export const MAX_VERSIONS = 50;
+const MAX_VERSIONS = 50;
 
 async function standingVersions(tx, job) {
   const versions = await versionsOf(tx, job.id);
@@ -98,7 +98,7 @@ export async function amendAttestation(app, tx, { job, provider }, { reason = nu
   const isAmended = FACTS.some(isNew);
   if (!isAmended && !isNew('costTzs')) return false;
   if (isAmended) {
-    if (versions.length >= MAX_VERSIONS) throw conflict('too_many_corrections');
+    if (versions.length >= MAX_VERSIONS) throw conflict('too_many_amendments');
     const amended = { ...facts, action: 'amended', at: app.clock.now(), reason };
     versions.push(await addVersion(tx, versions.at(-1), amended));
   }
