@@ -2,6 +2,7 @@ import { z } from 'zod';
 import * as field from '../fields.js';
 import { WORK_KINDS } from '../workKinds.js';
 import { billLimit } from './quotes.js';
+import { bookingStatuses } from './statuses.js';
 
 export const MAX_OPEN_BOOKINGS = 20;
 export const MAX_BLOCK_DAYS = 60;
@@ -21,6 +22,16 @@ export const completionFields = z.object({
   odometerKm: field.kilometres,
   description: field.text(2000),
   kinds: z.array(field.choice(WORK_KINDS)).max(WORK_KINDS.length).optional(),
+});
+
+/** Any of a move with what it needs, a new slot, a mechanic, and where a started job stands. */
+export const changeFields = completionFields.partial().extend({
+  status: field.choice(bookingStatuses.statuses).optional(),
+  reason: reasonField,
+  slotStart: field.instant.optional(),
+  mechanicId: field.optional(field.id),
+  outOfBay: z.boolean().optional(),
+  bayUntil: field.optional(field.date),
 });
 
 export function completionFieldsFor(quotes) {

@@ -1,5 +1,6 @@
 // A booking's quotes, oldest first. Each prices the whole job, so a revised one takes the place of
 // those before it. `status` is pending, approved, declined, replaced or withdrawn.
+// One whose answer the garage noted for its customer is marked `inPerson`.
 import { z } from 'zod';
 import * as field from '../fields.js';
 import { conflict, notFound } from '../refusal.js';
@@ -49,10 +50,11 @@ export function addQuote(quotes, { id, items, note = null }, now) {
 }
 
 /** An answer names its quote, so that an owner never approves one that they have not seen. */
-export function answerQuote(quotes, { id, status }, now) {
+export function answerQuote(quotes, { id, status, inPerson }, now) {
   const answered = quotes.find((quote) => quote.id === id);
   if (!answered) throw notFound();
   if (answered.status === 'replaced') throw conflict('quote_replaced');
   if (answered.status !== 'pending') throw conflict('quote_closed');
-  return quotes.map((quote) => (quote.id === id ? { ...quote, status, answeredAt: now } : quote));
+  const answer = { status, answeredAt: now, ...(inPerson && { inPerson }) };
+  return quotes.map((quote) => (quote.id === id ? { ...quote, ...answer } : quote));
 }

@@ -1,5 +1,6 @@
 import { statusTable } from '../statusTable.js';
 import { DAY, HOUR, later, millisOf } from '../time.js';
+import { isJobCard, isQueued } from './jobCards.js';
 
 const GARAGE = ['provider'];
 const GARAGE_OR_MECHANIC = ['provider', 'mechanic'];
@@ -19,12 +20,13 @@ export const bookingStatuses = statusTable({
 
 export const STARTED_STATUSES = ['in_progress', 'awaiting_parts'];
 
+export const isStarted = ({ status }) => STARTED_STATUSES.includes(status);
+
 const CANCEL_NOTICE = 2 * HOUR;
 const ANSWER_WAIT = HOUR;
 // Long enough for a garage that has the vehicle to press Start after a closed day.
 export const MISSED_AFTER = 2 * DAY;
 
-/** An open booking holds a bay. */
 export const isOpen = ({ status }) => bookingStatuses.isOpen(status);
 
 /** Unanswered at its slot's start. */
@@ -48,7 +50,8 @@ export const proposalOf = ({ proposedStart, proposedBy, ...booking }, now) =>
   awaitsWork(booking) && proposedStart > now ? { slotStart: proposedStart, by: proposedBy } : null;
 
 /** Accepted, and not begun by the end of its slot. */
-export const isOverdue = ({ status, slotEnd }, now) => status === 'accepted' && slotEnd <= now;
+export const isOverdue = (booking, now) =>
+  booking.status === 'accepted' && !isQueued(booking) && booking.slotEnd <= now;
 
 /** An overdue booking ends once neither side has touched it for a while. */
 export const isMissed = (booking, now) =>
@@ -59,9 +62,11 @@ export const isMissed = (booking, now) =>
 export const hasWaitedTooLong = ({ status, createdAt }, now) =>
   status === 'requested' && millisOf(now) - millisOf(createdAt) >= ANSWER_WAIT;
 
-/** The garage says why it turns work away, unless the owner asked it to; an owner need not. */
-export const needsReason = ({ status, cancelAskedAt }, to) =>
-  !cancelAskedAt && (to === 'declined' || (to === 'cancelled' && status !== 'requested'));
+/** The garage says why it turns work away, unless the owner asked it to or the job is a card of its own. */
+export const needsReason = ({ status, cancelAskedAt, origin }, to) =>
+  !cancelAskedAt &&
+  !isJobCard({ origin }) &&
+  (to === 'declined' || (to === 'cancelled' && status !== 'requested'));
 
 /** Why the clock forbids a move that the table allows, or null. */
 export function moveObstacle(booking, to, now) {

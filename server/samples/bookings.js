@@ -5,6 +5,7 @@ import { addProvider } from './providers.js';
 import { addVehicle } from './vehicles.js';
 
 export const SAMPLE_WORK = { costTzs: 95_000, odometerKm: 128_500, description: 'Oil and filter' };
+export const SAMPLE_WALK_IN = { plate: 'T907CBA', description: 'Noise in front wheel' };
 
 /** The start of the first free slot from this many days ahead. */
 export async function firstFreeSlot(app, account, garageId, daysAhead = 1) {
@@ -46,5 +47,11 @@ export async function createBookingWorld(server, { ownerFields, operatorFields }
     if (status !== 201) throw new Error(`A sample booking was refused: ${JSON.stringify(body)}`);
     return moveBooking(operator, body, ...statuses);
   }
-  return { server, owner, operator, garage, vehicle, request, book, addSpare };
+
+  /** A job card that the garage has then moved through `statuses`. */
+  async function walkIn(fields, ...statuses) {
+    const card = await operator.create('/job-cards', { ...SAMPLE_WALK_IN, ...fields });
+    return moveBooking(operator, card, ...statuses);
+  }
+  return { server, owner, operator, garage, vehicle, request, book, walkIn, addSpare };
 }

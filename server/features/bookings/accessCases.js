@@ -1,9 +1,9 @@
 import { DAY, later } from '../../../domain/time.js';
-import { createBookingWorld } from '../../samples/bookings.js';
+import { createBookingWorld, SAMPLE_WALK_IN } from '../../samples/bookings.js';
 import { SECRET } from '../../testing/accessWorld.js';
 
 export default async ({ server }) => {
-  const { operator, garage, request, book } = await createBookingWorld(server);
+  const { operator, garage, request, book, walkIn } = await createBookingWorld(server);
   const booking = `/bookings/${(await book({ notes: SECRET }, 'accepted')).id}`;
   const quote = { items: [{ description: SECRET, amountTzs: 1000 }] };
   const { quotes } = await operator.create(`${booking}/quotes`, quote);
@@ -12,7 +12,11 @@ export default async ({ server }) => {
   const { id: blockId } = await operator.create(`${site}/blocks`, block);
   const slotStart = later(request.slotStart, DAY);
 
+  const card = `/job-cards/${(await walkIn({ customerName: SECRET })).id}`;
+
   const hidden = [
+    ['GET /job-cards/:id', card],
+    ['PATCH /job-cards/:id', card, { status: 'in_progress' }],
     ['POST /bookings', '/bookings', request],
     ['GET /bookings/:id', booking],
     ['POST /bookings/:id/undo', `${booking}/undo`, { status: 'accepted' }],
@@ -36,6 +40,8 @@ export default async ({ server }) => {
     ['DELETE /garages/:id/blocks/:blockId', `${site}/blocks/${blockId}`],
   ];
   return [
+    { route: 'GET /job-cards', stranger: 403 },
+    { route: 'POST /job-cards', body: SAMPLE_WALK_IN, stranger: 403 },
     { route: 'GET /bookings', stranger: 200 },
     { route: 'GET /bookings', url: '/bookings?as=mechanic', stranger: 200 },
     { route: 'GET /bookings', url: '/bookings?as=garage', stranger: 403 },

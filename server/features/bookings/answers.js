@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { boolean, number, numberOrNull, string, stringOrNull } from '../../answers.js';
+import { boolean, number, numberOrNull, string, stringOrNull, strings } from '../../answers.js';
 
 const quote = z.object({
   id: string,
@@ -9,6 +9,7 @@ const quote = z.object({
   status: string,
   createdAt: string,
   answeredAt: stringOrNull,
+  inPerson: boolean.optional(),
 });
 
 const work = {
@@ -20,6 +21,12 @@ const work = {
 
 export const bookingAnswerFields = {
   ...work,
+  origin: string,
+  customerName: stringOrNull,
+  customerPhone: stringOrNull,
+  photoUrls: strings,
+  outOfBay: boolean,
+  bayUntil: stringOrNull,
   slotStart: string,
   slotEnd: string,
   notes: stringOrNull,

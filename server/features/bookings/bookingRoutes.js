@@ -1,25 +1,25 @@
 import { z } from 'zod';
-import { bookingFields, completionFields, reasonField } from '../../../domain/bookings/fields.js';
+import { bookingFields, changeFields, reasonField } from '../../../domain/bookings/fields.js';
 import { quoteFields } from '../../../domain/bookings/quotes.js';
-import { bookingStatuses } from '../../../domain/bookings/statuses.js';
-import { choice, date, id, instant, optional } from '../../../domain/fields.js';
+import { choice, date, id, instant, optional, text } from '../../../domain/fields.js';
 import { pageOf } from '../../answers.js';
 import { wholeList } from '../../database/paging.js';
+import { slotsOfService } from '../garages/services.js';
 import { findListedProvider } from '../providers/queries.js';
 import { pastWorkAnswer, slotAnswer } from './answers.js';
 import { listSlots } from './bays.js';
 import { cancelWishes } from './cancelWishes.js';
-import { bookingChanges } from './changes.js';
 import { assertOpen, assertParty } from './checks.js';
 import { listPastWork } from './dashboard.js';
-import { bookingTimes } from './times.js';
 
+const CHANGES = ['status', 'slotStart', 'mechanicId', 'outOfBay', 'bayUntil'];
+const inPerson = z.boolean().optional();
 const params = z.object({ id });
 const schemas = {
   slots: {
     summary: "A day's slots that have not begun, with the bays left in each",
     params,
-    querystring: z.object({ date }),
+    querystring: z.object({ date, service: optional(text(500)) }),
     response: { 200: pageOf(slotAnswer) },
   },
   request: {
@@ -27,19 +27,11 @@ const schemas = {
     body: bookingFields.extend({ id: id.optional(), garageId: id }),
   },
   change: {
-    summary: "Move a booking's status, change its slot, or assign its mechanic",
-    body: completionFields
-      .partial()
-      .extend({
-        status: choice(bookingStatuses.statuses).optional(),
-        reason: reasonField,
-        slotStart: instant.optional(),
-        mechanicId: optional(id),
-      })
-      .refine((body) => body.status || body.slotStart || body.mechanicId !== undefined, {
-        path: ['status'],
-        message: 'required',
-      }),
+    summary: "Move a booking's status, change its slot or bay, or assign its mechanic",
+    body: changeFields.refine((body) => CHANGES.some((name) => body[name] !== undefined), {
+      path: ['status'],
+      message: 'required',
+    }),
   },
   askToCancel: {
     summary: 'Ask the garage to cancel my booking',
@@ -60,12 +52,12 @@ const schemas = {
   keep: { summary: 'Keep a booking that no longer fits my hours or bays' },
   quote: {
     summary: 'Send a quote for the whole booking, in place of an unanswered one',
-    body: quoteFields.extend({ id: id.optional() }),
+    body: quoteFields.extend({ id: id.optional(), inPerson }),
   },
   answer: {
-    summary: 'Approve or decline a quote',
+    summary: 'Approve or decline a quote, or note what the customer of a job card said in person',
     params: params.extend({ quoteId: id }),
-    body: z.object({ status: choice(['approved', 'declined']) }),
+    body: z.object({ status: choice(['approved', 'declined']), inPerson }),
   },
   pastWork: {
     summary: "This garage's earlier work on the booked vehicle",
@@ -74,10 +66,8 @@ const schemas = {
   },
 };
 
-export default async function bookingRoutes(app, { jobs, clashes }) {
-  const times = bookingTimes(app, jobs, clashes);
+export default async function bookingRoutes(app, { jobs, clashes, times, changes }) {
   const wishes = cancelWishes(app, jobs);
-  const changes = bookingChanges(app, jobs, times);
 
   function keep(tx, found) {
     assertParty(found, 'provider');
@@ -89,7 +79,10 @@ export default async function bookingRoutes(app, { jobs, clashes }) {
 
   app.get('/garages/:id/slots', { schema: schemas.slots }, async ({ params, query }) => {
     const garage = await findListedProvider(app.db, params.id, 'garage');
-    return wholeList(await listSlots(app.db, garage.id, query.date, app.clock.now()));
+    const slots = await slotsOfService(app.db, garage.id, query.service);
+    return wholeList(
+      await listSlots(app.db, garage.id, { date: query.date, slots }, app.clock.now()),
+    );
   });
 
   jobs.serveCreate(schemas.request, (tx, { userId, body }) => changes.request(tx, userId, body));

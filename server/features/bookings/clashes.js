@@ -2,7 +2,7 @@
 import { findClashes } from '../../../domain/bookings/clashes.js';
 import { awaitsWork } from '../../../domain/bookings/statuses.js';
 import { loadSchedule } from '../garages/schedule.js';
-import { holdOfRow, listBlocks, openBookingsOf } from './bays.js';
+import { holdOfRow, isStartedRow, listBlocks, openBookingsOf } from './bays.js';
 
 export function bookingClashes(app, jobs) {
   /** Sets or clears a clash, and tells the owner whether they can count on the time. */
@@ -17,10 +17,15 @@ export function bookingClashes(app, jobs) {
   /** Each booking still to come, with the clash that it has now. */
   async function survey(tx, garageId) {
     const now = app.clock.now();
-    const open = openBookingsOf(tx, garageId).selectAll().where('slotEnd', '>', now);
+    const open = openBookingsOf(tx, garageId)
+      .selectAll()
+      .where((eb) => eb.or([eb('slotEnd', '>', now), isStartedRow(eb)]));
     const rows = await open.orderBy('createdAt').orderBy('id').execute();
-    const started = rows.filter((row) => !awaitsWork(row)).map(holdOfRow);
-    const waiting = rows.filter(awaitsWork).map((row) => ({ ...row, hold: holdOfRow(row) }));
+    const held = rows
+      .map((row) => ({ ...row, hold: holdOfRow(row, now) }))
+      .filter(({ hold }) => hold);
+    const started = held.filter((row) => !awaitsWork(row)).map(({ hold }) => hold);
+    const waiting = held.filter(awaitsWork);
     const fixed = [...started, ...(await listBlocks(tx, garageId, now))];
     const clashes = findClashes(await loadSchedule(tx, garageId), fixed, waiting);
     return waiting.map((booking, index) => ({ booking, clash: clashes[index] }));

@@ -4,14 +4,12 @@ import { STARTED_STATUSES } from '../../../domain/bookings/statuses.js';
 import { dateInTanzania, DAY, instantInTanzania, later } from '../../../domain/time.js';
 import { countOf } from '../../database/portable.js';
 import { loadSchedule } from '../garages/schedule.js';
-import { listBlocks, openBookingsOf } from './bays.js';
+import { countBusyBays, isStartedRow, openBookingsOf } from './bays.js';
 
 export const VIEWS = ['new', 'today', 'upcoming', 'done'];
 const MAX_PAST_WORK = 50;
 // A badge says "99+" from here.
 const MAX_COUNTED = 100;
-
-const isStarted = (eb) => eb('status', 'in', STARTED_STATUSES);
 
 /** A request, a wish to cancel, a clash or an owner's proposal. The garage's own proposal is an answer. */
 function waitsForGarage(eb, now) {
@@ -31,7 +29,7 @@ export function inView(eb, view, now) {
   const accepted = (comparison) =>
     eb('status', '=', 'accepted').and('slotStart', comparison, midnight);
   if (view === 'new') return eb.and([eb('endedAt', 'is', null), waitsForGarage(eb, now)]);
-  if (view === 'today') return eb.or([isStarted(eb), accepted('<')]);
+  if (view === 'today') return eb.or([isStartedRow(eb), accepted('<')]);
   return view === 'upcoming' ? accepted('>=') : undefined;
 }
 
@@ -43,30 +41,39 @@ export async function countBookings(db, garageId, now) {
     .where('garageId', '=', garageId)
     .where('endedAt', '>', '');
   const { bays } = await loadSchedule(db, garageId);
-  const blocked = (await listBlocks(db, garageId, now)).filter(({ start }) => start <= now);
-  const inWork = await open.where(isStarted).select('vehicleId').distinct().execute();
   return {
     new: await countView('new'),
     today: await countView('today'),
     upcoming: await countView('upcoming'),
     done: await countOf(db.selectFrom(ended.select('id').limit(MAX_COUNTED).as('ended'))),
-    baysBusy: Math.min(bays, blocked.length + inWork.length),
+    baysBusy: Math.min(bays, await countBusyBays(db, garageId, now)),
     bays,
   };
 }
 
-/** This garage's other completed bookings on the vehicle, as it wrote them. A mechanic sees their own. */
-export async function listPastWork(db, { id, garageId, vehicleId, mechanicId, parties }) {
-  if (!vehicleId) return [];
-  const isMechanicOnly = parties.every((party) => party === 'mechanic');
-  const same = { garageId, vehicleId, status: 'completed', ...(isMechanicOnly && { mechanicId }) };
+/** This garage's completed jobs that have these columns, as it wrote them, latest first. */
+export async function listWork(db, columns, exceptId = '') {
   const rows = await db
     .selectFrom('bookings')
     .select(['id', 'endedAt', 'serviceName', 'description', 'costTzs', 'odometerKm'])
-    .where((eb) => eb.and(same))
-    .where('id', '!=', id)
-    .orderBy('endedAt', 'desc')
+    .where((eb) => eb.and({ ...columns, status: 'completed' }))
+    .where('id', '!=', exceptId)
+    // By the index's order first: sorting by `endedAt` would walk all of the garage's jobs.
+    .orderBy('createdAt', 'desc')
     .limit(MAX_PAST_WORK)
     .execute();
-  return rows.map(({ endedAt, ...work }) => ({ ...work, date: dateInTanzania(endedAt) }));
+  return rows
+    .sort((a, b) => b.endedAt.localeCompare(a.endedAt))
+    .map(({ endedAt, ...work }) => ({ ...work, date: dateInTanzania(endedAt) }));
+}
+
+/**
+ * The other work on a job's vehicle. The garage knows it by its plate, and a mechanic sees their own.
+ * An owner sees only what was done for them, since a plate alone gives nobody anything.
+ */
+export async function listPastWork(db, job) {
+  const { id, garageId, ownerId, vehicleId, plate, mechanicId, parties } = job;
+  if (parties.includes('provider')) return listWork(db, { garageId, plate }, id);
+  if (!parties.includes('owner')) return listWork(db, { garageId, plate, mechanicId }, id);
+  return vehicleId ? listWork(db, { garageId, ownerId, vehicleId }, id) : [];
 }

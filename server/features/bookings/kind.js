@@ -1,5 +1,6 @@
 // Bookings as a kind of job: see ../jobs/serveJobs.js.
 import { MAX_OPEN_BOOKINGS } from '../../../domain/bookings/fields.js';
+import { isJobCard } from '../../../domain/bookings/jobCards.js';
 import { closePending } from '../../../domain/bookings/quotes.js';
 import {
   awaitsWork,
@@ -11,15 +12,27 @@ import { choice } from '../../../domain/fields.js';
 import { bookingAnswerFields } from './answers.js';
 import { inView, VIEWS } from './dashboard.js';
 import { noticesOfMove } from './notices.js';
+import { photosOf } from './photos.js';
 import { mechanicsOf, mechanicStaff, ownerWorksAtGarage } from './staff.js';
 import { undoBookingStep } from './undo.js';
 
+/** A job card names its customer as the garage wrote them, and never says whose account keeps it. */
+function customerOf({ customerName, customerPhone, parties }) {
+  const owner = { displayName: customerName, phone: customerPhone };
+  if (parties.includes('owner')) return { owner };
+  return { owner, ownerId: null, vehicleId: null, recordId: null };
+}
+
 async function describeBookings(db, views, now) {
   const mechanics = await mechanicsOf(db, views);
+  const photoUrlsOf = await photosOf(db, views.filter(isJobCard));
   return views.map(({ proposedStart, proposedBy, keptClash, ...booking }) => {
     const quotes = JSON.parse(booking.quotes);
     return {
       ...booking,
+      ...(isJobCard(booking) && customerOf(booking)),
+      photoUrls: photoUrlsOf(booking),
+      outOfBay: Boolean(booking.outOfBay),
       quotes: booking.endedAt ? closePending(quotes, 'withdrawn') : quotes,
       mechanic: mechanics.get(booking.mechanicId) ?? null,
       proposal: proposalOf({ ...booking, proposedStart, proposedBy }, now),
@@ -54,6 +67,7 @@ export const bookingKind = (app, moved) => ({
   finishViews: (db, views) => describeBookings(db, views, app.clock.now()),
   listFilter: {
     shape: { view: choice(VIEWS).optional() },
-    where: (eb, { view }) => inView(eb, view, app.clock.now()),
+    where: (eb, { view, onlyJobCards }) =>
+      onlyJobCards ? eb('origin', '!=', 'app') : inView(eb, view, app.clock.now()),
   },
 });

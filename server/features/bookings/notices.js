@@ -12,6 +12,7 @@ export function noticesOfMove(
   { status, slotStart, reason, costTzs, cancelAskedAt },
   { before, by },
 ) {
+  if (!before && by === 'provider') return [];
   if (!before)
     return [
       {

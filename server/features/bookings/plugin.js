@@ -1,3 +1,5 @@
+// Work at a garage. Other features (plugin dependency: 'bookings') reach it as `app.bookings`:
+// `jobs` is what ../jobs/serveJobs.js gives, and `changes` is changes.js.
 import fp from 'fastify-plugin';
 import { hasLapsed, isMissed, MISSED_AFTER } from '../../../domain/bookings/statuses.js';
 import { later } from '../../../domain/time.js';
@@ -5,16 +7,25 @@ import { serveJobs } from '../jobs/serveJobs.js';
 import { findOwnProvider } from '../providers/queries.js';
 import { eraseBlocks, listBlocks, openBookingsOf } from './bays.js';
 import bookingRoutes from './bookingRoutes.js';
+import { bookingChanges } from './changes.js';
 import { bookingClashes } from './clashes.js';
 import dashboardRoutes from './dashboardRoutes.js';
+import jobCardRoutes from './jobCardRoutes.js';
+import { eraseCustomersOf } from './jobCards.js';
 import { bookingKind } from './kind.js';
+import { bookingsWithPhoto } from './photos.js';
+import { bookingTimes } from './times.js';
 
 async function bookings(app) {
   const moved = (tx, booking, before) => before && clashes.relieve(tx, booking.garageId);
   const jobs = serveJobs(app, bookingKind(app, moved));
   const clashes = bookingClashes(app, jobs);
   app.garages.onSchedule(clashes.follow);
-  await app.register(bookingRoutes, { jobs, clashes });
+  const times = bookingTimes(app, jobs, clashes);
+  const changes = bookingChanges(app, jobs, times, clashes);
+  app.decorate('bookings', { jobs, changes });
+  await app.register(bookingRoutes, { jobs, clashes, times, changes });
+  await app.register(jobCardRoutes, { jobs, changes });
   await app.register(dashboardRoutes, { jobs, clashes });
 
   jobs.whenDue('lapsing bookings', {
@@ -27,6 +38,7 @@ async function bookings(app) {
       const since = later(now, -MISSED_AFTER);
       return all
         .where('status', '=', 'accepted')
+        .where('origin', '!=', 'walk_in')
         .where('slotStart', '<', since)
         .where('slotEnd', '<=', since)
         .where('updatedAt', '<=', since)
@@ -43,6 +55,15 @@ async function bookings(app) {
     app.events.publish(tx, [userId], 'booking.updated');
   });
 
+  app.files.heldBy({
+    table: 'arrivalPhotos',
+    column: 'fileId',
+    async mayRead(viewerId, fileId) {
+      const views = await jobs.describe(app.db, await bookingsWithPhoto(app.db, fileId), viewerId);
+      return views.some(({ parties }) => parties.length > 0);
+    },
+  });
+
   app.accountData.register('bayBlocks', {
     async collect(db, userId) {
       const garage = await findOwnProvider(db, userId, 'garage');
@@ -50,12 +71,14 @@ async function bookings(app) {
     },
     async erase(tx, userId) {
       const garage = await findOwnProvider(tx, userId, 'garage');
-      if (garage) await eraseBlocks(tx, garage.id);
+      if (!garage) return;
+      await eraseBlocks(tx, garage.id);
+      await eraseCustomersOf(tx, garage.id);
     },
   });
 }
 
 export default fp(bookings, {
   name: 'bookings',
-  dependencies: ['providers', 'reviews', 'garages', 'mechanics'],
+  dependencies: ['providers', 'reviews', 'files', 'garages', 'mechanics'],
 });

@@ -1,5 +1,6 @@
 // A booking's time changes in two ways: the owner moves a request, or one side proposes and the
 // other agrees. A proposal holds no bay, and the booked time stands until it is agreed.
+import { isJobCard } from '../../../domain/bookings/jobCards.js';
 import { awaitsWork, mayChangeSlot, proposalOf } from '../../../domain/bookings/statuses.js';
 import { conflict, forbidden, invalid } from '../../../domain/refusal.js';
 import { takeSlot } from './bays.js';
@@ -27,15 +28,24 @@ export function bookingTimes(app, jobs, clashes) {
     ]);
 
   /** A new time settles all that was asked about the old one. */
-  async function moveTo(tx, before, slotStart) {
+  async function moveTo(tx, before, slotStart, columns) {
     const slot = await takeSlot(tx, before, slotStart, now());
     const settled = { ...NO_PROPOSAL, ...NO_WISH, clash: null, keptClash: null };
-    const booking = await jobs.update(tx, before, { ...slot, ...settled });
+    const booking = await jobs.update(tx, before, { ...slot, ...settled, ...columns });
     await clashes.relieve(tx, booking.garageId);
     return booking;
   }
 
+  /** The garage has agreed a job card's time with the customer itself. */
+  async function giveSlot(tx, found, slotStart) {
+    assertParty(found, 'provider');
+    if (!awaitsWork(found.job)) throw conflict('move_not_allowed');
+    if (slotStart === found.job.slotStart) return found.job;
+    return moveTo(tx, found.job, slotStart, { origin: 'call' });
+  }
+
   async function changeSlot(tx, found, slotStart) {
+    if (isJobCard(found.job)) return giveSlot(tx, found, slotStart);
     assertParty(found, 'owner');
     if (found.job.status !== 'requested') throw conflict('move_not_allowed');
     if (slotStart === found.job.slotStart) return found.job;
@@ -49,7 +59,7 @@ export function bookingTimes(app, jobs, clashes) {
   async function propose(tx, { job, parties }, { slotStart }) {
     const side = SIDES.find((party) => parties.includes(party));
     if (!side) throw forbidden();
-    if (!awaitsWork(job)) throw conflict('move_not_allowed');
+    if (!awaitsWork(job) || isJobCard(job)) throw conflict('move_not_allowed');
     if (slotStart === job.slotStart) throw invalid({ slotStart: 'slot_unchanged' });
     if (slotStart === job.proposedStart && side === job.proposedBy) return;
     await takeSlot(tx, job, slotStart, now());

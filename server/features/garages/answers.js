@@ -4,7 +4,14 @@ import { providerAnswer } from '../providers/answers.js';
 
 const offer = z.object({ name: string, priceFromTzs: numberOrNull });
 
-export const serviceAnswer = offer.extend({ id: string, garageId: string });
+const day = z.object({
+  opens: string,
+  closes: string,
+  breakStarts: string.optional(),
+  breakEnds: string.optional(),
+});
+
+export const serviceAnswer = offer.extend({ id: string, garageId: string, slots: number });
 
 export const foundGarageAnswer = providerAnswer.extend({
   openNow: boolean,
@@ -12,7 +19,7 @@ export const foundGarageAnswer = providerAnswer.extend({
 });
 
 export const garageAnswer = foundGarageAnswer.extend({
-  hours: z.array(z.object({ opens: string, closes: string }).nullable()),
+  hours: z.array(day.nullable()),
   closedDays: strings,
   slotMinutes: number,
   bays: number,

@@ -40,7 +40,7 @@ export const garagesThatMayMatch = (db, { service, q }) =>
 const servicesOf = (db, garageId) =>
   db
     .selectFrom('garageServices')
-    .select(['id', 'garageId', 'name', 'priceFromTzs'])
+    .select(['id', 'garageId', 'name', 'priceFromTzs', 'slots'])
     .where('garageId', '=', garageId);
 
 export const listServices = async (db, garageId) =>
@@ -48,6 +48,10 @@ export const listServices = async (db, garageId) =>
 
 export const findService = (db, garageId, name) =>
   servicesOf(db, garageId).where('nameKey', '=', serviceKeyOf(name)).executeTakeFirst();
+
+/** How many slots this work takes: one, unless it is a service that says otherwise. */
+export const slotsOfService = async (db, garageId, name) =>
+  (name && (await findService(db, garageId, name))?.slots) || 1;
 
 export const summaryColumns = (services) => ({
   serviceSummary: JSON.stringify(
@@ -67,11 +71,11 @@ async function summarise(tx, garageId) {
   await indexGarage(tx, garageId);
 }
 
-/** Adds a service, or sets the price of the one with that name. */
-export async function saveService(tx, garageId, { name, priceFromTzs = null }) {
+/** Adds a service, or sets the price and slots of the one with that name. */
+export async function saveService(tx, garageId, { name, priceFromTzs = null, slots }) {
   const nameKey = serviceKeyOf(name);
   if (!nameKey) throw invalid({ name: 'not_valid' });
-  const shown = { name: isInCatalogue(nameKey) ? nameKey : name, priceFromTzs };
+  const shown = { name: isInCatalogue(nameKey) ? nameKey : name, priceFromTzs, slots };
   await tx
     .insertInto('garageServices')
     .values({ id: randomUUID(), garageId, nameKey, ...shown })

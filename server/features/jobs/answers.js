@@ -5,7 +5,7 @@ import { providerAnswer } from '../providers/answers.js';
 
 const anyJob = z.object({
   id: string,
-  ownerId: string,
+  ownerId: stringOrNull,
   steps: z.array(
     z.object({
       status: string,

@@ -3,11 +3,9 @@ import { notFound } from '../../../domain/refusal.js';
 import { managerIdsOf } from '../managers/queries.js';
 import { assertMayServeJobs, findProvider } from '../providers/queries.js';
 
-/** The owner's side of a job: the owner, and for some kinds their managers. */
-const ownersOf = async (db, { managersAct }, { ownerId }) => [
-  ownerId,
-  ...(managersAct ? await managerIdsOf(db, ownerId) : []),
-];
+/** The owner's side of a job: the owner, and for some kinds their managers. A job card may have none. */
+const ownersOf = async (db, { managersAct }, { ownerId }) =>
+  ownerId ? [ownerId, ...(managersAct ? await managerIdsOf(db, ownerId) : [])] : [];
 
 /** A job's provider, if it has one yet, and the accounts of each party. */
 export async function peopleOf(db, kind, job) {

@@ -41,7 +41,7 @@ export function jobReads(app, kind) {
     const views = [];
     for (const job of rows) {
       const provider = providers.get(job[providerColumn]);
-      const { displayName, phone } = owners.get(job.ownerId);
+      const { displayName = null, phone = null } = owners.get(job.ownerId) ?? {};
       const parties = await findParties(db, kind, { job, provider }, userId);
       const canCall = mayCall(job);
       const steps = JSON.parse(job.steps);
@@ -102,6 +102,7 @@ export function jobReads(app, kind) {
 
   return {
     find,
+    describe: describeJobs,
     async load(db, userId, id) {
       const job = await find(db, id);
       if (!job) throw notFound();

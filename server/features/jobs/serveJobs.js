@@ -72,22 +72,19 @@ export function serveJobs(app, kind) {
   );
   app.get(`/${table}/:id`, { schema: oneSchema }, ({ userId, params }) => load(userId, params.id));
 
-  function serveCreate(schema, create) {
-    app.post(
-      `/${table}`,
-      { schema: { ...schema, response: { 201: answer } } },
-      async (request, reply) => {
-        const job = await app.transaction((tx) => create(tx, request));
-        return reply.code(201).send(await load(request.userId, job.id));
-      },
-    );
+  function serveCreate(schema, create, { base = `/${table}` } = {}) {
+    app.post(base, { schema: { ...schema, response: { 201: answer } } }, async (request, reply) => {
+      const job = await app.transaction((tx) => create(tx, request));
+      return reply.code(201).send(await load(request.userId, job.id));
+    });
   }
 
   /** `change(tx, found, request)` runs on the locked job, and the reply is the job as it then is. */
-  function serveChange(schema, change, { method = 'PATCH', path = '', status = 200 } = {}) {
+  function serveChange(schema, change, options = {}) {
+    const { method = 'PATCH', base = `/${table}`, path = '', status = 200 } = options;
     app.route({
       method,
-      url: `/${table}/:id${path}`,
+      url: `${base}/:id${path}`,
       schema: { params: oneSchema.params, ...schema, response: { [status]: answer } },
       async handler(request, reply) {
         const { userId, params, body } = request;
@@ -175,5 +172,6 @@ export function serveJobs(app, kind) {
     },
   });
 
-  return { ...writes, answer, load, list: reads.list, serveCreate, serveChange, whenDue };
+  const { list, describe } = reads;
+  return { ...writes, answer, load, list, describe, serveCreate, serveChange, whenDue };
 }

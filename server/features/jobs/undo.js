@@ -28,7 +28,7 @@ export async function undoStep({ app, kind, writes }, tx, { job, provider, parti
   const now = app.clock.now();
   const owner = tx.selectFrom('users').select('deletedAt').where('id', '=', job.ownerId);
   const undo = job.status === status && undoOf(steps, parties, now);
-  if (!undo || (await owner.executeTakeFirst()).deletedAt) throw conflict('undo_too_late');
+  if (!undo || (await owner.executeTakeFirst())?.deletedAt) throw conflict('undo_too_late');
 
   const earlier = { ...steps.at(-2), undone: { status, at: now } };
   const columns = {

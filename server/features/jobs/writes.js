@@ -78,7 +78,6 @@ export function jobWrites(app, kind) {
    * `build` checks the feature's rules and gives `status` and its columns.
    */
   async function create(tx, userId, body, build) {
-    const now = app.clock.now();
     const ownerId = await lockOwnerOfNew(tx, userId, body.vehicleId);
     await refuseChangedCreate(tx, userId, table, body);
     const repeated = await findRepeatedCreate(tx, table, body.id, ['ownerId', ownerId]);
@@ -94,17 +93,18 @@ export function jobWrites(app, kind) {
     const id = body.id ?? randomUUID();
     const columns = await build({ id, provider, vehicle });
     const { plate, make, model } = vehicle || {};
+    const named = { id, ownerId, [providerColumn]: providerId, vehicleId: body.vehicleId };
+    return insert(tx, { ...named, plate, make, model, ...columns }, 'owner');
+  }
+
+  /** Stores a new job whose first step is `by` this party. The caller has locked and checked. */
+  async function insert(tx, columns, by) {
     const job = await tx
       .insertInto(table)
-      .values({
-        ...{ id, ownerId, [providerColumn]: providerId, createdAt: now },
-        ...{ vehicleId: body.vehicleId, plate, make, model },
-        ...columns,
-        ...progress([], columns.status, 'owner'),
-      })
+      .values({ createdAt: app.clock.now(), ...columns, ...progress([], columns.status, by) })
       .returningAll()
       .executeTakeFirst();
-    return afterMove(tx, job, undefined, 'owner');
+    return afterMove(tx, job, undefined, by);
   }
 
   /** `{ job, provider }`, both locked, for timed work; undefined if there is no such job. */
@@ -168,5 +168,5 @@ export function jobWrites(app, kind) {
     return force(tx, job, status, changes, by, mayUndo ? replaced : undefined);
   }
 
-  return { create, loadVehicle, lock, lockAsSystem, update, move, force, tell };
+  return { create, insert, loadVehicle, lock, lockAsSystem, update, move, force, tell };
 }
