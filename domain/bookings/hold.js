@@ -7,11 +7,15 @@ export const endOfDay = (date) => later(instantInTanzania(date, '00:00'), DAY);
 /** Jobs on one vehicle share a bay. */
 export const vehicleOf = ({ vehicleId, plate }) => vehicleId ?? plate;
 
-/** When work first began; a wait for parts does not change it. */
+/** When work first began, if it has; a wait for parts does not change it. */
 export function startedAt({ steps }) {
   const accepted = steps.findLastIndex((step) => step.status === 'accepted');
-  return steps[accepted + 1].at;
+  const next = steps[accepted + 1];
+  return next?.status === 'in_progress' ? next.at : undefined;
 }
+
+/** The time that a job is shown under: its slot, or when work began if that was earlier. */
+export const timeOf = (job) => [job.slotStart, startedAt(job) ?? job.slotStart].sort()[0];
 
 /**
  * When an open job has a bay, or null if it has none. Before work begins that is its slot. From then
@@ -25,7 +29,7 @@ export function holdOf(job, now) {
   if (job.outOfBay) return null;
 
   const length = millisOf(slotEnd) - millisOf(slotStart);
-  const start = startedAt(job);
+  const start = startedAt(job) ?? slotStart;
   const dates = [bayUntil, status === 'awaiting_parts' && dateInTanzania(now)].filter(Boolean);
   const expected = [later(start, length), ...dates.map(endOfDay)].sort().at(-1);
   return { start, end: expected > now ? expected : later(now, length), vehicle };

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { holdOf } from '../../../domain/bookings/hold.js';
+import { timeOf } from '../../../domain/bookings/hold.js';
 import { serviceLabel } from '../../../domain/garages/services.js';
 import { makeAndModel } from '../../../domain/vehicleName.js';
 import { useFormat } from '../../../hooks/useFormat';
@@ -11,7 +11,7 @@ export function useBookingWords(booking) {
   const format = useFormat();
   return {
     service: serviceLabel(booking.serviceName, t),
-    slot: `${format.day(holdOf(booking).start)} · ${format.time(holdOf(booking).start)}`,
+    slot: `${format.day(timeOf(booking))} · ${format.time(timeOf(booking))}`,
     vehicle: makeAndModel(booking),
     customer: customerName(booking.owner, t),
   };

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { holdOf } from '../../../domain/bookings/hold.js';
+import { timeOf } from '../../../domain/bookings/hold.js';
 import { serviceLabel } from '../../../domain/garages/services.js';
 import { useFormat } from '../../../hooks/useFormat';
 import { JobCard } from '../../jobs/JobCard';
@@ -18,7 +18,7 @@ export function BookingCard({ booking }) {
       title={serviceLabel(booking.serviceName, t)}
       lines={[
         providerName(booking.provider, t),
-        format.dateTime(holdOf(booking).start),
+        format.dateTime(timeOf(booking)),
         format.money(booking.costTzs),
       ]}
       onPress={() => navigation.navigate('Booking', { id: booking.id })}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { holdOf } from '../../../domain/bookings/hold.js';
+import { timeOf } from '../../../domain/bookings/hold.js';
 import { vehicleName } from '../../../domain/vehicleName.js';
 import { useFormat } from '../../../hooks/useFormat';
 import { Card } from '../../ui/Card';
@@ -16,8 +16,8 @@ export function BookingFacts({ booking }) {
     <Card list>
       <ListRow
         icon="calendar-outline"
-        title={format.longDay(holdOf(booking).start)}
-        subtitle={format.time(holdOf(booking).start)}
+        title={format.longDay(timeOf(booking))}
+        subtitle={format.time(timeOf(booking))}
       />
       <ListRow
         icon="car-outline"
