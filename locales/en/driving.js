@@ -20,7 +20,7 @@ export default {
     inviteHelp: 'Once they accept, they have its papers and their licence on their phone.',
     deleteTitle: 'Delete this entry?',
     deleteDriverHelp:
-      'This removes their time with the vehicle. If they have left, give a last day instead.',
+      'This removes their time with the vehicle, with their rates and balance. If they have left, give a last day instead.',
     gone: 'This is no longer here',
     licenceOfDriver: 'This is a driver’s licence',
     licenceOf: 'This is {{name}}’s licence',

@@ -20,7 +20,7 @@ export default {
     inviteHelp: 'Akikubali, atakuwa na nyaraka za gari na leseni yake kwenye simu yake.',
     deleteTitle: 'Ufute kumbukumbu hii?',
     deleteDriverHelp:
-      'Hii inafuta muda wake na gari hili. Kama ameondoka, weka siku ya mwisho badala yake.',
+      'Hii inafuta muda wake na gari hili, pamoja na viwango na deni lake. Kama ameondoka, weka siku ya mwisho badala yake.',
     gone: 'Hii haipo tena',
     licenceOfDriver: 'Hii ni leseni ya dereva wangu',
     licenceOf: 'Hii ni leseni ya {{name}}',
