@@ -9,7 +9,7 @@ const {
 } = require('expo/config-plugins');
 
 // AsyncStorage refuses every write on Android once it holds 6 MB, unsent edits included.
-const STORAGE_LIMIT = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '64' };
+const STORAGE_LIMIT = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '256' };
 
 const withStorageLimit = (config) =>
   withGradleProperties(config, (mod) => {

@@ -10,6 +10,7 @@ import { isMetered, watchMetered } from '../utils/network';
 import { newId } from '../utils/newId';
 import { storage } from '../utils/storage';
 import { tabs } from '../utils/tabs';
+import { whenIdle } from '../utils/whenIdle';
 import { currentMillis, restoreClock, useClockOffset } from './clock';
 import { useConnection } from './connection';
 import { forgetAnswersUnder } from './keptAnswers';
@@ -41,6 +42,7 @@ function openAccount(accountId) {
   const store = createRecordStore({
     ...platform,
     isMetered,
+    whenIdle,
     openFiles: openFileStore,
     formerAccounts: () => findFormerAccounts(storage, user),
     now: currentMillis,

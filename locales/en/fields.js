@@ -51,7 +51,7 @@ export default {
     too_many_vehicles: 'An account can hold at most 500 vehicles.',
     too_many_papers:
       'A vehicle can hold at most 1,000 papers and 1,000 reminders. Delete some old ones first.',
-    too_many_records: 'An account can hold at most 200,000 records.',
+    too_many_records: 'An account can hold at most 500,000 records.',
     file_required: 'Choose a file.',
     file_missing: 'The file is no longer on the server. Add it again.',
     file_too_large: 'A file can be at most 10 MB.',

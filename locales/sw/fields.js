@@ -51,7 +51,7 @@ export default {
     too_many_vehicles: 'Akaunti haiwezi kuzidi magari 500.',
     too_many_papers:
       'Gari haliwezi kuzidi nyaraka 1,000 na vikumbusho 1,000. Futa vya zamani kwanza.',
-    too_many_records: 'Akaunti haiwezi kuzidi kumbukumbu 200,000.',
+    too_many_records: 'Akaunti haiwezi kuzidi kumbukumbu 500,000.',
     file_required: 'Chagua faili.',
     file_missing: 'Faili halipo tena kwenye seva. Liweke tena.',
     file_too_large: 'Faili lisizidi MB 10.',

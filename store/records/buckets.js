@@ -1,5 +1,6 @@
 // How a VehicleRecord is cut into storage entries. Android reads at most 2 MB an entry, so
-// history is spread over several entries, and field names are written once for each of them.
+// history is spread over several entries, and each name and value is written once in each.
+import { groupBy } from '../../domain/groupBy.js';
 import { RESOURCES, RESOURCE_NAMES, withDefaults } from '../../domain/records/resources.js';
 import { recordsOf } from '../../domain/records/vehicleRecord.js';
 
@@ -9,29 +10,45 @@ export const PAPERS_BUCKET = 'papers';
 export const bucketOf = (resource, id) =>
   RESOURCES[resource].tier === 'history' ? `history-${id.at(-1)}` : PAPERS_BUCKET;
 
-/** `[resource, columns, rows]` for each shape of record in the bucket. */
-export function packBucket(vehicleRecord, bucket) {
-  const tables = new Map();
-  for (const resource of RESOURCE_NAMES) {
-    for (const record of recordsOf(vehicleRecord, resource)) {
-      if (bucketOf(resource, record.id) !== bucket) continue;
-      const columns = Object.keys(record).filter((name) => name !== 'vehicleId');
-      const shape = `${resource} ${columns}`;
-      if (!tables.has(shape)) tables.set(shape, [resource, columns, []]);
-      tables.get(shape)[2].push(columns.map((name) => record[name]));
-    }
+/** Rows of records that all have these columns, and the `values` that their cells point into. */
+function packRows(records, columns) {
+  const [plain, nested] = [new Map(), new Map()];
+  const values = [];
+  function placeOf(value) {
+    const [places, key] =
+      value instanceof Object ? [nested, JSON.stringify(value)] : [plain, value];
+    if (!places.has(key)) places.set(key, values.push(value) - 1);
+    return places.get(key);
   }
-  return [...tables.values()];
+  return [records.map((record) => columns.map((name) => placeOf(record[name]))), values];
+}
+
+/** `[resource, columns, rows, values]` for each shape of record in the bucket. */
+export function packBucket(vehicleRecord, bucket) {
+  return RESOURCE_NAMES.flatMap((resource) => {
+    const records = recordsOf(vehicleRecord, resource).filter(
+      ({ id }) => bucketOf(resource, id) === bucket,
+    );
+    return [...groupBy(records, (record) => Object.keys(record).join()).values()].map((alike) => {
+      const columns = Object.keys(alike[0]).filter((name) => name !== 'vehicleId');
+      return [resource, columns, ...packRows(alike, columns)];
+    });
+  });
 }
 
 /** A bucket's records, in the form of the changes that a pull brings. */
 export function unpackBucket(vehicleId, tables) {
-  return tables.flatMap(([resource, columns, rows]) => {
-    // Only what an earlier release stored lacks a field.
+  return tables.flatMap(([resource, columns, rows, values]) => {
+    // Only what an earlier release stored lacks a field, or has its values in the rows themselves.
     const isOld = Object.keys(RESOURCES[resource].defaults).some((name) => !columns.includes(name));
+    // Copies of one object share their layout, which takes far less memory than adding field by field.
+    const blank = Object.fromEntries([
+      ...(resource === 'vehicles' ? [] : [['vehicleId', vehicleId]]),
+      ...columns.map((name) => [name, null]),
+    ]);
     return rows.map((row) => {
-      const stored = resource === 'vehicles' ? {} : { vehicleId };
-      columns.forEach((name, index) => (stored[name] = row[index]));
+      const stored = { ...blank };
+      columns.forEach((name, index) => (stored[name] = values ? values[row[index]] : row[index]));
       const record = isOld ? withDefaults(resource, stored) : stored;
       return { resource, id: record.id, vehicleId, record };
     });

@@ -1,3 +1,4 @@
+import { groupBy } from '../../domain/groupBy.js';
 import { RESOURCES } from '../../domain/records/resources.js';
 import { millisOf } from '../../domain/time.js';
 import { accountPrefix } from '../accountKeys.js';
@@ -8,6 +9,11 @@ import { readEntries } from './readEntries.js';
 /** Raise this when the cache's layout changes: it is then pulled again, and the queue is untouched. */
 const FORMAT = 1;
 const ENTRIES_PER_READ = 100;
+// A long pull's pages are stored once they add this share to what is held. Each page touches most
+// entries, so storing every one would take time by the square of the history.
+const SHARE_WORTH_STORING = 0.25;
+// Reading fewer records than this holds up nothing that the user would notice.
+const RECORDS_BETWEEN_PAUSES = 1000;
 // `skipped` are the kinds of entry that arrived unknown. Release 0.1.0 did not note them: null.
 const NO_POSITION = {
   cursor: null,
@@ -28,10 +34,14 @@ const isKnown = (resource) => Object.hasOwn(RESOURCES, resource);
 const isPapers = (name) => name.endsWith(PAPERS_BUCKET);
 const isHistory = (name) => !isPapers(name);
 const entryOf = ({ vehicleId, resource, id }) => `${vehicleId}/${bucketOf(resource, id)}`;
+const vehicleOf = (name) => name.split('/')[0];
 const recordKey = ({ resource, id }) => `${resource}/${id}`;
 
-/** The device's copy of what the server holds, and how far the pull has come. */
-export function createCache({ accountId, storage, newId }) {
+/**
+ * The device's copy of what the server holds, and how far the pull has come.
+ * `whenIdle()` resolves once the screen has nothing to draw.
+ */
+export function createCache({ accountId, storage, newId, whenIdle = async () => {} }) {
   const anyFormatPrefix = `${accountPrefix(accountId)}cache/`;
   const prefix = `${anyFormatPrefix}${FORMAT}/`;
   const headKey = `${prefix}head`;
@@ -46,6 +56,7 @@ export function createCache({ accountId, storage, newId }) {
   // While pulling from the start over an old copy: the records that the server has not yet named.
   let unconfirmed = null;
   // Pages of papers that wait for the rest: half of a vehicle's papers would give a false verdict.
+  // Pages of a long history wait here too.
   let heldBack = null;
 
   const readHead = () => storage.get(headKey).catch(() => null);
@@ -58,14 +69,28 @@ export function createCache({ accountId, storage, newId }) {
       (await readEntries(storage, some.map(keyOf))).forEach((tables, index) => {
         if (!tables) return stored.delete(some[index]);
         stored.add(some[index]);
-        return changes.push(unpackBucket(some[index].split('/')[0], tables));
+        return changes.push(unpackBucket(vehicleOf(some[index]), tables));
       });
     }
     const found = changes.flat();
     const wanted = new Set(names);
     const present = new Set(found.map(recordKey));
     const absent = (one) => wanted.has(entryOf(one)) && !present.has(recordKey(one));
-    replica.apply([...replica.removals().filter(absent), ...found]);
+    const held = replica.removals([...new Set(names.map(vehicleOf))]);
+    replica.apply([...held.filter(absent), ...found]);
+    return found.length;
+  }
+
+  /** A vehicle at a time, giving way to the screen: someone may be waiting for a paper. */
+  async function readHistory(names) {
+    let unpaused = 0;
+    for (const own of groupBy(names, vehicleOf).values()) {
+      if (unpaused >= RECORDS_BETWEEN_PAUSES) {
+        await whenIdle();
+        unpaused = 0;
+      }
+      unpaused += await readBuckets(own);
+    }
   }
 
   function adopt(head) {
@@ -90,7 +115,7 @@ export function createCache({ accountId, storage, newId }) {
     await readBuckets(names.filter(isPapers));
     position = { ...NO_POSITION, ...head?.position };
     onPapers();
-    await readBuckets(names.filter(isHistory));
+    await readHistory(names.filter(isHistory));
     adopt(head);
     await storage.removeMany(keys.filter((key) => !key.startsWith(prefix)));
   }
@@ -169,11 +194,18 @@ export function createCache({ accountId, storage, newId }) {
     position = { ...position, shared, managed };
   }
 
+  const canWait = ({ more, shared, changes }) =>
+    more &&
+    !shared &&
+    position.cursor &&
+    changes.length < replica.size() * SHARE_WORTH_STORING &&
+    changes.every(({ resource }) => RESOURCES[resource]?.tier === 'history');
+
   function takePage(answer) {
     const changes = [...(heldBack?.changes ?? []), ...answer.changes];
     const people = (heldBack?.people || answer.people) && { ...heldBack?.people, ...answer.people };
     const page = { ...heldBack, ...answer, changes, people };
-    heldBack = answer.morePapers ? page : null;
+    heldBack = answer.morePapers || canWait(page) ? page : null;
     if (heldBack) return;
 
     const isFromStart = !position.cursor || hasMissedAKind();

@@ -61,7 +61,7 @@ export function createRecordStore(platform) {
   let closed = false;
   const isClosed = () => closed;
 
-  const cache = createCache({ accountId, storage, newId });
+  const cache = createCache(platform);
   const queue = createQueue({ accountId, storage });
   const keeper = createFileKeeper({ accountId, files, transport, withLock, now, isClosed });
   const earlyUploads = createEarlyUploads(transport);

@@ -52,5 +52,10 @@ export function createReplica() {
     return effective;
   }
 
-  return { byVehicle, apply, removals };
+  const size = () =>
+    [...byVehicle.values()]
+      .flatMap((one) => RESOURCE_NAMES.map((resource) => recordsOf(one, resource).length))
+      .reduce((sum, count) => sum + count, 0);
+
+  return { byVehicle, apply, removals, size };
 }

@@ -73,3 +73,18 @@ test('a kind of entry that a phone did not know arrives once it does, and only t
   await other.sync();
   assert.deepEqual(other.callsOf('sync').at(-1).answer.changes, []);
 });
+
+test('a long history is stored in growing steps, and a pull that breaks off loses nothing', async () => {
+  const { account, phone } = await household();
+  await addFleet(account, { vehicles: 2, records: 2500 });
+  phone.intercept = (call, send) =>
+    phone.calls.length === 7 ? Promise.reject(lostConnection()) : send();
+  assert.equal(await phone.sync(), false);
+  phone.intercept = null;
+  await phone.restart();
+  await phone.sync();
+  const stores = phone.disk.written.filter(([key]) => key.endsWith('/head')).length;
+  assert.ok(stores < phone.callsOf('sync').length - 1);
+  await phone.restart();
+  assert.equal(phone.records().flatMap((one) => one.serviceRecords).length, 5000);
+});

@@ -7,7 +7,7 @@ import { inChunks } from '../../database/portable.js';
 import { precompiled } from '../../database/precompiled.js';
 import { othersWithAccess } from './access.js';
 
-const MAX_RECORDS_PER_ACCOUNT = 200_000;
+const MAX_RECORDS_PER_ACCOUNT = 500_000;
 const REWRITTEN = [
   'sortKey',
   'version',
