@@ -11,19 +11,23 @@ import { useRecordsStatus } from '../useVehicleRecords';
 
 const UNDO_TIMEOUT_MS = 60_000;
 
+/** What names a row to leave out. One line of a sheet of money can make several. */
+export const placeOf = ({ place, line }) => place ?? line;
+
 /**
  * A chosen file and the server's preview of it, whose `rows` are the answer's `list`.
  * `store` sends the file again as it was previewed, without the lines that were left out.
  */
-export function useImport({ path, list, managedFor }) {
+export function useImport({ path, list, managedFor, vehicleId }) {
   const { uploadFile } = useFileTransfers();
   const { refetch } = useRecordsStatus();
   const [state, setState] = useState({});
   const [leftOut, setLeftOut] = useState([]);
+  const rows = state.preview?.[list] ?? [];
 
   function send(file, { columns = {}, ...choices }, more) {
     const pairs = Object.entries(columns).map((pair) => pair.join(':'));
-    const params = { ...choices, managedFor, columns: pairs.join(), ...more };
+    const params = { ...choices, managedFor, vehicleId, columns: pairs.join(), ...more };
     return uploadFile(file, { path, params });
   }
 
@@ -52,7 +56,9 @@ export function useImport({ path, list, managedFor }) {
       (preview) => ({ preview, choices, error: null }),
       (error) => ({ error }),
     );
-    if (outcome.preview && changes.sheet) setLeftOut([]);
+    // Other columns give a line's amounts other places.
+    const hasMoved = changes.sheet || (changes.columns && rows[0]?.place);
+    if (outcome.preview && hasMoved) setLeftOut([]);
     setState({ ...state, ...outcome });
   }
 
@@ -64,9 +70,9 @@ export function useImport({ path, list, managedFor }) {
     return reread({ columns: { ...Object.fromEntries(others), [index]: field } });
   }
 
-  const toggle = (line) =>
-    setLeftOut((lines) =>
-      lines.includes(line) ? lines.filter((other) => other !== line) : [...lines, line],
+  const toggle = (place) =>
+    setLeftOut((places) =>
+      places.includes(place) ? places.filter((other) => other !== place) : [...places, place],
     );
 
   async function store() {
@@ -82,8 +88,7 @@ export function useImport({ path, list, managedFor }) {
     return { importId: answer.importId, count: answer[list].length + earlier };
   }
 
-  const rows = state.preview?.[list] ?? [];
-  const count = rows.filter(({ line }) => !leftOut.includes(line)).length;
+  const count = rows.filter((row) => !leftOut.includes(placeOf(row))).length;
   return { ...state, rows, count, leftOut, choose, reread, setColumn, toggle, store };
 }
 

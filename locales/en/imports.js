@@ -21,6 +21,18 @@ export default {
       done_one: '{{count}} vehicle imported',
       done_other: '{{count}} vehicles imported',
     },
+    money: {
+      title: 'Import income and costs',
+      help: 'A CSV or Excel (.xlsx) file: your own sheet, or an export from Drivvo, Fuelio or LubeLogger.',
+      columnsHelp:
+        'It needs a date and amounts in shillings, under headings such as Income, Costs or Fuel, in English or Swahili. The days may run across the top. You see what was understood before anything is saved.',
+      confirm_one: 'Import {{count}} entry',
+      confirm_other: 'Import {{count}} entries',
+      done_one: '{{count}} entry imported',
+      done_other: '{{count}} entries imported',
+      litre: '{{litres}} L',
+      kg: '{{litres}} kg',
+    },
     sheetName: 'Vehicles',
     choose: 'Choose a file',
     chooseAnother: 'Choose another file',
@@ -74,6 +86,22 @@ export default {
       kinds: 'Kinds of work',
       currency: 'Currency',
       unit: 'Unit',
+      kind: 'Kind',
+      amountTzs: 'Amount',
+      incomeTzs: 'Income',
+      litres: 'Litres',
+      kg: 'Gas (kg)',
+      fullTank: 'Full tank',
+      missedFill: 'Missed fill',
+      fuelTzs: 'Cost: fuel',
+      fineTzs: 'Cost: fine',
+      insuranceTzs: 'Cost: insurance',
+      licenceTzs: 'Cost: licence',
+      parkingTzs: 'Cost: parking',
+      tollTzs: 'Cost: toll',
+      washTzs: 'Cost: wash',
+      otherTzs: 'Cost: other',
+      serviceTzs: 'Cost: service',
       plate: 'Plate',
       make: 'Make',
       model: 'Model',
@@ -104,7 +132,7 @@ export default {
     import_open_quote: 'A quotation mark at or after line {{line}} is never closed.',
     import_line_too_long: 'Line {{line}} is too long to be read.',
     import_no_headings: 'No headings were found. Add a row above the list that names its columns.',
-    import_no_services: 'This Drivvo file has no Service section.',
+    import_no_services: 'This file has no Service section.',
     import_rival_columns:
       'The columns “{{first}}” and “{{second}}” could mean the same. Say what each holds.',
     import_extra_cells:
@@ -123,6 +151,18 @@ export default {
     import_earlier_expiry:
       'A later date is already stored, and stays. If that one is wrong, correct it in the app.',
     import_needs_driver: 'The driver’s name is missing.',
+    import_no_money: 'This file has no fuel, costs or income under English headings.',
+    import_which_month: 'The days have no month. Write one month above them, such as “March 2026”.',
+    import_no_plate:
+      'This row names no vehicle. Add a column of plates, or import from the vehicle’s Money tab.',
+    import_in_or_out: 'Is this income or a cost? Tap its column above and say which.',
+    import_no_amount: 'This fill has no amount.',
+    import_tiny_amount:
+      'This is too little to be shillings. Is it in thousands, or another currency?',
+    import_fuel_price:
+      'The amount does not fit this much fuel. Is it in gallons, or another currency?',
+    import_second_table:
+      'Another table starts here, and is not read. Move it to a sheet of its own.',
     import_too_old: 'An import can be undone for 30 days only.',
   },
 };

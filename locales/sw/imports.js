@@ -21,6 +21,18 @@ export default {
       done_one: 'Gari {{count}} limeingizwa',
       done_other: 'Magari {{count}} yameingizwa',
     },
+    money: {
+      title: 'Ingiza mapato na matumizi',
+      help: 'Faili la CSV au Excel (.xlsx): jedwali lako, au lililotolewa na Drivvo, Fuelio au LubeLogger.',
+      columnsHelp:
+        'Linahitaji tarehe na kiasi kwa shilingi, chini ya vichwa kama Mapato, Matumizi au Mafuta, kwa Kiswahili au Kiingereza. Siku zinaweza kupangwa juu. Utaona kilichoeleweka kabla ya chochote kuhifadhiwa.',
+      confirm_one: 'Ingiza rekodi {{count}}',
+      confirm_other: 'Ingiza rekodi {{count}}',
+      done_one: 'Rekodi {{count}} imeingizwa',
+      done_other: 'Rekodi {{count}} zimeingizwa',
+      litre: 'lita {{litres}}',
+      kg: 'kg {{litres}}',
+    },
     sheetName: 'Magari',
     choose: 'Chagua faili',
     chooseAnother: 'Chagua faili jingine',
@@ -76,6 +88,22 @@ export default {
       kinds: 'Aina za kazi',
       currency: 'Sarafu',
       unit: 'Kipimo',
+      kind: 'Aina',
+      amountTzs: 'Kiasi',
+      incomeTzs: 'Mapato',
+      litres: 'Lita',
+      kg: 'Gesi (kg)',
+      fullTank: 'Tanki limejaa',
+      missedFill: 'Ujazaji uliorukwa',
+      fuelTzs: 'Gharama: mafuta',
+      fineTzs: 'Gharama: faini',
+      insuranceTzs: 'Gharama: bima',
+      licenceTzs: 'Gharama: leseni',
+      parkingTzs: 'Gharama: maegesho',
+      tollTzs: 'Gharama: tozo',
+      washTzs: 'Gharama: kuosha',
+      otherTzs: 'Gharama: mengine',
+      serviceTzs: 'Gharama: sevisi',
       plate: 'Namba ya gari',
       make: 'Chapa',
       model: 'Modeli',
@@ -107,7 +135,7 @@ export default {
     import_line_too_long: 'Mstari wa {{line}} ni mrefu mno kusomwa.',
     import_no_headings:
       'Vichwa vya safu havikupatikana. Weka mstari wenye majina ya safu juu ya orodha.',
-    import_no_services: 'Faili hili la Drivvo halina sehemu ya Service.',
+    import_no_services: 'Faili hili halina sehemu ya Service.',
     import_rival_columns:
       'Safu “{{first}}” na “{{second}}” zinaweza kuwa na maana moja. Eleza kila moja ina nini.',
     import_extra_cells:
@@ -127,6 +155,18 @@ export default {
     import_earlier_expiry:
       'Tarehe ya mbele zaidi imehifadhiwa tayari, na itabaki. Kama si sahihi, isahihishe kwenye programu.',
     import_needs_driver: 'Jina la dereva halipo.',
+    import_no_money:
+      'Faili hili halina mafuta, matumizi wala mapato chini ya vichwa vya Kiingereza.',
+    import_which_month: 'Siku hazina mwezi. Andika mwezi mmoja juu yake, kama “Machi 2026”.',
+    import_no_plate:
+      'Mstari huu hautaji gari. Ongeza safu ya namba za magari, au ingiza kutoka kichupo cha Fedha cha gari.',
+    import_in_or_out: 'Haya ni mapato au matumizi? Gusa safu yake hapo juu uchague.',
+    import_no_amount: 'Ujazaji huu hauna kiasi.',
+    import_tiny_amount:
+      'Kiasi hiki ni kidogo mno kuwa shilingi. Je, ni kwa maelfu, au sarafu nyingine?',
+    import_fuel_price: 'Kiasi hakilingani na mafuta haya. Je, ni kwa galoni, au sarafu nyingine?',
+    import_second_table:
+      'Jedwali jingine linaanza hapa, na halisomwi. Lihamishie kwenye laha yake.',
     import_too_old: 'Uingizaji unaweza kutenguliwa ndani ya siku 30 tu.',
   },
 };

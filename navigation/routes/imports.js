@@ -1,5 +1,6 @@
 export const importsRoutes = [
   { name: 'FleetImport', path: 'import', folder: 'owner' },
+  { name: 'MoneyImport', path: 'money/import', folder: 'owner', tour: { vehicleId: ':vehicle' } },
   {
     name: 'HistoryImport',
     path: 'history/import',

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { placeOf } from '../../../hooks/owner/useImport';
 import { errorText } from '../../../utils/i18n';
 import { Card } from '../../ui/Card';
 import { ChipGroup } from '../../ui/ChipGroup';
@@ -71,9 +72,9 @@ export function ImportPreview({ importing, renderRow }) {
   );
 
   function rowCard(row) {
-    const isTaken = !leftOut.includes(row.line);
+    const isTaken = !leftOut.includes(placeOf(row));
     return (
-      <Touchable role="checkbox" aria-checked={isTaken} onPress={() => toggle(row.line)}>
+      <Touchable role="checkbox" aria-checked={isTaken} onPress={() => toggle(placeOf(row))}>
         <Card>
           <Row align="flex-start">
             <Icon name={isTaken ? 'checkmark-circle' : 'ellipse-outline'} size={24} />
@@ -91,7 +92,7 @@ export function ImportPreview({ importing, renderRow }) {
     <QueryList
       items={[...problems, ...rows]}
       extraData={leftOut}
-      keyOf={({ line, column = '', reason = '' }) => `${line}/${column}/${reason}`}
+      keyOf={(item) => [placeOf(item), item.column, item.value, item.reason].join('/')}
       header={header}
       empty={
         isAsking

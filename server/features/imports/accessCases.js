@@ -11,6 +11,11 @@ export default async function accessCases({ owner, vehicle }) {
       `/vehicles/import${fleet}`,
       fileForm('Plate\nT777AAA\n', 'fleet.csv'),
     ],
+    [
+      'POST /money/import',
+      `/money/import?vehicleId=${vehicle.id}`,
+      fileForm('Date,Income\n2026-03-05,30000\n', 'money.csv'),
+    ],
     ['GET /vehicles/export.xlsx', `/vehicles/export.xlsx${fleet}`],
     ['GET /imports', `/imports${fleet}`],
     ['POST /imports/:id/undo', `/imports/${importId}/undo`],

@@ -24,10 +24,14 @@ const choices = {
   monthFirst: flag.optional(),
   sheet: text(100).optional(),
   columns: listOf('\\d{1,3}:[a-zA-Z_]*').optional(),
-  skip: listOf('\\d{1,6}').optional(),
+  skip: listOf('\\d{1,6}(?:\\.\\d{1,4})?').optional(),
 };
 const managedFor = id.optional();
 const partsOf = (list) => (list ? list.split(',') : []);
+// The amounts of one line can share a problem.
+const distinct = (problems) => [
+  ...new Map(problems.map((one) => [JSON.stringify(one), one])).values(),
+];
 
 export default async function imports(app) {
   const viewerOf = ({ userId }) => ({ userId, now: app.clock.now() });
@@ -41,8 +45,8 @@ export default async function imports(app) {
     return { ownerId, access };
   }
 
-  async function vehicleOf(request) {
-    const vehicle = await requireVehicle(app.db, viewerOf(request), request.params.id, 'keep');
+  async function vehicleOf(request, vehicleId = request.params.id) {
+    const vehicle = await requireVehicle(app.db, viewerOf(request), vehicleId, 'keep');
     return { ownerId: vehicle.ownerId, access: vehicle.access, vehicleId: vehicle.id };
   }
 
@@ -63,13 +67,13 @@ export default async function imports(app) {
     if (!dryRun && rivals) throw unreadable('import_rival_columns', rivals);
     if (!dryRun && missing.length > 0) throw unreadable('import_no_headings');
 
-    const job = { ...viewer, ...scope, target, fileName, skip: new Set(partsOf(skip).map(Number)) };
+    const job = { ...viewer, ...scope, target, fileName, skip: new Set(partsOf(skip)) };
     const plan = await (dryRun ? planImport(app.db, job, read.rows) : storeImport(app, job, read));
     reply.code(plan.importId ? 201 : 200);
     return {
       ...read.understood,
       [target.list]: plan.changing.map(({ shown }) => shown),
-      problems: [...read.problems, ...plan.problems].sort((a, b) => a.line - b.line),
+      problems: distinct([...read.problems, ...plan.problems]).sort((a, b) => a.line - b.line),
       alreadyStored: plan.alreadyStored,
       importId: plan.importId ?? null,
     };
@@ -100,6 +104,21 @@ export default async function imports(app) {
       },
     },
     importAs(TARGETS.history, vehicleOf),
+  );
+
+  app.post(
+    '/money/import',
+    {
+      config: { upload: true },
+      schema: {
+        summary: 'Import income and costs from CSV or .xlsx, or preview them',
+        querystring: z.object({ ...choices, managedFor, vehicleId: id.optional() }),
+        response: importAnswers(TARGETS.money),
+      },
+    },
+    importAs(TARGETS.money, (request) =>
+      request.query.vehicleId ? vehicleOf(request, request.query.vehicleId) : fleetOf(request),
+    ),
   );
 
   app.get(

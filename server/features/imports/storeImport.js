@@ -12,7 +12,8 @@ import { writePrepared } from './writePrepared.js';
 
 /**
  * Asks the target's `plan` what the sheet's rows would change. It gives `problems`, and `items` of
- * `{ line, vehicleId, shown, said, edits }`. An edit's fields are already parsed; it names the `keys`
+ * `{ line, vehicleId, shown, said, edits }`, with a `place` where a line makes several.
+ * An edit's fields are already parsed; it names the `keys`
  * of `said` that it follows from, and an update brings its `previousRow`.
  */
 export async function planImport(db, job, rows) {
@@ -36,7 +37,9 @@ export async function planImport(db, job, rows) {
     saidOf: (vehicleId) => said.get(vehicleId) ?? {},
     today: dateInTanzania(now),
   });
-  const taken = items.filter(({ line }) => !skip.has(line)).sort((a, b) => a.line - b.line);
+  const taken = items
+    .filter(({ line, place }) => !skip.has(String(line)) && !skip.has(place))
+    .sort((a, b) => a.line - b.line);
   const changing = taken.filter(({ edits }) => edits.length > 0);
   return { taken, changing, problems, alreadyStored: taken.length - changing.length };
 }

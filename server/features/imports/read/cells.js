@@ -1,11 +1,12 @@
 // What a single cell holds, whatever the sheet is about.
 import { addDays, readDate } from '../../../../domain/dates.js';
-import { readMoney } from '../../../../domain/money.js';
+import { namesOtherCurrency, readMoney } from '../../../../domain/money.js';
 import { tidy } from '../../../../domain/numbers.js';
 import { normalisePlate } from '../../../../domain/plate.js';
 
 const MOST_SHOWN = 60;
 const UNKNOWN = /^(?:[-–—?]*|n\/?a|none|nil|unknown|haijulikani|hakuna|haina)$/i;
+const SCALED = /\b000s?\b|thousand|million|elfu|laki|milioni/i;
 // The whole cell must say so: Total is also a brand of oil.
 const TOTAL =
   /^(?:\d{4} )?(?:grand |sub[- ]?)?(?:totals?|sum|jumla)(?::? (?:kuu|ndogo|y?ote|zote|ya|za|gharama|matumizi|mwaka|mwezi|magari|costs?|spent|amount|expenses?|for|the|year|month|vehicles|\d{1,4}|\(?t[sz][hs]\)?))* ?:?$/;
@@ -32,6 +33,11 @@ export const isDate = (text) => [false, true].some((order) => readCellDate(text,
 export const isAmount = (text) =>
   /^\D{0,9}\d[^a-z]*[a-z.]{0,9}$/i.test(text) && readMoney(text).problem !== 'money_unclear';
 export const isPlate = (text) => /^[A-Z]{1,4}\d{2,5}[A-Z]{0,3}$/.test(normalisePlate(text));
+
+/** The reason why amounts under this heading are not plain shillings, or false. */
+export const unitProblem = (heading) =>
+  (namesOtherCurrency(heading) && 'money_currency') ||
+  (SCALED.test(heading) && 'import_scaled_amounts');
 
 export const problemAt = ({ line, cells }, column, reason, field = column?.field) => ({
   line,

@@ -1,22 +1,27 @@
 import { tidy } from '../../../../domain/numbers.js';
 import { isFilled } from './cells.js';
 import { fieldsNamedBy, holdsDate, isHeader } from './columns.js';
-import { unreadable } from './limits.js';
+import { HEADER_WITHIN } from './limits.js';
 
-const HEADER_WITHIN = 50;
-const DRIVVO_SECTION = /^##? ?(?:vehicles?|refuell?ing|service|expense|income|route|reminder)$/;
+// Drivvo and Fuelio start each of a file's tables with such a line.
+const SECTION =
+  /^(?:## ?([a-z]+)|# ?(vehicles?|refuell?ing|service|expense|income|route|reminder))$/;
 
-const sectionOf = ({ cells }) => DRIVVO_SECTION.exec(tidy(cells.find(isFilled)))?.[0];
+function sectionOf({ cells }) {
+  const [, name, older] = SECTION.exec(tidy(cells.find(isFilled))) ?? [];
+  return name ?? older;
+}
 
-function rowsOfSection(rows, name) {
-  let section = '';
-  const inSection = rows.filter((row) => {
-    const started = sectionOf(row);
-    section = started ?? section;
-    return !started && section.endsWith(name);
-  });
-  if (inSection.length === 0) throw unreadable('import_no_services');
-  return inSection;
+function bySection(rows) {
+  const sections = new Map();
+  let current;
+  for (const row of rows) {
+    const name = sectionOf(row);
+    if (name && !sections.has(name)) sections.set(name, []);
+    if (name) current = sections.get(name);
+    else current.push(row);
+  }
+  return sections;
 }
 
 const isWord = (cell) => isFilled(cell) && !/\d{3}|^\d+$/.test(cell);
@@ -37,11 +42,16 @@ function findHeader(target, rows) {
   return best(wide, (cells) => cells.filter(isWord).length);
 }
 
-/** A sheet's `header` cells and the filled `rows` under them, or null when it has no headings. */
+/**
+ * A sheet's `header` cells, the `titles` above and the filled `rows` under them, or null when it has
+ * no headings. A target may make one table `fromSections`, or `reshape` the rows first.
+ */
 export function findTable(target, sheet) {
   const filled = sheet.rows.filter(({ cells }) => cells.some(isFilled));
-  const isDrivvo = Boolean(target.drivvoSection && filled.length > 0 && sectionOf(filled[0]));
-  const rows = isDrivvo ? rowsOfSection(filled, target.drivvoSection) : filled;
+  const hasSections = Boolean(target.fromSections && filled.length > 0 && sectionOf(filled[0]));
+  const rows = hasSections
+    ? target.fromSections(bySection(filled))
+    : (target.reshape?.(filled, sheet.name) ?? filled);
   const found = findHeader(target, rows.slice(0, HEADER_WITHIN));
   if (!found) return null;
   // A printed list repeats its headings on each page.
@@ -49,5 +59,13 @@ export function findTable(target, sheet) {
   const headings = wordsOf(found);
   const below = rows.slice(rows.indexOf(found) + 1).filter((row) => wordsOf(row) !== headings);
   const isKnown = isHeader(target, found.cells);
-  return { ...sheet, isDrivvo, isKnown, header: found.cells, rows: below };
+  const titles = rows.slice(0, rows.indexOf(found)).flatMap(({ cells }) => cells.filter(isFilled));
+  return {
+    ...sheet,
+    hasSections,
+    isKnown,
+    titles: titles.join(' | '),
+    header: found.cells,
+    rows: below,
+  };
 }

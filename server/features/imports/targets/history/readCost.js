@@ -1,8 +1,7 @@
-import { namesOtherCurrency, readMoney } from '../../../../../domain/money.js';
-import { isUnknown, problemAt, textAt, withoutExponent } from '../../read/cells.js';
+import { readMoney } from '../../../../../domain/money.js';
+import { isUnknown, problemAt, textAt, unitProblem, withoutExponent } from '../../read/cells.js';
 
 const FREE = /^(?:free|bure)$/i;
-const SCALED = /\b000s?\b|thousand|million|elfu|laki|milioni/i;
 const QUANTITY = /^x? ?(\d{1,4}(?:[.,]\d\d?)?) ?[a-z.]{0,8}$/i;
 
 /** `{ value, problems }`: the row's total, or else what its price, parts and labour come to. */
@@ -15,10 +14,7 @@ export function readCost(row, { byField }) {
     const units = `${column.heading} ${filled('currency').map(text)}`;
     const cell = FREE.test(text(column)) ? 0 : withoutExponent(row.cells[column.index]);
     const { value, problem } = readMoney(cell);
-    const reason =
-      (namesOtherCurrency(units) && 'money_currency') ||
-      (SCALED.test(units) && 'import_scaled_amounts') ||
-      problem;
+    const reason = unitProblem(units) || problem;
     if (reason) problems.push(problemAt(row, column, reason));
     return value ?? 0;
   }

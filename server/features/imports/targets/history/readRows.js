@@ -16,6 +16,7 @@ import {
   textAt,
   withoutExponent,
 } from '../../read/cells.js';
+import { hasSpilled } from '../../read/spilled.js';
 import { readCost } from './readCost.js';
 
 const { fields: schema, check } = RESOURCES['service-records'];
@@ -32,23 +33,6 @@ function kindsOf(named, description) {
     return labels.map((label) => KIND_BY_LABEL.get(label));
   }
   return guessKinds(`${description}. ${named ?? ''}`.slice(0, 2000));
-}
-
-/** Whether an unquoted comma has moved cells out from under their headings. */
-function hasSpilled(cells, { header, byField, delimiter }) {
-  if (!delimiter) return false;
-  if (cells.slice(header.length).some(isFilled)) return true;
-  const columns = NUMBER_FIELDS.flatMap((field) => byField.get(field) ?? []);
-  const isSplit = ({ index }) => {
-    const next = cells[index + 1];
-    if (!/^\D*\d{1,3}$/.test(cells[index]) || !/^\d{2,3}(?:\D|$)/.test(next)) return false;
-    const isWords = ['garageName', 'notes', 'description'].some((field) =>
-      byField.get(field)?.some((column) => column.index === index + 1),
-    );
-    const isTail = /^0\d\d/.test(next) || (isWords && /^\d{3}(?:\.\d\d|\/[=-])?$/.test(next));
-    return isTail || cells.length > header.length || !isFilled(header[index + 1]);
-  };
-  return delimiter === ',' && columns.some(isSplit);
 }
 
 function textsOf({ cells }, { byField }) {
@@ -78,7 +62,7 @@ function roleOf({ cells }, text, { isSum, byField }) {
 }
 
 function readService(row, table, { text, cost, date, plate }) {
-  const { byField, isDrivvo, today } = table;
+  const { byField, hasSections, today } = table;
   const columnOf = (field) => byField.get(field)?.[0];
   const reading = columnOf('odometerKm');
   const named = byField.has('kinds') ? text('kinds') : undefined;
@@ -104,7 +88,7 @@ function readService(row, table, { text, cost, date, plate }) {
     ...cost.problems,
   ];
   if (problems.length > 0) return { problems };
-  const odometerKm = isDrivvo && data.odometerKm === 0 ? null : data.odometerKm;
+  const odometerKm = hasSections && data.odometerKm === 0 ? null : data.odometerKm;
   const plateAt = columnOf('plate') && problemAt(row, columnOf('plate'));
   return { row: { line: row.line, plate, plateAt, fields: { ...data, odometerKm } } };
 }
@@ -140,7 +124,7 @@ export function readRows(table) {
     }
     for (const name of Object.keys(sums)) sums[name] += cost.value ?? 0;
     results.push(
-      hasSpilled(row.cells, table)
+      hasSpilled(row.cells, table, NUMBER_FIELDS)
         ? { problems: [{ line: row.line, reason: 'import_extra_cells' }] }
         : readService(row, table, { ...visit, text, cost }),
     );

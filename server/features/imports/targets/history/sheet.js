@@ -1,4 +1,5 @@
 import { isAmount } from '../../read/cells.js';
+import { unreadable } from '../../read/limits.js';
 import { holdsPlates, PLATE_HEADING, VEHICLE_HEADING } from '../plateColumn.js';
 import { readRows } from './readRows.js';
 
@@ -8,7 +9,10 @@ const tellsVehiclesApart = (values) => holdsPlates(values) || new Set(values).si
 const TOTAL_RANK = 0;
 
 export default {
-  drivvoSection: 'service',
+  fromSections(sections) {
+    if (!sections.get('service')?.length) throw unreadable('import_no_services');
+    return sections.get('service');
+  },
   otherHeadings:
     /\b(?:next|due|ijayo|inayofuata|interval|expiry|trip|safari|per km|(?<!garage )id)\b/,
   columns: {
