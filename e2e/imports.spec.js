@@ -1,3 +1,4 @@
+import { addVehicle } from '../server/samples/vehicles.js';
 import { SMALL_IN_SWAHILI } from './support/devices.js';
 import { pickFile, press, shown } from './support/page.js';
 import { expect, expectAccessible, test } from './support/test.js';
@@ -36,4 +37,20 @@ test('an unknown heading is asked about', async ({ server, openAs }) => {
   await page.getByRole('radio', { name: 'Namba ya gari' }).click();
   await press(page, 'Ingiza gari 1');
   await expect.poll(() => platesOf(owner)).toEqual(['T101DAA']);
+});
+
+test('income and costs come in from the Money tab, without one amount', async ({
+  server,
+  openAs,
+}) => {
+  const owner = await server.signUp();
+  const { id } = await addVehicle(owner, { plate: 'T123ABC' });
+  const page = await openAs(owner, `/vehicles/${id}/money`);
+  await press(page, 'Import income and costs');
+  await pickFile(page, 'Choose a file', 'server/features/imports/cases/mapato.csv');
+  await page.getByRole('checkbox', { name: /^Fuel/ }).click();
+  await press(page, 'Import 3 entries');
+  await expect(shown(page, '3 entries imported')).toBeVisible();
+  const { incomeTzs, costTzs } = await owner.must('GET', `/vehicles/${id}/money`);
+  expect([incomeTzs, costTzs]).toEqual([60000, 2000]);
 });

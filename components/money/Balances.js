@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { isOver, turnsOf } from '../../domain/drivers/assignments.js';
@@ -10,7 +11,7 @@ import { ListRow } from '../ui/ListRow';
 import { BalanceCard } from './BalanceCard';
 
 /** The present driver's balance, and those of former drivers that are not settled. */
-export function Balances({ record }) {
+export const Balances = memo(function Balances({ record }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -37,4 +38,4 @@ export function Balances({ record }) {
         </Card>
       );
     });
-}
+});

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ImportButton } from '../../components/owner/money/ImportButton';
 import { MonthCard } from '../../components/owner/money/MonthCard';
 import { Card } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
@@ -70,6 +71,7 @@ export default function FleetMoneyScreen({ navigation, route }) {
               ))}
           </Card>
         )}
+        <ImportButton ownerId={route.params?.ownerId} />
       </QueryState>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { startOfLastTwelveMonths } from '../../../domain/history/costs.js';
 import { economyOf } from '../../../domain/money/fuel.js';
@@ -8,7 +9,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 
-export function FuelEconomy({ record }) {
+export const FuelEconomy = memo(function FuelEconomy({ record }) {
   const { t } = useTranslation();
   const format = useFormat();
   const economy = economyOf(record, { from: startOfLastTwelveMonths(useToday()) });
@@ -45,4 +46,4 @@ export function FuelEconomy({ record }) {
       )}
     </>
   );
-}
+});

@@ -15,6 +15,7 @@ import { ScrollBody } from '../../ui/ScrollBody';
 import { Text } from '../../ui/Text';
 import { AllYears } from './AllYears';
 import { FuelEconomy } from './FuelEconomy';
+import { ImportButton } from './ImportButton';
 import { MonthCard } from './MonthCard';
 import { MonthEntries } from './MonthEntries';
 import { WaitingHandIns } from './WaitingHandIns';
@@ -82,11 +83,12 @@ export function MoneyTab({ vehicleId }) {
         <MonthEntries key={money.month} lines={money.monthLines} {...{ hasIncome, plateOf }} />
         {lines.length > 0 && (
           <>
-            <YearCard money={money} />
+            <YearCard {...{ lines, vehicleRecords, hasIncome }} />
             <AllYears money={money} />
             {only && <ExportButton vehicle={only.vehicle} />}
           </>
         )}
+        <ImportButton vehicleId={only?.vehicle.id} />
       </QueryState>
     </ScrollBody>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { costPerKm, costsByMonth, startOfLastTwelveMonths } from '../../../domain/history/costs.js';
 import { sumsOf } from '../../../domain/money/ledger.js';
@@ -9,7 +10,7 @@ import { DetailRow } from '../../ui/DetailRow';
 import { Text } from '../../ui/Text';
 import { MonthChart } from '../history/MonthChart';
 
-export function YearCard({ money: { lines, vehicleRecords, hasIncome } }) {
+export const YearCard = memo(function YearCard({ lines, vehicleRecords, hasIncome }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -33,4 +34,4 @@ export function YearCard({ money: { lines, vehicleRecords, hasIncome } }) {
       {hasIncome && <DetailRow label={t('money.yearLeft')} value={format.money(netTzs)} />}
     </Card>
   );
-}
+});
