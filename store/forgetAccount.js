@@ -1,9 +1,9 @@
 import { openFileStore } from '../utils/files';
 import { storage } from '../utils/storage';
 import { tabs } from '../utils/tabs';
-import { accountLock, accountPrefix, queuePrefix } from './accountKeys.js';
+import { accountLock } from './accountKeys.js';
+import { eraseAccountData } from './eraseAccountData.js';
 import { systemNotifier } from './notifiers/systemNotifier';
-import { isQueuedFile } from './records/fileNames.js';
 
 /**
  * Erases the account's notifications, records and files from this device. It is safe to repeat.
@@ -12,14 +12,8 @@ import { isQueuedFile } from './records/fileNames.js';
 export function forgetAccount(userId, { discardUnsent, keepNotifications }) {
   if (!keepNotifications) systemNotifier.clear();
   return tabs.withLock(accountLock(userId), async () => {
-    const keys = await storage.keys(accountPrefix(userId));
-    await storage.removeMany(
-      keys.filter((key) => discardUnsent || !key.startsWith(queuePrefix(userId))),
-    );
     const files = openFileStore(userId);
-    for (const name of await files.names()) {
-      if (discardUnsent || !isQueuedFile(name)) await files.remove(name);
-    }
+    await eraseAccountData({ storage, files }, userId, { discardUnsent });
     await files.clearCopies();
   });
 }

@@ -3,17 +3,20 @@ import { confirm } from '../../context/dialogs';
 import { ENDING } from '../../domain/sessionEndings.js';
 import { requireConnection } from '../../store/connection';
 import { endEverySession, signOut } from '../../store/session';
-import { useUnsentEdits } from '../useRecordEdits';
+import { useSyncSummary, useUnsentEdits } from '../useRecordEdits';
 
 /** The ways out of an account. Each asks first. */
 export function useLeaveAccount() {
   const { t } = useTranslation();
   const count = useUnsentEdits().length;
+  const { recovering } = useSyncSummary();
 
   const withWarning = (key, help) => (count > 0 ? `${t(key, { count })}\n\n${help}` : help);
 
   function agreesToSignOut(title, help) {
-    const message = withWarning('account.signOut.unsent', help);
+    const message = recovering
+      ? `${t('account.signOut.comparing')}\n\n${help}`
+      : withWarning('account.signOut.unsent', help);
     return confirm({ title, message, confirmLabel: t('account.signOut.action'), danger: true });
   }
 

@@ -104,6 +104,8 @@ export default {
         '{{count}} change has not reached the server. It stays on this device only, until you sign in here again.',
       unsent_other:
         '{{count}} changes have not reached the server. They stay on this device only, until you sign in here again.',
+      comparing:
+        'The server lost recent changes, and this device may have the only copy. Your records stay here, out of sight, until you sign in here again.',
       everywhere: 'Sign out everywhere',
       everywhereTitle: 'Sign out on every device?',
       everywhereHelp:

@@ -104,6 +104,8 @@ export default {
         'Badiliko {{count}} halijafika kwenye seva. Litabaki kwenye kifaa hiki tu, hadi utakapoingia hapa tena.',
       unsent_other:
         'Mabadiliko {{count}} hayajafika kwenye seva. Yatabaki kwenye kifaa hiki tu, hadi utakapoingia hapa tena.',
+      comparing:
+        'Seva imepoteza mabadiliko ya karibuni, na huenda kifaa hiki ndicho chenye nakala pekee. Kumbukumbu zako zitabaki hapa, bila kuonekana, hadi uingie hapa tena.',
       everywhere: 'Toka kwenye vifaa vyote',
       everywhereTitle: 'Utoke kwenye kila kifaa?',
       everywhereHelp:

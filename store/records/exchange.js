@@ -5,6 +5,7 @@ import { isUnanswered } from '../../utils/ApiError.js';
 import { fileNameOf } from './fileNames.js';
 import { withoutNeedlessOffers } from './offers.js';
 import { findBlockers, takeResults } from './queueRules.js';
+import { markCompared } from './uncompared.js';
 
 // A file that the server says it lacks is uploaded again, but not without end.
 const MAX_UPLOADS_PER_RUN = 2;
@@ -151,5 +152,6 @@ export async function exchange(device) {
     const toUpload = ready[0]?.find(needsUpload);
     await (toUpload ? upload(toUpload) : send(firstBatch(ready, batchSize), request));
   }
+  await markCompared(device.storage, device.accountId);
   if (postponed.size > 0) throw [...postponed.values()][0];
 }

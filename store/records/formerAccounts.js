@@ -1,10 +1,14 @@
 // An account made after a backup is gone once that is restored, and signing in makes a new one.
 // What the device holds of the old one passes only to a sign-in with the same number or e-mail.
 import { accountPrefix, profileKey } from '../accountKeys.js';
+import { markUncompared } from './uncompared.js';
 
 const markKey = (userId) => `${accountPrefix(userId)}unknownToServer`;
 
-export const markUnknown = (storage, userId) => storage.set(markKey(userId), true);
+export async function markUnknown(storage, userId) {
+  await markUncompared(storage, userId);
+  await storage.set(markKey(userId), true);
+}
 
 /** The ids of the marked accounts that had a contact of `user`. */
 export async function findFormerAccounts(storage, user) {

@@ -11,6 +11,7 @@ import { createQueue } from './createQueue.js';
 import { summary } from './draftEdits.js';
 import { fileNameOf, queuedFileName, queuedUrl } from './fileNames.js';
 import { LOST } from './offers.js';
+import { markCompared, markUncompared } from './uncompared.js';
 
 const storageFull = () => Promise.reject(new ApiError({ reason: 'storage_full' }));
 
@@ -39,24 +40,40 @@ async function eraseFormer({ accountId, files }, storage) {
   await storage.removeMany(await storage.keys(accountPrefix(accountId)));
 }
 
-function entriesOf(source, { accountId: userId }, { managed = [] }) {
-  return [...source.cache.byVehicle.values()].flatMap((vehicleRecord) => {
-    const { ownerId, deletedAt } = vehicleRecord.vehicle ?? {};
-    const otherRole = managed.includes(ownerId) ? 'manager' : 'driver';
-    const access = { userId, role: ownerId === source.accountId ? 'owner' : otherRole };
+/**
+ * The entries to compare, and the vehicles that are `unshared`: of those, only what the user made
+ * is compared, in the role that they had, so that it can be sent once they have that role again.
+ */
+function entriesOf(source, { accountId: userId }, { managed = [], changes }) {
+  const seen = new Set(changes.filter(({ record }) => record).map(({ vehicleId }) => vehicleId));
+  const isOwn = (id) => id === source.accountId;
+  const unshared = [];
+  const entries = [...source.cache.byVehicle.values()].flatMap((vehicleRecord) => {
+    const { vehicle } = vehicleRecord;
+    const { id, ownerId, deletedAt, createdBy } = vehicle ?? {};
+    const isUnshared = vehicle && !isOwn(ownerId) && !managed.includes(ownerId) && !seen.has(id);
+    if (isUnshared && !isOwn(createdBy)) unshared.push(vehicle);
+    const fleets = isUnshared ? source.cache.position().managed : managed;
+    const otherRole = fleets.includes(ownerId) ? 'manager' : 'driver';
+    const access = { userId, role: isOwn(ownerId) ? 'owner' : otherRole };
     return (deletedAt ? ['vehicles'] : RESOURCE_NAMES).flatMap((resource) =>
-      recordsOf(vehicleRecord, resource).map((record) => ({ resource, record, access })),
+      recordsOf(vehicleRecord, resource)
+        .filter((record) => !isUnshared || isOwn(record.createdBy))
+        .map((held) => (isOwn(held.updatedBy) ? { ...held, updatedBy: userId } : held))
+        .map((record) => ({ resource, record, access })),
     );
   });
+  return { entries, unshared };
 }
 
 async function findLostIn(source, device, page) {
   const { transport, now } = device;
-  const entries = entriesOf(source, device, page);
+  const { entries, unshared } = entriesOf(source, device, page);
   const names = new Set(await source.files.names());
   const hasFile = (url) => Boolean(url) && names.has(fileNameOf(url));
 
   const onServer = new Map(page.changes.map((change) => [entryKey(change), change.record]));
+  for (const one of unshared) onServer.set(entryKey({ resource: 'vehicles', id: one.id }), one);
   const absent = entries
     .filter(({ resource, record }) => !onServer.has(entryKey({ resource, id: record.id })))
     .map(({ record }) => record.id);
@@ -130,6 +147,7 @@ async function queueOffers(lost, formers, device) {
 /** `formerIds` are accounts of the same person that were made after the backup, and so are gone. */
 export async function recover(device, formerIds) {
   const { cache, transport, storage, applied, locked, writeCache, announce } = device;
+  await locked(() => markUncompared(storage, device.accountId)).catch(storageFull);
   const page = await pullAll(transport);
   const formers = await Promise.all(formerIds.map((id) => openFormer(id, device)));
   const lost = [];
@@ -142,6 +160,7 @@ export async function recover(device, formerIds) {
     cache.restartPull();
     cache.takePage(page);
     await writeCache();
+    await markCompared(storage, device.accountId);
     for (const former of formers) await eraseFormer(former, storage);
   });
 }

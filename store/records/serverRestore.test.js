@@ -5,11 +5,12 @@ import { recordsOf } from '../../domain/records/vehicleRecord.js';
 import { loseFile, rewindPoint } from '../../server/testing/operations.js';
 import { ApiError } from '../../utils/ApiError.js';
 import { profileKey } from '../accountKeys.js';
+import { eraseAccountData } from '../eraseAccountData.js';
 import { lostConnection, onServer, sorted, startDevice } from '../testing/device.js';
 import { photo, shareOneServer } from '../testing/household.js';
 import { markUnknown } from './formerAccounts.js';
 
-const { server, withVehicle, join } = await shareOneServer();
+const { server, withVehicle, grant, join } = await shareOneServer();
 
 async function syncAll(...phones) {
   for (const phone of phones) {
@@ -168,6 +169,45 @@ afterRestore('a manager and a driver offer only what their roles may send', asyn
   assert.deepEqual(offersOf(phone), ['create documents']);
   await phone.discardOffers();
   assert.deepEqual(sorted(phone.records()), await held());
+});
+
+afterRestore('what was entered under a share that the server lost is kept', async function* () {
+  const { phone, vehicle, held } = await withVehicle();
+  const reading = { vehicleId: vehicle.id, date: '2027-01-02', odometerKm: 9000 };
+  const account = await server.signUp();
+  yield;
+  await grant(vehicle, account);
+  const driver = await startDevice(server, account);
+  await phone.addPaper(vehicle);
+  await syncAll(phone, driver);
+  const entry = await driver.create('odometer-readings', reading);
+  await syncAll(driver);
+  yield;
+  await syncAll(driver);
+  assert.deepEqual([driver.records(), offersOf(driver)], [[], ['create odometer-readings']]);
+  await grant(vehicle, account);
+  await driver.sendOffers();
+  await syncAll(driver);
+  assert.equal(recordsOf((await held())[0], 'odometer-readings').at(-1).id, entry.id);
+});
+
+afterRestore('signing out erases nothing until the comparison is over', async function* () {
+  const { phone, vehicle } = await withVehicle();
+  yield;
+  await phone.addPaper(vehicle, {}, photo);
+  await syncAll(phone);
+  yield;
+  const signOut = () =>
+    eraseAccountData(phone.disk.mount(vehicle.ownerId), vehicle.ownerId, {}).then(phone.restart);
+  phone.intercept = (call, send) =>
+    call.kind === 'known' ? Promise.reject(lostConnection()) : send();
+  await phone.sync();
+  await signOut();
+  phone.intercept = null;
+  await syncAll(phone);
+  await signOut();
+  assert.deepEqual([phone.records(), offersOf(phone)], [[], ['create documents']]);
+  assert.ok(await phone.disk.mount(vehicle.ownerId).files.has(phone.edits()[0].file.name));
 });
 
 afterRestore('an app that is killed at any write loses nothing', async function* () {
