@@ -225,6 +225,8 @@ export default {
     undo_over: 'This change can no longer be undone.',
     ticket_expired: 'This took too long. Go back and ask for a new code.',
     contact_taken: 'This contact belongs to another account. Remove it there first.',
+    contact_change_recent:
+      'A phone number or e-mail of this account was changed less than a week ago. Delete the account when that week is over, or on a device that has been signed in for longer.',
     last_contact: 'This is your only way to sign in. Add another first.',
   },
 };

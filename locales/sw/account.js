@@ -226,6 +226,8 @@ export default {
     undo_over: 'Badiliko hili haliwezi tena kutenguliwa.',
     ticket_expired: 'Imechukua muda mrefu mno. Rudi uombe msimbo mpya.',
     contact_taken: 'Mawasiliano haya ni ya akaunti nyingine. Yaondoe huko kwanza.',
+    contact_change_recent:
+      'Namba ya simu au barua pepe ya akaunti hii ilibadilishwa chini ya wiki moja iliyopita. Futa akaunti wiki hiyo ikiisha, au kwenye kifaa kilichoingia zamani zaidi.',
     last_contact: 'Hii ndiyo njia yako pekee ya kuingia. Ongeza nyingine kwanza.',
   },
 };

@@ -1,6 +1,7 @@
 // The recent changes of an account's contacts, kept so that an intruder's can be taken back.
 import { randomUUID } from 'node:crypto';
 import { UNDO_DAYS } from '../../../domain/account.js';
+import { conflict } from '../../../domain/refusal.js';
 import { DAY, later } from '../../../domain/time.js';
 
 /** How long a sign-in counts as new, and how long its change can be undone. */
@@ -42,6 +43,14 @@ export async function noteChange(tx, user, { kind, sessionId, now }) {
     })
     .execute();
   return mayUndo;
+}
+
+/** Deleting the account would leave nothing to take back, so a sign-in that an undo would end must wait. */
+export async function assertNoUndoAgainst(tx, { userId, sessionId }, now) {
+  const open = await changesOf(tx, userId).where('undoUntil', '>', now).executeTakeFirst();
+  if (open && (await isNewDevice(tx, sessionId, open.createdAt))) {
+    throw conflict('contact_change_recent');
+  }
 }
 
 export const findUndo = (db, { value }, now) =>

@@ -5,6 +5,7 @@ import { removeStoredFile } from '../files/fileStore.js';
 import { unheldFiles } from '../files/unheld.js';
 import { eraseMore } from '../records/removal.js';
 import { endSessions } from '../sessions/sessions.js';
+import { assertNoUndoAgainst } from './contactChanges.js';
 
 const RETRIED_FOR = 30 * DAY;
 
@@ -56,8 +57,12 @@ export async function eraseAccount(app, tx, userId) {
   await endSessions(app, tx, { userId }, ENDING.deleted);
 }
 
-export async function deleteAccount(app, userId) {
-  await app.transaction((tx) => eraseAccount(app, tx, userId));
+export async function deleteAccount(app, userId, sessionId) {
+  await app.transaction(async (tx) => {
+    await lockRow(tx, 'users', userId);
+    if (sessionId) await assertNoUndoAgainst(tx, { userId, sessionId }, app.clock.now());
+    await eraseAccount(app, tx, userId);
+  });
   await clearAway(app, userId).catch((error) =>
     app.log.error({ err: error }, 'the rest of a deleted account is left for the next sweep'),
   );

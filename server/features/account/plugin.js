@@ -49,8 +49,8 @@ export default async function account(app) {
     return reply.code(204).send();
   });
 
-  app.delete('/me', route('Delete my account', NO_CONTENT), async ({ userId }, reply) => {
-    await deleteAccount(app, userId);
+  app.delete('/me', route('Delete my account', NO_CONTENT), async (request, reply) => {
+    await deleteAccount(app, request.userId, request.sessionId);
     return reply.code(204).send();
   });
   app.timedWork.add('finishing deletions', (now) => finishDeletions(app, now), { everyMs: HOUR });

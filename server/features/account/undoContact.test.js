@@ -44,6 +44,24 @@ test('a removed number takes the account back, and leaves the intruder no way in
   assert.equal((await owner.get('/me')).status, 200);
 });
 
+test('a device that an undo would sign out cannot delete the account meanwhile', async (t) => {
+  const { server, owner, newDevice } = await setUp(t, { phone, email });
+  const intruder = await newDevice({ email });
+  await intruder.must('DELETE', '/me/contacts/phone');
+  for (const device of [intruder, await newDevice({ email })]) {
+    const { status, body } = await device.delete('/me');
+    assert.deepEqual([status, body.reason], [409, 'contact_change_recent']);
+  }
+  assert.equal((await owner.delete('/me')).status, 204);
+
+  const other = { email: 'other@example.com' };
+  await server.signUp({ ...other, phone: '+255754000002' });
+  const leaver = await newDevice(other);
+  await leaver.must('DELETE', '/me/contacts/phone');
+  await server.clock.advance(7 * DAY);
+  assert.equal((await (await newDevice(other)).delete('/me')).status, 204);
+});
+
 test('either of two replaced contacts brings both back', async (t) => {
   for (const undoer of [{ phone }, { email }]) {
     const { owner, newDevice, addContact, begin } = await setUp(t, { phone, email });
