@@ -82,12 +82,25 @@ export async function undoContactChange(app, tx, change) {
   await endSessionsStartedAfter(app, tx, user.id, since, ENDING.undone);
 }
 
+// Where an account's number is copied for others to call: the table, its account, and the copy.
+const COPIES_OF_NUMBER = [
+  ['providers', 'userId', 'phone'],
+  ['vehicleGrants', 'userId', 'contact'],
+  ['hires', 'ownerId', 'contactPhone'],
+  ['orders', 'ownerId', 'phone'],
+  ['emergencies', 'ownerId', 'callbackPhone'],
+];
+
 /** Frees the number of `user`, who is locked, for someone who starts afresh. The account stays whole. */
 export async function releaseNumber(app, tx, user) {
   const { id, phone } = user;
   await dropUnsent(tx, id, phone);
   // An invitation follows the number, and these may be meant for whoever had it.
   await closeInvitationsTo(app, tx, { phone });
+  for (const [table, holder, copy] of COPIES_OF_NUMBER) {
+    const copies = tx.updateTable(table).where((eb) => eb.and({ [holder]: id, [copy]: phone }));
+    await copies.set({ [copy]: null }).execute();
+  }
   await warn(app, tx, user, 'email', 'released');
   await saveUser(app, tx, id, { ...fieldsFor('phone', null), formerPhone: phone });
 }

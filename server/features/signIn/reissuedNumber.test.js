@@ -185,6 +185,21 @@ test('a fresh start gets nothing of the old account, which stays whole', async (
   assert.deepEqual(await kept.execute(), []);
 });
 
+test('after a fresh start, nobody is given the number as the old account’s', async (t) => {
+  const { server, owner, begin } = await setUp(t);
+  const { db } = server.app;
+  await addProvider(server.app, owner, 'garage', { phone });
+  const friend = await server.signUp();
+  const vehicleId = (await addVehicle(friend)).id;
+  const share = { id: 'share', vehicleId, userId: owner.user.id, contact: phone };
+  await db.insertInto('vehicleGrants').values(share).execute();
+  await server.clock.advance(90 * DAY);
+  await (await begin({ phone })).step('fresh-start');
+  assert.deepEqual(await db.selectFrom('providers').select('phone').execute(), [{ phone: null }]);
+  const shares = await db.selectFrom('vehicleGrants').select('contact').execute();
+  assert.deepEqual(shares, [{ contact: null }]);
+});
+
 test('no notice, which is what an SMS carries, words an answer of the proof', async () => {
   for (const language of ['en', 'sw']) {
     const folder = new URL(`../../../locales/${language}/`, import.meta.url);
