@@ -107,10 +107,13 @@ export function watchSession() {
 }
 
 export async function refreshUser() {
-  if (!currentAccountId()) return;
+  const before = useSession.getState().user;
+  if (!before) return;
   // On failure the stored profile stays, and the next reconnect asks again.
   const answer = await api.get('/me', { timeout: SLOW_LINE_TIMEOUT_MS }).catch(() => null);
   if (!answer) return;
+  // The answer may be older than a change that was saved meanwhile, and would undo it.
+  if (useSession.getState().user !== before) return refreshUser();
   useSession.getState().setUser(answer.data);
   if ((answer.data.lastRole ?? DEFAULT_ROLE) !== useSession.getState().activeRole) reportRole();
 }
