@@ -23,6 +23,11 @@ const permissionTexts = {
   },
 };
 
+function localeOf(language, shortcut) {
+  const label = { show_papers: shortcut };
+  return { ios: { ...permissionTexts[language], ...label }, android: label };
+}
+
 export default {
   name: 'Gari Langu',
   slug: 'gari-langu',
@@ -34,7 +39,7 @@ export default {
   updates: { enabled: false },
   experiments: { baseUrl: '/app', reactCompiler: true },
   extra: { hasMapsKey: Boolean(mapsKey) },
-  locales: { en: { ios: permissionTexts.en }, sw: { ios: permissionTexts.sw } },
+  locales: { en: localeOf('en', 'Show papers'), sw: localeOf('sw', 'Onyesha nyaraka') },
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,
@@ -59,6 +64,7 @@ export default {
   plugins: [
     // The first one has the last word.
     './scripts/phoneBuildPlugin.cjs',
+    './scripts/shortcutPlugin.cjs',
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: ink },

@@ -1,13 +1,25 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { BottomClearance } from '../components/ui/layout';
-import { roleOfTabsScreen, tabsOf } from './registry';
+import { roleOfTabsScreen, screenNamed, tabsOf } from './registry';
 import { screenComponents } from './screenComponents';
 import { clearanceOf, TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
 
-export function RoleTabs({ route }) {
+/** True while the tabs lie under an `urgent` screen that the app started on, and were never seen. */
+function useUnseen(navigation) {
+  const [isUnseen, setIsUnseen] = useState(
+    () => screenNamed(navigation.getState().routes.at(-1).name)?.urgent,
+  );
+  if (useIsFocused() && isUnseen) setIsUnseen(false);
+  return isUnseen;
+}
+
+export function RoleTabs({ route, navigation }) {
   const role = roleOfTabsScreen(route.name);
+  if (useUnseen(navigation)) return null;
   return (
     <BottomClearance value={clearanceOf(role)}>
       <Tabs.Navigator

@@ -5,7 +5,7 @@ import {
   getStateFromPath,
   StackActions,
 } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { createURL, getLinkingURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { useSession } from '../store/session';
 import { navigationRef, openLink } from '../utils/links';
@@ -63,6 +63,8 @@ function shownRoute(state) {
 
 export const linking = {
   prefixes: Platform.OS === 'web' ? [] : [createURL('/')],
+  // React Native does not know the link of a shortcut that started the app on iOS. Expo does.
+  ...(Platform.OS === 'ios' && { getInitialURL: getLinkingURL }),
   getStateFromPath(path) {
     const route = readPath(path)?.routes[0];
     const needsSignIn = route && !screenNamed(route.name).when;

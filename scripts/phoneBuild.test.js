@@ -50,8 +50,17 @@ test('iOS has a text for each permission that is linked, motion too, in both lan
   const keys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
   assert.ok(keys.includes('NSMotionUsageDescription'));
   for (const { ios: texts } of Object.values(config.locales)) {
-    assert.deepEqual(Object.keys(texts).sort(), keys.sort());
+    assert.deepEqual(Object.keys(texts).sort(), [...keys, 'show_papers'].sort());
   }
+});
+
+test('the icon has a shortcut to the papers', () => {
+  const [activity] = android.manifest.manifest.application[0].activity;
+  assert.deepEqual(named(activity['meta-data']), ['android.app.shortcuts']);
+  assert.equal(androidString('show_papers'), 'Show papers');
+  const [item] = ios.infoPlist.UIApplicationShortcutItems;
+  assert.equal(item.UIApplicationShortcutItemType, 'garilangu://papers');
+  assert.ok(config.locales.sw.ios[item.UIApplicationShortcutItemTitle]);
 });
 
 test("a phone release is refused without the server's address", () => {

@@ -1,7 +1,10 @@
 export const papersRoutes = [
   {
     name: 'ShowPapers',
-    path: 'papers/:vehicleId',
+    // The shortcut on the app's icon names no vehicle.
+    path: 'papers/:vehicleId?',
+    tour: { vehicleId: ':vehicle' },
+    urgent: true,
     bundled: () => require('../../screens/owner/ShowPapersScreen'),
     options: { animation: 'none', gestureEnabled: false },
   },

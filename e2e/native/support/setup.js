@@ -24,6 +24,10 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 jest.mock('expo-document-picker', () => require('./modules/documentPicker'));
 jest.mock('expo-image-manipulator', () => require('./modules/imageManipulator'));
 jest.mock('expo-image-picker', () => require('./modules/imagePicker'));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: () => require('react-native').Linking.getInitialURL(),
+}));
 jest.mock('expo-location', () => require('./modules/location'));
 jest.mock('expo-notifications', () => require('./modules/notifications'));
 jest.mock('expo-secure-store', () => require('./modules/secureStore'));
