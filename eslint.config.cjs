@@ -64,7 +64,8 @@ module.exports = defineConfig([
     rules: {
       'import/named': 'error',
       'import/default': 'error',
-      'import/no-unresolved': 'error',
+      // Metro's configuration writes these.
+      'import/no-unresolved': ['error', { ignore: ['/assets/texts/'] }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: zones([]) }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],

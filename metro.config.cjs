@@ -22,7 +22,9 @@ function hashOfInlinedSettings() {
 module.exports = async () => {
   const { subsetFonts } = await import('./scripts/lib/subsetFonts.js');
   const { moduleIdOf } = await import('./scripts/lib/moduleIds.js');
+  const { writeFirstTexts } = await import('./scripts/lib/firstTexts.js');
   await subsetFonts();
+  writeFirstTexts();
 
   const config = getDefaultConfig(__dirname);
   config.cacheVersion = hashOfInlinedSettings();

@@ -8,7 +8,7 @@ import { useConnection } from '../store/connection';
 import { createInAppNotifier } from '../store/notifiers/createInAppNotifier.js';
 import { useSystemPermission } from '../store/notifiers/systemNotifier';
 import { currentAccountId, useSession } from '../store/session';
-import { i18n } from '../utils/i18n';
+import { i18n, loadAllTexts } from '../utils/i18n';
 import { openLink } from '../utils/links';
 import { storage } from '../utils/storage';
 import { useMarkNoticesRead } from './useNotices';
@@ -20,12 +20,14 @@ function openNotifier(markRead) {
   const key = `${accountPrefix(currentAccountId())}announced`;
   let inFrontSince = toInstant(currentMillis());
 
-  function show(notice) {
+  async function show(notice) {
     function open() {
       if (notice.id) markRead({ ids: [notice.id] });
       openLink(notice.link ?? 'notices');
     }
     const look = { tone: 'accent', icon: 'notifications', onPress: open };
+    // A notice can name any text.
+    await loadAllTexts().catch(console.warn);
     toast(noticeText(notice, i18n.t, i18n.language), look);
   }
 

@@ -1,10 +1,10 @@
+import { loadAllTexts } from '../utils/i18n';
 import { fileOf } from './registry';
 
 const owner = () => import('./chunks/owner');
 const garage = () => import('./chunks/garage');
 
-// The chunk that holds each folder of screens/. Expo loads whatever two chunks share before the
-// first screen, so they are few and large.
+// The chunk that holds each folder of screens/.
 const chunks = {
   owner,
   account: owner,
@@ -20,6 +20,6 @@ const chunks = {
 /** The module of a route entry. Of its chunk, only that module is run. */
 export async function loadEntry(entry) {
   if (entry.bundled) return entry.bundled();
-  const { default: requireScreen } = await chunks[entry.folder]();
+  const [{ default: requireScreen }] = await Promise.all([chunks[entry.folder](), loadAllTexts()]);
   return requireScreen(`./${fileOf(entry)}`);
 }

@@ -8,14 +8,21 @@ import { inRoot, listFiles } from './project.js';
 
 const base = appConfig.experiments.baseUrl;
 
+// utils/sharedChunk.web.js fetches it when a lazy screen needs it.
+const SHARED_CHUNK = /<script src="([^"]*\/__common-\w+\.js)" defer><\/script>/;
+
 async function completePage(folder) {
   const page = path.join(folder, 'index.html');
   const preloads = listFiles([folder])
     .filter((file) => file.endsWith('.woff2'))
     .map((file) => `${base}/${path.relative(folder, file).replaceAll(path.sep, '/')}`)
     .map((url) => `<link rel="preload" href="${url}" as="font" type="font/woff2" crossorigin>`);
-  const html = (await readFile(page, 'utf8'))
-    .replace('</head>', `${preloads.join('')}</head>`)
+  const exported = await readFile(page, 'utf8');
+  const [script = '', url] = exported.match(SHARED_CHUNK) ?? [];
+  const shared = url ? `<meta name="shared-chunk" content="${url}">` : '';
+  const html = exported
+    .replace(script, '')
+    .replace('</head>', `${preloads.join('')}${shared}</head>`)
     .replace('<!-- mark -->', await readFile(inRoot('assets/mark.svg'), 'utf8'));
   await writeFile(page, html);
 }
