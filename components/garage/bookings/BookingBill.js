@@ -5,6 +5,7 @@ import { DetailRow } from '../../ui/DetailRow';
 import { Divider } from '../../ui/Divider';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
+import { Amendments } from '../attestations/Amendments';
 
 export function BookingBill({ booking }) {
   const { t } = useTranslation();
@@ -25,6 +26,7 @@ export function BookingBill({ booking }) {
           value={format.money(booking.costTzs)}
         />
       </Card>
+      <Amendments booking={booking} />
     </>
   );
 }

@@ -31,7 +31,7 @@ export function CompletionForm({ booking, onDone }) {
   const agreed = approvedQuote(booking.quotes);
   const km = format.km(booking.lastOdometerKm);
 
-  /** The reading goes into a record that the garage cannot correct, so a slipped digit is questioned. */
+  /** A correction of the reading would stay on record, so a slipped digit is questioned. */
   function acceptReading(odometerKm) {
     const atBooking = {
       id: booking.id,

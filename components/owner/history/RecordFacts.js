@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { garageNameOf } from '../../../domain/history/timeline.js';
 import { useFormat } from '../../../hooks/useFormat';
+import { CorrectionNote } from '../../attestations/CorrectionNote';
 import { Card } from '../../ui/Card';
 import { DetailRow } from '../../ui/DetailRow';
 import { Divider } from '../../ui/Divider';
@@ -12,6 +13,7 @@ import { ConfirmedMark } from './ConfirmedMark';
 export function RecordFacts({ record, vehicle }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { attestation } = record;
   const fact = (name, value) => ({
     label: t(`history.field.${name}`),
     value: value || t('history.record.unknown'),
@@ -22,6 +24,9 @@ export function RecordFacts({ record, vehicle }) {
         {record.description}
       </Text>
       <ConfirmedMark record={record} vehicle={vehicle} />
+      {attestation?.correction && (
+        <CorrectionNote {...attestation.correction} after={attestation} />
+      )}
       <SyncBadge recordId={record.id} />
       <DetailRow {...fact('date', format.date(record.date))} />
       <DetailRow {...fact('odometerKm', format.km(record.odometerKm))} />

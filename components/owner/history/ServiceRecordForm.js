@@ -54,7 +54,7 @@ export function ServiceRecordForm({ vehicle, record, receipts, faultId }) {
       footer={<SubmitButton form={form} />}
     >
       <Form form={form}>
-        {record && <ConfirmationWarning record={record} vehicle={vehicle} />}
+        {record && <ConfirmationWarning record={record} />}
         <ChoiceField
           multiple
           scroll

@@ -26,7 +26,7 @@ export function TimelineRow({ record, vehicle, showsPlate, startsYear, endsYear 
           onPress={() => navigation.navigate('ServiceRecord', { id: record.id })}
         >
           <RecordSummary record={record} detail={showsPlate && format.plate(vehicle.plate)} />
-          <ConfirmedMark record={record} vehicle={vehicle} />
+          <ConfirmedMark record={record} vehicle={vehicle} lines={2} />
           <SyncBadge recordId={record.id} />
         </Touchable>
       </View>

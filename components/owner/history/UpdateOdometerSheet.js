@@ -96,7 +96,7 @@ export function UpdateOdometerSheet({ vehicleId, visible, onClose }) {
       footer={<SubmitButton form={form} />}
     >
       <Form form={form}>
-        {corrected && <ConfirmationWarning record={corrected} vehicle={vehicleRecord.vehicle} />}
+        {corrected && <ConfirmationWarning record={corrected} />}
         <NumberField
           name="odometerKm"
           label={isReplaced ? t('history.odometer.newOne') : usualLabel}

@@ -1,10 +1,12 @@
-// See attest.js for writing attestations, and queries.js for reading them. Their routes belong to a
-// job, so the bookings plugin registers routes.js.
+// See attest.js for writing attestations, and queries.js for reading them.
 import fp from 'fastify-plugin';
 import { findOwnProvider } from '../providers/queries.js';
 import { attestationsOfGarage, attestationsOfVehicle } from './queries.js';
+import attestationRoutes from './routes.js';
 
 async function attestations(app) {
+  await app.register(attestationRoutes);
+
   // Nothing to erase: a vehicle takes its joins with it, and owners keep what a garage attested.
   app.accountData.register('attestations', {
     async collect(db, userId) {
@@ -20,4 +22,4 @@ async function attestations(app) {
   });
 }
 
-export default fp(attestations, { name: 'attestations' });
+export default fp(attestations, { name: 'attestations', dependencies: ['bookings'] });
