@@ -164,3 +164,18 @@ test('a job with no vehicle is joined once, and confirms nothing for the garageâ
   }
   assert.deepEqual(standings, [['confirmed', 'NCP60-1'], ...Array(5).fill([null])]);
 });
+
+test('a walk-in is attested, corrected and withdrawn with no owner to tell', async (t) => {
+  const { operator } = await worldFor(t);
+  const card = await operator.create('/job-cards', { plate: 'T900WLK', description: 'Oil' });
+  const url = `/bookings/${card.id}`;
+  await moveBooking(operator, card, 'in_progress', 'completed');
+  await operator.must('POST', `${url}/undo`, { status: 'completed' });
+  await moveBooking(operator, card, 'completed');
+  await operator.must('PATCH', `${url}/attestation`, { odometerKm: 128_050 });
+  const { items } = await operator.must('GET', `${url}/attestation`);
+  assert.deepEqual(
+    items.map(({ action, plate }) => `${action} ${plate}`),
+    ['attested', 'withdrawn', 'attested', 'amended'].map((action) => `${action} T900WLK`),
+  );
+});
