@@ -85,6 +85,11 @@ test('what cannot be read is named', async () => {
     [sample('drivvo-money').replace('11999.625', '7.43'), ['money_currency'], 0],
     ['Date,Description,Notes,Cost\n3/14/2026,Road tax,,$120.00', ['money_currency'], 0],
     [sample('drivvo-money').replace('11999.625', '47000'), ['import_fuel_price'], 3],
+    [
+      'Date,Income,Costs\n2026-03-14,off,500\n2026-03-15,off,\n2026-03-16,3.0000E+04,',
+      ['money_unclear'],
+      2,
+    ],
     ['Date,Income (USD)\n2026-03-14,300', ['money_currency'], 0],
     ['Date,Income\n2026-03-14,30', ['import_tiny_amount'], 0],
     ['Date,Notes,Amount\n2026-03-14,Moshi,30000', ['import_in_or_out'], 0],

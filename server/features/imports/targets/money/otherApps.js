@@ -118,5 +118,9 @@ export function moneyOfSections(sections) {
       return { line, cells: cells.map((cell) => cell ?? '') };
     },
   );
-  return [{ line: 0, cells: header }, ...rows];
+  const isUsed = header.map((_, at) => rows.some(({ cells }) => cells[at] !== ''));
+  return [{ line: 0, cells: header }, ...rows].map(({ line, cells }) => ({
+    line,
+    cells: cells.filter((_, at) => isUsed[at]),
+  }));
 }

@@ -8,7 +8,9 @@ import { readRows } from './readRows.js';
 import { AMOUNT_FIELDS, KIND_OF_FIELD } from './readSums.js';
 
 const { date, plate, currency, unit, odometerKm } = historySheet.columns;
-const holdsAmounts = (values) => values.filter(isAmount).length * 2 >= values.length;
+// Days off are often marked in words, so one amount is enough.
+const holdsAmounts = (values) =>
+  values.length === 0 || values.some((text) => isAmount(text) || /^\d\.\d+e/i.test(text));
 const amounts = (...patterns) => ({
   many: true,
   headings: patterns.map((pattern) => [pattern, holdsAmounts]),
