@@ -37,6 +37,7 @@ export function QuoteCard({ quote, children }) {
         <Text variant="caption">{t('bookings.quote.sent', { when })}</Text>
       </Row>
       <QuoteLines quote={quote} />
+      {quote.inPerson ? <Text variant="caption">{t('board.quote.noted')}</Text> : null}
       {children}
     </Card>
   );

@@ -13,12 +13,21 @@ import { Stepper } from '../ui/Stepper';
 import { SwitchField } from '../ui/SwitchField';
 import { TextField } from '../ui/TextField';
 
+const USUAL_BREAK = { breakStarts: '13:00', breakEnds: '14:00' };
 const LATER_DAYS = [1, 2, 3, 4, 5, 6];
 
 /** In the form a closed day keeps its times, for when it is switched on again. */
 export const weekToEdit = (hours) =>
-  hours.map((day) => ({ ...(day ?? USUAL_DAY), isOpen: Boolean(day) }));
-export const editedWeek = (days) => days.map((day) => (day.isOpen ? day : null));
+  hours.map((day) => ({
+    ...USUAL_BREAK,
+    ...(day ?? USUAL_DAY),
+    isOpen: Boolean(day),
+    hasBreak: Boolean(day?.breakStarts),
+  }));
+export const editedWeek = (days) =>
+  days.map(({ isOpen, hasBreak, breakStarts, breakEnds, ...day }) =>
+    isOpen ? { ...day, ...(hasBreak && { breakStarts, breakEnds }) } : null,
+  );
 
 /** In Swahili it says the time back, so that "2:00" meant as morning is seen to be night. */
 function TimeField({ name, label, dayName }) {
@@ -36,7 +45,33 @@ function TimeField({ name, label, dayName }) {
   );
 }
 
-function DayFields({ index }) {
+function BreakFields({ name, dayName }) {
+  const { t } = useTranslation();
+  const { value: hasBreak, onChange } = useField(`${name}.hasBreak`);
+  const label = hasBreak ? t('board.break.remove') : t('board.break.add');
+  return (
+    <>
+      {hasBreak ? (
+        <Row>
+          <TimeField
+            name={`${name}.breakStarts`}
+            label={t('board.break.starts')}
+            dayName={dayName}
+          />
+          <TimeField name={`${name}.breakEnds`} label={t('board.break.ends')} dayName={dayName} />
+        </Row>
+      ) : null}
+      <Button
+        variant="link"
+        label={label}
+        aria-label={`${label}: ${dayName}`}
+        onPress={() => onChange(!hasBreak)}
+      />
+    </>
+  );
+}
+
+function DayFields({ index, withBreaks }) {
   const { t } = useTranslation();
   const dayName = weekdayName(index + 1, useFormat().language);
   const name = `hours.${index}`;
@@ -54,16 +89,17 @@ function DayFields({ index }) {
           <TimeField name={`${name}.closes`} label={t('garages.closes')} dayName={dayName} />
         </Row>
       ) : null}
+      {isOpen && withBreaks ? <BreakFields name={name} dayName={dayName} /> : null}
     </>
   );
 }
 
 /** The form's `hours`. */
-export function WeekFields({ form }) {
+export function WeekFields({ form, withBreaks }) {
   const { t } = useTranslation();
 
   function copyMonday() {
-    for (const part of ['opens', 'closes']) {
+    for (const part of ['opens', 'closes', 'hasBreak', 'breakStarts', 'breakEnds']) {
       const time = form.getValues(`hours.0.${part}`);
       for (const day of LATER_DAYS)
         form.setValue(`hours.${day}.${part}`, time, { shouldDirty: true });
@@ -72,10 +108,10 @@ export function WeekFields({ form }) {
 
   return (
     <Card>
-      <DayFields index={0} />
+      <DayFields index={0} withBreaks={withBreaks} />
       <Button variant="link" label={t('garages.copyMonday')} onPress={copyMonday} />
       {LATER_DAYS.map((index) => (
-        <DayFields key={index} index={index} />
+        <DayFields key={index} index={index} withBreaks={withBreaks} />
       ))}
     </Card>
   );

@@ -29,6 +29,7 @@ async function findRecords(as) {
     drivenVehicle: { id: assignment.vehicleId },
     document: documents.find(({ type }) => type === 'inspection'),
     serviceRecord: services.find(({ bookingId }) => bookingId),
+    walkIn: (await itemsOf(await as('garage'), '/job-cards?state=open'))[0],
     startedBooking: bookings.find(({ status }) => status === 'in_progress'),
     finishedBooking: bookings.find(({ status }) => status === 'completed'),
     hire: (await itemsOf(owner, '/hires')).find(({ status }) => status === 'requested'),

@@ -14,6 +14,9 @@ export function useBookingActions(id) {
     askToCancel: (reason) => send(['post', '/cancel-request', { reason }]),
     closeCancelWish: (status, reason) => send(['patch', '/cancel-request', { status, reason }]),
     keep: () => send(['post', '/keep', {}]),
+    changeBay: (changes) => send(['patch', '', changes]),
+    noteAnswer: (quoteId, status) =>
+      send(['patch', `/quotes/${quoteId}`, { status, inPerson: true }]),
     answerQuote: (quoteId, status) => send(['patch', `/quotes/${quoteId}`, { status }]),
   };
 }

@@ -11,9 +11,9 @@ export const useOpenBookings = (options) =>
   useJobList(BOOKING, { as: 'owner', state: 'open' }, { keepOffline: true, ...options });
 
 /** Other owners' bookings raise no event here, so an open form looks again now and then. */
-export const useSlots = (garageId, date) =>
+export const useSlots = (garageId, date, service) =>
   useServerQuery(`/garages/${garageId}/slots`, {
-    params: { date },
+    params: { date, ...(service && { service }) },
     refreshOn: [BOOKING.event],
     refetchInterval: MINUTE,
     gcTime: 0,

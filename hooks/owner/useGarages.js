@@ -8,5 +8,5 @@ export function useGarageSearch(position, { service, text }) {
 }
 
 /** A garage's profile, schedule and services. */
-export const useGarage = (id) =>
-  useServerQuery(`/garages/${id}`, { refreshOn: ['garage.updated'] });
+export const useGarage = (id, options) =>
+  useServerQuery(`/garages/${id}`, { refreshOn: ['garage.updated'], ...options });

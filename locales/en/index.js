@@ -1,4 +1,5 @@
 import account from './account.js';
+import board from './board.js';
 import bookings from './bookings.js';
 import common from './common.js';
 import drivers from './drivers.js';
@@ -27,6 +28,7 @@ import vehicles from './vehicles.js';
 
 export default [
   account,
+  board,
   bookings,
   common,
   drivers,

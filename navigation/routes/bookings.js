@@ -31,6 +31,14 @@ export const bookingsRoutes = [
       label: 'bookings.garage.mechanics.title',
     },
   },
+  { name: 'JobCardForm', path: 'garage/new-job', folder: 'garage' },
+  {
+    name: 'JobCardEdit',
+    path: 'garage/bookings/:id/edit',
+    folder: 'garage',
+    tour: { id: ':walkIn' },
+  },
+  { name: 'PlateSearch', path: 'garage/plates', folder: 'garage' },
   { name: 'GarageBays', path: 'garage/bays', folder: 'garage' },
   {
     name: 'GarageBooking',

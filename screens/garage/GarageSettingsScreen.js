@@ -44,6 +44,11 @@ function Settings({ provider, navigation }) {
                   label={t('garages.editHours')}
                   onPress={() => navigation.navigate('GarageHours')}
                 />
+                <Button
+                  variant="link"
+                  label={t('bookings.garage.bays.open')}
+                  onPress={() => navigation.navigate('GarageBays')}
+                />
               </OpeningHours>
             </>
             <ServiceEditor garage={garage} />

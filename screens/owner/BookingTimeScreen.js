@@ -8,6 +8,7 @@ import { Text } from '../../components/ui/Text';
 import { BOOKING } from '../../constants/jobKinds';
 import { toast } from '../../context/dialogs';
 import { bookingFields } from '../../domain/bookings/fields.js';
+import { isJobCard } from '../../domain/bookings/jobCards.js';
 import { mayChangeSlot } from '../../domain/bookings/statuses.js';
 import { dateInTanzania } from '../../domain/time.js';
 import { useBookingActions } from '../../hooks/bookings/useBookingActions';
@@ -22,12 +23,18 @@ const schema = bookingFields.pick({ slotStart: true });
 function OtherSlots({ booking }) {
   return (
     <QueryState query={useGarage(booking.garageId)}>
-      {(garage) => <SlotField garage={garage} firstDate={dateInTanzania(booking.slotStart)} />}
+      {(garage) => (
+        <SlotField
+          garage={garage}
+          serviceName={booking.serviceName}
+          firstDate={dateInTanzania(booking.slotStart)}
+        />
+      )}
     </QueryState>
   );
 }
 
-/** An owner moves a request outright. Any other new time, theirs or the garage's, is a proposal. */
+/** An owner moves a request outright, and a garage its job card. Any other new time is a proposal. */
 export default function BookingTimeScreen({ navigation, route }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -35,7 +42,8 @@ export default function BookingTimeScreen({ navigation, route }) {
   const query = useJob(BOOKING, id);
   const now = useNow();
   const isGarage = route.name === 'GarageBookingTime';
-  const isOutright = !isGarage && Boolean(query.data) && mayChangeSlot(query.data, now);
+  const isOutright =
+    Boolean(query.data) && (isGarage ? isJobCard(query.data) : mayChangeSlot(query.data, now));
   const { changeSlot, proposeTime } = useBookingActions(id);
   const form = useSlotForm({
     schema,
@@ -43,7 +51,8 @@ export default function BookingTimeScreen({ navigation, route }) {
     guard: false,
     async onSubmit({ slotStart }) {
       await (isOutright ? changeSlot : proposeTime)(slotStart);
-      toast(isOutright ? t('bookings.timeChanged') : t('bookings.proposal.sent'));
+      const changed = isGarage ? t('board.saved') : t('bookings.timeChanged');
+      toast(isOutright ? changed : t('bookings.proposal.sent'));
       if (isGarage) navigation.goBack();
       else navigation.popTo('Booking', { id });
     },

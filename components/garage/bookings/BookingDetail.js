@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { isStarted } from '../../../domain/bookings/statuses.js';
 import { BookingSteps } from '../../bookings/BookingSteps';
 import { isProvider } from '../../jobs/parties';
 import { Card } from '../../ui/Card';
@@ -7,6 +8,8 @@ import { Plate } from '../../ui/Plate';
 import { StaleNotice } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { SideBySide } from '../../ui/SideBySide';
+import { ArrivalPhotos } from './ArrivalPhotos';
+import { BayPlace } from './BayPlace';
 import { BookingBill } from './BookingBill';
 import { RequestFacts } from './RequestFacts';
 import { BookingMoves, usualMoves, garageMoves } from './BookingMoves';
@@ -37,6 +40,8 @@ export function BookingDetail({ query }) {
           <BookingSteps booking={booking} />
           {booking.status === 'completed' && <BookingBill booking={booking} />}
           <RequestFacts booking={booking} />
+          <ArrivalPhotos booking={booking} />
+          {isStarted(booking) && <BayPlace booking={booking} />}
           {isOpen && isProvider(booking) && <MechanicPicker booking={booking} />}
           {!isOpen && booking.mechanic ? (
             <Card>

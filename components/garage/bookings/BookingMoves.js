@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { showError, toast } from '../../../context/dialogs';
+import { confirm, showError, toast } from '../../../context/dialogs';
+import { isJobCard } from '../../../domain/bookings/jobCards.js';
 import { completionObstacle } from '../../../domain/bookings/quotes.js';
 import { bookingStatuses } from '../../../domain/bookings/statuses.js';
-import { dateInTanzania } from '../../../domain/time.js';
 import { GARAGE_BOOKING } from '../../../hooks/garage/useBookings';
 import { useMoveJob } from '../../../hooks/jobs/useJobs';
-import { useToday } from '../../../hooks/useToday';
 import { MoveButtons } from '../../jobs/MoveButtons';
 
 /** The garage's moves, leaving out the owner's where the viewer has booked their own garage. */
@@ -22,18 +21,32 @@ export const usualMoves = (booking) =>
 export function BookingMoves({ booking, moves = usualMoves(booking) }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useToday();
   const move = useMoveJob(GARAGE_BOOKING);
-  const labels =
-    booking.status === 'awaiting_parts' ? { in_progress: t('bookings.garage.resume') } : {};
+  const labels = {
+    ...(booking.status === 'awaiting_parts' && { in_progress: t('bookings.garage.resume') }),
+    ...(isJobCard(booking) && { cancelled: t('board.cancel') }),
+  };
+
+  async function start() {
+    const body = { status: 'in_progress', ...GARAGE_BOOKING.seen(booking) };
+    try {
+      await move(booking.id, body);
+    } catch (error) {
+      if (error.reason !== 'bays_full') throw error;
+      const isOutside = await confirm({
+        title: t('board.full.title'),
+        message: t('board.full.message'),
+        confirmLabel: t('board.full.outside'),
+        cancelLabel: t('board.full.wait'),
+      });
+      if (isOutside) await move(booking.id, { ...body, outOfBay: true });
+    }
+  }
 
   async function accept() {
     // With the time that is on screen, so that a request moved meanwhile is not accepted unseen.
     await move(booking.id, { status: 'accepted', slotStart: booking.slotStart });
-    const view = dateInTanzania(booking.slotStart) > today ? 'upcoming' : 'today';
-    toast(t('bookings.garage.accepted', { list: t(`bookings.garage.view.${view}`) }), {
-      tone: 'good',
-    });
+    toast(t('board.accepted'), { tone: 'good' });
   }
 
   function finish() {
@@ -44,12 +57,12 @@ export function BookingMoves({ booking, moves = usualMoves(booking) }) {
 
   return (
     <MoveButtons
-      asksReason
+      asksReason={!isJobCard(booking)}
       kind={GARAGE_BOOKING}
       job={booking}
       moves={moves}
       labels={labels}
-      handlers={{ accepted: accept, completed: finish }}
+      handlers={{ accepted: accept, in_progress: start, completed: finish }}
     />
   );
 }

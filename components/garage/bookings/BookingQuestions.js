@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { confirm, prompt } from '../../../context/dialogs';
+import { isJobCard } from '../../../domain/bookings/jobCards.js';
 import { awaitsWork } from '../../../domain/bookings/statuses.js';
 import { useBookingActions } from '../../../hooks/bookings/useBookingActions';
 import { GARAGE_BOOKING } from '../../../hooks/garage/useBookings';
@@ -22,7 +23,7 @@ export function ProposeTimeButton({ booking, ...button }) {
     <Button
       variant="quiet"
       icon="time-outline"
-      label={t('bookings.proposal.make')}
+      label={isJobCard(booking) ? t('board.giveTime') : t('bookings.proposal.make')}
       onPress={() => navigation.navigate('GarageBookingTime', { id: booking.id })}
       {...button}
     />
@@ -77,7 +78,7 @@ function Clash({ booking }) {
     <Notice
       tone="warning"
       title={t(`bookings.garage.clash.${booking.clash}`)}
-      message={t('bookings.garage.clash.help')}
+      message={isJobCard(booking) ? t('board.clashHelp') : t('bookings.garage.clash.help')}
     >
       {isAccepted && <Button variant="dark" label={t('bookings.garage.keep')} onPress={keep} />}
       <ProposeTimeButton booking={booking} />

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { confirm, toast } from '../../../context/dialogs';
 import { completionFieldsFor } from '../../../domain/bookings/fields.js';
+import { isJobCard } from '../../../domain/bookings/jobCards.js';
 import { approvedQuote } from '../../../domain/bookings/quotes.js';
 import { kindsBooked } from '../../../domain/history/guessKinds.js';
 import { doubtAbout } from '../../../domain/records/odometer.js';
@@ -52,7 +53,7 @@ export function CompletionForm({ booking, onDone }) {
     schema: completionFieldsFor(booking.quotes),
     defaults: {
       costTzs: agreed?.totalTzs ?? '',
-      odometerKm: '',
+      odometerKm: (isJobCard(booking) && booking.lastOdometerKm) || '',
       description: agreed?.items.map((item) => item.description).join(', ') ?? service,
       kinds: kindsBooked(booking.serviceName),
     },
@@ -79,7 +80,7 @@ export function CompletionForm({ booking, onDone }) {
         name="odometerKm"
         label={t('bookings.garage.finish.odometer')}
         suffix="km"
-        hint={km && t('bookings.garage.finish.whenBooked', { km })}
+        hint={km && !isJobCard(booking) && t('bookings.garage.finish.whenBooked', { km })}
       />
       <TextField multiline name="description" label={t('bookings.garage.finish.description')} />
       <ChoiceField

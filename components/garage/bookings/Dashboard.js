@@ -1,81 +1,48 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useBookingCounts } from '../../../hooks/garage/useBookings';
+import { useWindowDimensions } from 'react-native';
 import { NoticeBell } from '../../owner/reminders/NoticeBell';
 import { RecheckNotice } from '../../providers/Standing';
 import { Button } from '../../ui/Button';
-import { Column } from '../../ui/Column';
-import { useColumn } from '../../ui/layout';
-import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
-import { Stat } from '../../ui/Stat';
-import { BookingViews } from './BookingViews';
+import { Board } from './Board';
 
-const TWO_LISTS_FROM = 800;
-const ACCEPTED_VIEWS = ['today', 'upcoming', 'done'];
-const UNKNOWN = '–';
-
-function Figures({ garage, counts }) {
-  const { t } = useTranslation();
-  const bays = counts ? `${counts.baysBusy} / ${counts.bays}` : UNKNOWN;
-  const rating = garage.ratingCount > 0 ? garage.ratingAvg.toFixed(1) : UNKNOWN;
-  return (
-    <Row>
-      <Stat value={counts?.new ?? UNKNOWN} label={t('bookings.garage.toAnswer')} />
-      <Stat value={bays} label={t('bookings.garage.bays.busy')} />
-      <Stat value={rating} label={t('reviews.rating')} />
-    </Row>
-  );
-}
-
-/** On a laptop, new requests stay in sight beside the day's work. */
-function TwoLists({ header, ...shared }) {
-  return (
-    <Row align="stretch" style={[useColumn(), styles.lists]}>
-      <Column grow>
-        <BookingViews {...shared} views={['new']} header={header} />
-      </Column>
-      <Column grow>
-        <BookingViews {...shared} views={ACCEPTED_VIEWS} />
-      </Column>
-    </Row>
-  );
-}
+const COLUMNS_FROM = 960;
 
 export function Dashboard({ garage }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isWide = useWindowDimensions().width >= TWO_LISTS_FROM;
-  const { data: counts } = useBookingCounts(garage.id);
-  const header = (
-    <>
-      <RecheckNotice provider={garage} />
-      <Figures garage={garage} counts={counts} />
-      <Button
-        variant="quiet"
-        icon="lock-closed-outline"
-        label={t('bookings.garage.bays.open')}
-        onPress={() => navigation.navigate('GarageBays')}
-      />
-    </>
-  );
-  const lists = { garageId: garage.id, counts, header };
+  const isWide = useWindowDimensions().width >= COLUMNS_FROM;
+  const [column, setColumn] = useState('new');
+
+  function writeJob() {
+    setColumn('waiting');
+    navigation.navigate('JobCardForm');
+  }
+
+  const newJob = <Button key="new" icon="add" label={t('board.newJob')} onPress={writeJob} />;
+  const search = {
+    icon: 'search',
+    label: t('board.search.title'),
+    onPress: () => navigation.navigate('PlateSearch'),
+  };
   return (
     <Screen
-      wide={isWide}
+      wide={isWide && 'table'}
       scroll={false}
       title={garage.businessName}
       subtitle={garage.address}
-      actions={[<NoticeBell key="notices" />]}
+      actions={[search, <NoticeBell key="notices" />, ...(isWide ? [newJob] : [])]}
+      footer={isWide ? null : newJob}
     >
-      {isWide ? (
-        <TwoLists {...lists} />
-      ) : (
-        <BookingViews {...lists} views={['new', ...ACCEPTED_VIEWS]} />
-      )}
+      <Board
+        garageId={garage.id}
+        isWide={isWide}
+        column={column}
+        onColumn={setColumn}
+        header={<RecheckNotice provider={garage} />}
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ lists: { flex: 1, gap: 0 } });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { isQueued } from '../../../domain/bookings/jobCards.js';
 import { isOverdue } from '../../../domain/bookings/statuses.js';
 import { GARAGE_BOOKING } from '../../../hooks/garage/useBookings';
 import { useFormat } from '../../../hooks/useFormat';
@@ -25,6 +26,7 @@ function Flags({ booking, showsMechanic }) {
   const quote = booking.quotes.at(-1)?.status;
   const flags = [
     isOverdue(booking, now) && { tone: 'warning', label: t('bookings.garage.overdue') },
+    booking.outOfBay && { tone: 'neutral', label: t('board.bay.outside') },
     QUOTE_TONES[quote] && {
       tone: QUOTE_TONES[quote],
       label: t(`bookings.garage.quote.flag.${quote}`),
@@ -48,6 +50,7 @@ function Flags({ booking, showsMechanic }) {
 
 /** A booking in the garage's lists or, `forMechanic`, in a mechanic's. */
 export function GarageBookingCard({ booking, forMechanic }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const { service, slot, vehicle, customer } = useBookingWords(booking);
@@ -57,7 +60,8 @@ export function GarageBookingCard({ booking, forMechanic }) {
     <JobCard
       kind={GARAGE_BOOKING}
       job={booking}
-      title={service}
+      pill={isQueued(booking) ? <Pill tone="neutral" label={t('board.tab.waiting')} /> : undefined}
+      title={preview(service)}
       lines={[slot, [vehicle, party].filter(Boolean).join(' · '), preview(detail)]}
       onPress={() =>
         navigation.navigate(forMechanic ? 'MechanicBooking' : 'GarageBooking', { id: booking.id })

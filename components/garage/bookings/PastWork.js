@@ -9,30 +9,44 @@ import { QueryState } from '../../ui/QueryState';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Text } from '../../ui/Text';
 
-export function PastWork({ booking }) {
+export function WorkList({ items, children }) {
   const { t } = useTranslation();
   const format = useFormat();
+  return (
+    <Card list>
+      {children}
+      {items.map((work) => {
+        const title = serviceLabel(work.serviceName, t);
+        return (
+          <ListRow
+            key={work.id}
+            title={title}
+            subtitle={[format.date(work.date), format.km(work.odometerKm)]
+              .filter(Boolean)
+              .join(' · ')}
+            right={format.money(work.costTzs)}
+          >
+            {work.description === title ? null : <Text>{work.description}</Text>}
+          </ListRow>
+        );
+      })}
+    </Card>
+  );
+}
+
+export function PastWork({ booking }) {
+  const { t } = useTranslation();
   const query = usePastWork(booking.id);
   const context = isProvider(booking) ? undefined : 'mechanic';
   return (
     <>
       <SectionTitle>{t('bookings.garage.pastWork')}</SectionTitle>
       <QueryState query={query}>
-        <Card list>
+        <WorkList items={query.items}>
           {query.items.length === 0 && (
             <Text color="secondary">{t('bookings.garage.noPastWork', { context })}</Text>
           )}
-          {query.items.map((work) => (
-            <ListRow
-              key={work.id}
-              title={serviceLabel(work.serviceName, t)}
-              subtitle={`${format.date(work.date)} · ${format.km(work.odometerKm)}`}
-              right={format.money(work.costTzs)}
-            >
-              <Text>{work.description}</Text>
-            </ListRow>
-          ))}
-        </Card>
+        </WorkList>
       </QueryState>
     </>
   );

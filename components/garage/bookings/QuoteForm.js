@@ -1,6 +1,8 @@
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { toast } from '../../../context/dialogs';
+import { isJobCard } from '../../../domain/bookings/jobCards.js';
 import { MAX_QUOTE_ITEMS, quoteFields, totalOf } from '../../../domain/bookings/quotes.js';
 import { MAX_TZS, readMoney } from '../../../domain/money.js';
 import { useSendQuote } from '../../../hooks/garage/useBookings';
@@ -15,6 +17,7 @@ import { MoneyField } from '../../ui/MoneyField';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { SubmitButton } from '../../ui/SubmitButton';
+import { SwitchField } from '../../ui/SwitchField';
 import { TextField } from '../../ui/TextField';
 import { BookingFormFrame } from './BookingFormFrame';
 
@@ -61,13 +64,14 @@ function ItemFields({ index, onRemove }) {
 export function QuoteForm({ booking, onDone }) {
   const { t } = useTranslation();
   const send = useSendQuote(booking.id);
+  const isCard = isJobCard(booking);
   const last = booking.quotes.at(-1);
   const form = useZodForm({
-    schema: quoteFields,
-    defaults: { items: last?.items ?? [BLANK_ITEM], note: '' },
+    schema: quoteFields.extend({ inPerson: z.boolean() }),
+    defaults: { items: last?.items ?? [BLANK_ITEM], note: '', inPerson: false },
     async onSubmit(values) {
       await send(values);
-      toast(t('bookings.garage.quote.sent'), { tone: 'good' });
+      toast(isCard ? t('board.saved') : t('bookings.garage.quote.sent'), { tone: 'good' });
       onDone();
     },
   });
@@ -80,7 +84,7 @@ export function QuoteForm({ booking, onDone }) {
       footer={
         <>
           <RunningTotal control={form.control} />
-          <SubmitButton form={form} label={t('bookings.garage.quote.send')} />
+          <SubmitButton form={form} label={isCard ? undefined : t('bookings.garage.quote.send')} />
         </>
       }
     >
@@ -102,6 +106,7 @@ export function QuoteForm({ booking, onDone }) {
         label={t('bookings.garage.quote.note')}
         hint={t('common.optional')}
       />
+      {isCard && <SwitchField name="inPerson" label={t('board.quote.agreed')} />}
     </BookingFormFrame>
   );
 }

@@ -54,7 +54,7 @@ export function ScheduleForm({ garage, onSaved }) {
     >
       <Form form={form}>
         <SideBySide>
-          <WeekFields form={form} />
+          <WeekFields withBreaks form={form} />
           <>
             <Card>
               <ChoiceField name="slotMinutes" label={t('garages.slotLength')} options={lengths} />

@@ -1,23 +1,36 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showError, toast } from '../../../context/dialogs';
-import { serviceFields, serviceLabel } from '../../../domain/garages/services.js';
+import { MAX_SLOTS, serviceFields, serviceLabel } from '../../../domain/garages/services.js';
 import { WORK_KINDS } from '../../../domain/workKinds.js';
 import { useGarageSettings } from '../../../hooks/garage/useGarageSettings';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { usePriceText } from '../../owner/garages/GarageCard';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Form } from '../../ui/Form';
+import { FieldFrame } from '../../ui/FieldFrame';
+import { Form, useField } from '../../ui/Form';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { MoneyField } from '../../ui/MoneyField';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Sheet } from '../../ui/Sheet';
+import { Stepper } from '../../ui/Stepper';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { TextField } from '../../ui/TextField';
 
-const BLANK = { name: '', priceFromTzs: '' };
+const BLANK = { name: '', priceFromTzs: '', slots: 1 };
+
+function SlotsField({ slotMinutes }) {
+  const { t } = useTranslation();
+  const { value, onChange } = useField('slots');
+  const label = t('board.slots');
+  return (
+    <FieldFrame label={label} hint={t('garages.minutes', { minutes: value * slotMinutes })}>
+      <Stepper label={label} value={value} onChange={onChange} min={1} max={MAX_SLOTS} />
+    </FieldFrame>
+  );
+}
 
 export function ServiceEditor({ garage }) {
   const { t } = useTranslation();
@@ -32,7 +45,11 @@ export function ServiceEditor({ garage }) {
   });
 
   function open(service) {
-    form.reset({ name: service?.name ?? '', priceFromTzs: service?.priceFromTzs ?? '' });
+    form.reset({
+      name: service?.name ?? '',
+      priceFromTzs: service?.priceFromTzs ?? '',
+      slots: service?.slots ?? 1,
+    });
     setSheet({ visible: true, service });
   }
 
@@ -90,6 +107,7 @@ export function ServiceEditor({ garage }) {
             label={t('garages.priceFrom')}
             hint={t('garages.priceHint')}
           />
+          <SlotsField slotMinutes={garage.slotMinutes} />
         </Form>
       </Sheet>
     </>

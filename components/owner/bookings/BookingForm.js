@@ -99,7 +99,7 @@ export function BookingForm({ garage, wanted }) {
           hint={service && priceText(service)}
           {...longChoices(serviceOptions, wanted.service)}
         />
-        <SlotField garage={garage} />
+        <SlotField garage={garage} serviceName={service?.name} />
         <TextField
           name="notes"
           multiline

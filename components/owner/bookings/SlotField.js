@@ -40,9 +40,9 @@ function TimeGrid({ slots, value, onChange }) {
   );
 }
 
-function FreeTimes({ garageId, date, tryNextDay, ...field }) {
+function FreeTimes({ garageId, date, service, tryNextDay, ...field }) {
   const { t } = useTranslation();
-  const query = useSlots(garageId, date);
+  const query = useSlots(garageId, date, service);
   const free = query.data?.items.filter((slot) => slot.free > 0) ?? [];
   return (
     <QueryState query={query}>
@@ -55,8 +55,8 @@ function FreeTimes({ garageId, date, tryNextDay, ...field }) {
   );
 }
 
-/** The form's `slotStart`: a day, then one of its free times. It opens on `firstDate`, if given. */
-export function SlotField({ garage, firstDate }) {
+/** The form's `slotStart`: a day, then one of its times with room for the service. It opens on `firstDate`, if given. */
+export function SlotField({ garage, firstDate, serviceName }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { value, onChange, error } = useField('slotStart');
@@ -65,6 +65,10 @@ export function SlotField({ garage, firstDate }) {
   const dates = days.filter(({ isBookable }) => isBookable).map(({ date }) => date);
   if (dates.length === 0) return <Notice tone="warning" message={t('bookings.form.noDays')} />;
 
+  // The slots are the same for all work that takes one.
+  const service = garage.services.find(
+    ({ name, slots }) => name === serviceName && slots > 1,
+  )?.name;
   const date = dates.includes(wanted) ? wanted : dates[0];
   const next = dates[dates.indexOf(date) + 1];
 
@@ -83,7 +87,7 @@ export function SlotField({ garage, firstDate }) {
         <DayStrip label={t('bookings.form.day')} days={days} value={date} onChange={chooseDay} />
       </FieldFrame>
       <FieldFrame label={t('bookings.form.time')} error={error}>
-        <FreeTimes {...{ garageId: garage.id, date, tryNextDay, value, onChange }} />
+        <FreeTimes {...{ garageId: garage.id, date, service, tryNextDay, value, onChange }} />
       </FieldFrame>
     </>
   );

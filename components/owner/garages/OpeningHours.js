@@ -23,8 +23,11 @@ export function OpeningHours({ schedule, children }) {
 
   function hoursText(day) {
     if (!day) return t('garages.closed');
-    if (day.opens === day.closes) return t('garages.allDay');
-    return t('garages.between', { opens: format.time(day.opens), closes: format.time(day.closes) });
+    const between = (opens, closes) =>
+      t('garages.between', { opens: format.time(opens), closes: format.time(closes) });
+    if (day.breakStarts)
+      return `${between(day.opens, day.breakStarts)}\n${between(day.breakEnds, day.closes)}`;
+    return day.opens === day.closes ? t('garages.allDay') : between(day.opens, day.closes);
   }
 
   return (

@@ -35,6 +35,8 @@ export default async ({ server }) => {
     ['GET /bookings/:id/past-work', `${booking}/past-work`],
     ['GET /garages/:id/bookings', `${site}/bookings?view=upcoming`],
     ['GET /garages/:id/bookings/counts', `${site}/bookings/counts`],
+    ['GET /garages/:id/bookings/search', `${site}/bookings/search?plate=907`],
+    ['GET /garages/:id/known-plate', `${site}/known-plate?plate=T907CBA`],
     ['GET /garages/:id/blocks', `${site}/blocks`],
     ['POST /garages/:id/blocks', `${site}/blocks`, block],
     ['DELETE /garages/:id/blocks/:blockId', `${site}/blocks/${blockId}`],

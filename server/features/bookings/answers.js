@@ -47,6 +47,14 @@ export const bookingAnswerFields = {
 
 export const pastWorkAnswer = z.object({ id: string, date: string, ...work });
 
+export const plateAnswer = z.object({
+  plate: string,
+  customerName: stringOrNull,
+  customerPhone: stringOrNull,
+  openJobId: stringOrNull,
+  pastWork: z.array(pastWorkAnswer),
+});
+
 export const slotAnswer = z.object({ start: string, free: number });
 
 export const blockAnswer = z.object({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { blockFields } from '../../../domain/bookings/fields.js';
-import { choice, id } from '../../../domain/fields.js';
+import { choice, id, plate } from '../../../domain/fields.js';
 import { notFound } from '../../../domain/refusal.js';
 import { NO_CONTENT, pageOf } from '../../answers.js';
 import { wholeList } from '../../database/paging.js';
@@ -8,9 +8,10 @@ import { lockRow } from '../../database/portable.js';
 import { refuseChangedCreate } from '../../database/repeats.js';
 import { jobPageQuery } from '../jobs/reads.js';
 import { assertMayServeJobs, findOwnProvider } from '../providers/queries.js';
-import { blockAnswer, countsAnswer } from './answers.js';
+import { blockAnswer, countsAnswer, plateAnswer } from './answers.js';
 import { addBlock, listBlocks, removeBlock } from './bays.js';
 import { countBookings, VIEWS } from './dashboard.js';
+import { describePlate, searchByPlate } from './plates.js';
 
 const params = z.object({ id });
 const schemas = {
@@ -24,9 +25,20 @@ const schemas = {
     params,
     response: { 200: countsAnswer },
   },
+  search: {
+    summary: "My garage's jobs on the plates that start so, or whose digits do",
+    params,
+    querystring: z.object({ plate }),
+  },
+  plate: {
+    summary: "A plate's customer, open job and past work at my garage",
+    params,
+    querystring: z.object({ plate }),
+    response: { 200: plateAnswer },
+  },
   blocks: { summary: "My garage's blocked bays", params, response: { 200: pageOf(blockAnswer) } },
   block: {
-    summary: 'Keep one bay from bookings, for a walk-in or a long repair',
+    summary: 'Keep one bay out of use between two times',
     params,
     body: blockFields.extend({ id: id.optional() }),
     response: { 201: blockAnswer },
@@ -61,6 +73,15 @@ export default async function dashboardRoutes(app, { jobs, clashes }) {
   });
   app.get('/garages/:id/bookings/counts', { schema: schemas.counts }, async (request) =>
     countBookings(app.db, await ownGarageId(app.db, request), app.clock.now()),
+  );
+  const searchSchema = { ...schemas.search, response: listSchema.response };
+  app.get('/garages/:id/bookings/search', { schema: searchSchema }, async (request) => {
+    const garageId = await ownGarageId(app.db, request);
+    const rows = await searchByPlate(app.db, garageId, request.query.plate);
+    return wholeList(await jobs.describe(app.db, rows, request.userId));
+  });
+  app.get('/garages/:id/known-plate', { schema: schemas.plate }, async (request) =>
+    describePlate(app.db, await ownGarageId(app.db, request), request.query.plate),
   );
   app.get('/garages/:id/blocks', { schema: schemas.blocks }, async (request) =>
     wholeList(await listBlocks(app.db, await ownGarageId(app.db, request), app.clock.now())),
