@@ -137,7 +137,7 @@ test('a mechanic is invited, assigned and removed', async ({ server, openAs }) =
   await expect(phone.getByText('No jobs are assigned to you')).toBeVisible();
 
   await tab(desk, 'Board').click();
-  await tab(desk, /Waiting.*2/).click();
+  await tab(desk, 'Waiting').click();
   await press(desk, /Other repairs/);
   await radio(desk, 'Sample mechanic').click();
   await press(phone, 'Start work');

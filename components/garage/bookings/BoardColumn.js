@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { Column } from '../../ui/Column';
 import { QueryList } from '../../ui/QueryList';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { GarageBookingCard } from './GarageBookingCard';
@@ -28,10 +29,10 @@ export function BoardColumn({ column, board, open, ended, ...list }) {
       query={column === 'done' ? ended : open}
       items={items}
       renderItem={(booking) => (
-        <>
+        <Column gap="md">
           {booking === later[0] && <SectionTitle>{t('board.later')}</SectionTitle>}
           <GarageBookingCard booking={booking} />
-        </>
+        </Column>
       )}
       empty={{
         icon: EMPTY_ICONS[column],

@@ -98,6 +98,19 @@ test('a service of three slots runs across the break, and ends by closing', asyn
   await assertRefused(owner.post('/bookings', tooLate), 400, 'slot_closed');
 });
 
+test('a call whose work is corrected takes that work’s slots, if they are free', async (t) => {
+  const world = await worldFor(t);
+  const { operator, garage, walkIn } = world;
+  await operator.create(`/garages/${garage.id}/services`, { name: 'Gearbox', slots: 2 });
+  const call = (plate, time) => walkIn({ plate, slotStart: thursday(time) });
+  const lengthen = ({ id }) => operator.patch(`/job-cards/${id}`, { description: 'gearbox' });
+  const [first, second] = [await call('T1A', '08:00'), await call('T2A', '08:00')];
+  await call('T3A', '09:00');
+  await lengthen(first);
+  assert.equal(await freeOn(world, THURSDAY), '002222222');
+  await assertRefused(lengthen(second), 409, 'slot_taken');
+});
+
 test('the board leaves out no open job, and agrees with the list of what to answer', async (t) => {
   const { owner, operator, garage, walkIn, book } = await worldFor(t);
   const at = (time) => ({ slotStart: thursday(time) });

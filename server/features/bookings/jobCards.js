@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { isJobCard, MAX_OPEN_JOB_CARDS } from '../../../domain/bookings/jobCards.js';
 import { slotAt } from '../../../domain/bookings/slots.js';
+import { awaitsWork } from '../../../domain/bookings/statuses.js';
 import { conflict, notFound } from '../../../domain/refusal.js';
 import { countOf, lockRow } from '../../database/portable.js';
 import { findRepeatedCreate } from '../../database/repeatedCreate.js';
@@ -57,6 +58,19 @@ export function jobCards(app, jobs) {
     return job;
   }
 
+  /** Other work may take more slots or fewer. A time that is still to come must have room for them. */
+  async function workColumns(tx, job, description) {
+    if (!description || description === job.description) return {};
+    const serviceName = await serviceNameOf(tx, job.garageId, description);
+    const slots = await slotsOfService(tx, job.garageId, serviceName);
+    const { end } = slotAt(await loadSchedule(tx, job.garageId), job.slotStart, slots);
+    const now = app.clock.now();
+    if (end > job.slotEnd && awaitsWork(job) && job.slotStart > now) {
+      await takeSlot(tx, { ...job, serviceName }, job.slotStart, now);
+    }
+    return { description, serviceName, slotEnd: end };
+  }
+
   /** The customer can be corrected at any time; the vehicle and the work until the job ends. */
   async function correct(tx, found, { customerName, customerPhone, ...facts }) {
     const { job, provider } = found;
@@ -67,9 +81,9 @@ export function jobCards(app, jobs) {
     assertParty(found, 'provider');
     if (hasFacts) assertOpen(job);
     if (photoUrls) await replacePhotos(tx, job.id, provider.userId, photoUrls);
-    const serviceName = description && (await serviceNameOf(tx, job.garageId, description));
-    const columns = definedOf({ plate, description, serviceName, lastOdometerKm: odometerKm });
-    return jobs.update(tx, job, { ...customer, ...columns });
+    const vehicle = definedOf({ plate, lastOdometerKm: odometerKm });
+    const work = await workColumns(tx, job, description);
+    return jobs.update(tx, job, { ...customer, ...vehicle, ...work });
   }
 
   return { write, correct };
