@@ -2,7 +2,6 @@ import { shareVehicle } from '../server/samples/sharing.js';
 import { addVehicle } from '../server/samples/vehicles.js';
 import { addDays } from '../domain/dates.js';
 import { dateInTanzania } from '../domain/time.js';
-import { waitUntilStoredOffline } from './support/offline.js';
 import { button, field, press, radio, shown } from './support/page.js';
 import { expect, expectAccessible, test } from './support/test.js';
 
@@ -31,9 +30,9 @@ test('owner and driver see one balance, and a hand-in by both counts once', asyn
 
   const phone = await openAs(driver, '/home');
   await expect(button(phone, /You owe.*5 days behind.*50,000/)).toBeVisible();
-  await waitUntilStoredOffline(phone, { files: 0 });
-  await phone.context().setOffline(true);
   await press(phone, /^Hand-in$/);
+  await expect(field(phone, 'Amount')).toBeVisible();
+  await phone.context().setOffline(true);
   await press(page, 'Add: Hand-in');
   for (const one of [phone, page]) {
     await field(one, 'Amount').fill('20000');
