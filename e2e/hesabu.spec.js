@@ -58,10 +58,16 @@ test('owner and driver see one balance, and a hand-in by both counts once', asyn
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toMatch(/Deni: TSh.20,000/);
 
+  await owner.create('/hand-ins', { vehicleId, date: addDays(since, 4), amountTzs: 5000 });
   const desk = await openAs(owner, `/assignments/form?vehicleId=${vehicleId}`);
   await field(desk, 'Name').fill('Asha');
   await press(desk, 'Save');
+  await expect(shown(desk, /^Who handed in TSh.5,000/)).toBeVisible();
+  await press(desk, /^Juma$/);
   await expect(shown(desk, 'End Juma’s access?')).toBeVisible();
   await press(desk, 'End access');
   await expect.poll(async () => (await driver.must('GET', '/vehicles')).items).toEqual([]);
+  await expect
+    .poll(async () => (await owner.must('GET', '/hand-ins')).items.map((one) => one.driverUserId))
+    .toEqual(Array(3).fill(driver.user.id));
 });

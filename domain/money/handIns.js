@@ -65,9 +65,10 @@ export function countedHandIns(vehicleRecord) {
 /** Those that wait for the owner: not yet received, or with a `twin` that may be the same money. */
 export function waitingHandIns(vehicleRecord) {
   const twins = twinsOf(vehicleRecord);
+  const turnOf = turnOfEntry(vehicleRecord);
   return (vehicleRecord.handIns ?? []).flatMap((one) => {
     const { twin, isSure } = twins.get(one.id) ?? {};
-    return isSure || (one.received && !twin) ? [] : [{ ...one, twin }];
+    return isSure || (one.received && !twin) ? [] : [{ ...one, twin, turnId: turnOf(one)?.id }];
   });
 }
 
@@ -93,6 +94,22 @@ export function turnOfEntry(vehicleRecord) {
     turns.find(
       (turn) => !(byDriver && turn.driverUserId) && turn.since <= date && !isOver(turn, date),
     );
+}
+
+/** Makes a hand-in one driver's, whoever is later said to have driven on its date. */
+export const attributeEdit = ({ id }, assignmentId) => ({
+  resource: 'hand-ins',
+  action: 'update',
+  recordId: id,
+  fields: { assignmentId },
+});
+
+/** A turn's hand-ins that would pass, by their dates alone, to a new driver who starts on `since`. */
+export function handInsPassingOn(vehicleRecord, turn, since) {
+  const turnOf = turnOfEntry(vehicleRecord);
+  return vehicleRecord.handIns.filter(
+    (one) => !one.byDriver && !one.assignmentId && one.date >= since && turnOf(one)?.id === turn.id,
+  );
 }
 
 /** Whether a vehicle's money has an income side. A private owner sees only costs. */

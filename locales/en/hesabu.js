@@ -58,6 +58,10 @@ export default {
       closing: 'Owed',
       closingAhead: 'Paid ahead',
     },
+    whose: {
+      title: 'Who handed in {{amount}}?',
+      help: 'It was entered for {{former}}, on or after {{date}}, when {{name}} starts.',
+    },
     oldShare: {
       title: 'End {{name}}’s access?',
       help: '{{name}} no longer drives this vehicle, but still sees its papers and their own hesabu. What they owe stays in your record.',

@@ -58,6 +58,10 @@ export default {
       closing: 'Deni',
       closingAhead: 'Ziada',
     },
+    whose: {
+      title: 'Nani alileta {{amount}}?',
+      help: 'Iliwekwa kwa {{former}} kuanzia {{date}}, siku ambayo {{name}} anaanza.',
+    },
     oldShare: {
       title: 'Umwondoe {{name}}?',
       help: '{{name}} haendeshi tena chombo hiki, lakini bado anaona nyaraka zake na hesabu yake. Deni lake linabaki kwenye rekodi yako.',

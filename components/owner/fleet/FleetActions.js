@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { showError } from '../../../context/dialogs';
 import { useFleetExport } from '../../../hooks/owner/useFleetExport';
 import { Button } from '../../ui/Button';
@@ -8,6 +9,9 @@ import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
+
+// Narrower than this, the Swahili buttons squeeze the title.
+const BUTTONS_WIDTH = 1100;
 
 function ActionSheet({ actions }) {
   const { t } = useTranslation();
@@ -57,6 +61,7 @@ function ActionSheet({ actions }) {
 export function FleetActions({ rows, ownerId, wide, onPrint }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width } = useWindowDimensions();
   const download = useFleetExport(rows, ownerId);
   const open = (screen) => () => navigation.navigate(screen, ownerId ? { ownerId } : {});
   const hasRows = rows.length > 0;
@@ -74,7 +79,7 @@ export function FleetActions({ rows, ownerId, wide, onPrint }) {
     },
   ].filter(Boolean);
 
-  if (!wide) return <ActionSheet actions={actions} />;
+  if (!wide || width < BUTTONS_WIDTH) return <ActionSheet actions={actions} />;
   return (
     <Row>
       {actions.map(({ label, onPress }) => (

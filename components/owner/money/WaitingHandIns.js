@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../constants/theme';
 import { toast } from '../../../context/dialogs';
-import { receiveEdit } from '../../../domain/money/handIns.js';
+import { attributeEdit, receiveEdit } from '../../../domain/money/handIns.js';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRecordEdits } from '../../../hooks/useRecordEdits';
 import { Button } from '../../ui/Button';
@@ -24,8 +24,9 @@ export function WaitingHandIns({ handIns, plateOf }) {
   if (handIns.length === 0) return null;
 
   async function answer(handIn, fields, message) {
-    const { received, sameAsId, apartFromId } = handIn;
-    await save([receiveEdit(handIn, fields)]);
+    const { received, sameAsId, apartFromId, twin, turnId } = handIn;
+    const together = fields.sameAsId && turnId ? [attributeEdit(twin, turnId)] : [];
+    await save([receiveEdit(handIn, fields), ...together]);
     const undo = () => save([receiveEdit(handIn, { received, sameAsId, apartFromId })]);
     toast(message, { action: { label: t('hesabu.twin.undo'), onPress: undo } });
   }
