@@ -1,6 +1,8 @@
+import { instantInTanzania } from '../domain/time.js';
 import { createBookingWorld } from '../server/samples/bookings.js';
 import { addSupplier } from '../server/samples/parts.js';
-import { dialog, field, press, shown } from './support/page.js';
+import { addVehicle } from '../server/samples/vehicles.js';
+import { dialog, field, press, radio, shown } from './support/page.js';
 import { expect, test } from './support/test.js';
 
 /** Presses `label`. The request reaches the server, and its reply does not come back. */
@@ -56,4 +58,31 @@ test('a cart changed after a lost reply and a restart orders once', async ({ ser
   await page.waitForURL(/\/app\/orders\//);
   const { items } = await owner.must('GET', '/orders?state=open');
   expect(items).toMatchObject([{ totalTzs: 170_000 }]);
+});
+
+test('a booking keeps its time until another can be had', async ({ server, openAs }) => {
+  const { owner, operator, garage, request } = await createBookingWorld(server);
+  await operator.must('PATCH', `/garages/${garage.id}`, { bays: 1 });
+  const page = await openAs(owner, `/garages/${garage.id}`);
+  await press(page, /^Routine service/);
+  await radio(page, 'Thursday 7 January').click();
+  await radio(page, '13:00').click();
+  await pressAndLoseReply(page, 'Request booking', /\/bookings$/);
+  const open = async () => (await owner.must('GET', '/bookings?state=open')).items;
+  const at = (time) => [{ slotStart: instantInTanzania('2027-01-07', time) }];
+
+  await radio(page, '08:00').click();
+  await press(page, 'Request booking');
+  await expect(dialog(page)).toContainText('Your earlier try did arrive');
+  const rival = await server.signUp();
+  await rival.create('/bookings', { ...request, vehicleId: (await addVehicle(rival)).id });
+  await press(page, 'Use my change');
+  await expect(shown(page, /That time has just been taken/)).toBeVisible();
+  expect(await open()).toMatchObject(at('13:00'));
+
+  await radio(page, '10:00').click();
+  await press(page, 'Request booking');
+  await press(page, 'Use my change');
+  await expect(shown(page, /Waiting for the garage to answer/)).toBeVisible();
+  expect(await open()).toMatchObject(at('10:00'));
 });

@@ -76,9 +76,9 @@ export function useServerCreate(path, settings = {}) {
   const { send, unfinishedId } = useSender({ invalidates, correct, besides, kept });
   const done = useRef(null);
 
-  async function create(values, id) {
-    const anew = () => create(values, newId());
-    const result = await send({ path, body: { id, ...values }, anew, mayBeAnother });
+  async function create(values, id, replacing) {
+    const anew = (query) => create(values, newId(), query);
+    const result = await send({ path, body: { id, ...values }, anew, replacing, mayBeAnother });
     done.current = { text: JSON.stringify(values), at: deviceMillis(), result };
     return result;
   }

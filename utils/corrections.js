@@ -15,15 +15,19 @@ export const byEditing = (subpath = '') => ({
 /** For what a newer one replaces, such as a quote. */
 export const bySendingAnew = { help: 'repeats.help.anew', apply: ({ request }) => request.anew() };
 
-const afterUndoing = (toUndo) => ({
+export const byDeleting = {
   help: 'repeats.help.replace',
   async apply(found, send) {
-    await send({ path: pathOfFirst(found), ...toUndo });
+    await send({ method: 'delete', path: pathOfFirst(found) });
     return found.request.anew();
   },
-});
+};
 
-export const byDeleting = afterUndoing({ method: 'delete' });
+/** The server does both or neither, so a refused replacement leaves the first job standing. */
+const byReplacing = (reason) => ({
+  help: 'repeats.help.replace',
+  apply: ({ request, first }) => request.anew({ replaces: first.id, reason }),
+});
 
 const byRedoingStep = {
   help: 'repeats.help.redo',
@@ -42,6 +46,5 @@ export function correctionOfJob({ request, first }, reason) {
   if (request.body.status && first.undo) return byRedoingStep;
   if (first.id !== request.body.id || !first.moves) return undefined;
   if (first.endedAt) return bySendingAnew;
-  const cancel = { method: 'patch', body: { status: 'cancelled', reason } };
-  return first.moves.includes('cancelled') ? afterUndoing(cancel) : undefined;
+  return first.moves.includes('cancelled') ? byReplacing(reason) : undefined;
 }

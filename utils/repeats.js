@@ -14,15 +14,20 @@ const changedNames = (before, now) =>
 
 /**
  * `send(request)` gives the answer's body. `memory` has `get()` and `set(attempt)`, an attempt being
- * `{ key, id, unsure, correcting }`. `besides` names fields that the user did not choose, such as a
+ * `{ key, id, unsure, correcting, replacing, replaced }`; the last two are the query that makes
+ * each of its tries replace a job, and the attempt that made that job.
+ * `besides` names fields that the user did not choose, such as a
  * price shown. `correctionFor(case)` gives one of corrections.js, if the first result can be changed,
  * and `ask(case, correction)` whether to do so, or 'both'.
  * A case is `{ request, first, arrived, names }`.
  */
-export async function sendRepeatable(request, { send, memory, besides = [], correctionFor, ask }) {
-  const { body } = request;
-  const key = keyOf(request);
-  const before = memory.get()?.key === key ? memory.get() : { key, id: body?.id, unsure: [] };
+export async function sendRepeatable(given, { send, memory, besides = [], correctionFor, ask }) {
+  const { body, replacing } = given;
+  const key = keyOf(given);
+  const last = memory.get();
+  const replaced = replacing && { ...last, correcting: null };
+  const before = last?.key === key ? last : { key, id: body?.id, unsure: [], replacing, replaced };
+  const request = before.replacing ? { ...given, params: before.replacing } : given;
   const others = before.unsure.filter((earlier) => !isSame(earlier, body));
   const namesAgainst = (arrived) =>
     changedNames(arrived, body).filter((name) => !besides.includes(name));
@@ -63,7 +68,9 @@ export async function sendRepeatable(request, { send, memory, besides = [], corr
     return await send(request);
   } catch (error) {
     if (isOutcomeUnknown(error)) throw error;
-    await memory.set(before);
+    // A conflict shows that no try of a replacement has arrived, so the first job is still the one.
+    const neverArrived = before.unsure.length === 0 || error.status === 409;
+    await memory.set((neverArrived && !isReceived(error) && before.replaced) || before);
     // This try never left the phone, but an earlier one did.
     if (error.reason === 'offline' && before.unsure.length > 0) throw noAnswer();
     if (!isReceived(error)) throw error;

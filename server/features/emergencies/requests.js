@@ -22,19 +22,20 @@ export function createRequests(app, jobs, offers) {
     await jobs.force(tx, job, 'cancelled', {}, 'owner');
   }
 
-  async function create(userId, body) {
+  async function create(userId, body, replacing = {}) {
     const { type, lat, lng, landmark, place, callbackPhone } = body;
     const position = hasPosition(body) ? { lat, lng } : columnsOfPlace(place);
-    const { id } = await app.transaction((tx) =>
-      jobs.create(tx, userId, body, async () => {
+    const { id } = await app.transaction(async (tx) => {
+      await jobs.cancelReplaced(tx, userId, replacing);
+      return jobs.create(tx, userId, body, async () => {
         await makeRoom(tx, userId);
         const now = app.clock.now();
         const search = (await hasCandidates(tx, userId, now))
           ? { status: 'searching', ...newSearch(now) }
           : { status: 'unassigned', ...noSearch(now) };
         return { type, landmark, callbackPhone, ...position, ...search };
-      }),
-    );
+      });
+    });
     await offers.advance(id);
     return id;
   }

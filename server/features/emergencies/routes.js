@@ -9,6 +9,7 @@ import {
 import { id } from '../../../domain/fields.js';
 import { notFound } from '../../../domain/refusal.js';
 import { NO_CONTENT } from '../../answers.js';
+import { replacingQuery } from '../jobs/serveJobs.js';
 import { dutyAnswer } from './answers.js';
 
 const aboutOne = (summary, body, response = NO_CONTENT) => ({
@@ -20,11 +21,12 @@ const aboutRequest = z.object({ requestId: id });
 export function addRoutes(app, { jobs, requests, offers, duty }) {
   const ask = {
     summary: 'Ask for help, from a position or a landmark',
+    querystring: replacingQuery,
     body: newEmergency,
     response: { 201: jobs.answer },
   };
-  app.post('/emergencies', { schema: ask }, async ({ userId, body }, reply) =>
-    reply.code(201).send(await jobs.load(userId, await requests.create(userId, body))),
+  app.post('/emergencies', { schema: ask }, async ({ userId, body, query }, reply) =>
+    reply.code(201).send(await jobs.load(userId, await requests.create(userId, body, query))),
   );
 
   jobs.serveChange(

@@ -37,7 +37,7 @@
 //     jobs.create(tx, userId, body, async ({ provider, vehicle }) => ({ status: 'requested', notes })));
 //   jobs.serveChange(schema, (tx, found, { body }) => jobs.move(tx, found, body.status, { reason }));
 import { z } from 'zod';
-import { choice, id } from '../../../domain/fields.js';
+import { choice, id, optional, text } from '../../../domain/fields.js';
 import { keepDeclared, pageOf } from '../../answers.js';
 import { inChunks, lockRow } from '../../database/portable.js';
 import { refuseChangedCreate, refuseChangedMove } from '../../database/repeats.js';
@@ -45,6 +45,9 @@ import { jobAnswer } from './answers.js';
 import { jobPageQuery, jobReads } from './reads.js';
 import { undoSchema, undoStep } from './undo.js';
 import { jobWrites } from './writes.js';
+
+/** The query of a create that takes the place of an open job, with the `reason` for cancelling that. */
+export const replacingQuery = z.object({ replaces: id.optional(), reason: optional(text(500)) });
 
 export function serveJobs(app, kind) {
   const { type, table, role, providerColumn, staff, listFilter, reviewedAt } = kind;
@@ -72,9 +75,25 @@ export function serveJobs(app, kind) {
   );
   app.get(`/${table}/:id`, { schema: oneSchema }, ({ userId, params }) => load(userId, params.id));
 
-  function serveCreate(schema, create, { base = `/${table}` } = {}) {
-    app.post(base, { schema: { ...schema, response: { 201: answer } } }, async (request, reply) => {
-      const job = await app.transaction((tx) => create(tx, request));
+  // By base path, each `PATCH /:id`, which holds the feature's rules for cancelling.
+  const changes = new Map();
+  const plainMove = (tx, found, { body }) => writes.move(tx, found, body.status);
+
+  /** In the create's transaction, so that a refusal of either leaves the replaced job as it was. */
+  async function cancelReplaced(tx, userId, { replaces, reason }, base) {
+    const found = replaces && (await writes.lock(tx, userId, replaces));
+    if (!found || found.job.endedAt) return;
+    const change = changes.get(base) ?? plainMove;
+    await change(tx, found, { userId, body: { status: 'cancelled', reason } });
+  }
+
+  function serveCreate(declared, create, { base = `/${table}` } = {}) {
+    const schema = { ...declared, querystring: replacingQuery, response: { 201: answer } };
+    app.post(base, { schema }, async (request, reply) => {
+      const job = await app.transaction(async (tx) => {
+        await cancelReplaced(tx, request.userId, request.query, base);
+        return create(tx, request);
+      });
       return reply.code(201).send(await load(request.userId, job.id));
     });
   }
@@ -82,6 +101,7 @@ export function serveJobs(app, kind) {
   /** `change(tx, found, request)` runs on the locked job, and the reply is the job as it then is. */
   function serveChange(schema, change, options = {}) {
     const { method = 'PATCH', base = `/${table}`, path = '', status = 200 } = options;
+    if (method === 'PATCH' && !path) changes.set(base, change);
     app.route({
       method,
       url: `${base}/:id${path}`,
@@ -173,5 +193,15 @@ export function serveJobs(app, kind) {
   });
 
   const { list, describe } = reads;
-  return { ...writes, answer, load, list, describe, serveCreate, serveChange, whenDue };
+  return {
+    ...writes,
+    answer,
+    load,
+    list,
+    describe,
+    cancelReplaced,
+    serveCreate,
+    serveChange,
+    whenDue,
+  };
 }
