@@ -10,6 +10,7 @@ const oldestFirst = (a, b) =>
 const papersOf = (periods) => periods.map(({ paper }) => paper);
 
 function stateOf({ stretches, paper, today, leadDays }) {
+  if (paper.handedOn) return { state: 'stored', daysLeft: null };
   if (stretches.length === 0) {
     return { state: shouldExpire(paper) ? 'undated' : 'stored', daysLeft: null };
   }
@@ -44,7 +45,7 @@ function describeSeries(id, documents, today, leadDays) {
     next: next ? { paper: next.paper, startsOn: next.from } : null,
     earlier: papers.filter((paper) => !standing.has(paper)),
     replaced: papers.filter((paper) => replaced.has(paper)),
-    undated: undated.filter(shouldExpire),
+    undated: undated.filter((paper) => shouldExpire(paper) && !paper.handedOn),
     gaps,
     openGap: gaps.find(({ to }) => to >= today) ?? null,
     ...stateOf({ stretches, paper: shown, today, leadDays }),
@@ -53,7 +54,8 @@ function describeSeries(id, documents, today, leadDays) {
 
 /**
  * Each series as it stands today. `state` is `current`, `expiring`, `expired`, `upcoming`, `undated`,
- * or `stored` for a paper that may have no date to give. `daysLeft` counts to the end of unbroken cover.
+ * or `stored` for a paper that may have no date to give, or is handed on.
+ * `daysLeft` counts to the end of unbroken cover.
  * `onShow` are the papers in force, or else the nearest, and then the undated; `shown` is the first.
  */
 export function paperSeries(documents, { today, leadDays = DEFAULT_LEAD_DAYS }) {

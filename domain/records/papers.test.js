@@ -82,6 +82,14 @@ test('a paper is expiring from its lead days, valid on its last day, and expired
   assert.equal(seriesOn(0, [paper('a', 1, 30)]).state, 'upcoming');
 });
 
+test('a licence that was handed on to a driver says nothing of the vehicle', () => {
+  for (const to of [-1, null]) {
+    const licence = { type: 'licence', preset: 'driving_licence', handedOn: true };
+    const { state, undated } = seriesOn(0, [paper('a', null, to, licence)]);
+    assert.deepEqual([state, undated], ['stored', []]);
+  }
+});
+
 test('a replaced registration card gives way to the new one', () => {
   const card = { type: 'registration' };
   const { shown, state } = seriesOn(0, [

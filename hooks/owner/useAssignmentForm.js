@@ -12,10 +12,11 @@ const resource = 'assignments';
 const { fields: assignmentFields, defaults: blank } = RESOURCES[resource];
 const schema = assignmentFields.omit({ fileUrl: true }).extend({ licence: z.any() });
 
-/** A licence that was kept as a vehicle's document stays so, but is no longer reminded of twice. */
+/** A licence that was a vehicle's document keeps its pages there, but no longer counts or is reminded of. */
 export function handedOnEdits({ id, expiryDate }) {
-  const fields = { status: 'dismissed', closedFor: expiryDate };
-  return expiryDate ? [{ resource: 'reminders', action: 'update', recordId: id, fields }] : [];
+  const update = (name, fields) => ({ resource: name, action: 'update', recordId: id, fields });
+  const stopped = update('reminders', { status: 'dismissed', closedFor: expiryDate });
+  return [update('documents', { handedOn: true }), ...(expiryDate ? [stopped] : [])];
 }
 
 /** The form for `before`, or for a new driver, whose licence may be one of the vehicle's documents. */

@@ -28,6 +28,8 @@ export const documents = defineResource({
     issuer: optional(text(80)),
     note: optional(text(1000)),
     personal: optional(z.boolean()),
+    // A driving licence that is now kept with its driver, where its date counts.
+    handedOn: optional(z.boolean()),
     // A renewal names the first paper of its line, so deleting one year never splits the line.
     seriesId: optional(field.id),
     // The paper that ends early, on the day before this one starts.
