@@ -45,14 +45,15 @@ function earlyEnds(papers, byId, byExpiry) {
   const ends = new Map();
   for (const paper of papers) {
     const named = byId.get(paper.replacesId);
-    if (!named || named === paper) continue;
+    if (!paper.replacesId || named === paper) continue;
+    const expiry = named ? named.expiryDate : paper.replacedExpiryDate;
     const end = paper.issueDate ? addDays(paper.issueDate, -1) : '';
     // A sticker goes with the cover note that has its expiry date.
-    const isOtherPolicy = named.expiryDate && named.expiryDate !== paper.expiryDate;
-    const fellows = (isOtherPolicy ? byExpiry.get(named.expiryDate) : []).filter(
+    const isOtherPolicy = expiry && expiry !== paper.expiryDate;
+    const fellows = ((isOtherPolicy && byExpiry.get(expiry)) || []).filter(
       ({ issueDate }) => !(issueDate && end && issueDate > end),
     );
-    for (const old of [named, ...fellows]) {
+    for (const old of named ? [named, ...fellows] : fellows) {
       if (end < (ends.get(old) ?? old.expiryDate ?? NEVER)) ends.set(old, end);
     }
   }

@@ -44,7 +44,8 @@ export function placePaper(documents, paper, { renews, replaces, today }) {
   const linked = { ...paper, seriesId };
   const fellows = seriesWith(others, linked).filter((other) => other !== linked);
   const replaceable = findReplaceable(fellows, paper, today);
-  const links = { seriesId, replacesId: replaces && replaceable ? replaceable.id : null };
+  const { id: replacesId = null, expiryDate = null } = (replaces && replaceable) || {};
+  const links = { seriesId, replacesId, replacedExpiryDate: expiryDate };
 
   // A gap is worth pointing out before the expiry date is typed.
   const saved = { ...paper, ...links, expiryDate: paper.expiryDate ?? paper.issueDate };

@@ -163,6 +163,21 @@ for (const [name, doomed] of [
   });
 }
 
+test('a replacement that arrives after the paper that it names was deleted still ends the sticker', async () => {
+  const { account, phone, other } = await withVehicle();
+  await save(phone, insurance(-100, 200));
+  await save(phone, insurance(-100, 200));
+  await phone.sync();
+  await other.sync();
+  const id = await save(phone, insurance(0, 30), { replaces: true });
+  await remove(other, paperOn(phone, id).replacesId);
+  await other.sync();
+  await phone.sync();
+  assert.equal(paperStanding(recordOn(phone), { today: day(31) }).concern, 'expired');
+  const dueDates = (await openOnServer(account)).map(({ dueDate }) => dueDate);
+  assert.deepEqual(dueDates, [day(30)]);
+});
+
 test('inherited lead days outlive Done and Undo, and go when they are emptied', async () => {
   const { account, phone } = await withVehicle();
   await changeReminder(phone, await save(phone, insurance(-300, 40)), { leadDays: 30 });

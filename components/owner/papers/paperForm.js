@@ -18,7 +18,13 @@ const vehicleFields = RESOURCES.vehicles.fields.pick(
 );
 
 export const paperSchema = fields
-  .omit({ fileUrl: true, seriesId: true, replacesId: true, handedOn: true })
+  .omit({
+    fileUrl: true,
+    seriesId: true,
+    replacesId: true,
+    replacedExpiryDate: true,
+    handedOn: true,
+  })
   .extend({
     files: z.array(z.any()),
     renews: z.boolean(),

@@ -34,6 +34,8 @@ export const documents = defineResource({
     seriesId: optional(field.id),
     // The paper that ends early, on the day before this one starts.
     replacesId: optional(field.id),
+    // That paper's expiry, by which its sticker is found if another phone has deleted it meanwhile.
+    replacedExpiryDate: optional(field.date),
   },
   check({ type, preset, fileUrl, issueDate, expiryDate }) {
     if (preset && PAPER_PRESETS[preset].type !== type) return { preset: 'not_valid' };
