@@ -22,6 +22,10 @@ async function rowsById(query, ids) {
 
 const isOpen = (job) => !job.endedAt;
 
+/** A provider deals with the manager who asked, while that person manages and has a number. */
+const isToBeCalled = async (db, manager, job) =>
+  manager?.phone && isOpen(job) && (await ownerIdsManagedBy(db, manager.id)).includes(job.ownerId);
+
 export function jobReads(app, kind) {
   const { type, table, role, providerColumn, statuses, staff, mayCall = isOpen } = kind;
   const jobs = (db) => db.selectFrom(table).selectAll();
@@ -31,7 +35,7 @@ export function jobReads(app, kind) {
   async function describeJobs(db, rows, userId, findParties = partiesOf) {
     const column = (name) => rows.map((row) => row[name]);
     const people = db.selectFrom('users').select(['id', 'displayName', 'phone']);
-    const owners = await rowsById(people, column('ownerId'));
+    const askers = await rowsById(people, [...column('ownerId'), ...column('managerId')]);
     const providers = await rowsById(
       db.selectFrom('providers').selectAll(),
       column(providerColumn),
@@ -39,10 +43,12 @@ export function jobReads(app, kind) {
     const payments = kind.bill && (await paymentsFor(db, type, column('id')));
 
     const views = [];
-    for (const job of rows) {
+    for (const { managerId, ...job } of rows) {
       const provider = providers.get(job[providerColumn]);
-      const { displayName = null, phone = null } = owners.get(job.ownerId) ?? {};
       const parties = await findParties(db, kind, { job, provider }, userId);
+      const manager = parties.includes('owner') ? undefined : askers.get(managerId);
+      const asker = (await isToBeCalled(db, manager, job)) ? manager : askers.get(job.ownerId);
+      const { displayName = null, phone = null } = asker ?? {};
       const canCall = mayCall(job);
       const steps = JSON.parse(job.steps);
       views.push({

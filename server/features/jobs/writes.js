@@ -94,7 +94,8 @@ export function jobWrites(app, kind) {
     const columns = await build({ id, provider, vehicle });
     const { plate, make, model } = vehicle || {};
     const named = { id, ownerId, [providerColumn]: providerId, vehicleId: body.vehicleId };
-    return insert(tx, { ...named, plate, make, model, ...columns }, 'owner');
+    const asker = ownerId !== userId && { managerId: userId };
+    return insert(tx, { ...named, ...asker, plate, make, model, ...columns }, 'owner');
   }
 
   /** Stores a new job whose first step is `by` this party. The caller has locked and checked. */

@@ -70,6 +70,22 @@ test("a manager's booking is the owner's, and does not go with the manager", asy
   assert.equal((await owner.must('GET', `/bookings/${booking.id}`)).status, 'accepted');
 });
 
+test('a garage calls the manager who booked, for as long as they manage', async (t) => {
+  const { server, owner, manager, operator, request, url } = await withManager(t);
+  const phone = '+255754000007';
+  await server.app.db
+    .updateTable('users')
+    .set({ phone })
+    .where('id', '=', manager.user.id)
+    .execute();
+  const { id } = await manager.create('/bookings', request);
+  const seenBy = async (account) => (await account.must('GET', `/bookings/${id}`)).owner;
+  assert.deepEqual(await seenBy(operator), { displayName: 'Karani', phone });
+  assert.equal((await seenBy(owner)).displayName, 'Mmiliki');
+  await owner.must('DELETE', url);
+  assert.deepEqual(await seenBy(operator), { displayName: 'Mmiliki', phone: owner.user.phone });
+});
+
 test("a manager's own garage confirms nothing", async (t) => {
   const { owner, operator, book } = await withManager(t);
   await inviteAndAccept(owner, operator, { kind: 'manager' });
