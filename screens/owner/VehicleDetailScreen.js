@@ -6,6 +6,7 @@ import { DocumentsTab } from '../../components/owner/papers/DocumentsTab';
 import { RemindersTab } from '../../components/owner/reminders/RemindersTab';
 import { RecordNotHere } from '../../components/owner/vehicles/RecordNotHere';
 import { SegmentedTabBar } from '../../components/ui/SegmentedTabBar';
+import { tabLayout } from '../../components/ui/tabLayout';
 import { may } from '../../domain/records/access.js';
 import { isOpen } from '../../domain/records/reminders.js';
 import { useVehicleStanding } from '../../hooks/owner/usePapers';
@@ -34,6 +35,7 @@ export default function VehicleDetailScreen({ route }) {
       <Tabs.Navigator
         backBehavior="none"
         screenOptions={screenOptions}
+        screenLayout={tabLayout}
         tabBar={(props) => <SegmentedTabBar {...props} />}
       >
         {tab('Documents', DocumentsTab, t('vehicles.tabs.documents'))}
