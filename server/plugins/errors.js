@@ -27,10 +27,11 @@ function asRefusal(error) {
   return new Refusal(500, 'server_error');
 }
 
-/** What the caller is told of an error. One that is the server's own is logged. */
+/** What the caller is told of an error. One that is the server's own is logged, unless it `isPlanned`. */
 export function refusalFor(error, request) {
   const refusal = asRefusal(error);
-  if (refusal.status >= 500) request.log.error({ err: error, req: request }, 'request failed');
+  if (refusal.status >= 500 && !error.isPlanned)
+    request.log.error({ err: error, req: request }, 'request failed');
   return refusal;
 }
 

@@ -24,16 +24,26 @@ export function fileReader(app) {
   const readings = new LruMap(READINGS_REMEMBERED, HOUR);
   const countReading = app.createRateLimit({ max: READINGS_AN_HOUR, timeWindow: HOUR });
 
+  const closing = new AbortController();
+  const inHand = new Set();
+  // A reading outlives a request whose sender has left, and must end before the threads and database do.
+  app.addHook('preClose', async () => {
+    closing.abort();
+    await Promise.allSettled(inHand);
+  });
+  const inWorker = (moduleUrl, name, input, job) =>
+    app.inTurn(job, (run) => run(moduleUrl, name, input, closing.signal));
+
   const pathOf = ({ id }, page) => filePath(app.config.dataDir, id, page);
 
   const readPictures = (paths, { today, accountId }) =>
-    app.inWorker(PICTURE_READER, 'readPictures', { paths, today }, { accountId, ...OCR_JOB });
+    inWorker(PICTURE_READER, 'readPictures', { paths, today }, { accountId, ...OCR_JOB });
 
   async function withPages(file, count, { accountId }) {
     const deadline = performance.now() + WAIT_FOR_PAGES;
     while (file.previewProblem === PREPARING && file.previewCount < count) {
       if (performance.now() > deadline) throw queueFull();
-      await sleep(SECOND / 4);
+      await sleep(SECOND / 4, null, { signal: closing.signal });
       file = await app.files.findReadable(accountId, file.id);
     }
     return file;
@@ -42,7 +52,7 @@ export function fileReader(app) {
   /** Only pages that were drawn are read: drawing has shown that they fit in memory. */
   function readTextLayer(file, { today, accountId }) {
     const input = { path: pathOf(file), pageCount: Math.min(file.previewCount, TEXT_PAGES), today };
-    const readIn = (lane) => app.inWorker(PDF_READER, 'readPdfText', input, { accountId, lane });
+    const readIn = (lane) => inWorker(PDF_READER, 'readPdfText', input, { accountId, lane });
     return readIn('quick').catch((error) => {
       if (error instanceof TooHeavy) return readIn('heavy');
       throw error;
@@ -76,6 +86,7 @@ export function fileReader(app) {
       const asked = { today, accountId: request.userId };
       return await (file.type === PDF ? readPdf(file, asked) : readPictures([pathOf(file)], asked));
     } catch (error) {
+      if (closing.signal.aborted) throw Object.assign(queueFull(), { isPlanned: true });
       if (error.status !== 503) throw error;
       await countReading(request, { refund: true });
       throw queueFull();
@@ -86,6 +97,7 @@ export function fileReader(app) {
     const key = `${file.id} ${today}`;
     const reading = readings.get(key) ?? readWithinLimit(file, today, request, reply);
     readings.set(key, reading);
+    inHand.add(reading);
     try {
       return await reading;
     } catch (error) {
@@ -93,6 +105,8 @@ export function fileReader(app) {
       readings.delete(key);
       if (error instanceof TooHeavy) return unreadable('too_heavy', today);
       throw error;
+    } finally {
+      inHand.delete(reading);
     }
   };
 }

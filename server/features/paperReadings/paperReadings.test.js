@@ -4,6 +4,7 @@ import { after, before, test } from 'node:test';
 import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
 import { fileForm } from '../../samples/localClient.js';
+import { uploadPhoto } from '../../samples/vehicles.js';
 import { samplePdf } from '../../testing/paperSamples.js';
 import { startTestServer } from '../../testing/server.js';
 
@@ -152,4 +153,22 @@ test('nothing that was read is logged or stored', async () => {
   assert.ok(logged.some((line) => line.includes('/paper-readings')));
   assert.doesNotMatch(logged.join(), /ZAWADI|123 ?ABC|itaisha|Sep-202|2027-09-03/i);
   assert.deepEqual((await owner.create('/me/sync', {})).changes, []);
+});
+
+test('a server that closes under a reading asks for another try, and logs no error', async () => {
+  const errors = [];
+  const closing = await startTestServer({ logStream: { write: (line) => errors.push(line) } });
+  const account = await closing.signUp();
+  const fileUrl = await uploadPhoto(account);
+  const { inTurn } = closing.app;
+  const begun = new Promise((resolve) => {
+    closing.app.inTurn = (...job) => {
+      resolve();
+      return inTurn(...job);
+    };
+  });
+  const reading = account.post('/paper-readings', { fileUrl });
+  await begun;
+  await closing.close();
+  assert.deepEqual([(await reading).status, errors], [503, []]);
 });
