@@ -163,6 +163,8 @@ export default {
       'The amount does not fit this much fuel. Is it in gallons, or another currency?',
     import_second_table:
       'Another table starts here, and is not read. Move it to a sheet of its own.',
+    import_owner_undoes:
+      'Undoing this import would delete vehicles, which only their owner can do. Ask the owner to undo it.',
     import_too_old: 'An import can be undone for 30 days only.',
   },
 };

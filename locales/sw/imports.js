@@ -167,6 +167,8 @@ export default {
     import_fuel_price: 'Kiasi hakilingani na mafuta haya. Je, ni kwa galoni, au sarafu nyingine?',
     import_second_table:
       'Jedwali jingine linaanza hapa, na halisomwi. Lihamishie kwenye laha yake.',
+    import_owner_undoes:
+      'Kutengua uingizaji huu kungefuta magari, na ni mmiliki pekee anayeweza kufanya hivyo. Mwombe mmiliki autengue.',
     import_too_old: 'Uingizaji unaweza kutenguliwa ndani ya siku 30 tu.',
   },
 };

@@ -143,7 +143,7 @@ test('corrections and deletions made in the app outlast the same sheet, and its 
   });
 });
 
-test('a manager imports into the owner’s fleet, and undoes only their own imports', async () => {
+test('a manager imports into the owner’s fleet, and undoes only their own that delete no vehicle', async () => {
   const { owner, send, summary } = await newFleet();
   const manager = await server.signUp();
   await server.app.db
@@ -156,7 +156,15 @@ test('a manager imports into the owner’s fleet, and undoes only their own impo
   assert.deepEqual(await summary(), IMPORTED);
   const owners = await send('Plate\nT100AAA');
   assert.equal((await manager.post(`/imports/${owners.importId}/undo`)).status, 404);
-  await manager.must('POST', `/imports/${importId}/undo`);
+  const renewal = await manager.create(
+    path,
+    fileForm('Plate,Insurance\nT100AAA,01/12/2027', 'b.csv'),
+  );
+  await manager.must('POST', `/imports/${renewal.importId}/undo`);
+  const { status, body } = await manager.post(`/imports/${importId}/undo`);
+  assert.deepEqual([status, body.reason], [403, 'import_owner_undoes']);
+  assert.deepEqual(await summary(), { ...IMPORTED, T100AAA: [''] });
+  await owner.must('POST', `/imports/${importId}/undo`);
   assert.deepEqual(await summary(), { T100AAA: [''] });
 });
 

@@ -183,7 +183,6 @@ export default async function imports(app) {
     async (request) => {
       const found = app.db.selectFrom('imports').selectAll().where('id', '=', request.params.id);
       const done = await found.executeTakeFirst();
-      // It can remove vehicles, so a manager takes back only their own.
       if (![done?.ownerId, done?.userId].includes(request.userId)) throw notFound();
       return undoImport(app, viewerOf(request), done);
     },

@@ -1,5 +1,5 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { conflict } from '../../../domain/refusal.js';
+import { conflict, Refusal } from '../../../domain/refusal.js';
 import { DAY, later, toInstant } from '../../../domain/time.js';
 import { inChunks } from '../../database/portable.js';
 import { livingRecords } from '../records/queries.js';
@@ -15,6 +15,7 @@ const USES_OF_A_VEHICLE = ['vehicleGrants', 'bookings', 'hires', 'reservations',
 export const undoableSince = (now) => later(now, -UNDO_DAYS * DAY);
 
 const nameOf = ({ resource, id }) => `${resource}/${id}`;
+const isNewVehicle = ({ resource, before }) => resource === 'vehicles' && !before;
 
 async function loadRows(db, ownerId, entries) {
   const rows = new Map();
@@ -63,7 +64,7 @@ async function findUndoable(db, done, living, rows) {
     state ===
     stateOf(resource, recordIn(rows.get(nameOf({ resource, id }))), before && Object.keys(before));
   const unchanged = living.filter(isUnchanged);
-  const made = unchanged.filter(({ resource, before }) => resource === 'vehicles' && !before);
+  const made = unchanged.filter(isNewVehicle);
   const used = await idsInUse(
     db,
     done,
@@ -98,6 +99,9 @@ export const undoImport = (app, viewer, done) =>
       rows.has(nameOf(entry)) && !recordIn(rows.get(nameOf(entry))).deletedAt;
     const living = entries.filter(isLiving);
     const undoable = await findUndoable(db, done, living, rows);
+    if (viewer.userId !== done.ownerId && [...undoable].some(isNewVehicle)) {
+      throw new Refusal(403, 'import_owner_undoes');
+    }
     const kept = living.filter((entry) => !undoable.has(entry));
     const undone = [...undoable].map((entry) => undoneRow(entry, rows.get(nameOf(entry)), viewer));
 
