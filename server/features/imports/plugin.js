@@ -194,6 +194,7 @@ export default async function imports(app) {
         .selectFrom('imports')
         .select(['id', 'target', 'fileName', 'count', 'createdAt'])
         .where('ownerId', '=', userId)
+        .where('count', '>', 0)
         .orderBy('version')
         .execute(),
     erase: eraseImports,
