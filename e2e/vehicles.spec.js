@@ -100,3 +100,12 @@ test('a driver sees a shared vehicle’s papers and deadlines, and nothing to ch
     0,
   );
 });
+
+test('tabs that were left are out of the keyboard’s reach', async ({ server, openAs }) => {
+  const owner = await server.signUp();
+  const page = await openAs(owner, `/vehicles/${(await addVehicle(owner)).id}`);
+  for (const name of [/History/, /Services/, /Account/]) {
+    await tab(page, name).click();
+    await expectAccessible(page);
+  }
+});

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { BottomClearance } from '../components/ui/layout';
+import { tabLayout } from '../components/ui/tabLayout';
 import { roleOfTabsScreen, screenNamed, tabsOf } from './registry';
 import { screenComponents } from './screenComponents';
 import { clearanceOf, TabBar } from './TabBar';
@@ -24,6 +25,7 @@ export function RoleTabs({ route, navigation }) {
     <BottomClearance value={clearanceOf(role)}>
       <Tabs.Navigator
         backBehavior="history"
+        screenLayout={tabLayout}
         screenOptions={{ headerShown: false }}
         tabBar={({ state, navigation }) => (
           <TabBar
