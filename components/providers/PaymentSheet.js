@@ -12,6 +12,19 @@ import { SubmitButton } from '../ui/SubmitButton';
 
 const schema = z.object({ method: paymentMethod });
 
+export function MethodField() {
+  const { t } = useTranslation();
+  const options = PAYMENT_METHODS.map((value) => ({ value, label: t(`payments.method.${value}`) }));
+  return (
+    <ChoiceField
+      name="method"
+      label={t('payments.paidBy')}
+      hint={t('payments.onlyRecorded')}
+      options={options}
+    />
+  );
+}
+
 /** Asks how `amountTzs` was paid, awaits `onRecord(method)` and closes. Children go above the total. */
 export function PaymentSheet({
   amountTzs,
@@ -34,7 +47,6 @@ export function PaymentSheet({
       onClose();
     },
   });
-  const options = PAYMENT_METHODS.map((value) => ({ value, label: t(`payments.method.${value}`) }));
   return (
     <Sheet
       title={t('payments.record')}
@@ -47,12 +59,7 @@ export function PaymentSheet({
         <DetailRow total label={t('payments.total')} value={format.money(amountTzs)} />
       </Card>
       <Form form={form}>
-        <ChoiceField
-          name="method"
-          label={t('payments.paidBy')}
-          hint={t('payments.onlyRecorded')}
-          options={options}
-        />
+        <MethodField />
       </Form>
     </Sheet>
   );

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { nextServiceFields } from '../bills/bill.js';
 import * as field from '../fields.js';
 import { WORK_KINDS } from '../workKinds.js';
 import { billLimit } from './quotes.js';
@@ -26,6 +27,7 @@ export const completionFields = z.object({
 
 /** Any of a move with what it needs, a new slot, a mechanic, and where a started job stands. */
 export const changeFields = completionFields.partial().extend({
+  ...nextServiceFields.shape,
   status: field.choice(bookingStatuses.statuses).optional(),
   reason: reasonField,
   slotStart: field.instant.optional(),

@@ -11,11 +11,6 @@ export const useOccupancy = () => useServerQuery('/occupancy', live);
 export const useSpaces = () => useServerList(SPACES, live);
 export const useVehiclesInside = () => useServerList(`${RESERVATION.path}/inside`, live);
 
-const onDay = (date) => ({ params: { as: 'yard', date }, refreshOn: ['payment.recorded'] });
-
-export const useTakings = (date) => useServerQuery('/payments/takings', onDay(date));
-export const usePayments = (date) => useServerList('/payments', onDay(date));
-
 /** `find({ code })` resolves to my yard's reservation. */
 export const useFindByCode = () =>
   useServerMutation((params) => ({ method: 'get', path: `${RESERVATION.path}/by-code`, params }))

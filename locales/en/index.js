@@ -1,4 +1,5 @@
 import account from './account.js';
+import bills from './bills.js';
 import board from './board.js';
 import bookings from './bookings.js';
 import common from './common.js';
@@ -28,6 +29,7 @@ import vehicles from './vehicles.js';
 
 export default [
   account,
+  bills,
   board,
   bookings,
   common,

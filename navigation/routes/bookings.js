@@ -66,6 +66,13 @@ export const bookingsRoutes = [
     tour: { id: ':startedBooking' },
   },
   {
+    name: 'BillForm',
+    path: 'garage/bookings/:id/bill',
+    folder: 'garage',
+    tour: { id: ':finishedBooking' },
+  },
+  { name: 'GarageMoney', path: 'garage/money', folder: 'garage' },
+  {
     name: 'MechanicBookings',
     path: 'mechanic',
     folder: 'mechanic',

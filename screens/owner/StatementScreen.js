@@ -11,6 +11,7 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { SubmitButton } from '../../components/ui/SubmitButton';
 import { Text } from '../../components/ui/Text';
+import { LANGUAGE_CHOICES } from '../../constants/languages';
 import { toast } from '../../context/dialogs';
 import { readDate } from '../../domain/dates.js';
 import { date } from '../../domain/fields.js';
@@ -23,10 +24,6 @@ import { useToday } from '../../hooks/useToday';
 import { useZodForm } from '../../hooks/useZodForm';
 import { shareText } from '../../utils/shareText';
 
-const LANGUAGES = [
-  { value: 'en', label: 'English' },
-  { value: 'sw', label: 'Kiswahili' },
-];
 const schema = z.object({ from: date, to: date });
 
 export default function StatementScreen({ route }) {
@@ -73,7 +70,7 @@ export default function StatementScreen({ route }) {
         </Form>
         <ChipGroup
           label={t('hesabu.statement.language')}
-          options={LANGUAGES}
+          options={LANGUAGE_CHOICES}
           value={language}
           onChange={setLanguage}
         />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { isJobCard } from '../../../domain/bookings/jobCards.js';
 import { isStarted } from '../../../domain/bookings/statuses.js';
 import { BookingSteps } from '../../bookings/BookingSteps';
 import { isProvider } from '../../jobs/parties';
@@ -8,6 +9,7 @@ import { Plate } from '../../ui/Plate';
 import { StaleNotice } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { SideBySide } from '../../ui/SideBySide';
+import { ShareJob } from '../bills/ShareJob';
 import { ArrivalPhotos } from './ArrivalPhotos';
 import { BayPlace } from './BayPlace';
 import { BookingBill } from './BookingBill';
@@ -54,6 +56,7 @@ export function BookingDetail({ query }) {
         </>
         <>
           <BookingQuotes booking={booking} />
+          {isOpen && isJobCard(booking) && booking.pageUrl ? <ShareJob booking={booking} /> : null}
           <PastWork booking={booking} />
           {booking.cancelAskedAt || hasClashToSettle(booking) ? null : (
             <>

@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { confirm, toast } from '../../../context/dialogs';
+import { nextServiceFields } from '../../../domain/bills/bill.js';
 import { completionFieldsFor } from '../../../domain/bookings/fields.js';
 import { isJobCard } from '../../../domain/bookings/jobCards.js';
 import { approvedQuote } from '../../../domain/bookings/quotes.js';
@@ -19,6 +20,7 @@ import { NumberField } from '../../ui/NumberField';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { NextServiceFields } from '../bills/NextServiceFields';
 import { BookingFormFrame } from './BookingFormFrame';
 import { QuoteStanding } from './BookingQuotes';
 import { useBookingWords } from './bookingWords';
@@ -50,12 +52,14 @@ export function CompletionForm({ booking, onDone }) {
   }
 
   const form = useZodForm({
-    schema: completionFieldsFor(booking.quotes),
+    schema: completionFieldsFor(booking.quotes).merge(nextServiceFields),
     defaults: {
       costTzs: agreed?.totalTzs ?? '',
       odometerKm: (isJobCard(booking) && booking.lastOdometerKm) || '',
       description: agreed?.items.map((item) => item.description).join(', ') ?? service,
       kinds: kindsBooked(booking.serviceName),
+      nextServiceDate: '',
+      nextServiceKm: '',
     },
     async onSubmit(values) {
       if (!(await acceptReading(values.odometerKm))) return false;
@@ -94,6 +98,7 @@ export function CompletionForm({ booking, onDone }) {
       <Text variant="caption">
         {kinds.some(isRoutineKind) ? t('history.effect.forOwner') : t('history.effect.notForOwner')}
       </Text>
+      <NextServiceFields dateHint={t('bills.nextServiceHint')} />
     </BookingFormFrame>
   );
 }

@@ -6,6 +6,7 @@ import { NoticeBell } from '../../owner/reminders/NoticeBell';
 import { RecheckNotice } from '../../providers/Standing';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
+import { MoneyToday } from '../bills/MoneyToday';
 import { Board } from './Board';
 
 const COLUMNS_FROM = 960;
@@ -41,7 +42,12 @@ export function Dashboard({ garage }) {
         isWide={isWide}
         column={column}
         onColumn={setColumn}
-        header={<RecheckNotice provider={garage} />}
+        header={
+          <>
+            <RecheckNotice provider={garage} />
+            <MoneyToday />
+          </>
+        }
       />
     </Screen>
   );

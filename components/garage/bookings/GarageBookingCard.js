@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { formatBillNumber } from '../../../domain/bills/bill.js';
 import { isQueued } from '../../../domain/bookings/jobCards.js';
 import { isOverdue } from '../../../domain/bookings/statuses.js';
 import { GARAGE_BOOKING } from '../../../hooks/garage/useBookings';
 import { useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
+import { BalancePill } from '../../bills/BillCard';
 import { QUOTE_TONES } from '../../bookings/QuoteCard';
 import { JobCard } from '../../jobs/JobCard';
 import { Divider } from '../../ui/Divider';
 import { Pill } from '../../ui/Pill';
 import { Row } from '../../ui/Row';
+import { BillButtons } from '../bills/BillButtons';
 import { BookingMoves, usualMoves } from './BookingMoves';
 import { BookingQuestions } from './BookingQuestions';
 import { useBookingWords } from './bookingWords';
@@ -55,14 +58,23 @@ export function GarageBookingCard({ booking, forMechanic }) {
   const format = useFormat();
   const { service, slot, vehicle, customer } = useBookingWords(booking);
   const party = forMechanic ? booking.provider.businessName : customer;
+  const hasBill = Boolean(booking.billUrl) && !forMechanic;
   const detail = booking.endedAt ? format.money(booking.costTzs) || booking.reason : booking.notes;
+  const bill = hasBill && t('bills.title', { number: formatBillNumber(booking.billNumber) });
+  const waiting = isQueued(booking) ? (
+    <Pill tone="neutral" label={t('board.tab.waiting')} />
+  ) : undefined;
   return (
     <JobCard
       kind={GARAGE_BOOKING}
       job={booking}
-      pill={isQueued(booking) ? <Pill tone="neutral" label={t('board.tab.waiting')} /> : undefined}
+      pill={hasBill ? <BalancePill balanceTzs={booking.balanceTzs} /> : waiting}
       title={preview(service)}
-      lines={[slot, [vehicle, party].filter(Boolean).join(' · '), preview(detail)]}
+      lines={[
+        slot,
+        [vehicle, party].filter(Boolean).join(' · '),
+        [preview(detail), bill].filter(Boolean).join(' · '),
+      ]}
       onPress={() =>
         navigation.navigate(forMechanic ? 'MechanicBooking' : 'GarageBooking', { id: booking.id })
       }
@@ -71,6 +83,7 @@ export function GarageBookingCard({ booking, forMechanic }) {
       <BookingQuestions booking={booking} />
       {usualMoves(booking).length > 0 ? <Divider dashed /> : null}
       <BookingMoves booking={booking} />
+      {hasBill && <BillButtons onlyOne booking={booking} />}
     </JobCard>
   );
 }

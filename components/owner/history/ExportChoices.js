@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LANGUAGE_CHOICES } from '../../../constants/languages';
 import { vehicleLine } from '../../../domain/vehicleName.js';
 import { useHistoryExport } from '../../../hooks/owner/useHistoryExport';
 import { Button } from '../../ui/Button';
@@ -11,11 +12,6 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { SwitchRow } from '../../ui/SwitchRow';
-
-const LANGUAGES = [
-  { value: 'en', label: 'English' },
-  { value: 'sw', label: 'Kiswahili' },
-];
 
 export function ExportChoices({ vehicle }) {
   const { t, i18n } = useTranslation();
@@ -31,7 +27,7 @@ export function ExportChoices({ vehicle }) {
       <SectionTitle>{words('language')}</SectionTitle>
       <ChipGroup
         label={words('language')}
-        options={LANGUAGES}
+        options={LANGUAGE_CHOICES}
         value={language}
         onChange={setLanguage}
       />

@@ -119,11 +119,12 @@ test("an owner's name, number, words and places go, and the provider keeps its b
   await assertKeepsJobsAndPayments(provider);
 });
 
-test("a provider's name stays only on what it attested", async (t) => {
+test("a provider's name stays only on what it attested and billed", async (t) => {
   const { server, owner, provider } = await busyWorld(t);
   await provider.must('DELETE', '/me');
   assert.deepEqual(await tablesHolding(server, [PROVIDER, provider.user.phone]), [
     'attestations',
+    'bills',
     'records',
   ]);
   await assertKeepsJobsAndPayments(owner);

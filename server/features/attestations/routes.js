@@ -6,6 +6,7 @@ import { forbidden, invalid } from '../../../domain/refusal.js';
 import { dateInTanzania } from '../../../domain/time.js';
 import { number, numberOrNull, pageOf, string, stringOrNull } from '../../answers.js';
 import { wholeList } from '../../database/paging.js';
+import { followAttestation } from '../bills/bills.js';
 import { amendAttestation } from './attest.js';
 import { versionsOf } from './queries.js';
 
@@ -51,6 +52,7 @@ export default async function attestationRoutes(app) {
     const kinds = body.kinds && [...new Set(body.kinds)];
     if (!(await amendAttestation(app, tx, found, { ...body, kinds }))) return;
     const { odometerKm = found.job.odometerKm, description = found.job.description } = body;
+    await followAttestation(app, tx, found.job);
     await jobs.update(tx, found.job, { odometerKm, description });
   }
   jobs.serveChange(amendSchema, amend, { path: '/attestation' });

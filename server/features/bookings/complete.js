@@ -3,6 +3,7 @@ import { completionObstacle } from '../../../domain/bookings/quotes.js';
 import { guessKinds, kindsBooked, kindsIfRoutine } from '../../../domain/history/guessKinds.js';
 import { conflict, parseOrRefuse } from '../../../domain/refusal.js';
 import { attest, joinToVehicle } from '../attestations/attest.js';
+import { issueBill } from '../bills/bills.js';
 
 /** A garage that sends an empty list has unticked the routine service, whatever its words say. */
 function kindsOfWork(ticked, serviceName, description) {
@@ -20,6 +21,7 @@ export async function completeWork(app, tx, { job, provider }, body) {
   const finished = { job: { ...job, ...facts }, provider };
   const kinds = kindsOfWork(ticked, job.serviceName, facts.description);
   await attest(app, tx, finished, { ...facts, kinds });
+  await issueBill(app, tx, finished, body);
   const joined = job.vehicleId && (await joinToVehicle(app, tx, finished, job.vehicleId));
   return { ...facts, ...joined };
 }

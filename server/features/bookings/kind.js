@@ -9,6 +9,8 @@ import {
   proposalOf,
 } from '../../../domain/bookings/statuses.js';
 import { choice } from '../../../domain/fields.js';
+import { billFieldsOfJob } from '../bills/answers.js';
+import { withBills } from '../bills/queries.js';
 import { bookingAnswerFields } from './answers.js';
 import { inView, VIEWS } from './dashboard.js';
 import { noticesOfMove } from './notices.js';
@@ -50,7 +52,7 @@ export const bookingKind = (app, moved) => ({
   providerColumn: 'garageId',
   statuses: bookingStatuses,
   managersAct: true,
-  fields: bookingAnswerFields,
+  fields: { ...bookingAnswerFields, ...billFieldsOfJob },
   abandonedStatus: () => 'cancelled',
   maxOpen: MAX_OPEN_BOOKINGS,
   openOrder: 'slotStart',
@@ -64,7 +66,8 @@ export const bookingKind = (app, moved) => ({
   undo: (tx, step) => undoBookingStep(app, tx, step),
   noticeParams: ({ plate, slotStart }) => ({ plate, slotStart }),
   paths: { provider: 'garage/bookings', mechanic: 'mechanic/jobs' },
-  finishViews: (db, views) => describeBookings(db, views, app.clock.now()),
+  finishViews: async (db, views) =>
+    describeBookings(db, await withBills(db, views), app.clock.now()),
   listFilter: {
     shape: { view: choice(VIEWS).optional() },
     where: (eb, { view, onlyJobCards }) =>

@@ -3,6 +3,7 @@
 import fp from 'fastify-plugin';
 import { hasLapsed, isMissed, MISSED_AFTER } from '../../../domain/bookings/statuses.js';
 import { later } from '../../../domain/time.js';
+import { ensureLink } from '../bills/queries.js';
 import { serveJobs } from '../jobs/serveJobs.js';
 import { findOwnProvider } from '../providers/queries.js';
 import { eraseBlocks, listBlocks, openBookingsOf } from './bays.js';
@@ -17,7 +18,10 @@ import { bookingsWithPhoto } from './photos.js';
 import { bookingTimes } from './times.js';
 
 async function bookings(app) {
-  const moved = (tx, booking, before) => before && clashes.relieve(tx, booking.garageId);
+  async function moved(tx, booking, before) {
+    await ensureLink(tx, booking.id);
+    if (before) await clashes.relieve(tx, booking.garageId);
+  }
   const jobs = serveJobs(app, bookingKind(app, moved));
   const clashes = bookingClashes(app, jobs);
   app.garages.onSchedule(clashes.follow);

@@ -2,6 +2,7 @@ import { mayQuote } from '../../../domain/bookings/quotes.js';
 import { hasLapsed, isStarted } from '../../../domain/bookings/statuses.js';
 import { conflict } from '../../../domain/refusal.js';
 import { withdrawAttestation } from '../attestations/attest.js';
+import { withdrawBill } from '../bills/bills.js';
 import { assertBayStillFree, hasBayFor } from './bays.js';
 
 export async function undoBookingStep(app, tx, { job, restored, now }) {
@@ -12,6 +13,9 @@ export async function undoBookingStep(app, tx, { job, restored, now }) {
   const hadLeftBay = job.endedAt || job.outOfBay;
   const lostBay = hadLeftBay && isStarted(restored) && !(await hasBayFor(tx, restored, now));
   if (!lostBay) await assertBayStillFree(tx, job, restored, now);
-  if (job.status === 'completed') await withdrawAttestation(app, tx, { job });
+  if (job.status === 'completed') {
+    await withdrawBill(app, tx, job);
+    await withdrawAttestation(app, tx, { job });
+  }
   return lostBay ? { outOfBay: 1 } : {};
 }

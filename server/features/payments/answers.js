@@ -1,17 +1,19 @@
 import { z } from 'zod';
 import { PAYMENT_METHODS } from '../../../domain/providers/payments.js';
-import { number, string, stringOrNull } from '../../answers.js';
+import { number, numberOrNull, string, stringOrNull } from '../../answers.js';
 
-export const PAID_JOBS = ['reservation', 'order', 'hire'];
+export const PAID_JOBS = ['reservation', 'order', 'hire', 'booking', 'jobCard'];
 
 export const paymentAnswer = z.object({
   id: string,
   subjectType: string,
   subjectId: string,
   ...Object.fromEntries(PAID_JOBS.map((type) => [`${type}Id`, string.optional()])),
-  payerId: string,
+  payerId: stringOrNull,
   providerId: string,
   businessName: stringOrNull.optional(),
+  billNumber: numberOrNull.optional(),
+  plate: stringOrNull.optional(),
   amountTzs: number,
   method: z.enum(PAYMENT_METHODS),
   recordedBy: string,

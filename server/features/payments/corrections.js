@@ -1,12 +1,9 @@
 // Both run under the lock of the payment's job.
 import { conflict } from '../../../domain/refusal.js';
 import { findProvider } from '../providers/queries.js';
-import { describePayment } from './payments.js';
+import { announcePayment } from './payments.js';
 
 const MAX_CORRECTIONS = 10;
-
-const announce = (app, tx, row) =>
-  app.events.publish(tx, [row.payerId, row.recordedBy], 'payment.recorded', describePayment(row));
 
 /** Changes `method` or `amountTzs`, and tells the payer. The old values stay, with `alsoWas`, as a trace. */
 export async function correctPayment(app, tx, payment, changes, alsoWas) {
@@ -20,7 +17,8 @@ export async function correctPayment(app, tx, payment, changes, alsoWas) {
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirst();
-  announce(app, tx, row);
+  announcePayment(app, tx, row);
+  if (!payerId) return row;
 
   const { userId, businessName: business } = await findProvider(tx, providerId);
   await app.notices.retract(tx, [payerId], `payment:${id}`);
@@ -42,5 +40,5 @@ export async function removePayment(app, tx, subject) {
   const removal = tx.deleteFrom('payments').where((eb) => eb.and(subject));
   const row = await removal.returningAll().executeTakeFirst();
   await app.notices.retract(tx, [row.payerId], `payment:${row.id}`);
-  announce(app, tx, row);
+  announcePayment(app, tx, row);
 }

@@ -9,22 +9,34 @@ import { providersOfUser, requireServingProvider } from '../providers/queries.js
 import { findAbout } from '../jobs/subjects.js';
 import { paymentAnswer } from './answers.js';
 
-/** Names the job as the data model does: `reservationId`, `orderId` or `hireId`. */
+/** Names the job as the data model does: `reservationId`, `orderId`, `hireId` or `bookingId`. */
 export const describePayment = (row) =>
   keepDeclared(paymentAnswer, {
     ...row,
     [`${row.subjectType}Id`]: row.subjectId,
+    // Only a job card's customer pays without an account.
+    ...(!row.payerId && { jobCardId: row.subjectId }),
     corrections: JSON.parse(row.corrections),
   });
 
-/** Records a job's one payment. A repeat gives the first, unless it names another method. */
+export function announcePayment(app, tx, row) {
+  const userIds = [row.payerId, row.recordedBy].filter(Boolean);
+  app.events.publish(tx, userIds, 'payment.recorded', describePayment(row));
+}
+
+/** Records a job's one payment, or its `part`th. A repeat gives the first, unless it names another method. */
 export async function recordPayment(app, tx, payment) {
   const { subjectType, subjectId, payerId, providerId, amountTzs, method, recordedBy } = payment;
   const facts = { subjectType, subjectId, payerId, providerId, amountTzs, method, recordedBy };
   const added = await tx
     .insertInto('payments')
-    .values({ id: payment.id ?? randomUUID(), ...facts, at: app.clock.now() })
-    .onConflict((conflict) => conflict.columns(['subjectType', 'subjectId']).doNothing())
+    .values({
+      id: payment.id ?? randomUUID(),
+      ...facts,
+      part: payment.part ?? 0,
+      at: app.clock.now(),
+    })
+    .onConflict((conflict) => conflict.columns(['subjectType', 'subjectId', 'part']).doNothing())
     .returningAll()
     .executeTakeFirst();
   if (!added) {
@@ -32,7 +44,7 @@ export async function recordPayment(app, tx, payment) {
     if (first.method !== method) throw alreadyReceived(first.id);
     return describePayment(first);
   }
-  app.events.publish(tx, [payerId, recordedBy], 'payment.recorded', describePayment(added));
+  announcePayment(app, tx, added);
   return describePayment(added);
 }
 
@@ -52,8 +64,9 @@ const payments = (db) =>
   db
     .selectFrom('payments')
     .innerJoin('providers', 'providers.id', 'payments.providerId')
+    .leftJoin('bills', 'bills.bookingId', 'payments.subjectId')
     .selectAll('payments')
-    .select('businessName');
+    .select(['businessName', 'bills.number as billNumber', 'bills.plate']);
 
 const involving = (db, userId) =>
   payments(db).where((eb) =>

@@ -1,4 +1,5 @@
-// Payments are recorded, never collected: one for each reservation, order or hire.
+// Payments are recorded, never collected: one for each reservation, order or hire, and any
+// number for a garage's bill, whose subject has an `afterPart` (see parts.js).
 // Inside a move of its own, such as a check-out, a feature calls payments.js:
 //
 //   await recordPayment(app, tx, { subjectType, subjectId, payerId, providerId, amountTzs, method, recordedBy });
@@ -14,11 +15,13 @@ import { subjectFields } from '../../../domain/providers/reviews.js';
 import { conflict, forbidden, invalid, notFound } from '../../../domain/refusal.js';
 import { pageOf } from '../../answers.js';
 import { pageQuery } from '../../database/paging.js';
+import { lockRow } from '../../database/portable.js';
 import { refuseChangedCreate } from '../../database/repeats.js';
 import { assertMayServeJobs, providersOfUser } from '../providers/queries.js';
-import { createSubjects, findAbout } from '../jobs/subjects.js';
+import { createSubjects } from '../jobs/subjects.js';
 import { PAID_JOBS, paymentAnswer, takingsAnswer } from './answers.js';
 import { correctPayment } from './corrections.js';
+import { assertPartFits, recordPart } from './parts.js';
 import {
   collectPayments,
   describePayment,
@@ -28,14 +31,20 @@ import {
   takingsOn,
 } from './payments.js';
 
-/** A job is named by `reservationId`, `orderId` or `hireId`, or by `subjectType` and `subjectId`. */
+/** A job is named by `reservationId`, `bookingId` and the like, or by `subjectType` and `subjectId`. */
 const jobFields = subjectFields
   .extend(Object.fromEntries(PAID_JOBS.map((type) => [`${type}Id`, id])))
   .partial();
 
 function withSubject(fields) {
-  const subjectType = PAID_JOBS.find((type) => fields[`${type}Id`]);
-  return subjectType ? { ...fields, subjectType, subjectId: fields[`${subjectType}Id`] } : fields;
+  const type = PAID_JOBS.find((name) => fields[`${name}Id`]);
+  const subjectType = type === 'jobCard' ? 'booking' : type;
+  return type ? { ...fields, subjectType, subjectId: fields[`${type}Id`] } : fields;
+}
+
+function assertWhole({ amountTzs }, givenTzs = amountTzs) {
+  if (givenTzs === amountTzs) return;
+  throw conflict('payment_amount_differs', { params: { total: formatMoney(amountTzs) } });
 }
 
 const schemas = {
@@ -54,13 +63,18 @@ const schemas = {
   },
   one: { summary: 'A payment', params: z.object({ id }), response: { 200: paymentAnswer } },
   correct: {
-    summary: 'Correct, as the provider, how a payment was made; the old method stays as a trace',
+    summary:
+      "Correct, as the provider, a payment's method, or its amount on a garage's bill; a trace stays",
     params: z.object({ id }),
-    body: z.object({ method: paymentMethod }),
+    body: z
+      .object({ method: paymentMethod, amountTzs: money })
+      .partial()
+      .refine((body) => Object.keys(body).length > 0, { path: ['method'], message: 'required' }),
     response: { 200: paymentAnswer },
   },
   create: {
-    summary: 'Record, as the provider, that a job was paid; the amount comes from the job',
+    summary:
+      "Record, as the provider, that a job was paid; only a garage's bill can be paid in parts",
     body: jobFields.extend({
       id: id.optional(),
       method: paymentMethod,
@@ -76,33 +90,37 @@ async function payments(app) {
 
   async function recordAsProvider(tx, userId, body) {
     if (!body.subjectId) throw invalid({ subjectId: 'required' });
-    const { ownerId, providerId, amountTzs, payable } = await subjects.load(tx, body);
+    await refuseChangedCreate(tx, userId, 'payments', body);
+    const bill = await subjects.load(tx, body);
+    const { ownerId, providerId, amountTzs, payable } = bill;
     const provider = (await providersOfUser(tx, userId)).find((own) => own.id === providerId);
     if (!provider) throw ownerId === userId ? forbidden() : notFound();
     assertMayServeJobs(provider);
-    await refuseChangedCreate(tx, userId, 'payments', body);
     if (!payable) throw conflict('payment_not_due');
-    if ((body.amountTzs ?? amountTzs) !== amountTzs) {
-      throw conflict('payment_amount_differs', { params: { total: formatMoney(amountTzs) } });
-    }
-    const parties = { payerId: ownerId, providerId, recordedBy: userId };
-    return recordPayment(app, tx, { ...body, ...parties, amountTzs });
+    const payment = { ...body, payerId: ownerId, providerId, recordedBy: userId };
+    if (bill.afterPart) return recordPart(app, tx, bill, payment);
+    assertWhole(bill, body.amountTzs);
+    return recordPayment(app, tx, { ...payment, amountTzs });
   }
 
-  async function correctMethod(tx, userId, paymentId, method) {
+  async function correct(tx, userId, paymentId, body) {
     const seen = await loadPayment(tx, userId, paymentId);
     if (seen.recordedBy !== userId) throw forbidden();
     // Read again under its job's lock, since a check-out may just have been taken back.
-    await subjects.load(tx, seen);
-    const row = await findAbout(tx, 'payments', seen);
-    if (row?.id !== paymentId) throw notFound();
-    return describePayment(
-      row.method === method ? row : await correctPayment(app, tx, row, { method }),
-    );
+    const bill = await subjects.load(tx, seen);
+    const row = await lockRow(tx, 'payments', paymentId);
+    if (!row) throw notFound();
+    const { method = row.method, amountTzs = row.amountTzs } = body;
+    if (method === row.method && amountTzs === row.amountTzs) return describePayment(row);
+    if (bill.afterPart) await assertPartFits(tx, bill, row, amountTzs);
+    else assertWhole(row, amountTzs);
+    const corrected = await correctPayment(app, tx, row, { method, amountTzs });
+    await bill.afterPart?.();
+    return describePayment(corrected);
   }
 
   app.patch('/payments/:id', { schema: schemas.correct }, ({ userId, params, body }) =>
-    app.transaction((tx) => correctMethod(tx, userId, params.id, body.method)),
+    app.transaction((tx) => correct(tx, userId, params.id, body)),
   );
   app.get('/payments', { schema: schemas.list }, ({ userId, query }) =>
     listPayments(app.db, userId, withSubject(query)),

@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { PAYMENT_METHODS } from '../../../domain/providers/payments.js';
-import { useFormat } from '../../../hooks/useFormat';
-import { useTakings } from '../../../hooks/yard/useParking';
-import { Card } from '../../ui/Card';
-import { DetailRow } from '../../ui/DetailRow';
-import { Divider } from '../../ui/Divider';
-import { QueryState } from '../../ui/QueryState';
+import { PAYMENT_METHODS } from '../../domain/providers/payments.js';
+import { useTakings } from '../../hooks/jobs/usePayments';
+import { useFormat } from '../../hooks/useFormat';
+import { Card } from '../ui/Card';
+import { DetailRow } from '../ui/DetailRow';
+import { Divider } from '../ui/Divider';
+import { QueryState } from '../ui/QueryState';
 
 /** A day's sums, to count the cash box against. */
-export function Takings({ date }) {
+export function Takings({ role, date }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <QueryState query={useTakings(date)}>
+    <QueryState query={useTakings(role, date)}>
       {({ totalTzs, byMethod }) => (
         <Card role="group" aria-label={t('parking.yard.takings')}>
           {PAYMENT_METHODS.map((method) => (

@@ -1,0 +1,38 @@
+export default {
+  jobPage: {
+    waiting: 'Waiting for its turn',
+    call: 'Call {{phone}}',
+    pdf: 'PDF to print',
+    text: 'As text',
+    quote: {
+      title: 'Quote',
+      earlier: 'Earlier quote',
+      approve: 'Approve',
+      decline: 'Decline',
+      approved: 'Approved',
+      declined: 'Declined',
+      inPerson: 'The garage noted that you agreed in person',
+      inApp: 'Approve or decline this quote in the app.',
+      stale:
+        'Your answer was not recorded: that quote had changed or was already closed. Below is how things stand.',
+    },
+  },
+  billsFile: {
+    bills: 'Bills',
+    payments: 'Payments',
+    debts: 'Who owes',
+    number: 'Bill',
+    date: 'Date',
+    plate: 'Plate',
+    customerName: 'Customer',
+    customerPhone: 'Phone',
+    description: 'Work',
+    odometerKm: 'Odometer (km)',
+    method: 'Paid by',
+    totalTzs: 'Total (TSh)',
+    paidTzs: 'Paid (TSh)',
+    balanceTzs: 'Left to pay (TSh)',
+    amountTzs: 'Amount (TSh)',
+    withdrawn: 'Withdrawn',
+  },
+};

@@ -1,0 +1,38 @@
+export default {
+  jobPage: {
+    waiting: 'Linasubiri zamu',
+    call: 'Piga {{phone}}',
+    pdf: 'PDF ya kuchapisha',
+    text: 'Kama maandishi',
+    quote: {
+      title: 'Makadirio ya bei',
+      earlier: 'Makadirio ya awali',
+      approve: 'Kubali',
+      decline: 'Kataa',
+      approved: 'Yamekubaliwa',
+      declined: 'Yamekataliwa',
+      inPerson: 'Gereji imeandika kuwa ulikubali ana kwa ana',
+      inApp: 'Kubali au kataa makadirio haya kwenye programu.',
+      stale:
+        'Jibu lako halikurekodiwa: makadirio hayo yalikuwa yamebadilika au yameshafungwa. Hali ya sasa iko hapa chini.',
+    },
+  },
+  billsFile: {
+    bills: 'Bili',
+    payments: 'Malipo',
+    debts: 'Wadaiwa',
+    number: 'Bili',
+    date: 'Tarehe',
+    plate: 'Namba ya gari',
+    customerName: 'Mteja',
+    customerPhone: 'Simu',
+    description: 'Kazi',
+    odometerKm: 'Kilomita',
+    method: 'Njia ya malipo',
+    totalTzs: 'Jumla (TSh)',
+    paidTzs: 'Kilicholipwa (TSh)',
+    balanceTzs: 'Salio (TSh)',
+    amountTzs: 'Kiasi (TSh)',
+    withdrawn: 'Imefutwa',
+  },
+};
