@@ -13,6 +13,7 @@ import { purgingVehicles } from './vehicleRows.js';
 
 async function records(app) {
   // Each is `(writer, ownerId, rows)`, and runs in the transaction that wrote those rows.
+  // A row of a vehicle or a reading has the one that it `replaced`: see rowWriter.js.
   app.decorate('recordFollowers', []);
   await fillColumns(app);
   for (const resource of RESOURCE_NAMES) await app.register(restRoutes, { resource });

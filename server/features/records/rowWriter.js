@@ -6,6 +6,8 @@ import { later, MINUTE, toInstant } from '../../../domain/time.js';
 import { inChunks } from '../../database/portable.js';
 import { precompiled } from '../../database/precompiled.js';
 import { othersWithAccess } from './access.js';
+import { livingRecords } from './queries.js';
+import { BODY } from './rows.js';
 
 const MAX_RECORDS_PER_ACCOUNT = 500_000;
 const REWRITTEN = [
@@ -58,6 +60,20 @@ const markForNotices = precompiled((db, { id, now }) =>
 const concerned = ({ resource, driverId, widestAudience }) =>
   driverId || RESOURCES[resource].hasReading ? 'drivers' : widestAudience;
 
+/** What these rows are about to replace. Only vehicles and readings, and not those just entered. */
+async function rowsReplacedBy(tx, rows, now) {
+  const justNow = later(now, -MINUTE);
+  const ids = rows
+    .filter(({ resource }) => resource === 'vehicles' || RESOURCES[resource].hasReading)
+    .filter(({ createdAt }) => !(createdAt > justNow))
+    .map(({ id }) => id);
+  if (ids.length === 0) return new Map();
+  const stored = livingRecords(tx)
+    .select(['id', ...BODY])
+    .where('id', 'in', ids);
+  return new Map((await stored.execute()).map((row) => [`${row.resource} ${row.id}`, row]));
+}
+
 /**
  * Runs `work(writer)` inside `tx`, and is the only way that rows reach `records`. Each row takes the
  * next number of its owner's counter under a lock, so a cursor can never pass an uncommitted change.
@@ -95,13 +111,16 @@ export async function withRowWriter(app, tx, work) {
     }
     owner.recordCount += added;
     owner.hasChanged = true;
+    if (!written.has(ownerId)) written.set(ownerId, []);
     for (const chunk of inChunks(rows)) {
+      const replaced = await rowsReplacedBy(tx, chunk, app.clock.now());
       const numbered = chunk.map((row) => ({ ...row, ownerId, version: ++owner.recordVersion }));
       await (numbered.length === 1 ? upsertOne(tx, numbered[0]) : upsert(tx, numbered).execute());
+      for (const row of chunk) {
+        written.get(ownerId).push({ ...row, replaced: replaced.get(`${row.resource} ${row.id}`) });
+      }
     }
-    if (!written.has(ownerId)) written.set(ownerId, []);
     for (const row of rows) {
-      written.get(ownerId).push(row);
       audiences.set(
         row.vehicleId,
         widerOf(audiences.get(row.vehicleId) ?? 'owner', concerned(row)),
