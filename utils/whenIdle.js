@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
-// A screen that never rests, such as one with a spinner, must not hold the work up for long.
-const LONGEST_WAIT_MS = 250;
+// A screen that never rests must not hold the work up for ever.
+const LONGEST_WAIT_MS = 1000;
 
 /** Resolves once the screen has nothing to draw. */
 export const whenIdle = () =>

@@ -83,7 +83,7 @@ export function createCache({ accountId, storage, newId, whenIdle = async () => 
 
   /** A vehicle at a time, giving way to the screen: someone may be waiting for a paper. */
   async function readHistory(names) {
-    let unpaused = 0;
+    let unpaused = names.length > ENTRIES_PER_READ ? RECORDS_BETWEEN_PAUSES : 0;
     for (const own of groupBy(names, vehicleOf).values()) {
       if (unpaused >= RECORDS_BETWEEN_PAUSES) {
         await whenIdle();

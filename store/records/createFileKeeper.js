@@ -12,7 +12,11 @@ function namesInUse(vehicleRecords, edits, ownPapers) {
   const urls = [
     ...ownPapers.flatMap(urlsOf),
     ...vehicleRecords.flatMap((one) =>
-      WITH_FILES.flatMap((resource) => recordsOf(one, resource).flatMap(urlsOf)),
+      WITH_FILES.flatMap((resource) =>
+        recordsOf(one, resource)
+          .filter(({ fileUrl }) => fileUrl)
+          .flatMap(urlsOf),
+      ),
     ),
     ...edits.flatMap(({ fields, file }) => [
       ...urlsOf(fields),
