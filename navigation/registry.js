@@ -1,6 +1,7 @@
 import { ROLES } from '../domain/roles.js';
 import { accountRoutes } from './routes/account.js';
 import { bookingsRoutes } from './routes/bookings.js';
+import { customersRoutes } from './routes/customers.js';
 import { driversRoutes } from './routes/drivers.js';
 import { emergenciesRoutes } from './routes/emergencies.js';
 import { garagesRoutes } from './routes/garages.js';
@@ -24,6 +25,7 @@ const entries = [
   ...remindersRoutes,
   ...garagesRoutes,
   ...bookingsRoutes,
+  ...customersRoutes,
   ...invitationsRoutes,
   ...parkingRoutes,
   ...partsRoutes,

@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { usualStay, windowOf } from '../../domain/parking/window.js';
-import { firstFreeSlot } from '../../server/samples/bookings.js';
+import { firstFreeSlot, moveBooking } from '../../server/samples/bookings.js';
+import { offersTo, tokenOf } from '../../server/samples/claims.js';
 import { orderOf } from '../../server/samples/parts.js';
 import { SINZA } from '../../server/samples/providers.js';
+
+const TOUR_PHONE = '+255700000900';
 
 const itemsOf = async (account, url) => (await account.must('GET', url)).items;
 
@@ -61,11 +64,29 @@ async function addRecords({ app }, owner, { vehicle, garage, yard, part, assignm
   };
 }
 
+/** A finished walk-in of the owner's vehicle, under the owner's number. */
+async function addWalkIn({ app }, as, { vehicle: { plate } }) {
+  const [owner, operator] = [await as('owner'), await as('garage')];
+  const customer = { customerName: 'Sample customer', customerPhone: TOUR_PHONE };
+  const user = app.db.updateTable('users').where('id', '=', owner.user.id);
+  await user.set({ phone: TOUR_PHONE }).execute();
+  const card = await operator.create('/job-cards', { plate, description: 'Sample', ...customer });
+  await operator.must('PATCH', `/job-cards/${card.id}`, { status: 'in_progress' });
+  const job = await moveBooking(operator, card, 'completed');
+  const [offer] = await offersTo(app, owner);
+  return {
+    customer: (await itemsOf(operator, '/customers'))[0],
+    jobLink: { id: tokenOf(job) },
+    recordOffer: { id: offer.split('/').at(-1) },
+  };
+}
+
 /** Readies a test server that has the demo's data for the tour's stops. */
 export async function prepareTour(server) {
   const as = (name) => demoAccount(server, name);
   const found = await findRecords(as);
   const records = { ...found, ...(await addRecords(server, await as('owner'), found)) };
+  Object.assign(records, await addWalkIn(server, as, found));
   return {
     /** A new sign-in for a stop's `visitor`, or null for someone signed out. */
     async accountOf(visitor) {

@@ -3,6 +3,7 @@ import bills from './bills.js';
 import board from './board.js';
 import bookings from './bookings.js';
 import common from './common.js';
+import customers from './customers.js';
 import drivers from './drivers.js';
 import driving from './driving.js';
 import emergencies from './emergencies.js';
@@ -33,6 +34,7 @@ export default [
   board,
   bookings,
   common,
+  customers,
   drivers,
   driving,
   emergencies,

@@ -7,12 +7,7 @@ export const garagesRoutes = [
     service: { label: 'garages.find', hint: 'garages.findHint', icon: 'construct-outline' },
   },
   { name: 'GarageProfile', path: 'garages/:garageId', folder: 'owner' },
-  {
-    name: 'GarageReviews',
-    path: 'garage/reviews',
-    folder: 'garage',
-    tab: { role: 'garage', order: 3, icon: 'star-outline', label: 'reviews.title' },
-  },
+  { name: 'GarageReviews', path: 'garage/reviews', folder: 'garage' },
   {
     name: 'GarageSettings',
     path: 'garage/profile',

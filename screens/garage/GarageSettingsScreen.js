@@ -30,6 +30,12 @@ function Settings({ provider, navigation }) {
                   label={t('providers.editProfile')}
                   onPress={() => navigation.navigate('ProviderForm', { role: 'garage' })}
                 />
+                <Button
+                  variant="quiet"
+                  icon="star-outline"
+                  label={t('reviews.title')}
+                  onPress={() => navigation.navigate('GarageReviews')}
+                />
               </ProviderCard>
               <SectionTitle>{t('garages.hours')}</SectionTitle>
               <OpeningHours schedule={garage}>

@@ -16,7 +16,7 @@ async function isNewDevice(tx, sessionId, now) {
 }
 
 /** An owner who is back from a long pause may be removing a number that a stranger now has. */
-const mayBeReissued = (user, now) =>
+export const mayBeReissued = (user, now) =>
   user.proofTries !== null || (user.returnedAt ?? '') > later(now, -2 * WEEK);
 
 /** Notes that `user`, who is locked, changes a contact. True if the former one may undo it. */

@@ -1,5 +1,6 @@
 // What a garage attests of a finished job, a booking or a walk-in. Each function takes `found`, the
 // `{ job, provider }` of `jobs.lock`, and leaves the job's own columns to its caller.
+import { isJobCard } from '../../../domain/bookings/jobCards.js';
 import { conflict } from '../../../domain/refusal.js';
 import { dateInTanzania } from '../../../domain/time.js';
 import { managerIdsOf } from '../managers/queries.js';
@@ -119,6 +120,6 @@ export async function withdrawAttestation(app, tx, { job }) {
   await addVersion(tx, versions.at(-1), { action: 'withdrawn', at: app.clock.now() });
   const join = await findJoin(tx, job.id);
   if (!join) return;
-  await withRowWriter(app, tx, (writer) => removeCopy(writer, join));
+  await withRowWriter(app, tx, (writer) => removeCopy(writer, join, { isSecret: isJobCard(job) }));
   await tx.deleteFrom('attestedVehicles').where('bookingId', '=', job.id).execute();
 }

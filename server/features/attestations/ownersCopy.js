@@ -60,10 +60,17 @@ export async function correctCopy(writer, join, { versions, before, after, userI
   return true;
 }
 
-/** Refuses once the owner has added to the record. */
-export async function removeCopy(writer, join) {
+/**
+ * Refuses once the owner has added to the record. Where that would tell the garage that someone keeps
+ * the job (`isSecret`), the record stays as the owner's own word.
+ */
+export async function removeCopy(writer, join, { isSecret }) {
   const { row, record } = (await findCopy(writer, join)) ?? {};
   if (!record) return;
-  if (record.updatedAt !== record.createdAt) throw conflict('undo_record_changed');
-  await writer.write(join.ownerId, [tombstoneFor(row, record.createdBy)], -1);
+  if (record.updatedAt === record.createdAt) {
+    return writer.write(join.ownerId, [tombstoneFor(row, record.createdBy)], -1);
+  }
+  if (!isSecret) throw conflict('undo_record_changed');
+  const own = { ...record, bookingId: null, attestation: null, confirmation: null };
+  await writer.write(join.ownerId, [rowFor(resource, own, { previousRow: row })]);
 }

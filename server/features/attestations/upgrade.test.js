@@ -91,4 +91,12 @@ test('the confirmations of 0.1.0 become attestations, also those that an edit wi
   // A phone that had pulled everything is sent the records that changed.
   const resent = await db.selectFrom('records').select('id').where('version', '>', 1).execute();
   assert.equal(resent.length, 4);
+
+  // The same jobs put their owner on the garage's list of customers.
+  const operator = await server.signIn({ user: STORED.users[1] });
+  const { items } = await operator.must('GET', '/customers?q=t+123');
+  assert.deepEqual(
+    items.map(({ plates, jobCount }) => [plates, jobCount]),
+    [[[car.plate], CASES.length]],
+  );
 });

@@ -70,7 +70,10 @@ export const billsOf = (db, garageId) =>
     .selectFrom('bills')
     .innerJoin('bookings', 'bookings.id', 'bills.bookingId')
     .leftJoin('users', (join) =>
-      join.onRef('users.id', '=', 'bookings.ownerId').on('bookings.origin', '=', 'app'),
+      join
+        .onRef('users.id', '=', 'bookings.ownerId')
+        .on('bookings.origin', '=', 'app')
+        .on('customerErased', '=', 0),
     )
     .select(['bookingId', 'number', 'bills.plate', 'totalTzs', 'balanceTzs', 'owedSince'])
     .select((eb) => eb.fn.coalesce('customerName', 'users.displayName').as('customerName'))

@@ -25,14 +25,21 @@ function customerOf({ customerName, customerPhone, parties }) {
   return { owner, ownerId: null, vehicleId: null, recordId: null };
 }
 
+/** The booking is its owner's record too, so the garage that erased them is only shown less. */
+function withoutErasedOwner({ parties }, isErased) {
+  if (!isErased || parties.includes('owner')) return {};
+  return { owner: { displayName: null, phone: null }, notes: null, cancelAskReason: null };
+}
+
 async function describeBookings(db, views, now) {
   const mechanics = await mechanicsOf(db, views);
   const photoUrlsOf = await photosOf(db, views.filter(isJobCard));
-  return views.map(({ proposedStart, proposedBy, keptClash, ...booking }) => {
+  return views.map(({ proposedStart, proposedBy, keptClash, ...view }) => {
+    const { customerId, customerErased, dueBackOn, ...booking } = view;
     const quotes = JSON.parse(booking.quotes);
     return {
       ...booking,
-      ...(isJobCard(booking) && customerOf(booking)),
+      ...(isJobCard(booking) ? customerOf(booking) : withoutErasedOwner(booking, customerErased)),
       photoUrls: photoUrlsOf(booking),
       outOfBay: Boolean(booking.outOfBay),
       quotes: booking.endedAt ? closePending(quotes, 'withdrawn') : quotes,

@@ -1,5 +1,6 @@
 // Work at a garage. Other features (plugin dependency: 'bookings') reach it as `app.bookings`:
 // `jobs` is what ../jobs/serveJobs.js gives, and `changes` is changes.js.
+// `onSaved(async (tx, booking, before) => …)` follows each write, under the garage's lock.
 import fp from 'fastify-plugin';
 import { hasLapsed, isMissed, MISSED_AFTER } from '../../../domain/bookings/statuses.js';
 import { later } from '../../../domain/time.js';
@@ -22,12 +23,16 @@ async function bookings(app) {
     await ensureLink(tx, booking.id);
     if (before) await clashes.relieve(tx, booking.garageId);
   }
-  const jobs = serveJobs(app, bookingKind(app, moved));
+  const followers = [];
+  async function saved(tx, booking, before) {
+    for (const follow of followers) await follow(tx, booking, before);
+  }
+  const jobs = serveJobs(app, { ...bookingKind(app, moved), saved });
   const clashes = bookingClashes(app, jobs);
   app.garages.onSchedule(clashes.follow);
   const times = bookingTimes(app, jobs, clashes);
   const changes = bookingChanges(app, jobs, times, clashes);
-  app.decorate('bookings', { jobs, changes });
+  app.decorate('bookings', { jobs, changes, onSaved: (follow) => followers.push(follow) });
   await app.register(bookingRoutes, { jobs, clashes, times, changes });
   await app.register(jobCardRoutes, { jobs, changes });
   await app.register(dashboardRoutes, { jobs, clashes });

@@ -1,4 +1,5 @@
 import { DAY, later } from '../../../domain/time.js';
+import { inChunks } from '../../database/portable.js';
 import { removeStoredFile } from './fileStore.js';
 import { markUnsettled } from './unsettled.js';
 
@@ -42,6 +43,11 @@ export const freeDeletedFiles = (app, ownerId, sparedId = '') =>
       eb('wasNamed', '=', 1).or(isPastGrace(eb, app.clock.now())),
     ]),
   );
+
+/** Frees these files at once, unless something else names them. */
+export async function freeFiles(app, ids) {
+  for (const some of inChunks(ids, BATCH)) await removeUnheld(app, (eb) => eb('id', 'in', some));
+}
 
 /** A timed task that walks all files a batch at a time, and removes the unheld ones. */
 export function unheldFileClearer(app) {

@@ -21,6 +21,7 @@
 //     bill: (job) => ({ amountTzs, payable }),             // adds `payment`, and lets POST /payments record it
 //     mayCall: (job) => …,                  // whether the two see each other's phones; default: while open
 //     moved: async (tx, job, before, party) => …,          // after each change of status, whoever made it
+//     saved: async (tx, job, before) => …,                 // after each write, a change of status or not
 //     undo: async (tx, { job, restored, provider, now }) => columns,   // see undo.js; may refuse
 //     texts: 'parking',                     // where the locales hold `status.<status>`; default: the table
 //     finishViews: async (db, views, userId) => views,     // adds or removes fields, a page at a time

@@ -23,6 +23,7 @@ export function jobWrites(app, kind) {
   const tell = (tx, job, notices) => tellParties(app, tx, kind, job, notices);
 
   async function announce(tx, job, before) {
+    await kind.saved?.(tx, job, before);
     const userIds = [...(await concerned(tx, job)), ...(before ? await concerned(tx, before) : [])];
     app.events.publish(tx, userIds, `${type}.updated`, { id: job.id, status: job.status });
     return job;
