@@ -55,7 +55,7 @@ export default {
       noDebts: 'Nobody owes you',
       noDebtsHelp: 'A finished job stays here until its bill is paid.',
       call: 'Call {{who}}',
-      today: 'Today: {{taken}} taken · {{owed}} owed',
+      today: 'Taken today: {{taken}}\nOwed: {{owed}}',
       noPaymentsHelp: 'Open a finished job and choose Record payment.',
       export: 'Export to Excel',
       exportHelp: 'The bills and payments of these days, and who owes today.',

@@ -55,7 +55,7 @@ export default {
       noDebts: 'Hakuna unayemdai',
       noDebtsHelp: 'Kazi iliyokamilika hubaki hapa hadi bili yake ilipwe.',
       call: 'Mpigie {{who}}',
-      today: 'Leo: mapato {{taken}} · madeni {{owed}}',
+      today: 'Mapato ya leo: {{taken}}\nMadeni: {{owed}}',
       noPaymentsHelp: 'Fungua kazi iliyokamilika kisha chagua Rekodi malipo.',
       export: 'Hamisha kwenda Excel',
       exportHelp: 'Bili na malipo ya siku hizi, na wadaiwa wa leo.',
