@@ -1,6 +1,6 @@
 import { storage } from '../utils/storage';
 import { createKeptAnswers } from './createKeptAnswers.js';
-import { queryClient } from './queryClient';
+import { queryClient, underPaths } from './queryClient';
 import { currentAccountId } from './session';
 
 let open = null;
@@ -23,7 +23,7 @@ export const keptKeysUnder = (path, accountId) => answersOf(accountId).keysUnder
 /** Drops every copy, stored or in memory, of the answers under `path`. */
 export async function forgetAnswersUnder(path, accountId) {
   await answersOf(accountId).forgetUnder(path);
-  await queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[0].startsWith(path) });
+  await queryClient.resetQueries(underPaths([path]));
 }
 
 // The persister's own `persisterFn` is not used: it would pass a stored answer off as a fresh one.

@@ -14,11 +14,13 @@ export async function refreshQueries(filters) {
   await queryClient.invalidateQueries(filters);
 }
 
+/** A filter for the queries under these paths. One that waits for its path has none. */
+export const underPaths = (prefixes) => ({
+  predicate: ({ queryKey: [path] }) => prefixes.some((prefix) => path?.startsWith?.(prefix)),
+});
+
 /** Refetches what is on screen under these paths, and marks the rest as old. */
-export const refreshPaths = (prefixes) =>
-  refreshQueries({
-    predicate: ({ queryKey: [path] }) => prefixes.some((prefix) => path?.startsWith?.(prefix)),
-  });
+export const refreshPaths = (prefixes) => refreshQueries(underPaths(prefixes));
 
 /** Refetches the queries that follow events, and those whose last fetch failed. */
 export const refreshLiveQueries = () =>

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { matchesCustomer } from '../../domain/customers.js';
 import { forgetAnswersUnder } from '../../store/keptAnswers';
-import { queryClient, refreshPaths } from '../../store/queryClient';
+import { refreshPaths } from '../../store/queryClient';
 import { currentAccountId } from '../../store/session';
 import { useServerMutation } from '../useServerMutation';
 import { useServerList, useServerQuery } from '../useServerQuery';
@@ -45,16 +45,13 @@ export function useCustomer(id) {
 export const useCustomerJobs = (id) =>
   useServerList(`${BASE}/${id}/jobs`, { refreshOn: ['booking.updated'] });
 
-const NAMING_CUSTOMERS = [BASE, '/bookings', '/job-cards', '/garages', '/bills'];
+const NAMING_CUSTOMERS = [BASE, '/bookings', '/job-cards', '/garages', '/debts'];
 
 /** This device's copies go too. A customer who is gone already, after a lost reply, is erased. */
 export function useEraseCustomer(id) {
   const { mutateAsync } = useServerMutation(() => ({ method: 'delete', path: `${BASE}/${id}` }));
   return async () => {
     await mutateAsync().catch((error) => error.status === 404 || Promise.reject(error));
-    for (const path of NAMING_CUSTOMERS) await forgetAnswersUnder(path, currentAccountId());
-    const predicate = ({ queryKey: [path] }) =>
-      NAMING_CUSTOMERS.some((prefix) => path?.startsWith?.(prefix));
-    queryClient.resetQueries({ predicate });
+    await Promise.all(NAMING_CUSTOMERS.map((path) => forgetAnswersUnder(path, currentAccountId())));
   };
 }

@@ -19,7 +19,14 @@ import { freeFiles } from '../files/unheld.js';
 import { findOwnProvider, requireServingProvider } from '../providers/queries.js';
 import { eraseCustomer, unlist } from './erase.js';
 import { followJob } from './follow.js';
-import { customerIn, listCustomers, listDueBack, listJobsOf, requireCustomer } from './queries.js';
+import {
+  customerIn,
+  customersOf,
+  listCustomers,
+  listDueBack,
+  listJobsOf,
+  requireCustomer,
+} from './queries.js';
 
 const person = { id: string, name: stringOrNull, phone: stringOrNull, booksInApp: boolean };
 const customer = z.object({ ...person, plates: strings, jobCount: number, lastJobAt: string });
@@ -81,8 +88,11 @@ async function customers(app) {
     return reply.code(204).send();
   });
 
-  // Nothing to collect: the list is made from the jobs, which an account's download has.
   app.accountData.register('customers', {
+    async collect(source, userId) {
+      const garage = await findOwnProvider(source, userId, 'garage');
+      return garage ? (await customersOf(source, garage.id).execute()).map(customerIn) : [];
+    },
     async erase(tx, userId) {
       await unlist(tx, 'ownerId', userId);
       const garage = await findOwnProvider(tx, userId, 'garage');

@@ -8,7 +8,7 @@ const MOST_PLATES_LISTED = 20;
 /** An owner who booked in the app goes by their account's name, and their number stays their own. */
 const nameOf = (eb) => eb.fn.coalesce('users.displayName', 'customers.name').as('name');
 
-const customersOf = (db, garageId) =>
+export const customersOf = (db, garageId) =>
   db
     .selectFrom('customers')
     .leftJoin('users', 'users.id', 'customers.ownerId')
