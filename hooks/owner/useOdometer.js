@@ -11,6 +11,7 @@ import {
 import { useFormat } from '../useFormat';
 import { useRecordEdits } from '../useRecordEdits';
 import { useVehicleRecord } from '../useVehicleRecords';
+import { useLateChange } from './useLateChange';
 
 const resource = 'odometer-readings';
 
@@ -19,14 +20,14 @@ export function useOdometer(vehicleId) {
   const { t } = useTranslation();
   const format = useFormat();
   const { save } = useRecordEdits();
+  const { acceptChange } = useLateChange();
   const vehicleRecord = useVehicleRecord(vehicleId);
   const readings = useMemo(() => (vehicleRecord ? readingsOf(vehicleRecord) : []), [vehicleRecord]);
   const access = vehicleRecord?.access;
 
   const mayCorrect = (reading) => may(access, 'update', resourceOfReading(reading), reading);
 
-  /** Whether to save `{ id, date, odometerKm }`: asks when it disagrees with the other readings. */
-  async function acceptReading(reading) {
+  async function acceptDoubt(reading) {
     const found = reading.odometerKm != null && doubtAbout(readings, reading);
     if (!found) return true;
     const { doubt, km, date } = found;
@@ -41,6 +42,12 @@ export function useOdometer(vehicleId) {
       confirmLabel: t('history.odometer.keep'),
       cancelLabel: t('history.odometer.change'),
     });
+  }
+
+  /** Whether to save `{ id, date, odometerKm }`: asks when it disagrees with the others, or is a late change. */
+  async function acceptReading(reading) {
+    const stored = readings.find(({ id }) => id === reading.id);
+    return (await acceptDoubt(reading)) && acceptChange(stored, reading);
   }
 
   /** Corrects `corrected`, or records a new reading. False if the user thinks again. */

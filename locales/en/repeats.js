@@ -29,6 +29,7 @@ export default {
       compatibleMakes: 'Makes',
       contactPhone: 'Phone',
       costTzs: 'Final bill',
+      costs: 'Costs and receipts',
       customerName: 'Customer',
       customerPhone: 'Phone',
       inPerson: 'Agreed in person',

@@ -21,6 +21,7 @@ import papers from './papers.js';
 import parking from './parking.js';
 import parts from './parts.js';
 import profileChanges from './profileChanges.js';
+import proofs from './proofs.js';
 import providers from './providers.js';
 import reminders from './reminders.js';
 import repeats from './repeats.js';
@@ -52,6 +53,7 @@ export default [
   parking,
   parts,
   profileChanges,
+  proofs,
   providers,
   reminders,
   repeats,

@@ -29,6 +29,7 @@ export default {
       compatibleMakes: 'Aina za magari',
       contactPhone: 'Simu',
       costTzs: 'Bili ya mwisho',
+      costs: 'Gharama na risiti',
       customerName: 'Mteja',
       customerPhone: 'Simu',
       inPerson: 'Amekubali kwa mdomo',

@@ -13,6 +13,7 @@ export const historyRoutes = [
     folder: 'owner',
     tour: { vehicleId: ':vehicle' },
   },
+  { name: 'BuyersPage', path: 'history/buyer', folder: 'owner', tour: { vehicleId: ':vehicle' } },
   {
     name: 'ServiceRecordForm',
     path: 'history/form',

@@ -6,7 +6,7 @@ export default function HistoryExportScreen({ route }) {
   const { t } = useTranslation();
   return (
     <ForOwnVehicle vehicleId={route.params?.vehicleId} title={t('history.export.title')}>
-      {({ vehicle }) => <ExportChoices vehicle={vehicle} />}
+      {({ vehicle, access }) => <ExportChoices vehicle={vehicle} access={access} />}
     </ForOwnVehicle>
   );
 }

@@ -8,10 +8,12 @@ import { SectionTitle } from '../../components/ui/SectionTitle';
 import { confirm, toast } from '../../context/dialogs';
 import { vehicleLine } from '../../domain/vehicleName.js';
 import { useServiceRecord } from '../../hooks/owner/useHistory';
+import { useLateChange } from '../../hooks/owner/useLateChange';
 import { useRecordEdits } from '../../hooks/useRecordEdits';
 
 export default function ServiceRecordScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const { aboutDeleting } = useLateChange();
   const { save } = useRecordEdits();
   const { query, record, vehicleRecord, receipts } = useServiceRecord(route.params.id);
   if (!record) return <MissingRecord query={query} />;
@@ -29,7 +31,7 @@ export default function ServiceRecordScreen({ navigation, route }) {
   async function remove() {
     const agreed = await confirm({
       title: t('history.record.deleteTitle'),
-      message: t('history.record.deleteHelp'),
+      message: aboutDeleting(record, t('history.record.deleteHelp')),
       confirmLabel: t('common.delete'),
       danger: true,
     });

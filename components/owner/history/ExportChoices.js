@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGE_CHOICES } from '../../../constants/languages';
+import { may } from '../../../domain/records/access.js';
 import { vehicleLine } from '../../../domain/vehicleName.js';
 import { useHistoryExport } from '../../../hooks/owner/useHistoryExport';
 import { Button } from '../../ui/Button';
@@ -13,7 +14,7 @@ import { Screen } from '../../ui/Screen';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { SwitchRow } from '../../ui/SwitchRow';
 
-export function ExportChoices({ vehicle }) {
+export function ExportChoices({ vehicle, access }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const { online, hasUnsent, download } = useHistoryExport(vehicle);
@@ -24,6 +25,16 @@ export function ExportChoices({ vehicle }) {
     <Screen title={words('title')} subtitle={vehicleLine(vehicle)}>
       {!online && <Notice tone="warning" icon="cloud-offline" message={words('offline')} />}
       {online && hasUnsent && <Notice tone="warning" message={words('unsent')} />}
+      {may(access, 'dispose') && (
+        <Card>
+          <ListRow
+            icon="shield-checkmark-outline"
+            title={t('proofs.title')}
+            subtitle={t('proofs.hint')}
+            onPress={() => navigation.navigate('BuyersPage', { vehicleId: vehicle.id })}
+          />
+        </Card>
+      )}
       <SectionTitle>{words('language')}</SectionTitle>
       <ChipGroup
         label={words('language')}

@@ -6,12 +6,14 @@ import { confirm, toast } from '../../../context/dialogs';
 import * as field from '../../../domain/fields.js';
 import { may } from '../../../domain/records/access.js';
 import { isCarried, isReplacement } from '../../../domain/records/odometer.js';
+import { useLateChange } from '../../../hooks/owner/useLateChange';
 import { useOdometer } from '../../../hooks/owner/useOdometer';
 import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useToday';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { Button } from '../../ui/Button';
 import { Form } from '../../ui/Form';
+import { Notice } from '../../ui/Notice';
 import { NumberField } from '../../ui/NumberField';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
@@ -34,6 +36,7 @@ const BLANK = { odometerKm: '', isReplaced: false, oldOdometerKm: '', date: '' }
 export function UpdateOdometerSheet({ vehicleId, visible, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { aboutDeleting } = useLateChange();
   const today = useToday();
   const { vehicleRecord, readings, mayCorrect, saveReading, removeReading } =
     useOdometer(vehicleId);
@@ -78,7 +81,8 @@ export function UpdateOdometerSheet({ vehicleId, visible, onClose }) {
 
   async function remove() {
     const title = t('history.odometer.deleteTitle');
-    if (!(await confirm({ title, confirmLabel: t('common.delete'), danger: true }))) return;
+    const question = { title, message: aboutDeleting(corrected), confirmLabel: t('common.delete') };
+    if (!(await confirm({ ...question, danger: true }))) return;
     await removeReading(corrected);
     correct(null);
   }
@@ -106,6 +110,7 @@ export function UpdateOdometerSheet({ vehicleId, visible, onClose }) {
         {may(vehicleRecord?.access, 'keep') && !(corrected && isCarried(corrected)) && (
           <ReplacementFields today={today} onTurnOn={suggestReplacement} />
         )}
+        {isReplaced && <Notice tone="neutral" message={t('proofs.late.replaced')} />}
       </Form>
       {corrected ? (
         <Row>

@@ -13,7 +13,7 @@ function changesIn(row) {
   return changesBetween(before, recordIn(row)).map((change) => ({ ...entry, ...change }));
 }
 
-/** When each field that began blank was last filled in. */
+/** When each field that began blank was filled in. Only the first time is noted, so its week never restarts. */
 async function filledTimes(tx, changes) {
   const times = new Map();
   for (const [vehicleId, ofVehicle] of groupBy(changes, (change) => change.vehicleId)) {
@@ -23,7 +23,6 @@ async function filledTimes(tx, changes) {
         .select(['recordId', 'field', 'at'])
         .where((eb) => eb.and({ vehicleId, kind: 'filled' }))
         .where('recordId', 'in', ids)
-        .orderBy('at')
         .execute();
       for (const row of rows) times.set(keyOf(row), row.at);
     }
@@ -38,8 +37,9 @@ export async function noteTrail({ app, tx }, ownerId, rows) {
   const filledAt = await filledTimes(tx, changes);
   const noted = [];
   for (const { enteredAt, was, ...change } of changes) {
+    const filled = filledAt.get(keyOf(change));
+    if (change.kind === 'filled' ? filled : !isSettled(filled ?? enteredAt, at)) continue;
     if (change.kind === 'filled') filledAt.set(keyOf(change), at);
-    else if (!isSettled(filledAt.get(keyOf(change)) ?? enteredAt, at)) continue;
     noted.push({ ...change, at, position: noted.length, was: JSON.stringify(was) });
   }
   for (const chunk of inChunks(noted)) await tx.insertInto('vehicleTrail').values(chunk).execute();
