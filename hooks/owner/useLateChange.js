@@ -32,5 +32,10 @@ export function useLateChange() {
     /** The `message` of the question before `entry` is deleted, with the warning if there is one. */
     aboutDeleting: (entry, message) =>
       [message, warningAbout(entry, null)].filter(Boolean).join(' ') || undefined,
+    /** The same before an import is undone. One that was made just now has no `importedAt`. */
+    aboutUndoing: (importedAt, message) =>
+      importedAt && isSettled(importedAt, currentMillis())
+        ? `${message} ${t('proofs.late.import')}`
+        : message,
   };
 }

@@ -31,6 +31,8 @@ export default {
         'This vehicle was added more than a week ago. If you show its page to a buyer, it will also say what was here before: {{was}}.',
       replaced:
         'If you show this vehicle’s page to a buyer, it will say that the odometer was replaced.',
+      import:
+        'This import is more than a week old, so a page for a buyer will show its readings as removed.',
       confirm: 'Change it',
     },
   },

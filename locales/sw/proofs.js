@@ -31,6 +31,8 @@ export default {
       identity:
         'Gari hili liliongezwa zaidi ya wiki moja iliyopita. Ukimwonyesha mnunuzi ukurasa wake, utataja pia kilichokuwapo awali: {{was}}.',
       replaced: 'Ukimwonyesha mnunuzi ukurasa wa gari hili, utasema kuwa odomita ilibadilishwa.',
+      import:
+        'Uingizaji huu una zaidi ya wiki moja, hivyo ukurasa wa mnunuzi utaonyesha usomaji wake kuwa umeondolewa.',
       confirm: 'Badilisha',
     },
   },

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { confirm, showError, toast } from '../../../context/dialogs';
 import { useImport, usePastImports, useUndoImport } from '../../../hooks/owner/useImport';
+import { useLateChange } from '../../../hooks/owner/useLateChange';
 import { useFormat } from '../../../hooks/useFormat';
 import { errorText } from '../../../utils/i18n';
 import { Button } from '../../ui/Button';
@@ -32,7 +33,7 @@ function PastImports({ target, managedFor, onUndo }) {
                 variant="quiet"
                 label={t('imports.undo')}
                 aria-label={t('imports.undoNamed', { name: fileName })}
-                onPress={() => onUndo(id)}
+                onPress={() => onUndo(id, createdAt)}
               />
             }
           />
@@ -50,17 +51,19 @@ export function ImportSteps({ target, source, ownerId, subtitle, rendererFor }) 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const importing = useImport(source);
+  const { aboutUndoing } = useLateChange();
   const undoImport = useUndoImport();
   const { file, preview, error, busy, count, rows } = importing;
   const words = (key, values) => t(`imports.${target}.${key}`, values);
 
-  async function undo(importId) {
-    const question = { title: t('imports.undoTitle'), message: t('imports.undoHelp') };
+  async function undo(importId, importedAt) {
+    const message = aboutUndoing(importedAt, t('imports.undoHelp'));
+    const question = { title: t('imports.undoTitle'), message };
     if (!(await confirm({ ...question, confirmLabel: t('imports.undo'), danger: true }))) return;
     const { kept } = await undoImport(importId);
     if (kept === 0) return toast(t('imports.undone'), { tone: 'good' });
-    const message = t('imports.kept', { count: kept });
-    await confirm({ title: t('imports.partlyUndone'), message, onlyTells: true });
+    const left = t('imports.kept', { count: kept });
+    await confirm({ title: t('imports.partlyUndone'), message: left, onlyTells: true });
   }
 
   async function store() {

@@ -23,13 +23,14 @@ const isForThisVehicle = (attestation, vehicle) =>
 
 /** The garage's own figures, whatever became of the owner's copy. */
 function attestedItem(attestation, record, vehicle) {
-  const { bookingId, recordId, date, odometerKm, description, at, earlier } = attestation;
+  const { bookingId, recordId, date, odometerKm, description, earlier } = attestation;
+  const attestedAt = [...earlier, attestation].findLast(({ action }) => action === 'attested').at;
   const isOtherVehicle = !isForThisVehicle(attestation, vehicle);
   const differs = Boolean(record) && standingOf(record, attestation) === 'changed';
   return {
     ...{ id: recordId ?? bookingId, date, odometerKm, description, attestation, record },
-    ...{ createdAt: (earlier.findLast(({ action }) => action === 'attested') ?? { at }).at },
-    ...{ isOtherVehicle, differs },
+    // The copy's stamp puts a day's readings in the order that the owner sees.
+    ...{ attestedAt, createdAt: record?.createdAt ?? attestedAt, isOtherVehicle, differs },
     isMarked: isOtherVehicle || differs,
   };
 }

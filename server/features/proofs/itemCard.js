@@ -37,7 +37,9 @@ function pillsOf({ attestation, isOtherVehicle, identity, isRemoved, changes }, 
   return changes.length > 0 ? [voucher, ['warning', t('buyersPage.mark.changed')]] : [voucher];
 }
 
-function stampsOf({ date, createdAt, record, attestation }, { t, day }) {
+function stampsOf(item, { t, day }) {
+  const { date, record, attestation } = item;
+  const createdAt = item.attestedAt ?? item.createdAt;
   const isSameDay = createdAt && dateInTanzania(createdAt) === date;
   const owners = !attestation && record;
   return [

@@ -28,7 +28,7 @@ function summaryCard({ vehicle, readings, items }, { t, day }, linkTo) {
     ${last && html`<p class="note">${t('buyersPage.latest', { date: day(last.date) })}</p>`}
     ${travelled && html`<p>${t('buyersPage.travelled', { km: travelled })}</p>`}
     ${!vehicle.createdBy && html`<p class="note">${t('buyersPage.olderRecord')}</p>`}
-    ${marked > 0 && html`<a class="button warning" href="${linkTo({ only: 'marked' })}">${t('buyersPage.marked', { count: marked })}</a>`}
+    ${marked > 0 && html`<a class="button" href="${linkTo({ only: 'marked' })}">${t('buyersPage.marked', { count: marked })}</a>`}
   </section>`;
 }
 

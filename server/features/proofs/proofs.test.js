@@ -98,6 +98,35 @@ test('every kind of reading leaves a trace by every way, and the bin hides none'
   assert.doesNotMatch(page, /77,777|fuel/i);
 });
 
+test('undoing an import removes its readings like any other edit', async (t) => {
+  const { wait, text, url, owner } = await seller(t);
+  for (const [km, days] of [
+    [140_000, 1],
+    [150_000, 8],
+  ]) {
+    const sheet = fileForm(`Date,Odometer,Description\n2026-11-20,${km},Clutch`, 'a.csv');
+    await owner.create(`${url}/import`, sheet);
+    await wait(days);
+    const [{ id }] = (await owner.must('GET', '/imports?target=history')).items;
+    await owner.must('POST', `/imports/${id}/undo`);
+  }
+  const page = await text();
+  assert.match(page, /Removed on [^.]*. It was: 150,000/);
+  assert.doesNotMatch(page, /140,000|Clutch/);
+});
+
+test('an honest record has nothing to ask about, also after a garage mends its figure', async (t) => {
+  const server = await serverFor(t);
+  const { owner, operator, vehicle, book } = await createBookingWorld(server);
+  const { id } = await book({}, 'accepted', 'in_progress', 'completed');
+  const { text, wait } = toolsFor(server, owner, vehicle);
+  await wait(8);
+  await operator.must('PATCH', `/bookings/${id}/attestation`, { odometerKm: 128_400 });
+  const page = await text();
+  assert.match(page, /128,400 km.*The garage corrected this on .* It had recorded: 128,500 km/);
+  assert.doesNotMatch(page, /ask about|Lower/);
+});
+
 test('no edits of an owner’s take an attested reading off the page', async (t) => {
   const server = await serverFor(t);
   const km = fc.option(fc.nat(200_000));
