@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { withContact } from './account.js';
-import { choice, id, text } from './fields.js';
+import { choice, flag, id, text } from './fields.js';
 
 export const INVITATION_LIFE_DAYS = 14;
 export const MAX_WAITING_INVITATIONS = 20;
@@ -13,11 +13,15 @@ export const invitationSubject = z.object({ kind: text(40), subjectId: id });
 
 export const subjectIds = z.array(id).max(MAX_SUBJECTS, 'too_many_subjects');
 
+/** What goes with a sale only if ticked. */
+export const saleChoices = { costs: flag.optional(), receipts: flag.optional() };
+
 /** A manager's invitation names no subject, and one to several vehicles has `subjectIds`. */
 export const newInvitation = withContact({
   kind: text(40),
   subjectId: id.optional(),
   subjectIds: subjectIds.optional(),
+  ...saleChoices,
 });
 
 export const invitationAnswer = z.object({ status: choice(['accepted', 'declined']) });

@@ -1,28 +1,32 @@
 import { useShallow } from 'zustand/react/shallow';
 import { may } from '../domain/records/access.js';
+import { isInUse } from '../domain/records/resources/vehicles.js';
 import { useConnection } from '../store/connection';
 import { currentRecords, useRecordState } from '../store/vehicleRecords';
 
 const isDeleted = ({ vehicle }) => Boolean(vehicle.deletedAt);
 const isRestorable = (one) => isDeleted(one) && may(one.access, 'restore', 'vehicles');
+const isMySold = (one) => one.vehicle.soldOn && !isDeleted(one) && may(one.access, 'dispose');
 const refetch = async () => currentRecords().sync();
 
-/** The VehicleRecord of each vehicle that is not deleted, own or shared, with unsent edits applied. */
+/** The VehicleRecord of each vehicle in use, own or shared, with unsent edits applied. */
 export const useVehicleRecords = () =>
-  useRecordState(useShallow(({ records }) => records.filter((one) => !isDeleted(one))));
+  useRecordState(useShallow(({ records }) => records.filter(({ vehicle }) => isInUse(vehicle))));
 
 export const useDeletedVehicleRecords = () =>
   useRecordState(useShallow(({ records }) => records.filter(isRestorable)));
 
-/** One VehicleRecord, also of a deleted vehicle; undefined when the device has none. */
+export const useSoldVehicleRecords = () =>
+  useRecordState(useShallow(({ records }) => records.filter(isMySold)));
+
+/** One VehicleRecord, also of a sold or deleted vehicle; undefined when the device has none. */
 export const useVehicleRecord = (vehicleId) =>
   useRecordState(({ records }) => records.find(({ vehicle }) => vehicle.id === vehicleId));
 
 export const useIsCommercial = (plate) =>
   useRecordState(({ records }) =>
     records.some(
-      ({ vehicle }) =>
-        vehicle.plate === plate && vehicle.use === 'commercial' && !vehicle.deletedAt,
+      ({ vehicle }) => vehicle.plate === plate && vehicle.use === 'commercial' && isInUse(vehicle),
     ),
   );
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { CONTACT_KINDS } from '../../domain/account.js';
 import { email, phone } from '../../domain/fields.js';
-import { INVITATION_LIFE_DAYS, subjectIds } from '../../domain/invitations.js';
+import { INVITATION_LIFE_DAYS, saleChoices, subjectIds } from '../../domain/invitations.js';
 import { useInvite } from '../../hooks/useInvitations';
 import { useZodForm } from '../../hooks/useZodForm';
 import { Button } from '../ui/Button';
@@ -17,10 +17,10 @@ import { MoreVehiclesField } from './MoreVehiclesField';
 import { SendLinkSheet } from './SendLinkSheet';
 
 const CONTACTS = { phone: { phone }, email: { email } };
-const BLANK = { phone: '', email: '', subjectIds: [] };
+const BLANK = { phone: '', email: '', subjectIds: [], costs: false, receipts: false };
 
-/** A button that opens the invitation form, and then offers to send its link. */
-export function InviteButton({ kind, subjectId, label, help, suggestedPhone }) {
+/** A button that opens the invitation form, and then offers to send its link. `children` are further fields. */
+export function InviteButton({ kind, subjectId, label, help, suggestedPhone, children }) {
   const { t } = useTranslation();
   const invite = useInvite();
   const [visible, setVisible] = useState(false);
@@ -28,7 +28,7 @@ export function InviteButton({ kind, subjectId, label, help, suggestedPhone }) {
   const [made, setMade] = useState(null);
   const [isSending, setSending] = useState(false);
   const form = useZodForm({
-    schema: z.object({ ...CONTACTS[by], subjectIds }),
+    schema: z.object({ ...CONTACTS[by], subjectIds, ...(kind === 'sale' && saleChoices) }),
     defaults: BLANK,
     async onSubmit(values) {
       setMade(await invite({ kind, subjectId, ...values }));
@@ -74,6 +74,7 @@ export function InviteButton({ kind, subjectId, label, help, suggestedPhone }) {
         <Form form={form}>
           {by === 'phone' ? <PhoneField {...field} /> : <TextField keypad="email" {...field} />}
           {kind === 'vehicle' && <MoreVehiclesField name="subjectIds" vehicleId={subjectId} />}
+          {children}
         </Form>
       </Sheet>
       {made && (

@@ -1,6 +1,6 @@
 import { addDays, addMonths } from '../dates.js';
 import { linesOf } from '../money/ledger.js';
-import { readingsOf, withDistances } from '../records/odometer.js';
+import { distanceTravelled, readingsOf, withDistances } from '../records/odometer.js';
 
 // Over a shorter distance one bill decides the figure.
 const MIN_KM_FOR_A_RATE = 100;
@@ -47,12 +47,23 @@ function sharesOfKinds({ kinds, costTzs }) {
 /** A bill for several kinds is shared equally, so the kinds add up to the total. No kind is `null`. */
 export const costsByKind = (records) => dearestFirst(addUp(records.flatMap(sharesOfKinds)));
 
+/** `withDistances`, from the purchase on. */
+function distancesSincePurchase(vehicleRecord) {
+  const { purchaseDate: date, purchaseOdometerKm: odometerKm } = vehicleRecord.vehicle ?? {};
+  const readings = readingsOf(vehicleRecord);
+  const distances = withDistances(readings).filter((one) => one.date >= (date ?? ''));
+  if (!date || odometerKm === null) return distances;
+  const travelledKm = distanceTravelled(readings)({ date, odometerKm });
+  const after = distances.filter((one) => one.date > date || one.travelledKm > travelledKm);
+  return [{ date, travelledKm }, ...after];
+}
+
 /**
  * Shillings a kilometre, of all costs, from the first reading since `since` to the last, or null when the readings
  * cannot tell. What was spent on the first reading's day paid for earlier driving, and is left out.
  */
 export function costPerKm(vehicleRecord, since = '') {
-  const readings = withDistances(readingsOf(vehicleRecord)).filter(({ date }) => date >= since);
+  const readings = distancesSincePurchase(vehicleRecord).filter(({ date }) => date >= since);
   const [first, last] = [readings[0], readings.at(-1)];
   if (!first || last.travelledKm - first.travelledKm < MIN_KM_FOR_A_RATE) return null;
   const isOutside = ({ travelledKm }) =>

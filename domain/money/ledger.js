@@ -7,6 +7,10 @@ export { inEntryOrder };
 export const HAND_IN = 'hand_in';
 export const SERVICE = 'service';
 
+/** Whether a cost is the present owner's. */
+export const isSincePurchase = (vehicle, { date, inherited }) =>
+  !inherited && date >= (vehicle?.purchaseDate ?? '');
+
 /** A paper's cost that two phones both added counts once. */
 function countedExpenses({ expenses = [] }) {
   const ofPapers = expenses.filter(({ documentId }) => documentId).sort(inEntryOrder);
@@ -33,15 +37,17 @@ export function linesOf(vehicleRecord, { from, to } = {}) {
         costTzs: 0,
         ...moneyOf(entry),
       }));
-  const bills = vehicleRecord.serviceRecords.filter(({ costTzs }) => costTzs);
+  const isMine = (entry) => isSincePurchase(vehicleRecord.vehicle, entry);
+  const bills = vehicleRecord.serviceRecords.filter((one) => one.costTzs && isMine(one));
   return [
     ...lines('hand-ins', countedHandIns(vehicleRecord), ({ amountTzs }) => ({
       kind: HAND_IN,
       incomeTzs: amountTzs,
     })),
-    ...lines('expenses', countedExpenses(vehicleRecord), ({ kind, amountTzs }) => ({
-      kind,
-      costTzs: amountTzs,
+    ...lines('expenses', countedExpenses(vehicleRecord), (expense) => ({
+      kind: expense.kind,
+      // One from before the purchase keeps its line, since no other list would show it.
+      [isMine(expense) ? 'costTzs' : 'uncountedTzs']: expense.amountTzs,
     })),
     ...lines('service-records', bills, ({ costTzs }) => ({ kind: SERVICE, costTzs })),
   ];

@@ -38,6 +38,10 @@ function living(record) {
   return record;
 }
 
+function assertUnsold(vehicle) {
+  if (vehicle.soldOn) throw conflict('vehicle_sold');
+}
+
 function assertMay({ access }, action, resource, record) {
   if (!may(access, action, resource, record)) throw forbidden();
 }
@@ -77,7 +81,7 @@ function create(edit, context) {
   assertMay(context, 'create', resource);
   const existing = find(resource, id);
   if (existing !== undefined) throw existing ? conflict('id_taken') : gone();
-  if (resource !== 'vehicles') living(find('vehicles', fields.vehicleId));
+  if (resource !== 'vehicles') assertUnsold(living(find('vehicles', fields.vehicleId)));
   assertParentIsOpen(edit, fields, context);
   const owner = resource === 'vehicles' && { ownerId: managedFor ?? access.userId };
   return checked(edit, newRecord(resource, { id, ...owner, ...fields }, context), context);
@@ -90,7 +94,8 @@ function findEditable(edit, context) {
   const found = stored === undefined ? RESOURCES[resource].implied?.(recordId, find) : stored;
   const record = withDefaults(resource, living(found));
   assertMay(context, action, resource, record);
-  living(find('vehicles', vehicleIdOf(resource, record)));
+  const vehicle = living(find('vehicles', vehicleIdOf(resource, record)));
+  if (resource !== 'vehicles' || action !== 'delete') assertUnsold(vehicle);
   assertParentIsOpen(edit, record, context);
   return record;
 }

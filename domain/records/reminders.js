@@ -9,6 +9,7 @@ import { nextService } from './nextService.js';
 import { noticeDaysOf } from './noticeDays.js';
 import { paperDeadlines } from './paperDeadlines.js';
 import { customDeadline } from './repeats.js';
+import { isInUse } from './resources/vehicles.js';
 
 export const DEFAULT_LEAD_DAYS = 14;
 
@@ -40,7 +41,7 @@ export const bySoonest = (a, b) => compare(a.dueDate, b.dueDate) || (a.id < b.id
 /** Every reminder of a VehicleRecord, soonest first. `leadDays` is the viewer's setting. */
 export function remindersOf(vehicleRecord, { leadDays = DEFAULT_LEAD_DAYS, now }) {
   const { vehicle, documents, reminders } = vehicleRecord;
-  if (vehicle.deletedAt) return [];
+  if (!isInUse(vehicle)) return [];
   const lastNoticeDay = dateInTanzania(millisOf(now) - NOTICE_HOUR * HOUR);
   const storedById = new Map(reminders.map((stored) => [stored.id, stored]));
   const service = nextService(vehicleRecord);

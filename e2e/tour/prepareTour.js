@@ -44,6 +44,11 @@ async function findRecords(as) {
   };
 }
 
+async function addSoldVehicle(owner) {
+  const { id } = await owner.create('/vehicles', { plate: 'T404OLD', make: 'Nissan' });
+  return owner.create(`/vehicles/${id}/sale`, {});
+}
+
 /** What the demo leaves for its owner to try. */
 async function addRecords({ app }, owner, { vehicle, garage, yard, part, assignment }) {
   const vehicleId = vehicle.id;
@@ -61,6 +66,7 @@ async function addRecords({ app }, owner, { vehicle, garage, yard, part, assignm
     }),
     offeredPaper: await owner.create('/offered-papers', { vehicleId, fileUrl: assignment.fileUrl }),
     emergency: await owner.create('/emergencies', SINZA),
+    soldVehicle: await addSoldVehicle(owner),
   };
 }
 

@@ -1,4 +1,5 @@
 import { mostUrgentFirst, paperStanding } from '../../domain/records/papers.js';
+import { isInUse } from '../../domain/records/resources/vehicles.js';
 import { perRecord } from '../../utils/perRecord.js';
 import { useToday } from '../useToday';
 import { useVehicleRecord, useVehicleRecords } from '../useVehicleRecords';
@@ -12,7 +13,7 @@ function useStandingOf() {
   const today = useToday();
   const leadDays = useLeadDays();
   return (record) =>
-    record && !record.vehicle.deletedAt ? standingOf(record, today, leadDays) : undefined;
+    record && isInUse(record.vehicle) ? standingOf(record, today, leadDays) : undefined;
 }
 
 /** Every vehicle's record with its `paperStanding`, most urgent first. */
@@ -21,7 +22,7 @@ export function useVehicleStandings() {
   return mostUrgentFirst(useVehicleRecords().map(standing));
 }
 
-/** One of them; undefined when the device has no such vehicle, or it is deleted. */
+/** One of them; undefined when the device has no such vehicle, or it is sold or deleted. */
 export function useVehicleStanding(vehicleId) {
   const standing = useStandingOf();
   return standing(useVehicleRecord(vehicleId));

@@ -1,3 +1,4 @@
+import { isInUse } from '../../domain/records/resources/vehicles.js';
 import { useRecordsStatus, useVehicleRecord } from '../useVehicleRecords';
 import { useReminders } from './useReminders';
 
@@ -6,7 +7,7 @@ export function useReminderTarget({ reminderId, vehicleId }) {
   const reminder = useReminders().find(({ id }) => id === reminderId);
   const record = useVehicleRecord(reminder?.vehicleId ?? reminderId ?? vehicleId);
   const { isLoading, hasHistory, syncing } = useRecordsStatus();
-  const vehicle = record?.vehicle.deletedAt ? undefined : record?.vehicle;
+  const vehicle = record && isInUse(record.vehicle) ? record.vehicle : undefined;
   return {
     isLoading: isLoading || !hasHistory || (!vehicle && syncing),
     reminder,

@@ -1,5 +1,6 @@
 import { may } from '../../domain/records/access.js';
 import { editsOfForm } from '../../domain/records/readPapers.js';
+import { isInUse } from '../../domain/records/resources/vehicles.js';
 import { localUriOf } from '../../store/fileTransfers';
 import { isQueuedUrl } from '../../store/records/fileNames.js';
 import { useRecordState } from '../../store/vehicleRecords';
@@ -9,7 +10,7 @@ import { useRecordEdits } from '../useRecordEdits';
 import { useToday } from '../useToday';
 import { useVehicleRecords } from '../useVehicleRecords';
 
-const takesPapers = ({ vehicle, access }) => !vehicle.deletedAt && may(access, 'keep');
+const takesPapers = ({ vehicle, access }) => isInUse(vehicle) && may(access, 'keep');
 
 /** The records of the vehicles to which this user may add a paper. */
 export const useRecordsForPapers = () => useVehicleRecords().filter(takesPapers);

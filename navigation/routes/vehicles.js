@@ -8,6 +8,14 @@ export const vehiclesRoutes = [
   { name: 'Fleet', path: 'fleet', folder: 'owner', tour: { as: 'fleet' } },
   { name: 'VehicleForm', path: 'vehicles/form', folder: 'owner' },
   { name: 'DeletedVehicles', path: 'vehicles/deleted', folder: 'owner' },
+  { name: 'SellVehicle', path: 'sell/:vehicleId', folder: 'owner' },
+  { name: 'SoldVehicles', path: 'sold', folder: 'owner' },
+  {
+    name: 'SoldVehicle',
+    path: 'sold/:vehicleId',
+    folder: 'owner',
+    tour: { vehicleId: ':soldVehicle' },
+  },
   {
     name: 'VehicleDetail',
     path: 'vehicles/:vehicleId',

@@ -14,6 +14,7 @@ const LINKS = [
   { screen: 'MyApplications', icon: 'document-text-outline', title: 'account.applications' },
   { screen: 'Invitations', icon: 'mail-open-outline', title: 'invitations.title' },
   { screen: 'Managers', icon: 'briefcase-outline', title: 'managers.title' },
+  { screen: 'SoldVehicles', icon: 'car-outline', title: 'sales.past' },
   { screen: 'DeletedVehicles', icon: 'trash-outline', title: 'account.deletedVehicles' },
   { screen: 'Credits', icon: 'information-circle-outline', title: 'account.credits.title' },
 ];

@@ -19,10 +19,10 @@ export default function DeletedVehiclesScreen({ navigation }) {
   const { restore } = useVehicleEdits();
   const vehicles = useDeletedVehicleRecords().map(({ vehicle }) => vehicle);
 
-  async function bringBack({ id, plate }) {
+  async function bringBack({ id, plate, soldOn }) {
     await restore(id);
     toast(t('vehicles.restored', { plate: format.plate(plate) }));
-    navigation.replace('VehicleDetail', { vehicleId: id });
+    navigation.replace(soldOn ? 'SoldVehicle' : 'VehicleDetail', { vehicleId: id });
   }
 
   return (

@@ -1,3 +1,4 @@
+import { isInUse } from '../../domain/records/resources/vehicles.js';
 import { findRecord } from '../../domain/records/vehicleRecord.js';
 import { plateHolder } from './draftEdits.js';
 import { isOffer } from './offers.js';
@@ -11,7 +12,7 @@ export function describeEdits(edits, vehicleRecords) {
   function describeRefusal({ key, resource, action, recordId, vehicleId, refusal }) {
     const shown = vehicleRecords.find(({ vehicle }) => vehicle.id === vehicleId);
     const isTwin = shown && action === 'create' && refusal.reason === 'plate_taken';
-    const isShown = shown && !shown.vehicle.deletedAt && findRecord(shown, resource, recordId);
+    const isShown = shown && isInUse(shown.vehicle) && findRecord(shown, resource, recordId);
     return {
       state: 'refused',
       // The server no longer admits to a vehicle that has left this account.

@@ -1,6 +1,7 @@
 // Turns what a form saves into queued edits, or throws the Refusal that the server would give.
 import { parseEditFields } from '../../domain/records/applyEdit.js';
 import { RESOURCES } from '../../domain/records/resources.js';
+import { isInUse } from '../../domain/records/resources/vehicles.js';
 import { emptyVehicleRecord, findRecord } from '../../domain/records/vehicleRecord.js';
 import { conflict, invalid, notFound } from '../../domain/refusal.js';
 import { toInstant } from '../../domain/time.js';
@@ -8,13 +9,11 @@ import { isSameValue } from './createReplica.js';
 import { isQueuedUrl, queuedFileName, queuedUrl } from './fileNames.js';
 import { withEdit } from './overlay.js';
 
-/** The owner's other vehicle, not deleted, that has this one's plate. */
+/** The owner's other vehicle in use that has this one's plate. */
 export const plateHolder = (vehicleRecords, { id, ownerId, plate }) =>
   vehicleRecords
     .map(({ vehicle }) => vehicle)
-    .find(
-      (one) => one.id !== id && !one.deletedAt && one.ownerId === ownerId && one.plate === plate,
-    );
+    .find((one) => one.id !== id && isInUse(one) && one.ownerId === ownerId && one.plate === plate);
 
 function locate(vehicleRecords, { resource, action, recordId, fields }) {
   if (action === 'create' && resource === 'vehicles') {
@@ -65,7 +64,7 @@ export function draftEdits(vehicleRecords, requests, { accessTo, now, newId }) {
     const edit = { resource, action, recordId, fields, file, madeAt: toInstant(now) };
     const after = withEdit(before, edit, accessTo);
     const claimsPlate = resource === 'vehicles' && (action === 'restore' || 'plate' in fields);
-    if (claimsPlate && plateHolder(shown, after.vehicle)) {
+    if (claimsPlate && isInUse(after.vehicle) && plateHolder(shown, after.vehicle)) {
       throw conflict('plate_taken', { fields: { plate: 'plate_taken' } });
     }
     shown = [...shown.filter((one) => one !== before), after];

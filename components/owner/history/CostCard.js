@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { costsByMonth } from '../../../domain/history/costs.js';
+import { isSincePurchase } from '../../../domain/money/ledger.js';
 import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useToday';
 import { Card } from '../../ui/Card';
@@ -10,11 +11,12 @@ import { Text } from '../../ui/Text';
 import { MonthChart } from './MonthChart';
 
 /** What services cost. It leads to Money, which has every other cost too. */
-export function CostCard({ history: { records }, onPress }) {
+export function CostCard({ history: { records, vehicles }, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const months = costsByMonth(records, today);
+  const own = records.filter((record) => isSincePurchase(vehicles.get(record.vehicleId), record));
+  const months = costsByMonth(own, today);
   const total = format.money(months.reduce((sum, { totalTzs }) => sum + totalTzs, 0));
   return (
     <Card {...(onPress && { onPress, label: t('history.costs.open', { total }) })}>

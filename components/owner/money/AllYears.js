@@ -20,6 +20,7 @@ export function AllYears({ money: { lines, records, vehicles, vehicleRecords } }
     const rate = costs.costPerKm(vehicleRecords.find(({ vehicle }) => vehicle.id === id));
     return rate ? words('perKm', { cost: format.money(rate) }) : words('noRate');
   }
+  const counted = new Set(lines.map(({ entry }) => entry));
   return (
     <>
       <CostTable title={words('byYear')} rows={costs.costsByYear(lines)}>
@@ -29,7 +30,7 @@ export function AllYears({ money: { lines, records, vehicles, vehicleRecords } }
       {records.length > 0 && (
         <CostTable
           title={words('byKind')}
-          rows={costs.costsByKind(records)}
+          rows={costs.costsByKind(records.filter((record) => counted.has(record)))}
           labelOf={(kind) => (kind ? t(`work.${kind}`) : words('noKind'))}
         >
           <Text variant="caption">{words('shared')}</Text>

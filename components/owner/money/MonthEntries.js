@@ -22,11 +22,16 @@ export function MonthEntries({ lines, hasIncome, plateOf }) {
     <>
       <SectionTitle>{t('money.entries')}</SectionTitle>
       <Card list>
-        {lines.slice(0, count).map(({ entry, kind, date, incomeTzs, costTzs }) => (
+        {lines.slice(0, count).map(({ entry, kind, date, incomeTzs, costTzs, uncountedTzs }) => (
           <ListRow
             key={entry.id}
             title={t(`money.kind.${kind}`)}
-            subtitle={[plateOf(entry), format.day(date), format.km(entry.odometerKm)]
+            subtitle={[
+              plateOf(entry),
+              format.day(date),
+              format.km(entry.odometerKm),
+              uncountedTzs && t('sales.purchase.before', { amount: format.money(uncountedTzs) }),
+            ]
               .filter(Boolean)
               .join(' · ')}
             right={format.money(hasIncome ? incomeTzs - costTzs : costTzs)}

@@ -29,7 +29,7 @@ export function DeleteVehicleButton({ vehicle, form }) {
     });
     if (!sure) return;
     await edits.remove(vehicle.id);
-    form.allowLeave();
+    form?.allowLeave();
     navigation.popToTop();
     const undo = () => edits.restore(vehicle.id).catch(showError);
     toast(t('vehicles.deleted', { plate }), { action: { label: t('common.undo'), onPress: undo } });

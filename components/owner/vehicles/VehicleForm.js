@@ -17,6 +17,8 @@ import { Screen } from '../../ui/Screen';
 import { SubmitButton } from '../../ui/SubmitButton';
 import { TextField } from '../../ui/TextField';
 import { FleetField } from '../managers/FleetField';
+import { PurchaseFields } from '../sales/PurchaseFields';
+import { SellButton } from '../sales/SellButton';
 import { DeleteVehicleButton } from './DeleteVehicleButton';
 import { ChassisField, VehicleNameFields } from './VehicleNameFields';
 
@@ -29,6 +31,8 @@ const BLANK = {
   year: '',
   odometerKm: '',
   chassisNumber: '',
+  purchaseDate: '',
+  purchaseOdometerKm: '',
   fuel: null,
   use: 'private',
 };
@@ -87,6 +91,7 @@ export function VehicleForm({ vehicle, fleetOwnerId, onSaved }) {
           />
         )}
         <ChassisField />
+        <PurchaseFields isOpen={Boolean(opened?.purchaseDate)} />
       </Form>
       {!opened && !onSaved && (
         <Button
@@ -97,6 +102,7 @@ export function VehicleForm({ vehicle, fleetOwnerId, onSaved }) {
           }
         />
       )}
+      {opened && <SellButton vehicleId={opened.id} />}
       {opened && <DeleteVehicleButton vehicle={opened} form={form} />}
     </Screen>
   );

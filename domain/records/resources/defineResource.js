@@ -23,6 +23,7 @@ export const NO_FILE = { fileType: null, previews: [], previewProblem: null };
  *   driverOf        `(entry)`: the one driver who sees it outside its audience; by default its maker
  *   afterChange     `({ before, after, fields, changed })`: further fields that a change sets
  *   asSavedBy       `(entry, access)`: further fields that follow from who saves it
+ *   forBuyer        `(entry, sale)`: the fields that go with a sale (see sales.js); by default, none
  *   implied         `(id, find)`: the entry that an id stands for before any is stored
  *   upgrade         `(stored)`: an entry of an earlier release in today's form
  */
@@ -38,6 +39,8 @@ export function defineResource({ fields, defaults, audience, createOnly, ...decl
     afterChange: () => null,
     asSavedBy: () => null,
     upgrade: (stored) => stored,
+    forBuyer: () => null,
+    goesWithSale: 'forBuyer' in declared,
     driverOf: ({ createdBy }) => (driverMayEnter ? createdBy : null),
     ...declared,
     hasFile,
@@ -57,11 +60,10 @@ export function defineResource({ fields, defaults, audience, createOnly, ...decl
 export const notInFuture = ({ date }, today) => (date > today ? { date: 'date_in_future' } : null);
 
 /** The further files of an entry. They are seen by those who see it, and by no others. */
-export const defineFilesOf = (parent, { list, tier }) =>
+export const defineFilesOf = (parent, declared) =>
   defineResource({
-    list,
+    ...declared,
     parent,
-    tier,
     audience: 'drivers',
     fields: { fileUrl: field.fileUrl, position: field.wholeNumber(0, 1000).optional() },
     defaults: { position: 1 },

@@ -22,6 +22,17 @@ export const serviceRecords = defineResource({
   defaults: { kinds: [], bookingId: null, attestation: null, confirmation: null },
   check: notInFuture,
   afterChange: ({ after }) => ({ confirmation: confirmationOf(after) }),
+  forBuyer(record, { costs }) {
+    const { date, odometerKm, description, kinds, bookingId, attestation, confirmation } = record;
+    // A garage's job that it does not attest was done for its own people, so it would name the seller.
+    const { garageId = null, garageName = null } = bookingId && !attestation ? {} : record;
+    return {
+      ...{ date, odometerKm, description, kinds, garageId, garageName },
+      ...{ bookingId, attestation, confirmation, costTzs: costs ? record.costTzs : null },
+      // An earlier owner's work, which is none of this owner's costs.
+      inherited: true,
+    };
+  },
   // An entry with no stamps has not been saved since release 0.1.0.
   upgrade: (stored) =>
     withAttestation(
@@ -31,7 +42,12 @@ export const serviceRecords = defineResource({
 
 export const receipts = defineFilesOf(
   { resource: 'service-records', field: 'serviceRecordId' },
-  { list: 'receipts', tier: 'history' },
+  {
+    list: 'receipts',
+    tier: 'history',
+    forBuyer: ({ serviceRecordId, fileUrl, position }, sale) =>
+      sale.receipts && { serviceRecordId: sale.idFor(serviceRecordId), fileUrl, position },
+  },
 );
 
 export const odometerReadings = defineResource({
@@ -46,6 +62,7 @@ export const odometerReadings = defineResource({
   },
   check: notInFuture,
   driverMayEnter: ({ oldOdometerKm }) => oldOdometerKm === null,
+  forBuyer: ({ date, odometerKm, oldOdometerKm }) => ({ date, odometerKm, oldOdometerKm }),
   // Release 0.1.0 named only a driver.
   upgrade: ({ enteredBy, ...stored }) =>
     enteredBy ? { ...stored, createdBy: enteredBy, updatedBy: enteredBy } : stored,

@@ -5,6 +5,19 @@ import { defineFilesOf, defineResource } from './defineResource.js';
 
 const { choice, optional, text } = field;
 
+/** Only the inspection's dates go with a sale: its photo, number and note may name the seller. */
+function forBuyer(paper, { sold, held }) {
+  const { id, type, preset, issueDate, expiryDate } = paper;
+  if (type !== 'inspection' || !expiryDate || isPersonal(paper)) return null;
+  const inspections = ({ documents: all }) => all.filter((one) => one.type === type);
+  const isOver = expiryDate < sold.vehicle.soldOn;
+  const isOutdated = inspections(sold).some(
+    (other) => other.replacesId === id || (isOver && other.expiryDate > expiryDate),
+  );
+  const isHeld = inspections(held).some((other) => other.expiryDate === expiryDate);
+  return !isOutdated && !isHeld && { type, preset, issueDate, expiryDate };
+}
+
 export const documents = defineResource({
   list: 'documents',
   audience: (paper) => {
@@ -17,6 +30,7 @@ export const documents = defineResource({
     return role === 'manager' && { seenByManagers: true };
   },
   tier: 'papers',
+  forBuyer,
   fields: {
     type: choice(DOCUMENT_TYPES),
     preset: optional(choice(Object.keys(PAPER_PRESETS))),

@@ -52,7 +52,10 @@ export async function addCopy({ app, nextInstant, write }, { job, provider }, ve
 export async function correctCopy(writer, join, { versions, before, after, userId }) {
   const { row, record } = (await findCopy(writer, join)) ?? {};
   if (!record) return false;
-  const followed = [...FACTS, 'costTzs'].filter((name) => isSame(record[name], before[name]));
+  // The bill is the seller's, so a buyer's copy does not follow it.
+  const followed = [...FACTS, ...(record.inherited ? [] : ['costTzs'])].filter((name) =>
+    isSame(record[name], before[name]),
+  );
   const updatedAt = await writer.nextInstant(join.ownerId, writer.app.clock.now());
   const corrected = { ...record, ...pick(after, followed), updatedBy: userId, updatedAt };
   const vouched = withVouching(corrected, versions, join);
@@ -61,13 +64,13 @@ export async function correctCopy(writer, join, { versions, before, after, userI
 }
 
 /**
- * Refuses once the owner has added to the record. Where that would tell the garage that someone keeps
- * the job (`isSecret`), the record stays as the owner's own word.
+ * Refuses once the owner has added to the record, or sold it on. Where that would tell the garage that
+ * someone keeps the job (`isSecret`), the record stays as the owner's own word.
  */
 export async function removeCopy(writer, join, { isSecret }) {
   const { row, record } = (await findCopy(writer, join)) ?? {};
   if (!record) return;
-  if (record.updatedAt === record.createdAt) {
+  if (record.updatedAt === record.createdAt && !record.inherited) {
     return writer.write(join.ownerId, [tombstoneFor(row, record.createdBy)], -1);
   }
   if (!isSecret) throw conflict('undo_record_changed');

@@ -19,7 +19,8 @@ export async function settleLicences({ app, tx, write }, ownerId) {
     .selectFrom('vehicles')
     .select('id')
     .where('ownerId', '=', ownerId)
-    .where('deletedAt', 'is', null);
+    .where('deletedAt', 'is', null)
+    .where('soldOn', 'is', null);
   const entries = await entriesOf(tx, 'assignments', living);
   const byId = new Map(entries.map((entry) => [entry.record.id, entry]));
   const records = entries.map(({ record }) => record);

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { PDF } from '../../../domain/fileContent.js';
 import { Refusal } from '../../../domain/refusal.js';
 import { later, SECOND } from '../../../domain/time.js';
-import { lockRow } from '../../database/portable.js';
-import { removeStoredFile, writeStoredFile } from './fileStore.js';
+import { inChunks, lockRow } from '../../database/portable.js';
+import { filePath, removeStoredFile, writeStoredFile } from './fileStore.js';
 import { inspectUpload } from './inspectUpload.js';
 import { PREPARING } from './previews.js';
 import { freeDeletedFiles, unheldFiles } from './unheld.js';
@@ -57,6 +58,34 @@ export async function giveFile(app, tx, { id, bytes }, ownerId) {
   const hasRoom = await hasRoomFor(app, tx, { ownerId, bytes }, { countDeleted: false });
   if (!hasRoom) throw new Refusal(413, 'file_quota');
   await tx.updateTable('files').set({ ownerId }).where('id', '=', id).execute();
+}
+
+/**
+ * Gives an account its own copy of each file, without the name, and maps each id to its copy's row.
+ * The copies stay marked as unsettled, so that those of a transaction that fails are swept.
+ */
+export async function copyFiles(app, tx, ids, ownerId) {
+  const { dataDir } = app.config;
+  const files = [];
+  for (const some of inChunks([...new Set(ids)])) {
+    files.push(...(await tx.selectFrom('files').selectAll().where('id', 'in', some).execute()));
+  }
+  const bytes = files.reduce((sum, file) => sum + file.bytes, 0);
+  const hasRoom =
+    !bytes || (await hasRoomFor(app, tx, { ownerId, bytes }, { countDeleted: false }));
+  if (!hasRoom) throw new Refusal(413, 'file_quota');
+  const copies = new Map();
+  for (const file of files) {
+    const name = `file.${file.type.split('/')[1]}`;
+    const copy = { ...file, id: randomUUID(), ownerId, name, createdAt: app.clock.now() };
+    const read = (_, page) => readFile(filePath(dataDir, file.id, page));
+    const contents = await Promise.all(Array.from({ length: file.previewCount + 1 }, read));
+    await markUnsettled(app, copy);
+    await writeStoredFile(dataDir, copy.id, contents);
+    await tx.insertInto('files').values(copy).execute();
+    copies.set(file.id, copy);
+  }
+  return copies;
 }
 
 async function insertIfRoom(app, tx, file) {

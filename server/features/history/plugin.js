@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { choice, flag, id } from '../../../domain/fields.js';
 import { dateInTanzania } from '../../../domain/time.js';
 import { fileOf } from '../../answers.js';
-import { requireVehicle } from '../records/access.js';
+import { requireReadableVehicle } from '../records/access.js';
 import { historyCsv } from './export/historyCsv.js';
 import { historyPdf } from './export/historyPdf.js';
 
@@ -12,7 +12,7 @@ const language = choice(['en', 'sw']).default('en');
 export default async function history(app) {
   const viewerOf = ({ userId }) => ({ userId, now: app.clock.now() });
   const vehicleOf = (request) =>
-    requireVehicle(app.db, viewerOf(request), request.params.id, 'keep');
+    requireReadableVehicle(app.db, viewerOf(request), request.params.id, 'keep');
   const inWorker = ({ userId }, file, name, input) =>
     app.inWorker(new URL(file, import.meta.url), name, input, { accountId: userId });
 

@@ -23,6 +23,7 @@ export async function planImport(db, job, rows) {
     .select(['id', 'plate'])
     .where('ownerId', '=', ownerId)
     .where('deletedAt', 'is', null)
+    .where('soldOn', 'is', null)
     .execute();
   const byPlate = new Map(vehicles.map((vehicle) => [vehicle.plate, vehicle]));
   const vehicle = vehicles.find(({ id }) => id === job.vehicleId);

@@ -95,10 +95,13 @@ export const undoImport = (app, viewer, done) =>
       JSON.parse(text).map((entry) => ({ ...entry, vehicleId })),
     );
     const rows = await loadRows(db, done.ownerId, entries);
+    const sold = db.selectFrom('vehicles').select('id').where('soldOn', 'is not', null);
+    const soldIds = (await sold.where('ownerId', '=', done.ownerId).execute()).map(({ id }) => id);
     const isLiving = (entry) =>
       rows.has(nameOf(entry)) && !recordIn(rows.get(nameOf(entry))).deletedAt;
     const living = entries.filter(isLiving);
-    const undoable = await findUndoable(db, done, living, rows);
+    const open = living.filter(({ vehicleId }) => !soldIds.includes(vehicleId));
+    const undoable = await findUndoable(db, done, open, rows);
     if (viewer.userId !== done.ownerId && [...undoable].some(isNewVehicle)) {
       throw new Refusal(403, 'import_owner_undoes');
     }

@@ -65,7 +65,7 @@ export async function invite(app, kinds, userId, body) {
     const groupId = randomUUID();
     const rows = [];
     for (const subjectId of subjectIds) {
-      const params = await rules.open(tx, { userId, subjectId });
+      const params = await rules.open(tx, { userId, subjectId, asked: body });
       await assertRoomFor(tx, now, { kind, subjectId }, contact);
       const row = await saveInvitation(tx, {
         id: randomUUID(),

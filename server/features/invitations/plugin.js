@@ -1,9 +1,9 @@
 // Inviting a phone number or an e-mail address to something. A feature registers its kind:
 //
 //   app.invitations.register('mechanic', {
-//     open(tx, { userId, subjectId }) {},             // refuses unless this user may invite, and gives
+//     open(tx, { userId, subjectId, asked }) {},      // refuses unless this user may invite, and gives
 //                                                     // the params of the text `notices.invited_<kind>`;
-//                                                     // asked again just before an acceptance
+//                                                     // called again before an acceptance, with no `asked` body
 //     accept(tx, invitation, userId) {},
 //     linkOf: (invitation) => 'garage/mechanics',     // where the inviter sees who accepted
 //

@@ -7,7 +7,7 @@ import { linesOf, sumsOf } from '../../../domain/money/ledger.js';
 import { invalid } from '../../../domain/refusal.js';
 import { fileOf, number, numberOrNull } from '../../answers.js';
 import { XLSX_TYPE } from '../../workbook.js';
-import { requireVehicle } from '../records/access.js';
+import { requireReadableVehicle } from '../records/access.js';
 import { followHandIns } from './handInDrivers.js';
 import { loadForSums } from './queries.js';
 import { moneySheets } from './sheets.js';
@@ -37,7 +37,7 @@ async function money(app) {
 
   function vehicleOf({ userId, params: { id: vehicleId }, query: { from, to } }) {
     if (from && to && to < from) throw invalid({ to: 'until_before_since' });
-    return requireVehicle(app.db, { userId, now: app.clock.now() }, vehicleId, 'keep');
+    return requireReadableVehicle(app.db, { userId, now: app.clock.now() }, vehicleId, 'keep');
   }
 
   app.get('/vehicles/:id/money', { schema: sumsSchema }, async (request) => {

@@ -1,3 +1,4 @@
+import { formatMoney } from '../../../domain/money.js';
 import { litresOf, unitOf } from '../../../domain/money/fuel.js';
 import { inEntryOrder, linesOf, sumsBy, sumsOf } from '../../../domain/money/ledger.js';
 import { formatPlate } from '../../../domain/plate.js';
@@ -18,7 +19,7 @@ export async function moneySheets(db, vehicleId, { language, ...period }) {
   const names = new Map(record.assignments.map(({ id, name }) => [id, name]));
   const column = (key, type, width) => ({ key, type, width, heading: t(`moneyFile.${key}`) });
   const sums = [column('incomeTzs', 'money'), column('costTzs', 'money')];
-  const rowOf = ({ entry, date, kind, incomeTzs, costTzs, assignmentId }) => ({
+  const rowOf = ({ entry, date, kind, incomeTzs, costTzs, uncountedTzs, assignmentId }) => ({
     date,
     plate: formatPlate(record.vehicle.plate),
     kind: t(`money.kind.${kind}`),
@@ -27,7 +28,13 @@ export async function moneySheets(db, vehicleId, { language, ...period }) {
     ...(kind === 'fuel' && { [unitOf(record.vehicle, entry)]: litresOf(entry) }),
     odometerKm: entry.odometerKm,
     driver: names.get(assignmentId),
-    note: entry.note ?? entry.description,
+    note:
+      [
+        uncountedTzs && t('sales.purchase.before', { amount: formatMoney(uncountedTzs) }),
+        entry.note ?? entry.description,
+      ]
+        .filter(Boolean)
+        .join('. ') || null,
   });
   const rows = lines.map(rowOf);
   const quantities = ['litre', 'kg'].filter((unit) => rows.some((row) => row[unit]));

@@ -1,7 +1,8 @@
 // Finds a viewer's role on a vehicle. What a role may do is in domain/records/access.js.
 import { sql } from 'kysely';
 import { AUDIENCE_OF_ROLE, isAmong, may } from '../../../domain/records/access.js';
-import { notFound } from '../../../domain/refusal.js';
+import { isInUse } from '../../../domain/records/resources/vehicles.js';
+import { conflict, notFound } from '../../../domain/refusal.js';
 import { precompiled } from '../../database/precompiled.js';
 
 /** The grants in force, each joined to its vehicle. A deleted vehicle is its owner's alone. */
@@ -19,7 +20,7 @@ export const managedVehicles = (db) =>
     .innerJoin('vehicles', 'vehicles.ownerId', 'managers.ownerId')
     .where('vehicles.deletedAt', 'is', null);
 
-const VEHICLE = ['vehicles.id', 'vehicles.ownerId', 'plate', 'deletedAt'];
+const VEHICLE = ['vehicles.id', 'vehicles.ownerId', 'plate', 'deletedAt', 'soldOn'];
 
 const readVehicle = precompiled((db, { vehicleId }) =>
   db.selectFrom('vehicles').select(VEHICLE).where('id', '=', vehicleId),
@@ -41,7 +42,7 @@ export async function findVehicleFor(db, { userId, now }, vehicleId) {
   if (!vehicle) return undefined;
   const access = await accessToFleet(db, userId, vehicle.ownerId);
   if (access)
-    return vehicle.deletedAt && !may(access, 'dispose') ? undefined : { ...vehicle, access };
+    return isInUse(vehicle) || may(access, 'dispose') ? { ...vehicle, access } : undefined;
   const grant = await currentGrants(db, now)
     .select('vehicleId')
     .where((eb) => eb.and({ vehicleId, userId }))
@@ -49,25 +50,33 @@ export async function findVehicleFor(db, { userId, now }, vehicleId) {
   return grant && withAccess(vehicle, userId, 'driver');
 }
 
-/** A living vehicle that the viewer sees and, if `act` is given, may do that with; or a 404. */
-export async function requireVehicle(db, viewer, vehicleId, act) {
+/** A vehicle, sold or not, that the viewer sees and, if `act` is given, may do that with; or a 404. */
+export async function requireReadableVehicle(db, viewer, vehicleId, act) {
   const vehicle = await findVehicleFor(db, viewer, vehicleId);
   if (!vehicle || vehicle.deletedAt || (act && !may(vehicle.access, act))) throw notFound();
   return vehicle;
 }
 
-/** The living vehicles that the viewer owns, then those that they manage, then those that they drive. */
-export async function listVehiclesFor(db, { userId, now }, { deleted = false } = {}) {
+/** The same for anything but reading, which a sold vehicle refuses. */
+export async function requireVehicle(db, viewer, vehicleId, act) {
+  const vehicle = await requireReadableVehicle(db, viewer, vehicleId, act);
+  if (vehicle.soldOn) throw conflict('vehicle_sold');
+  return vehicle;
+}
+
+/** The vehicles in use that the viewer owns, then those that they manage, then those that they drive. */
+export async function listVehiclesFor(db, { userId, now }, { deleted = false, sold = false } = {}) {
   const own = db
     .selectFrom('vehicles')
     .where('ownerId', '=', userId)
-    .where('deletedAt', deleted ? 'is not' : 'is', null);
+    .where('deletedAt', deleted ? 'is not' : 'is', null)
+    .$if(!deleted, (query) => query.where('soldOn', sold ? 'is not' : 'is', null));
   const others = {
-    manager: managedVehicles(db).where('userId', '=', userId),
+    manager: managedVehicles(db).where('userId', '=', userId).where('soldOn', 'is', null),
     driver: currentGrants(db, now).where('userId', '=', userId),
   };
   const found = new Map();
-  for (const [role, query] of Object.entries({ owner: own, ...(!deleted && others) })) {
+  for (const [role, query] of Object.entries({ owner: own, ...(!deleted && !sold && others) })) {
     for (const row of await query.select(VEHICLE).orderBy('plate').execute()) {
       if (!found.has(row.id)) found.set(row.id, withAccess(row, userId, role));
     }

@@ -7,7 +7,7 @@ import { notFound } from '../../../domain/refusal.js';
 import { NO_CONTENT, pageOf } from '../../answers.js';
 import { neededFor, pageQuery, slicePage } from '../../database/paging.js';
 import { refuseChangedCreate } from '../../database/repeats.js';
-import { listVehiclesFor, requireVehicle } from './access.js';
+import { listVehiclesFor, requireReadableVehicle } from './access.js';
 import { recordAnswer } from './answers.js';
 import { describeVehicles, findReminder, listReminders } from './derived.js';
 import { listRecordsJson } from './listRecords.js';
@@ -33,7 +33,7 @@ export default async function restRoutes(app, { resource }) {
     // A derived reminder is found through its source, which has the same id.
     const rows = await findRows(db, [recordId]);
     const row = rows.find((found) => resource === 'reminders' || found.resource === resource);
-    const vehicle = row?.body && (await requireVehicle(db, viewer, row.vehicleId));
+    const vehicle = row?.body && (await requireReadableVehicle(db, viewer, row.vehicleId));
     const isVisible = vehicle && (resource === 'reminders' || isAmong(vehicle.access, row));
     const record = isVisible && (await present(viewer, vehicle, recordIn(row)));
     if (!record) throw notFound();
@@ -44,7 +44,7 @@ export default async function restRoutes(app, { resource }) {
     const { query } = request;
     const viewer = viewerOf(request);
     const vehicles = query.vehicleId
-      ? [await requireVehicle(db, viewer, query.vehicleId)]
+      ? [await requireReadableVehicle(db, viewer, query.vehicleId)]
       : await listVehiclesFor(db, viewer, query);
     if (resource === 'reminders')
       return slicePage(
@@ -94,7 +94,9 @@ export default async function restRoutes(app, { resource }) {
 
   const { createSchema, updateSchema } = RESOURCES[resource];
   const extra = isVehicles ? odometerInput.shape : {};
-  const filter = isVehicles ? { deleted: flag.optional() } : { vehicleId: id.optional() };
+  const filter = isVehicles
+    ? { deleted: flag.optional(), sold: flag.optional() }
+    : { vehicleId: id.optional() };
   const answer = recordAnswer(resource);
   const route = (verb, schema, response = { 200: answer }) => ({
     schema: { summary: `${verb} ${resource}`, ...schema, response },

@@ -42,7 +42,7 @@ export function ruleColumns(resource, record) {
   return {
     createdAt: record.createdAt ?? '',
     odometerKm: hasReading ? record.odometerKm : null,
-    amountTzs: amount ? record[amount] : null,
+    amountTzs: amount && !record.inherited ? record[amount] : null,
     landmark: landmarkOf(resource, record),
   };
 }

@@ -1,4 +1,4 @@
-import { RESTORE_DAYS } from '../../../domain/records/resources/vehicles.js';
+import { isInUse, RESTORE_DAYS } from '../../../domain/records/resources/vehicles.js';
 import { conflict, Refusal } from '../../../domain/refusal.js';
 import { DAY, HOUR, later } from '../../../domain/time.js';
 import { countOf } from '../../database/portable.js';
@@ -10,13 +10,15 @@ import { withRowWriter } from './rowWriter.js';
 export const MAX_VEHICLES = 500;
 
 /** Call under the owner's lock. */
-export async function assertVehicleFits(tx, { id, ownerId, plate, deletedAt }) {
-  if (deletedAt) return;
+export async function assertVehicleFits(tx, vehicle) {
+  if (!isInUse(vehicle)) return;
+  const { id, ownerId, plate } = vehicle;
   const others = await tx
     .selectFrom('vehicles')
     .select(['id', 'plate'])
     .where('ownerId', '=', ownerId)
     .where('deletedAt', 'is', null)
+    .where('soldOn', 'is', null)
     .where('id', '!=', id)
     .execute();
   const twin = others.find((other) => other.plate === plate);
@@ -36,12 +38,15 @@ export async function assertEntryFits(tx, vehicleId, resource) {
   if (most && (await countOf(alike)) >= most) throw new Refusal(413, 'too_many_papers');
 }
 
-export const saveVehicleRow = (tx, { id, ownerId, plate, deletedAt }) =>
+export const saveVehicleRow = (tx, { id, ownerId, plate, deletedAt, soldOn }) =>
   tx
     .insertInto('vehicles')
-    .values({ id, ownerId, plate, deletedAt })
+    .values({ id, ownerId, plate, deletedAt, soldOn })
     .onConflict((clash) =>
-      clash.column('id').doUpdateSet({ plate, deletedAt }).where('vehicles.ownerId', '=', ownerId),
+      clash
+        .column('id')
+        .doUpdateSet({ plate, deletedAt, soldOn })
+        .where('vehicles.ownerId', '=', ownerId),
     )
     .execute();
 

@@ -15,7 +15,7 @@ import { z } from 'zod';
 import { id } from '../../../domain/fields.js';
 import { isOpen } from '../../../domain/records/reminders.js';
 import { fileOf } from '../../answers.js';
-import { listVehiclesFor, requireVehicle } from '../records/access.js';
+import { listVehiclesFor, requireReadableVehicle } from '../records/access.js';
 import { listReminders } from '../records/derived.js';
 import { loadUser } from '../sessions/users.js';
 import { MAX_EVENTS } from './calendar.js';
@@ -49,7 +49,7 @@ async function reminders(app) {
     const { db } = app;
     const viewer = { userId, now: app.clock.now() };
     const vehicles = query.vehicleId
-      ? [await requireVehicle(db, viewer, query.vehicleId)]
+      ? [await requireReadableVehicle(db, viewer, query.vehicleId)]
       : await listVehiclesFor(db, viewer);
     const { language } = await loadUser(db, userId);
     const deadlines = await listReminders(db, viewer, vehicles, {

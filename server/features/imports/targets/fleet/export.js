@@ -23,7 +23,11 @@ function rowOf(record, today, t) {
 /** An owner's vehicles as a sheet for `workbookOf`, under headings that the import knows. */
 export async function fleetSheet(db, { ownerId, access, language, today }) {
   const t = textsIn(language);
-  const living = db.selectFrom('vehicles').select('id').where('deletedAt', 'is', null);
+  const living = db
+    .selectFrom('vehicles')
+    .select('id')
+    .where('deletedAt', 'is', null)
+    .where('soldOn', 'is', null);
   const ids = (await living.where('ownerId', '=', ownerId).execute()).map(({ id }) => id);
   const rows = [...(await loadFleet(db, ids, access)).values()]
     .map((record) => rowOf(record, today, t))

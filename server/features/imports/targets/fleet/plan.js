@@ -148,7 +148,9 @@ export async function planFleet(rows, context) {
     const record = id ? fleet.get(id) : NO_RECORD;
     const isGone = id && (!record?.vehicle || record.vehicle.deletedAt);
     const reason =
-      (isGone && 'import_vehicle_deleted') || (id && seen.has(id) && 'import_plate_twice');
+      (isGone && 'import_vehicle_deleted') ||
+      (record?.vehicle?.soldOn && 'vehicle_sold') ||
+      (id && seen.has(id) && 'import_plate_twice');
     if (reason) return problems.push({ ...row.places.plate, reason });
     seen.add(id);
     const item = startItem(row, id ?? randomUUID(), record, saidOf(id));

@@ -1,0 +1,56 @@
+// Selling a vehicle. What goes to the buyer is declared on each kind of entry, as `forBuyer`.
+import { z } from 'zod';
+import { date, optional } from './fields.js';
+import { readingsOf } from './records/odometer.js';
+import { RESOURCE_NAMES, RESOURCES, withDefaults } from './records/resources.js';
+import { recordsOf } from './records/vehicleRecord.js';
+
+export const newSale = z.object({ date: optional(date) });
+
+const bareReading = ({ date: day, odometerKm }) => odometerKm !== null && { date: day, odometerKm };
+
+/**
+ * `{ resource, record }` for each entry that the buyer gets: its times, and no person.
+ * `sale` is `{ sold, held, vehicleId, costs, receipts, idFor }`. `sold` and `held` are the seller's and
+ * the buyer's VehicleRecords, and `idFor(id)` gives the id of an entry's copy.
+ */
+export const entriesForBuyer = (sale) =>
+  RESOURCE_NAMES.flatMap((name) => {
+    const { forBuyer, hasReading } = RESOURCES[name];
+    return recordsOf(sale.sold, name).flatMap((entry) => {
+      const own = forBuyer(entry, sale);
+      // A reading is the vehicle's, whichever entry carries it.
+      const fields = own || (hasReading && bareReading(entry));
+      if (!fields) return [];
+      const resource = own ? name : 'odometer-readings';
+      const { id, createdAt, updatedAt } = entry;
+      const copy = { id: sale.idFor(id), vehicleId: sale.vehicleId, createdAt, updatedAt };
+      return [{ resource, record: withDefaults(resource, { ...fields, ...copy }) }];
+    });
+  });
+
+const known = (source, names) =>
+  Object.fromEntries(names.map((name) => [name, source?.[name]]).filter(([, value]) => value));
+
+const DETAILS = ['model', 'year', 'body', 'fuel', 'serviceEveryKm'];
+// The history vouches for these, so the seller's stand over what the buyer has typed.
+const IDENTITY = ['plate', 'make', 'chassisNumber'];
+
+/** The fields of the buyer's vehicle. `own` is the one that they already have with its plate, if any. */
+export function vehicleForBuyer(sold, own) {
+  const { vehicle } = sold;
+  const usualMonths = RESOURCES.vehicles.defaults.serviceEveryMonths;
+  const hasOwnInterval = own && own.serviceEveryMonths !== usualMonths;
+  const purchaseDate = own?.purchaseDate ?? vehicle.soldOn;
+  // An older reading would count the seller's last kilometres as the buyer's.
+  const atPurchase = readingsOf(sold).findLast((reading) => reading.date === purchaseDate);
+  return {
+    ...known(vehicle, [...DETAILS, 'use']),
+    ...known(own, [...DETAILS, 'use']),
+    ...known(vehicle, IDENTITY),
+    serviceEveryMonths: (hasOwnInterval ? own : vehicle).serviceEveryMonths,
+    purchaseDate,
+    purchaseOdometerKm: own?.purchaseOdometerKm ?? atPurchase?.odometerKm ?? null,
+    createdAt: [vehicle.createdAt, own?.createdAt].filter(Boolean).sort()[0],
+  };
+}
