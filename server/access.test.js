@@ -1,4 +1,5 @@
 // Walks every route with no token, and as a stranger, a driver, a manager, and a former one of each.
+// The vehicle's seller, and the buyer of another of the owner's, are strangers too.
 // Each feature's accessCases.js gives rows of `{ route, url?, body?, stranger, driver?, manager? }`, the
 // last three being statuses, or `{ route, public: true }`. A route with no row fails the test.
 // Unless a row says otherwise, a manager is let in where it names a booking, hire or entry of the owner's
@@ -55,7 +56,7 @@ test('nobody reaches what is not theirs, by any route', async (t) => {
   for (const row of guarded) {
     await t.test(row.route, async () => {
       assert.equal((await send(server.anonymous, row)).status, 401);
-      for (const viewer of ['stranger', 'formerDriver', 'formerManager', 'driver']) {
+      for (const viewer of ['stranger', 'seller', 'buyer', 'formerDriver', 'formerManager', 'driver']) {
         const { status, bytes, body } = await send(world[viewer], row);
         assert.equal(status, row[viewer] ?? row.stranger, `as ${viewer}: ${JSON.stringify(body)}`);
         const hidden = viewer === 'driver' ? [SECRET] : [SECRET, world.document.fileUrl];

@@ -8,12 +8,21 @@ export const SECRET = 'private-7f3a';
 /** The same for what a manager must not see either. */
 export const PERSONAL = `${SECRET}-personal`;
 
+async function sell(seller, buyer, fields) {
+  const { id } = await addVehicle(seller, fields);
+  await inviteAndAccept(seller, buyer, { kind: 'sale', subjectId: id });
+}
+
 /** An owner's vehicle with a paper, and the people who try to reach it. */
 export async function createAccessWorld(server) {
   const [owner, stranger, driver, formerDriver, manager, formerManager] = await Promise.all(
     Array.from({ length: 6 }, () => server.signUp()),
   );
+  // The owner bought this vehicle from `seller`, and has sold another to `buyer`.
+  const [seller, buyer] = [await server.signUp(), await server.signUp()];
   const vehicle = await addVehicle(owner, { odometerKm: 1000 });
+  await sell(seller, owner, { plate: vehicle.plate });
+  await sell(owner, buyer, { plate: 'T404OLD' });
   const document = await owner.create('/documents', {
     vehicleId: vehicle.id,
     type: 'insurance',
@@ -36,7 +45,7 @@ export async function createAccessWorld(server) {
     await inviteAndAccept(owner, one, { kind: 'manager' });
   await owner.must('DELETE', `/managers/${owner.user.id}/${formerManager.user.id}`);
   const people = { owner, stranger, driver, formerDriver, manager, formerManager };
-  return { server, ...people, vehicle, document };
+  return { server, ...people, seller, buyer, vehicle, document };
 }
 
 const FEATURES = new URL('../features/', import.meta.url);
