@@ -1,6 +1,7 @@
 // Selling a vehicle. What goes to the buyer is declared on each kind of entry, as `forBuyer`.
 import { z } from 'zod';
 import { date, optional } from './fields.js';
+import { EARLIER_OWNER } from './records/authors.js';
 import { readingsOf } from './records/odometer.js';
 import { RESOURCE_NAMES, RESOURCES, withDefaults } from './records/resources.js';
 import { recordsOf } from './records/vehicleRecord.js';
@@ -24,8 +25,9 @@ export const entriesForBuyer = (sale) =>
       if (!fields) return [];
       const resource = own ? name : 'odometer-readings';
       const { id, createdAt, updatedAt } = entry;
+      const createdBy = entry.createdBy && EARLIER_OWNER;
       const copy = { id: sale.idFor(id), vehicleId: sale.vehicleId, createdAt, updatedAt };
-      return [{ resource, record: withDefaults(resource, { ...fields, ...copy }) }];
+      return [{ resource, record: withDefaults(resource, { createdBy, ...fields, ...copy }) }];
     });
   });
 
@@ -49,6 +51,7 @@ export function vehicleForBuyer(sold, own) {
     ...known(own, [...DETAILS, 'use']),
     ...known(vehicle, IDENTITY),
     serviceEveryMonths: (hasOwnInterval ? own : vehicle).serviceEveryMonths,
+    ...(!vehicle.createdBy && { createdBy: null }),
     purchaseDate,
     purchaseOdometerKm: own?.purchaseOdometerKm ?? atPurchase?.odometerKm ?? null,
     createdAt: [vehicle.createdAt, own?.createdAt].filter(Boolean).sort()[0],

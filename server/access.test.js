@@ -56,7 +56,14 @@ test('nobody reaches what is not theirs, by any route', async (t) => {
   for (const row of guarded) {
     await t.test(row.route, async () => {
       assert.equal((await send(server.anonymous, row)).status, 401);
-      for (const viewer of ['stranger', 'seller', 'buyer', 'formerDriver', 'formerManager', 'driver']) {
+      for (const viewer of [
+        'stranger',
+        'seller',
+        'buyer',
+        'formerDriver',
+        'formerManager',
+        'driver',
+      ]) {
         const { status, bytes, body } = await send(world[viewer], row);
         assert.equal(status, row[viewer] ?? row.stranger, `as ${viewer}: ${JSON.stringify(body)}`);
         const hidden = viewer === 'driver' ? [SECRET] : [SECRET, world.document.fileUrl];

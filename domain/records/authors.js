@@ -2,11 +2,15 @@
 import { RESOURCE_NAMES } from './resources.js';
 import { recordsOf } from './vehicleRecord.js';
 
+/** The `createdBy` of what came with a purchase. Null would mean an entry from before stamps were kept. */
+export const EARLIER_OWNER = 'earlier-owner';
+
 /** `{ maker, changer }`, each `{ userId }`, a garage's `{ name }`, or null. */
 export function authorsOf({ createdBy, updatedBy, bookingId, garageName, attestation }) {
   const garage = bookingId && (attestation?.garageName ?? garageName);
+  const isNamed = createdBy && createdBy !== EARLIER_OWNER;
   return {
-    maker: garage ? { name: garage } : createdBy ? { userId: createdBy } : null,
+    maker: garage ? { name: garage } : isNamed ? { userId: createdBy } : null,
     changer: updatedBy && updatedBy !== createdBy ? { userId: updatedBy } : null,
   };
 }

@@ -25,6 +25,7 @@ import proofs from './proofs.js';
 import providers from './providers.js';
 import reminders from './reminders.js';
 import repeats from './repeats.js';
+import sales from './sales.js';
 import sharing from './sharing.js';
 import sync from './sync.js';
 import vehicles from './vehicles.js';
@@ -57,6 +58,7 @@ export default [
   providers,
   reminders,
   repeats,
+  sales,
   sharing,
   sync,
   vehicles,

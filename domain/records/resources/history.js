@@ -29,6 +29,8 @@ export const serviceRecords = defineResource({
     return {
       ...{ date, odometerKm, description, kinds, garageId, garageName },
       ...{ bookingId, attestation, confirmation, costTzs: costs ? record.costTzs : null },
+      // The garage made it, and its later corrections go by its name.
+      ...(attestation && { createdBy: record.createdBy }),
       // An earlier owner's work, which is none of this owner's costs.
       inherited: true,
     };

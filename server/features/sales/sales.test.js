@@ -122,6 +122,7 @@ test('the buyer gets the history with its times, and nothing of the seller', asy
     all('odometer-readings').find(({ date }) => date === fuel.date).createdAt,
     fuel.createdAt,
   );
+  assert.equal(all('odometer-readings')[0].createdBy, 'earlier-owner');
   const deadlines = await itemsAt(buyer, '/reminders');
   assert.deepEqual(deadlines.map(({ kind }) => kind).sort(), ['inspection', 'service']);
   assert.equal((await buyer.get(`/bookings/${booking.id}`)).status, 404);
@@ -131,6 +132,8 @@ test('the buyer gets the history with its times, and nothing of the seller', asy
   const [attested] = await attestationsOfVehicle(server.app.db, all('vehicles')[0].id);
   const copy = await buyer.must('GET', `/service-records/${attested.recordId}`);
   assert.deepEqual([copy.odometerKm, copy.costTzs, copy.bookingId], [128_050, null, booking.id]);
+
+  assert.equal((await buyer.create('/me/sync', {})).people, undefined);
 
   const edits = [service.id, copy.id].map((recordId) => ({
     id: randomUUID(),
