@@ -16,15 +16,12 @@ test('a vehicle is sold, and its record passes to the buyer’s phone', async ({
   const page = await openAs(seller, `/vehicles/form?vehicleId=${vehicleId}`);
   await press(page, 'I have sold it');
   await field(page, 'Odometer at the sale').fill('91000');
-  await page.screenshot({ path: '/tmp/saleshots/1.png' });
   await press(page, 'Mark as sold');
   await expect(shown(page, /^Sold on .*91,000/)).toBeVisible();
   await expectAccessible(page);
-  await page.screenshot({ path: '/tmp/saleshots/2.png' });
   await press(page, 'Pass the record to the buyer');
   await tab(page, 'By e-mail').click();
   await page.getByRole('textbox').fill('mnunuzi@example.com');
-  await page.screenshot({ path: '/tmp/saleshots/3.png' });
   await press(page, 'Invite');
   const link = (await shown(page, /to answer: http/).innerText()).split('/app').at(-1);
 
@@ -34,14 +31,12 @@ test('a vehicle is sold, and its record passes to the buyer’s phone', async ({
   await tab(other, /History/).click();
   await expect(shown(other, 'Oil change')).toBeVisible();
   await expect(shown(other, /85,000|Muuzaji/)).toHaveCount(0);
-  await other.screenshot({ path: '/tmp/saleshots/4.png' });
 
   await expect(shown(page, /The buyer has taken over the record/)).toBeVisible();
   await expect(button(page, 'Undo the sale')).toHaveCount(0);
   await page.context().setOffline(true);
   await tab(page, 'Documents').click();
   await expect(shown(page, 'Insurance')).toBeVisible();
-  await page.screenshot({ path: '/tmp/saleshots/5.png' });
   await press(page, 'Back');
   await expect(shown(page, 'Add your first vehicle')).toBeVisible();
 });
