@@ -5,6 +5,7 @@ import { id, kilometres, optional } from '../../../domain/fields.js';
 import { RESOURCES } from '../../../domain/records/resources.js';
 import { FUELS, VEHICLE_USES } from '../../../domain/records/resources/vehicles.js';
 import { BODIES } from '../../../domain/vehicleBody.js';
+import { useLateChange } from '../../../hooks/owner/useLateChange';
 import { useVehicleEdits } from '../../../hooks/owner/useVehicleEdits';
 import { useLikelyOwnerId } from '../../../hooks/usePeople';
 import { useZodForm } from '../../../hooks/useZodForm';
@@ -41,6 +42,7 @@ const BLANK = {
 export function VehicleForm({ vehicle, fleetOwnerId, onSaved }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { acceptChange } = useLateChange();
   const edits = useVehicleEdits();
   const likelyOwnerId = useLikelyOwnerId();
   const ownerId = fleetOwnerId ?? likelyOwnerId ?? '';
@@ -50,9 +52,11 @@ export function VehicleForm({ vehicle, fleetOwnerId, onSaved }) {
     schema: opened ? details : newVehicle,
     defaults: opened ?? { ...BLANK, ownerId },
     async onSubmit(values) {
+      if (!(await acceptChange(opened, values))) return false;
       const vehicleId = await (opened ? edits.update(opened, values) : edits.add(values));
       if (onSaved) onSaved();
       else navigation[opened ? 'popTo' : 'replace']('VehicleDetail', { vehicleId });
+      return true;
     },
   });
 

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { choice, flag, id } from '../../../domain/fields.js';
+import { may } from '../../../domain/records/access.js';
 import { dateInTanzania } from '../../../domain/time.js';
 import { fileOf } from '../../answers.js';
+import { linksOf } from '../proofs/links.js';
 import { requireReadableVehicle } from '../records/access.js';
 import { historyCsv } from './export/historyCsv.js';
 import { historyPdf } from './export/historyPdf.js';
@@ -16,10 +18,20 @@ export default async function history(app) {
   const inWorker = ({ userId }, file, name, input) =>
     app.inWorker(new URL(file, import.meta.url), name, input, { accountId: userId });
 
+  /** The newest link to the buyer's page that shows no more than the file does. It is the owner's to give. */
+  async function linkFor(request, vehicle) {
+    if (!may(vehicle.access, 'dispose')) return null;
+    const links = await linksOf(app.db, vehicle.id, app.clock.now());
+    const link = links.find(({ costs }) => request.query.costs || !costs);
+    const protocol = app.config.httpsOnly ? 'https' : request.protocol;
+    return link && { ...link, url: `${protocol}://${request.host}${link.url}` };
+  }
+
   const exportAs = (extension, type, render) => async (request, reply) => {
     const vehicle = await vehicleOf(request);
     const file = await render(app.db, vehicle.id, {
       ...request.query,
+      link: extension === 'pdf' && (await linkFor(request, vehicle)),
       today: dateInTanzania(app.clock.now()),
       inWorker: (...job) => inWorker(request, ...job),
     });

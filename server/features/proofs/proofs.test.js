@@ -2,11 +2,13 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { extractText } from 'unpdf';
 import { addDays } from '../../../domain/dates.js';
 import { newRecord } from '../../../domain/records/applyEdit.js';
 import { DAY } from '../../../domain/time.js';
 import { createBookingWorld } from '../../samples/bookings.js';
 import { fileForm } from '../../samples/localClient.js';
+import { makeManager } from '../../samples/sharing.js';
 import { addVehicle, uploadPhoto } from '../../samples/vehicles.js';
 import { createAccessWorld, loadAccessRows, SECRET } from '../../testing/accessWorld.js';
 import { serverFor } from '../../testing/server.js';
@@ -272,4 +274,18 @@ test('a long history comes whole in pages under 50 KB, and old entries claim no 
   for (const page of found) assert.ok(Buffer.byteLength(page) < 50_000);
   assert.equal(new Set(found.join().match(/Job \d+;/g)).size, 500);
   assert.equal(found.join().match(/earlier changes unknown/g).length, 1);
+});
+
+test('the owner’s PDF carries a live link that shows no more than the PDF does', async (t) => {
+  const { server, owner, link, url } = await seller(t);
+  const pdf = async (account, query = '') => {
+    const { bytes } = await account.get(`${url}/history.pdf${query}`);
+    return (await extractText(new Uint8Array(bytes), { mergePages: true })).text;
+  };
+  const full = await link({ costs: true });
+  assert.ok((await pdf(owner)).includes(full.url));
+  const manager = await server.signUp();
+  await makeManager(server.app, owner.user.id, manager);
+  for (const text of [await pdf(owner, '?costs=false'), await pdf(manager)])
+    assert.doesNotMatch(text, /\/p\//);
 });

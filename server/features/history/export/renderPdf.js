@@ -16,6 +16,7 @@ import { emptyVehicleRecord, withChanges } from '../../../../domain/records/vehi
 import { vehicleLine } from '../../../../domain/vehicleName.js';
 import { textsIn } from '../../../texts.js';
 import { drawOdometer } from './pdfChart.js';
+import { drawLink } from './pdfLink.js';
 import { INK, newDocument, PAGE, write } from './pdfPage.js';
 import { drawHeadings, drawRecord, HEADINGS_HEIGHT } from './pdfTable.js';
 
@@ -92,7 +93,7 @@ function finishPages(doc, options) {
 }
 
 /** A worker's job. */
-export function renderPdf({ vehicle, pages, language, costs, today }) {
+export function renderPdf({ vehicle, pages, language, costs, today, link }) {
   const changes = pages.flatMap(({ resource, json }) =>
     JSON.parse(json).map((record) => ({ resource, id: record.id, record })),
   );
@@ -104,6 +105,7 @@ export function renderPdf({ vehicle, pages, language, costs, today }) {
   const doc = newDocument({ title, language });
 
   drawSummary(doc, { records, readings: readingsOf(vehicleRecord) }, options);
+  if (link) drawLink(doc, link, options);
   if (records.length > 0) drawHeadings(doc, doc.y + 22, options);
   for (const record of records) drawRecord(doc, record, options);
   finishPages(doc, options);
