@@ -7,6 +7,7 @@ import { importPlaces } from './features/places/importPlaces.js';
 import { addAdmin } from './features/providers/addAdmin.js';
 import { backUp } from './operations/backUp.js';
 import { explain } from './operations/explain.js';
+import { noteBackup } from './operations/lastBackup.js';
 import { moveToPostgres } from './operations/moveToPostgres.js';
 import { progressOn } from './operations/progress.js';
 import { restore } from './operations/restore.js';
@@ -81,6 +82,10 @@ task('backup', 'copy the database and the files, also while serving')
     const { folder, accounts, files, lost } = await backUp(config(), target, { progress });
     reportProblems(lost.map((file) => `Missing from DATA_DIR, and so from the backup: ${file}`));
     console.log(`The backup is in ${folder} (accounts: ${accounts}, files: ${files}).`);
+    if (lost.length > 0) return;
+    await noteBackup(config(), new Date().toISOString()).catch(({ code }) =>
+      console.warn(`The status screen will not show it: DATA_DIR cannot be written (${code}).`),
+    );
   });
 
 task('restore', 'put a backup into an empty DATA_DIR, and an empty DATABASE_URL if set')

@@ -2,6 +2,7 @@ import { isIP } from 'node:net';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
+import { readEmail, readPhone } from '../domain/contact.js';
 import { flag, wholeNumber } from '../domain/fields.js';
 
 const url = (protocols, example) =>
@@ -18,6 +19,10 @@ const list = (isValid, example) =>
     .string()
     .transform((value) => value.split(',').map((item) => item.trim()))
     .refine((items) => items.every(isValid), `must be like ${example}`);
+const contact = z
+  .string()
+  .transform((value) => readEmail(value).value ?? readPhone(value, { allowLandline: true }).value)
+  .refine(Boolean, 'must be one phone number or one e-mail address');
 const isCountry = (text) => /^[A-Z]{2}$/.test(text);
 
 function isAddressRange(text) {
@@ -41,6 +46,7 @@ const settings = z.object({
   SMS_NOTICES_PER_DAY: count(0, 1e9, 20000),
   SMTP_URL: url(['smtp', 'smtps'], 'smtps://user:password@host').optional(),
   MAIL_FROM: z.string().optional(),
+  SUPPORT_CONTACT: contact.optional(),
   VALHALLA_URL: url(['http', 'https'], 'http://host:8002').optional(),
 });
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useReportReview } from '../../hooks/providers/useReviews';
 import { useFormat } from '../../hooks/useFormat';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -6,6 +7,7 @@ import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';
 import { Stars } from '../ui/Stars';
 import { Text } from '../ui/Text';
+import { ReasonButton } from './ReasonButton';
 
 export function Reply({ review: { reply, businessName } }) {
   const { t } = useTranslation();
@@ -20,7 +22,22 @@ export function Reply({ review: { reply, businessName } }) {
   );
 }
 
-export function ReviewCard({ review, onReply }) {
+function ReportButton({ review }) {
+  const { t } = useTranslation();
+  const report = useReportReview(review.id);
+  return (
+    <ReasonButton
+      variant="link"
+      label={t('reviewReport.action')}
+      help={t('reviewReport.help')}
+      done={t('reviewReport.done')}
+      onSend={report}
+    />
+  );
+}
+
+/** `children` take the place of the button that reports someone else's review. */
+export function ReviewCard({ review, onReply, children }) {
   const { t } = useTranslation();
   const format = useFormat();
   const written = [format.date(review.createdAt), review.editedAt && t('reviews.edited')];
@@ -43,6 +60,7 @@ export function ReviewCard({ review, onReply }) {
           onPress={onReply}
         />
       ) : null}
+      {children ?? (review.authorId ? null : <ReportButton review={review} />)}
     </Card>
   );
 }

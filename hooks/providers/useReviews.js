@@ -19,3 +19,6 @@ const toEdit = ({ id, ...body }) => ({ method: 'patch', path: `/reviews/${id}`, 
 export const useEditReview = () => useServerMutation(toEdit, { invalidates }).mutateAsync;
 export const useAddReview = () =>
   useServerCreate('/reviews', { invalidates, correct: () => byEditing() }).mutateAsync;
+
+export const useReportReview = (id) =>
+  useServerMutation((body) => ({ path: `/reviews/${id}/report`, body })).mutateAsync;

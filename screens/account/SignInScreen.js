@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { HomeScreenHint } from '../../components/account/HomeScreenHint';
 import { ContactForm } from '../../components/account/signIn/ContactForm';
 import { EndingNotice } from '../../components/account/signIn/EndingNotice';
+import { SupportLine } from '../../components/account/signIn/SupportLine';
 import { WelcomeHeader } from '../../components/account/signIn/WelcomeHeader';
 import { DemoAccounts } from '../../components/optionalDemo';
+import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
@@ -35,6 +37,12 @@ export default function SignInScreen({ navigation }) {
           onSent={askForCode}
         />
       </Card>
+      <Button
+        variant="link"
+        label={t('support.lostSim')}
+        onPress={() => navigation.navigate('SignInHelp')}
+      />
+      <SupportLine />
       <HomeScreenHint />
     </Screen>
   );

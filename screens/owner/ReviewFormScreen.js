@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Reply } from '../../components/providers/ReviewCard';
 import { ReviewFields } from '../../components/providers/ReviewFields';
 import { FreshRecord } from '../../components/ui/FreshRecord';
+import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { SubmitButton } from '../../components/ui/SubmitButton';
 import { useReviewForm } from '../../hooks/providers/useReviewForm';
@@ -16,6 +17,7 @@ function ReviewForm({ subject, review, onSaved }) {
       subtitle={review?.businessName}
       footer={<SubmitButton form={form} label={review ? t('common.save') : t('reviews.send')} />}
     >
+      {review?.hiddenAt ? <Notice tone="warning" message={t('reviewReport.hidden')} /> : null}
       <ReviewFields form={form} />
       {review ? <Reply review={review} /> : null}
     </Screen>

@@ -6,6 +6,7 @@ import { isDiskFull, isUnavailable } from '../database/portable.js';
 
 const BATCH = 50;
 const RETRY_AFTER = MINUTE;
+const STUCK_AFTER = 15 * MINUTE;
 
 /**
  * Time-driven work. A task claims the rows whose time has come inside a transaction, so that it
@@ -18,9 +19,28 @@ export default fp(async (app) => {
   // Each task sleeps on this signal, and Node warns of a leak from the eleventh.
   setMaxListeners(0, signal);
 
+  async function runBatch(task) {
+    task.busySince = app.clock.now();
+    try {
+      const result = await task.run(task.busySince);
+      task.hasFailed = false;
+      return result;
+    } catch (error) {
+      task.hasFailed = true;
+      throw error;
+    } finally {
+      task.busySince = null;
+    }
+  }
+
+  const isFailing = ({ hasFailed, setAside, busySince }) =>
+    hasFailed ||
+    setAside?.size > 0 ||
+    (busySince && later(busySince, STUCK_AFTER) < app.clock.now());
+
   async function drain(task) {
     // Requests are answered between batches.
-    while (!signal.aborted && (await task.run(app.clock.now())) === true) await nextTurn();
+    while (!signal.aborted && (await runBatch(task)) === true) await nextTurn();
   }
 
   function runInTurn(task) {
@@ -36,8 +56,8 @@ export default fp(async (app) => {
     }
   }
 
-  function add(name, run, { everyMs = SECOND } = {}) {
-    tasks.push({ name, run, everyMs, lastRun: Promise.resolve() });
+  function add(name, run, { everyMs = SECOND, setAside } = {}) {
+    tasks.push({ name, run, everyMs, setAside, lastRun: Promise.resolve() });
   }
 
   /**
@@ -63,12 +83,14 @@ export default fp(async (app) => {
       }
       return isUnfinished || rows.length === limit;
     }
-    add(name, run, options);
+    add(name, run, { ...options, setAside: retryAt });
   }
 
   app.decorate('timedWork', {
     add,
     addForRows,
+    /** The names of this process's tasks that failed when last run, or are stuck. */
+    failing: () => tasks.filter(isFailing).map(({ name }) => name),
     /** Runs everything that is due now, twice over, since one task may make work for another. */
     async runDue() {
       for (const task of [...tasks, ...tasks]) await runInTurn(task);

@@ -34,6 +34,12 @@ const fieldsFor = (kind, value) => ({
   ...(kind === 'phone' && { proofTries: null, returnedAt: null }),
 });
 
+async function freeContact(app, tx, contact) {
+  const holder = await findHolder(tx, contact);
+  if (holder) await takeFromEmptyAccount(app, tx, holder.id, contact);
+  await giveUpUndo(tx, contact);
+}
+
 /** Adds or replaces the account's phone or e-mail; a null `value` removes it. */
 export async function setContact(app, tx, { userId, sessionId }, contact) {
   const { kind, value } = contact;
@@ -41,11 +47,7 @@ export async function setContact(app, tx, { userId, sessionId }, contact) {
   if (before[kind] === value) return saveUser(app, tx, userId, fieldsFor(kind, value));
   const after = { ...before, [kind]: value };
   if (!after.phone && !after.email) throw conflict('last_contact');
-  if (value) {
-    const holder = await findHolder(tx, contact);
-    if (holder) await takeFromEmptyAccount(app, tx, holder.id, contact);
-    await giveUpUndo(tx, contact);
-  }
+  if (value) await freeContact(app, tx, contact);
   if (before[kind]) await dropUnsent(tx, userId, before[kind]);
   const mayUndo = await noteChange(tx, before, { kind, sessionId, now: app.clock.now() });
   for (const told of CONTACT_KINDS) {
@@ -91,9 +93,8 @@ const COPIES_OF_NUMBER = [
   ['emergencies', 'ownerId', 'callbackPhone'],
 ];
 
-/** Frees the number of `user`, who is locked, for someone who starts afresh. The account stays whole. */
-export async function releaseNumber(app, tx, user) {
-  const { id, phone } = user;
+/** Stops whatever would still lead to a number that is now someone else's. */
+async function leaveNumber(app, tx, { id, phone }) {
   await dropUnsent(tx, id, phone);
   // An invitation follows the number, and these may be meant for whoever had it.
   await closeInvitationsTo(app, tx, { phone });
@@ -101,6 +102,26 @@ export async function releaseNumber(app, tx, user) {
     const copies = tx.updateTable(table).where((eb) => eb.and({ [holder]: id, [copy]: phone }));
     await copies.set({ [copy]: null }).execute();
   }
+}
+
+/** Frees the number of `user`, who is locked, for someone who starts afresh. The account stays whole. */
+export async function releaseNumber(app, tx, user) {
+  await leaveNumber(app, tx, user);
   await warn(app, tx, user, 'email', 'released');
-  await saveUser(app, tx, id, { ...fieldsFor('phone', null), formerPhone: phone });
+  await saveUser(app, tx, user.id, { ...fieldsFor('phone', null), formerPhone: user.phone });
+}
+
+/** Gives `user`, who is locked, a contact in place of a lost one. A number then opens it with no second proof. */
+export async function giveContact(app, tx, user, contact) {
+  const { kind, value } = contact;
+  if (user[kind] !== value) {
+    await freeContact(app, tx, contact);
+    if (kind === 'phone' && user.phone) await leaveNumber(app, tx, user);
+    if (kind === 'email' && user.email) await dropUnsent(tx, user.id, user.email);
+  }
+  // With a new e-mail, a number that was in doubt stays so.
+  const inUse = kind === 'phone' && { lastUsedAt: app.clock.now(), formerPhone: null };
+  const saved = await saveUser(app, tx, user.id, { ...fieldsFor(kind, value), ...inUse });
+  await app.invitations.tellWaiting(tx, user.id);
+  return saved;
 }

@@ -19,8 +19,8 @@ const HOLDINGS = {
   inviterId: ['invitations'],
 };
 
-async function isEmpty(tx, user) {
-  if (user.formerPhone || (user.phone && user.email)) return false;
+export async function isEmpty(tx, user) {
+  if (user.formerPhone || user.suspendedAt || (user.phone && user.email)) return false;
   for (const [column, tables] of Object.entries(HOLDINGS)) {
     for (const table of tables) {
       const held = tx.selectFrom(table).select(column).where(column, '=', user.id).limit(1);

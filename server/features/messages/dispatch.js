@@ -1,13 +1,14 @@
-import { later, MINUTE, SECOND } from '../../../domain/time.js';
+import { DAY, later, millisOf, MINUTE, SECOND } from '../../../domain/time.js';
 import { backoff, claimDue, hasDue, recordOutcome } from './outbox.js';
-import { REFUSED, SENT } from './outcomes.js';
+import { SENT, wasAnswered } from './outcomes.js';
+import { noteTries } from './tries.js';
 
 // Shorter than the ten seconds that a shutdown waits for work in hand.
 const SEND_TIMEOUT = 8 * SECOND;
 const FIRST_PAUSE = 5 * SECOND;
 const LONGEST_PAUSE = 5 * MINUTE;
-
-const wasAnswered = ({ outcome }) => outcome === SENT || outcome === REFUSED;
+// A notice's words, such as "expires tomorrow", are true of the day on which it is sent.
+const LONGEST_LIFE = DAY;
 
 /**
  * The timed task that sends one channel's due messages. While the gateway takes none, it pauses
@@ -21,7 +22,9 @@ export function dispatcher(app, channel, { send, fit, atOnce }, kinds) {
 
   async function attempt(message) {
     const { recipient: to, subject, text } = message;
-    return { message, ...(await send({ to, subject, text: fit(text) }, SEND_TIMEOUT)) };
+    const left = Math.max(millisOf(message.expiresAt) - app.clock.millis(), 0);
+    const lifeMs = Math.min(left, LONGEST_LIFE);
+    return { message, ...(await send({ to, subject, text: fit(text), lifeMs }, SEND_TIMEOUT)) };
   }
 
   async function recordResults() {
@@ -30,6 +33,7 @@ export function dispatcher(app, channel, { send, fit, atOnce }, kinds) {
       for (const { message, outcome } of unrecorded) {
         await recordOutcome(tx, message, outcome, app.clock.now());
       }
+      await noteTries(tx, channel, unrecorded, app.clock.now());
     });
     unrecorded = [];
   }

@@ -6,3 +6,8 @@ export const NOT_TAKEN = 'not_taken';
 export const REFUSED = 'refused';
 /** Written but never answered. It may be on its way, so it is never tried again. */
 export const UNCONFIRMED = 'unconfirmed';
+/** Taken by a gateway that has no link to the network. It goes if the link is back within its validity. */
+export const HELD = 'held';
+
+/** Whether the try shows that the gateway works. */
+export const wasAnswered = ({ outcome }) => outcome === SENT || outcome === REFUSED;

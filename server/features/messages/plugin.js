@@ -3,7 +3,8 @@ import { HOUR } from '../../../domain/time.js';
 import { openChannels } from './channels.js';
 import { dispatcher } from './dispatch.js';
 import { addMessages, forgetOldMessages, takeBack } from './outbox.js';
-import { sendCode } from './sendCode.js';
+import { sendCode, sendTest } from './sendCode.js';
+import { forgetOldTries } from './tries.js';
 
 async function messages(app) {
   const channels = await openChannels(app.config);
@@ -33,6 +34,7 @@ async function messages(app) {
       await addMessages(tx, sendable, app.clock.now());
     },
     sendCode: (message) => sendCode(app, channels[message.channel], message),
+    sendTest: (message) => sendTest(app, channels[message.channel], message),
   });
 
   for (const [name, channel] of Object.entries(channels)) {
@@ -41,6 +43,7 @@ async function messages(app) {
   app.timedWork.add('forgetting messages', (now) => forgetOldMessages(app.db, now), {
     everyMs: HOUR,
   });
+  app.timedWork.add('forgetting tries', (now) => forgetOldTries(app.db, now), { everyMs: HOUR });
   app.accountData.register('messages', {
     collect: (db, userId) =>
       db

@@ -15,7 +15,7 @@ const HEADINGS = {
 const DELIMITERS = ['\t', ';', ','];
 const MAX_TEXT = 120;
 
-const inTanzania = (lat, lng) => lat > -12.5 && lat < 0 && lng > 28.5 && lng < 41.5;
+export const inTanzania = (lat, lng) => lat > -12.5 && lat < 0 && lng > 28.5 && lng < 41.5;
 
 function readRows(bytes, options) {
   const lenient = { bom: true, relax_column_count: true, relax_quotes: true, trim: true };

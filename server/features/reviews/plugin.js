@@ -12,6 +12,7 @@ import { pageQuery } from '../../database/paging.js';
 import { refuseChangedCreate } from '../../database/repeats.js';
 import { createSubjects } from '../jobs/subjects.js';
 import { lockLivingUser } from '../sessions/users.js';
+import { addModerationRoutes } from './moderation.js';
 import { collectReviews, eraseWords, listReviews, loadReview } from './queries.js';
 import { createReview, editReview } from './writeReview.js';
 
@@ -29,6 +30,7 @@ const reviewAnswer = z.object({
   authorId: string.optional(),
   subjectType: string.optional(),
   subjectId: string.optional(),
+  hiddenAt: string.optional(),
 });
 
 const params = z.object({ id });
@@ -80,7 +82,14 @@ async function reviews(app) {
     return loadReview(app.db, userId, request.params.id);
   });
 
+  addModerationRoutes(app, reviewAnswer);
+
   app.accountData.register('reviews', { collect: collectReviews, erase: eraseWords });
+  app.accountData.register('reviewReports', {
+    collect: (db, userId) =>
+      db.selectFrom('reviewReports').selectAll().where('userId', '=', userId).execute(),
+    erase: (tx, userId) => tx.deleteFrom('reviewReports').where('userId', '=', userId).execute(),
+  });
 }
 
 export default fp(reviews, { name: 'reviews' });

@@ -6,7 +6,7 @@ import { assertApproved, updateProvider } from '../providers/queries.js';
 import { findAbout } from '../jobs/subjects.js';
 
 // Totals are whole numbers changed under the provider's lock, so the average cannot drift.
-async function addToRating(app, tx, provider, { stars, count }) {
+export async function addToRating(app, tx, provider, { stars, count }) {
   await updateProvider(tx, provider.id, {
     starsTotal: provider.starsTotal + stars,
     ratingCount: provider.ratingCount + count,
@@ -14,7 +14,7 @@ async function addToRating(app, tx, provider, { stars, count }) {
   app.events.publish(tx, [provider.userId], 'provider.updated', { id: provider.id });
 }
 
-const announce = (app, tx, provider, { id, authorId }) =>
+export const announce = (app, tx, provider, { id, authorId }) =>
   app.events.publish(tx, [provider.userId, authorId], 'review.updated', { id });
 
 /** Gives the review's id. */
@@ -44,13 +44,17 @@ export async function createReview(app, tx, { authorId, subject, body }) {
   return id;
 }
 
-/** The author changes `stars` and `comment`; the provider, `reply`. */
-export async function editReview(app, tx, { userId, id, body: { reply, ...opinion } }) {
+export async function lockReview(tx, id) {
   const named = tx.selectFrom('reviews').select('providerId').where('id', '=', id);
   const { providerId } = (await named.executeTakeFirst()) ?? {};
   if (!providerId) throw notFound();
   const provider = await lockRow(tx, 'providers', providerId);
-  const review = await lockRow(tx, 'reviews', id);
+  return { provider, review: await lockRow(tx, 'reviews', id) };
+}
+
+/** The author changes `stars` and `comment`; the provider, `reply`. */
+export async function editReview(app, tx, { userId, id, body: { reply, ...opinion } }) {
+  const { provider, review } = await lockReview(tx, id);
   const save = (columns) => tx.updateTable('reviews').set(columns).where('id', '=', id).execute();
 
   if (userId === review.authorId) {
@@ -58,8 +62,8 @@ export async function editReview(app, tx, { userId, id, body: { reply, ...opinio
     if (Object.entries(opinion).every(([name, value]) => value === review[name])) return;
     await save({ ...opinion, editedAt: app.clock.now() });
     const stars = (opinion.stars ?? review.stars) - review.stars;
-    await addToRating(app, tx, provider, { stars, count: 0 });
-  } else if (userId === provider.userId) {
+    if (!review.hiddenAt) await addToRating(app, tx, provider, { stars, count: 0 });
+  } else if (userId === provider.userId && !review.hiddenAt) {
     assertApproved(provider);
     if (reply === undefined || Object.keys(opinion).length > 0) throw forbidden();
     await save({ reply });

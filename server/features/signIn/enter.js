@@ -1,6 +1,7 @@
 // What follows a right code. Each step gives the signed-in answer, or a refusal to throw after the commit.
-import { conflict, Refusal } from '../../../domain/refusal.js';
+import { conflict, forbidden, Refusal } from '../../../domain/refusal.js';
 import { WORKING_ROLES } from '../../../domain/roles.js';
+import { ENDING } from '../../../domain/sessionEndings.js';
 import { lockRow } from '../../database/portable.js';
 import { findUndo, giveUpUndo } from '../account/contactChanges.js';
 import { releaseNumber, undoContactChange } from '../account/contacts.js';
@@ -19,6 +20,7 @@ async function likelyRole(tx, { id, roles }) {
 }
 
 async function signInTo(app, tx, userId) {
+  if ((await lockRow(tx, 'users', userId)).suspendedAt) throw forbidden(ENDING.suspended);
   const user = await loadUser(tx, userId);
   user.lastRole ??= await likelyRole(tx, user);
   const { accessToken, refreshToken } = await startSession(app, tx, userId);

@@ -1,0 +1,177 @@
+export default {
+  deskTabs: {
+    desk: 'Dawati',
+    status: 'Hali',
+  },
+  support: {
+    lostSim: 'Umepoteza laini?',
+    contact: 'Msaada: {{contact}}',
+  },
+  account: {
+    ending: {
+      account_suspended: {
+        title: 'Akaunti yako imesimamishwa',
+        help: 'Hakuna kilichofutwa. Uliza sababu kwa huduma kwa wateja.',
+      },
+    },
+  },
+  lostSim: {
+    replace: {
+      title: 'Rudisha namba ileile',
+      help: 'Omba mtandao wako ufunge laini iliyopotea na kukupa nyingine. Kisha ingia kama kawaida.',
+    },
+    email: {
+      title: 'Tumia barua pepe au kifaa kingine',
+      help: 'Ingia kwa barua pepe ya akaunti, au tumia kifaa ambacho bado kimeingia. Kisha badilisha namba yako kwenye Akaunti.',
+    },
+    ask: {
+      title: 'Au omba namba mpya',
+      help: 'Wanaoendesha huduma hii wanaweza kuweka namba mpya kwenye akaunti yako. Huchukua siku {{days}}, ili mtu asichukue akaunti yako bila wewe kujua. Kumbukumbu zako zinabaki salama.',
+    },
+  },
+  newContact: {
+    title: 'Mawasiliano mapya',
+    waits:
+      'Huduma kwa wateja imeombwa kuipa akaunti yako mawasiliano {{hint}}. Kuanzia {{date}}, aliye nayo ataweza kuingia na kuona nyaraka zako. Kama ni wewe uliyeomba, usifanye chochote.',
+    stop: 'Si mimi: zuia',
+    stopped: 'Imezuiwa. Mawasiliano yako hayajabadilika.',
+    none: 'Hakuna badiliko linalosubiri',
+    noneHelp: 'Namba na barua pepe yako ziko kwenye Akaunti.',
+  },
+  reviewReport: {
+    action: 'Ripoti',
+    help: 'Eleza tatizo la maoni haya. Msimamizi atasoma. Mwandishi hataambiwa nani ameripoti.',
+    done: 'Imeripotiwa. Msimamizi atasoma.',
+    hidden: 'Msimamizi ameficha maoni haya. Unayaona wewe tu, na hayahesabiwi kwenye alama.',
+  },
+  desk: {
+    findAccount: 'Tafuta akaunti',
+    find: 'Tafuta',
+    contact: 'Namba au barua pepe',
+    noAccount: 'Hakuna akaunti yenye mawasiliano haya. Muulize mteja mengine.',
+    hadNumber: 'Ilikuwa na namba hii awali',
+    unnamed: 'Hana jina',
+    record: 'Kumbukumbu ya hatua',
+    earlier: 'Hatua za awali',
+    noActs: 'Hakuna kitu bado',
+    noActsHelp: 'Hatua za wasimamizi huorodheshwa hapa, pamoja na nani na kwa nini.',
+    facts: {
+      phone: 'Simu',
+      email: 'Barua pepe',
+      formerPhone: 'Namba ya awali',
+      createdAt: 'Alijiunga',
+      lastUsedAt: 'Ilitumika mwisho',
+    },
+    suspendedSince: 'Imesimamishwa tangu {{date}}.',
+    contactWaits: 'Akaunti itapata {{contact}} {{at}}, mwenye akaunti asipopinga.',
+    give: {
+      action: 'Weka mawasiliano mapya',
+      help: 'Aliye na mawasiliano haya ataweza kufungua nyaraka za akaunti. Kwenye Sababu, andika ulivyothibitisha kuwa mteja ndiye mwenye akaunti. Vifaa na mawasiliano ya akaunti yataarifiwa, na yana angalau siku {{days}} za kupinga.',
+    },
+    cancel: {
+      action: 'Ghairi mawasiliano mapya',
+      help: 'Akaunti inabaki na mawasiliano iliyo nayo.',
+    },
+    suspend: {
+      action: 'Simamisha',
+      help: 'Akaunti inatolewa na haiwezi kuingia. Hakuna kinachofutwa. Biashara zake zinaondolewa kwenye utafutaji, na kazi zao zinazoendelea zinakoma.',
+    },
+    reinstate: {
+      action: 'Rejesha',
+      help: 'Akaunti inaweza kuingia tena, na biashara zake zinarudi kwenye utafutaji.',
+    },
+    hide: {
+      action: 'Ficha',
+      help: 'Maoni yanaondolewa kwenye wasifu na alama. Mwandishi ataambiwa sababu yako.',
+    },
+    keep: {
+      action: 'Acha',
+      help: 'Maoni yanabaki, na ripoti zake zinafungwa.',
+    },
+    show: {
+      action: 'Onyesha tena',
+      help: 'Maoni yanarudi kwenye wasifu na alama.',
+    },
+    acts: {
+      contactAsked: 'Mawasiliano mapya yameombwa',
+      contactGiven: 'Mawasiliano mapya yamewekwa',
+      contactCancelled: 'Mawasiliano mapya yameghairiwa',
+      contactObjected: 'Mwenye akaunti amepinga',
+      contactDropped: 'Mawasiliano mapya yameachwa: yenyewe au akaunti imebadilika',
+      suspended: 'Imesimamishwa',
+      reinstated: 'Imerejeshwa',
+      reviewHidden: 'Maoni yamefichwa',
+      reviewKept: 'Maoni yameachwa',
+      placeAdded: 'Mahali pameongezwa',
+      testSent: 'Ujumbe wa majaribio',
+    },
+    reviews: {
+      title: 'Maoni yaliyoripotiwa',
+      reported: 'Yaliyoripotiwa',
+      hidden: 'Yaliyofichwa',
+      reports: 'Ripoti: {{total}}',
+      none: 'Hakuna maoni hapa',
+      noneHelp: 'Utaarifiwa mtu akiripoti maoni.',
+    },
+    place: {
+      title: 'Ongeza mahali',
+      name: 'Jina',
+      district: 'Wilaya (si lazima)',
+      position: 'Viwianishi',
+      positionHint: 'Nakili kutoka kwenye ramani, mfano -6.7831, 39.2236',
+    },
+    state: {
+      ok: 'Sawa',
+      failing: 'Ina tatizo',
+      untried: 'Haijajaribiwa',
+      off: 'Haijawekwa',
+      old: 'Ya zamani',
+      none: 'Hakuna bado',
+    },
+    status: {
+      sms: 'SMS',
+      email: 'Barua pepe',
+      work: 'Kazi za seva',
+      disk: 'Diski',
+      backup: 'Nakala ya mwisho',
+      sent: 'Zilizotumwa, saa 24',
+      failed: 'Zilizoshindwa, saa 24',
+      waiting: 'Zinazosubiri',
+      lastTry: 'Jaribio la mwisho',
+      room: 'GB {{free}} wazi kati ya GB {{total}}',
+      offHelp: 'Hakuna kinachotumwa. Misimbo inaonekana kwenye seva tu.',
+      notReady:
+        'Sehemu ya huduma ina tatizo. Huenda watu wasiweze kuingia, kuhifadhi au kukumbushwa.',
+    },
+    test: {
+      title: 'Tuma ujumbe wa majaribio',
+      send: 'Tuma',
+      sent: 'Mtumaji ameupokea. Hakikisha umefika.',
+      held: 'Mtumaji hana muunganisho na mtandao',
+      not_taken: 'Mtumaji hakuupokea',
+      refused: 'Mtumaji amemkataa mpokeaji huyu',
+      unconfirmed: 'Mtumaji hakujibu',
+    },
+  },
+  notices: {
+    newContactAsked:
+      'Tarehe {{date}} akaunti yako itapata mawasiliano mapya {{hint}}. Si wewe? Gusa uzuie.',
+    newContactGiven: 'Huduma kwa wateja imeipa akaunti yako mawasiliano {{hint}}.',
+    newContactObjected: 'Mwenye akaunti amepinga mawasiliano mapya.',
+    reviewReported: 'Kuna maoni yameripotiwa.',
+    reviewHidden: 'Msimamizi ameficha maoni yako: {{reason}}',
+  },
+  errors: {
+    account_suspended:
+      'Akaunti hii imesimamishwa. Hakuna kilichofutwa. Uliza sababu kwa huduma kwa wateja.',
+    admin_account: 'Akaunti ya msimamizi haiwezi kubadilishwa hapa.',
+    suspended_first: 'Akaunti hii imesimamishwa. Irejeshe kwanza.',
+    contact_of_admin: 'Mawasiliano haya ni ya msimamizi, au yalikuwa yake karibuni.',
+    contact_waits: 'Kuna mawasiliano mengine yanayosubiri. Yaghairi kwanza.',
+    nothing_to_stop: 'Hakuna badiliko linalosubiri. Kagua mawasiliano yako kwenye Akaunti.',
+    own_review_decision: 'Msimamizi mwingine aamue kuhusu maoni yako au ya biashara yako.',
+    no_sender: 'Hakuna mtumaji aliyewekwa kwa aina hii ya ujumbe.',
+    outside_tanzania: 'Mahali hapa pako nje ya Tanzania. Latitudo huanza, ikiwa na alama ya kutoa.',
+    position_unreadable: 'Andika namba mbili, mfano -6.7831, 39.2236.',
+  },
+};
