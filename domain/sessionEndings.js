@@ -8,7 +8,7 @@ export const ENDING = {
   everywhere: 'signed_out_everywhere',
   /** A contact that was taken off the account has undone that. */
   undone: 'contact_restored',
-  /** An admin has shut the account out. It may be reinstated. */
+  /** An admin has shut the account out. The device goes on showing what it holds. */
   suspended: 'account_suspended',
   deleted: 'account_deleted',
 };

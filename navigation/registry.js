@@ -2,6 +2,7 @@ import { ROLES } from '../domain/roles.js';
 import { accountRoutes } from './routes/account.js';
 import { bookingsRoutes } from './routes/bookings.js';
 import { customersRoutes } from './routes/customers.js';
+import { deskRoutes } from './routes/desk.js';
 import { driversRoutes } from './routes/drivers.js';
 import { emergenciesRoutes } from './routes/emergencies.js';
 import { garagesRoutes } from './routes/garages.js';
@@ -34,6 +35,7 @@ const entries = [
   ...importsRoutes,
   ...emergenciesRoutes,
   ...providersRoutes,
+  ...deskRoutes,
   ...syncRoutes,
   ...shellRoutes,
 ];

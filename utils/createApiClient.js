@@ -10,7 +10,7 @@ export const TRANSFER_TIMEOUT_MS = 600_000;
 const MAX_RENEWALS = 2;
 const CREDENTIALS_KEY = 'session';
 const ENDING_KEY = 'ending';
-const OPEN_PATH = /^\/(?:health$|auth\/(?!sign-out-everywhere))/;
+const OPEN_PATH = /^\/(?:health$|support$|auth\/(?!sign-out-everywhere))/;
 // A proxy in front of the server answers without a reason of ours.
 const REASON_BY_STATUS = { 413: 'file_too_large', 429: 'rate_limited' };
 

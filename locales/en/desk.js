@@ -7,14 +7,6 @@ export default {
     lostSim: 'Lost your SIM?',
     contact: 'Support: {{contact}}',
   },
-  account: {
-    ending: {
-      account_suspended: {
-        title: 'Your account is suspended',
-        help: 'Nothing was erased. Ask support why.',
-      },
-    },
-  },
   lostSim: {
     replace: {
       title: 'Get the same number back',
@@ -75,7 +67,7 @@ export default {
     },
     suspend: {
       action: 'Suspend',
-      help: 'The account is signed out and cannot sign in. Nothing is erased. Its businesses leave search, and their open jobs end.',
+      help: 'The account is shut out of the service. Nothing is erased, and papers on its phones still open. Its businesses leave search, and their open jobs end.',
     },
     reinstate: {
       action: 'Reinstate',

@@ -7,14 +7,6 @@ export default {
     lostSim: 'Umepoteza laini?',
     contact: 'Msaada: {{contact}}',
   },
-  account: {
-    ending: {
-      account_suspended: {
-        title: 'Akaunti yako imesimamishwa',
-        help: 'Hakuna kilichofutwa. Uliza sababu kwa huduma kwa wateja.',
-      },
-    },
-  },
   lostSim: {
     replace: {
       title: 'Rudisha namba ileile',
@@ -74,7 +66,7 @@ export default {
     },
     suspend: {
       action: 'Simamisha',
-      help: 'Akaunti inatolewa na haiwezi kuingia. Hakuna kinachofutwa. Biashara zake zinaondolewa kwenye utafutaji, na kazi zao zinazoendelea zinakoma.',
+      help: 'Akaunti haiwezi kutumia huduma. Hakuna kinachofutwa, na nyaraka kwenye simu zake bado zinafunguka. Biashara zake zinaondolewa kwenye utafutaji, na kazi zao zinazoendelea zinakoma.',
     },
     reinstate: {
       action: 'Rejesha',

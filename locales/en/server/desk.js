@@ -2,7 +2,7 @@ export default {
   deskMessage: {
     asked: {
       subject: 'Someone asked to move your Gari Langu account',
-      text: 'Your Gari Langu account gets a new number or e-mail on {{date}}. Not you? Sign in before then, open Notices and stop it.',
+      text: 'Your Gari Langu account gets a new number or e-mail on {{date}}. Not you? Sign in before then, open Notifications and stop it.',
     },
     given:
       'Support has given your Gari Langu account a new number or e-mail. You can now sign in with it. Not you? Contact support at once.',

@@ -3,7 +3,7 @@ import { ENDING } from '../../../domain/sessionEndings.js';
 import { lockRow } from '../../database/portable.js';
 import { textsIn } from '../../texts.js';
 import { providersOfUser, updateProvider } from '../providers/queries.js';
-import { endSessions } from '../sessions/sessions.js';
+import { endSessions, releaseSuspended } from '../sessions/sessions.js';
 import { assertNotSuspended, lockAccount } from './accounts.js';
 import { recordAct, tellContacts } from './acts.js';
 import { endRequest } from './newContact.js';
@@ -48,6 +48,7 @@ export async function reinstate(app, tx, act) {
   const user = await lockRow(tx, 'users', act.userId);
   if (!user?.suspendedAt) return;
   await mark(app, tx, user, null, { ...act, act: 'reinstated' });
+  await releaseSuspended(tx, user.id);
   for await (const provider of lockedProvidersOf(tx, user.id)) {
     const taken = tx.deleteFrom('suspendedProviders').where('id', '=', provider.id);
     const { revision } = (await taken.returning('revision').executeTakeFirst()) ?? {};

@@ -66,6 +66,14 @@ export const endSessions = (app, tx, match, endReason) =>
 export const endSessionsStartedAfter = (app, tx, userId, since, endReason) =>
   endMatching(app, tx, (eb) => eb('userId', '=', userId).and('startedAt', '>', since), endReason);
 
+/** The devices of a reinstated account are asked to sign in again. */
+export const releaseSuspended = (tx, userId) =>
+  tx
+    .updateTable('sessions')
+    .set({ endReason: ENDING.ended })
+    .where((eb) => eb.and({ userId, endReason: ENDING.suspended }))
+    .execute();
+
 /** A socket may still be open on a sign-in that nobody renews. */
 export const expireIdleSessions = (app, now) =>
   app.transaction(async (tx) => {
@@ -102,6 +110,8 @@ export async function refreshSession(app, refreshToken) {
   const { userId, tokens, ending } = claim
     ? await app.transaction(rotate)
     : { ending: ENDING.unknown };
+  // Not a 401, so that the phone stays signed in: its papers still open, and its edits wait.
+  if (ending === ENDING.suspended) throw new Refusal(423, ending);
   if (ending) throw new Refusal(401, ending);
   // After the commit, since all other work locks a user before their sessions.
   await app.transaction((tx) => noteUse(tx, userId, app.clock.now()));
