@@ -40,6 +40,7 @@ async function findRecords(as) {
     garage: await profileOf('garage'),
     driver: await profileOf('driver'),
     yard: await profileOf('yard'),
+    account: owner.user,
     application: await profileOf('applicant'),
   };
 }

@@ -4,6 +4,7 @@ import board from './board.js';
 import bookings from './bookings.js';
 import common from './common.js';
 import customers from './customers.js';
+import desk from './desk.js';
 import drivers from './drivers.js';
 import driving from './driving.js';
 import emergencies from './emergencies.js';
@@ -37,6 +38,7 @@ export default [
   bookings,
   common,
   customers,
+  desk,
   drivers,
   driving,
   emergencies,
