@@ -12,6 +12,7 @@ import { useMoneyForm } from '../../hooks/money/useMoneyForm';
 import { useFormat } from '../../hooks/useFormat';
 import { useKeptState } from '../../hooks/useKeptForm';
 import { DeleteEntryButton } from '../driving/DeleteEntryButton';
+import { Byline } from '../owner/managers/Byline';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/ChipGroup';
 import { ChoiceField } from '../ui/ChoiceField';
@@ -114,6 +115,7 @@ export function MoneyForm({ record, resource, entry, start }) {
           />
         )}
       </Form>
+      {entry && <Byline entry={entry} />}
       {entry && (
         <DeleteEntryButton {...{ record, resource, entry }} message={t('money.form.deleteHelp')} />
       )}

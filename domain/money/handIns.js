@@ -9,22 +9,55 @@ const placeOf = ({ date, createdAt, id }) => `${date} ${createdAt} ${id}`;
 export const inEntryOrder = (a, b) => (placeOf(a) < placeOf(b) ? -1 : 1);
 
 /**
- * A Map from the id of a driver's hand-in to `{ twin, isSure }`: the one that the owner or a manager
- * entered for what may be the same money. It `isSure` once they have said so. No twin serves twice.
+ * Twins among what the owner and managers entered. Only one day's are compared, since two people
+ * who take turns to collect enter the same amount on neighbouring days all the time.
+ */
+function twinsAmongKeepers(kept, byId, whose) {
+  const twins = new Map();
+  for (const one of kept) {
+    const twin = byId.get(one.sameAsId);
+    if (twin && twin !== one && !twins.has(twin.id)) twins.set(one.id, { twin, isSure: true });
+  }
+  const haveTwoMakers = (a, b) => a.createdBy && b.createdBy && a.createdBy !== b.createdBy;
+  const areApart = (a, b) => a.apartFromId === b.id || b.apartFromId === a.id;
+  for (const ofDay of groupBy(kept, ({ date }) => date).values()) {
+    if (!ofDay.some((one) => haveTwoMakers(one, ofDay[0]))) continue;
+    for (const alike of groupBy(ofDay, whose).values()) {
+      // Each payment is the entries that stand for it, at most one by each person.
+      const payments = [];
+      for (const one of alike) {
+        const sure = twins.get(one.id)?.twin;
+        const fits = (other) => haveTwoMakers(one, other) && !areApart(one, other);
+        const payment = payments.find((all) => (sure ? all[0] === sure : all.every(fits)));
+        if (payment && !sure) twins.set(one.id, { twin: payment[0], isSure: false });
+        if (payment) payment.push(one);
+        else if (!sure) payments.push([one]);
+      }
+    }
+  }
+  return twins;
+}
+
+/**
+ * A Map from the id of a hand-in to `{ twin, isSure }`: the one that the owner or a manager entered
+ * for what may be the same money. It `isSure` once they have said so. No twin serves one person twice.
  */
 export function twinsOf(vehicleRecord) {
   const { handIns = [] } = vehicleRecord;
-  const twins = new Map();
   const kept = handIns.filter(({ byDriver, received }) => !byDriver && received).sort(inEntryOrder);
   const sent = handIns
     .filter(({ byDriver }) => byDriver)
     .sort((a, b) => b.received - a.received || inEntryOrder(a, b));
-  if (kept.length === 0 || sent.length === 0) return twins;
+  if (kept.length === 0) return new Map();
 
   const turnOf = turnOfEntry(vehicleRecord);
   const whose = (one) => `${turnOf(one)?.id} ${one.amountTzs}`;
   const byId = new Map(kept.map((one) => [one.id, one]));
-  const alike = groupBy(kept, (one) => `${whose(one)} ${dayNumber(one.date)}`);
+  const twins = twinsAmongKeepers(kept, byId, whose);
+  if (sent.length === 0) return twins;
+
+  const counted = kept.filter(({ id }) => !twins.has(id));
+  const alike = groupBy(counted, (one) => `${whose(one)} ${dayNumber(one.date)}`);
   const settled = new Set();
   const settle = (one, twin) => settled.add(one).add(twin);
   function pair(findTwin, isSure = false) {
@@ -48,7 +81,7 @@ export function twinsOf(vehicleRecord) {
   return twins;
 }
 
-/** Whether a driver's hand-in gives way to its twin. On one day it does, until it is told apart. */
+/** Whether a hand-in gives way to its twin. On one day it does, until it is told apart. */
 export function isCountedAsTwin(handIn, twins) {
   const { twin, isSure } = twins.get(handIn.id) ?? {};
   return Boolean(twin) && (isSure || twin.date === handIn.date);

@@ -106,11 +106,19 @@ test('a new rate or driver leaves every earlier day’s balance as it was', () =
   fc.assert(fc.property(story, on, rate, stays), seeded);
 });
 
+const [owners, clerks] = [{ createdBy: 'owner' }, { createdBy: 'clerk' }];
 const sent = (fields) => ({ byDriver: true, createdBy: 'driver', ...fields });
 for (const [name, paid, counted, asked] of [
   ['entered by both', [{}, sent({ received: false })], 1, 1],
   ['entered by both, and received on a phone that knew only one', [{}, sent()], 1, 1],
   ['said to be the same, a day apart', [{ on: 1 }, sent({ sameAsId: 'hand-ins0' })], 1, 0],
+  ['by the owner and a manager', [owners, clerks], 1, 1],
+  ['by them and the driver', [owners, clerks, sent({})], 1, 2],
+  ['by them on two days', [owners, { ...clerks, on: 1 }], 2, 0],
+  ['twice by the owner alone', [owners, owners], 2, 0],
+  ['twice by owner and manager', [owners, owners, clerks, clerks], 2, 2],
+  ['a manager’s, the same', [owners, { ...clerks, sameAsId: 'hand-ins0' }], 1, 0],
+  ['a manager’s, apart', [owners, { ...clerks, apartFromId: 'hand-ins0' }], 2, 0],
   ['the same as one since deleted', [sent({ sameAsId: 'gone' })], 1, 0],
   ['said to be two', [{}, sent({ apartFromId: 'hand-ins0' })], 2, 0],
   ['equal, on following days', [{ on: 1 }, sent()], 2, 1],

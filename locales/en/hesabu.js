@@ -39,6 +39,7 @@ export default {
     twin: {
       title: 'Is this the same money?',
       help: 'The driver entered {{amount}} for {{date}}. The same amount is already entered for {{other}}.',
+      helpKeepers: 'Two people each entered {{amount}} for {{date}}.',
       same: 'The same',
       apart: 'Two payments',
       once: 'Counted once',

@@ -39,6 +39,7 @@ export default {
     twin: {
       title: 'Je, ni fedha zilezile?',
       help: 'Dereva ameweka {{amount}} ya {{date}}. Kiasi hichohicho kimeshawekwa kwa {{other}}.',
+      helpKeepers: 'Watu wawili wameweka {{amount}} ya {{date}}, kila mmoja.',
       same: 'Ni zilezile',
       apart: 'Malipo mawili',
       once: 'Imehesabiwa mara moja',

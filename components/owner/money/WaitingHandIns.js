@@ -44,7 +44,10 @@ export function WaitingHandIns({ handIns, plateOf }) {
                 {[plateOf?.(handIn), t('hesabu.twin.title')].filter(Boolean).join(' · ')}
               </Text>
               <Text variant="caption">
-                {t('hesabu.twin.help', { ...about, other: format.date(twin.date) })}
+                {t(handIn.byDriver ? 'hesabu.twin.help' : 'hesabu.twin.helpKeepers', {
+                  ...about,
+                  other: format.date(twin.date),
+                })}
               </Text>
               <Row>
                 <Button
