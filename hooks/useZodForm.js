@@ -28,6 +28,7 @@ export function useZodForm({ schema, defaults, onSubmit, guard = true }) {
   const { isDirty, errors } = useFormState({ control: form.control });
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState(null);
+  const [lastAttempt, setLastAttempt] = useState(null);
   const sending = useRef(false);
   const awaited = useRef(null);
   const settled = useRef(null);
@@ -79,6 +80,7 @@ export function useZodForm({ schema, defaults, onSubmit, guard = true }) {
       .finally(() => {
         sending.current = false;
         setBusy(false);
+        setLastAttempt({});
       });
   }
 
@@ -96,5 +98,14 @@ export function useZodForm({ schema, defaults, onSubmit, guard = true }) {
     return Object.keys(errors).length > 0 ? t('common.checkForm') : null;
   }
 
-  return { ...form, submit, waitFor, busy, error: describeProblem(), confirmDiscard, allowLeave };
+  return {
+    ...form,
+    submit,
+    waitFor,
+    busy,
+    lastAttempt,
+    error: describeProblem(),
+    confirmDiscard,
+    allowLeave,
+  };
 }

@@ -5,7 +5,7 @@ import { BottomClearance } from '../components/ui/layout';
 import { tabLayout } from '../components/ui/tabLayout';
 import { roleOfTabsScreen, screenNamed, tabsOf } from './registry';
 import { screenComponents } from './screenComponents';
-import { clearanceOf, TabBar } from './TabBar';
+import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
 
@@ -22,7 +22,7 @@ export function RoleTabs({ route, navigation }) {
   const role = roleOfTabsScreen(route.name);
   if (useUnseen(navigation)) return null;
   return (
-    <BottomClearance value={clearanceOf(role)}>
+    <BottomClearance value={0}>
       <Tabs.Navigator
         backBehavior="history"
         screenLayout={tabLayout}

@@ -11,11 +11,7 @@ import { useKeyboardOpen } from '../hooks/useKeyboardOpen';
 import { useSession } from '../store/session';
 import { tabsOf } from './registry';
 
-const RISE = 26;
 const hasEmergencyButton = (role) => role === 'owner' || role === 'driver';
-
-/** How far a role's bar reaches up over the screen. */
-export const clearanceOf = (role) => (hasEmergencyButton(role) ? RISE : 0);
 
 function Label({ selected, children }) {
   return (
@@ -93,7 +89,7 @@ export function WithTabBar({ children }) {
   const current = tabs?.routes[tabs.index ?? 0].name ?? tabsOf(role)[0].name;
   return (
     <View style={styles.fill}>
-      <BottomClearance value={clearanceOf(role)}>{children}</BottomClearance>
+      <BottomClearance value={0}>{children}</BottomClearance>
       <TabBar role={role} current={current} onOpen={(name) => navigation.navigate(name)} />
     </View>
   );
@@ -113,28 +109,27 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     minWidth: sizes.touch,
-    height: 66,
+    minHeight: 66,
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: 2,
-    paddingBottom: space.md,
+    paddingBottom: space.sm,
   },
   label: { letterSpacing: -0.3 },
   resting: { fontFamily: fonts.medium },
+  // It stays inside the bar: raised over the screen, it would cover whatever scrolled under it.
   emergency: {
     minWidth: 62,
-    marginTop: -RISE,
     alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingBottom: space.md,
+    gap: 2,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
   },
   disc: {
     width: 62,
-    height: 62,
+    height: 44,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 3,
-    borderColor: colors.card,
     borderRadius: radii.pill,
     backgroundColor: colors.emergency,
     ...shadows.emergency,

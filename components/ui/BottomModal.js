@@ -1,16 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, space } from '../../constants/theme';
 import { oncePerTap } from '../../utils/doubleTap.js';
+import { FieldScroller } from './FieldScroller';
 import { IconButton } from './IconButton';
 import { Surface, useNarrow } from './layout';
 import { Row } from './Row';
@@ -77,13 +72,12 @@ export function BottomModal({
                 />
               ) : null}
             </Row>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
+            <FieldScroller
               style={styles.body}
               contentContainerStyle={[styles.gutter, styles.content]}
             >
               {children}
-            </ScrollView>
+            </FieldScroller>
             {footer ? <View style={[styles.gutter, styles.footer]}>{footer}</View> : null}
           </View>
         </Surface>

@@ -1,13 +1,27 @@
+import { useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import { ShowRefused } from './FieldScroller';
+import { useLastAttempt } from './Form';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 
-/** A control's label above it, and its error or hint below. */
+/** A control's label above it, and its error or hint below. A refused submit scrolls to it. */
 export function FieldFrame({ label, hint, error, grow, basis, below, children }) {
+  const frame = useRef(null);
+  const show = useContext(ShowRefused);
+  const attempt = useLastAttempt();
+  const showIfRefused = useEffectEvent(() => error && show?.(frame.current, attempt));
+  useEffect(() => {
+    if (attempt) showIfRefused();
+  }, [attempt]);
+
   return (
-    <View style={[styles.field, grow && styles.grow, basis && { flexGrow: 1, flexBasis: basis }]}>
+    <View
+      ref={frame}
+      style={[styles.field, grow && styles.grow, basis && { flexGrow: 1, flexBasis: basis }]}
+    >
       {label ? <Text variant="strong">{label}</Text> : null}
       {children}
       {error ? (

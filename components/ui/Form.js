@@ -14,6 +14,9 @@ export function Form({ form, children }) {
   );
 }
 
+/** Something new after each submit of the enclosing Form, and nothing before the first. */
+export const useLastAttempt = () => useContext(CurrentForm)?.lastAttempt;
+
 /** Binds a control to the enclosing Form's value of that name. */
 export function useField(name) {
   // Errors are translated again when the language changes.

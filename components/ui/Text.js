@@ -19,7 +19,8 @@ export function Text({ variant = 'body', color, align, style, ...rest }) {
 }
 
 const styles = StyleSheet.create({
-  base: { color: colors.ink, fontFamily: fonts.medium },
+  // The width makes a number too long for its line wrap, where it would leave the screen.
+  base: { maxWidth: '100%', color: colors.ink, fontFamily: fonts.medium },
   display: { fontFamily: fonts.heavy, fontSize: 32, lineHeight: 40, letterSpacing: -0.6 },
   title: { fontFamily: fonts.heavy, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
   heading: { fontFamily: fonts.heavy, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
