@@ -75,7 +75,7 @@ export function createKeptAnswers({ storage, accountId, isSignedIn }) {
   }
 
   const carriedOver = carryOver().catch(console.warn);
-  // Left to the first write, so that a start with no network reads only what it shows.
+  // Tidying waits for the first write, so that a start with no network reads only what it shows.
   let firstEviction;
 
   return {

@@ -22,7 +22,7 @@ export function papersIn({ files = [], text }) {
 export function openPapers({ files, text, vehicleId, onSaved }) {
   const params = { arrival: newId(), ...(vehicleId && { vehicleId }) };
   arrivals.set(params.arrival, { papers: papersIn({ files, text }), onSaved });
-  // A link would take the place of the paper that is being checked.
+  // Opening it by a link would replace the screen of a paper that is still being checked.
   if (navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'CheckPapers') {
     navigationRef.dispatch(StackActions.push('CheckPapers', params));
   } else {

@@ -59,7 +59,9 @@ async function followEnding() {
   if (!currentAccountId()) useSession.setState({ ending: { userId, reason, unsent } });
 }
 
-/** Hears whether an account that is signed out here has since ordered its devices erased. */
+/**
+ * Asks whether an account that is signed out here has since been deleted or signed out everywhere.
+ */
 export async function hearLaterEndings() {
   for (const ending of await followLaterEndings()) {
     if ((await credentials.ending())?.userId !== ending.userId) continue;

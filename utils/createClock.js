@@ -1,4 +1,4 @@
-// The true time, as the device's clock plus an offset learnt from the server: see docs/offline.md.
+// The true time, as the device's clock plus an offset learnt from the server: see docs/device-data.md.
 import { DAY, MINUTE, SECOND, SERVER_TIME_HEADER } from '../domain/time.js';
 
 const KEY = 'clock';

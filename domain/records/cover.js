@@ -4,7 +4,7 @@ import { groupBy } from '../groupBy.js';
 import { dateInTanzania } from '../time.js';
 import { isOneAtATime, kindOf, neverExpires } from './paperPresets.js';
 
-/** The last day of a paper that never expires. A first day that nothing tells is `''`. */
+/** The last day of a paper that never expires. An unknown first day is `''`, which sorts first. */
 export const NEVER = '9999-12-31';
 
 export const compare = (a, b) => (a < b ? -1 : Number(a > b));
@@ -48,7 +48,8 @@ function earlyEnds(papers, byId, byExpiry) {
     if (!paper.replacesId || named === paper) continue;
     const expiry = named ? named.expiryDate : paper.replacedExpiryDate;
     const end = paper.issueDate ? addDays(paper.issueDate, -1) : '';
-    // A sticker goes with the cover note that has its expiry date.
+    // Papers with one expiry date are one policy, such as a cover note and its sticker, and end
+    // together.
     const isOtherPolicy = expiry && expiry !== paper.expiryDate;
     const fellows = ((isOtherPolicy && byExpiry.get(expiry)) || []).filter(
       ({ issueDate }) => !(issueDate && end && issueDate > end),

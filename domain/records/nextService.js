@@ -81,7 +81,7 @@ export function nextService(vehicleRecord) {
     dueDate: byKm ?? byMonths,
     dueKm: limit?.dueKm ?? null,
     dueByKm: byKm !== null,
-    // An estimate drifts with each reading; the wait that it belongs to does not.
+    // Leaves out the estimated date, so that a new reading does not reopen a dismissed reminder.
     cycle: `${last.date}/${serviceEveryMonths}/${exactLimit?.dueAt ?? ''}`,
   };
 }

@@ -1,4 +1,4 @@
-// The days on which a reminder is told.
+// The days on which a reminder sends a notice.
 import { addDays } from '../dates.js';
 import { NOTICE_TIME } from '../noticeHours.js';
 import { instantInTanzania } from '../time.js';
@@ -19,7 +19,7 @@ function lapseDaysOf({ source, resumesOn }, dueDate) {
 export function noticeDaysOf(reminder, more = 1) {
   return dueDatesOf(reminder, more).flatMap((dueDate, index, dates) => {
     const leadDate = addDays(dueDate, -reminder.leadDays);
-    // A long lead waits until the time before has passed.
+    // If the warning is longer than the repeat, it starts the day after the previous due date.
     const waits = index > 0 && leadDate <= dates[index - 1];
     const first = waits ? addDays(dates[index - 1], 1) : leadDate;
     return [

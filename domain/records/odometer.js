@@ -5,7 +5,7 @@ import { addDays, daysBetween } from '../dates.js';
 import { READING_RESOURCES } from './resources.js';
 import { recordsOf } from './vehicleRecord.js';
 
-// More than a long-haul lorry covers, which is what a slipped digit looks like.
+// More than a long-haul lorry covers, so a leap this large is probably a mistyped digit.
 const LEAP = { km: 5000, kmPerDay: 1000 };
 
 /** How many of the latest readings and replacements say how a vehicle is driven now. */
@@ -120,7 +120,7 @@ function entriesWithReading(vehicleRecord) {
   const all = READING_RESOURCES.flatMap((resource) => recordsOf(vehicleRecord, resource)).filter(
     ({ odometerKm }) => odometerKm !== null,
   );
-  // The copy may be of the driver's own fill, which they do see.
+  // A driver's copy of the latest reading may repeat their own fuel entry, which they already have.
   const copy = all.find(isCopy);
   const hasOriginal =
     copy && vehicleRecord.expenses?.some(({ createdAt }) => createdAt === copy.createdAt);

@@ -9,7 +9,10 @@ export const isSameNumber = (a, b) => Boolean(bare(a.number)) && bare(a.number) 
 const seriesWith = (others, paper) =>
   [...papersBySeries([...others, paper]).values()].find((papers) => papers.includes(paper));
 
-/** Of a kind that a vehicle can need several of: the paper it renews, one of its number, or the first to end. */
+/**
+ * The paper that this one may renew, for a kind of which a vehicle can hold several: the one that
+ * it is already linked to, else one with the same number, else the first to expire.
+ */
 function findRenewable(others, paper, today) {
   if (isOneAtATime(paper)) return null;
   const fellows = seriesWith(others, paper).filter((other) => other !== paper);
@@ -22,7 +25,10 @@ function findRenewable(others, paper, today) {
     .reduce((first, latest) => (first && end(first) <= end(latest) ? first : latest), null);
 }
 
-/** Only a paper that would outlast this one makes it matter whether it was cancelled. */
+/**
+ * The paper that this one may replace. Only one that ends later matters, as it would still give
+ * cover.
+ */
 function findReplaceable(fellows, { replacesId, expiryDate }, today) {
   const named = fellows.find(({ id }) => id === replacesId);
   if (named || !expiryDate || expiryDate < today) return named ?? null;

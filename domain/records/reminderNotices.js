@@ -1,4 +1,5 @@
-// What is said of a reminder, and when. Server and device make the same keys, so each is said once.
+// A reminder's notices and their times. Server and device give a notice the same key, so it shows
+// once.
 import { daysBetween } from '../dates.js';
 import { SETTLING_TIME } from '../noticeHours.js';
 import { dateInTanzania, instantInTanzania, later, toInstant } from '../time.js';
@@ -13,10 +14,11 @@ export const linkOf = ({ id, source }) => `${PATHS[source] ?? 'reminders'}/${id}
 
 function serviceRound(vehicleRecord, { cycle, dueDate, dueKm, leadDays }) {
   const enteredOn = dateInTanzania(startOfServiceWait(vehicleRecord.serviceRecords).createdAt);
-  // An old history typed in record by record is overdue after each of them.
+  // While old services are typed in one by one, the next service looks overdue after each of them.
   if (enteredOn > dueDate) return `entered-${enteredOn.slice(0, 7)}`;
   if (dueKm === null) return cycle;
-  // A reading that puts an estimate well off again earns new notices; a small drift does not.
+  // Notices start over only if a reading moved the estimated date far away again, not for a small
+  // shift.
   const days = Math.max(leadDays, DEFAULT_LEAD_DAYS);
   return `${cycle}/${lastReadingWellBefore(vehicleRecord, days) ?? ''}`;
 }
@@ -89,7 +91,7 @@ export function noticeDue(reminder, now) {
 export function nextNoticeAt(reminder, now) {
   const instant = toInstant(now);
   const next = noticesOf(reminder).find(({ at }) => at > instant)?.at;
-  // When cover starts again there is nothing to tell, but a notice to settle.
+  // When cover starts again no notice is sent, but the earlier one must be marked as settled.
   const resumesAt = reminder.resumesOn && instantInTanzania(reminder.resumesOn, '00:00');
   return settlesAt(reminder, instant) ?? next ?? resumesAt ?? null;
 }

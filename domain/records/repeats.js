@@ -24,7 +24,7 @@ function currentTime(series, { status, closedFor }, today) {
     closedFor !== null && (date < closedFor || (date === closedFor && !isStopped));
   const owed = firstNot(series, isDone);
   const latest = firstNot(series, (date) => date <= today, owed + 1) - 1;
-  // The times that passed during a stop are not owed.
+  // Occurrences that passed while the reminder was stopped are not overdue.
   return isStopped ? { occurrence: latest, since: 0 } : { occurrence: owed, since: latest - owed };
 }
 
@@ -40,7 +40,7 @@ export function customDeadline(stored, today) {
 /** The due date and, if it repeats, those that have come since and `more` that are still ahead. */
 export function dueDatesOf(reminder, more) {
   const { dueDate, occurrence, since, repeatMonths } = reminder;
-  // One left unanswered must not silence the next.
+  // An occurrence that was never marked done must not hold back the notices of later ones.
   const length = repeatMonths ? since + more : 0;
   return [dueDate, ...Array.from({ length }, (_, at) => dateOf(reminder, occurrence + at + 1))];
 }

@@ -15,7 +15,10 @@ function endedBy(papers, counts) {
   return [...coverOf(kept).replaced.keys()];
 }
 
-/** The edits that hand a paper's part in a replacement to its sticker, for when it is deleted. */
+/**
+ * Before a paper is deleted: the edits that move its `replacesId` links to another paper of the
+ * same policy, such as its sticker, so that a cancelled policy stays cancelled.
+ */
 export function editsBeforeDeleting(documents, id) {
   const series = [...papersBySeries(documents).values()];
   const papers = series.find((one) => one.some((paper) => paper.id === id));

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
-const GAP = 40;
-const RADIUS = 40;
+const GAP = 24;
+const RADIUS = 28;
 const GROUND = '#DEDEE3';
 
 /** Writes pictures of one size side by side, with round corners, as a palette PNG. */

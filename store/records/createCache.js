@@ -17,7 +17,8 @@ const RECORDS_BETWEEN_PAUSES = 1000;
 // `skipped` are the kinds of entry that arrived unknown. Release 0.1.0 did not note them: null.
 const NO_POSITION = {
   cursor: null,
-  // Outlives `cursor`, to ask whether the server was restored before a pull from the start erases anything.
+  // Kept when `cursor` is dropped. The server refuses it after a restore, which the device must
+  // learn before a pull from the start erases what the server lacks.
   lastCursor: null,
   shared: [],
   managed: [],
@@ -250,7 +251,8 @@ export function createCache({ accountId, storage, newId, whenIdle = async () => 
   function dropEndedShares(now) {
     const ended = endedShares(now);
     change(replica.removals(ended));
-    // A share that this phone's clock ended may go on for the server, which then sends only news.
+    // A wrong clock may have ended a share early here. The server would not send its records again
+    // unasked.
     const resumed = position.shared.some(
       ({ vehicleId }) => position.endedShares.includes(vehicleId) && !ended.includes(vehicleId),
     );

@@ -28,7 +28,8 @@ function namesInUse(vehicleRecords, edits, ownPapers) {
 
 /** Keeps the device's files in step with its records: each is downloaded once, and goes with them. */
 export function createFileKeeper({ accountId, files, transport, withLock, now, isClosed }) {
-  // Files opened since the start that no record has named, such as the photo of a spare part.
+  // Files opened since the app started that belong to no record, such as the photo of a spare part.
+  // `clearUnused` spares them.
   const visitors = new Set();
   let inUse = new Set();
 
@@ -48,7 +49,10 @@ export function createFileKeeper({ accountId, files, transport, withLock, now, i
     return name;
   }
 
-  /** The same for a file that is looked at. A paper is never a visitor: it must go with its vehicle. */
+  /**
+   * `ensure`, for a file that the user opens. A record's file is not added to `visitors`, so that
+   * it is erased when its vehicle is deleted or no longer shared.
+   */
   function open(url, vehicleRecords) {
     const name = fileNameOf(url);
     if (!inUse.has(name) && !namesInUse(vehicleRecords, [], []).has(name)) visitors.add(name);

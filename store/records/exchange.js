@@ -12,7 +12,7 @@ const MAX_UPLOADS_PER_RUN = 2;
 
 const needsUpload = ({ file }) => Boolean(file) && !file.uploaded;
 const isDelete = ({ action }) => action === 'delete';
-/** A verdict on what was sent, as opposed to trouble that passes. */
+/** Whether the server refused the content itself, so that sending it again would not help. */
 const isVerdict = ({ status, reason }) =>
   [400, 403, 409, 413, 415, 422].includes(status) && reason !== 'server_unavailable';
 

@@ -16,7 +16,7 @@ export async function findFormerAccounts(storage, user) {
     .map((key) => [key, key.split('/')[1]])
     .filter(([key, id]) => key === markKey(id))
     .map(([, id]) => id);
-  // Its own mark is void: the server does know this account.
+  // The account that has just signed in was not lost after all, so its mark is dropped.
   if (marked.includes(user.id)) await storage.removeMany([markKey(user.id)]);
   const found = [];
   for (const id of marked.filter((one) => one !== user.id)) {

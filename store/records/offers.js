@@ -12,7 +12,7 @@ export const isOffer = ({ refusal }) => refusal?.reason === LOST;
 export const sendOffers = (edits, newId) =>
   edits.map((edit) => (isOffer(edit) ? reissued(edit, newId) : edit));
 
-/** Later edits to what is given up cannot apply, and go too. */
+/** Later edits to a discarded entry cannot apply, and are dropped too. */
 export function discardOffers(edits) {
   const dependants = findBlockers(edits, isOffer);
   return edits.filter((edit) => !isOffer(edit) && !dependants.has(edit.key));

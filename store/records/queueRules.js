@@ -34,7 +34,9 @@ const dependantsOf = (edits, key) => findBlockers(edits, (edit) => edit.key === 
 const without = (edits, key, dependants) =>
   edits.filter((edit) => edit.key !== key && !dependants.has(edit.key));
 
-/** The server answers an id that it knows from memory, so another attempt needs another id. */
+/**
+ * The server repeats its stored result for an edit id that it has seen, so a retry needs a new id.
+ */
 export function reissued({ refusal: _refusal, ...edit }, newId) {
   return { ...edit, id: newId() };
 }
@@ -50,7 +52,10 @@ function withoutFields(edit, names) {
   return { ...edit, fields: Object.fromEntries(fields), file };
 }
 
-/** An update that was left behind must not later overwrite the `applied` edit that passed it. */
+/**
+ * An older update that is still queued must not later overwrite the fields of a newer, `applied`
+ * one.
+ */
 function superseded(edit, applied, newId) {
   if (edit.action !== 'update' || !isSameRecord(edit, applied)) return edit;
   if (applied.action === 'delete') return null;

@@ -1,4 +1,5 @@
-// From the first sign of a restored server until the comparison with it, any record here may be the only copy.
+// Marks an account whose server was restored from a backup. Until the device has compared its
+// records with the server's, they may be the only copy, and must not be erased.
 import { accountPrefix } from '../accountKeys.js';
 
 const markKey = (userId) => `${accountPrefix(userId)}uncompared`;

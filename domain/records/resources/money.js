@@ -58,7 +58,8 @@ export const handIns = defineResource({
     received: flag.optional(),
     // Whose it is, when not the driver's of that date: arrears paid after a handover.
     assignmentId: optional(field.id),
-    // On a driver's entry: the owner's entry that is the same money, or that only looks it.
+    // On a driver's entry: the owner's entry that is the same payment, or is alike but another
+    // payment.
     sameAsId: optional(field.id),
     apartFromId: optional(field.id),
   },

@@ -21,6 +21,6 @@ export async function accountOfDriver(db, before, after) {
   const named = shares.find(({ userId }) => userId === driverUserId);
   if (isChosen && (named || !driverUserId)) return driverUserId;
   const withNumber = shares.find((share) => hasNumber(share, phone));
-  // A link that came by a number goes with it.
+  // An account that was linked by its phone number is unlinked when that number is changed.
   return (withNumber ?? (named && !hasNumber(named, before.phone) ? named : null))?.userId ?? null;
 }

@@ -80,7 +80,7 @@ async function rowsReplacedBy(tx, rows, now) {
  */
 export async function withRowWriter(app, tx, work) {
   let owners = new Map();
-  // For each changed vehicle, the widest audience that has news.
+  // For each changed vehicle, the widest audience that can see one of its changes.
   const audiences = new Map();
   const written = new Map();
 
