@@ -27,6 +27,14 @@ test('a seller is warned of a late change, shows the page to a buyer, and withdr
     .poll(async () => (await owner.must('GET', `/service-records/${id}`)).odometerKm)
     .toBe(109_000);
 
+  await phone.goto(`/app/vehicles/${vehicle.id}`);
+  await press(phone, 'Edit vehicle');
+  await field(phone, 'Make').fill('Nissan');
+  await press(phone, 'Save');
+  await expect(dialog(phone)).toContainText('what was here before: Toyota');
+  await press(dialog(phone), 'Cancel');
+  await field(phone, 'Make').fill('Toyota');
+
   await phone.goto(`/app/history/export?vehicleId=${vehicle.id}`);
   await phone.getByText('Page for a buyer').click();
   await press(phone, 'Make a link');
