@@ -4,6 +4,7 @@ import { newPhoneContext } from '../e2e/support/newPhoneContext.js';
 import { prepareTour } from '../e2e/tour/prepareTour.js';
 import { STOPS } from '../e2e/tour/stops.js';
 import { visitorOf } from '../e2e/tour/visit.js';
+import { SINZA } from '../server/samples/providers.js';
 import { startTestServer } from '../server/testing/server.js';
 import { buildWeb } from './lib/buildWeb.js';
 import { installChromium, launchOptions } from './lib/chromium.js';
@@ -34,11 +35,12 @@ const STRIPS = {
   applying: ['ProviderOnboarding', 'GarageSettings'],
 };
 const SETTLE_MS = 1000;
+const geolocation = { latitude: SINZA.lat, longitude: SINZA.lng };
 
 async function photograph(screen, { browser, server, tour }) {
   const stop = STOPS.find((other) => other.screen === screen);
   const account = await tour.accountOf(stop.visitor);
-  const context = await newPhoneContext(browser, server, account, { deviceScaleFactor: 1 });
+  const context = await newPhoneContext(browser, server, account, { geolocation });
   await context.clock.setSystemTime(server.clock.now());
   // Leaves out the demo's strip, which is no part of the screens.
   await context.route('**/health', (route) => route.fulfill({ json: { status: 'ok' } }));
