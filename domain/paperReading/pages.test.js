@@ -202,3 +202,9 @@ test('any jumble gives a reading in order, with a place for each fact', () => {
     SEEDED,
   );
 });
+
+test('a long number is read whole or not at all', () => {
+  const numberIn = (number) => read(['MOTOR COVER NOTE', `Policy No: ${number}`]).number;
+  assert.equal(numberIn('1234567890'.repeat(3)), '1234567890'.repeat(3));
+  assert.ok(!numberIn('1234567890'.repeat(7)));
+});

@@ -13,7 +13,7 @@ const NUMBER_LABELS = {
   other: ['certificate', 'policy'],
 };
 const STICKER = new RegExp(`^${DIGIT}{5} ?- ?${DIGIT}{5} ?-\\s?${DIGIT}{5}(?!\\w)`);
-const REFERENCE = /^[A-Z\d]{1,20}(?:[/.-][A-Z\d]{1,20}){0,8}/i;
+const REFERENCE = /^[A-Z\d]{1,60}(?:[/.-][A-Z\d]{1,20}){0,8}(?![A-Z\d]|[/.-][A-Z\d])/i;
 const DATE_LIKE = /^\d\d?[-/.]\w{1,3}[-/.]\d{4}$|^\d{4}-\d\d-\d\d$|^(?:T|MC)\d{3}[A-Z]{3}$/;
 
 function readNumber(text) {
