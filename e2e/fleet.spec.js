@@ -34,6 +34,7 @@ test('a clerk filters, searches, renews offline and prints every row', async ({
   await press(page, 'Print');
   const printed = page.frameLocator('iframe');
   await expect(printed.locator('tbody tr')).toHaveCount(60);
+  await expect(printed.locator('thead th').last()).toHaveText('This month');
   await expect(printed.locator('tbody tr').nth(2)).toContainText('<i>Juma</i>10 Feb 2027');
 
   const search = page.getByRole('searchbox', { name: 'Plate, make or driver' });

@@ -53,6 +53,12 @@ export function linesOf(vehicleRecord, { from, to } = {}) {
   ];
 }
 
+/** What is left of the income from a date on, after the costs; null where nothing was entered. */
+export function resultSince(vehicleRecord, from) {
+  const lines = linesOf(vehicleRecord, { from });
+  return lines.length > 0 ? sumsOf(lines).netTzs : null;
+}
+
 export function sumsOf(lines) {
   const sum = (name) => lines.reduce((total, line) => total + line[name], 0);
   const [incomeTzs, costTzs] = [sum('incomeTzs'), sum('costTzs')];

@@ -13,11 +13,12 @@ import { Screen } from '../../components/ui/Screen';
 import { SearchBox } from '../../components/ui/SearchBox';
 import { passes } from '../../domain/fleet/filters.js';
 import { matchesSearch } from '../../domain/fleet/rows.js';
+import { monthOf, resultSince } from '../../domain/money/ledger.js';
 import { useFleet } from '../../hooks/owner/useFleet';
 import { useFleetWords } from '../../hooks/owner/useFleetWords';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
-import { useRecordsStatus } from '../../hooks/useVehicleRecords';
+import { useRecordsStatus, useVehicleRecords } from '../../hooks/useVehicleRecords';
 import { printPage } from '../../utils/printPage';
 
 function NotYetHere() {
@@ -29,9 +30,11 @@ function NotYetHere() {
 export default function FleetScreen({ navigation, route }) {
   const { t } = useTranslation();
   const words = useFleetWords();
-  const today = useFormat().date(useToday());
+  const format = useFormat();
+  const today = useToday();
   const { rows, managed, isKept } = useFleet(route.params?.ownerId);
-  const { isLoading, error } = useRecordsStatus();
+  const { isLoading, error, hasHistory } = useRecordsStatus();
+  const records = useVehicleRecords();
   const wide = useFitsTable();
   const [filter, setFilter] = useState('all');
   const [search, setSearch] = useState('');
@@ -45,11 +48,16 @@ export default function FleetScreen({ navigation, route }) {
   const title = t('fleet.count', { count: rows.length });
   const eyebrow = managed && t('fleet.managedFor', { name: managed.name });
 
+  function resultOf({ id }) {
+    const record = records.find(({ vehicle }) => vehicle.id === id);
+    return hasHistory ? format.money(resultSince(record, `${monthOf(today)}-01`)) : '';
+  }
+
   function print() {
     const part = t('fleet.part', { shown: shown.length, count: rows.length });
-    const note = [managed?.name, today, words.group(filter), search.trim(), part];
+    const note = [managed?.name, format.date(today), words.group(filter), search.trim(), part];
     const page = { title: t('fleet.title'), note: note.filter(Boolean).join(' · '), columns };
-    return printPage(printedFleet({ ...page, rows: shown }, { t, words }));
+    return printPage(printedFleet({ ...page, rows: shown }, { t, words, resultOf }));
   }
 
   function showAll() {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { linesOf, monthOf, sumsOf } from '../../../domain/money/ledger.js';
+import { monthOf, resultSince } from '../../../domain/money/ledger.js';
 import { useFormat } from '../../../hooks/useFormat';
 import { useToday } from '../../../hooks/useToday';
 import { useRecordsStatus, useVehicleRecord } from '../../../hooks/useVehicleRecords';
@@ -16,9 +16,9 @@ export function ResultCell({ vehicle, named, style }) {
   const record = useVehicleRecord(vehicle.id);
   const { hasHistory } = useRecordsStatus();
   const from = `${monthOf(useToday())}-01`;
-  const lines = useMemo(() => (record ? linesOf(record, { from }) : []), [record, from]);
+  const netTzs = useMemo(() => (record ? resultSince(record, from) : null), [record, from]);
   const heading = t('fleet.column.result');
-  const result = hasHistory && lines.length > 0 ? format.money(sumsOf(lines).netTzs) : '–';
+  const result = hasHistory && netTzs !== null ? format.money(netTzs) : '–';
   return (
     <Touchable
       label={`${heading}, ${format.plate(vehicle.plate)}: ${result}`}

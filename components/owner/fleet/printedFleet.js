@@ -15,7 +15,7 @@ const STYLE = `
 const element = (tag, text) => `<${tag}>${escapeHtml(text ?? '')}</${tag}>`;
 
 /** The rows as an HTML page for paper, where dates need their year and bold stands for colour. */
-export function printedFleet({ title, note, rows, columns }, { t, words }) {
+export function printedFleet({ title, note, rows, columns }, { t, words, resultOf }) {
   function deadline(cell) {
     const { label, tone } = words.cell(cell, { withYear: true });
     const text = cell.state === 'missing' ? t('fleet.group.missing') : label;
@@ -28,8 +28,9 @@ export function printedFleet({ title, note, rows, columns }, { t, words }) {
       element('td', makeAndModel(row.vehicle)),
       element('td', row.driver?.name),
       ...columns.map((name) => `<td>${cellsIn(row, name).map(deadline).join('<br>')}</td>`),
+      element('td', resultOf(row)),
     ].join('');
-  const headings = ['plate', 'vehicle', 'driver', ...columns].map((name) =>
+  const headings = ['plate', 'vehicle', 'driver', ...columns, 'result'].map((name) =>
     element('th', t(`fleet.column.${name}`)),
   );
   return `<!doctype html><meta charset="utf-8">${element('title', title)}<style>${STYLE}</style>

@@ -241,3 +241,30 @@ for (const language of ['en', 'sw']) {
     assert.deepEqual((await source.send(file)).vehicles, []);
   });
 }
+
+test('the export gives each vehicle’s result of this month, which no import reads', async () => {
+  const { owner, send } = await newFleet();
+  const { id: vehicleId } = await owner.create('/vehicles', { plate: 'T101DAA' });
+  await owner.create('/vehicles', { plate: 'T102DAA' });
+  await owner.create('/hand-ins', { vehicleId, date: '2026-12-31', amountTzs: 9000 });
+  await owner.create('/hand-ins', { vehicleId, date: '2027-01-02', amountTzs: 50_000 });
+  await owner.create('/expenses', {
+    vehicleId,
+    date: '2027-01-03',
+    kind: 'fuel',
+    amountTzs: 20_000,
+  });
+  for (const [language, heading] of [
+    ['en', 'This month (2027-01)'],
+    ['sw', 'Mwezi huu (2027-01)'],
+  ]) {
+    const { bytes } = await owner.get(`/vehicles/export.xlsx?language=${language}`);
+    const [{ data }] = await readExcelFile(bytes);
+    assert.deepEqual(
+      data.map((row) => row.at(-1)),
+      [heading, 30_000, null],
+    );
+    const read = await send(bytes);
+    assert.deepEqual([read.vehicles, read.problems, read.ignoredColumns], [[], [], [heading]]);
+  }
+});
