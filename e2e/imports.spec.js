@@ -46,7 +46,7 @@ test('income and costs come in from the Money tab, without one amount', async ({
   const owner = await server.signUp();
   const { id } = await addVehicle(owner, { plate: 'T123ABC' });
   const page = await openAs(owner, `/vehicles/${id}/money`);
-  await press(page, 'Import income and costs');
+  await press(page, 'Import costs');
   await pickFile(page, 'Choose a file', 'server/features/imports/cases/mapato.csv');
   await page.getByRole('checkbox', { name: /^Fuel/ }).click();
   await press(page, 'Import 3 entries');

@@ -23,6 +23,7 @@ export default {
     },
     money: {
       title: 'Import income and costs',
+      onlyCosts: 'Import costs',
       help: 'A CSV or Excel (.xlsx) file: your own sheet, or an export from Drivvo, Fuelio or LubeLogger.',
       columnsHelp:
         'It needs a date and amounts in shillings, under headings such as Income, Costs or Fuel, in English or Swahili. The days may run across the top. You see what was understood before anything is saved.',

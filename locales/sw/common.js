@@ -12,7 +12,7 @@ export default {
     edit: 'Hariri',
     delete: 'Futa',
     remove: 'Ondoa',
-    undo: 'Tendua',
+    undo: 'Tengua',
     clear: 'Futa maandishi',
     accept: 'Kubali',
     decline: 'Kataa',

@@ -44,7 +44,7 @@ export default {
       apart: 'Malipo mawili',
       once: 'Imehesabiwa mara moja',
       twice: 'Zote mbili zimehesabiwa',
-      undo: 'Tendua',
+      undo: 'Tengua',
     },
     statement: {
       title: 'Taarifa ya hesabu',

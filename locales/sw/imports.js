@@ -23,6 +23,7 @@ export default {
     },
     money: {
       title: 'Ingiza mapato na matumizi',
+      onlyCosts: 'Ingiza matumizi',
       help: 'Faili la CSV au Excel (.xlsx): jedwali lako, au lililotolewa na Drivvo, Fuelio au LubeLogger.',
       columnsHelp:
         'Linahitaji tarehe na kiasi kwa shilingi, chini ya vichwa kama Mapato, Matumizi au Mafuta, kwa Kiswahili au Kiingereza. Siku zinaweza kupangwa juu. Utaona kilichoeleweka kabla ya chochote kuhifadhiwa.',

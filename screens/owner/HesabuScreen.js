@@ -59,13 +59,20 @@ export default function HesabuScreen({ navigation, route }) {
         {may(record.access, 'keep') && (
           <>
             <Row>
-              <Button grow variant="quiet" label={t('hesabu.newRate')} onPress={add('rates')} />
               <Button
                 grow
-                variant="quiet"
-                label={t('hesabu.excuse')}
-                onPress={add('excused-days')}
+                variant={balance ? 'quiet' : 'accent'}
+                label={t('hesabu.newRate')}
+                onPress={add('rates')}
               />
+              {balance && (
+                <Button
+                  grow
+                  variant="quiet"
+                  label={t('hesabu.excuse')}
+                  onPress={add('excused-days')}
+                />
+              )}
             </Row>
             <WaitingHandIns handIns={waitingHandIns(record).filter(isTheirs)} />
           </>

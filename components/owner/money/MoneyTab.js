@@ -88,7 +88,7 @@ export function MoneyTab({ vehicleId }) {
             {only && <ExportButton vehicle={only.vehicle} />}
           </>
         )}
-        <ImportButton vehicleId={only?.vehicle.id} />
+        <ImportButton vehicleId={only?.vehicle.id} onlyCosts={!hasIncome} />
       </QueryState>
     </ScrollBody>
   );
