@@ -71,3 +71,16 @@ test('owner and driver see one balance, and a hand-in by both counts once', asyn
     .poll(async () => (await owner.must('GET', '/hand-ins')).items.map((one) => one.driverUserId))
     .toEqual(Array(3).fill(driver.user.id));
 });
+
+test('Home leads the owner to a hand-in that waits', async ({ server, openAs }) => {
+  const [owner, driver] = [await server.signUp(), await server.signUp()];
+  const vehicle = await addVehicle(owner, { use: 'commercial' });
+  await shareVehicle(owner, driver, vehicle);
+  await driver.create('/hand-ins', { vehicleId: vehicle.id, date: '2027-01-05', amountTzs: 5000 });
+  const page = await openAs(owner, '/home');
+  await press(page, /^1 hand-in to confirm/);
+  await press(page, /^Received: /);
+  await page.goBack();
+  await expect(button(page, 'Show papers')).toBeVisible();
+  await expect(button(page, /to confirm/)).toHaveCount(0);
+});

@@ -24,6 +24,8 @@ export default {
     handedIn: 'Handed in',
     nothing: 'Nothing entered for this month.',
     entries: 'The month’s entries',
+    toReceive_one: '{{count}} hand-in to confirm',
+    toReceive_other: '{{count}} hand-ins to confirm',
     receive: 'Received',
     receiveOne: 'Received: {{amount}} of {{date}}',
     byDriver: 'entered by the driver',

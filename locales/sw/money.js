@@ -24,6 +24,8 @@ export default {
     handedIn: 'Hesabu zilizopokelewa',
     nothing: 'Hakuna kilichowekwa kwa mwezi huu.',
     entries: 'Rekodi za mwezi',
+    toReceive_one: 'Hesabu {{count}} ya kuthibitisha',
+    toReceive_other: 'Hesabu {{count}} za kuthibitisha',
     receive: 'Nimepokea',
     receiveOne: 'Nimepokea: {{amount}} ya {{date}}',
     byDriver: 'imewekwa na dereva',

@@ -75,10 +75,10 @@ export function MoneyTab({ vehicleId }) {
   return (
     <ScrollBody>
       <QueryState query={money.query}>
+        <WaitingHandIns handIns={money.waiting} plateOf={plateOf} />
         <MonthCard money={money} />
         {only && <Balances record={only} />}
         {only && <AddButtons vehicleId={only.vehicle.id} hasIncome={hasIncome} />}
-        <WaitingHandIns handIns={money.waiting} plateOf={plateOf} />
         {only && <FuelEconomy record={only} />}
         <MonthEntries key={money.month} lines={money.monthLines} {...{ hasIncome, plateOf }} />
         {lines.length > 0 && (
