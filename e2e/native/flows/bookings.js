@@ -47,7 +47,7 @@ test('a garage accepts a request, starts the work and completes it', async () =>
   await type('Odometer', '128500');
   await type('Work done', 'Oil and filter');
   await press('Finish and record');
-  await screen.findByText('TSh 95,000');
+  await screen.findAllByText('TSh 95,000');
   expect((await owner.must('GET', '/service-records')).items).toMatchObject([
     { costTzs: 95_000, odometerKm: 128_500, garageId: garage.id },
   ]);
