@@ -20,7 +20,7 @@ export const reasonField = field.optional(field.text(500));
 /** What the garage enters on finishing, named as on the service record that it makes. */
 export const completionFields = z.object({
   costTzs: field.money,
-  odometerKm: field.kilometres,
+  odometerKm: field.optional(field.kilometres),
   description: field.text(2000),
   kinds: z.array(field.choice(WORK_KINDS)).max(WORK_KINDS.length).optional(),
 });

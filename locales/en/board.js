@@ -26,6 +26,7 @@ export default {
     giveTime: 'Give another time',
     clashHelp: 'The customer has not been told. Call them if the time must change.',
     details: 'Details',
+    noReading: 'Leave it empty if the odometer does not work.',
     arrivalReading: 'Odometer on arrival',
     photos: 'Photos on arrival',
     slots: 'Slots it takes',
@@ -60,7 +61,7 @@ export default {
     },
     search: {
       title: 'Search a plate',
-      help: 'Type the start of the plate, or its digits.',
+      help: 'Type the start of the plate, its digits or its last letters.',
       none: 'No job here has this plate',
     },
     break: {

@@ -26,6 +26,7 @@ export default {
     giveTime: 'Mpe muda mwingine',
     clashHelp: 'Mteja hajaambiwa. Mpigie simu kama muda lazima ubadilike.',
     details: 'Maelezo',
+    noReading: 'Acha wazi kama mita haifanyi kazi.',
     arrivalReading: 'Kilomita lilipofika',
     photos: 'Picha lilipofika',
     slots: 'Vipindi inavyochukua',
@@ -60,7 +61,7 @@ export default {
     },
     search: {
       title: 'Tafuta namba ya gari',
-      help: 'Andika mwanzo wa namba, au tarakimu zake.',
+      help: 'Andika mwanzo wa namba, tarakimu zake au herufi za mwisho.',
       none: 'Hakuna kazi ya namba hii hapa',
     },
     break: {

@@ -18,10 +18,12 @@ function WorkDone({ booking }) {
       <SectionTitle>{t('bookings.garage.finish.description')}</SectionTitle>
       <Card>
         {booking.description ? <Text variant="paragraph">{booking.description}</Text> : null}
-        <DetailRow
-          label={t('bookings.garage.finish.odometer')}
-          value={format.km(booking.odometerKm)}
-        />
+        {booking.odometerKm !== null && (
+          <DetailRow
+            label={t('bookings.garage.finish.odometer')}
+            value={format.km(booking.odometerKm)}
+          />
+        )}
         <Divider dashed />
         <DetailRow
           total

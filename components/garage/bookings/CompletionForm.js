@@ -1,11 +1,12 @@
+import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { confirm, toast } from '../../../context/dialogs';
 import { nextServiceFields } from '../../../domain/bills/bill.js';
 import { completionFieldsFor } from '../../../domain/bookings/fields.js';
+import { kindsOfFinish } from '../../../domain/bookings/finish.js';
 import { isJobCard } from '../../../domain/bookings/jobCards.js';
 import { approvedQuote } from '../../../domain/bookings/quotes.js';
-import { kindsBooked } from '../../../domain/history/guessKinds.js';
 import { doubtAbout } from '../../../domain/records/odometer.js';
 import { dateInTanzania } from '../../../domain/time.js';
 import { isRoutineKind, WORK_KINDS } from '../../../domain/workKinds.js';
@@ -25,6 +26,18 @@ import { BookingFormFrame } from './BookingFormFrame';
 import { QuoteStanding } from './BookingQuotes';
 import { useBookingWords } from './bookingWords';
 
+/** The ticks follow the words of the work done, until someone changes them by hand. */
+function useSuggestedKinds(form, booking) {
+  const description = useWatch({ control: form.control, name: 'description' });
+  const suggested = useRef(form.getValues('kinds'));
+  useEffect(() => {
+    if (form.getValues('kinds').join() !== suggested.current.join()) return;
+    const kinds = kindsOfFinish(booking, description);
+    if (kinds.join() !== suggested.current.join()) form.setValue('kinds', kinds);
+    suggested.current = kinds;
+  }, [form, booking, description]);
+}
+
 export function CompletionForm({ booking, onDone }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -41,7 +54,7 @@ export function CompletionForm({ booking, onDone }) {
       date: dateInTanzania(booking.createdAt),
       odometerKm: booking.lastOdometerKm,
     };
-    const found = km && doubtAbout([atBooking], { date: today, odometerKm });
+    const found = km && odometerKm !== null && doubtAbout([atBooking], { date: today, odometerKm });
     if (!found) return true;
     return confirm({
       title: t('history.odometer.isRight', { km: format.km(odometerKm) }),
@@ -51,13 +64,14 @@ export function CompletionForm({ booking, onDone }) {
     });
   }
 
+  const description = agreed?.items.map((item) => item.description).join(', ') ?? service;
   const form = useZodForm({
     schema: completionFieldsFor(booking.quotes).merge(nextServiceFields),
     defaults: {
       costTzs: agreed?.totalTzs ?? '',
       odometerKm: (isJobCard(booking) && booking.lastOdometerKm) || '',
-      description: agreed?.items.map((item) => item.description).join(', ') ?? service,
-      kinds: kindsBooked(booking.serviceName),
+      description,
+      kinds: kindsOfFinish(booking, description),
       nextServiceDate: '',
       nextServiceKm: '',
     },
@@ -68,6 +82,7 @@ export function CompletionForm({ booking, onDone }) {
       return onDone();
     },
   });
+  useSuggestedKinds(form, booking);
   const kinds = useWatch({ control: form.control, name: 'kinds' });
 
   return (
@@ -84,7 +99,11 @@ export function CompletionForm({ booking, onDone }) {
         name="odometerKm"
         label={t('bookings.garage.finish.odometer')}
         suffix="km"
-        hint={km && !isJobCard(booking) && t('bookings.garage.finish.whenBooked', { km })}
+        hint={
+          km && !isJobCard(booking)
+            ? t('bookings.garage.finish.whenBooked', { km })
+            : t('board.noReading')
+        }
       />
       <TextField multiline name="description" label={t('bookings.garage.finish.description')} />
       <ChoiceField

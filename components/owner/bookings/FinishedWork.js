@@ -58,7 +58,9 @@ export function FinishedWork({ booking }) {
         {t('bookings.workDone')}
       </Text>
       <Text variant="paragraph">{booking.description}</Text>
-      <DetailRow label={t('bookings.odometer')} value={format.km(booking.odometerKm)} />
+      {booking.odometerKm !== null && (
+        <DetailRow label={t('bookings.odometer')} value={format.km(booking.odometerKm)} />
+      )}
       <Divider dashed />
       <DetailRow total label={t('bookings.bill')} value={format.money(booking.costTzs)} />
       <RecordButton booking={booking} />

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import { arrangeBoard } from '../../../domain/bookings/board.js';
 import { HOUR, instantInTanzania, MINUTE, timeInTanzania } from '../../../domain/time.js';
 import { moveBooking, SAMPLE_WALK_IN } from '../../samples/bookings.js';
@@ -130,4 +131,43 @@ test('the board leaves out no open job, and agrees with the list of what to answ
     [started.id],
   ]);
   assert.deepEqual(await idsAt(operator, `/garages/${garage.id}/bookings?view=new`), ids[0]);
+});
+
+test('no order of steps puts more vehicles in the bays than there are', async (t) => {
+  const { operator, walkIn } = await worldFor(t);
+  const BAYS = 2;
+  const STEPS = {
+    start: { status: 'in_progress' },
+    startOutside: { status: 'in_progress', outOfBay: true },
+    parts: { status: 'awaiting_parts' },
+    out: { outOfBay: true },
+    in: { outOfBay: false },
+    finish: { status: 'completed', costTzs: 1_000 },
+  };
+  const names = ['start', 'undo', ...Object.keys(STEPS)];
+  const steps = fc.array(fc.tuple(fc.nat(3), fc.constantFrom(...names)), {
+    minLength: 15,
+    maxLength: 20,
+  });
+  const open = async () => (await operator.must('GET', '/job-cards?state=open')).items;
+  const isInBay = ({ status, outOfBay }) => status !== 'accepted' && !outOfBay;
+  const holds = fc.asyncProperty(steps, async (list) => {
+    const jobs = [];
+    while (jobs.length < 4) jobs.push(await walkIn({ plate: `T${jobs.length}AAA` }));
+    for (const [index, name] of [[0, 'start'], [1, 'start'], ...list]) {
+      const { id, status } = jobs[index];
+      const reply = await (name === 'undo'
+        ? operator.post(`/bookings/${id}/undo`, { status })
+        : operator.patch(`/job-cards/${id}`, STEPS[name]));
+      assert.ok([200, 409].includes(reply.status), `${name}: ${reply.body.reason}`);
+      if (reply.status === 200) jobs[index] = reply.body;
+      const busy = (await open()).filter(isInBay).length;
+      assert.ok(busy <= BAYS);
+      if (reply.body.reason === 'bays_full') assert.equal(busy, BAYS);
+    }
+    for (const { id } of await open()) {
+      await operator.must('PATCH', `/job-cards/${id}`, { status: 'cancelled', reason: 'Left' });
+    }
+  });
+  await fc.assert(holds, { seed: 1, numRuns: 6 });
 });

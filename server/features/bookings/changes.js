@@ -20,8 +20,8 @@ const WHILE_QUOTED = ['quotes', 'endedAt'];
 /** A job card need not say again on finishing what it said on arrival. */
 function workOn(job, work) {
   if (!isJobCard(job)) return work;
-  const odometerKm = work.odometerKm ?? job.lastOdometerKm ?? undefined;
-  return { description: job.description, ...work, odometerKm };
+  const { description = job.description, odometerKm = job.lastOdometerKm } = work;
+  return { ...work, description, odometerKm };
 }
 
 export function bookingChanges(app, jobs, times, clashes) {

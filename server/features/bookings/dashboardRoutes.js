@@ -26,7 +26,7 @@ const schemas = {
     response: { 200: countsAnswer },
   },
   search: {
-    summary: "My garage's jobs on the plates that start so, or whose digits do",
+    summary: "My garage's jobs on the plates that start so, or whose digits or last letters do",
     params,
     querystring: z.object({ plate }),
   },

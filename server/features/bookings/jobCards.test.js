@@ -50,7 +50,7 @@ test('a plate alone links a walk-in to nobody, and tells nobody', async (t) => {
   );
 });
 
-test('a returning plate brings its last customer, and is found by its digits', async (t) => {
+test('a returning plate brings its last customer, and is found by its digits or last letters', async (t) => {
   const { server, operator, garage, walkIn } = await worldFor(t);
   const first = await walkIn(CUSTOMER, 'in_progress', 'completed');
   await server.clock.advance(1000);
@@ -63,9 +63,13 @@ test('a returning plate brings its last customer, and is found by its digits', a
     pastWork.map(({ id }) => id),
     [first.id],
   );
-  for (const typed of ['907', 't907', 'T907CBA']) {
+  for (const typed of ['907', 't907', 'T907CBA', '907 cba']) {
     const found = await idsAt(operator, `${site}/bookings/search?plate=${typed}`);
     assert.deepEqual(found, [second.id, first.id]);
+  }
+  const { id } = await walkIn({ plate: 'MC318DWA' });
+  for (const typed of ['dwa', 'DW']) {
+    assert.deepEqual(await idsAt(operator, `${site}/bookings/search?plate=${typed}`), [id]);
   }
 });
 
@@ -112,4 +116,28 @@ test('a walk-in waits for days, while a call that never came ends', async (t) =>
   await walkIn({ plate: 'T1AAA', slotStart: request.slotStart });
   await server.clock.advance(4 * DAY);
   assert.deepEqual(await idsAt(operator, '/job-cards?state=open'), [waiting.id]);
+});
+
+test('a complaint is not taken for work done, and a service is', async (t) => {
+  const { operator, walkIn } = await worldFor(t);
+  async function kindsOf(description) {
+    const { id } = await walkIn({ description }, 'in_progress', 'completed');
+    return (await operator.must('GET', `/bookings/${id}/attestation`)).items.at(-1).kinds;
+  }
+  assert.deepEqual(await kindsOf('Noise in front wheel'), ['oil_change']);
+  assert.deepEqual(await kindsOf('service'), ['service', 'oil_change']);
+});
+
+test('a dead odometer does not keep a job from its bill', async (t) => {
+  const { operator, walkIn, book } = await worldFor(t);
+  const jobs = [
+    [await walkIn({}, 'in_progress'), undefined],
+    [await book({}, 'accepted', 'in_progress'), undefined],
+    [await walkIn({ odometerKm: 5 }, 'in_progress'), ''],
+  ];
+  for (const [{ id }, odometerKm] of jobs) {
+    const finish = { status: 'completed', costTzs: 5_000, description: 'Horn', odometerKm };
+    const done = await operator.must('PATCH', `/bookings/${id}`, finish);
+    assert.deepEqual([done.odometerKm, done.balanceTzs], [null, 5_000]);
+  }
 });

@@ -1,4 +1,5 @@
-// A garage's own jobs, by plate. Each query is one short walk along the index of plates.
+// A garage's own jobs, by plate. Each query is one short walk along an index of plates.
+import { sql } from 'kysely';
 import { isJobCard } from '../../../domain/bookings/jobCards.js';
 import { listWork } from './dashboard.js';
 
@@ -6,23 +7,28 @@ const MAX_FOUND = 20;
 const MAX_VISITS_READ = 50;
 // People say a plate by its digits, without the letters that come before them.
 const USUAL_STARTS = ['T', 'MC'];
+// Spelt as in its index, or the database would not use that.
+const LAST_LETTERS = sql`substr(plate, length(plate) - 2)`;
 
 const jobsOf = (db, garageId) => db.selectFrom('bookings').where('garageId', '=', garageId);
 
-/** The rows of jobs whose plate starts so, each plate's latest first. */
+const startingSo = (jobs, text, start) =>
+  jobs
+    .selectAll()
+    .where(text, '>=', start)
+    .where(text, '<=', start.padEnd(20, 'Z'))
+    .orderBy(text, 'desc')
+    .orderBy('createdAt', 'desc')
+    .limit(MAX_FOUND)
+    .execute();
+
+/** The rows of jobs whose plate, its digits or its last letters start so, each plate's latest first. */
 export async function searchByPlate(db, garageId, typed) {
-  const starts = ['', ...(/^\d/.test(typed) ? USUAL_STARTS : [])].map((start) => start + typed);
-  const found = [];
-  for (const start of starts) {
-    const rows = await jobsOf(db, garageId)
-      .selectAll()
-      .where('plate', '>=', start)
-      .where('plate', '<=', start.padEnd(20, 'Z'))
-      .orderBy('plate', 'desc')
-      .orderBy('createdAt', 'desc')
-      .limit(MAX_FOUND)
-      .execute();
-    found.push(...rows);
+  const jobs = jobsOf(db, garageId);
+  const found = /^[A-Z]{2,3}$/.test(typed) ? await startingSo(jobs, LAST_LETTERS, typed) : [];
+  for (const start of ['', ...(/^\d/.test(typed) ? USUAL_STARTS : [])]) {
+    const rows = await startingSo(jobs, 'plate', start + typed);
+    found.push(...rows.filter((row) => !found.some(({ id }) => id === row.id)));
   }
   return found.slice(0, MAX_FOUND);
 }
