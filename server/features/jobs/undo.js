@@ -29,6 +29,12 @@ export async function undoStep({ app, kind, writes }, tx, { job, provider, parti
   const owner = tx.selectFrom('users').select('deletedAt').where('id', '=', job.ownerId);
   const undo = job.status === status && undoOf(steps, parties, now);
   if (!undo || (await owner.executeTakeFirst())?.deletedAt) throw conflict('undo_too_late');
+  // A sold vehicle has no open jobs, and a hire opened again would share its papers.
+  const vehicle = tx
+    .selectFrom('vehicles')
+    .select('soldOn')
+    .where('id', '=', job.vehicleId ?? '');
+  if ((await vehicle.executeTakeFirst())?.soldOn) throw conflict('undo_too_late');
 
   const earlier = { ...steps.at(-2), undone: { status, at: now } };
   const columns = {

@@ -92,6 +92,16 @@ test('an open booking comes first', async (t) => {
   assert.equal((await accept(buyer, offer)).status, 200);
 });
 
+test('a garage cannot reopen a job on a sold vehicle', async (t) => {
+  const { owner, operator, url, book } = await forSale(t);
+  const { id } = await book({}, 'accepted', 'in_progress', 'completed');
+  const undo = () => operator.send('POST', `/bookings/${id}/undo`, { status: 'completed' });
+  await owner.create(url, {});
+  await assertRefused(undo(), 409, 'undo_too_late');
+  await owner.must('DELETE', url);
+  assert.equal((await undo()).status, 200);
+});
+
 test('the buyer gets the history with its times, and nothing of the seller', async (t) => {
   const { server, owner, operator, driver, buyer, vehicle, service, fuel, subject, url, book } =
     await forSale(t);
