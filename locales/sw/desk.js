@@ -5,7 +5,7 @@ export default {
   },
   support: {
     lostSim: 'Umepoteza laini?',
-    contact: 'Msaada: {{contact}}',
+    contact: 'Huduma kwa wateja: {{contact}}',
   },
   lostSim: {
     replace: {
@@ -77,7 +77,7 @@ export default {
       help: 'Maoni yanaondolewa kwenye wasifu na alama. Mwandishi ataambiwa sababu yako.',
     },
     keep: {
-      action: 'Acha',
+      action: 'Yabaki',
       help: 'Maoni yanabaki, na ripoti zake zinafungwa.',
     },
     show: {
