@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContactBox } from '../../components/admin/desk/ContactBox';
 import { Card } from '../../components/ui/Card';
@@ -9,6 +8,7 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
+import { toast } from '../../context/dialogs';
 import { useDeskAct, useStatus } from '../../hooks/admin/useDesk';
 import { useFormat } from '../../hooks/useFormat';
 
@@ -49,23 +49,13 @@ function Channel({ name, channel }) {
 function TestSend() {
   const { t } = useTranslation();
   const act = useDeskAct();
-  const [result, setResult] = useState(null);
   async function send(contact) {
-    setResult(null);
-    setResult(await act('test-message', contact));
+    const { outcome, detail } = await act('test-message', contact);
+    const message = t(`desk.test.${outcome}`);
+    if (outcome === 'sent') toast(message);
+    else toast(message, { tone: 'bad', title: detail });
   }
-  return (
-    <>
-      <ContactBox title={t('desk.test.title')} action={t('desk.test.send')} onSubmit={send} />
-      {result ? (
-        <Notice
-          tone={result.outcome === 'sent' ? 'good' : 'bad'}
-          title={t(`desk.test.${result.outcome}`)}
-          message={result.detail}
-        />
-      ) : null}
-    </>
-  );
+  return <ContactBox title={t('desk.test.title')} action={t('desk.test.send')} onSubmit={send} />;
 }
 
 export default function AdminStatusScreen() {

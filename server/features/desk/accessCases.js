@@ -1,5 +1,6 @@
-export default ({ owner }) => {
-  const account = `/admin/accounts/${owner.user.id}`;
+export default async ({ server }) => {
+  // Of its own, since the bad-input test does suspend it.
+  const account = `/admin/accounts/${(await server.signUp()).user.id}`;
   const reason = 'Sample reason';
   const phone = '+255754000111';
   const act = (path, body) => ({
