@@ -15,7 +15,7 @@ export function describeEdits(edits, vehicleRecords) {
     const isShown = shown && isInUse(shown.vehicle) && findRecord(shown, resource, recordId);
     return {
       state: 'refused',
-      // The server no longer admits to a vehicle that has left this account.
+      // The server answers "not found" for a vehicle to which this account has lost access.
       ...(!shown && refusal.reason === 'not_found' && { refusal: { reason: 'access_ended' } }),
       waitingCount: blockerKeys.filter((blocker) => blocker === key).length,
       correctable: Boolean(isShown) && (action === 'create' || action === 'update'),

@@ -24,7 +24,7 @@ export const documents = defineResource({
     if (!isPersonal(paper)) return 'drivers';
     return paper.seenByManagers ? 'managers' : 'owner';
   },
-  // What a manager hides from drivers is not one of the owner's own papers, so managers keep it.
+  // A paper that a manager marks personal is hidden from drivers, but managers still see it.
   asSavedBy(paper, { role }) {
     if (!isPersonal(paper)) return paper.seenByManagers && { seenByManagers: false };
     return role === 'manager' && { seenByManagers: true };

@@ -82,7 +82,8 @@ export default async function restRoutes(app, { resource }) {
   }
 
   async function update(request) {
-    // A document or vehicle lends its id to a reminder only while it has a deadline.
+    // A derived reminder has its document's or vehicle's id. If that has no deadline, this is a
+    // 404.
     if (resource === 'reminders') await read(viewerOf(request), request.params.id);
     return write(request, 'update', request.params.id);
   }
