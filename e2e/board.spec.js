@@ -1,6 +1,6 @@
 import { createBookingWorld } from '../server/samples/bookings.js';
 import { LAPTOP } from './support/devices.js';
-import { button, dialog, field, press, radio, shown, tab } from './support/page.js';
+import { button, checkbox, dialog, field, press, radio, shown, tab } from './support/page.js';
 import { expect, expectAccessible, test } from './support/test.js';
 
 const CUSTOMER = { customerName: 'Sample customer', customerPhone: '+255700000301' };
@@ -37,11 +37,16 @@ test('a walk-in takes two fields, waits for a bay, and is finished', async ({ se
   await expect(shown(page, '90,000 km')).toBeVisible();
   await press(page, 'Complete');
   await expect(field(page, 'Odometer')).toHaveValue('90,000');
+  await field(page, 'Work done').fill('Oil and filter');
+  await expect(checkbox(page, 'Oil change')).toBeChecked();
+  await field(page, 'Odometer').clear();
   await press(page, 'Finish and record');
   const stored = async () => (await operator.must('GET', '/job-cards?state=ended')).items;
   await expect
     .poll(stored)
-    .toContainEqual(expect.objectContaining({ plate: 'T555ABC', costTzs: 30_000 }));
+    .toContainEqual(
+      expect.objectContaining({ plate: 'T555ABC', costTzs: 30_000, odometerKm: null }),
+    );
 });
 
 test('a returning plate brings its customer, and a call gets a slot', async ({

@@ -57,6 +57,7 @@ export default {
     quote: {
       agreed: 'Agreed in person',
       declined: 'Declined in person',
+      toSend: 'Saved. Send the customer the link, so that they can answer.',
       noted: 'The garage noted this answer, given in person.',
     },
     search: {

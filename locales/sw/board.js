@@ -57,6 +57,7 @@ export default {
     quote: {
       agreed: 'Amekubali kwa mdomo',
       declined: 'Amekataa kwa mdomo',
+      toSend: 'Yamehifadhiwa. Mtumie mteja kiungo ili ajibu.',
       noted: 'Gereji imeandika jibu hili, lililotolewa kwa mdomo.',
     },
     search: {

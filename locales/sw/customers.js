@@ -19,13 +19,13 @@ export default {
       on_past: 'Alitakiwa {{date}}',
       none: 'Hakuna anayetakiwa kurudi',
       noneHelp:
-        'Gari huonekana hapa siku {{days}} kabla ya servisi ijayo iliyo kwenye bili yake ya mwisho.',
+        'Gari huonekana hapa siku {{days}} kabla ya sevisi ijayo iliyo kwenye bili yake ya mwisho.',
       write: 'Ujumbe',
       writeHelp: 'Unaenda kwa {{phone}} kutoka kwenye simu yako.',
       message:
-        'Salamu kutoka {{garage}}. Gari {{plate}} linahitaji servisi tarehe {{date}}. Jibu au tupigie tupange siku.',
+        'Salamu kutoka {{garage}}. Gari {{plate}} linahitaji sevisi tarehe {{date}}. Jibu au tupigie tupange siku.',
       message_past:
-        'Salamu kutoka {{garage}}. Gari {{plate}} lilihitaji servisi tarehe {{date}}. Jibu au tupigie tupange siku.',
+        'Salamu kutoka {{garage}}. Gari {{plate}} lilihitaji sevisi tarehe {{date}}. Jibu au tupigie tupange siku.',
     },
     erase: {
       button: 'Futa mteja huyu',

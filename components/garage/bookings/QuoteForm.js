@@ -23,7 +23,8 @@ export function QuoteForm({ booking, onDone }) {
     defaults: { items: last?.items ?? [BLANK_ITEM], note: '', inPerson: false },
     async onSubmit(values) {
       await send(values);
-      toast(isCard ? t('board.saved') : t('bookings.garage.quote.sent'), { tone: 'good' });
+      const saved = values.inPerson ? t('board.saved') : t('board.quote.toSend');
+      toast(isCard ? saved : t('bookings.garage.quote.sent'), { tone: 'good' });
       onDone();
     },
   });
