@@ -55,6 +55,8 @@ test('a walk-in approves by link, pays in parts, and sees the corrected bill', a
   await link.close();
 
   await desk.goto(`${server.url}/app/garage`);
+  await tab(desk, 'Done').click();
+  await expect(shown(desk, /TSh.50,000 left to pay/)).toBeVisible();
   await press(desk, /Taken today: TSh.40,000/);
   await expect(button(desk, 'Call Sample customer')).toBeVisible();
   await tab(desk, 'Takings').click();

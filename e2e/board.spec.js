@@ -10,6 +10,7 @@ test('a walk-in takes two fields, waits for a bay, and is finished', async ({ se
   const first = await walkIn({ plate: 'T100AAA' }, 'in_progress');
   await walkIn({ plate: 'T200AAA' }, 'in_progress');
   const page = await openAs(operator, '/garage');
+  await expect(shown(page, 'T 200 AAA')).toBeVisible();
   await press(page, 'New job');
   await expect(field(page, 'Plate')).toBeFocused();
   await page.keyboard.type('t555abc');

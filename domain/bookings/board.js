@@ -27,3 +27,7 @@ export function arrangeBoard(open, today) {
       .sort((a, b) => a.outOfBay - b.outOfBay || timeOf(a).localeCompare(timeOf(b))),
   };
 }
+
+/** Where a phone opens the board: a garage of walk-ins has no requests to look at. */
+export const openingColumn = (board) =>
+  COLUMNS.find((column) => board[column]?.length > 0) ?? COLUMNS[0];

@@ -43,7 +43,7 @@ export function useCustomer(id) {
 }
 
 export const useCustomerJobs = (id) =>
-  useServerList(`${BASE}/${id}/jobs`, { refreshOn: ['booking.updated'] });
+  useServerList(`${BASE}/${id}/jobs`, { refreshOn: ['booking.updated', 'payment.recorded'] });
 
 const NAMING_CUSTOMERS = [BASE, '/bookings', '/job-cards', '/garages', '/debts'];
 

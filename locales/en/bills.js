@@ -10,6 +10,7 @@ export default {
     discount: 'Discount',
     paid: 'Paid',
     owes: 'Owes',
+    left: '{{amount}} left to pay',
     balance: 'Left to pay',
     noTaxReceipt: 'This is not a tax receipt.',
     withdrawn: 'Bill {{number}} was withdrawn. Nothing is owed on it.',

@@ -10,6 +10,7 @@ export default {
     discount: 'Punguzo',
     paid: 'Imelipwa',
     owes: 'Anadaiwa',
+    left: 'Salio {{amount}}',
     balance: 'Salio la kulipa',
     noTaxReceipt: 'Hii si risiti ya kodi.',
     withdrawn: 'Bili {{number}} imefutwa. Hakuna deni juu yake.',

@@ -26,7 +26,7 @@ export default {
     giveTime: 'Mpe muda mwingine',
     clashHelp: 'Mteja hajaambiwa. Mpigie simu kama muda lazima ubadilike.',
     details: 'Maelezo',
-    noReading: 'Acha wazi kama mita haifanyi kazi.',
+    noReading: 'Acha wazi kama odomita haifanyi kazi.',
     arrivalReading: 'Kilomita lilipofika',
     photos: 'Picha lilipofika',
     slots: 'Vipindi inavyochukua',

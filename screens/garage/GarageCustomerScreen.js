@@ -37,7 +37,12 @@ export default function GarageCustomerScreen({ navigation, route }) {
     <Card list>
       <ListRow
         title={serviceLabel(job.serviceName, t)}
-        subtitle={`${format.plate(job.plate)} · ${format.date(job.createdAt)}`}
+        subtitle={[
+          `${format.plate(job.plate)} · ${format.date(job.createdAt)}`,
+          job.balanceTzs > 0 && t('bills.left', { amount: format.money(job.balanceTzs) }),
+        ]
+          .filter(Boolean)
+          .join('\n')}
         right={
           job.costTzs === null ? t(`bookings.status.${job.status}`) : format.money(job.costTzs)
         }

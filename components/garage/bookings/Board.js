@@ -1,7 +1,8 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../constants/theme';
-import { arrangeBoard, COLUMNS } from '../../../domain/bookings/board.js';
+import { arrangeBoard, COLUMNS, openingColumn } from '../../../domain/bookings/board.js';
 import { useBoard, useBookingCounts } from '../../../hooks/garage/useBookings';
 import { useToday } from '../../../hooks/useToday';
 import { useColumn, useContentStyle } from '../../ui/layout';
@@ -31,12 +32,18 @@ function Columns({ titleOf, header, ...shared }) {
   );
 }
 
-/** A garage's jobs: in columns if `isWide`, and otherwise the `column` that is chosen. */
-export function Board({ garageId, isWide, column, onColumn, header }) {
+/** A garage's jobs: in columns if `isWide`, and otherwise the `column` that is chosen, if any. */
+export function Board({ garageId, isWide, column: chosen, onColumn, header }) {
   const { t } = useTranslation();
   const lists = useBoard();
   const { data: counts } = useBookingCounts(garageId);
   const board = arrangeBoard(lists.open.items, useToday());
+  const column = chosen ?? openingColumn(board);
+  const isKnown = Boolean(lists.open.data);
+  // Once the jobs are known the column stays, so that it never changes under a thumb.
+  useEffect(() => {
+    if (isKnown && !chosen) onColumn(column);
+  }, [isKnown, chosen, column, onColumn]);
 
   function titleOf(name) {
     const use = counts && t('board.baysInUse', { busy: counts.baysBusy, bays: counts.bays });
@@ -68,7 +75,7 @@ export function Board({ garageId, isWide, column, onColumn, header }) {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, paddingHorizontal: space.sm },
-  header: { gap: space.md, paddingHorizontal: space.sm, paddingTop: space.sm },
+  header: { gap: space.md, padding: space.sm },
   columns: { flex: 1, flexDirection: 'row' },
   column: { flex: 1 },
   content: { paddingHorizontal: space.sm, paddingTop: 0 },

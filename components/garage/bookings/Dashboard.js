@@ -15,7 +15,7 @@ export function Dashboard({ garage }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isWide = useWindowDimensions().width >= COLUMNS_FROM;
-  const [column, setColumn] = useState('new');
+  const [column, setColumn] = useState(null);
 
   function writeJob() {
     setColumn('waiting');

@@ -61,6 +61,7 @@ export function GarageBookingCard({ booking, forMechanic }) {
   const hasBill = Boolean(booking.billUrl) && !forMechanic;
   const detail = booking.endedAt ? format.money(booking.costTzs) || booking.reason : booking.notes;
   const bill = hasBill && t('bills.title', { number: formatBillNumber(booking.billNumber) });
+  const isPartPaid = hasBill && booking.balanceTzs > 0 && booking.balanceTzs < booking.costTzs;
   const waiting = isQueued(booking) ? (
     <Pill tone="neutral" label={t('board.tab.waiting')} />
   ) : undefined;
@@ -74,6 +75,7 @@ export function GarageBookingCard({ booking, forMechanic }) {
         slot,
         [vehicle, party].filter(Boolean).join(' · '),
         [preview(detail), bill].filter(Boolean).join(' · '),
+        isPartPaid ? t('bills.left', { amount: format.money(booking.balanceTzs) }) : '',
       ]}
       onPress={() =>
         navigation.navigate(forMechanic ? 'MechanicBooking' : 'GarageBooking', { id: booking.id })

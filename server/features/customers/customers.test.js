@@ -143,3 +143,18 @@ test('an erased owner is named nowhere at the garage, keeps their record, and ma
   await book({}, 'accepted');
   assert.equal((await itemsOf(operator, '/customers'))[0].jobCount, 1);
 });
+
+test('a customer’s jobs say what is left to pay', async (t) => {
+  const { server, operator, walkIn } = await worldFor(t);
+  const customer = { customerName: 'Sample customer' };
+  const { id, costTzs } = await walkIn(customer, 'in_progress', 'completed');
+  await operator.create('/payments', { bookingId: id, amountTzs: 40_000, method: 'cash' });
+  await server.clock.advance(1000);
+  await walkIn(customer);
+  const [listed] = (await operator.must('GET', '/customers')).items;
+  const { items } = await operator.must('GET', `/customers/${listed.id}/jobs`);
+  assert.deepEqual(
+    items.map(({ balanceTzs }) => balanceTzs),
+    [null, costTzs - 40_000],
+  );
+});

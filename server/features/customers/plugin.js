@@ -33,7 +33,7 @@ const customer = z.object({ ...person, plates: strings, jobCount: number, lastJo
 const dueVehicle = z.object({ ...person, customerId: string, plate: string, dueBackOn: string });
 const job = z.object({
   ...{ id: string, plate: string, serviceName: string, status: string },
-  ...{ costTzs: numberOrNull, createdAt: string },
+  ...{ costTzs: numberOrNull, balanceTzs: numberOrNull, createdAt: string },
 });
 
 const params = z.object({ id });

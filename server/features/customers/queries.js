@@ -62,7 +62,9 @@ export const listJobsOf = (db, customerId, page) =>
   readPage(
     db
       .selectFrom('bookings')
-      .select(['id', 'plate', 'serviceName', 'status', 'costTzs', 'createdAt'])
+      .leftJoin('bills', 'bills.bookingId', 'bookings.id')
+      .select(['id', 'bookings.plate', 'serviceName', 'status', 'costTzs', 'createdAt'])
+      .select('balanceTzs')
       .where('customerId', '=', customerId),
     page,
   );
