@@ -7,6 +7,7 @@ export default {
     noReadings: 'No odometer reading',
     latest: 'Latest reading, {{date}}',
     travelled: '{{km}} travelled in all, counting the earlier odometer.',
+    garageReadMore: 'A garage read more before: {{km}} on {{date}}.',
     byGarages_one: '{{count}} reading by a garage',
     byGarages_other: '{{count}} readings by garages',
     olderRecord: 'This record began before changes were noted. Its earlier changes are unknown.',

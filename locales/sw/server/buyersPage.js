@@ -7,6 +7,7 @@ export default {
     noReadings: 'Hakuna usomaji wa odomita',
     latest: 'Usomaji wa mwisho, {{date}}',
     travelled: 'Jumla ya {{km}}, pamoja na odomita ya zamani.',
+    garageReadMore: 'Gereji ilisoma zaidi awali: {{km}} tarehe {{date}}.',
     byGarages_one: 'Usomaji {{count}} wa gereji',
     byGarages_other: 'Usomaji {{count}} wa gereji',
     olderRecord:

@@ -13,19 +13,23 @@ const BYTES_OF_ITEMS = 38_000;
 
 function summaryCard({ vehicle, readings, items }, { t, day }, linkTo) {
   const last = readings.at(-1);
-  const attested = readings.filter((one) => one.attestation && !one.isOtherVehicle).length;
+  const attested = readings.filter((one) => one.attestation && !one.isOtherVehicle);
+  const travelledAt = distanceTravelled(readings);
+  // Without this, the green count beside a wound-back reading would seem to vouch for it.
+  const higher = attested.findLast((one) => travelledAt(one) > travelledAt(last));
   const marked = items.filter(({ isMarked }) => isMarked).length;
   const chart = chartOf(readings, t('buyersPage.chart'));
-  const travelled = readings.some(isReplacement) && formatKm(distanceTravelled(readings)(last));
+  const travelled = readings.some(isReplacement) && formatKm(travelledAt(last));
   return html`<section class="card">
     <h2>${t('buyersPage.keptSince', { date: day(vehicle.createdAt) })}</h2>
     ${chart}
     ${chart && html`<p class="row note"><span>${day(readings[0].date)}</span><span>${day(last.date)}</span></p>`}
     <p class="row">
       <b>${last ? formatKm(last.odometerKm) : t('buyersPage.noReadings')}</b>
-      ${attested > 0 && html`<span class="pill good">${t('buyersPage.byGarages', { count: attested })}</span>`}
+      ${attested.length > 0 && html`<span class="pill good">${t('buyersPage.byGarages', { count: attested.length })}</span>`}
     </p>
     ${last && html`<p class="note">${t('buyersPage.latest', { date: day(last.date) })}</p>`}
+    ${higher && html`<p class="pill warning">${t('buyersPage.garageReadMore', { km: formatKm(higher.odometerKm), date: day(higher.date) })}</p>`}
     ${travelled && html`<p>${t('buyersPage.travelled', { km: travelled })}</p>`}
     ${!vehicle.createdBy && html`<p class="note">${t('buyersPage.olderRecord')}</p>`}
     ${marked > 0 && html`<a class="button" href="${linkTo({ only: 'marked' })}">${t('buyersPage.marked', { count: marked })}</a>`}

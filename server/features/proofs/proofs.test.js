@@ -289,3 +289,14 @@ test('the owner’s PDF carries a live link that shows no more than the PDF does
   for (const text of [await pdf(owner, '?costs=false'), await pdf(manager)])
     assert.doesNotMatch(text, /\/p\//);
 });
+
+test('the summary says when a garage read more than the latest reading', async (t) => {
+  const { server, owner, vehicle, book } = await createBookingWorld(await serverFor(t));
+  const { change, wait, text, url } = toolsFor(server, owner, vehicle);
+  const { recordId } = await book({}, 'accepted', 'in_progress', 'completed');
+  await wait(9);
+  assert.doesNotMatch(await text(), /read more/);
+  await owner.must('DELETE', `/service-records/${recordId}`);
+  await change(url, { odometerKm: 78_000 });
+  assert.match(await text(), /78,000 km.*A garage read more before: 128,500 km on 6 Jan 2027/);
+});
