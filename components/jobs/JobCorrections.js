@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '../../context/dialogs';
+import { isJobCard } from '../../domain/bookings/jobCards.js';
 import { toInstant } from '../../domain/time.js';
 import { useCorrectPayment, useUndoStep } from '../../hooks/jobs/useCorrections';
 import { useFormat } from '../../hooks/useFormat';
@@ -20,7 +21,7 @@ function UndoButton({ kind, job }) {
     const [undone, status] = [job, job.undo].map((it) => t(`${kind.texts}.status.${it.status}`));
     const question = {
       title: t('jobs.undo.title', { undone }),
-      message: t('jobs.undo.message', { status }),
+      message: isJobCard(job) ? t('board.undo', { status }) : t('jobs.undo.message', { status }),
       confirmLabel: t('jobs.undo.confirm'),
       cancelLabel: t('jobs.keep'),
     };

@@ -19,7 +19,7 @@ export default {
     trace: {
       issued: 'Version {{version}}, made on {{date}}: {{total}}',
       corrected: 'Version {{version}}, corrected on {{date}}: {{total}}',
-      withdrawn: 'Withdrawn on {{date}}',
+      withdrawn: 'Version {{version}}: the bill was withdrawn on {{date}}',
     },
     payment: {
       amount: 'Amount paid',

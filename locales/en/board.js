@@ -25,6 +25,7 @@ export default {
     cancel: 'Cancel the job',
     giveTime: 'Give another time',
     clashHelp: 'The customer has not been told. Call them if the time must change.',
+    undo: 'It goes back to “{{status}}”, and a bill that this step made is withdrawn. The customer gets no message.',
     details: 'Details',
     noReading: 'Leave it empty if the odometer does not work.',
     arrivalReading: 'Odometer on arrival',

@@ -112,7 +112,7 @@ export default {
       review: 'See the quote',
       question: 'Approve this quote?',
       revisedQuestion: 'Approve the revised quote?',
-      sent: 'Sent {{when}}',
+      sent: 'Written {{when}}',
       total: 'Total',
       approve: 'Approve',
       decline: 'Decline',

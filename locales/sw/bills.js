@@ -19,7 +19,7 @@ export default {
     trace: {
       issued: 'Toleo la {{version}}, limetolewa {{date}}: {{total}}',
       corrected: 'Toleo la {{version}}, limesahihishwa {{date}}: {{total}}',
-      withdrawn: 'Imefutwa {{date}}',
+      withdrawn: 'Toleo la {{version}}: bili ilifutwa {{date}}',
     },
     payment: {
       amount: 'Kiasi kilicholipwa',

@@ -25,6 +25,7 @@ export default {
     cancel: 'Ghairi kazi',
     giveTime: 'Mpe muda mwingine',
     clashHelp: 'Mteja hajaambiwa. Mpigie simu kama muda lazima ubadilike.',
+    undo: 'Itarudi kuwa “{{status}}”, na bili iliyotokana na hatua hii itafutwa. Mteja hatumiwi ujumbe.',
     details: 'Maelezo',
     noReading: 'Acha wazi kama odomita haifanyi kazi.',
     arrivalReading: 'Kilomita lilipofika',

@@ -112,7 +112,7 @@ export default {
       review: 'Ona makadirio',
       question: 'Unakubali makadirio haya?',
       revisedQuestion: 'Unakubali makadirio mapya?',
-      sent: 'Yalitumwa {{when}}',
+      sent: 'Yaliandikwa {{when}}',
       total: 'Jumla',
       approve: 'Kubali',
       decline: 'Kataa',

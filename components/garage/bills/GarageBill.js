@@ -5,8 +5,8 @@ import { useBill } from '../../../hooks/bills/useBill';
 import { BillCard } from '../../bills/BillCard';
 import { Button } from '../../ui/Button';
 import { QueryState } from '../../ui/QueryState';
-import { BillButtons } from './BillButtons';
 import { PartPaymentSheet } from './PartPaymentSheet';
+import { ShareJob } from './ShareJob.js';
 
 export function GarageBill({ booking }) {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function GarageBill({ booking }) {
       <QueryState query={useBill(booking.id)}>
         {(bill) => <BillCard bill={bill} onCorrectPayment={setPayment} />}
       </QueryState>
-      <BillButtons booking={booking} />
+      {booking.balanceTzs > 0 && <ShareJob booking={booking} />}
       <Button
         variant="link"
         icon="create-outline"

@@ -9,6 +9,7 @@ import { Plate } from '../../ui/Plate';
 import { StaleNotice } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { SideBySide } from '../../ui/SideBySide';
+import { NextBillButton } from '../bills/NextBillButton.js';
 import { ShareJob } from '../bills/ShareJob';
 import { ArrivalPhotos } from './ArrivalPhotos';
 import { BayPlace } from './BayPlace';
@@ -33,7 +34,13 @@ export function BookingDetail({ query }) {
       title={service}
       subtitle={slot}
       right={<Plate plate={booking.plate} />}
-      footer={usualMoves(booking).length > 0 && <BookingMoves booking={booking} />}
+      footer={
+        booking.billUrl && isProvider(booking) ? (
+          <NextBillButton booking={booking} />
+        ) : (
+          usualMoves(booking).length > 0 && <BookingMoves booking={booking} />
+        )
+      }
     >
       <StaleNotice query={query} />
       <BookingQuestions booking={booking} />

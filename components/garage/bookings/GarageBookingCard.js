@@ -12,7 +12,7 @@ import { JobCard } from '../../jobs/JobCard';
 import { Divider } from '../../ui/Divider';
 import { Pill } from '../../ui/Pill';
 import { Row } from '../../ui/Row';
-import { BillButtons } from '../bills/BillButtons';
+import { NextBillButton } from '../bills/NextBillButton';
 import { BookingMoves, usualMoves } from './BookingMoves';
 import { BookingQuestions } from './BookingQuestions';
 import { useBookingWords } from './bookingWords';
@@ -85,7 +85,7 @@ export function GarageBookingCard({ booking, forMechanic }) {
       <BookingQuestions booking={booking} />
       {usualMoves(booking).length > 0 ? <Divider dashed /> : null}
       <BookingMoves booking={booking} />
-      {hasBill && <BillButtons onlyOne booking={booking} />}
+      {hasBill && <NextBillButton booking={booking} />}
     </JobCard>
   );
 }

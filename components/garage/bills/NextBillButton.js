@@ -4,8 +4,8 @@ import { Button } from '../../ui/Button';
 import { PartPaymentSheet } from './PartPaymentSheet';
 import { ShareJob } from './ShareJob';
 
-/** What comes next for a job with a bill. With `onlyOne`, sharing waits until it is paid. */
-export function BillButtons({ booking, onlyOne }) {
+/** What comes next for a job with a bill: a payment, or once it is paid, sharing it. */
+export function NextBillButton({ booking }) {
   const { t } = useTranslation();
   const [isPaying, setPaying] = useState(false);
   const isOwed = booking.balanceTzs > 0;
@@ -15,7 +15,7 @@ export function BillButtons({ booking, onlyOne }) {
         <Button icon="cash-outline" label={t('payments.record')} onPress={() => setPaying(true)} />
       )}
       {isPaying && <PartPaymentSheet booking={booking} onClose={() => setPaying(false)} />}
-      {isOwed && onlyOne ? null : <ShareJob booking={booking} />}
+      {isOwed ? null : <ShareJob booking={booking} />}
     </>
   );
 }
