@@ -43,7 +43,9 @@ export async function watchForFaults(context, serverUrl, faults) {
   };
   context.on('request', (request) => checkHost(request.url()));
   context.on('page', (page) => page.on('websocket', (socket) => checkHost(socket.url())));
-  context.on('weberror', (thrown) => faults.add(`Page error: ${thrown.error().stack}`));
+  context.on('weberror', (thrown) =>
+    faults.add(`Page error: ${thrown.error().stack || thrown.error()}`),
+  );
   // React logs what an error boundary caught. The browser's own notes on requests have no arguments.
   context.on('console', (message) => {
     const isFromApp = message.type() === 'error' && message.args().length > 0;
