@@ -7,6 +7,8 @@ export const DAY = 24 * HOUR;
 
 /** The answer to every request but a GET or HEAD tells the server's time here, in milliseconds. */
 export const SERVER_TIME_HEADER = 'x-server-time';
+/** How long `GET /me/news` waits for news: less than the minute after which proxies give up. */
+export const NEWS_WAIT_MS = 50 * SECOND;
 
 export const millisOf = (instant) => new Date(instant).getTime();
 export const toInstant = (instant) => new Date(instant).toISOString();

@@ -60,6 +60,15 @@ describe('several processes on one PostgreSQL', needsPostgres, () => {
     assert.equal(await found(), 1);
   });
 
+  test('a poll that waits on one is answered by a change on another', async (t) => {
+    const { first, second, owner } = await setUp(t);
+    await first.clock.advance(60_000);
+    const { at } = await owner.must('GET', '/me/news');
+    const answer = second.as(owner).must('GET', `/me/news?since=${at}`);
+    await addVehicle(owner);
+    assert.equal((await answer).hasNews, true);
+  });
+
   test('a morning’s reminders are told once, together', async (t) => {
     const { first, second, owner } = await setUp(t);
     const socket = await openSocket(second, owner);

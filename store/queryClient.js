@@ -25,3 +25,9 @@ export const refreshPaths = (prefixes) => refreshQueries(underPaths(prefixes));
 /** Refetches the queries that follow events, and those whose last fetch failed. */
 export const refreshLiveQueries = () =>
   refreshQueries({ predicate: ({ meta, state }) => meta?.live || state.status === 'error' });
+
+export const refreshFailedQueries = () =>
+  queryClient.invalidateQueries(
+    { predicate: ({ state }) => state.status === 'error' },
+    { cancelRefetch: false },
+  );

@@ -1,13 +1,25 @@
+import { NEWS_WAIT_MS, SERVER_TIME_HEADER } from '../domain/time.js';
+import { api } from '../utils/api';
 import { createEmitter } from '../utils/createEmitter.js';
+import { TIMEOUT_MS } from '../utils/inTime.js';
 import { useConnection } from './connection';
+import { refreshFailedQueries } from './queryClient';
+import { refreshUser } from './session';
 
 const POLL_INTERVAL_MS = 15_000;
 
-/** Raised on the device when events may have been missed: after a reconnect, and at each poll. */
+/** Raised on the device when events may have been missed: after a reconnect, and when a poll finds news. */
 export const RESYNC = 'resync';
 
 const events = createEmitter();
 let link = null;
+
+// The last time that the server gave for itself. The device's own clock is not exact enough.
+let serverTime = 0;
+api.interceptors.response.use((response) => {
+  serverTime = Number(response.headers[SERVER_TIME_HEADER] ?? serverTime);
+  return response;
+});
 
 export const onRealtime = events.on;
 
@@ -22,12 +34,34 @@ export function sendRealtime(type, data) {
  * A transport is `({ onOpen, onClose, onEvent }) => ({ send, close })`.
  */
 export function startRealtime(openTransport) {
+  // Everything was fetched after this time.
+  let since = 0;
+  let asking = null;
+
+  /** The server holds the question until it has news, so a quiet minute costs one request. */
+  async function askForNews() {
+    asking = new AbortController();
+    const { signal } = asking;
+    const request = { params: { since }, signal, timeout: NEWS_WAIT_MS + TIMEOUT_MS };
+    const answer = await api.get('/me/news', request).catch(() => null);
+    asking = null;
+    if (signal.aborted) return;
+    since = answer?.data.at ?? since;
+    if (answer?.data.hasNews === false) return;
+    events.emit(RESYNC);
+    refreshUser();
+  }
+
   const poll = setInterval(() => {
-    if (!useConnection.getState().socketOpen) events.emit(RESYNC);
+    if (useConnection.getState().socketOpen) return;
+    refreshFailedQueries();
+    if (!asking) askForNews();
   }, POLL_INTERVAL_MS);
 
   link = openTransport({
     onOpen() {
+      asking?.abort();
+      since = serverTime;
       useConnection.setState({ socketOpen: true });
       events.emit(RESYNC);
     },
@@ -37,6 +71,7 @@ export function startRealtime(openTransport) {
 
   return () => {
     clearInterval(poll);
+    asking?.abort();
     link?.close();
     link = null;
     useConnection.setState({ socketOpen: false });

@@ -1,0 +1,1 @@
+export default () => [{ route: 'GET /me/news', url: '/me/news', stranger: 200 }];
