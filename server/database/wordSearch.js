@@ -6,7 +6,7 @@ import { inChunks } from './portable.js';
 import { precompiled } from './precompiled.js';
 
 const MAX_TYPED_WORDS = 8;
-const FEW = 500;
+export const FEW = 500;
 const LAST_CHARACTER = '\u{10ffff}';
 
 /** Longest first, since a long word rules out the most rows. */
@@ -49,12 +49,16 @@ const idsWith = (db, { scope, word, end }) =>
 const readIds = precompiled(idsWith);
 const readOnePastFew = precompiled((db, range) => idsWith(db, range).limit(1).offset(sql.lit(FEW)));
 
+const rangeOf = (scope, word) => ({ scope, word, end: word + LAST_CHARACTER });
+
+export const idsWithWord = async (db, scope, word) =>
+  (await readIds(db, rangeOf(scope, word))).map(({ id }) => id);
+
 /** The ids of all rows that can match, if one of `words` is rare; otherwise undefined. */
 export async function fewCandidates(db, scope, words) {
   for (const word of words) {
-    const range = { scope, word, end: word + LAST_CHARACTER };
-    const isRare = (await readOnePastFew(db, range)).length === 0;
-    if (isRare) return (await readIds(db, range)).map(({ id }) => id);
+    const isRare = (await readOnePastFew(db, rangeOf(scope, word))).length === 0;
+    if (isRare) return idsWithWord(db, scope, word);
   }
   return undefined;
 }

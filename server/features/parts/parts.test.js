@@ -108,3 +108,21 @@ test('a photo gets a small copy for lists, and both go with the part', async (t)
   await server.clock.advance(DAY);
   assert.equal((await supplier.get(part.thumbnailUrl)).status, 404);
 });
+
+test(
+  'common words that never meet find a part as soon as one has them all',
+  { timeout: 60_000 },
+  async (t) => {
+    const { server, supplier, namesFor } = await openShop(t);
+    const { id, supplierId } = await supplier.addPart({ name: 'Front bush' });
+    await addSampleCatalogue(server.app, supplierId, 4000);
+    const q = 'front rear';
+    assert.deepEqual(await namesFor({ q }), []);
+    await supplier.must('PATCH', `/parts/${id}`, { name: 'Front and rear bush' });
+    // On PostgreSQL the event follows the commit by a moment.
+    while ((await namesFor({ q })).length === 0) t.signal.throwIfAborted();
+    assert.deepEqual(await namesFor({ q }), ['Front and rear bush']);
+    await supplier.must('PATCH', `/parts/${id}`, { name: 'Rear bush' });
+    assert.deepEqual(await namesFor({ q }), []);
+  },
+);

@@ -8,6 +8,7 @@ import { NO_CONTENT, number, pageOf, string, stringOrNull, strings } from '../..
 import { pageQuery } from '../../database/paging.js';
 import { providerAnswer } from '../providers/answers.js';
 import { findOwnProvider, requireApprovedProvider } from '../providers/queries.js';
+import { createCandidates } from './createCandidates.js';
 import { addPart, editPart, followSupplier, removePart } from './editParts.js';
 import { isOnSale, PHOTO_COLUMNS } from './photos.js';
 import {
@@ -70,12 +71,13 @@ const schemas = {
   remove: { summary: 'Remove one of my parts', params, response: NO_CONTENT },
 };
 
-async function listParts(db, userId, { as: role, supplierId: wanted, ...filters }) {
+async function listParts(shop, userId, { as: role, supplierId: wanted, ...filters }) {
+  const { db } = shop;
   const supplierId = role ? (await requireApprovedProvider(db, userId, role)).id : wanted;
   const source = partsOnSale(db).$if(Boolean(supplierId), (query) =>
     query.where('supplierId', '=', supplierId),
   );
-  return searchParts(db, source, filters);
+  return searchParts(shop, source, filters);
 }
 
 async function loadPart(db, partId) {
@@ -90,8 +92,9 @@ async function collectParts(db, userId) {
 }
 
 async function parts(app) {
+  const shop = { db: app.db, candidatesFor: createCandidates(app) };
   app.get('/parts', { schema: schemas.list }, ({ userId, query }) =>
-    listParts(app.db, userId, query),
+    listParts(shop, userId, query),
   );
   app.get('/parts/:id', { schema: schemas.one }, (request) => loadPart(app.db, request.params.id));
   app.post('/parts', { schema: schemas.create }, async ({ userId, body }, reply) =>

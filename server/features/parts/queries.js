@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { makeKey, PART_CATEGORIES } from '../../../domain/parts/catalogue.js';
 import { searchTextOf, searchWords } from '../../../domain/searchWords.js';
 import { readPage } from '../../database/paging.js';
-import { fewCandidates, hasWord, typedWords } from '../../database/wordSearch.js';
+import { hasWord, typedWords } from '../../database/wordSearch.js';
 import { textsIn } from '../../texts.js';
 import { fileUrlOf } from '../files/files.js';
 import { PUBLIC_COLUMNS, publicProvider } from '../providers/views.js';
@@ -43,7 +43,7 @@ const CATEGORY_WORDS = PART_CATEGORIES.map((category) => {
 export const categoryOf = (typed) =>
   CATEGORY_WORDS.find(({ keys }) => keys.includes(searchTextOf(typed)))?.category ?? typed;
 
-const categoriesNamed = (typed) =>
+export const categoriesNamed = (typed) =>
   CATEGORY_WORDS.filter(({ words }) => words.some((word) => word.startsWith(typed))).map(
     ({ category }) => category,
   );
@@ -75,11 +75,14 @@ function matches(eb, { stems, category, make }) {
 const unestimated = (condition) => sql`case when ${condition} then true else false end`;
 
 /** A page of `source`, newest first. The index holds every column that is filtered here. */
-export async function searchParts(db, source, { q, category, make, ids, ...page }) {
+export async function searchParts(
+  { db, candidatesFor },
+  source,
+  { q, category, make, ids, ...page },
+) {
   let query = source.clearSelect().select(['id', 'createdAt']);
   const stems = typedWords(q).map(stemOf);
-  const inTextAlone = stems.filter((stem) => categoriesNamed(stem).length === 0);
-  const among = ids ?? (await fewCandidates(db, 'parts', inTextAlone));
+  const among = ids ?? (await candidatesFor(stems));
   if (among?.length === 0) return { items: [], nextCursor: null };
   if (among) query = query.where('id', 'in', among);
   query = query.where((eb) => unestimated(matches(eb, { stems, category, make })));
