@@ -74,6 +74,10 @@ export function createRecordStore(platform) {
   let nextSync = null;
   let isLoaded = false;
   let formerIds = null;
+  // While the history is being read: the vehicles without it, and the last save made meanwhile.
+  let papersOnly = null;
+  let earlySave = null;
+  let takesEarlySaves = false;
 
   const fetcher = createPaperFetcher({
     ...platform,
@@ -90,9 +94,8 @@ export function createRecordStore(platform) {
   function publish(changes) {
     const ended = cache.endedShares(now());
     const { shared, managed, people, caughtUp, arriving } = cache.position();
-    const shown = overlay(withoutPartialHistory(cache.byVehicle, arriving), queue.edits()).filter(
-      ({ vehicle }) => !ended.includes(vehicle.id),
-    );
+    const held = withoutPartialHistory(papersOnly ?? cache.byVehicle, arriving);
+    const shown = overlay(held, queue.edits()).filter(({ vehicle }) => !ended.includes(vehicle.id));
     const records = isSameList(shown, state.records) ? state.records : shown;
     const nowUnsent = queue.edits().filter(({ id }) => !applied.has(id));
     const isUnchanged =
@@ -106,7 +109,17 @@ export function createRecordStore(platform) {
 
   const opened = withLock(accountLock(accountId), async () => {
     await Promise.all([queue.refresh(), clockRead]);
-    await cache.load(() => publish({ hasPapers: true }));
+    try {
+      await cache.load(() => {
+        papersOnly = new Map(cache.byVehicle);
+        takesEarlySaves = true;
+        publish({ hasPapers: true });
+      });
+    } finally {
+      takesEarlySaves = false;
+      await earlySave;
+      papersOnly = null;
+    }
   })
     .catch((problem) => publish({ problem }))
     .then(() => {
@@ -133,6 +146,7 @@ export function createRecordStore(platform) {
     const before = queue.edits();
     if (isSameList(next, before)) return;
     await queue.replace(next).catch(async () => {
+      if (papersOnly) throw storageFull();
       try {
         if (!state.recovering) await cache.evictHistory();
         await queue.replace(next);
@@ -160,28 +174,43 @@ export function createRecordStore(platform) {
     }
   }
 
-  /** Saves all of `requests` or none. Resolves to their records once they are stored for good. */
-  const save = (requests) =>
-    locked(async () => {
-      publish();
-      const drafts = draftEdits(state.records, requests, {
-        accessTo: cache.accessTo,
-        now: now(),
-        newId,
-      });
-      const edits = drafts.map(({ edit }) => edit);
-      try {
-        for (const { edit, picked } of drafts) {
-          if (picked) await files.keep(edit.file.name, picked);
-        }
-        await writeQueue(rules.enqueue(queue.edits(), edits, newId));
-      } catch (error) {
-        await removeFiles(edits);
-        throw error instanceof ApiError ? error : storageFull();
-      }
-      drafts.forEach(({ edit, picked }) => picked && earlyUploads.queuedAs(edit.file.name, picked));
-      return drafts.map(({ record }) => record);
+  async function saveNow(requests) {
+    publish();
+    const drafts = draftEdits(state.records, requests, {
+      accessTo: cache.accessTo,
+      now: now(),
+      newId,
     });
+    const edits = drafts.map(({ edit }) => edit);
+    try {
+      for (const { edit, picked } of drafts) {
+        if (picked) await files.keep(edit.file.name, picked);
+      }
+      await writeQueue(rules.enqueue(queue.edits(), edits, newId));
+    } catch (error) {
+      await removeFiles(edits);
+      throw error instanceof ApiError ? error : storageFull();
+    }
+    drafts.forEach(({ edit, picked }) => picked && earlyUploads.queuedAs(edit.file.name, picked));
+    return drafts.map(({ record }) => record);
+  }
+
+  /** Under the lock that opening holds. Null if it fails, since the history may be what it lacks. */
+  async function saveEarly(requests) {
+    const records = takesEarlySaves && !closed ? await saveNow(requests).catch(() => null) : null;
+    // Later saves must not pass one that waits.
+    if (records) publish();
+    else takesEarlySaves = false;
+    return records;
+  }
+
+  /** Saves all of `requests` or none. Resolves to their records once they are stored for good. */
+  function save(requests) {
+    const inTurn = () => locked(() => saveNow(requests));
+    if (isLoaded) return inTurn();
+    earlySave = Promise.resolve(earlySave).then(() => saveEarly(requests));
+    return earlySave.then((records) => records ?? inTurn());
+  }
 
   const changeQueue =
     (rule) =>

@@ -51,6 +51,7 @@ export async function startDevice(server, account, options = {}) {
     const store = createRecordStore({
       ...platform,
       onState: options.onState,
+      whenIdle: options.whenIdle && (() => options.whenIdle(store)),
       isMetered: async () => device.isMetered,
       openFiles: (id) => disk.mount(id).files,
       formerAccounts: () => findFormerAccounts(storage, account.user),
