@@ -1,13 +1,20 @@
+import { precompiled } from '../../database/precompiled.js';
 import { livingRecords } from '../records/queries.js';
 import { recordIn, rowFor } from '../records/rows.js';
 
-/** `{ row, record }` for each entry of a kind, of the vehicles in a list or a query of ids. */
-export async function entriesOf(db, resource, vehicleIds) {
-  const rows = await livingRecords(db)
+const entryRows = (db, resource, vehicleIds) =>
+  livingRecords(db)
     .selectAll()
     .where('vehicleId', 'in', vehicleIds)
-    .where('resource', '=', resource)
-    .execute();
+    .where('resource', '=', resource);
+// Asked after every service record.
+const readOfOne = precompiled((db, { resource, id }) => entryRows(db, resource, [id]));
+
+/** `{ row, record }` for each entry of a kind, of the vehicles in a list or a query of ids. */
+export async function entriesOf(db, resource, vehicleIds) {
+  const rows = await (vehicleIds.length === 1
+    ? readOfOne(db, { resource, id: vehicleIds[0] })
+    : entryRows(db, resource, vehicleIds).execute());
   return rows.map((row) => ({ row, record: recordIn(row) }));
 }
 

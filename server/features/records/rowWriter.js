@@ -56,6 +56,13 @@ const markForNotices = precompiled((db, { id, now }) =>
   db.updateTable('vehicles').set({ noticeAt: now }).where('id', '=', id),
 );
 
+// Most writes touch one vehicle.
+const readOthersOfOne = precompiled((db, { id, now }) => othersWithAccess(db, [id], now));
+const readOthers = (db, ids, now) =>
+  ids.length === 1
+    ? readOthersOfOne(db, { id: ids[0], now })
+    : othersWithAccess(db, ids, now).execute();
+
 // Drivers also hear of the latest reading, whichever entry carries it.
 const concerned = ({ resource, driverId, widestAudience }) =>
   driverId || RESOURCES[resource].hasReading ? 'drivers' : widestAudience;
@@ -155,7 +162,7 @@ export async function withRowWriter(app, tx, work) {
   const changedOwners = [...owners.values()].filter(({ hasChanged }) => hasChanged);
   for (const owner of changedOwners) await saveCounters(tx, owner);
   for (const id of audiences.keys()) await markForNotices(tx, { id, now });
-  const others = (await othersWithAccess(tx, [...audiences.keys()], now).execute())
+  const others = (await readOthers(tx, [...audiences.keys()], now))
     .filter(({ vehicleId, role }) => audiences.get(vehicleId) <= AUDIENCE_OF_ROLE[role])
     .map(({ userId }) => userId);
   app.events.publish(tx, [...changedOwners.map(({ id }) => id), ...others], 'record.changed');
