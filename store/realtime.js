@@ -14,13 +14,6 @@ export const RESYNC = 'resync';
 const events = createEmitter();
 let link = null;
 
-// The last time that the server gave for itself. The device's own clock is not exact enough.
-let serverTime = 0;
-api.interceptors.response.use((response) => {
-  serverTime = Number(response.headers[SERVER_TIME_HEADER] ?? serverTime);
-  return response;
-});
-
 export const onRealtime = events.on;
 
 /** Returns false when the socket is down. The message is then dropped, not sent later. */
@@ -34,9 +27,20 @@ export function sendRealtime(type, data) {
  * A transport is `({ onOpen, onClose, onEvent }) => ({ send, close })`.
  */
 export function startRealtime(openTransport) {
-  // Everything was fetched after this time.
+  // By the server's clock: everything was fetched after this time.
   let since = 0;
+  let openedAt = null;
   let asking = null;
+
+  // The sync that follows each opening of the socket tells when that was for the server.
+  const listener = api.interceptors.response.use((response) => {
+    const serverTime = Number(response.headers[SERVER_TIME_HEADER]);
+    if (serverTime && openedAt !== null) {
+      since = Math.floor(serverTime - (performance.now() - openedAt));
+      openedAt = null;
+    }
+    return response;
+  });
 
   /** The server holds the question until it has news, so a quiet minute costs one request. */
   async function askForNews() {
@@ -61,7 +65,7 @@ export function startRealtime(openTransport) {
   link = openTransport({
     onOpen() {
       asking?.abort();
-      since = serverTime;
+      openedAt = performance.now();
       useConnection.setState({ socketOpen: true });
       events.emit(RESYNC);
     },
@@ -71,6 +75,7 @@ export function startRealtime(openTransport) {
 
   return () => {
     clearInterval(poll);
+    api.interceptors.response.eject(listener);
     asking?.abort();
     link?.close();
     link = null;
