@@ -125,7 +125,8 @@ test('no input makes the server fail', async (t) => {
   });
 
   await step('socket messages', async () => {
-    const { socket, next } = await openSocket(server, world.owner);
+    // A variant may have ended the owner's sign-ins, which the server remembers even when undone.
+    const { socket, next } = await openSocket(server, await server.signIn(world.owner));
     for (const message of values.BAD_SOCKET_MESSAGES) {
       socket.send(message);
       assert.equal((await next('error')).reason, 'bad_request');
