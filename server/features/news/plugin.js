@@ -2,6 +2,7 @@
 // Every process hears every event, so any of them can answer.
 import fp from 'fastify-plugin';
 import { z } from 'zod';
+import { wholeNumber } from '../../../domain/fields.js';
 import { NEWS_WAIT_MS } from '../../../domain/time.js';
 import { boolean, number } from '../../answers.js';
 import { createNewsTimes } from './createNewsTimes.js';
@@ -11,7 +12,9 @@ const MAX_WAITING_PER_ACCOUNT = 20;
 const schema = {
   summary: 'Whether the account has had an event since a time. With none, it waits for one',
   querystring: z.object({
-    since: z.coerce.number().finite().default(0).describe('The `at` of the last answer'),
+    since: wholeNumber(0, Number.MAX_SAFE_INTEGER)
+      .default(0)
+      .describe('The `at` of the last answer'),
   }),
   response: { 200: z.object({ hasNews: boolean, at: number }) },
 };
