@@ -199,7 +199,8 @@ export default {
       font: 'Typeface: Montserrat',
       fontHelp: 'By the Montserrat Project Authors, under the SIL Open Font License 1.1.',
       icons: 'Icons: Ionicons',
-      iconsHelp: 'By Ionic, under the MIT licence.',
+      iconsHelp:
+        'By Ionic, under the MIT licence. Vehicles are Material Design Icons, by Pictogrammers, under Apache 2.0.',
       swahili: 'Swahili',
       swahiliHelp: 'Model-written. No native speaker has reviewed it.',
     },

@@ -200,7 +200,8 @@ export default {
       font: 'Mwandiko: Montserrat',
       fontHelp: 'Kutoka kwa Montserrat Project Authors, kwa leseni ya SIL Open Font License 1.1.',
       icons: 'Aikoni: Ionicons',
-      iconsHelp: 'Kutoka kwa Ionic, kwa leseni ya MIT.',
+      iconsHelp:
+        'Kutoka kwa Ionic, kwa leseni ya MIT. Za magari ni Material Design Icons, kutoka kwa Pictogrammers, kwa leseni ya Apache 2.0.',
       swahili: 'Kiswahili',
       swahiliHelp: 'Kimeandikwa na modeli ya AI. Hakijakaguliwa na mzungumzaji asilia.',
     },
