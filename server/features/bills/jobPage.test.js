@@ -82,6 +82,19 @@ test('the bill is a page, a text and a PDF, in either language, with its old ver
   assert.doesNotMatch(old, /Left to pay/);
 });
 
+test("a bill gives the garage's address and phone, also in print", async (t) => {
+  const { walkIn, open, read } = await setUp(t);
+  const { billUrl } = await walkIn({}, 'in_progress', 'completed');
+  const { rawPayload } = await open(`${billUrl}/bill.pdf`);
+  for (const text of [
+    (await extractText(new Uint8Array(rawPayload))).text.join(),
+    await read(`${billUrl}/bill.txt`),
+    (await read(billUrl)).replace(/<section class="card screen-only">[^]*?<\/section>/, ''),
+  ]) {
+    assert.match(text, /Sinza, Dar es Salaam · .*700\s000\s001/);
+  }
+});
+
 test('the longest bill is under 30 KB', async (t) => {
   const { operator, walkIn, open } = await setUp(t);
   const card = await walkIn({}, 'in_progress');

@@ -8,7 +8,7 @@ import { textsIn } from '../../texts.js';
 import { findProvider } from '../providers/queries.js';
 import { jobPageBody } from './jobPage.js';
 import { findBillWithPayments, findJobByToken, jobPagePath } from './queries.js';
-import { billAsText, billInWords } from './words.js';
+import { billAsText, billInWords, contactOf } from './words.js';
 
 const RENDERER = new URL('renderBill.js', import.meta.url);
 
@@ -45,7 +45,7 @@ export function serveJobPages(app, extraCards) {
     const language = query.language ?? (await languageOf(provider));
     const bill = await findBillWithPayments(db, job.id);
     const shown = bill && (bill.versions[query.version - 1] ?? bill.versions.at(-1));
-    const billWords = bill && billInWords(bill, shown, language);
+    const billWords = bill && billInWords(bill, shown, provider, language);
     const path = jobPagePath(token);
     return { token, path, job, provider, language, t: textsIn(language), bill, shown, billWords };
   }
@@ -62,7 +62,7 @@ export function serveJobPages(app, extraCards) {
     return sendPage(reply, {
       language: page.language,
       title: page.shown?.garageName ?? page.provider.businessName,
-      subtitle: page.provider.address,
+      subtitle: contactOf(page.provider),
       plate: page.job.plate,
       body: jobPageBody(page, { isStale: Boolean(request.query.stale), extras }),
     });

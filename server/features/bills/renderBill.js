@@ -22,6 +22,7 @@ export function renderBill({ words, language }) {
   const doc = newDocument({ title: words.title, language });
   const say = (text, gap, style) => text && write(doc, plain(text), { ...style, y: doc.y + gap });
   say(words.garageName, 0, { bold: true, size: 20 });
+  say(words.contact, GAP, { size: 11 });
   say(words.title, GAP, { bold: true, size: 14 });
   say(words.warning, GAP, { bold: true, size: 11 });
   for (const row of words.facts) drawRow(doc, row);

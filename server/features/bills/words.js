@@ -1,5 +1,6 @@
 // A bill in words, once for its page, its text and its PDF. Rows are `[label, value]`.
 import { formatBillNumber, isWithdrawn, workBesideLines } from '../../../domain/bills/bill.js';
+import { formatPhone } from '../../../domain/contact.js';
 import { formatKm } from '../../../domain/distance.js';
 import { formatDate } from '../../../domain/formatDate.js';
 import { formatMoney } from '../../../domain/money.js';
@@ -10,8 +11,12 @@ import { textsIn } from '../../texts.js';
 export const rowsOfItems = (items) =>
   items.map(({ description, amountTzs }) => [description, formatMoney(amountTzs)]);
 
+/** Where the garage is found today, also on an old bill. */
+export const contactOf = ({ address, phone }) =>
+  [address, phone && formatPhone(phone)].filter(Boolean).join(' · ');
+
 /** `shown` is any of the bill's versions. Only the one that stands says what is paid. */
-export function billInWords(bill, shown, language) {
+export function billInWords(bill, shown, provider, language) {
   const t = textsIn(language);
   const date = (value) => value && formatDate(value, language);
   const km = (value) => value !== null && formatKm(value);
@@ -30,6 +35,7 @@ export function billInWords(bill, shown, language) {
     });
   return {
     garageName: shown.garageName,
+    contact: contactOf(provider),
     title: t(shown.version > 1 ? 'bills.versionTitle' : 'bills.title', { number, ...shown }),
     warning: !stands && t(isWithdrawn(latest) ? 'bills.withdrawn' : 'bills.replaced', { number }),
     facts: [
@@ -56,7 +62,7 @@ export function billInWords(bill, shown, language) {
 export function billAsText(words) {
   const rows = (...list) => list.filter(Boolean).map((row) => row.join(': '));
   return [
-    [words.garageName, words.title, words.warning],
+    [words.garageName, words.contact, words.title, words.warning],
     [...rows(...words.facts), words.work],
     rows(...words.lines, words.total, ...words.paid, words.balance),
     [...words.versions, words.reason],
