@@ -131,16 +131,33 @@ function vehicleIdsByPlate({ said, byPlate }) {
   return ids;
 }
 
+function planItem(row, id, record, context) {
+  const item = startItem(row, id ?? randomUUID(), record, context.saidOf(id));
+  planDetails(item, row, record, context);
+  for (const kind of Object.keys(PAPERS)) {
+    if (row.values[kind]) planPaper(item, kind, row.values[kind], record);
+  }
+  planDriver(item, row, record, context);
+  return item;
+}
+
 export async function planFleet(rows, context) {
-  const { db, access, byPlate, saidOf, skip } = context;
+  const { db, access, byPlate, skip } = context;
   const idOf = vehicleIdsByPlate(context);
-  const added = rows.filter(({ plate, line }) => !idOf.has(plate) && !skip.has(line));
-  if (byPlate.size + added.length > MAX_VEHICLES) throw new Refusal(413, 'too_many_vehicles');
   const fleet = await loadFleet(
     db,
     rows.flatMap(({ plate }) => idOf.get(plate) ?? []),
     access,
   );
+  // A sold vehicle's plate is free, but its old line, left in the sheet, must not bring it back.
+  for (const row of rows) {
+    const id = idOf.get(row.plate);
+    if (!fleet.get(id)?.vehicle?.soldOn) continue;
+    const { said } = planItem(row, id, fleet.get(id), context);
+    if (Object.keys(said).length > 0) idOf.delete(row.plate);
+  }
+  const added = rows.filter(({ plate, line }) => !idOf.has(plate) && !skip.has(line));
+  if (byPlate.size + added.length > MAX_VEHICLES) throw new Refusal(413, 'too_many_vehicles');
   const [items, problems, seen] = [[], [], new Set()];
 
   function planRow(row) {
@@ -153,12 +170,7 @@ export async function planFleet(rows, context) {
       (id && seen.has(id) && 'import_plate_twice');
     if (reason) return problems.push({ ...row.places.plate, reason });
     seen.add(id);
-    const item = startItem(row, id ?? randomUUID(), record, saidOf(id));
-    planDetails(item, row, record, context);
-    for (const kind of Object.keys(PAPERS)) {
-      if (row.values[kind]) planPaper(item, kind, row.values[kind], record);
-    }
-    planDriver(item, row, record, context);
+    const item = planItem(row, id, record, context);
     const { line, plate, details } = row;
     item.shown = { plate, ...details, ...record.vehicle, line, isNew: !id, changes: item.changes };
     items.push(item);
