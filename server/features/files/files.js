@@ -60,9 +60,15 @@ export async function giveFile(app, tx, { id, bytes }, ownerId) {
   await tx.updateTable('files').set({ ownerId }).where('id', '=', id).execute();
 }
 
+function nullIfMissing(error) {
+  if (error.code !== 'ENOENT') throw error;
+  return null;
+}
+
 /**
  * Gives an account its own copy of each file, without the name, and maps each id to its copy's row.
  * The copies stay marked as unsettled, so that those of a transaction that fails are swept.
+ * A file that is missing from the disk gets no copy, and missing previews are made again.
  */
 export async function copyFiles(app, tx, ids, ownerId) {
   const { dataDir } = app.config;
@@ -78,8 +84,17 @@ export async function copyFiles(app, tx, ids, ownerId) {
   for (const file of files) {
     const name = `file.${file.type.split('/')[1]}`;
     const copy = { ...file, id: randomUUID(), ownerId, name, createdAt: app.clock.now() };
-    const read = (_, page) => readFile(filePath(dataDir, file.id, page));
+    const read = (_, page) => readFile(filePath(dataDir, file.id, page)).catch(nullIfMissing);
     const contents = await Promise.all(Array.from({ length: file.previewCount + 1 }, read));
+    if (!contents[0]) continue;
+    if (contents.includes(null)) {
+      contents.length = 1;
+      Object.assign(copy, {
+        previewCount: 0,
+        previewProblem: PREPARING,
+        previewDueAt: copy.createdAt,
+      });
+    }
     await markUnsettled(app, copy);
     await writeStoredFile(dataDir, copy.id, contents);
     await tx.insertInto('files').values(copy).execute();

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { newRecord } from '../../../domain/records/applyEdit.js';
 import { RESOURCES, resourcesWhere } from '../../../domain/records/resources.js';
 import { emptyVehicleRecord } from '../../../domain/records/vehicleRecord.js';
-import { entriesForBuyer, vehicleForBuyer } from '../../../domain/sales.js';
+import { entriesForBuyer, typedTwins, vehicleForBuyer } from '../../../domain/sales.js';
 import { moveAttestations } from '../attestations/queries.js';
 import { copyFiles, describeFile, fileIdOf } from '../files/files.js';
 import { moveTrail } from '../proofs/trail.js';
@@ -26,16 +26,18 @@ async function loadWithPlate(tx, ownerId, plate) {
     .where('deletedAt', 'is', null)
     .where('soldOn', 'is', null)
     .executeTakeFirst();
-  return own ? loadRecord(tx, own.id, ['documents']) : emptyVehicleRecord();
+  return own ? loadRecord(tx, own.id, ['documents', 'service-records']) : emptyVehicleRecord();
 }
 
-/** The same entries, each naming the buyer's own copy of its file. */
+/** The same entries, each naming the buyer's own copy of its file. One whose file is lost stays behind. */
 async function withOwnFiles({ app, tx }, entries, ownerId) {
   const fileIds = entries.flatMap(({ record }) => fileIdOf(record.fileUrl) ?? []);
   const copies = await copyFiles(app, tx, fileIds, ownerId);
-  return entries.map((entry) => {
+  return entries.flatMap((entry) => {
     if (!entry.record.fileUrl) return entry;
-    const { url, type, ...previews } = describeFile(copies.get(fileIdOf(entry.record.fileUrl)));
+    const copy = copies.get(fileIdOf(entry.record.fileUrl));
+    if (!copy) return [];
+    const { url, type, ...previews } = describeFile(copy);
     return { ...entry, record: { ...entry.record, fileUrl: url, fileType: type, ...previews } };
   });
 }
@@ -62,13 +64,24 @@ export async function handOver(writer, vehicle, buyerId, { costs, receipts }) {
   await saveVehicle(writer, { ...start, ...vehicleForBuyer(sold, own) }, { isNew: !own });
 
   const recordIds = new Map([[vehicle.id, start.id]]);
+  // The original takes the place of what the buyer typed, so their receipts stay with it.
+  const twins = typedTwins(sold, held);
+  for (const [id, typed] of twins) recordIds.set(id, typed.id);
   function idFor(id) {
     if (!recordIds.has(id)) recordIds.set(id, randomUUID());
     return recordIds.get(id);
   }
-  const entries = entriesForBuyer({ sold, held, vehicleId: start.id, costs, receipts, idFor });
+  const entries = entriesForBuyer({
+    sold,
+    held,
+    twins,
+    vehicleId: start.id,
+    costs,
+    receipts,
+    idFor,
+  });
   const rows = rowsOf(await withOwnFiles(writer, entries, buyerId));
-  await writer.write(buyerId, rows, rows.length);
+  await writer.write(buyerId, rows, rows.length - twins.size);
 
   const move = { fromVehicleId: vehicle.id, toVehicleId: start.id, recordIds };
   await moveAttestations(tx, move);

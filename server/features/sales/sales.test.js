@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
 import { test } from 'node:test';
 import { costPerKm } from '../../../domain/history/costs.js';
 import { emptyVehicleRecord } from '../../../domain/records/vehicleRecord.js';
@@ -11,6 +12,8 @@ import { SECRET } from '../../testing/accessWorld.js';
 import { assertRefused, idsAt, worldFor } from '../../testing/bookings.js';
 import { deleteAccount } from '../account/deletion.js';
 import { attestationsOfVehicle } from '../attestations/queries.js';
+import { fileIdOf } from '../files/files.js';
+import { filePath } from '../files/fileStore.js';
 import { trailOf } from '../proofs/trail.js';
 
 const itemsAt = async (account, url) => (await account.must('GET', url)).items;
@@ -179,6 +182,48 @@ test('ticked costs and receipts join the buyer’s own vehicle, and outlive the 
     purchaseOdometerKm: null,
   });
   assert.equal((await buyer.must('GET', `/vehicles/${own.id}/money`)).costTzs, 0);
+});
+
+test('a service that the buyer had typed is kept once, with their cost and receipt', async (t) => {
+  const { server, owner, buyer, vehicle, service, subject, book } = await forSale(t);
+  await book({}, 'accepted', 'in_progress', 'completed');
+  const job = (await itemsAt(owner, '/service-records')).find(({ bookingId }) => bookingId);
+  await server.clock.advance(8 * DAY);
+  const own = await addVehicle(buyer, { odometerKm: null, purchaseDate: job.date });
+  const type = (fields) => buyer.create('/service-records', { vehicleId: own.id, ...fields });
+  const oil = await type({ date: service.date, description: 'oil  CHANGE', costTzs: 70_000 });
+  const { date, odometerKm, kinds } = job;
+  const paid = await type({ date, odometerKm, kinds, description: 'Oili', costTzs: 90_000 });
+  const other = await type({ date, odometerKm, description: 'Tyres', kinds: ['tyres'] });
+  const receipt = { vehicleId: own.id, serviceRecordId: oil.id };
+  await buyer.create('/receipts', { ...receipt, fileUrl: await uploadPhoto(buyer) });
+  await server.clock.advance(8 * DAY);
+  await inviteAndAccept(owner, buyer, { ...subject, costs: true, receipts: true });
+
+  const ids = await idsAt(buyer, '/service-records');
+  assert.deepEqual(ids.sort(), [oil.id, paid.id, other.id].sort());
+  const read = ({ id }) => buyer.must('GET', `/service-records/${id}`);
+  const FACTS = ['createdAt', 'updatedAt', 'odometerKm', 'description', 'confirmation', 'costTzs'];
+  const factsOf = (record) => FACTS.map((name) => record[name]);
+  assert.deepEqual(factsOf(await read(oil)), factsOf({ ...service, costTzs: 70_000 }));
+  assert.deepEqual(factsOf(await read(paid)), factsOf({ ...job, costTzs: 90_000 }));
+  const parents = (await itemsAt(buyer, '/receipts')).map((one) => one.serviceRecordId);
+  assert.deepEqual(parents, [oil.id, oil.id]);
+  assert.equal((await attestationsOfVehicle(server.app.db, own.id))[0].recordId, paid.id);
+  assert.deepEqual(await trailOf(server.app.db, own.id), []);
+  assert.equal((await buyer.must('GET', `/vehicles/${own.id}/money`)).costTzs, 90_000);
+  assert.equal((await idsAt(owner, `/service-records?vehicleId=${vehicle.id}`)).length, 2);
+});
+
+test('a receipt whose file is lost stays behind, and the rest goes', async (t) => {
+  const { server, owner, buyer, vehicle, service, subject } = await forSale(t);
+  const fileUrl = await uploadPhoto(owner);
+  await owner.create('/receipts', { vehicleId: vehicle.id, serviceRecordId: service.id, fileUrl });
+  await rm(filePath(server.app.config.dataDir, fileIdOf(fileUrl)));
+  await inviteAndAccept(owner, buyer, { ...subject, receipts: true });
+  const receipts = await itemsAt(buyer, '/receipts');
+  assert.equal(receipts.length, 1);
+  assert.equal((await buyer.get(receipts[0].fileUrl)).status, 200);
 });
 
 test('of two buyers who each tap twice, one gets it once', async (t) => {
